@@ -1,0 +1,30 @@
+import { en } from './locales/en.js';
+import { inZone } from './time.js';
+
+export const TIME_FORMATS = {
+  dateTime: 'ddd D MMM, HH:mm',
+  date: 'ddd D MMM',
+  time: 'HH:mm',
+};
+
+/**
+ * Starts an i18next instance with the shared text, plus `text` of the caller's own. A string can
+ * show an instant in the deployment's zone as `{{startAt, dateTime}}`, `date` or `time`.
+ */
+export function initI18n(i18n, { getZone, text = {}, ...options }) {
+  i18n.init({
+    lng: 'en',
+    resources: { en: { translation: { ...en, ...text } } },
+    initAsync: false,
+    // Nothing here makes HTML: whoever does escapes the whole string.
+    interpolation: { escapeValue: false },
+    ...options,
+  });
+  for (const [name, format] of Object.entries(TIME_FORMATS)) {
+    i18n.services.formatter.add(name, (instant) => inZone(instant, getZone()).format(format));
+  }
+  return i18n;
+}
+
+// Params go under `replace`, where none of them can be mistaken for an option of i18next's.
+export const describeProblem = (t, { code, params }) => t(`problems.${code}`, { replace: params });

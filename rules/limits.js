@@ -1,0 +1,43 @@
+import { DAY, HOUR, MINUTE, SECOND } from './time.js';
+
+export const MAX_BODY_BYTES = 100 * 1024;
+export const PAGE_SIZE = 30;
+export const MAX_PAGE_SIZE = 100;
+export const REQUEST_TIMEOUT = 15 * SECOND;
+
+/** In characters, as `charCount` counts them. */
+export const MAX_LENGTH = {
+  name: 50,
+  note: 200,
+  location: 200,
+  description: 500,
+  contact: 254,
+  /** What may be pasted where a username is expected: a whole invitation. */
+  pasted: 1000,
+};
+
+export const USERNAME_LENGTH = { min: 3, max: 20 };
+
+export const SIGN_IN = {
+  codeDigits: 6,
+  codeLifetime: 10 * MINUTE,
+  liveCodes: 2,
+  resendWait: 60 * SECOND,
+  tokenLifetime: 30 * DAY,
+  /** A token older than this is renewed the next time that the app is used. */
+  renewAfter: DAY,
+};
+
+export const MAX_VICE_CAPTAINS = 2;
+export const MAX_MEMBERS = 60;
+export const MAX_TEAM_REQUESTS = 100;
+export const MAX_EARLIER_USERNAMES = 5;
+export const MAX_USER_TEAMS = 20;
+export const REJOIN_WAIT = DAY;
+
+export const CHALLENGE_LEAD = 2 * HOUR;
+export const RECHALLENGE_WAIT = DAY;
+
+export const MAX_SCORE = 999;
+export const CORRECTION_WINDOW = 7 * DAY;
+export const MIN_RATINGS = 3;

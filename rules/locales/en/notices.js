@@ -1,0 +1,31 @@
+/** One sentence for each type of notice. The names are looked up when the notice is read. */
+export const notices = {
+  join_requested: '{{actor}} asked to join {{team}}',
+  join_approved: 'You are in! Welcome to {{team}}',
+  join_declined: '{{team}} declined your request to join',
+  member_left: '{{actor}} left {{team}}',
+  member_removed: 'You were removed from {{team}}',
+  role_changed_captain: 'You are now the captain of {{team}}',
+  role_changed_vice_captain: 'You are now a vice-captain of {{team}}',
+  role_changed_player: 'You are now a player in {{team}}',
+  team_archived: '{{team}} has closed, so your request to join has ended',
+  challenge_received: '{{opponent}} challenged {{team}} for {{startAt, dateTime}}',
+  challenge_countered: '{{opponent}} proposed new terms to {{team}} for {{startAt, dateTime}}',
+  challenge_rejected: '{{opponent}} rejected the challenge from {{team}}',
+  challenge_cancelled: '{{opponent}} cancelled their challenge with {{team}}',
+  match_scheduled: 'Can you play? {{team}} v {{opponent}}, {{startAt, dateTime}}',
+  match_cancelled: '{{team}} v {{opponent}} on {{startAt, dateTime}} is cancelled',
+  ready_cleared:
+    '{{team}} is no longer ready to play {{opponent}}: {{cause}}. Now {{yesCount}} of {{minimum}}.',
+  result_entered: 'The score is in for {{team}} v {{opponent}}',
+  result_corrected: '{{actor}} corrected the score of {{team}} v {{opponent}}',
+
+  // Why a yes stopped counting.
+  cause: {
+    no: '{{player}} can’t play',
+    maybe: '{{player}} changed to maybe',
+    left: '{{player}} left the team',
+    removed: '{{player}} was removed from the team',
+    switched: '{{player}} switched sides',
+  },
+};

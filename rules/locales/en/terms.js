@@ -1,0 +1,16 @@
+export const terms = {
+  appName: 'Sports Team Booking',
+  deletedUser: 'A former player',
+  sport: {
+    football: 'Football',
+    cricket: 'Cricket',
+    futsal: 'Futsal',
+    badminton: 'Badminton',
+    volleyball: 'Volleyball',
+    esports: 'eSports',
+  },
+  skill: { beginner: 'Beginner', intermediate: 'Intermediate', advanced: 'Advanced' },
+  userRole: { player: 'Player', owner: 'Ground owner' },
+  teamRole: { captain: 'Captain', vice_captain: 'Vice-captain', player: 'Player' },
+  answer: { yes: 'Yes', maybe: 'Maybe', no: 'No', none: 'No reply' },
+};

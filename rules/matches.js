@@ -1,0 +1,34 @@
+import { CORRECTION_WINDOW } from './limits.js';
+import { problem } from './problems.js';
+import { DAY, plus } from './time.js';
+
+export const teamIdsOf = (match) => [match.homeTeamId, match.awayTeamId];
+export const sideOf = (match, teamId) => (teamId === match.homeTeamId ? 'home' : 'away');
+export const opponentOf = (match, teamId) =>
+  teamId === match.homeTeamId ? match.awayTeamId : match.homeTeamId;
+
+/** Answers and ready can change only while this holds: they freeze at kick-off. */
+export const isUpcoming = (match, now) => match.status === 'scheduled' && now < match.startAt;
+
+export function whyFrozen(match, now) {
+  if (match.status === 'cancelled') return problem('match_cancelled');
+  return isUpcoming(match, now) ? null : problem('match_started');
+}
+
+export function whyNotScore(match, now) {
+  if (match.status === 'cancelled') return problem('match_cancelled');
+  if (now < match.startAt) return problem('match_not_started');
+  if (match.completedAt && now > plus(match.completedAt, CORRECTION_WINDOW)) {
+    return problem('score_final', { days: CORRECTION_WINDOW / DAY });
+  }
+  return null;
+}
+
+export const whyNotCancel = (match) =>
+  match.status === 'scheduled' ? null : problem(`match_${match.status}`);
+
+/** 'won', 'drawn' or 'lost', for one team of a completed match. */
+export function outcomeFor(match, teamId) {
+  if (match.homeScore === match.awayScore) return 'drawn';
+  return match.homeScore > match.awayScore === (teamId === match.homeTeamId) ? 'won' : 'lost';
+}

@@ -1,0 +1,82 @@
+import {
+  MAX_MEMBERS,
+  MAX_TEAM_REQUESTS,
+  MAX_USER_TEAMS,
+  MAX_VICE_CAPTAINS,
+  REJOIN_WAIT,
+} from './limits.js';
+import { problem } from './problems.js';
+import { waitEndsAt } from './time.js';
+
+// `members` is always a team's active members, each `{ userId, role }`.
+
+export const TEAM_ROLES = ['captain', 'vice_captain', 'player'];
+export const LEADER_ROLES = ['captain', 'vice_captain'];
+
+export const isLeader = (role) => LEADER_ROLES.includes(role);
+export const roleOf = (members, userId) =>
+  members.find((member) => member.userId === userId)?.role ?? null;
+
+export const whyNotLead = (role) => (isLeader(role) ? null : problem('not_leader'));
+
+/** `teamCount` is the user's teams and pending requests together. */
+export const whyNotAddTeam = (teamCount) =>
+  teamCount >= MAX_USER_TEAMS ? problem('too_many_teams', { max: MAX_USER_TEAMS }) : null;
+
+export const whyNotAdmit = (memberCount) =>
+  memberCount >= MAX_MEMBERS ? problem('team_full', { max: MAX_MEMBERS }) : null;
+
+/** `refusedAt` is when a leader last declined or removed this user, if that is how they went. */
+export function whyNotJoin({ archived, memberCount, requestCount, teamCount, refusedAt, now }) {
+  if (archived) return problem('team_archived');
+  const retryAt = waitEndsAt(refusedAt, REJOIN_WAIT, now);
+  if (retryAt) return problem('join_too_soon', { retryAt });
+  const queueFull =
+    requestCount >= MAX_TEAM_REQUESTS
+      ? problem('too_many_requests', { max: MAX_TEAM_REQUESTS })
+      : null;
+  return whyNotAdmit(memberCount) ?? queueFull ?? whyNotAddTeam(teamCount);
+}
+
+export function whyNotSetRole({ members, actorId, userId, role }) {
+  const actorRole = roleOf(members, actorId);
+  const current = roleOf(members, userId);
+  if (!isLeader(actorRole)) return problem('not_leader');
+  if (!current) return problem('not_on_roster');
+  if (current === role) return null;
+  if ((role === 'captain' || current === 'captain') && actorRole !== 'captain') {
+    return problem('not_captain');
+  }
+  if (current === 'captain') return problem('pass_captaincy_first');
+  const viceCount = members.filter((member) => member.role === 'vice_captain').length;
+  if (role === 'vice_captain' && viceCount >= MAX_VICE_CAPTAINS) {
+    return problem('too_many_vice_captains', { max: MAX_VICE_CAPTAINS });
+  }
+  return null;
+}
+
+/** The roles that change when `userId` takes `role`. A new captain swaps with the old one. */
+export function roleChanges({ members, userId, role }) {
+  const current = roleOf(members, userId);
+  if (current === role) return [];
+  if (role !== 'captain') return [{ userId, role }];
+  const captain = members.find((member) => member.role === 'captain');
+  // The old captain steps down first, so that there are never two.
+  return [
+    { userId: captain.userId, role: current },
+    { userId, role },
+  ];
+}
+
+export function whyNotRemove({ members, actorId, userId }) {
+  const role = roleOf(members, userId);
+  if (!isLeader(roleOf(members, actorId))) return problem('not_leader');
+  if (!role) return problem('not_on_roster');
+  return role === 'captain' ? problem('cannot_remove_captain') : null;
+}
+
+export function whyNotLeave({ members, userId }) {
+  const role = roleOf(members, userId);
+  if (!role) return problem('not_on_roster');
+  return role === 'captain' && members.length > 1 ? problem('pass_captaincy_first') : null;
+}

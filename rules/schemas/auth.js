@@ -1,0 +1,22 @@
+import { object } from 'yup';
+import { MAX_LENGTH, SIGN_IN } from '../limits.js';
+import { problem } from '../problems.js';
+import { withAsciiDigits, withoutInvisibles } from '../text.js';
+import { REQUIRED, check, cleaned, text } from './fields.js';
+
+const CODE = new RegExp(`^\\d{${SIGN_IN.codeDigits}}$`);
+const BAD_CODE = problem('bad_code', { digits: SIGN_IN.codeDigits });
+
+export const cleanCode = (typed) =>
+  withAsciiDigits(withoutInvisibles(typed)).replace(/[\s\p{Pd}.]/gu, '');
+
+export const requestCodeSchema = object({
+  contact: text(MAX_LENGTH.contact).required(problem('bad_contact')),
+});
+
+export const verifyCodeSchema = object({
+  contact: text(MAX_LENGTH.contact).required(REQUIRED),
+  code: cleaned(cleanCode)
+    .required(BAD_CODE)
+    .test(check(BAD_CODE, (code) => CODE.test(code))),
+});

@@ -1,0 +1,97 @@
+import { array, number, string } from 'yup';
+import { USERNAME_LENGTH } from '../limits.js';
+import { problem } from '../problems.js';
+import { charCount, withAsciiDigits, withoutInvisibles } from '../text.js';
+import { toInstant } from '../time.js';
+import { cleanUsername, isUsername } from '../usernames.js';
+
+// The building blocks of every input. Each failure's message is a problem, not a sentence.
+
+export const REQUIRED = problem('required');
+const INVALID = problem('invalid');
+
+const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const ISO_INSTANT = /^(2\d{3}-\d\d-\d\d)T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+// Control characters other than a tab or new line, and halves of a surrogate pair.
+const UNSTORABLE = /[^\P{Cc}\t\n]|\p{Cs}/u;
+
+export const isId = (text) => UUID.test(text);
+
+/** A check that leaves a missing value to `required`. */
+export const check = (message, passes) => ({
+  name: message.code,
+  message,
+  skipAbsent: true,
+  test: (value) => value === '' || passes(value),
+});
+
+/** A string, cleaned. yup alone would turn `true` and `12` into text. */
+export const cleaned = (clean) =>
+  string()
+    .transform((_, sent) => (typeof sent === 'string' ? clean(sent) : sent))
+    .typeError(INVALID)
+    .nonNullable(REQUIRED);
+
+/** Text in any script, kept as typed but for its outer spaces. Blank becomes null. */
+export function text(max, { multiline = false } = {}) {
+  const clean = (typed) => {
+    const value = typed.replace(/\r\n?|\n/g, multiline ? '\n' : ' ').trim();
+    return withoutInvisibles(value).trim() ? value : null;
+  };
+  return cleaned(clean)
+    .nullable()
+    .test(check(problem('too_long', { max }), (value) => charCount(value) <= max))
+    .test(check(problem('bad_characters'), (value) => !UNSTORABLE.test(value)))
+    .meta({ maxLength: max });
+}
+
+export const choice = (choices) =>
+  cleaned((value) => value).oneOf(
+    choices,
+    problem('not_a_choice', { choices: choices.join(', ') }),
+  );
+
+export const choices = (options) =>
+  array(choice(options).required(REQUIRED))
+    .transform((_, sent) => (Array.isArray(sent) ? Array.from(new Set(sent)) : sent))
+    .typeError(INVALID)
+    .min(1, problem('pick_one'));
+
+export const id = () => cleaned((value) => value.toLowerCase() || null).test(check(INVALID, isId));
+
+/** A whole number, sent as one or typed in any script's digits. */
+export function whole(min, max, message = problem('not_in_range', { min, max })) {
+  const read = (typed) => {
+    const digits = withAsciiDigits(typed).trim();
+    return digits === '' ? undefined : /^\d+$/.test(digits) ? Number(digits) : NaN;
+  };
+  return number()
+    .transform((_, sent) => (typeof sent === 'string' ? read(sent) : sent))
+    .typeError(message)
+    .nonNullable(REQUIRED)
+    .integer(message)
+    .min(min, message)
+    .max(max, message);
+}
+
+export const MAX_INTEGER = 2 ** 31 - 1;
+export const cityId = () => whole(1, MAX_INTEGER, problem('unknown_city'));
+
+export const flag = () => choice(['true', 'false']);
+
+function isInstant(value) {
+  const date = ISO_INSTANT.exec(value)?.[1];
+  // Date.parse rolls 30 February over into March.
+  return Boolean(date) && !Number.isNaN(Date.parse(value)) && toInstant(date).startsWith(date);
+}
+
+/** An ISO 8601 instant with its offset, in the one spelling that `time.js` relies on. */
+export const instant = () =>
+  cleaned((value) => (isInstant(value) ? toInstant(value) : value || null))
+    .test(check(problem('bad_instant'), isInstant))
+    .meta({ format: 'date-time' });
+
+export const username = () =>
+  cleaned((value) => cleanUsername(value) || null).test(
+    check(problem('bad_username', USERNAME_LENGTH), isUsername),
+  );

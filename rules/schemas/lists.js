@@ -1,0 +1,8 @@
+import { object } from 'yup';
+import { MAX_LENGTH, MAX_PAGE_SIZE, PAGE_SIZE } from '../limits.js';
+import { text, whole } from './fields.js';
+
+export const pageQuery = object({
+  cursor: text(MAX_LENGTH.pasted),
+  limit: whole(1, MAX_PAGE_SIZE).default(PAGE_SIZE),
+});

@@ -1,0 +1,26 @@
+import { object } from 'yup';
+import { MAX_LENGTH } from '../limits.js';
+import { problem } from '../problems.js';
+import { TEAM_ROLES } from '../roster.js';
+import { SKILLS, SPORTS } from '../sports.js';
+import { REQUIRED, choice, cityId, flag, text, username } from './fields.js';
+import { pageQuery } from './lists.js';
+
+export const teamSchema = object({
+  name: text(MAX_LENGTH.name).required(REQUIRED),
+  username: username().required(REQUIRED),
+  sport: choice(SPORTS).required(REQUIRED),
+  skill: choice(SKILLS).required(REQUIRED),
+  cityId: cityId().required(problem('unknown_city')),
+  description: text(MAX_LENGTH.description, { multiline: true }),
+});
+
+export const teamChangesSchema = teamSchema.partial();
+
+export const teamListQuery = pageQuery.shape({ mine: flag() });
+
+export const lookUpSchema = object({ username: text(MAX_LENGTH.pasted).required(REQUIRED) });
+
+export const joinSchema = lookUpSchema.shape({ note: text(MAX_LENGTH.note) });
+
+export const roleSchema = object({ role: choice(TEAM_ROLES).required(REQUIRED) });

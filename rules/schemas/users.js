@@ -1,0 +1,18 @@
+import { object } from 'yup';
+import { MAX_LENGTH } from '../limits.js';
+import { problem } from '../problems.js';
+import { SKILLS, SPORTS } from '../sports.js';
+import { REQUIRED, choice, choices, cityId, text, username } from './fields.js';
+
+export const USER_ROLES = ['player', 'owner'];
+
+export const profileSchema = object({
+  displayName: text(MAX_LENGTH.name).required(REQUIRED),
+  username: username().required(REQUIRED),
+  role: choice(USER_ROLES).required(REQUIRED),
+  cityId: cityId().required(problem('unknown_city')),
+  sports: choices(SPORTS).required(problem('pick_one')),
+  skill: choice(SKILLS).required(REQUIRED),
+});
+
+export const usernameSchema = object({ username: username().required(REQUIRED) });

@@ -1,0 +1,25 @@
+import { SIGN_IN } from './limits.js';
+import { problem } from './problems.js';
+import { DAY, HOUR, MINUTE, SECOND, minus, msBetween, plus } from './time.js';
+
+/** Each cap allows `max` attempts that share its `by` field within any `window`. */
+export const SIGN_IN_CAPS = {
+  sent: [
+    { by: 'contactHash', max: 10, window: DAY, code: 'too_many_codes' },
+    { by: 'contactHash', max: 1, window: SIGN_IN.resendWait, code: 'resend_too_soon' },
+    { by: 'addressHash', max: 240, window: HOUR, code: 'network_busy' },
+    { by: 'channel', only: 'sms', max: 600, window: HOUR, code: 'sms_busy' },
+  ],
+  wrong: [
+    { by: 'contactHash', max: 20, window: DAY, code: 'too_many_tries' },
+    { by: 'contactHash', max: 5, window: 10 * MINUTE, code: 'too_many_tries' },
+    { by: 'addressHash', max: 240, window: HOUR, code: 'network_busy' },
+  ],
+};
+
+/** `oldestCounted` is the time of the cap's `max`th latest attempt, if there are that many. */
+export function whyCapped(cap, oldestCounted, now) {
+  if (!oldestCounted || oldestCounted <= minus(now, cap.window)) return null;
+  const retryAt = plus(oldestCounted, cap.window);
+  return problem(cap.code, { retryAt, seconds: Math.ceil(msBetween(now, retryAt) / SECOND) });
+}

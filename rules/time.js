@@ -1,0 +1,30 @@
+// The build without the zone table: the server loads the table, and the app gets its one zone.
+import moment from 'moment-timezone/moment-timezone.js';
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+// An instant is always a full ISO 8601 string in UTC, so `<` and `>` order two of them.
+export const toInstant = (value) => new Date(value).toISOString();
+export const plus = (instant, ms) => toInstant(Date.parse(instant) + ms);
+export const minus = (instant, ms) => plus(instant, -ms);
+export const msBetween = (from, to) => Date.parse(to) - Date.parse(from);
+
+export const inZone = (instant, zone) => moment.tz(instant, zone);
+
+/** The instant at which the zone's clocks show this `YYYY-MM-DD` and `HH:mm`. */
+export const fromWallClock = (date, time, zone) =>
+  moment.tz(`${date} ${time}`, 'YYYY-MM-DD HH:mm', zone).toISOString();
+
+export function toWallClock(instant, zone) {
+  const local = inZone(instant, zone);
+  return { date: local.format('YYYY-MM-DD'), time: local.format('HH:mm') };
+}
+
+/** The end of a wait that began at `since`, rounded up to the minute, or null once it is over. */
+export function waitEndsAt(since, wait, now) {
+  if (!since || plus(since, wait) <= now) return null;
+  return toInstant(Math.ceil((Date.parse(since) + wait) / MINUTE) * MINUTE);
+}
