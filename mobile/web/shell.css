@@ -1,0 +1,24 @@
+html,
+body {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  background: #000;
+  color: #fff;
+}
+
+#root {
+  display: flex;
+  height: 100%;
+}
+
+/* On a wide window the app is a phone-wide column. The transform keeps sheets and dialogs, which are
+   fixed to the body, inside it. */
+@media (min-width: 600px) {
+  body {
+    width: 480px;
+    margin: 0 auto;
+    outline: 1px solid rgb(255 255 255 / 7%);
+    transform: translateX(0);
+  }
+}
