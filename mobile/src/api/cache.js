@@ -1,0 +1,62 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { DAY } from '#rules/time.js';
+import { isGone } from './errors';
+
+// Raise this when a reply changes shape, so that no screen meets an older build's copy.
+const CACHE_VERSION = '1';
+const KEEP_FOR = 30 * DAY;
+
+export const createQueryClient = () =>
+  new QueryClient({
+    defaultOptions: {
+      // Only a dropped connection is tried again unasked: a timeout has had its 15 seconds.
+      queries: { gcTime: Infinity, retry: (tries, { code }) => tries < 1 && code === 'network' },
+      // Left to itself, React Query holds a write made offline and fires it later.
+      mutations: { gcTime: Infinity, networkMode: 'always' },
+    },
+  });
+
+// By default a failed refetch would drop the copy that offline reading depends on.
+const isWorthKeeping = ({ state, meta }) =>
+  state.data != null &&
+  meta?.persist !== false &&
+  !isGone(state.error) &&
+  Date.now() - state.dataUpdatedAt < KEEP_FOR;
+
+/** A kept copy comes back as good data that is due for a refetch. */
+function asRestored({ clientState, ...saved }) {
+  const settled = { status: 'success', error: null, fetchFailureReason: null, isInvalidated: true };
+  const queries = clientState.queries.map((query) => ({
+    ...query,
+    state: { ...query.state, ...settled },
+  }));
+  return { ...saved, clientState: { ...clientState, queries } };
+}
+
+/** Fills the client from storage and keeps the two in step. Resolves to a function that stops. */
+export async function persistCache(queryClient, storage) {
+  const [unsubscribe, restored] = persistQueryClient({
+    queryClient,
+    persister: createAsyncStoragePersister({
+      key: 'cache',
+      storage: { getItem: storage.read, setItem: storage.write, removeItem: storage.remove },
+      serialize: asRestored,
+      deserialize: (saved) => saved,
+    }),
+    buster: CACHE_VERSION,
+    maxAge: KEEP_FOR,
+    dehydrateOptions: {
+      shouldDehydrateQuery: isWorthKeeping,
+      shouldDehydrateMutation: () => false,
+    },
+  });
+  // An unreadable copy has been removed by now, and the app starts without it.
+  await Promise.allSettled([restored]);
+  return () => {
+    unsubscribe();
+    storage.close();
+    queryClient.clear();
+  };
+}

@@ -1,0 +1,66 @@
+import { useSyncExternalStore } from 'react';
+import { jwtDecode } from 'jwt-decode';
+import { clearToken, readToken, saveToken } from '../services/tokenStore';
+import { createQueryClient, persistCache } from './cache';
+import { keys } from './keys';
+import { openAccountStorage, wipeAccounts } from './storage';
+
+// An `account` is one signed-in stretch, with a cache and storage of its own. A reply that comes
+// late can reach only the account that asked for it.
+let session = { account: null, expired: false };
+const listeners = new Set();
+
+function publish(next) {
+  session.account?.close();
+  session = { account: null, expired: false, ...next };
+  listeners.forEach((listener) => listener());
+}
+
+function subscribe(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+async function openAccount(token) {
+  const id = jwtDecode(token).sub;
+  const storage = openAccountStorage(id);
+  const queryClient = createQueryClient();
+  return { id, token, storage, queryClient, close: await persistCache(queryClient, storage) };
+}
+
+export const currentAccount = () => session.account;
+
+/** `{account, expired}`. `expired` says that the server ended the last session, not the user. */
+export const useSession = () => useSyncExternalStore(subscribe, () => session);
+
+/** `{read, write, remove}` for drafts and the like. Sign-out wipes it. */
+export const useAccountStorage = () => useSession().account?.storage;
+
+/** Carries on with the stored token, without the network. */
+export async function resumeSession() {
+  const token = await readToken();
+  if (token) publish({ account: await openAccount(token) });
+  else await wipeAccounts();
+}
+
+/** Lets go of the session in memory, and leaves what is stored for the next start. */
+export const suspendSession = () => publish();
+
+export async function beginSession({ token, user }) {
+  await wipeAccounts();
+  await saveToken(token);
+  const account = await openAccount(token);
+  account.queryClient.setQueryData(keys.me, user);
+  publish({ account });
+}
+
+export async function replaceToken(account, token) {
+  if (account !== session.account) return;
+  account.token = token;
+  await saveToken(token);
+}
+
+export async function endSession({ expired = false } = {}) {
+  publish({ expired });
+  await Promise.all([clearToken(), wipeAccounts()]);
+}

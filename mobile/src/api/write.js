@@ -1,0 +1,57 @@
+import { useRef, useState } from 'react';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { request } from './client';
+import { isRetryable } from './errors';
+import { currentAccount } from './session';
+
+// The server keeps keys per user, so they need to be unique but not secret.
+const newKey = () => [Date.now(), Math.random(), Math.random()].map((n) => n.toString(36)).join('');
+
+/**
+ * A mutation that is sent now or fails now.
+ * - `send(input)` gives the axios request: `{method, url, data?, params?}`.
+ * - `creates` adds an Idempotency-Key, which stays the same until that content has succeeded.
+ * - `stores(reply, input)` gives the query key that the reply belongs under.
+ * - `refreshes` lists the query keys to invalidate, or is a function of `input` that does.
+ * Other options are React Query's.
+ */
+export function useWrite({ send, creates, stores, refreshes = [], ...options }) {
+  const queryClient = useQueryClient();
+  const [account] = useState(currentAccount);
+  const unsettledKeys = useRef(new Map());
+
+  async function sendOnce(config) {
+    const content = JSON.stringify([config.url, config.data]);
+    const key = unsettledKeys.current.get(content) ?? newKey();
+    unsettledKeys.current.set(content, key);
+    const reply = await request({ ...config, headers: { 'Idempotency-Key': key } }, account);
+    unsettledKeys.current.delete(content);
+    return reply;
+  }
+
+  function refresh(input) {
+    for (const queryKey of Array.isArray(refreshes) ? refreshes : refreshes(input)) {
+      queryClient.invalidateQueries({ queryKey });
+    }
+  }
+
+  async function mutationFn(input) {
+    try {
+      const reply = await (creates ? sendOnce(send(input)) : request(send(input), account));
+      if (stores) {
+        // A read that began before the write would put the older state back.
+        await queryClient.cancelQueries({ queryKey: stores(reply, input), exact: true });
+        queryClient.setQueryData(stores(reply, input), reply);
+      }
+      refresh(input);
+      return reply;
+    } catch (error) {
+      // A refusal often means that the screen was out of date.
+      if (!isRetryable(error)) refresh(input);
+      throw error;
+    }
+  }
+
+  const write = useMutation({ mutationFn, ...options });
+  return { ...write, retry: () => write.mutate(write.variables) };
+}

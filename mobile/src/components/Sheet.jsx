@@ -1,0 +1,97 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, sizes, space } from '../theme/tokens';
+import { driver } from '../utils/motion';
+import { ConfirmOutlet } from './Confirm';
+import { IconButton } from './IconButton';
+import { KeyboardAvoider } from './KeyboardScroll';
+import { Text } from './Text';
+
+/**
+ * A panel over the bottom of the screen, whose children exist only while it is `visible`. It
+ * scrolls them, unless `fill` gives them the full height for a list of their own.
+ */
+export function Sheet({ visible, ...props }) {
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ title, onClose, fill, children }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [drop] = useState(() => new Animated.Value(sizes.capsule));
+  useEffect(() => {
+    const rise = Animated.timing(drop, { toValue: 0, duration: 160, ...driver });
+    rise.start();
+    return rise.stop;
+  }, [drop]);
+
+  const placing = { paddingBottom: insets.bottom, transform: [{ translateY: drop }] };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoider style={styles.scrim}>
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={[styles.outside, { minHeight: insets.top + space.huge }]}
+        />
+        <Animated.View style={[styles.panel, fill && styles.tall, placing]}>
+          <View style={styles.handle} />
+          <View style={styles.top}>
+            <Text variant="heading" level={2} style={styles.grow}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+          {fill ? (
+            <View style={[styles.content, styles.list]}>{children}</View>
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+        </Animated.View>
+      </KeyboardAvoider>
+      <ConfirmOutlet />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  outside: { flexGrow: 1 },
+  panel: {
+    width: '100%',
+    maxWidth: sizes.sheet,
+    flexShrink: 1,
+    alignSelf: 'center',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.sheet,
+  },
+  tall: { height: '88%' },
+  handle: {
+    ...sizes.handle,
+    alignSelf: 'center',
+    marginTop: space.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.fieldLine,
+  },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.xl,
+    paddingTop: space.xs,
+  },
+  grow: { flex: 1 },
+  content: { gap: space.lg, padding: space.xl, paddingTop: space.md },
+  list: { flex: 1, gap: space.sm, paddingBottom: 0 },
+});

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { signOut } from '../../../api/client';
+import { Card } from '../../../components/Card';
+import { useConfirm } from '../../../components/Confirm';
+import { Header } from '../../../components/Header';
+import { Icon } from '../../../components/Icon';
+import { Page } from '../../../components/Page';
+import { Row } from '../../../components/Row';
+import { colors, sizes } from '../../../theme/tokens';
+import { ProfileCard } from '../components/ProfileCard';
+import { useMe } from '../queries';
+
+const GEONAMES_URL = 'https://www.geonames.org/';
+
+export function Settings({ navigation }) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const confirm = useConfirm();
+
+  async function askToSignOut() {
+    const agreed = await confirm({
+      title: t('profile.signOutTitle'),
+      message: t('profile.signOutMessage'),
+      confirmTitle: t('profile.signOut'),
+      danger: true,
+    });
+    if (agreed) await signOut();
+  }
+
+  return (
+    <Page header={<Header back title={t('profile.settings')} />}>
+      <ProfileCard user={me} />
+      <Card variant="rows">
+        <Row
+          icon="account-edit-outline"
+          label={t('profile.edit')}
+          title={t('profile.edit')}
+          subtitle={t('profile.editHint')}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+        <Row
+          icon="logout"
+          tone="error"
+          title={t('profile.signOut')}
+          trailing={null}
+          onPress={askToSignOut}
+        />
+      </Card>
+      <Card variant="rows">
+        <Row
+          role="link"
+          icon="earth"
+          tone="neutral"
+          title={t('profile.placesCredit')}
+          subtitle={t('profile.placesLicence')}
+          trailing={<Icon name="open-in-new" size={sizes.icon.sm} color={colors.muted} />}
+          onPress={() => Linking.openURL(GEONAMES_URL)}
+        />
+      </Card>
+    </Page>
+  );
+}

@@ -1,0 +1,25 @@
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { initI18n } from '#rules/i18n.js';
+import { getZone } from '../utils/clock';
+import { auth } from './en/auth';
+import { common } from './en/common';
+import { places } from './en/places';
+import { profile } from './en/profile';
+
+// One file for each feature, beside the rules' own `problems`, `terms` and `notices`.
+const text = {
+  auth,
+  common,
+  places,
+  profile,
+};
+
+export const i18n = initI18n(createInstance().use(initReactI18next), {
+  getZone,
+  text,
+  saveMissing: true,
+  // Tests fail on any console error.
+  missingKeyHandler: (_languages, _namespace, key) => console.error(`No text for "${key}"`),
+});

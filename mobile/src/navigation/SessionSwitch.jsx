@@ -1,0 +1,49 @@
+import { useEffect, useRef, useState } from 'react';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { createQueryClient } from '../api/cache';
+import { useConfig } from '../api/deployment';
+import { useSession } from '../api/session';
+import { ConfirmProvider } from '../components/Confirm';
+import { Header } from '../components/Header';
+import { Page } from '../components/Page';
+import { NoData } from '../components/QueryState';
+import { SignIn } from '../features/auth/screens/SignIn';
+import { useMeQuery } from '../features/profile/queries';
+import { ProfileSetup } from '../features/profile/screens/ProfileSetup';
+import { SignedIn } from './SignedIn';
+import { forgetWaitingLink } from './waitingLink';
+
+/** Sign-in and Profile Setup stand outside the navigator, so a link waits untouched behind them. */
+export function SessionSwitch() {
+  const { account, expired } = useSession();
+  const [signedOutClient] = useState(createQueryClient);
+
+  // Whoever signs in after a sign-out starts at the beginning.
+  const wasSignedIn = useRef(false);
+  useEffect(() => {
+    if (wasSignedIn.current && !account && !expired) forgetWaitingLink();
+    wasSignedIn.current = Boolean(account);
+  }, [account, expired]);
+
+  return (
+    <QueryClientProvider key={account?.id} client={account?.queryClient ?? signedOutClient}>
+      <ConfirmProvider>{account ? <ProfileSwitch /> : <SignIn />}</ConfirmProvider>
+    </QueryClientProvider>
+  );
+}
+
+function ProfileSwitch() {
+  const { t } = useTranslation();
+  const config = useConfig();
+  const me = useMeQuery();
+  const awaited = [config, me].find((query) => query.data === undefined);
+  if (awaited) {
+    return (
+      <Page header={<Header title={t('terms.appName')} />}>
+        <NoData query={awaited} />
+      </Page>
+    );
+  }
+  return me.data ? <SignedIn /> : <ProfileSetup />;
+}

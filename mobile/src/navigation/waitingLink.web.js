@@ -1,0 +1,9 @@
+// In a browser the link waits in the address bar, which React Navigation reads when it mounts.
+
+export const LINK_ROOT = 'app';
+
+export const watchLinks = () => undefined;
+
+export const getWaitingLink = () => window.location.href;
+
+export const forgetWaitingLink = () => window.history.replaceState(null, '', `/${LINK_ROOT}/`);
