@@ -1,5 +1,5 @@
 // Installs and builds what is missing, without starting the server.
 import { ensurePackages, ensureWebApp } from './setup.js';
 
-ensurePackages();
-ensureWebApp();
+await ensurePackages();
+await ensureWebApp();

@@ -1,6 +1,7 @@
 // The set-up steps behind every npm script. They run before the install, so they use only Node's own modules.
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { createHash } from 'node:crypto';
+import { once } from 'node:events';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -31,10 +32,20 @@ function stop(message) {
 }
 
 /** Runs npm in the open, and says whether it succeeded. */
-export function npm(args, env = {}) {
+export async function npm(args, env = {}) {
   // On Windows npm is a batch file, which only a shell can start.
   const options = { cwd: ROOT, env: { ...process.env, ...env }, stdio: 'inherit', shell: true };
-  return spawnSync(`npm ${args}`, options).status === 0;
+  const [status] = await once(spawn(`npm ${args}`, options), 'exit');
+  return status === 0;
+}
+
+// npm is silent while it compiles SQLite, which looks like a hang.
+function withProgress(work) {
+  const started = Date.now();
+  const report = () =>
+    console.log(`  Still working (${Math.round((Date.now() - started) / 1000)} s)`);
+  const timer = setInterval(report, 15_000);
+  return work.finally(() => clearInterval(timer));
 }
 
 function checkNode() {
@@ -53,7 +64,7 @@ function matchesLockFile() {
   );
 }
 
-export function ensurePackages() {
+export async function ensurePackages() {
   checkNode();
   const isFirst = !existsSync(at(INSTALL_RECORD));
   if (!isFirst && matchesLockFile()) return;
@@ -62,7 +73,8 @@ export function ensurePackages() {
   );
   const install = isFirst ? 'ci' : 'install --no-save';
   // The build tools are dev dependencies, which NODE_ENV=production would leave out.
-  if (!npm(`${install} --include=dev --no-audit --no-fund --loglevel=error`)) {
+  const command = `${install} --include=dev --no-audit --no-fund --loglevel=error`;
+  if (!(await withProgress(npm(command)))) {
     stop('The install failed. The lines above say why.');
   }
 }
@@ -83,13 +95,13 @@ function hashSources(entries, hash = createHash('sha256')) {
   return hash;
 }
 
-export function ensureWebApp() {
+export async function ensureWebApp() {
   // The stamp sits in the build's folder, so whatever empties that folder also asks for a new build.
   const stamp = at('mobile/dist/.sources');
   const sources = hashSources(WEB_SOURCES).digest('hex');
   if (readStamp(stamp) === sources) return;
   console.log('Building the web app.');
-  if (!npm('run --silent build:web -- --logLevel warn', { NODE_ENV: 'production' })) {
+  if (!(await npm('run --silent build:web -- --logLevel warn', { NODE_ENV: 'production' }))) {
     stop('The web build failed. The lines above say why.');
   }
   writeFileSync(stamp, sources);
