@@ -26,5 +26,7 @@ export default defineConfig({
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: 2000,
     reportCompressedSize: false,
+    // React Native libraries, such as the QR code's, publish JSX in .js files.
+    rolldownOptions: { moduleTypes: { '.js': 'jsx' } },
   },
 });
