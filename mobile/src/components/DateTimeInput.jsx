@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
   field: {
     alignSelf: 'stretch',
     flexGrow: 1,
+    flexShrink: 1,
     minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',
