@@ -1,4 +1,4 @@
-import { CORRECTION_WINDOW } from './limits.js';
+import { CORRECTION_WINDOW, MIN_RATINGS } from './limits.js';
 import { problem } from './problems.js';
 import { DAY, plus } from './time.js';
 
@@ -32,3 +32,7 @@ export function outcomeFor(match, teamId) {
   if (match.homeScore === match.awayScore) return 'drawn';
   return match.homeScore > match.awayScore === (teamId === match.homeTeamId) ? 'won' : 'lost';
 }
+
+/** The mean of the ratings received, from 1 Easy to 3 Hard. Null until there are enough to show. */
+export const fairPlayScore = ({ ratingsTotal, ratingsCount }) =>
+  ratingsCount < MIN_RATINGS ? null : ratingsTotal / ratingsCount;

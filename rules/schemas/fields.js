@@ -79,7 +79,7 @@ export const cityId = () => whole(1, MAX_INTEGER, problem('unknown_city'));
 
 export const flag = () => choice(['true', 'false']);
 
-function isInstant(value) {
+export function isInstant(value) {
   const date = ISO_INSTANT.exec(value)?.[1];
   // Date.parse rolls 30 February over into March.
   return Boolean(date) && !Number.isNaN(Date.parse(value)) && toInstant(date).startsWith(date);

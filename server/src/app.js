@@ -1,0 +1,60 @@
+import Fastify, { LogController } from 'fastify';
+import { MAX_BODY_BYTES } from '#rules/limits.js';
+import { createIdentify } from './features/auth/sessions.js';
+import { authRoutes } from './features/auth/routes.js';
+import { challengeRoutes } from './features/challenges/routes.js';
+import { attachSockets } from './features/delivery/sockets.js';
+import { homeRoutes } from './features/home/routes.js';
+import { matchRoutes } from './features/matches/routes.js';
+import { noticeRoutes } from './features/notices/routes.js';
+import { placeRoutes } from './features/places/routes.js';
+import { rosterRoutes } from './features/rosters/routes.js';
+import { statusRoutes } from './features/status/routes.js';
+import { teamRoutes } from './features/teams/routes.js';
+import { userRoutes } from './features/users/routes.js';
+import { createErrorHandler, notFoundHandler } from './http/errors.js';
+import { addGuards } from './http/guards.js';
+import { addHeaders } from './http/headers.js';
+import { addInputChecks } from './http/input.js';
+import { addOpenApi } from './http/openapi.js';
+import { addWebApp } from './http/web-app.js';
+
+const FEATURES = [
+  statusRoutes,
+  placeRoutes,
+  noticeRoutes,
+  userRoutes,
+  authRoutes,
+  matchRoutes,
+  challengeRoutes,
+  teamRoutes,
+  rosterRoutes,
+  homeRoutes,
+];
+
+/** Builds the API, the sockets and the web app on one Fastify instance, without listening. */
+export async function buildApp(context) {
+  const handleError = createErrorHandler(context);
+  const hops = context.config.trustProxy;
+  const app = Fastify({
+    loggerInstance: context.log,
+    // Addresses hold usernames and search terms, so only faults are logged.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: hops > 0 && ((address, hop) => hop < hops),
+    frameworkErrors: handleError,
+    return503OnClosing: false,
+  });
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(notFoundHandler);
+
+  const identify = createIdentify(context);
+  addInputChecks(app);
+  await addHeaders(app);
+  await addGuards(app, context, identify);
+  await addOpenApi(app);
+  await addWebApp(app, context);
+  for (const addRoutes of FEATURES) await addRoutes(app, context);
+  attachSockets(app, context, identify);
+  return app;
+}

@@ -1,0 +1,74 @@
+import path from 'node:path';
+import { isSupportedCountry } from 'libphonenumber-js/max';
+import moment from 'moment-timezone';
+
+/** A fault that the operator can put right. Its message is the one line that they see. */
+export class SetupError extends Error {}
+
+const isUrl = (schemes) => (value) =>
+  URL.canParse(value) && schemes.includes(new URL(value).protocol.slice(0, -1));
+const isWhole = (min, max) => (value) => /^\d+$/.test(value) && value >= min && value <= max;
+
+// What each setting must be. A bad value is never echoed, as a URL may hold a password.
+const CHECKS = {
+  PORT: [isWhole(0, 65535), 'a port number from 0 to 65535'],
+  PUBLIC_URL: [
+    (value) => isUrl(['http', 'https'])(value) && new URL(value).pathname === '/',
+    'an http or https address with no path',
+  ],
+  DATABASE_URL: [(value) => /^postgres(ql)?:\/\//.test(value), 'a postgres:// address'],
+  COUNTRY: [(value) => isSupportedCountry(value.toUpperCase()), 'a country code such as NP'],
+  TIME_ZONE: [(value) => moment.tz.zone(value), 'a zone name such as Asia/Kathmandu'],
+  SMTP_URL: [isUrl(['smtp', 'smtps']), 'an smtp:// or smtps:// address'],
+  MAIL_FROM: [(value) => value.includes('@'), 'an e-mail address'],
+  SMS_URL: [isUrl(['http', 'https']), 'the http or https address of Kannel’s sendsms'],
+  SMS_NOTICES: [(value) => ['true', 'false'].includes(value), 'true or false'],
+  TRUST_PROXY: [isWhole(0, 10), 'the number of proxies in front, from 0 to 10'],
+  RATE_LIMIT: [isWhole(1, 1e9), 'a number of requests a minute, at least 1'],
+};
+
+function onlyZoneOf(country) {
+  const zones = moment.tz.zonesForCountry(country) ?? [];
+  // The table also lists neighbours' zones that keep the same time, such as Berlin and Zurich.
+  const own = zones.filter((zone) => moment.tz.zone(zone).countries().length === 1);
+  const rules = new Set(zones.map((zone) => upcomingOffsets(moment.tz.zone(zone))));
+  if (rules.size === 1) return own[0] ?? zones[0];
+  throw new SetupError(`Set TIME_ZONE, since ${country} has no single one (${zones.join(', ')}).`);
+}
+
+const upcomingOffsets = (zone) =>
+  [0, 3, 6, 9].map((months) => zone.utcOffset(moment().add(months, 'months'))).join();
+
+/** Reads and checks the environment's settings. An empty one counts as not set. */
+export function readConfig(source) {
+  const env = Object.fromEntries(
+    Object.entries(source)
+      .map(([name, value]) => [name, String(value ?? '').trim()])
+      .filter(([, value]) => value),
+  );
+  for (const [name, [passes, expected]] of Object.entries(CHECKS)) {
+    if (env[name] && !passes(env[name])) throw new SetupError(`${name} must be ${expected}.`);
+  }
+  if (env.SMTP_URL && !env.MAIL_FROM) throw new SetupError('SMTP_URL needs MAIL_FROM as well.');
+  if (env.SMS_NOTICES === 'true' && !env.SMS_URL) {
+    throw new SetupError('SMS_NOTICES needs SMS_URL as well.');
+  }
+
+  const country = env.COUNTRY?.toUpperCase() ?? 'NP';
+  return {
+    host: env.HOST ?? '127.0.0.1',
+    port: Number(env.PORT ?? 3000),
+    publicUrl: env.PUBLIC_URL && new URL(env.PUBLIC_URL).origin,
+    sqliteFile: path.resolve(env.DATA_DIR ?? 'data', 'database.sqlite'),
+    databaseUrl: env.DATABASE_URL,
+    webDir: path.resolve(env.WEB_DIR ?? path.join(import.meta.dirname, '../../mobile/dist')),
+    country,
+    timeZone: env.TIME_ZONE ? moment.tz.zone(env.TIME_ZONE).name : onlyZoneOf(country),
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.MAIL_FROM,
+    smsUrl: env.SMS_URL,
+    smsNotices: env.SMS_NOTICES === 'true',
+    trustProxy: Number(env.TRUST_PROXY ?? 0),
+    rateLimit: Number(env.RATE_LIMIT ?? 600),
+  };
+}

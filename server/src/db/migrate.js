@@ -1,0 +1,36 @@
+import { SetupError } from '../config.js';
+import { engineOf } from './database.js';
+import * as accounts from './migrations/001-accounts.js';
+import * as teams from './migrations/002-teams.js';
+import * as matches from './migrations/003-matches.js';
+import * as notices from './migrations/004-notices.js';
+
+// A released migration never changes. Add the next one at the end.
+const MIGRATIONS = {
+  '001-accounts': accounts,
+  '002-teams': teams,
+  '003-matches': matches,
+  '004-notices': notices,
+};
+
+const migrationSource = {
+  getMigrations: async () => Object.keys(MIGRATIONS),
+  getMigrationName: (name) => name,
+  getMigration: async (name) => ({
+    up: MIGRATIONS[name].up,
+    down: () => Promise.reject(new Error('Restore a backup to go back to an earlier release.')),
+  }),
+};
+
+/** One transaction covers it all, so a kill changes nothing and two servers can start at once. */
+export const migrate = (db) =>
+  db.transaction(async (trx) => {
+    await engineOf(db).lockName(trx, 'migrate');
+    if (await trx.schema.hasTable('knex_migrations')) {
+      const applied = await trx('knex_migrations').pluck('name');
+      if (applied.some((name) => !MIGRATIONS[name])) {
+        throw new SetupError('This database was made by a newer release. Upgrade to open it.');
+      }
+    }
+    await trx.migrate.latest({ migrationSource, disableTransactions: true });
+  });

@@ -1,0 +1,31 @@
+import pg from 'pg';
+
+const { INT8, DATE, TIMESTAMPTZ } = pg.types.builtins;
+const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
+
+// The same values that SQLite gives: counts as numbers, instants and dates as ISO strings.
+const types = new pg.TypeOverrides();
+types.setTypeParser(INT8, Number);
+types.setTypeParser(DATE, (date) => date);
+types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+
+const DEADLOCK = '40P01';
+// Connection faults, a full disk or too many clients, and a server that is stopping or starting.
+const UNAVAILABLE = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|ENOENT)/;
+
+export const postgres = {
+  options: ({ databaseUrl }) => ({
+    client: 'pg',
+    connection: { connectionString: databaseUrl, types, connectionTimeoutMillis: 5000 },
+    pool: { min: 0, max: 10 },
+  }),
+  // NO KEY leaves foreign keys free to point at a locked row; a full lock deadlocks through them.
+  lockRows: (db, table, ids) =>
+    db(table).select('id').whereIn('id', ids).orderBy('id').forNoKeyUpdate(),
+  lockName: (db, name) => db.raw('select pg_advisory_xact_lock(hashtext(?))', [name]),
+  isRetryable: (error) => error.code === DEADLOCK,
+  isUnavailable: (error) =>
+    UNAVAILABLE.test(error.code) || /connection (terminated|error)/i.test(error.message),
+  // Byte order, as on SQLite, whatever the database's locale.
+  keyType: 'text collate "C"',
+};

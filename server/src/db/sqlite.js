@@ -1,0 +1,57 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import BaseClient from 'knex/lib/dialects/better-sqlite3/index.js';
+
+const MAX_STATEMENTS = 500;
+
+/** Knex prepares a statement afresh for every query, which costs more than running most of them. */
+function reuseStatements(connection) {
+  const statements = new Map();
+  const prepare = connection.prepare.bind(connection);
+  connection.prepare = (sql) => {
+    if (/^pragma/i.test(sql)) return prepare(sql);
+    if (statements.size >= MAX_STATEMENTS) statements.clear();
+    if (!statements.has(sql)) statements.set(sql, prepare(sql));
+    return statements.get(sql);
+  };
+}
+
+class SqliteClient extends BaseClient {
+  async acquireRawConnection() {
+    const connection = await super.acquireRawConnection();
+    connection.pragma('journal_mode = WAL');
+    connection.pragma('synchronous = FULL');
+    connection.pragma('foreign_keys = ON');
+    connection.pragma('secure_delete = ON');
+    reuseStatements(connection);
+    return connection;
+  }
+
+  // Takes the write lock up front. A deferred transaction fails at its first write, without
+  // waiting, if a command-line job has written since its first read.
+  _query(connection, query) {
+    if (query.sql === 'BEGIN;') query.sql = 'BEGIN IMMEDIATE;';
+    return super._query(connection, query);
+  }
+}
+
+/** One connection serves the process, so transactions run one at a time and need no row locks. */
+export const sqlite = {
+  options({ sqliteFile }) {
+    // The file holds the signing keys and everyone's contacts.
+    if (sqliteFile !== ':memory:') {
+      mkdirSync(path.dirname(sqliteFile), { recursive: true, mode: 0o700 });
+    }
+    return {
+      client: SqliteClient,
+      connection: { filename: sqliteFile },
+      useNullAsDefault: true,
+      pool: { min: 1, max: 1 },
+    };
+  },
+  lockRows: async () => {},
+  lockName: async () => {},
+  isRetryable: () => false,
+  isUnavailable: (error) => /^SQLITE_(BUSY|FULL|IOERR|CANTOPEN|READONLY)/.test(error.code),
+  keyType: 'text',
+};

@@ -1,0 +1,64 @@
+import { engineOf } from './database.js';
+
+const ATTEMPTS = 3;
+
+// Everyone locks in this order, so two actions can wait for each other only in one direction.
+const LOCK_ORDER = ['name', 'users', 'teams', 'grounds', 'conversations'];
+
+/** What an action works with: one transaction, who is acting, and the time. */
+class Work {
+  #clock;
+  #lockRank = 0;
+  emitted = [];
+
+  constructor(db, userId, clock) {
+    this.db = db;
+    this.userId = userId;
+    this.now = clock.now();
+    this.#clock = clock;
+  }
+
+  /**
+   * Locks rows, as in `{ users: [id], teams: [a, b] }`, or a `name` for what has no row. Whatever
+   * was read before this may be stale: read it again, in a statement of its own.
+   */
+  async lock(wanted) {
+    const engine = engineOf(this.db);
+    for (const [rank, kind] of LOCK_ORDER.entries()) {
+      if (!wanted[kind]) continue;
+      if (rank < this.#lockRank) throw new Error(`Locked ${kind} out of order`);
+      this.#lockRank = rank;
+      if (kind === 'name') await engine.lockName(this.db, wanted.name);
+      else await engine.lockRows(this.db, kind, wanted[kind]);
+    }
+    // The wait may have crossed a deadline.
+    this.now = this.#clock.now();
+  }
+
+  /** Raises an event once the transaction has committed, and not at all if it fails. */
+  emit(name, payload) {
+    this.emitted.push([name, payload]);
+  }
+
+  /** Tells these users' open screens that a record is worth fetching again. */
+  changed(userIds, kind, id) {
+    this.emit('changed', { userIds, kind, id });
+  }
+}
+
+/** `transact(userId, action)` runs `action(work)` as one transaction, again after a deadlock. */
+export const createTransact = ({ db, clock, events }) =>
+  async function transact(userId, action, attempt = 1) {
+    let work;
+    let result;
+    try {
+      result = await db.transaction((trx) => action((work = new Work(trx, userId, clock))));
+    } catch (error) {
+      if (attempt < ATTEMPTS && engineOf(db).isRetryable(error)) {
+        return transact(userId, action, attempt + 1);
+      }
+      throw error;
+    }
+    for (const [name, payload] of work.emitted) events.emit(name, payload);
+    return result;
+  };

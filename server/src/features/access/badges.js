@@ -1,0 +1,27 @@
+import { maybeString, shape, string } from '../../http/shapes.js';
+
+// A badge is the little that it takes to show a team beside another.
+
+const FIELDS = ['name', 'username', 'sport', 'logoUrl'];
+
+export const badgeShape = shape({
+  id: string,
+  name: string,
+  username: string,
+  sport: string,
+  logoUrl: maybeString,
+});
+
+/** Joins the team that `column` points at, under the name `as`. */
+export const joinBadge = (query, as, column) =>
+  query
+    .join(`teams as ${as}`, `${as}.id`, column)
+    .select(FIELDS.map((field) => `${as}.${field} as ${as}_${field}`));
+
+export const readBadge = (row, as, id) => ({
+  id,
+  name: row[`${as}_name`],
+  username: row[`${as}_username`],
+  sport: row[`${as}_sport`],
+  logoUrl: row[`${as}_logoUrl`],
+});

@@ -1,0 +1,38 @@
+import { isLeader, roleOf, whyNotLead } from '#rules/roster.js';
+import { prepared } from '../../db/prepared.js';
+import { enforce, found } from '../../services/refusal.js';
+
+const teamById = prepared((db, { id }) => db('teams').where({ id }));
+const activeMembers = prepared((db, { teamId }) =>
+  db('memberships')
+    .where({ teamId, status: 'active' })
+    .orderBy(['joinedAt', 'userId'])
+    .select('userId', 'role'),
+);
+
+/** A team with its active `members`, longest-serving first, and their ids by kind. */
+export async function readTeam(db, teamId) {
+  const team = found((await teamById(db, { id: teamId }))[0]);
+  const members = await activeMembers(db, { teamId });
+  const idsOf = (people) => people.map((member) => member.userId);
+  const leaders = members.filter((member) => isLeader(member.role));
+  return { ...team, members, memberIds: idsOf(members), leaderIds: idsOf(leaders) };
+}
+
+/** Locks teams and reads them. Whatever touches a roster, answer, ready or challenge starts here. */
+export async function lockTeams(work, teamIds) {
+  await work.lock({ teams: teamIds });
+  const teams = [];
+  for (const teamId of teamIds) teams.push(await readTeam(work.db, teamId));
+  return teams;
+}
+
+export const lockTeam = async (work, teamId) => (await lockTeams(work, [teamId]))[0];
+
+export const requireLeader = (team, userId) => enforce(whyNotLead(roleOf(team.members, userId)));
+
+export const everyoneIn = (teams) => teams.flatMap((team) => team.memberIds);
+
+/** A subquery for the ids of the teams that a user is in. */
+export const teamIdsOfUser = (db, userId) =>
+  db('memberships').where({ userId, status: 'active' }).select('teamId');

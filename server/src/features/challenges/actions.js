@@ -1,0 +1,142 @@
+import { randomUUID } from 'node:crypto';
+import {
+  OPEN_STATUSES,
+  TERMS,
+  otherTeamId,
+  respondingTeamId,
+  whyNotChallenge,
+  whyNotPropose,
+  whyNotStep,
+} from '#rules/challenges.js';
+import { problem } from '#rules/problems.js';
+import { enforce, found, refuse } from '../../services/refusal.js';
+import { everyoneIn, lockTeams, readTeam, requireLeader } from '../access/members.js';
+import { scheduleMatch } from '../matches/lifecycle.js';
+import { notify } from '../notices/notify.js';
+import { openChallengesOf } from './queries.js';
+
+const readChallenge = async (db, id) => found(await db('challenges').where({ id }).first());
+
+const store = (work, { id }, changes) =>
+  work
+    .db('challenges')
+    .where({ id })
+    .update({ ...changes, updatedAt: work.now });
+
+/** Tells the leaders of `team` what the other side did. */
+async function tell(work, challenge, team, type) {
+  await notify(work, team.leaderIds, {
+    type,
+    challengeId: challenge.id,
+    teamId: team.id,
+    opponentId: otherTeamId(challenge, team.id),
+    details: { startAt: challenge.proposedAt },
+  });
+}
+
+function checkGround({ groundId }) {
+  // No ground can be listed yet, so no id names one.
+  enforce(groundId && problem('unknown_ground'), 'groundId');
+}
+
+export async function sendChallenge(work, { fromTeamId, toTeamId, ...terms }) {
+  const { db } = work;
+  const [from, to] = await lockTeams(work, [fromTeamId, toTeamId]);
+  requireLeader(from, work.userId);
+  checkGround(terms);
+
+  const pairKey = [fromTeamId, toTeamId].sort().join();
+  const open = () => db('challenges').where({ pairKey }).whereIn('status', OPEN_STATUSES);
+  // One that has lapsed would still trip the index that allows a pair a single open challenge.
+  await open().where('proposedAt', '<=', work.now).update({ status: 'expired' });
+  const hasOpen = Boolean(await open().first('id'));
+  const rejected = await db('challenges')
+    .where({ pairKey, status: 'rejected', lastActorTeamId: fromTeamId })
+    .orderBy('updatedAt', 'desc')
+    .first('updatedAt');
+  const { proposedAt } = terms;
+  const rejectedAt = rejected?.updatedAt;
+  const reason = whyNotChallenge({ from, to, proposedAt, hasOpen, rejectedAt, now: work.now });
+  enforce(reason, reason?.code === 'too_soon' && 'proposedAt');
+
+  const challenge = {
+    ...terms,
+    id: randomUUID(),
+    fromTeamId,
+    toTeamId,
+    pairKey,
+    noteBy: work.userId,
+    status: 'pending',
+    lastActorTeamId: fromTeamId,
+    version: 1,
+    createdAt: work.now,
+    updatedAt: work.now,
+  };
+  await db('challenges').insert(challenge);
+  await tell(work, challenge, to, 'challenge_received');
+  work.changed(everyoneIn([from, to]), 'challenge', challenge.id);
+  return challenge.id;
+}
+
+const STEPS = {
+  async accept(work, { challenge, teams }) {
+    await store(work, challenge, { status: 'accepted' });
+    await scheduleMatch(work, challenge, teams);
+  },
+
+  async reject(work, { challenge, proposer }) {
+    await store(work, challenge, { status: 'rejected' });
+    await tell(work, challenge, proposer, 'challenge_rejected');
+  },
+
+  async cancel(work, { challenge, responder }) {
+    await store(work, challenge, { status: 'cancelled' });
+    await tell(work, challenge, responder, 'challenge_cancelled');
+  },
+
+  async counter(work, { challenge, proposer, responder }, input) {
+    const changed = TERMS.filter((term) => term in input && input[term] !== challenge[term]);
+    if (changed.length === 0) refuse('terms_unchanged');
+    const terms = Object.fromEntries(changed.map((term) => [term, input[term]]));
+    // A new place replaces the old one, whichever way each is given.
+    if (terms.locationText) terms.groundId ??= input.groundId ?? null;
+    if (terms.groundId) terms.locationText ??= input.locationText ?? null;
+    if (terms.note) terms.noteBy = work.userId;
+    checkGround(terms);
+    const countered = { ...challenge, ...terms };
+    enforce(whyNotPropose(countered.proposedAt, work.now), 'proposedAt');
+    await store(work, challenge, {
+      ...terms,
+      status: 'countered',
+      lastActorTeamId: responder.id,
+      version: challenge.version + 1,
+    });
+    await tell(work, countered, proposer, 'challenge_countered');
+  },
+};
+
+/** Accepts, rejects, counters or cancels the terms that the user saw at `version`. */
+export async function takeStep(work, id, step, { version, ...input }) {
+  const { fromTeamId, toTeamId } = await readChallenge(work.db, id);
+  const teams = await lockTeams(work, [fromTeamId, toTeamId]);
+  const challenge = await readChallenge(work.db, id);
+  const ledTeamIds = teams
+    .filter((team) => team.leaderIds.includes(work.userId))
+    .map((team) => team.id);
+  enforce(whyNotStep({ challenge, step, ledTeamIds, version, now: work.now }));
+
+  const proposer = teams.find((team) => team.id === challenge.lastActorTeamId);
+  const responder = teams.find((team) => team.id === respondingTeamId(challenge));
+  await STEPS[step](work, { challenge, teams, proposer, responder }, input);
+  work.changed(everyoneIn(teams), 'challenge', id);
+  return id;
+}
+
+/** For a team that is being archived. The caller holds its lock. */
+export async function cancelOpenChallenges(work, teamId) {
+  for (const challenge of await openChallengesOf(work, teamId)) {
+    const opponent = await readTeam(work.db, otherTeamId(challenge, teamId));
+    await STEPS.cancel(work, { challenge, responder: opponent });
+    work.changed(opponent.memberIds, 'challenge', challenge.id);
+  }
+}

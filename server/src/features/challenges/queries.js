@@ -1,0 +1,72 @@
+import { OPEN_STATUSES, challengeStatus } from '#rules/challenges.js';
+import { PAGE_SIZE } from '#rules/limits.js';
+import { isLeader } from '#rules/roster.js';
+import { mapPage, pageOf } from '../../db/paging.js';
+import { prepared } from '../../db/prepared.js';
+import { found, refuse } from '../../services/refusal.js';
+import { joinBadge, readBadge } from '../access/badges.js';
+import { teamIdsOfUser } from '../access/members.js';
+
+const SIDES = { outgoing: 'fromTeamId', incoming: 'toTeamId' };
+
+const whereOpen = (query, now) =>
+  query.whereIn('challenges.status', OPEN_STATUSES).where('proposedAt', '>', now);
+
+export const openChallengesOf = ({ db, now }, teamId) =>
+  whereOpen(db('challenges'), now).where((either) =>
+    either.where({ fromTeamId: teamId }).orWhere({ toTeamId: teamId }),
+  );
+
+/** Challenges with both teams, the match if there is one, and this user's role in each team. */
+function seenBy(db, userId) {
+  const query = db('challenges')
+    .leftJoin('matches', 'matches.challengeId', 'challenges.id')
+    .select('challenges.*', 'matches.id as matchId');
+  for (const side of ['from', 'to']) {
+    const role = db('memberships')
+      .where({ userId, status: 'active', teamId: db.ref(`challenges.${side}TeamId`) })
+      .select('role');
+    joinBadge(query, side, `challenges.${side}TeamId`).select(role.as(`${side}Role`));
+  }
+  return query;
+}
+
+const ofUsersTeams = (db, userId, columns = Object.values(SIDES)) =>
+  seenBy(db, userId).where((either) => {
+    for (const column of columns) either.orWhereIn(column, teamIdsOfUser(db, userId));
+  });
+
+const toChallenge = (row, now) => ({
+  ...row,
+  status: challengeStatus(row, now),
+  fromTeam: readBadge(row, 'from', row.fromTeamId),
+  toTeam: readBadge(row, 'to', row.toTeamId),
+  ledTeamIds: [
+    isLeader(row.fromRole) && row.fromTeamId,
+    isLeader(row.toRole) && row.toTeamId,
+  ].filter(Boolean),
+});
+
+const oneChallenge = prepared((db, { id, userId }) =>
+  seenBy(db, userId).where('challenges.id', id),
+);
+
+export async function challengeDetail(db, id, userId, now) {
+  const row = found((await oneChallenge(db, { id, userId }))[0]);
+  return row.fromRole || row.toRole ? toChallenge(row, now) : refuse('not_in_squad');
+}
+
+export async function listChallenges(db, userId, { box, ...page }, now) {
+  const query = ofUsersTeams(db, userId, box && [SIDES[box]]);
+  const keys = { 'challenges.updatedAt': 'instant', 'challenges.id': 'id' };
+  return mapPage(await pageOf(query, page, keys), (row) => toChallenge(row, now));
+}
+
+const openForUser = prepared((db, { userId, now }) =>
+  whereOpen(ofUsersTeams(db, userId), now)
+    .orderBy(['proposedAt', 'challenges.id'])
+    .limit(PAGE_SIZE),
+);
+
+export const listOpenChallenges = async (db, userId, now) =>
+  (await openForUser(db, { userId, now })).map((row) => toChallenge(row, now));

@@ -1,0 +1,21 @@
+import { arrayOf, integer, maybeString, shape, string } from '../../http/shapes.js';
+import { badgeShape } from '../access/badges.js';
+
+export const challengeShape = shape({
+  id: string,
+  fromTeamId: string,
+  toTeamId: string,
+  fromTeam: badgeShape,
+  toTeam: badgeShape,
+  proposedAt: string,
+  groundId: maybeString,
+  locationText: maybeString,
+  format: maybeString,
+  note: maybeString,
+  status: string,
+  lastActorTeamId: string,
+  version: integer,
+  matchId: maybeString,
+  updatedAt: string,
+  ledTeamIds: arrayOf(string),
+});

@@ -1,0 +1,67 @@
+import { CORRECTION_WINDOW, MAX_PAGE_SIZE } from '#rules/limits.js';
+import { LEADER_ROLES, isLeader } from '#rules/roster.js';
+import { MINIMUM_PLAYERS } from '#rules/sports.js';
+import { minus } from '#rules/time.js';
+import { prepared } from '../../db/prepared.js';
+import { teamIdsOfUser } from '../access/members.js';
+import { listOpenChallenges } from '../challenges/queries.js';
+import { fixtures, toFixture } from '../matches/fixtures.js';
+import { countUnread } from '../notices/queries.js';
+
+const myMatches = prepared((db, { userId, since }) => {
+  const query = fixtures(db)
+    .leftJoin('availability as mine', (on) =>
+      on.on('mine.matchId', 'matches.id').onVal('mine.userId', userId),
+    )
+    .where((either) =>
+      either
+        .whereIn('homeTeamId', teamIdsOfUser(db, userId))
+        .orWhereIn('awayTeamId', teamIdsOfUser(db, userId)),
+    )
+    .where('matches.status', 'scheduled')
+    .where('startAt', '>', since)
+    .orderBy(['startAt', 'matches.id'])
+    .limit(MAX_PAGE_SIZE)
+    .select('homeReady', 'awayReady')
+    .select({ myState: 'mine.state', myNote: 'mine.note', myTeamId: 'mine.teamId' });
+  for (const side of ['home', 'away']) {
+    const teamId = db.ref(`matches.${side}TeamId`);
+    const role = db('memberships').where({ teamId, userId, status: 'active' }).select('role');
+    const yes = db('availability').where({ matchId: db.ref('matches.id'), teamId, state: 'yes' });
+    query.select(role.as(`${side}Role`), yes.count().as(`${side}YesCount`));
+  }
+  return query;
+});
+
+function toMyMatch(row) {
+  const teamIdsWhere = (test) =>
+    ['home', 'away'].filter((side) => test(row[`${side}Role`])).map((side) => row[`${side}TeamId`]);
+  return {
+    ...toFixture(row),
+    minimum: MINIMUM_PLAYERS[row.sport],
+    viewer: { teamIds: teamIdsWhere(Boolean), ledTeamIds: teamIdsWhere(isLeader) },
+    myAnswer: row.myState && { teamId: row.myTeamId, state: row.myState, note: row.myNote },
+  };
+}
+
+const teamCounts = prepared((db, { userId }) => {
+  const led = teamIdsOfUser(db, userId).whereIn('role', LEADER_ROLES);
+  const requests = db('memberships').where({ status: 'requested' }).whereIn('teamId', led);
+  const teams = db('memberships').where({ userId, status: 'active' });
+  return db.select(requests.count().as('requestCount'), teams.count().as('teamCount'));
+});
+
+/** All that Home and the tab badges show, so that it loads in one request. */
+export async function homeOf(db, userId, now) {
+  const rows = await myMatches(db, { userId, since: minus(now, CORRECTION_WINDOW) });
+  const matches = rows.map(toMyMatch);
+  return {
+    matches: matches.filter((match) => match.startAt > now),
+    awaitingResult: matches.filter(
+      (match) => match.startAt <= now && match.viewer.ledTeamIds.length > 0,
+    ),
+    challenges: await listOpenChallenges(db, userId, now),
+    unreadCount: await countUnread(db, userId),
+    ...(await teamCounts(db, { userId }))[0],
+  };
+}

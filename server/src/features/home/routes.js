@@ -1,0 +1,40 @@
+import {
+  arrayOf,
+  boolean,
+  extend,
+  integer,
+  maybeString,
+  nullable,
+  shape,
+  string,
+} from '../../http/shapes.js';
+import { challengeShape } from '../challenges/shapes.js';
+import { fixtureShape, matchShape } from '../matches/shapes.js';
+import { homeOf } from './queries.js';
+
+const myMatchShape = extend(fixtureShape, {
+  minimum: integer,
+  homeReady: boolean,
+  awayReady: boolean,
+  homeYesCount: integer,
+  awayYesCount: integer,
+  viewer: matchShape.properties.viewer,
+  myAnswer: nullable(shape({ teamId: string, state: string, note: maybeString })),
+});
+
+const homeShape = shape({
+  matches: arrayOf(myMatchShape),
+  awaitingResult: arrayOf(fixtureShape),
+  challenges: arrayOf(challengeShape),
+  unreadCount: integer,
+  requestCount: integer,
+  teamCount: integer,
+});
+
+export function homeRoutes(app, { db, clock }) {
+  app.get(
+    '/home',
+    { schema: { summary: 'My next matches and what awaits me', response: { 200: homeShape } } },
+    (request) => homeOf(db, request.userId, clock.now()),
+  );
+}

@@ -1,0 +1,54 @@
+import { isLeader } from '#rules/roster.js';
+import { MINIMUM_PLAYERS } from '#rules/sports.js';
+import { prepared } from '../../db/prepared.js';
+import { found } from '../../services/refusal.js';
+import { fixtures, toFixture } from './fixtures.js';
+
+const matchRow = prepared((db, { id }) =>
+  fixtures(db)
+    .leftJoin('users as scorer', 'scorer.id', 'matches.scoredBy')
+    .where('matches.id', id)
+    .select('matches.*', 'scorer.displayName as scoredByName'),
+);
+
+// Today's members of either team, and former ones whose answer stands because the match was played.
+const squadRows = prepared((db, { id, homeTeamId, awayTeamId }) =>
+  db('memberships as member')
+    .join('users', 'users.id', 'member.userId')
+    .leftJoin('availability as answer', (on) =>
+      on.onVal('answer.matchId', id).on('answer.userId', 'member.userId'),
+    )
+    .whereIn('member.teamId', [homeTeamId, awayTeamId])
+    .where((either) =>
+      either.where('member.status', 'active').orWhere('answer.teamId', db.ref('member.teamId')),
+    )
+    .orderBy(['member.joinedAt', 'member.userId'])
+    .select(
+      ...['userId', 'teamId', 'role', 'status', 'joinedAt'].map((column) => `member.${column}`),
+      ...['username', 'displayName', 'avatarUrl'].map((column) => `users.${column}`),
+      ...['state', 'note', 'updatedAt', 'teamId as sideId'].map((column) => `answer.${column}`),
+    ),
+);
+
+/** A member of both teams is in both squads until their answer picks one. */
+const isInSquad = (row, match) =>
+  row.sideId ? row.sideId === row.teamId : row.joinedAt < match.startAt;
+
+/** The match as this user may see it. Outsiders get the fixture and score alone. */
+export async function matchDetail(db, id, userId) {
+  const match = toFixture(found((await matchRow(db, { id }))[0]));
+  match.minimum = MINIMUM_PLAYERS[match.sport];
+  const rows = await squadRows(db, match);
+  const mine = rows.filter((row) => row.userId === userId && row.status === 'active');
+  if (mine.length === 0) {
+    const { note, homeReady, awayReady, cancelReason, scoredByName, ...fixture } = match;
+    return fixture;
+  }
+
+  const teamIds = mine.map((row) => row.teamId);
+  const ledTeamIds = mine.filter((row) => isLeader(row.role)).map((row) => row.teamId);
+  const availability = rows
+    .filter((row) => isInSquad(row, match))
+    .map((row) => (teamIds.includes(row.teamId) ? row : { ...row, note: null }));
+  return { ...match, availability, viewer: { teamIds, ledTeamIds } };
+}

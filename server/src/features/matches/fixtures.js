@@ -1,0 +1,33 @@
+import { joinBadge, readBadge } from '../access/badges.js';
+
+// A fixture is what anyone may see of a match: who, when, where and the score.
+
+const COLUMNS = [
+  'id',
+  'homeTeamId',
+  'awayTeamId',
+  'sport',
+  'startAt',
+  'groundId',
+  'locationText',
+  'status',
+  'homeScore',
+  'awayScore',
+];
+
+export function fixtures(db) {
+  const query = db('matches').select(COLUMNS.map((column) => `matches.${column}`));
+  joinBadge(query, 'home', 'matches.homeTeamId');
+  return joinBadge(query, 'away', 'matches.awayTeamId');
+}
+
+export const fixturesOf = (db, teamId) =>
+  fixtures(db).where((either) =>
+    either.where({ homeTeamId: teamId }).orWhere({ awayTeamId: teamId }),
+  );
+
+export function toFixture(row) {
+  row.homeTeam = readBadge(row, 'home', row.homeTeamId);
+  row.awayTeam = readBadge(row, 'away', row.awayTeamId);
+  return row;
+}

@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { teamIdsOf, whyNotCancel, whyNotScore } from '#rules/matches.js';
+import { enforce } from '../../services/refusal.js';
+import { readTeam } from '../access/members.js';
+import { announce } from './announce.js';
+import { lockMatch, sidesOf } from './lock.js';
+import { upcomingMatchesOf } from './squad-changes.js';
+
+/** Makes the match of an accepted challenge, and asks both squads. `teams` is home, then away. */
+export async function scheduleMatch(work, challenge, teams) {
+  const { groundId, locationText, format, note, noteBy } = challenge;
+  const match = {
+    id: randomUUID(),
+    challengeId: challenge.id,
+    homeTeamId: challenge.fromTeamId,
+    awayTeamId: challenge.toTeamId,
+    sport: teams[0].sport,
+    startAt: challenge.proposedAt,
+    ...{ groundId, locationText, format, note, noteBy },
+    status: 'scheduled',
+    homeReady: false,
+    awayReady: false,
+    createdAt: work.now,
+  };
+  await work.db('matches').insert(match);
+  await announce(work, match, teams, 'match_scheduled');
+}
+
+/** The first score completes the match. A later one corrects it. */
+export async function enterResult(work, matchId, { homeScore, awayScore }) {
+  const { match, teams } = await lockMatch(work, matchId);
+  sidesOf(work, teams, 'leader');
+  enforce(whyNotScore(match, work.now));
+  if (match.homeScore === homeScore && match.awayScore === awayScore) return;
+
+  const correcting = match.status === 'completed';
+  await work
+    .db('matches')
+    .where({ id: matchId })
+    .update({
+      homeScore,
+      awayScore,
+      status: 'completed',
+      scoredBy: work.userId,
+      [correcting ? 'correctedAt' : 'completedAt']: work.now,
+    });
+  const type = correcting ? 'result_corrected' : 'result_entered';
+  await announce(work, match, teams, type, (team) => team.leaderIds);
+}
+
+async function storeCancelled(work, match, teams, cancelReason) {
+  await work.db('matches').where({ id: match.id }).update({
+    status: 'cancelled',
+    homeReady: false,
+    awayReady: false,
+    cancelledBy: work.userId,
+    cancelReason,
+  });
+  await announce(work, match, teams, 'match_cancelled');
+}
+
+export async function cancelMatch(work, matchId, { reason }) {
+  const { match, teams } = await lockMatch(work, matchId);
+  sidesOf(work, teams, 'leader');
+  enforce(whyNotCancel(match));
+  await storeCancelled(work, match, teams, reason);
+  return matchId;
+}
+
+/** For a team that is being archived. Its lock alone will do, as every other step needs it too. */
+export async function cancelUpcomingMatches(work, teamId) {
+  for (const match of await upcomingMatchesOf(work, teamId)) {
+    const teams = [];
+    for (const id of teamIdsOf(match)) teams.push(await readTeam(work.db, id));
+    await storeCancelled(work, match, teams, null);
+  }
+}

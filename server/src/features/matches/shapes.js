@@ -1,0 +1,52 @@
+import {
+  arrayOf,
+  boolean,
+  extend,
+  integer,
+  maybeInteger,
+  maybeString,
+  shape,
+  string,
+} from '../../http/shapes.js';
+import { badgeShape } from '../access/badges.js';
+import { personShape } from '../users/shapes.js';
+
+export const fixtureShape = shape({
+  id: string,
+  homeTeamId: string,
+  awayTeamId: string,
+  homeTeam: badgeShape,
+  awayTeam: badgeShape,
+  sport: string,
+  startAt: string,
+  groundId: maybeString,
+  locationText: maybeString,
+  status: string,
+  homeScore: maybeInteger,
+  awayScore: maybeInteger,
+});
+
+const availabilityShape = extend(personShape, {
+  teamId: string,
+  role: string,
+  state: maybeString,
+  note: maybeString,
+  updatedAt: maybeString,
+});
+
+export const matchShape = extend(fixtureShape, {
+  challengeId: maybeString,
+  tournamentId: maybeString,
+  format: maybeString,
+  minimum: integer,
+  completedAt: maybeString,
+  correctedAt: maybeString,
+  // The rest is for the two squads only.
+  note: maybeString,
+  homeReady: boolean,
+  awayReady: boolean,
+  scoredByName: maybeString,
+  cancelReason: maybeString,
+  availability: arrayOf(availabilityShape),
+  viewer: shape({ teamIds: arrayOf(string), ledTeamIds: arrayOf(string) }),
+});

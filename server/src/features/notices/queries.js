@@ -1,0 +1,39 @@
+import { mapPage, pageOf } from '../../db/paging.js';
+import { prepared } from '../../db/prepared.js';
+
+const namedNotices = (db) =>
+  db('notices')
+    .leftJoin('users as actor', 'actor.id', 'notices.actorId')
+    .leftJoin('users as player', 'player.id', 'notices.playerId')
+    .leftJoin('teams as team', 'team.id', 'notices.teamId')
+    .leftJoin('teams as opponent', 'opponent.id', 'notices.opponentId')
+    .select('notices.*', {
+      actorName: 'actor.displayName',
+      playerName: 'player.displayName',
+      teamName: 'team.name',
+      opponentName: 'opponent.name',
+    });
+
+const toNotice = ({ actorName, playerName, teamName, opponentName, details, ...notice }) => ({
+  ...notice,
+  params: {
+    ...JSON.parse(details),
+    actor: actorName,
+    player: playerName,
+    team: teamName,
+    opponent: opponentName,
+  },
+});
+
+export async function listNotices(db, userId, page) {
+  const query = namedNotices(db).where('notices.userId', userId);
+  return mapPage(await pageOf(query, page, { 'notices.seq': 'number' }), toNotice);
+}
+
+export const findNotices = async (db, ids) =>
+  (await namedNotices(db).whereIn('notices.id', ids)).map(toNotice);
+
+const unread = prepared((db, { userId }) =>
+  db('notices').where({ userId, readAt: null }).count({ count: '*' }),
+);
+export const countUnread = async (db, userId) => (await unread(db, { userId }))[0].count;

@@ -1,0 +1,13 @@
+import { anyObject, maybeString, shape, string } from '../../http/shapes.js';
+
+export const noticeShape = shape({
+  id: string,
+  type: string,
+  teamId: maybeString,
+  opponentId: maybeString,
+  challengeId: maybeString,
+  matchId: maybeString,
+  params: anyObject,
+  createdAt: string,
+  readAt: maybeString,
+});

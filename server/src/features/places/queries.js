@@ -1,0 +1,12 @@
+import { problem } from '#rules/problems.js';
+import { enforce } from '../../services/refusal.js';
+
+/** A city's id with the district and province above it, as records store them. */
+export async function placeIdsOf(db, cityId) {
+  const ids = await db('places as city')
+    .join('places as district', 'district.id', 'city.parentId')
+    .where({ 'city.id': cityId, 'city.level': 'city' })
+    .first('city.id as cityId', 'district.id as districtId', 'district.parentId as provinceId');
+  enforce(!ids && problem('unknown_city'), 'cityId');
+  return ids;
+}

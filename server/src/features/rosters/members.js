@@ -1,0 +1,61 @@
+import { roleChanges, whyNotLeave, whyNotRemove, whyNotSetRole } from '#rules/roster.js';
+import { enforce } from '../../services/refusal.js';
+import { lockTeam, readTeam } from '../access/members.js';
+import { dropFromSquads } from '../matches/squad-changes.js';
+import { notify } from '../notices/notify.js';
+import { archiveTeam } from '../teams/actions.js';
+import { endRequest, requesterIdsOf } from './requests.js';
+
+const membership = (work, teamId, userId) => work.db('memberships').where({ teamId, userId });
+
+export async function setRole(work, teamId, userId, role) {
+  const { members, memberIds } = await lockTeam(work, teamId);
+  enforce(whyNotSetRole({ members, actorId: work.userId, userId, role }));
+  for (const change of roleChanges({ members, userId, role })) {
+    await membership(work, teamId, change.userId).update({ role: change.role });
+    await notify(work, [change.userId], {
+      type: `role_changed_${change.role}`,
+      teamId,
+      topic: `role ${teamId}`,
+    });
+  }
+  work.changed(memberIds, 'team', teamId);
+}
+
+async function closeTeam(work, team) {
+  const requesterIds = await requesterIdsOf(work.db, team.id);
+  for (const userId of requesterIds) await endRequest(work, team, userId, 'archived');
+  await notify(work, requesterIds, { type: 'team_archived', teamId: team.id });
+  await archiveTeam(work, team.id);
+}
+
+/** Takes a member off the roster, with all that follows. `endReason` is left or removed. */
+async function endMembership(work, teamId, userId, endReason) {
+  const ended = { status: 'removed', role: 'player', endedAt: work.now, endReason };
+  await membership(work, teamId, userId).update({ ...ended, decidedBy: work.userId });
+  const team = await readTeam(work.db, teamId);
+  await dropFromSquads(work, team, userId, endReason);
+  if (endReason === 'removed') await notify(work, [userId], { type: 'member_removed', teamId });
+  else await notify(work, team.leaderIds, { type: 'member_left', teamId });
+  if (team.members.length === 0) await closeTeam(work, team);
+  work.changed([userId, ...team.memberIds], 'team', teamId);
+}
+
+/** Removes someone else or, for the user's own id, leaves the team or withdraws the request. */
+export async function removeMember(work, teamId, userId) {
+  const team = await lockTeam(work, teamId);
+  const { members } = team;
+  const current = await membership(work, teamId, userId).first('status', 'decidedBy');
+  // A retry finds the user's own first try already done.
+  if (current?.status === 'removed' && current.decidedBy === work.userId) return;
+
+  if (userId !== work.userId) {
+    enforce(whyNotRemove({ members, actorId: work.userId, userId }));
+    await endMembership(work, teamId, userId, 'removed');
+  } else if (current?.status === 'requested') {
+    await endRequest(work, team, userId, 'withdrawn');
+  } else {
+    enforce(whyNotLeave({ members, userId }));
+    await endMembership(work, teamId, userId, 'left');
+  }
+}

@@ -1,0 +1,86 @@
+import { whyNotAdmit } from '#rules/roster.js';
+import { enforce, refuse } from '../../services/refusal.js';
+import { lockTeam, readTeam, requireLeader } from '../access/members.js';
+import { addToSquads } from '../matches/squad-changes.js';
+import { notify, retract } from '../notices/notify.js';
+import { previewTeam, teamIdIn } from './look-up.js';
+
+const requestTopic = (teamId, userId) => `request ${teamId} ${userId}`;
+const waiting = (db, teamId) => db('memberships').where({ teamId, status: 'requested' });
+
+/** Asks to join. Asking twice makes one request: `isNew` says whether this call made it. */
+export async function requestToJoin(work, { username, note = null }) {
+  const { db, userId } = work;
+  const teamId = await teamIdIn(db, username);
+  await work.lock({ users: [userId] });
+  const team = await lockTeam(work, teamId);
+  const { viewer, whyNotJoin } = await previewTeam(db, teamId, userId, work.now);
+  if (viewer.status) return { teamId, status: viewer.status, isNew: false };
+  enforce(whyNotJoin);
+
+  const request = { role: 'player', status: 'requested', note, requestedAt: work.now };
+  const fresh = { joinedAt: null, endedAt: null, endReason: null, decidedBy: null };
+  await db('memberships')
+    .insert({ teamId, userId, ...request })
+    .onConflict(['teamId', 'userId'])
+    .merge({ ...request, ...fresh });
+  const topic = requestTopic(teamId, userId);
+  await notify(work, team.leaderIds, { type: 'join_requested', teamId, topic });
+  work.changed([userId, ...team.leaderIds], 'team', teamId);
+  return { teamId, status: 'requested', isNew: true };
+}
+
+/** Ends a waiting request without admitting anyone: withdrawn, declined or archived. */
+export async function endRequest(work, team, userId, endReason) {
+  const ended = { status: 'removed', note: null, endedAt: work.now, endReason };
+  await waiting(work.db, team.id)
+    .where({ userId })
+    .update({ ...ended, decidedBy: work.userId });
+  await retract(work, requestTopic(team.id, userId));
+  work.changed([userId, ...team.leaderIds], 'team', team.id);
+}
+
+export const requesterIdsOf = (db, teamId) =>
+  waiting(db, teamId).orderBy(['requestedAt', 'userId']).pluck('userId');
+
+async function admit(work, team, userIds) {
+  const { id: teamId } = team;
+  await waiting(work.db, teamId)
+    .whereIn('userId', userIds)
+    .update({ status: 'active', note: null, joinedAt: work.now, decidedBy: work.userId });
+  for (const userId of userIds) await retract(work, requestTopic(teamId, userId));
+  await notify(work, userIds, { type: 'join_approved', teamId });
+  const grown = await readTeam(work.db, teamId);
+  await addToSquads(work, grown, userIds);
+  work.changed(grown.memberIds, 'team', teamId);
+}
+
+/** A leader who comes second hears what happened. A retry of their own decision just succeeds. */
+function explainDecided(work, membership, decision) {
+  if (!membership?.requestedAt) refuse('no_request');
+  if (membership.endReason === 'withdrawn') refuse('request_withdrawn');
+  if (membership.status === 'removed' && membership.joinedAt) refuse('no_request');
+  const outcome = membership.status === 'active' ? 'approved' : 'declined';
+  if (outcome === decision && membership.decidedBy === work.userId) return;
+  refuse(`request_${outcome}`, { name: membership.decidedByName });
+}
+
+/** `decision` is approved or declined. */
+export async function decideRequest(work, teamId, userId, decision) {
+  const team = await lockTeam(work, teamId);
+  requireLeader(team, work.userId);
+  const membership = await work
+    .db('memberships')
+    .leftJoin('users', 'users.id', 'decidedBy')
+    .where({ teamId, userId })
+    .first('memberships.*', 'users.displayName as decidedByName');
+  if (membership?.status !== 'requested') return explainDecided(work, membership, decision);
+
+  if (decision === 'declined') {
+    await endRequest(work, team, userId, 'declined');
+    await notify(work, [userId], { type: 'join_declined', teamId });
+  } else {
+    enforce(whyNotAdmit(team.members.length));
+    await admit(work, team, [userId]);
+  }
+}

@@ -1,0 +1,104 @@
+import { joinSchema, lookUpSchema, roleSchema } from '#rules/schemas/teams.js';
+import { wholeList } from '../../db/paging.js';
+import {
+  anyObject,
+  extend,
+  listOf,
+  maybeString,
+  noContent,
+  nullable,
+  shape,
+  string,
+} from '../../http/shapes.js';
+import { teamDetail } from '../teams/detail.js';
+import { listRequestedTeams } from '../teams/queries.js';
+import { teamCardShape, teamShape } from '../teams/shapes.js';
+import { previewTeam, teamIdIn } from './look-up.js';
+import { removeMember, setRole } from './members.js';
+import { decideRequest, requestToJoin } from './requests.js';
+
+const previewShape = extend(teamCardShape, {
+  captainName: maybeString,
+  whyNotJoin: nullable(shape({ code: string, params: anyObject })),
+});
+const joinedShape = shape({ teamId: string, status: string });
+
+export function rosterRoutes(app, { db, clock }) {
+  const response = { 200: teamShape };
+  /** A leader's change to the roster answers with the team as it now stands. */
+  const changeRoster = (action) => async (request) => {
+    const { id, userId } = request.params;
+    await request.transact((work) => action(work, id, userId, request.body));
+    return teamDetail(db, id, request.userId);
+  };
+
+  app.get(
+    '/teams/look-up',
+    {
+      schema: {
+        summary: 'Preview the team that a username or link names',
+        querystring: lookUpSchema,
+        response: { 200: previewShape },
+      },
+    },
+    async (request) => {
+      const teamId = await teamIdIn(db, request.query.username);
+      return previewTeam(db, teamId, request.userId, clock.now());
+    },
+  );
+
+  app.post(
+    '/teams/join',
+    {
+      schema: {
+        summary: 'Ask to join a team',
+        body: joinSchema,
+        response: { 200: joinedShape, 201: joinedShape },
+      },
+    },
+    async (request, reply) => {
+      const joined = await request.transact((work) => requestToJoin(work, request.body));
+      reply.code(joined.isNew ? 201 : 200);
+      return joined;
+    },
+  );
+
+  app.get(
+    '/me/requests',
+    {
+      schema: {
+        summary: 'The teams that I have asked to join',
+        response: { 200: listOf(extend(teamCardShape, { requestedAt: string })) },
+      },
+    },
+    async (request) => wholeList(await listRequestedTeams(db, request.userId)),
+  );
+
+  app.post(
+    '/teams/:id/members/:userId/approve',
+    { schema: { summary: 'Approve a request to join', response } },
+    changeRoster((work, id, userId) => decideRequest(work, id, userId, 'approved')),
+  );
+
+  app.post(
+    '/teams/:id/members/:userId/decline',
+    { schema: { summary: 'Decline a request to join', response } },
+    changeRoster((work, id, userId) => decideRequest(work, id, userId, 'declined')),
+  );
+
+  app.patch(
+    '/teams/:id/members/:userId',
+    { schema: { summary: 'Change a member’s role', body: roleSchema, response } },
+    changeRoster((work, id, userId, { role }) => setRole(work, id, userId, role)),
+  );
+
+  app.delete(
+    '/teams/:id/members/:userId',
+    { schema: { summary: 'Remove a member, leave, or withdraw my request', response: noContent } },
+    async (request, reply) => {
+      const { id, userId } = request.params;
+      await request.transact((work) => removeMember(work, id, userId));
+      reply.code(204);
+    },
+  );
+}

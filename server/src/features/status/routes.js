@@ -1,0 +1,54 @@
+import moment from 'moment-timezone';
+import 'moment-timezone/moment-timezone-utils.js';
+import { PUBLIC, PUBLIC_FILE } from '../../http/guards.js';
+import { boolean, shape, string } from '../../http/shapes.js';
+
+const configShape = shape({
+  country: string,
+  timeZone: string,
+  zoneData: string,
+  publicUrl: string,
+  signIn: shape({ email: boolean, sms: boolean, console: boolean }),
+  now: string,
+});
+
+/** The one zone's rules, so that the app need not carry the table of all of them. */
+const packZone = (name) =>
+  moment.tz.pack({ ...moment.tz.filterYears(moment.tz.zone(name), 2000, 2100), name });
+
+export function statusRoutes(app, { config, db, clock, senders }) {
+  app.get(
+    '/health',
+    {
+      // Every phone on one network probes this, so it is not counted.
+      config: PUBLIC_FILE,
+      schema: {
+        summary: 'Whether the server can reach its database',
+        response: { 200: shape({ status: string }) },
+      },
+    },
+    async () => {
+      await db.raw('select 1');
+      return { status: 'ok' };
+    },
+  );
+
+  const zoneData = packZone(config.timeZone);
+  const printsCodes = !senders.email && !senders.sms;
+  const signIn = {
+    email: printsCodes || Boolean(senders.email),
+    sms: printsCodes || Boolean(senders.sms),
+    console: printsCodes,
+  };
+  app.get(
+    '/config',
+    {
+      config: PUBLIC,
+      schema: { summary: 'What the app must know of this server', response: { 200: configShape } },
+    },
+    async () => {
+      const { country, timeZone, publicUrl } = config;
+      return { country, timeZone, zoneData, publicUrl, signIn, now: clock.now() };
+    },
+  );
+}

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_EARLIER_USERNAMES } from '#rules/limits.js';
+import { problem } from '#rules/problems.js';
+import { whyNotAddTeam } from '#rules/roster.js';
+import { fold } from '#rules/text.js';
+import { enforce } from '../../services/refusal.js';
+import { lockTeam, requireLeader } from '../access/members.js';
+import { cancelOpenChallenges } from '../challenges/actions.js';
+import { openChallengesOf } from '../challenges/queries.js';
+import { cancelUpcomingMatches } from '../matches/lifecycle.js';
+import { matchesOf } from '../matches/squad-changes.js';
+import { placeIdsOf } from '../places/queries.js';
+import { claimUsername } from '../users/usernames.js';
+import { countTeamsOf } from './queries.js';
+
+/** The columns for the fields that were sent, and only those: other leaders' edits stay. */
+async function toColumns(db, fields) {
+  const columns = { ...fields };
+  if (fields.name) columns.nameKey = fold(fields.name);
+  if (fields.description === null) columns.description = '';
+  return fields.cityId ? { ...columns, ...(await placeIdsOf(db, fields.cityId)) } : columns;
+}
+
+export async function createTeam(work, fields) {
+  const { db, userId } = work;
+  await work.lock({ users: [userId] });
+  enforce(whyNotAddTeam(await countTeamsOf(db, userId)));
+  const id = randomUUID();
+  const columns = await toColumns(db, { description: null, ...fields });
+  await claimUsername(work, fields.username, 'team', id);
+  await db('teams').insert({ ...columns, id, createdBy: userId, createdAt: work.now });
+  const captain = { teamId: id, userId, role: 'captain', status: 'active', joinedAt: work.now };
+  await db('memberships').insert(captain);
+  work.changed([userId], 'team', id);
+  return id;
+}
+
+/** A team keeps its earlier usernames, so that links already shared still find it. */
+async function rename(work, team, username) {
+  await claimUsername(work, username, 'team', team.id);
+  const held = await work.db('usernames').where({ ownerId: team.id }).pluck('username');
+  const max = MAX_EARLIER_USERNAMES;
+  enforce(held.length - 1 > max && problem('too_many_usernames', { max }), 'username');
+}
+
+async function checkSportIsFree(work, team) {
+  const inUse =
+    (await openChallengesOf(work, team.id).first('id')) ??
+    (await matchesOf(work.db, team.id).where({ status: 'scheduled' }).first('id'));
+  enforce(inUse && problem('sport_in_use'), 'sport');
+}
+
+export async function updateTeam(work, id, fields) {
+  const team = await lockTeam(work, id);
+  requireLeader(team, work.userId);
+  if (Object.keys(fields).length === 0) return;
+  if (fields.sport && fields.sport !== team.sport) await checkSportIsFree(work, team);
+  if (fields.username) await rename(work, team, fields.username);
+  const columns = await toColumns(work.db, fields);
+  await work.db('teams').where({ id }).update(columns);
+  work.changed(team.memberIds, 'team', id);
+}
+
+/** Hides a team whose last member has left. Its history and usernames stay. */
+export async function archiveTeam(work, id) {
+  await work.db('teams').where({ id }).update({ archivedAt: work.now });
+  await cancelOpenChallenges(work, id);
+  await cancelUpcomingMatches(work, id);
+}

@@ -1,0 +1,78 @@
+import { PAGE_SIZE } from '#rules/limits.js';
+import { fairPlayScore } from '#rules/matches.js';
+import { TEAM_ROLES, isLeader } from '#rules/roster.js';
+import { mapPage, pageOf } from '../../db/paging.js';
+import { prepared } from '../../db/prepared.js';
+import { found } from '../../services/refusal.js';
+import { fixturesOf, toFixture } from '../matches/fixtures.js';
+import { matchesOf } from '../matches/squad-changes.js';
+import { viewerOf } from './queries.js';
+
+// The most read page, so it takes three statements however large the team is.
+
+const RECENT_MATCHES = 5;
+
+const teamWithRecord = prepared((db, { id }) => {
+  const margin = `("homeScore" - "awayScore") * (case when "homeTeamId" = ? then 1 else -1 end)`;
+  const countWhere = (test) => db.raw(`count(case when ${margin} ${test} then 1 end)`, [id]);
+  const record = matchesOf(db, id)
+    .where({ status: 'completed' })
+    .select({ won: countWhere('> 0'), drawn: countWhere('= 0'), lost: countWhere('< 0') });
+  return db('teams').crossJoin(record.as('record')).where({ id });
+});
+
+const people = prepared((db, { id }) =>
+  db('memberships as member')
+    .join('users', 'users.id', 'member.userId')
+    .where('member.teamId', id)
+    .whereNot('member.status', 'removed')
+    .select(
+      ...['userId', 'role', 'status', 'note', 'joinedAt', 'requestedAt'].map((c) => `member.${c}`),
+      ...['username', 'displayName', 'avatarUrl', 'cityId', 'skill'].map((c) => `users.${c}`),
+    ),
+);
+
+const history = (db, id) => fixturesOf(db, id).where('matches.status', 'completed');
+
+const matchesOnPage = prepared((db, { id }) => {
+  const scheduled = fixturesOf(db, id).where('matches.status', 'scheduled');
+  const first = (query, order, limit) =>
+    db.from(query.orderBy('startAt', order).orderBy('matches.id', order).limit(limit).as('part'));
+  return first(scheduled, 'asc', PAGE_SIZE).unionAll(
+    first(history(db, id), 'desc', RECENT_MATCHES),
+  );
+});
+
+const compare = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
+const byRank = (a, b) =>
+  TEAM_ROLES.indexOf(a.role) - TEAM_ROLES.indexOf(b.role) ||
+  compare(a.joinedAt, b.joinedAt) ||
+  compare(a.username, b.username);
+const byAge = (a, b) => compare(a.requestedAt, b.requestedAt) || compare(a.username, b.username);
+const byStart = (a, b) => compare(a.startAt, b.startAt);
+
+export async function teamDetail(db, id, userId) {
+  const team = found((await teamWithRecord(db, { id }))[0]);
+  const rows = await people(db, { id });
+  const matches = (await matchesOnPage(db, { id })).map(toFixture).sort(byStart);
+  const mine = rows.find((row) => row.userId === userId);
+
+  team.viewer = viewerOf(mine?.status, mine?.role);
+  team.fairPlayScore = fairPlayScore(team);
+  team.record = { won: team.won, drawn: team.drawn, lost: team.lost };
+  team.members = rows.filter((row) => row.status === 'active').sort(byRank);
+  team.memberCount = team.members.length;
+  team.upcomingMatches = matches.filter((match) => match.status === 'scheduled');
+  team.recentMatches = matches.filter((match) => match.status === 'completed').reverse();
+  if (isLeader(team.viewer.role)) {
+    team.requests = rows.filter((row) => row.status === 'requested').sort(byAge);
+    team.requestCount = team.requests.length;
+  }
+  return team;
+}
+
+export async function matchHistory(db, id, page) {
+  found(await db('teams').where({ id }).first('id'));
+  const keys = { 'matches.startAt': 'instant', 'matches.id': 'id' };
+  return mapPage(await pageOf(history(db, id), page, keys), toFixture);
+}

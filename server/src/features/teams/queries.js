@@ -1,0 +1,56 @@
+import { fairPlayScore } from '#rules/matches.js';
+import { isLeader } from '#rules/roster.js';
+import { mapPage, pageOf } from '../../db/paging.js';
+import { prepared } from '../../db/prepared.js';
+
+const CURRENT = ['active', 'requested'];
+
+const teamCount = prepared((db, { userId }) =>
+  db('memberships').where({ userId }).whereIn('status', CURRENT).count({ count: '*' }),
+);
+
+/** A user's teams and pending requests together. */
+export const countTeamsOf = async (db, userId) => (await teamCount(db, { userId }))[0].count;
+
+/** Teams with their size, their waiting requests and this user's place in each. */
+export function teamCards(db, userId) {
+  const count = (status) =>
+    db('memberships as each')
+      .where({ 'each.teamId': db.ref('teams.id'), 'each.status': status })
+      .count();
+  return db('teams')
+    .leftJoin('memberships as mine', (on) =>
+      on.on('mine.teamId', 'teams.id').onVal('mine.userId', userId),
+    )
+    .select('teams.*', 'mine.role as myRole', 'mine.status as myStatus')
+    .select(count('active').as('memberCount'), count('requested').as('requestCount'));
+}
+
+/** `viewer.status` is active, requested or null. Only a member has a role. */
+export const viewerOf = (status, role) => ({
+  status: CURRENT.includes(status) ? status : null,
+  role: status === 'active' ? role : null,
+});
+
+export function toTeamCard({ requestCount, ...row }) {
+  const viewer = viewerOf(row.myStatus, row.myRole);
+  const card = { ...row, viewer, fairPlayScore: fairPlayScore(row) };
+  return isLeader(viewer.role) ? { ...card, requestCount } : card;
+}
+
+export async function listTeams(db, userId, { mine, ...page }) {
+  const query = teamCards(db, userId).whereNull('teams.archivedAt');
+  if (mine === 'true') query.where({ 'mine.userId': userId, 'mine.status': 'active' });
+  const keys = { 'teams.nameKey': 'text', 'teams.id': 'id' };
+  return mapPage(await pageOf(query, page, keys, 'asc'), toTeamCard);
+}
+
+const requestedTeams = prepared((db, { userId }) =>
+  teamCards(db, userId)
+    .where({ 'mine.userId': userId, 'mine.status': 'requested' })
+    .select('mine.requestedAt')
+    .orderBy('mine.requestedAt', 'desc'),
+);
+
+export const listRequestedTeams = async (db, userId) =>
+  (await requestedTeams(db, { userId })).map(toTeamCard);

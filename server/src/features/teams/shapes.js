@@ -1,0 +1,40 @@
+import {
+  arrayOf,
+  extend,
+  integer,
+  maybeString,
+  nullable,
+  number,
+  shape,
+  string,
+} from '../../http/shapes.js';
+import { badgeShape } from '../access/badges.js';
+import { fixtureShape } from '../matches/shapes.js';
+import { personShape, placeFields } from '../users/shapes.js';
+
+export const teamCardShape = extend(badgeShape, {
+  skill: string,
+  description: string,
+  bannerUrl: maybeString,
+  ...placeFields,
+  fairPlayScore: nullable(number),
+  ratingsCount: integer,
+  createdBy: string,
+  createdAt: string,
+  archivedAt: maybeString,
+  memberCount: integer,
+  // For the team's leaders only.
+  requestCount: integer,
+  viewer: shape({ status: maybeString, role: maybeString }),
+});
+
+export const teamShape = extend(teamCardShape, {
+  record: shape({ won: integer, drawn: integer, lost: integer }),
+  members: arrayOf(extend(personShape, { role: string, joinedAt: string })),
+  upcomingMatches: arrayOf(fixtureShape),
+  recentMatches: arrayOf(fixtureShape),
+  // For the team's leaders only.
+  requests: arrayOf(
+    extend(personShape, { cityId: integer, skill: string, note: maybeString, requestedAt: string }),
+  ),
+});

@@ -1,0 +1,28 @@
+import { placeIdsOf } from '../places/queries.js';
+import { claimUsername } from './usernames.js';
+
+export const toUser = (row) => ({
+  ...row,
+  authId: row.id,
+  sports: row.sports.split(',').filter(Boolean),
+});
+
+export async function findUser(db, id) {
+  const row = await db('users').where({ id, deletedAt: null }).first();
+  return row ? toUser(row) : null;
+}
+
+/** Creates the profile at Profile Setup, and replaces it afterwards. */
+export async function saveProfile(work, { cityId, sports, ...fields }) {
+  const { db, userId: id } = work;
+  await work.lock({ users: [id] });
+  const profile = { ...fields, sports: sports.join(), ...(await placeIdsOf(db, cityId)) };
+  await claimUsername(work, fields.username, 'user', id);
+  await db('users')
+    .insert({ id, ...profile, createdAt: work.now })
+    .onConflict('id')
+    .merge(profile);
+  // Unlike a team, a person lets go of the name that they had.
+  await db('usernames').where({ ownerId: id }).whereNot('username', fields.username).delete();
+  work.changed([id], 'me', id);
+}

@@ -1,0 +1,87 @@
+import { describeProblem } from '#rules/i18n.js';
+import { MAX_BODY_BYTES } from '#rules/limits.js';
+import { problem } from '#rules/problems.js';
+import { isUnavailable } from '../db/database.js';
+import { Refusal, refuse } from '../services/refusal.js';
+
+// Every other problem is 422: a bad field, or a rule of state or time.
+const CODES_BY_STATUS = {
+  401: ['signed_out'],
+  403: [
+    'profile_required',
+    'not_leader',
+    'not_captain',
+    'cannot_remove_captain',
+    'not_in_squad',
+    'not_your_turn',
+    'not_your_proposal',
+  ],
+  404: [
+    'not_found',
+    'no_profile',
+    'team_not_found',
+    'username_is_player',
+    'not_on_roster',
+    'no_request',
+  ],
+  409: [
+    'username_taken',
+    'terms_changed',
+    'request_withdrawn',
+    'request_approved',
+    'request_declined',
+  ],
+  413: ['body_too_large'],
+  429: [
+    'rate_limited',
+    'resend_too_soon',
+    'too_many_codes',
+    'too_many_tries',
+    'network_busy',
+    'sms_busy',
+  ],
+  500: ['server_error'],
+  503: ['unavailable', 'send_failed'],
+};
+
+const STATUS = new Map(
+  Object.entries(CODES_BY_STATUS).flatMap(([status, codes]) =>
+    codes.map((code) => [code, Number(status)]),
+  ),
+);
+
+function asRefusal(error, { db, log }) {
+  if (error instanceof Refusal) return error;
+  if (error.statusCode === 413) {
+    return new Refusal(problem('body_too_large', { kilobytes: MAX_BODY_BYTES / 1024 }));
+  }
+  if ([403, 404, 414].includes(error.statusCode)) return new Refusal(problem('not_found'));
+  if (error.statusCode < 500) return new Refusal(problem('bad_request'));
+  log.error({ err: error }, 'A request failed');
+  return new Refusal(problem(isUnavailable(db, error) ? 'unavailable' : 'server_error'));
+}
+
+/** Any error as the one shape that callers get, over HTTP and the socket alike. */
+export function describeError(error, context) {
+  const { problem: reason, fields } = asRefusal(error, context);
+  const describe = (each) => describeProblem(context.t, each);
+  return {
+    ...reason,
+    message: describe(reason),
+    fields:
+      fields &&
+      Object.fromEntries(Object.entries(fields).map(([name, each]) => [name, describe(each)])),
+  };
+}
+
+export const createErrorHandler = (context) => (error, request, reply) => {
+  const body = describeError(error, context);
+  if (body.params?.seconds) reply.header('retry-after', body.params.seconds);
+  reply
+    .code(STATUS.get(body.code) ?? 422)
+    .header('cache-control', 'no-store')
+    .type('application/json')
+    .send(JSON.stringify(body));
+};
+
+export const notFoundHandler = async () => refuse('not_found');

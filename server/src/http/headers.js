@@ -1,0 +1,26 @@
+import helmet from '@fastify/helmet';
+
+export async function addHeaders(app) {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // react-native-web writes its styles at run time, and picked photos are blobs.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        baseUri: ["'none'"],
+        objectSrc: ["'none'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+    // The operator's other hosts are not ours to pin to HTTPS.
+    strictTransportSecurity: { includeSubDomains: false },
+  });
+
+  // A reply is one person's, so no cache keeps it unless its route says otherwise.
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+}

@@ -1,0 +1,35 @@
+import { buildApp } from './app.js';
+import { SetupError } from './config.js';
+import { createContext } from './context.js';
+
+const LISTEN_FAULTS = {
+  EADDRINUSE: ({ port }) => `Port ${port} is already in use. Set PORT to a free one.`,
+  EACCES: ({ port }) => `This user may not listen on port ${port}. Set PORT to 1024 or above.`,
+  EADDRNOTAVAIL: ({ host }) => `HOST ${host} is not an address of this machine.`,
+};
+
+function localUrl(host, port) {
+  const name = ['0.0.0.0', '::'].includes(host) ? 'localhost' : host;
+  return `http://${name.includes(':') ? `[${name}]` : name}:${port}`;
+}
+
+/** Starts listening. `close` lets requests in flight finish, then releases everything. */
+export async function startServer(config, options) {
+  const context = await createContext(config, options);
+  const app = await buildApp(context);
+  const close = async () => {
+    await app.close();
+    await context.db.destroy();
+  };
+  try {
+    await app.listen({ host: config.host, port: config.port });
+  } catch (error) {
+    await close();
+    if (!error.syscall) throw error;
+    const explain = LISTEN_FAULTS[error.code] ?? LISTEN_FAULTS.EADDRNOTAVAIL;
+    throw new SetupError(explain(config));
+  }
+  const url = localUrl(config.host, app.server.address().port);
+  config.publicUrl ??= url;
+  return { app, context, url, close };
+}

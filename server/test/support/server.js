@@ -1,0 +1,65 @@
+import { plus } from '#rules/time.js';
+import { readConfig } from '../../src/config.js';
+import { openSession, signToken } from '../../src/features/auth/sessions.js';
+import { startServer } from '../../src/server.js';
+import { createLog } from '../../src/services/log.js';
+import { createDatabase } from './database.js';
+import { createWorld } from './world.js';
+
+/** Real time plus whatever a test has skipped, or stopped dead by `freeze`. */
+function createTestClock() {
+  let skipped = 0;
+  let frozenAt = null;
+  const now = () => plus(frozenAt ?? new Date().toISOString(), skipped);
+  return {
+    now,
+    advance: (ms) => void (skipped += ms),
+    freeze(instant = now()) {
+      [frozenAt, skipped] = [instant, 0];
+    },
+  };
+}
+
+/** A session with no code, for the scenes of tests that are not about signing in. */
+const shortcutToken = (context, contact) =>
+  context.transact(null, async (work) => {
+    const channel = contact.includes('@') ? 'email' : 'sms';
+    const account = { id: crypto.randomUUID(), contact, channel, createdAt: work.now };
+    await work.db('accounts').insert(account).onConflict('contact').ignore();
+    const { id } = await work.db('accounts').where({ contact }).first();
+    return signToken(context, await openSession(work, id), work.now);
+  });
+
+/** The real server on a free port and a database of its own, with a world to set scenes in. */
+export async function startTestServer(env = {}) {
+  const database = env.DATA_DIR || env.DATABASE_URL ? null : await createDatabase();
+  const config = readConfig({ PORT: 0, RATE_LIMIT: 1e6, DATABASE_URL: database?.url, ...env });
+  if (!env.DATA_DIR) config.sqliteFile = ':memory:';
+  const clock = createTestClock();
+  const printed = [];
+  const logged = [];
+  const server = await startServer(config, {
+    clock,
+    print: (line) => printed.push(line),
+    log: createLog({ write: (line) => logged.push(line) }),
+  });
+  const { url, context } = server;
+  const tokenFor = (contact) => shortcutToken(context, contact);
+  return {
+    ...server,
+    ...createWorld({ url, tokenFor, now: clock.now }),
+    db: context.db,
+    databaseUrl: config.databaseUrl,
+    clock,
+    printed,
+    logged,
+    tokenFor,
+    /** The latest code printed for an e-mail address or E.164 number. */
+    codeFor: (contact) =>
+      printed.findLast((line) => line.startsWith(`Sign-in code for ${contact}: `))?.slice(-6),
+    async close() {
+      await server.close();
+      await database?.drop();
+    },
+  };
+}
