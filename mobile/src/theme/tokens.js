@@ -38,6 +38,18 @@ export const tones = {
   info: { ink: 'info', tint: 'rgba(33, 150, 243, 0.15)' },
 };
 
+/** A team with no pictures wears one of these: `bright` initials and motif on a `deep` ground. */
+export const teamColors = [
+  { bright: '#FF9B8A', deep: '#4A1712' },
+  { bright: '#FFB866', deep: '#47280A' },
+  { bright: '#C3E86B', deep: '#28380D' },
+  { bright: '#6EE7A8', deep: '#0C3A26' },
+  { bright: '#67DDE8', deep: '#0A3740' },
+  { bright: '#8FBBFF', deep: '#132B57' },
+  { bright: '#C3A8FF', deep: '#2F1F5C' },
+  { bright: '#FF9ECF', deep: '#4A1535' },
+];
+
 export const fonts = {
   regular: 'Outfit-Regular',
   medium: 'Outfit-Medium',
@@ -86,6 +98,8 @@ export const sizes = {
   brand: 132,
   dialog: 340,
   skeleton: 88,
+  /** A logo's corner radius, as a share of its side. */
+  logoCorner: 0.28,
   handle: { width: 38, height: 4 },
   dash: { width: 18, height: 3 },
   icon: { xs: 14, sm: 18, md: 22, lg: 28, xl: 40 },

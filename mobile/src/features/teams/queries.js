@@ -1,0 +1,40 @@
+import { MAX_USER_TEAMS } from '#rules/limits.js';
+import { isUsername, usernameIn } from '#rules/usernames.js';
+import { keys } from '../../api/keys';
+import { useRead } from '../../api/read';
+import { useWrite } from '../../api/write';
+
+/** Its data is the list of the user's teams, each with `viewer.role`. */
+export const useMyTeams = () =>
+  useRead([...keys.teams, 'mine'], '/teams', {
+    params: { mine: true, limit: MAX_USER_TEAMS },
+    select: (page) => page.items,
+  });
+
+/** Waits while there is no `id`. */
+export const useTeam = (id) => useRead(keys.team(id), `/teams/${id}`, { enabled: Boolean(id) });
+
+/** The team that typed or pasted text names. Waits until the text holds a possible username. */
+export function useTeamLookUp(text) {
+  const username = usernameIn(text ?? '');
+  return useRead([...keys.teams, 'look-up', username], '/teams/look-up', {
+    params: { username },
+    enabled: isUsername(username),
+    meta: { persist: false },
+  });
+}
+
+export const useCreateTeam = () =>
+  useWrite({
+    send: (team) => ({ method: 'post', url: '/teams', data: team }),
+    creates: true,
+    stores: (team) => keys.team(team.id),
+    refreshes: [keys.teams, keys.home],
+  });
+
+export const useEditTeam = (id) =>
+  useWrite({
+    send: (changes) => ({ method: 'patch', url: `/teams/${id}`, data: changes }),
+    stores: () => keys.team(id),
+    refreshes: [keys.teams, keys.home],
+  });
