@@ -5,6 +5,7 @@ import { initI18n } from '#rules/i18n.js';
 import { getZone } from '../utils/clock';
 import { auth } from './en/auth';
 import { common } from './en/common';
+import { matches } from './en/matches';
 import { places } from './en/places';
 import { profile } from './en/profile';
 
@@ -12,6 +13,7 @@ import { profile } from './en/profile';
 const text = {
   auth,
   common,
+  matches,
   places,
   profile,
 };
