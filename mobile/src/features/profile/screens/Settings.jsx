@@ -34,7 +34,6 @@ export function Settings({ navigation }) {
       <Card variant="rows">
         <Row
           icon="account-edit-outline"
-          label={t('profile.edit')}
           title={t('profile.edit')}
           subtitle={t('profile.editHint')}
           onPress={() => navigation.navigate('EditProfile')}

@@ -1,0 +1,130 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { DAY } from '#rules/time.js';
+import { readToken } from '../src/services/tokenStore';
+import { fill, openApp, restartApp, see, tap } from './support/app';
+import { everythingStored, netInfo, reportConnection } from './support/device';
+import { breakRoute, goOffline, goOnline, holdReply, sent, timeOut } from './support/network';
+import { advanceClock, world } from './support/server';
+import { signInAs, signOut } from './support/steps';
+
+const untilStored = (text) => waitFor(async () => expect(await everythingStored()).toContain(text));
+const saveButton = () => screen.getByRole('button', { name: 'Save profile' });
+
+async function openAndCache(person) {
+  await openApp({ as: person, at: 'settings' });
+  await see(`@${person.username}`);
+  await untilStored(person.username);
+  await untilStored('zoneData');
+}
+
+test('a 401 leads to Sign-in and leaves nothing of the account', async () => {
+  const asha = await world.user({ displayName: 'Asha' });
+  await openAndCache(asha);
+  await asha.post('/auth/sign-out');
+  await tap(/^Edit profile/);
+  await tap('Save profile');
+
+  await see(/Your session has ended/);
+  await waitFor(async () => expect(await everythingStored()).not.toContain(asha.id));
+  expect(await readToken()).toBeNull();
+});
+
+test('signing out ends the token on the server', async () => {
+  const bina = await world.user({ displayName: 'Bina' });
+  await openApp({ as: bina, at: 'settings' });
+  await signOut();
+  await waitFor(async () => expect((await bina.call('GET', '/me')).status).toBe(401));
+});
+
+test('a reply that comes after sign-out reaches neither the next user nor the disk', async () => {
+  const [first, second] = [
+    await world.user({ displayName: 'Chandra' }),
+    await world.user({ displayName: 'Deepa' }),
+  ];
+  await openAndCache(first);
+  await tap(/^Edit profile/);
+  const held = holdReply('PUT /me');
+  await tap('Save profile');
+  const letThrough = await held;
+  await tap('Back');
+  await signOut();
+
+  await signInAs(second.contact);
+  await untilStored(second.username);
+  await act(async () => letThrough());
+  expect(screen.queryByText(/Chandra/)).toBeNull();
+  goOffline();
+  await restartApp({ at: 'settings' });
+
+  await see(`@${second.username}`);
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
+  expect(screen.queryByText(/Chandra/)).toBeNull();
+  const stored = await everythingStored();
+  for (const trace of [first.id, first.username, first.token, 'Chandra']) {
+    expect(stored).not.toContain(trace);
+  }
+});
+
+test('unknown reachability is not offline, and only our own server is probed', async () => {
+  reportConnection({ isConnected: true, isInternetReachable: null });
+  await openApp({ as: await world.user({ displayName: 'Esha' }), at: 'settings/profile' });
+  await see('Save profile');
+  expect(screen.queryByText('Offline')).toBeNull();
+  expect(saveButton()).toBeEnabled();
+  expect(netInfo.configure).toHaveBeenLastCalledWith(
+    expect.objectContaining({ reachabilityUrl: `${process.env.SERVER_URL}/health` }),
+  );
+});
+
+test('offline, the banner shows and a write is neither sent nor queued', async () => {
+  const gita = await world.user({ displayName: 'Gita' });
+  await openApp({ as: gita, at: 'settings/profile' });
+  await fill('Display name', 'Gita Thapa');
+  goOffline();
+  await see('Offline');
+  expect(saveButton()).toBeDisabled();
+
+  goOnline();
+  await waitFor(() => expect(saveButton()).toBeEnabled());
+  expect(sent.map(({ route }) => route)).not.toContain('PUT /me');
+});
+
+test('an unreachable server signs nobody out, and the cached copy outlives it', async () => {
+  const hari = await world.user({ displayName: 'Hari' });
+  await openAndCache(hari);
+  breakRoute('GET /me');
+  sent.length = 0;
+  await restartApp({ at: 'settings' });
+  await waitFor(() => expect(sent.filter(({ route }) => route === 'GET /me')).toHaveLength(2));
+
+  goOffline();
+  await restartApp({ at: 'settings' });
+  expect(await see(`@${hari.username}`)).toBeOnTheScreen();
+});
+
+test('a first load that times out offers Retry', async () => {
+  const indra = await world.user({ displayName: 'Indra' });
+  timeOut('GET /me');
+  await openApp({ as: indra, at: 'settings' });
+  await see('The server took too long to answer.');
+  await tap('Retry');
+  expect(await see(`@${indra.username}`)).toBeOnTheScreen();
+});
+
+test('a first start with no network says so, and loads when it returns', async () => {
+  const jeevan = await world.user({ displayName: 'Jeevan' });
+  goOffline();
+  await openApp({ as: jeevan, at: 'settings' });
+  await see('Not loaded yet');
+  goOnline();
+  expect(await see(`@${jeevan.username}`)).toBeOnTheScreen();
+});
+
+test('a token that is over a day old by the server’s clock is renewed in use', async () => {
+  const kiran = await world.user({ displayName: 'Kiran' });
+  await advanceClock(2 * DAY);
+  await openApp({ as: kiran, at: 'settings/profile' });
+  await tap('Save profile');
+  await waitFor(async () => expect(await readToken()).not.toBe(kiran.token));
+  expect(await readToken()).not.toBeNull();
+});

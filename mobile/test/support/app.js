@@ -1,0 +1,46 @@
+import {
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import App from '../../src/App';
+import { URL_SCHEME } from '../../src/services/buildSettings';
+import { saveToken } from '../../src/services/tokenStore';
+
+const user = userEvent.setup();
+
+/**
+ * Starts the whole app. `as` is someone from `world.user()`, and `at` a path from the route table. With
+ * no `as`, it starts with whatever the phone holds.
+ */
+export async function openApp({ as, at } = {}) {
+  if (as) await saveToken(as.token);
+  Linking.getInitialURL.mockResolvedValue(at ? `${URL_SCHEME}://${at}` : null);
+  render(<App />);
+}
+
+export async function restartApp({ at } = {}) {
+  screen.unmount();
+  await openApp({ at });
+}
+
+/** What can be touched: the topmost sheet or dialog, if one is open. */
+function inFront() {
+  const modal = screen.UNSAFE_queryAllByType('Modal').at(-1);
+  return modal ? within(modal) : screen;
+}
+
+/** Waits for the control to be there and enabled, then presses it. */
+export async function tap(name, role = 'button') {
+  await user.press(await waitFor(() => inFront().getByRole(role, { name, disabled: false })));
+}
+
+export async function fill(label, text) {
+  fireEvent.changeText(await waitFor(() => inFront().getByLabelText(label)), text);
+}
+
+export const see = (text) => screen.findByText(text);

@@ -1,0 +1,37 @@
+const { fork } = require('node:child_process');
+const { once } = require('node:events');
+const path = require('node:path');
+const NativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+
+const SERVER = path.join(__dirname, '../../../server/test/support/remote.js');
+
+/** Gives each test file a real server of its own, before the app reads its address. */
+module.exports = class extends NativeEnvironment {
+  async setup() {
+    await super.setup();
+    const server = fork(SERVER, { execArgv: [] });
+    const { url } = await new Promise((resolve, reject) => {
+      server.once('message', resolve);
+      server.once('exit', () => reject(new Error('The test server did not start')));
+    });
+    this.server = server;
+    this.global.process.env.SERVER_URL = url;
+    this.global.callServer = createCaller(server);
+  }
+
+  async teardown() {
+    if (this.server?.kill()) await once(this.server, 'exit');
+    await super.teardown();
+  }
+};
+
+function createCaller(server) {
+  const waiting = [];
+  server.on('message', ({ id, result, error }) =>
+    error ? waiting[id].reject(new Error(error)) : waiting[id].resolve(result),
+  );
+  return (call, ...args) =>
+    new Promise((resolve, reject) => {
+      server.send({ id: waiting.push({ resolve, reject }) - 1, call, args });
+    });
+}

@@ -1,0 +1,14 @@
+// Stand-ins for the phone itself. Everything above these is the code that ships.
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () => require('./device').netInfo);
+jest.mock('react-native-keychain', () => require('./device').keychain);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);

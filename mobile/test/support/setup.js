@@ -1,0 +1,22 @@
+import { format } from 'node:util';
+import { cleanup, configure } from '@testing-library/react-native';
+import { resetDevice } from './device';
+import { resetNetwork } from './network';
+
+configure({ asyncUtilTimeout: 10_000 });
+
+const complaints = [];
+
+beforeEach(async () => {
+  // Replies from a real server come when they come, so they cannot be wrapped in act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  jest.spyOn(console, 'error').mockImplementation((...parts) => complaints.push(format(...parts)));
+  resetNetwork();
+  await resetDevice();
+});
+
+// A React warning, a crashed screen or a missing text fails the test that caused it.
+afterEach(() => {
+  cleanup();
+  expect(complaints.splice(0)).toEqual([]);
+});
