@@ -23,8 +23,8 @@ import { world } from './support/server';
 let MockScreen;
 jest.mock('../src/navigation/routes', () => {
   const tab = { icon: 'cog', activeIcon: 'cog' };
-  const component = () => <MockScreen />;
-  return { routes: [{ name: 'Only', component, path: 'only', title: 'terms.appName', tab }] };
+  const Only = () => <MockScreen />;
+  return { routes: [{ name: 'Only', component: Only, path: 'only', title: 'terms.appName', tab }] };
 });
 
 async function show(Screen, person) {
@@ -64,9 +64,9 @@ test('a paged list loads page by page, and keeps its rows when a page fails', as
   for (let made = 0; made < 3; made++) await world.team({ captain });
   await show(function List() {
     const query = usePagedRead(keys.teams, '/teams', { params: { limit: 2 } });
-    return <PagedList query={query} renderItem={(team) => <Text>{team.name}</Text>} />;
+    return <PagedList query={query} renderItem={(team) => <Text>Row {team.name}</Text>} />;
   }, captain);
-  const rows = () => screen.queryAllByText(/^Team \d/);
+  const rows = () => screen.queryAllByText(/^Row /);
   await waitFor(() => expect(rows()).toHaveLength(2));
 
   const mend = breakRoute('GET /teams');

@@ -88,7 +88,7 @@ export const sizes = {
   field: 50,
   textArea: 96,
   dateField: 170,
-  halfField: 136,
+  timeField: 136,
   button: 52,
   row: 56,
   capsule: 72,

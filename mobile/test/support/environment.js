@@ -15,6 +15,8 @@ module.exports = class extends NativeEnvironment {
       server.once('exit', () => reject(new Error('The test server did not start')));
     });
     this.server = server;
+    // The cache's last throttled save is still due when a file ends, and must not hold Jest open.
+    this.global.setTimeout = (...args) => setTimeout(...args).unref();
     this.global.process.env.SERVER_URL = url;
     this.global.callServer = createCaller(server);
   }

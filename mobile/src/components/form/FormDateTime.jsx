@@ -51,6 +51,6 @@ export function FormDateTime({ form, name, label, hint }) {
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   date: { flexGrow: 1, flexBasis: sizes.dateField },
-  time: { flexGrow: 1, flexBasis: sizes.halfField },
+  time: { flexGrow: 1, flexBasis: sizes.timeField },
   text: { ...type.input, color: colors.text },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PickerField } from '../../../components/form/PickerField';
 import { Sheet } from '../../../components/Sheet';
-import { sizes, space } from '../../../theme/tokens';
+import { space } from '../../../theme/tokens';
 import { usePlaces } from '../queries';
 import { PlaceSearch } from './PlaceSearch';
 
@@ -66,5 +66,5 @@ export function FormPlace({ form, name = 'cityId' }) {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, rowGap: space.lg },
-  half: { flexGrow: 1, flexBasis: sizes.halfField },
+  half: { flexGrow: 1, maxWidth: '100%' },
 });
