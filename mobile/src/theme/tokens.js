@@ -20,7 +20,7 @@ export const colors = {
   success: '#2ED573',
   warning: '#FF8F00',
   error: '#F5584C',
-  info: '#42A5F5',
+  info: '#2196F3',
   captain: '#FFD700',
   viceCaptain: '#90CAF9',
 
@@ -111,4 +111,4 @@ export const shadows = {
   glow: { boxShadow: '0 0 12px rgba(255, 204, 0, 0.4)' },
 };
 
-export const opacity = { pressed: 0.65, disabled: 0.45 };
+export const opacity = { pressed: 0.65, disabled: 0.45, motif: 0.55, stripe: 0.06 };
