@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import fastifyStatic from '@fastify/static';
 import { PUBLIC_FILE } from './guards.js';
 
@@ -5,6 +6,8 @@ export const IMMUTABLE = 'public, max-age=31536000, immutable';
 
 /** Serves the app's web build under /app/. A path with no file ending is one of its screens. */
 export async function addWebApp(app, { config }) {
+  // The API also runs on its own, as it does under its tests.
+  if (!existsSync(config.webDir)) return;
   await app.register(fastifyStatic, {
     root: config.webDir,
     serve: false,

@@ -1,0 +1,36 @@
+// Browser journeys run the web build in Chromium against the real server.
+//
+//   const app = await startJourney();                 // in `before`; `app.close()` in `after`
+//   const team = await app.team({ size: 5 });         // every scene in server/test/support/world.js
+//   const page = await app.open(team.captain, `teams/${team.id}`, { width: 320 });
+//   await tap(page, 'Edit team');                     // steps.js
+//
+// `WEB_DIR` names a build other than mobile/dist: `npm run build:web -- --outDir DIR`.
+import assert from 'node:assert/strict';
+import { startTestServer } from '../../server/test/support/server.js';
+import { launchBrowser, openPhone } from './browser.js';
+
+export async function startJourney(env) {
+  const server = await startTestServer({ WEB_DIR: process.env.WEB_DIR, ...env });
+  const browser = await launchBrowser();
+  const crashes = [];
+  return {
+    ...server,
+    browser,
+
+    /** Opens a path under /app/ on a new phone, signed in as `person` unless that is null. */
+    async open(person, path = '', options) {
+      const page = await openPhone(browser, server.url, { token: person?.token, ...options });
+      page.on('pageerror', (error) => crashes.push(error.stack));
+      await page.goto(path);
+      return page;
+    },
+
+    /** Also fails the journey if a page crashed or the server logged a fault. */
+    async close() {
+      await browser.close();
+      await server.close();
+      assert.deepEqual([...crashes, ...server.logged], []);
+    },
+  };
+}
