@@ -8,6 +8,8 @@ import { common } from './en/common';
 import { matches } from './en/matches';
 import { places } from './en/places';
 import { profile } from './en/profile';
+import { rosters } from './en/rosters';
+import { teams } from './en/teams';
 
 // One file for each feature, beside the rules' own `problems`, `terms` and `notices`.
 const text = {
@@ -16,6 +18,8 @@ const text = {
   matches,
   places,
   profile,
+  rosters,
+  teams,
 };
 
 export const i18n = initI18n(createInstance().use(initReactI18next), {

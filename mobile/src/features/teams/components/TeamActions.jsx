@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { isLeader } from '#rules/roster.js';
+import { Button } from '../../../components/Button';
+import { Callout } from '../../../components/Callout';
+import { JoinButton } from '../../rosters/components/JoinButton';
+import { useMyTeams } from '../queries';
+
+/** What this user can do with a team: visitors join, and leaders challenge. */
+export function TeamActions({ team }) {
+  const { t } = useTranslation();
+  const myTeams = useMyTeams().data ?? [];
+  if (team.archivedAt) return <Callout icon="archive-outline" message={t('teams.archived')} />;
+  if (isLeader(team.viewer.role)) {
+    return <ChallengeButton title={t('teams.challengeOther')} params={{ fromTeamId: team.id }} />;
+  }
+  const leadsRival = myTeams.some(
+    (mine) => mine.id !== team.id && mine.sport === team.sport && isLeader(mine.viewer.role),
+  );
+  return (
+    <>
+      <JoinButton team={team} variant={leadsRival ? 'secondary' : 'primary'} />
+      {leadsRival && (
+        <ChallengeButton title={t('teams.challenge')} params={{ toTeamId: team.id }} />
+      )}
+    </>
+  );
+}
+
+function ChallengeButton({ title, params }) {
+  const navigation = useNavigation();
+  return (
+    <Button
+      write
+      icon="sword-cross"
+      title={title}
+      onPress={() => navigation.navigate('ChallengeComposer', params)}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { MAX_LENGTH, USERNAME_LENGTH } from '#rules/limits.js';
+import { Card } from '../../../components/Card';
+import { FormChoice } from '../../../components/form/FormChoice';
+import { FormText } from '../../../components/form/FormText';
+import { VERBATIM } from '../../../components/form/TextField';
+import { skillOptions, sportOptions } from '../../../utils/options';
+import { FormPlace } from '../../places/components/FormPlace';
+
+/** The fields of a `useTeamForm`. */
+export function TeamFields({ form }) {
+  const { t } = useTranslation();
+  const field = (name) => ({ form, name, label: t(`teams.form.${name}`) });
+  return (
+    <>
+      <Card variant="form">
+        <FormText
+          {...field('name')}
+          icon="shield-outline"
+          placeholder={t('teams.form.nameExample')}
+          autoComplete="off"
+          autoCapitalize="words"
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus('username')}
+        />
+        <FormText
+          {...field('username')}
+          icon="at"
+          placeholder={t('teams.form.usernameExample')}
+          hint={t('teams.form.usernameHint', USERNAME_LENGTH)}
+          autoComplete="off"
+          {...VERBATIM}
+        />
+      </Card>
+      <Card variant="form">
+        <FormChoice {...field('sport')} options={sportOptions(t)} />
+        <FormChoice {...field('skill')} segments options={skillOptions(t)} />
+      </Card>
+      <Card variant="form">
+        <FormPlace form={form} />
+      </Card>
+      <Card variant="form">
+        <FormText
+          {...field('description')}
+          multiline
+          optional
+          max={MAX_LENGTH.description}
+          placeholder={t('teams.form.descriptionExample')}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { Section } from '../../../components/Section';
+import { FixtureRow } from '../../matches/components/FixtureRow';
+
+export function TeamMatches({ team }) {
+  const { t } = useTranslation();
+  const groups = [
+    { title: t('teams.upcoming'), matches: team.upcomingMatches },
+    { title: t('teams.results'), matches: team.recentMatches },
+  ].filter(({ matches }) => matches.length > 0);
+  if (groups.length === 0) {
+    return (
+      <EmptyState
+        icon="calendar-blank-outline"
+        title={t('teams.noMatches')}
+        hint={t('teams.noMatchesHint')}
+      />
+    );
+  }
+  return groups.map(({ title, matches }) => (
+    <Section key={title} title={title}>
+      <Card variant="rows">
+        {matches.map((match) => (
+          <FixtureRow key={match.id} match={match} teamId={team.id} />
+        ))}
+      </Card>
+    </Section>
+  ));
+}

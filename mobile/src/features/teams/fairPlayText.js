@@ -1,0 +1,2 @@
+export const fairPlayText = (t, { fairPlayScore }) =>
+  fairPlayScore === null ? t('teams.stats.notRated') : fairPlayScore.toFixed(1);

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { isLeader } from '#rules/roster.js';
+import { Header } from '../../../components/Header';
+import { IconButton } from '../../../components/IconButton';
+import { Page } from '../../../components/Page';
+import { hasData, QueryState } from '../../../components/QueryState';
+import { Text } from '../../../components/Text';
+import { TeamActions } from '../components/TeamActions';
+import { TeamHeader } from '../components/TeamHeader';
+import { TeamStats } from '../components/TeamStats';
+import { TeamTabs } from '../components/TeamTabs';
+import { useTeam } from '../queries';
+
+export function TeamDetail({ route, navigation }) {
+  const { t } = useTranslation();
+  const { teamId } = route.params;
+  const query = useTeam(teamId);
+  const edit = hasData(query) && isLeader(query.data.viewer.role) && (
+    <IconButton
+      write
+      icon="pencil-outline"
+      label={t('teams.edit')}
+      onPress={() => navigation.navigate('TeamForm', { teamId })}
+    />
+  );
+  return (
+    <Page header={<Header back title={t('teams.team')} actions={edit} />} onRefresh={query.refetch}>
+      <QueryState key={teamId} query={query}>
+        {(team) => (
+          <>
+            <TeamHeader team={team} />
+            {team.description ? <Text color="secondary">{team.description}</Text> : null}
+            <TeamStats team={team} />
+            <TeamActions team={team} />
+            <TeamTabs team={team} />
+          </>
+        )}
+      </QueryState>
+    </Page>
+  );
+}

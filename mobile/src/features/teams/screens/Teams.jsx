@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { Header } from '../../../components/Header';
+import { Page } from '../../../components/Page';
+import { QueryState } from '../../../components/QueryState';
+import { Section } from '../../../components/Section';
+import { JoinByUsername } from '../../rosters/components/JoinByUsername';
+import { useMyRequests } from '../../rosters/queries';
+import { MyRequests } from '../components/MyRequests';
+import { TeamCard } from '../components/TeamCard';
+import { useMyTeams } from '../queries';
+
+export function Teams({ navigation }) {
+  const { t } = useTranslation();
+  const teams = useMyTeams();
+  const requests = useMyRequests();
+  const create = (
+    <Button
+      write
+      compact
+      icon="plus"
+      title={t('teams.create')}
+      onPress={() => navigation.navigate('TeamForm')}
+    />
+  );
+  return (
+    <Page
+      header={<Header title={t('teams.title')} actions={create} />}
+      onRefresh={() => Promise.all([teams.refetch(), requests.refetch()])}
+    >
+      <JoinByUsername />
+      {teams.data ? <MyRequests query={requests} /> : null}
+      <QueryState query={teams}>{(mine) => <MyTeams teams={mine} />}</QueryState>
+    </Page>
+  );
+}
+
+function MyTeams({ teams }) {
+  const { t } = useTranslation();
+  if (teams.length === 0) {
+    return (
+      <EmptyState icon="shield-plus-outline" title={t('teams.none')} hint={t('teams.noneHint')} />
+    );
+  }
+  return (
+    <Section title={t('teams.mine')} count={teams.length}>
+      {teams.map((team) => (
+        <TeamCard key={team.id} team={team} />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,47 @@
+export const teams = {
+  title: 'Teams',
+  team: 'Team',
+  mine: 'My teams',
+  none: 'No teams yet — create or join one',
+  noneHint: 'Start your own as its captain, or ask a captain for their team’s username.',
+  create: 'Create team',
+  edit: 'Edit team',
+  save: 'Save changes',
+  separator: ' · ',
+  memberCount_one: '{{count}} member',
+  memberCount_other: '{{count}} members',
+  requestCount_one: '{{count}} request',
+  requestCount_other: '{{count}} requests',
+
+  form: {
+    title: 'Team details',
+    name: 'Team name',
+    nameExample: 'What your team is called',
+    username: 'Team username',
+    usernameExample: 'your_team',
+    usernameHint: 'Players join with this. {{min}} to {{max}} letters, digits or _',
+    sport: 'Sport',
+    skill: 'Skill level',
+    description: 'Description',
+    descriptionExample: 'When and where you play, and who you are looking for',
+  },
+
+  stats: {
+    members: 'Members',
+    matches: 'Matches',
+    record: '{{won}}W {{drawn}}D {{lost}}L',
+    recordSpoken: '{{played}}, with {{won}} won, {{drawn}} drawn and {{lost}} lost',
+    fairPlay: 'Fair play',
+    notRated: 'Not rated',
+  },
+
+  archived: 'This team has been archived. Its results stay on record.',
+  challenge: 'Challenge',
+  challengeOther: 'Challenge a team',
+
+  tabs: { roster: 'Roster', matches: 'Matches', requests: 'Requests' },
+  upcoming: 'Upcoming',
+  results: 'Recent results',
+  noMatches: 'No matches yet',
+  noMatchesHint: 'A match shows here once a challenge is accepted.',
+};
