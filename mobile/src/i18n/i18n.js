@@ -4,7 +4,9 @@ import { initReactI18next } from 'react-i18next';
 import { initI18n } from '#rules/i18n.js';
 import { getZone } from '../utils/clock';
 import { auth } from './en/auth';
+import { challenges } from './en/challenges';
 import { common } from './en/common';
+import { home } from './en/home';
 import { matches } from './en/matches';
 import { places } from './en/places';
 import { profile } from './en/profile';
@@ -14,7 +16,9 @@ import { teams } from './en/teams';
 // One file for each feature, beside the rules' own `problems`, `terms` and `notices`.
 const text = {
   auth,
+  challenges,
   common,
+  home,
   matches,
   places,
   profile,

@@ -1,3 +1,8 @@
+import { ChallengeComposer } from '../features/challenges/screens/ChallengeComposer';
+import { ChallengeDetail } from '../features/challenges/screens/ChallengeDetail';
+import { Challenges } from '../features/challenges/screens/Challenges';
+import { Home } from '../features/home/screens/Home';
+import { MatchDetail } from '../features/matches/screens/MatchDetail';
 import { EditProfile } from '../features/profile/screens/EditProfile';
 import { Settings } from '../features/profile/screens/Settings';
 import { TeamDetail } from '../features/teams/screens/TeamDetail';
@@ -9,6 +14,13 @@ import { Teams } from '../features/teams/screens/Teams';
  * `tab: {icon, activeIcon, useCount?}` is a tab, in this order. The rest open above the tabs.
  */
 export const routes = [
+  {
+    name: 'Home',
+    component: Home,
+    path: '',
+    title: 'home.title',
+    tab: { icon: 'home-outline', activeIcon: 'home' },
+  },
   {
     name: 'Teams',
     component: Teams,
@@ -23,7 +35,20 @@ export const routes = [
     component: Settings,
     path: 'settings',
     title: 'profile.settings',
-    tab: { icon: 'cog-outline', activeIcon: 'cog' },
   },
   { name: 'EditProfile', component: EditProfile, path: 'settings/profile', title: 'profile.edit' },
+  { name: 'Challenges', component: Challenges, path: 'challenges', title: 'challenges.title' },
+  {
+    name: 'ChallengeComposer',
+    component: ChallengeComposer,
+    path: 'challenges/new',
+    title: 'challenges.new',
+  },
+  {
+    name: 'ChallengeDetail',
+    component: ChallengeDetail,
+    path: 'challenges/:challengeId',
+    title: 'challenges.one',
+  },
+  { name: 'MatchDetail', component: MatchDetail, path: 'matches/:matchId', title: 'matches.title' },
 ];

@@ -26,3 +26,7 @@ export function sidesOf(match, firstTeamId) {
 }
 
 export const teamOf = (match, teamId) => sidesOf(match, teamId)[0].team;
+
+/** "4 of 5 available", or "6 available" once past the minimum. */
+export const countText = (t, { minimum }, yesCount) =>
+  t(yesCount > minimum ? 'matches.meter.over' : 'matches.meter.count', { yesCount, minimum });

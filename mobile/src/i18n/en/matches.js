@@ -27,10 +27,9 @@ export const matches = {
   },
 
   meter: {
-    label: 'Available for {{name}}',
     count: '{{yesCount}} of {{minimum}} available',
     over: '{{yesCount}} available',
-    short: '{{count}} more needed',
+    short: '{{missing}} more needed',
     enough: 'Enough to play',
   },
 
@@ -54,6 +53,7 @@ export const matches = {
     correct: 'Correct score',
     question: 'How did it end?',
     save: 'Save score',
+    wrong: 'Wrong score?',
     enteredBy: 'Score entered by {{name}}',
     correctedBy: 'Score corrected by {{name}}',
   },

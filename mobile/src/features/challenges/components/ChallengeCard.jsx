@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
+import { Text } from '../../../components/Text';
+import { space } from '../../../theme/tokens';
+import { Facts } from '../../matches/components/Facts';
+import { Versus } from '../../matches/components/Versus';
+import { isMyTurn, statusBadge, turnText } from '../turn';
+import { ChallengeSteps } from './ChallengeSteps';
+
+export function ChallengeCard({ challenge, now }) {
+  const { t } = useTranslation();
+  const turn = turnText(t, challenge, now);
+  return (
+    <Card variant="form" highlighted={isMyTurn(challenge, now)}>
+      <View style={styles.status}>
+        <Badge {...statusBadge(t, challenge, now)} />
+        {turn ? (
+          <Text variant="label" color="secondary" style={styles.turn}>
+            {turn}
+          </Text>
+        ) : null}
+      </View>
+      <Versus home={{ team: challenge.fromTeam }} away={{ team: challenge.toTeam }} size="md" />
+      <Facts at={challenge.proposedAt} now={now} terms={challenge} />
+      <ChallengeSteps challenge={challenge} now={now} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  turn: { flexShrink: 1 },
+});

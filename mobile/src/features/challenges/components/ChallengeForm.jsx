@@ -1,0 +1,108 @@
+import { useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { MAX_LENGTH } from '#rules/limits.js';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ChipGroup } from '../../../components/Chip';
+import { Failure } from '../../../components/Failure';
+import { Field } from '../../../components/form/Field';
+import { FormText } from '../../../components/form/FormText';
+import { TextField, VERBATIM } from '../../../components/form/TextField';
+import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
+import { colors } from '../../../theme/tokens';
+import { SPORT_ICONS } from '../../../utils/options';
+import { Versus } from '../../matches/components/Versus';
+import { useSendChallenge } from '../queries';
+import { usePairing } from '../usePairing';
+import { useTermsForm } from '../useTermsForm';
+import { FormatField } from './FormatField';
+import { WhenAndWhere } from './WhenAndWhere';
+
+/** `preset` may hold a `fromTeamId` and a `toTeamId`. */
+export function ChallengeForm({ ledTeams, preset }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { from, to, chooseFrom, opponent, objection } = usePairing(ledTeams, preset);
+  const opponentInput = useRef(null);
+  const [tried, setTried] = useState(false);
+  const form = useTermsForm({
+    defaultValues: { proposedAt: null, locationText: '', format: '', note: '' },
+    write: useSendChallenge(),
+    prepare: (terms) => ({ ...terms, fromTeamId: from.id, toTeamId: to.id }),
+    onSaved() {
+      markSaved();
+      navigation.popTo('Challenges', { box: 'outgoing' });
+    },
+  });
+  const markSaved = useDiscardGuard(form.formState.isDirty);
+
+  // What is known about the pair may be out of date, so the server has the last word on it.
+  function send() {
+    if (to) return form.submit();
+    setTried(true);
+    form.trigger();
+    if (opponent.error) opponent.retry();
+    opponentInput.current.focus();
+  }
+
+  const missing = tried && !to && !opponent.looking && t('challenges.form.opponentNeeded');
+  return (
+    <>
+      <Card variant="form">
+        <Versus
+          home={{ team: from }}
+          away={{ team: to, placeholder: t('challenges.form.opponent') }}
+        />
+        {ledTeams.length > 1 && (
+          <Field label={t('challenges.form.from')}>
+            <ChipGroup
+              label={t('challenges.form.from')}
+              options={ledTeams.map(({ id, name, sport }) => ({
+                value: id,
+                label: name,
+                icon: SPORT_ICONS[sport],
+              }))}
+              value={from.id}
+              onChange={chooseFrom}
+            />
+          </Field>
+        )}
+        <TextField
+          ref={opponentInput}
+          label={t('challenges.form.opponentUsername')}
+          hint={t('challenges.form.opponentHint', { sport: t(`terms.sport.${from.sport}`) })}
+          icon="at"
+          value={opponent.text}
+          onChangeText={opponent.setText}
+          error={objection || missing}
+          trailing={opponent.looking && <ActivityIndicator aria-hidden color={colors.accent} />}
+          {...VERBATIM}
+        />
+      </Card>
+      <Card variant="form">
+        <WhenAndWhere form={form} />
+        <FormatField form={form} sport={from.sport} />
+        <FormText
+          form={form}
+          name="note"
+          label={t('challenges.form.note')}
+          placeholder={t('challenges.form.notePlaceholder')}
+          max={MAX_LENGTH.note}
+          optional
+          multiline
+        />
+      </Card>
+      <Failure error={form.failure} onRetry={send} />
+      <Button
+        write
+        icon="send"
+        title={t('challenges.send')}
+        busy={form.busy}
+        disabled={opponent.looking}
+        onPress={send}
+      />
+    </>
+  );
+}

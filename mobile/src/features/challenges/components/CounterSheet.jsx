@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Callout } from '../../../components/Callout';
+import { useConfirm } from '../../../components/Confirm';
+import { Failure } from '../../../components/Failure';
+import { Sheet } from '../../../components/Sheet';
+import { formatWhen } from '../../../utils/time';
+import { useChallengeStep } from '../queries';
+import { useTermsForm } from '../useTermsForm';
+import { WhenAndWhere } from './WhenAndWhere';
+
+/** Mount it to open it, so that it starts from the terms as they stand. */
+export function CounterSheet({ challenge, now, onClose }) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { id, version, proposedAt, locationText } = challenge;
+  const form = useTermsForm({
+    defaultValues: { proposedAt, locationText: locationText ?? '' },
+    write: useChallengeStep(id),
+    prepare: (terms) => ({ ...terms, step: 'counter', version }),
+    onSaved: onClose,
+  });
+  const { isDirty } = form.formState;
+
+  async function close() {
+    const discard = () =>
+      confirm({
+        title: t('common.discard.title'),
+        confirmTitle: t('common.discard.confirm'),
+        cancelTitle: t('common.discard.cancel'),
+        danger: true,
+      });
+    if (!isDirty || (await discard())) onClose();
+  }
+
+  return (
+    <Sheet visible title={t('challenges.counterTitle')} onClose={close}>
+      <Callout
+        tone="neutral"
+        icon="calendar-clock"
+        title={t('challenges.onTheTable')}
+        message={t('matches.pair', {
+          first: formatWhen(proposedAt, now),
+          second: locationText ?? t('matches.noLocation'),
+        })}
+      />
+      <WhenAndWhere form={form} />
+      <Failure error={form.failure} onRetry={form.submit} />
+      <Button write title={t('challenges.sendCounter')} busy={form.busy} onPress={form.submit} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { respondingTeamId } from '#rules/challenges.js';
+import { EmptyState } from '../../../components/EmptyState';
+import { Header } from '../../../components/Header';
+import { IconButton } from '../../../components/IconButton';
+import { Page } from '../../../components/Page';
+import { PagedList } from '../../../components/PagedList';
+import { Tabs } from '../../../components/Tabs';
+import { useNow } from '../../../utils/clock';
+import { useHome } from '../../home/queries';
+import { ChallengeCard } from '../components/ChallengeCard';
+import { useChallenges } from '../queries';
+import { isMyTurn } from '../turn';
+
+const BOXES = ['incoming', 'outgoing'];
+
+const respondersBox = (challenge) =>
+  respondingTeamId(challenge) === challenge.toTeamId ? 'incoming' : 'outgoing';
+
+export function Challenges({ navigation, route }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const box = BOXES.includes(route.params?.box) ? route.params.box : BOXES[0];
+  const query = useChallenges(box);
+  const toAnswer = useHome().data?.challenges.filter((open) => isMyTurn(open, now)) ?? [];
+  const compose = () => navigation.navigate('ChallengeComposer');
+  const add = <IconButton accent icon="plus" label={t('challenges.new')} onPress={compose} />;
+  return (
+    <Page scroll={false} header={<Header back title={t('challenges.title')} actions={add} />}>
+      <Tabs
+        options={BOXES.map((value) => ({
+          value,
+          label: t(`challenges.${value}.title`),
+          count: toAnswer.filter((challenge) => respondersBox(challenge) === value).length,
+          urgent: true,
+        }))}
+        value={box}
+        onChange={(chosen) => navigation.setParams({ box: chosen })}
+      />
+      <PagedList
+        key={box}
+        query={query}
+        renderItem={(challenge) => <ChallengeCard challenge={challenge} now={now} />}
+        empty={
+          <EmptyState
+            icon="sword-cross"
+            title={t(`challenges.${box}.empty`)}
+            hint={t(`challenges.${box}.emptyHint`)}
+            action={{ title: t('challenges.start'), onPress: compose }}
+          />
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,56 @@
+import { useEffect, useState } from 'react';
+import { isOpen, whyNotPair } from '#rules/challenges.js';
+import { problem } from '#rules/problems.js';
+import { errorText } from '../../api/errors';
+import { hasData } from '../../components/QueryState';
+import { serverNow } from '../../utils/clock';
+import { useHome } from '../home/queries';
+import { useTeam, useTeamLookUp } from '../teams/queries';
+
+const TYPING_PAUSE = 300;
+
+function useOpponent(presetId) {
+  // Null until the user types over the preset.
+  const [typed, setTyped] = useState(null);
+  const [settled, setSettled] = useState(null);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(typed), TYPING_PAUSE);
+    return () => clearTimeout(timer);
+  }, [typed]);
+
+  const preset = useTeam(presetId);
+  const lookUp = useTeamLookUp(settled);
+  const query = typed === null ? preset : lookUp;
+  const current = typed === settled;
+  return {
+    text: typed ?? preset.data?.username ?? '',
+    setText: setTyped,
+    team: current && hasData(query) ? query.data : null,
+    looking: !current || query.isLoading,
+    error: current ? query.error : null,
+    retry: query.refetch,
+  };
+}
+
+/** Which of `ledTeams` challenges whom, and the `objection` if those two cannot be paired. */
+export function usePairing(ledTeams, { fromTeamId, toTeamId }) {
+  const [chosenId, chooseFrom] = useState(fromTeamId);
+  const opponent = useOpponent(toTeamId);
+  const to = opponent.team;
+  const from =
+    ledTeams.find((team) => team.id === chosenId) ??
+    ledTeams.find((team) => to && !whyNotPair(team, to)) ??
+    ledTeams[0];
+
+  const isBetweenThem = (challenge) =>
+    [from.id, to?.id].every((id) => id === challenge.fromTeamId || id === challenge.toTeamId);
+  const known = useHome().data?.challenges ?? [];
+  const open = known.find(
+    (challenge) => isBetweenThem(challenge) && isOpen(challenge, serverNow()),
+  );
+
+  const objection = to
+    ? (whyNotPair(from, to) ?? (open && problem('challenge_open')))
+    : opponent.error && errorText(opponent.error);
+  return { from, to, chooseFrom, opponent, objection };
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/Card';
+import { Row } from '../../../components/Row';
+import { Section } from '../../../components/Section';
+import { formatWhen } from '../../../utils/time';
+import { PHASES } from '../../matches/fixture';
+
+export function AwaitingScore({ matches, now }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (matches.length === 0) return null;
+  return (
+    <Section title={t('home.awaitingScore')} count={matches.length}>
+      <Card variant="rows">
+        {matches.map(({ id, homeTeam, awayTeam, startAt }) => (
+          <Row
+            key={id}
+            {...PHASES.awaitingScore}
+            title={t('matches.fixture', { first: homeTeam.name, second: awayTeam.name })}
+            subtitle={formatWhen(startAt, now)}
+            onPress={() => navigation.navigate('MatchDetail', { matchId: id })}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Count } from '../../../components/Count';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { colors, sizes, space } from '../../../theme/tokens';
+import { shortcuts } from '../shortcuts';
+
+/** They work before `home` has loaded, and gain their counts when it has. */
+export function Shortcuts({ home, now }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.row}>
+      {shortcuts.map(({ route, title, icon, count }) => {
+        const label = t(title);
+        const number = home && count?.(home, now);
+        return (
+          <Card
+            key={route}
+            label={number ? t('common.counted', { label, number }) : label}
+            style={styles.shortcut}
+            onPress={() => navigation.navigate(route)}
+          >
+            <Icon name={icon} size={sizes.icon.lg} color={colors.accent} />
+            <Text variant="label" center>
+              {label}
+            </Text>
+            <Count value={number} style={styles.count} />
+          </Card>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  shortcut: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    alignItems: 'center',
+    gap: space.xs,
+    padding: space.md,
+  },
+  count: { position: 'absolute', top: space.sm, right: space.sm },
+});

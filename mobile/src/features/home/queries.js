@@ -1,0 +1,4 @@
+import { keys } from '../../api/keys';
+import { useRead } from '../../api/read';
+
+export const useHome = () => useRead(keys.home, '/home');

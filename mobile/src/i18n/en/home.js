@@ -1,0 +1,23 @@
+export const home = {
+  title: 'Home',
+  greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+  nextMatches: 'Next matches',
+  awaitingScore: 'Awaiting a score',
+  pendingChallenges: 'Pending challenges',
+  seeAll: 'See all',
+  seeAllChallenges: 'See all challenges',
+  noTeam: {
+    title: 'Start with a team',
+    hint: 'Create your own, or join one by its username. Its matches will show here.',
+    action: 'Create or join a team',
+  },
+  noMatches: {
+    title: 'No matches coming up',
+    hint: 'A match is on as soon as a challenge is accepted.',
+    action: 'Challenge a team',
+  },
+  noChallenges: {
+    title: 'No pending challenges',
+    hint: 'Those that your teams send or receive wait here.',
+  },
+};
