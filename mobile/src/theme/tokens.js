@@ -41,7 +41,7 @@ export const tones = {
 /** A team with no pictures wears one of these: `bright` initials and motif on a `deep` ground. */
 export const teamColors = [
   { bright: '#FF9B8A', deep: '#4A1712' },
-  { bright: '#FFB866', deep: '#47280A' },
+  { bright: '#FFB866', deep: '#5C2606' },
   { bright: '#C3E86B', deep: '#28380D' },
   { bright: '#6EE7A8', deep: '#0C3A26' },
   { bright: '#67DDE8', deep: '#0A3740' },
@@ -94,6 +94,7 @@ export const sizes = {
   capsule: 72,
   count: 18,
   tile: 38,
+  name: 150,
   emblem: 84,
   brand: 132,
   dialog: 340,

@@ -1,9 +1,11 @@
 import { teamColors } from '../theme/tokens';
 
+const HASH_PRIME = 65521;
+
 /** It follows from the username, which a team has even before it is saved. */
 export function colorsOf({ username }) {
   const hash = Array.from(username).reduce(
-    (sum, char) => (sum * 31 + char.codePointAt(0)) >>> 0,
+    (sum, char) => (sum * 31 + char.codePointAt(0)) % HASH_PRIME,
     0,
   );
   return teamColors[hash % teamColors.length];

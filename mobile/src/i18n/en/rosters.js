@@ -4,7 +4,7 @@ export const rosters = {
   join: 'Join',
   joinTeam: 'Join team',
   sent: 'Request sent',
-  sentHint: 'The team’s leaders will approve or decline it.',
+  sentHint: 'The team’s leaders will decide.',
   alreadyMember: 'You are already a member of this team',
   openTeam: 'Open team',
 

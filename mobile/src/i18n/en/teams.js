@@ -8,8 +8,8 @@ export const teams = {
   edit: 'Edit team',
   save: 'Save changes',
   separator: ' · ',
-  memberCount_one: '{{count}} member',
-  memberCount_other: '{{count}} members',
+  memberCount_one: '{{count}}\u00a0member',
+  memberCount_other: '{{count}}\u00a0members',
   requestCount_one: '{{count}} request',
   requestCount_other: '{{count}} requests',
 
@@ -29,7 +29,7 @@ export const teams = {
   stats: {
     members: 'Members',
     matches: 'Matches',
-    record: '{{won}}W {{drawn}}D {{lost}}L',
+    record: 'W {{won}} · D {{drawn}} · L {{lost}}',
     recordSpoken: '{{played}}, with {{won}} won, {{drawn}} drawn and {{lost}} lost',
     fairPlay: 'Fair play',
     notRated: 'Not rated',

@@ -29,5 +29,5 @@ export function PersonLine({ person, isMe, children }) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   details: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
-  names: { flexGrow: 1, flexBasis: sizes.halfField, gap: space.xxs },
+  names: { flex: 1, minWidth: sizes.name, gap: space.xxs },
 });

@@ -7,7 +7,6 @@ import { Icon } from '../../../components/Icon';
 import { TeamLogo } from '../../../components/TeamLogo';
 import { Text } from '../../../components/Text';
 import { colors, sizes, space } from '../../../theme/tokens';
-import { SPORT_ICONS } from '../../../utils/options';
 import { usePlaces } from '../../places/queries';
 import { RoleBadge } from '../../rosters/components/RoleBadge';
 import { fairPlayText } from '../fairPlayText';
@@ -17,7 +16,11 @@ export function TeamCard({ team }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const city = usePlaces().nameOf(team.cityId);
-  const facts = [city, t('teams.memberCount', { count: team.memberCount })].filter(Boolean);
+  const facts = [
+    t(`terms.sport.${team.sport}`),
+    city,
+    t('teams.memberCount', { count: team.memberCount }),
+  ].filter(Boolean);
   return (
     <Card onPress={() => navigation.navigate('TeamDetail', { teamId: team.id })}>
       <View style={styles.top}>
@@ -37,8 +40,13 @@ export function TeamCard({ team }) {
       </View>
       <View style={styles.badges}>
         <Standing team={team} />
-        <Badge icon={SPORT_ICONS[team.sport]} label={t(`terms.sport.${team.sport}`)} />
-        <Badge icon="handshake" label={fairPlayText(t, team)} />
+        <Badge
+          icon="handshake"
+          label={t('common.valued', {
+            label: t('teams.stats.fairPlay'),
+            value: fairPlayText(t, team),
+          })}
+        />
       </View>
     </Card>
   );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
-import { space } from '../../../theme/tokens';
+import { space, type } from '../../../theme/tokens';
 import { fairPlayText } from '../fairPlayText';
 
 export function TeamStats({ team }) {
@@ -39,16 +39,19 @@ function Tile({ label, value, detail, quiet, spoken = value }) {
       <Text variant="caption" color="muted" center>
         {label}
       </Text>
-      <View style={styles.figure}>
-        <Text variant={quiet ? 'strong' : 'title'} color={quiet ? 'secondary' : 'text'} center>
-          {value}
+      <Text
+        variant={quiet ? 'strong' : 'title'}
+        color={quiet ? 'secondary' : 'text'}
+        center
+        style={styles.figure}
+      >
+        {value}
+      </Text>
+      {detail ? (
+        <Text variant="caption" color="secondary" center>
+          {detail}
         </Text>
-        {detail ? (
-          <Text variant="caption" color="secondary" center>
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      ) : null}
     </Card>
   );
 }
@@ -56,5 +59,5 @@ function Tile({ label, value, detail, quiet, spoken = value }) {
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: space.sm },
   tile: { flex: 1, gap: space.xxs, paddingHorizontal: space.xs, paddingVertical: space.md },
-  figure: { flexGrow: 1, justifyContent: 'center' },
+  figure: { lineHeight: type.title.lineHeight },
 });

@@ -1,0 +1,75 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import { MAX_LENGTH } from '#rules/limits.js';
+import { startJourney } from './support/journey.js';
+import { fill, see, seeNo, tap, text } from './support/steps.js';
+
+let app;
+before(async () => {
+  app = await startJourney();
+});
+after(() => app.close());
+
+async function createTeam(page, name, username) {
+  await tap(page, 'Create team');
+  await fill(page, 'Team name', name);
+  await fill(page, 'Team username', username);
+  await tap(page, 'Create team');
+}
+
+test('a team username that is in use in another letter case is taken', async () => {
+  const first = await app.open(await app.user(), 'teams');
+  await see(first, 'No teams yet — create or join one');
+  await createTeam(first, 'KTM Kings', 'ktm_kings');
+  await see(first, '@ktm_kings');
+
+  const bina = await app.user();
+  const second = await app.open(bina, 'teams');
+  await createTeam(second, 'KTM Kings', 'KTM_Kings');
+  await see(second, 'Username taken');
+  assert.deepEqual((await bina.get('/teams?mine=true')).items, []);
+
+  await fill(second, 'Team username', 'ktm_kings_2');
+  await tap(second, 'Create team');
+  await see(second, '@ktm_kings_2');
+});
+
+test('a player asks to join by username, and is on the roster once the captain approves', async () => {
+  const team = await app.team({ name: 'Patan Panthers', username: 'patan_panthers' });
+  const chandra = await app.user({ displayName: 'Chandra Rai' });
+
+  const player = await app.open(chandra, 'teams');
+  await fill(player, 'Join by username', 'patan_panthers');
+  await tap(player, 'Join');
+  await see(player, 'Request sent');
+  await see(player, 'Waiting for approval');
+
+  const captain = await app.open(team.captain, 'teams');
+  await see(captain, '1 request');
+  await tap(captain, /Patan Panthers/);
+  await tap(captain, 'Requests, 1', 'tab');
+  await tap(captain, 'Approve Chandra Rai');
+  await see(captain, 'No requests waiting');
+  await tap(captain, 'Roster', 'tab');
+  await see(captain.getByRole('listitem').filter({ hasText: 'Chandra Rai' }), 'Player');
+
+  await tap(player, /Patan Panthers/);
+  await see(player.getByRole('listitem').filter({ hasText: 'Chandra Rai (you)' }), 'Player');
+  await tap(player, 'Back');
+  await see(player, 'My teams');
+  await seeNo(player, 'Waiting for approval');
+});
+
+test('the longest names stay on a small screen', async () => {
+  const displayName = 'Bishwo Prakash Bahadur Shrestha Chhetri Junior';
+  const team = await app.team({
+    name: 'W'.repeat(MAX_LENGTH.name),
+    captain: await app.user({ displayName }),
+  });
+  const width = 320;
+  const page = await app.open(await app.user(), `teams/${team.id}`, { width });
+  for (const name of [team.name, displayName]) {
+    const box = await text(page, name).boundingBox();
+    assert.ok(box.x + box.width <= width, `${name} runs off the screen`);
+  }
+});
