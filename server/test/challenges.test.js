@@ -1,0 +1,124 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY, HOUR, MINUTE, plus } from '#rules/time.js';
+import { assertRefused } from './support/client.js';
+import { serverForFile, tally } from './support/suite.js';
+
+const app = await serverForFile();
+app.clock.freeze();
+
+const pair = async () => [await app.team(), await app.team()];
+const hoursAhead = (hours) => plus(app.clock.now(), hours * HOUR);
+const send = (from, to, hours = 48) =>
+  from.captain.call('POST', '/challenges', {
+    fromTeamId: from.id,
+    toTeamId: to.id,
+    proposedAt: hoursAhead(hours),
+  });
+const step = (team, { id, version }, name, terms, headers) =>
+  team.captain.call('POST', `/challenges/${id}/${name}`, { version, ...terms }, headers);
+
+test('a challenge needs another team, of the same sport, 2 hours ahead', async () => {
+  const [a, b] = await pair();
+  await assertRefused(send(a, a), 422, 'same_team');
+  await assertRefused(send(a, await app.team({ sport: 'cricket' })), 422, 'different_sport');
+  const { message, fields } = await assertRefused(send(a, b, 1.99), 422, 'too_soon');
+  assert.match(message, /at least 2 hours/);
+  assert.equal(fields.proposedAt, message);
+  assert.equal((await send(a, b, 2)).status, 201);
+  assert.equal((await app.notices(b.captain, 'challenge_received')).length, 1);
+});
+
+test('a pair has one open challenge, whoever sends it and however fast', async () => {
+  const [a, b] = await pair();
+  const replies = await Promise.all([send(a, b), send(b, a), send(a, b), send(b, a)]);
+  assert.deepEqual(tally(replies), { 201: 1, 422: 3 });
+});
+
+test('counters alternate, and the match takes the last terms', async () => {
+  const [a, b] = await pair();
+  const sent = await app.challenge(a, b, { format: '5-a-side', note: 'Bring bibs' });
+  await assertRefused(step(a, sent, 'accept'), 403, 'not_your_turn');
+  await assertRefused(step(b, sent, 'counter'), 422, 'terms_unchanged');
+  await assertRefused(step(b, sent, 'counter', { proposedAt: hoursAhead(1) }), 422, 'too_soon');
+
+  const proposedAt = hoursAhead(72);
+  const { body: countered } = await step(b, sent, 'counter', { proposedAt });
+  assert.deepEqual([countered.status, countered.lastActorTeamId], ['countered', b.id]);
+  await assertRefused(step(b, countered, 'accept'), 403, 'not_your_turn');
+  await assertRefused(step(a, sent, 'accept'), 409, 'terms_changed');
+
+  const { body: accepted } = await step(a, countered, 'accept');
+  const match = await b.captain.get(`/matches/${accepted.matchId}`);
+  assert.deepEqual(
+    [match.status, match.startAt, match.homeTeamId, match.format, match.note],
+    ['scheduled', proposedAt, a.id, '5-a-side', 'Bring bibs'],
+  );
+});
+
+test('an accept against a cancel has one winner, and a retried accept makes one match', async () => {
+  const [a, b] = await pair();
+  const raced = await app.challenge(a, b);
+  const replies = await Promise.all([step(b, raced, 'accept'), step(a, raced, 'cancel')]);
+  assert.deepEqual(tally(replies), { 200: 1, 422: 1 });
+
+  const sent = await app.challenge(a, b);
+  const accept = () => step(b, sent, 'accept', {}, { 'idempotency-key': 'k' });
+  const [first, retry] = [await accept(), await accept()];
+  assert.deepEqual([retry.status, retry.body.matchId], [200, first.body.matchId]);
+});
+
+test('a challenge can be accepted until its time, when it expires and frees the pair', async () => {
+  const [[a, b], [c, d]] = [await pair(), await pair()];
+  const [kept, lapsed] = [(await send(a, b, 3)).body, (await send(c, d, 3)).body];
+  app.clock.advance(3 * HOUR - MINUTE);
+  assert.equal((await step(b, kept, 'accept')).status, 200);
+  app.clock.advance(MINUTE);
+  assert.equal((await d.captain.get('/challenges?box=incoming')).items[0].status, 'expired');
+  assert.deepEqual((await d.captain.get('/home')).challenges, []);
+  await assertRefused(step(d, lapsed, 'accept'), 422, 'challenge_expired');
+  assert.equal((await send(d, c)).status, 201);
+});
+
+test('only the side that last proposed may cancel', async () => {
+  const [a, b] = await pair();
+  const sent = await app.challenge(a, b);
+  await assertRefused(step(b, sent, 'cancel'), 403, 'not_your_proposal');
+  assert.equal((await step(a, sent, 'cancel')).body.status, 'cancelled');
+  assert.equal((await app.notices(b.captain, 'challenge_cancelled')).length, 1);
+  assert.deepEqual((await a.captain.get('/challenges?box=incoming')).items, []);
+  assert.equal((await a.captain.get('/challenges?box=outgoing')).items.length, 1);
+});
+
+test('a rejected team waits a day, and the team that rejected does not', async () => {
+  const [a, b] = await pair();
+  await step(b, await app.challenge(a, b), 'reject');
+  await assertRefused(send(a, b), 422, 'challenge_too_soon');
+  await step(b, await app.challenge(b, a), 'cancel');
+  app.clock.advance(DAY);
+  assert.equal((await send(a, b)).status, 201);
+});
+
+test('after kick-off either side’s leader scores, and may correct it for 7 days', async () => {
+  const [a, b] = await pair();
+  const { id } = await app.match(a, b, { inHours: 3 });
+  const score = (team, homeScore, awayScore) =>
+    team.captain.call('POST', `/matches/${id}/result`, { homeScore, awayScore });
+  await assertRefused(score(a, 1, 0), 422, 'match_not_started');
+  app.clock.advance(3 * HOUR);
+  assert.equal((await a.captain.get('/home')).awaitingResult[0].id, id);
+  await assertRefused(score(a, -1, 0), 422, 'not_in_range');
+  assert.equal((await score(a, 4, 2)).body.status, 'completed');
+
+  app.clock.advance(7 * DAY);
+  const { body: corrected } = await score(b, 4, 5);
+  assert.equal(corrected.scoredByName, b.captain.displayName);
+  assert.equal((await app.notices(a.captain, 'result_corrected')).length, 1);
+  app.clock.advance(MINUTE);
+  await assertRefused(score(a, 9, 5), 422, 'score_final');
+
+  const recordOf = async (team) => (await a.captain.get(`/teams/${team.id}`)).record;
+  assert.deepEqual(await recordOf(a), { won: 0, drawn: 0, lost: 1 });
+  assert.deepEqual(await recordOf(b), { won: 1, drawn: 0, lost: 0 });
+  assert.equal((await b.captain.get(`/teams/${a.id}/matches`)).items[0].awayScore, 5);
+});
