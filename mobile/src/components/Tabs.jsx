@@ -5,8 +5,11 @@ import { Count } from './Count';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-/** Underlined tabs within a screen. `options` are `{value, label, count?, urgent?}`. */
-export function Tabs({ options, value, onChange }) {
+/**
+ * Underlined tabs within a screen. `options` are `{value, label, count?, urgent?}`. `even` gives
+ * each the same width, for labels that users wrote.
+ */
+export function Tabs({ options, value, onChange, even }) {
   const { t } = useTranslation();
   return (
     <View role="tablist" style={styles.list}>
@@ -17,9 +20,15 @@ export function Tabs({ options, value, onChange }) {
           label={count ? t('common.counted', { label, number: count }) : label}
           aria-selected={own === value}
           onPress={() => onChange(own)}
-          style={[styles.tab, own === value && styles.current]}
+          style={[styles.tab, even && styles.even, own === value && styles.current]}
         >
-          <Text variant="strong" color={own === value ? 'accent' : 'muted'} style={styles.label}>
+          <Text
+            variant="strong"
+            color={own === value ? 'accent' : 'muted'}
+            center
+            numberOfLines={even ? 2 : undefined}
+            style={styles.label}
+          >
             {label}
           </Text>
           <Count value={count} quiet={!urgent} />
@@ -41,6 +50,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: sizes.ring,
     borderColor: colors.clear,
   },
+  even: { flexBasis: 0, padding: space.xs },
   current: { borderColor: colors.accent },
   label: { flexShrink: 1 },
 });

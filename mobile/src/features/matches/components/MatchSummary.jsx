@@ -35,6 +35,7 @@ export function MatchSummary({ match, now }) {
       <Versus
         home={home}
         away={away}
+        size={phase === 'completed' ? 'lg' : 'xl'}
         score={
           phase === 'completed' && t('matches.scoreline', { first: home.score, second: away.score })
         }

@@ -23,6 +23,7 @@ export function Squads({ match, teamId, onChangeTeam }) {
   return (
     <Section title={t('matches.squads.title')}>
       <Tabs
+        even
         options={sidesOf(match).map(({ team }) => ({ value: team.id, label: team.name }))}
         value={teamId}
         onChange={onChangeTeam}

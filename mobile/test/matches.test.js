@@ -1,0 +1,106 @@
+import { screen } from '@testing-library/react-native';
+import { HOUR } from '#rules/time.js';
+import { fill, openApp, see, tap } from './support/app';
+import { breakRoute, sent } from './support/network';
+import { advanceClock, world } from './support/server';
+
+async function fixture({ inHours, ...fields } = {}) {
+  const home = await world.team(fields);
+  const away = await world.team({ sport: home.sport });
+  const match = await world.match(home, away, { inHours });
+  return { home, away, match, at: `matches/${match.id}` };
+}
+
+test('Home tells someone with no team where to start', async () => {
+  await openApp({ as: await world.user() });
+  await see('No pending challenges');
+  await tap('Create or join a team');
+  expect(await screen.findByRole('tab', { name: 'Teams', selected: true })).toBeOnTheScreen();
+});
+
+test('Home loads in one request, and shows an answer on the way back from the match', async () => {
+  const { home } = await fixture();
+  await openApp({ as: home.captain });
+  await see('0 of 5 available');
+  expect(sent.filter(({ route }) => /home|matches|challenges/.test(route))).toHaveLength(1);
+  await tap(/Answer needed/);
+  await tap('Yes', 'radio');
+  await see('4 more needed');
+  await tap('Back');
+  await see('You said yes');
+});
+
+test('Ready names the minimum when short, then works, and can be taken back', async () => {
+  const { home, at } = await fixture({ sport: 'badminton' });
+  await openApp({ as: home.captain, at });
+  await tap('Ready');
+  await see('Need 1 available');
+  await tap('Yes', 'radio');
+  await see('Enough to play');
+  expect(screen.queryByText('Need 1 available')).toBeNull();
+  await tap('Ready');
+  await tap('Take back ready');
+  await screen.findByRole('button', { name: 'Ready' });
+  expect((await home.captain.get(`/${at}`)).homeReady).toBe(false);
+});
+
+test('an answer that was not saved is not shown as given, and Retry sends it', async () => {
+  const { home, at } = await fixture();
+  await openApp({ as: home.captain, at });
+  const mend = breakRoute(`PUT /${at}/availability`);
+  await tap('Yes', 'radio');
+  await see(/^Could not reach the server/);
+  expect(screen.getByRole('radio', { name: 'Yes' })).not.toBeChecked();
+  mend();
+  await tap('Retry');
+  await see('4 more needed');
+});
+
+test('a member of both teams picks a side, and counts for that one alone', async () => {
+  const { home, away, at } = await fixture();
+  const player = await world.join(away, await world.join(home, await world.user()));
+  const answers = async () => (await player.get(`/${at}`)).availability.filter((row) => row.state);
+  await openApp({ as: player, at });
+  await tap('Yes', 'radio');
+  await see('You are in both teams. Choose the one that you mean.');
+
+  await tap(away.name, 'radio');
+  await tap('Yes', 'radio');
+  await see('1 of 5 available');
+  expect(await answers()).toMatchObject([{ teamId: away.id, state: 'yes' }]);
+
+  await tap(home.name, 'radio');
+  await see(/\(you\)$/);
+  expect(await answers()).toMatchObject([{ teamId: home.id, state: 'yes' }]);
+});
+
+test('an outsider sees the fixture and nothing of the squads', async () => {
+  const { home, at } = await fixture();
+  await openApp({ as: await world.user(), at });
+  await see('Only members of the two teams see who is playing.');
+  expect(screen.getByText(home.name)).toBeOnTheScreen();
+  expect(screen.queryByText(/Not ready|Can you play|Squads/)).toBeNull();
+});
+
+test('after kick-off answers close, and a leader enters and corrects the score', async () => {
+  const { home, away, at } = await fixture({ inHours: 3 });
+  await advanceClock(4 * HOUR);
+  await openApp({ as: home.captain, at });
+  await see('Awaiting score');
+  expect(screen.queryByText('Can you play?')).toBeNull();
+
+  await tap('Enter score');
+  await fill(home.name, '2');
+  await fill(away.name, '-1');
+  await tap('Save score');
+  await see('Enter a whole number from 0 to 999');
+  await fill(away.name, '0');
+  await tap('Save score');
+  await see('2–0');
+
+  await tap('Correct score');
+  await fill(away.name, '2');
+  await tap('Save score');
+  await see('2–2');
+  await see(`Score corrected by ${home.captain.displayName}`);
+});
