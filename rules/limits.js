@@ -4,6 +4,7 @@ export const MAX_BODY_BYTES = 100 * 1024;
 export const PAGE_SIZE = 30;
 export const MAX_PAGE_SIZE = 100;
 export const REQUEST_TIMEOUT = 15 * SECOND;
+export const UPLOAD_TIMEOUT = 3 * MINUTE;
 
 /** In characters, as `charCount` counts them. */
 export const MAX_LENGTH = {

@@ -1,5 +1,5 @@
 import { USERNAME_LENGTH } from './limits.js';
-import { withoutInvisibles } from './text.js';
+import { fold, withAsciiDigits, withoutInvisibles } from './text.js';
 
 const FORMAT = new RegExp(`^[a-z0-9_]{${USERNAME_LENGTH.min},${USERNAME_LENGTH.max}}$`);
 const TEAM_LINK = /\/t\/(?:@|%40)?(\w+)/gi;
@@ -14,4 +14,32 @@ export function usernameIn(pasted) {
   const text = cleanUsername(pasted);
   // The last link counts: an invitation starts with the team's name, which is anyone's text.
   return Array.from(text.matchAll(TEAM_LINK)).pop()?.[1] ?? text;
+}
+
+const clip = (text, length) => text.slice(0, length).replace(/_+$/, '');
+const withEnding = (base, ending) =>
+  `${clip(base, USERNAME_LENGTH.max - ending.length - 1)}_${ending}`;
+
+/**
+ * A username for a team of this name. A name with no Latin letters borrows the captain's username
+ * and the sport, and a very short one borrows the sport.
+ */
+export function suggestUsername(name, { captain, sport }) {
+  if (!name.trim()) return '';
+  const words =
+    withAsciiDigits(fold(name))
+      .replace(/['’.]/g, '')
+      .match(/[a-z0-9]+/g) ?? [];
+  const suggestion = clip(words.join('_'), USERNAME_LENGTH.max);
+  if (!/[a-z]/.test(suggestion)) return withEnding(captain, sport);
+  return isUsername(suggestion) ? suggestion : withEnding(suggestion, sport);
+}
+
+/** What to offer in place of a taken username, best first. */
+export function usernameVariants(username, sport) {
+  const numbers = Array.from({ length: 98 }, (_, index) => String(index + 2));
+  const words = sport ? [sport, 'club'].filter((word) => !username.includes(word)) : [];
+  return [...words, ...numbers]
+    .map((ending) => withEnding(username, ending))
+    .filter((variant) => variant !== username && isUsername(variant));
 }

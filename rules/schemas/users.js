@@ -2,7 +2,7 @@ import { object } from 'yup';
 import { MAX_LENGTH } from '../limits.js';
 import { problem } from '../problems.js';
 import { SKILLS, SPORTS } from '../sports.js';
-import { REQUIRED, choice, choices, cityId, text, username } from './fields.js';
+import { REQUIRED, choice, choices, cityId, id, text, username } from './fields.js';
 
 export const USER_ROLES = ['player', 'owner'];
 
@@ -16,3 +16,6 @@ export const profileSchema = object({
 });
 
 export const usernameSchema = object({ username: username().required(REQUIRED) });
+
+/** `ownerId` is the user or team being edited, and `sport` shapes the alternatives. */
+export const usernameQuery = object({ ownerId: id(), sport: choice(SPORTS) });

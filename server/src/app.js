@@ -1,10 +1,11 @@
 import Fastify, { LogController } from 'fastify';
-import { MAX_BODY_BYTES } from '#rules/limits.js';
+import { MAX_BODY_BYTES, UPLOAD_TIMEOUT } from '#rules/limits.js';
 import { createIdentify } from './features/auth/sessions.js';
 import { authRoutes } from './features/auth/routes.js';
 import { challengeRoutes } from './features/challenges/routes.js';
 import { attachSockets } from './features/delivery/sockets.js';
 import { homeRoutes } from './features/home/routes.js';
+import { imageRoutes } from './features/images/routes.js';
 import { matchRoutes } from './features/matches/routes.js';
 import { noticeRoutes } from './features/notices/routes.js';
 import { placeRoutes } from './features/places/routes.js';
@@ -22,6 +23,7 @@ import { addWebApp } from './http/web-app.js';
 const FEATURES = [
   statusRoutes,
   placeRoutes,
+  imageRoutes,
   noticeRoutes,
   userRoutes,
   authRoutes,
@@ -41,10 +43,14 @@ export async function buildApp(context) {
     // Addresses hold usernames and search terms, so only faults are logged.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
+    // Long enough for a photo on a weak signal, and an upload that stalls lets go of its place.
+    requestTimeout: UPLOAD_TIMEOUT,
     trustProxy: hops > 0 && ((address, hop) => hop < hops),
     frameworkErrors: handleError,
     return503OnClosing: false,
   });
+  app.decorate('routeList', []);
+  app.addHook('onRoute', (route) => void app.routeList.push(route));
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(notFoundHandler);
 

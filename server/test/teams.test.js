@@ -118,3 +118,14 @@ test('nobody’s contact or request note reaches those it is not for', async () 
     assert.doesNotMatch(await seenBy(person), /Goalkeeper|request(s|Count)|@example/);
   }
 });
+
+test('a taken username comes with free alternatives, and a team’s own is free to it', async () => {
+  const { id, captain } = await app.team({ username: 'tigers' });
+  await app.team({ username: 'tigers_club' });
+  assert.deepEqual(await captain.get('/usernames/Tigers?sport=futsal'), {
+    available: false,
+    alternatives: ['tigers_futsal', 'tigers_2', 'tigers_3'],
+  });
+  assert.deepEqual(await captain.get(`/usernames/tigers?ownerId=${id}`), { available: true });
+  await assertRefused(captain.call('GET', '/usernames/no%20spaces'), 422, 'bad_username');
+});

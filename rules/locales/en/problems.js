@@ -39,6 +39,15 @@ export const problems = {
   network_busy: 'Too many sign-ins from this network. Try again after {{retryAt, time}}.',
   sms_busy: 'Too many text messages are going out. Try again after {{retryAt, time}}.',
 
+  // Images
+  image_missing: 'No picture arrived. Send one as the multipart field "file".',
+  image_too_large: 'A picture can be at most {{max}} MB',
+  image_too_many_pixels: 'A picture can have at most {{max}} megapixels',
+  image_format: 'That file is not a JPEG, PNG or WebP picture. HEIC, SVG and GIF cannot be used.',
+  image_damaged: 'That picture is damaged or incomplete',
+  images_busy: 'Too many pictures are being uploaded. Try again in a moment.',
+  bad_crop: 'A crop is x, y, width and height, as fractions that stay inside the picture',
+
   // Teams and rosters
   team_not_found: 'No team has that username',
   username_is_player: 'That is a player’s username, not a team’s',

@@ -4,6 +4,7 @@ import * as accounts from './migrations/001-accounts.js';
 import * as teams from './migrations/002-teams.js';
 import * as matches from './migrations/003-matches.js';
 import * as notices from './migrations/004-notices.js';
+import * as images from './migrations/005-images.js';
 
 // A released migration never changes. Add the next one at the end.
 const MIGRATIONS = {
@@ -11,6 +12,7 @@ const MIGRATIONS = {
   '002-teams': teams,
   '003-matches': matches,
   '004-notices': notices,
+  '005-images': images,
 };
 
 const migrationSource = {

@@ -31,7 +31,7 @@ const CODES_BY_STATUS = {
     'request_approved',
     'request_declined',
   ],
-  413: ['body_too_large'],
+  413: ['body_too_large', 'image_too_large'],
   429: [
     'rate_limited',
     'resend_too_soon',
@@ -39,6 +39,7 @@ const CODES_BY_STATUS = {
     'too_many_tries',
     'network_busy',
     'sms_busy',
+    'images_busy',
   ],
   500: ['server_error'],
   503: ['unavailable', 'send_failed'],

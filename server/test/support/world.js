@@ -17,12 +17,16 @@ export function createWorld({ url, tokenFor, now }) {
     return places.find((place) => place.level === 'city' && place.name === name).id;
   }
 
+  /** Someone who has signed in and has no profile yet. */
+  const account = async (contact = `new_${tag}_${++serial}@example.com`) =>
+    createClient(url, await tokenFor(contact));
+
   /** A signed-in person with a profile: a client that also has `id`, `username` and `contact`. */
   async function user({ contact, ...profile } = {}) {
     const username = profile.username ?? `user_${tag}_${++serial}`;
     const displayName = `Player ${serial}`;
     contact ??= `${username}@example.com`;
-    const client = createClient(url, await tokenFor(contact));
+    const client = await account(contact);
     const saved = await client.put('/me', {
       username,
       displayName,
@@ -92,5 +96,5 @@ export function createWorld({ url, tokenFor, now }) {
   }
 
   const scenes = { user, teamFields, team, join, setRole, challenge, match, answer, notices };
-  return { anonymous, cityId, ...scenes };
+  return { anonymous, account, cityId, ...scenes };
 }

@@ -28,7 +28,10 @@ export function rosterRoutes(app, { db, clock }) {
   /** A leader's change to the roster answers with the team as it now stands. */
   const changeRoster = (action) => async (request) => {
     const { id, userId } = request.params;
-    await request.transact((work) => action(work, id, userId, request.body));
+    await request.transactOnce(async (work) => {
+      await action(work, id, userId, request.body);
+      return id;
+    });
     return teamDetail(db, id, request.userId);
   };
 

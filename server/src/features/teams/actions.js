@@ -7,6 +7,7 @@ import { enforce } from '../../services/refusal.js';
 import { lockTeam, requireLeader } from '../access/members.js';
 import { cancelOpenChallenges } from '../challenges/actions.js';
 import { openChallengesOf } from '../challenges/queries.js';
+import { replaceImage } from '../images/store.js';
 import { cancelUpcomingMatches } from '../matches/lifecycle.js';
 import { matchesOf } from '../matches/squad-changes.js';
 import { placeIdsOf } from '../places/queries.js';
@@ -59,6 +60,23 @@ export async function updateTeam(work, id, fields) {
   const columns = await toColumns(work.db, fields);
   await work.db('teams').where({ id }).update(columns);
   work.changed(team.memberIds, 'team', id);
+}
+
+/** Sets a locked team's logo or banner, or removes it if `image` is null. */
+export async function storeTeamImage(work, team, kind, image) {
+  const column = `${kind}Url`;
+  const url = await replaceImage(work, team[column], image);
+  await work
+    .db('teams')
+    .where({ id: team.id })
+    .update({ [column]: url });
+  work.changed(team.memberIds, 'team', team.id);
+}
+
+export async function setTeamImage(work, id, kind, image) {
+  const team = await lockTeam(work, id);
+  requireLeader(team, work.userId);
+  await storeTeamImage(work, team, kind, image);
 }
 
 /** Hides a team whose last member has left. Its history and usernames stay. */

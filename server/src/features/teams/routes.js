@@ -1,8 +1,10 @@
 import { pageQuery } from '#rules/schemas/lists.js';
 import { teamChangesSchema, teamListQuery, teamSchema } from '#rules/schemas/teams.js';
 import { listOf } from '../../http/shapes.js';
+import { readTeam, requireLeader } from '../access/members.js';
+import { addImageRoutes } from '../images/upload.js';
 import { fixtureShape } from '../matches/shapes.js';
-import { createTeam, updateTeam } from './actions.js';
+import { createTeam, setTeamImage, updateTeam } from './actions.js';
 import { matchHistory, teamDetail } from './detail.js';
 import { listTeams } from './queries.js';
 import { teamCardShape, teamShape } from './shapes.js';
@@ -44,6 +46,17 @@ export function teamRoutes(app, { db }) {
       return teamDetail(db, request.params.id, request.userId);
     },
   );
+
+  for (const kind of ['logo', 'banner']) {
+    addImageRoutes(app, {
+      url: `/teams/:id/${kind}`,
+      kind,
+      shape: teamShape,
+      authorize: async ({ params, userId }) => requireLeader(await readTeam(db, params.id), userId),
+      save: (work, { params }, image) => setTeamImage(work, params.id, kind, image),
+      view: ({ params, userId }) => teamDetail(db, params.id, userId),
+    });
+  }
 
   app.get(
     '/teams/:id/matches',

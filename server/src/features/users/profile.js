@@ -1,3 +1,5 @@
+import { found } from '../../services/refusal.js';
+import { replaceImage } from '../images/store.js';
 import { placeIdsOf } from '../places/queries.js';
 import { claimUsername } from './usernames.js';
 
@@ -24,5 +26,14 @@ export async function saveProfile(work, { cityId, sports, ...fields }) {
     .merge(profile);
   // Unlike a team, a person lets go of the name that they had.
   await db('usernames').where({ ownerId: id }).whereNot('username', fields.username).delete();
+  work.changed([id], 'me', id);
+}
+
+/** Sets the avatar, or removes it if `image` is null. */
+export async function setAvatar(work, image) {
+  const { db, userId: id } = work;
+  await work.lock({ users: [id] });
+  const avatarUrl = await replaceImage(work, found(await findUser(db, id)).avatarUrl, image);
+  await db('users').where({ id }).update({ avatarUrl });
   work.changed([id], 'me', id);
 }

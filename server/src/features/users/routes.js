@@ -1,10 +1,11 @@
-import { profileSchema, usernameSchema } from '#rules/schemas/users.js';
+import { profileSchema, usernameQuery, usernameSchema } from '#rules/schemas/users.js';
 import { BEFORE_PROFILE } from '../../http/guards.js';
-import { boolean, shape } from '../../http/shapes.js';
+import { arrayOf, boolean, shape, string } from '../../http/shapes.js';
 import { refuse } from '../../services/refusal.js';
-import { findUser, saveProfile } from './profile.js';
+import { addImageRoutes } from '../images/upload.js';
+import { findUser, saveProfile, setAvatar } from './profile.js';
 import { userShape } from './shapes.js';
-import { holderOf } from './usernames.js';
+import { checkUsername } from './usernames.js';
 
 export function userRoutes(app, { db }) {
   app.get(
@@ -29,6 +30,14 @@ export function userRoutes(app, { db }) {
     },
   );
 
+  addImageRoutes(app, {
+    url: '/me/avatar',
+    kind: 'avatar',
+    shape: userShape,
+    save: (work, request, image) => setAvatar(work, image),
+    view: (request) => findUser(db, request.userId),
+  });
+
   app.get(
     '/usernames/:username',
     {
@@ -36,9 +45,10 @@ export function userRoutes(app, { db }) {
       schema: {
         summary: 'Whether a username is free',
         params: usernameSchema,
-        response: { 200: shape({ available: boolean }) },
+        querystring: usernameQuery,
+        response: { 200: shape({ available: boolean, alternatives: arrayOf(string) }) },
       },
     },
-    async (request) => ({ available: !(await holderOf(db, request.params.username)) }),
+    (request) => checkUsername(db, request.params.username, request.query),
   );
 }

@@ -1,0 +1,46 @@
+import { asForm, quarters } from '../support/pictures.js';
+import { CALLERS, SIGNED_IN, WITH_PROFILE } from './scene.js';
+
+const picture = await quarters(30, 30).png().toBuffer();
+const open = (path) => ({ [`GET ${path}`]: [CALLERS, () => [path]] });
+const mine = (method, path) => ({ [`${method} ${path}`]: [WITH_PROFILE, () => [path]] });
+
+export const accountRoutes = {
+  ...open('/health'),
+  ...open('/config'),
+  ...open('/places'),
+  ...open('/openapi.json'),
+  'GET /images/:name': [
+    CALLERS,
+    async (s) => [(await s.teammate.put('/me/avatar', asForm(picture))).avatarUrl],
+  ],
+
+  'POST /auth/request-code': [
+    CALLERS,
+    (s) => ['/auth/request-code', { contact: s.teammate.contact }],
+  ],
+  'POST /auth/verify': [
+    CALLERS,
+    async ({ app, teammate: { contact } }) => {
+      await app.anonymous.post('/auth/request-code', { contact });
+      return ['/auth/verify', { contact, code: app.codeFor(contact) }];
+    },
+  ],
+  'POST /auth/renew': [SIGNED_IN, () => ['/auth/renew']],
+  'POST /auth/sign-out': [SIGNED_IN, () => ['/auth/sign-out']],
+
+  ...mine('GET', '/me'),
+  'PUT /me': [SIGNED_IN, (s) => ['/me', { ...s.teammate, username: `${s.teammate.username}x` }]],
+  'PUT /me/avatar': [WITH_PROFILE, () => ['/me/avatar', asForm(picture)]],
+  ...mine('DELETE', '/me/avatar'),
+  'GET /usernames/:username': [SIGNED_IN, () => ['/usernames/anything']],
+  ...mine('GET', '/me/requests'),
+  ...mine('GET', '/home'),
+
+  ...mine('GET', '/notifications'),
+  ...mine('POST', '/notifications/read'),
+  'POST /notifications/:id/read': [
+    ['player'],
+    async (s) => [`/notifications/${(await s.app.notices(s.callers.player))[0].id}/read`],
+  ],
+};

@@ -1,0 +1,8 @@
+import { accountRoutes } from './accounts.js';
+import { teamRoutes } from './teams.js';
+
+/**
+ * Every route, as `'METHOD /url': [who may call it, prepare]`. `prepare(scene)` sets up whatever a
+ * valid call needs and gives `[path, body]`.
+ */
+export const ROUTES = { ...accountRoutes, ...teamRoutes };

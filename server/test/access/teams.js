@@ -1,0 +1,84 @@
+import { asForm, quarters } from '../support/pictures.js';
+import { LEADERS, MEMBERS, WITH_PROFILE } from './scene.js';
+
+const picture = await quarters(30, 30).png().toBuffer();
+const at = (scene, path = '') => `/teams/${scene.team.id}${path}`;
+
+const imageRoutes = (kind) => ({
+  [`PUT /teams/:id/${kind}`]: [LEADERS, (s) => [at(s, `/${kind}`), asForm(picture)]],
+  [`DELETE /teams/:id/${kind}`]: [LEADERS, (s) => [at(s, `/${kind}`)]],
+});
+
+const decision = (name) => ({
+  [`POST /teams/:id/members/:userId/${name}`]: [
+    LEADERS,
+    (s) => [at(s, `/members/${s.applicant.id}/${name}`)],
+  ],
+});
+
+const SQUADS = [...MEMBERS, 'rival'];
+const BOTH_LEADERS = [...LEADERS, 'rival'];
+
+async function step(s, name, body, [from, to] = [s.rivals, s.team]) {
+  const { id, version } = await s.app.challenge(from, to);
+  return [`/challenges/${id}/${name}`, { version, ...body }];
+}
+
+export const teamRoutes = {
+  'GET /teams': [WITH_PROFILE, () => ['/teams']],
+  'POST /teams': [WITH_PROFILE, async (s) => ['/teams', await s.app.teamFields()]],
+  'GET /teams/:id': [WITH_PROFILE, (s) => [at(s)]],
+  'PATCH /teams/:id': [LEADERS, (s) => [at(s), { name: 'Renamed' }]],
+  'GET /teams/:id/matches': [WITH_PROFILE, (s) => [at(s, '/matches')]],
+  ...imageRoutes('logo'),
+  ...imageRoutes('banner'),
+
+  'GET /teams/look-up': [WITH_PROFILE, (s) => [`/teams/look-up?username=${s.team.username}`]],
+  'POST /teams/join': [WITH_PROFILE, (s) => ['/teams/join', { username: s.team.username }]],
+  ...decision('approve'),
+  ...decision('decline'),
+  'PATCH /teams/:id/members/:userId': [
+    LEADERS,
+    (s) => [at(s, `/members/${s.teammate.id}`), { role: 'vice_captain' }],
+  ],
+  'DELETE /teams/:id/members/:userId': [LEADERS, (s) => [at(s, `/members/${s.teammate.id}`)]],
+
+  'GET /challenges': [WITH_PROFILE, () => ['/challenges']],
+  'POST /challenges': [
+    LEADERS,
+    (s) => [
+      '/challenges',
+      { fromTeamId: s.team.id, toTeamId: s.rivals.id, proposedAt: '2099-01-01T10:00Z' },
+    ],
+  ],
+  'GET /challenges/:id': [
+    SQUADS,
+    async (s) => [`/challenges/${(await s.app.challenge(s.team, s.rivals)).id}`],
+  ],
+  'POST /challenges/:id/accept': [LEADERS, (s) => step(s, 'accept')],
+  'POST /challenges/:id/reject': [LEADERS, (s) => step(s, 'reject')],
+  'POST /challenges/:id/counter': [LEADERS, (s) => step(s, 'counter', { locationText: 'Ours' })],
+  'POST /challenges/:id/cancel': [LEADERS, (s) => step(s, 'cancel', {}, [s.team, s.rivals])],
+
+  'GET /matches/:id': [WITH_PROFILE, async (s) => [await s.match()]],
+  'PUT /matches/:id/availability': [
+    SQUADS,
+    async (s) => [`${await s.match()}/availability`, { state: 'no' }],
+  ],
+  'POST /matches/:id/ready': [
+    LEADERS,
+    async (s) => [`${await s.match()}/ready`, { teamId: s.team.id }],
+  ],
+  'DELETE /matches/:id/ready': [
+    LEADERS,
+    async (s) => [`${await s.match()}/ready?teamId=${s.team.id}`],
+  ],
+  'POST /matches/:id/result': [
+    BOTH_LEADERS,
+    async (s) => [`${await s.match({ played: true })}/result`, { homeScore: 2, awayScore: 1 }],
+  ],
+  'POST /matches/:id/cancel': [
+    BOTH_LEADERS,
+    async (s) => [`${await s.match()}/cancel`, { reason: 'Rain' }],
+  ],
+};
