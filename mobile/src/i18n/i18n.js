@@ -7,6 +7,7 @@ import { auth } from './en/auth';
 import { challenges } from './en/challenges';
 import { common } from './en/common';
 import { home } from './en/home';
+import { images } from './en/images';
 import { matches } from './en/matches';
 import { places } from './en/places';
 import { profile } from './en/profile';
@@ -19,6 +20,7 @@ const text = {
   challenges,
   common,
   home,
+  images,
   matches,
   places,
   profile,

@@ -12,3 +12,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-image-picker', () => require('./photos').imagePicker);
+jest.mock('react-native-compressor', () => require('./photos').compressor);
+globalThis.FormData = require('./photos').FileFormData;

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import { aspectOf } from '#rules/images.js';
+import { Text } from '../../../components/Text';
+import { colors, radii, sizes, space } from '../../../theme/tokens';
+import { frameIn, zoomOf } from '../crop';
+import { KINDS } from '../kinds';
+import { useCropGestures } from '../useCropGestures';
+
+/** The photo beneath a fixed frame, which has the shape that everyone will see. */
+export function CropStage({ kind, photo, crop, widest, blurry, onChange }) {
+  const { t } = useTranslation();
+  const [stage, setStage] = useState({ width: 0, height: 0 });
+  const frame = frameIn(stage, aspectOf(kind), sizes.gutter);
+  const gestures = useCropGestures({ frame, widest, onChange });
+  const borderRadius = frame.height * KINDS[kind].corner;
+  return (
+    <View style={styles.stage}>
+      <View
+        style={[styles.layer, frame, { borderRadius, backgroundColor: KINDS[kind].backdrop }]}
+      />
+      <Image
+        aria-hidden
+        source={{ uri: photo.uri }}
+        resizeMode="stretch"
+        // Android would otherwise decode every pixel of a camera photo.
+        resizeMethod="resize"
+        resizeMultiplier={2}
+        style={[styles.layer, placing(crop, widest, frame)]}
+      />
+      <View
+        style={[styles.layer, shade(frame, borderRadius, Math.max(stage.width, stage.height))]}
+      />
+      <View style={[styles.layer, styles.outline, frame, { borderRadius }]} />
+      {blurry ? (
+        <Text role="status" variant="caption" color="warning" center style={styles.warning}>
+          {t('images.blurry')}
+        </Text>
+      ) : null}
+      <View
+        accessible
+        role="img"
+        aria-label={t('images.frame')}
+        onLayout={(event) => setStage(event.nativeEvent.layout)}
+        style={styles.touch}
+        {...gestures}
+      />
+    </View>
+  );
+}
+
+/** Laid out once at zoom 1 and then transformed, so that a gesture never decodes it again. */
+function placing(crop, widest, frame) {
+  const [width, height] = [frame.width / widest.width, frame.height / widest.height];
+  const scale = zoomOf(crop, widest);
+  const translateX = frame.left + width * (scale * (0.5 - crop.x) - 0.5);
+  const translateY = frame.top + height * (scale * (0.5 - crop.y) - 0.5);
+  return { left: 0, top: 0, width, height, transform: [{ translateX }, { translateY }, { scale }] };
+}
+
+/** A border wide enough to dim the whole stage, whose hole is the frame. */
+const shade = (frame, radius, reach) => ({
+  left: frame.left - reach,
+  top: frame.top - reach,
+  width: frame.width + 2 * reach,
+  height: frame.height + 2 * reach,
+  borderWidth: reach,
+  borderRadius: radius + reach,
+  borderColor: colors.scrim,
+});
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, overflow: 'hidden' },
+  layer: { position: 'absolute' },
+  outline: { borderWidth: sizes.ring, borderColor: colors.accent },
+  warning: {
+    position: 'absolute',
+    bottom: space.sm,
+    alignSelf: 'center',
+    overflow: 'hidden',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radii.field,
+    backgroundColor: colors.sheet,
+  },
+  // A browser would otherwise take a pinch for itself.
+  touch: { flex: 1, touchAction: 'none', userSelect: 'none' },
+});

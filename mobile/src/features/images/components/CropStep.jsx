@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { centredCrop } from '#rules/images.js';
+import { Button } from '../../../components/Button';
+import { Callout } from '../../../components/Callout';
+import { IconButton } from '../../../components/IconButton';
+import { Text } from '../../../components/Text';
+import { colors, sizes, space } from '../../../theme/tokens';
+import { isSameCrop } from '../crop';
+import { imageErrorText } from '../imageErrorText';
+import { isBlurry, makePicture } from '../picture';
+import { CropControls } from './CropControls';
+import { CropStage } from './CropStage';
+
+/** The whole screen, for framing a photo. `onDone` gets the compressed picture. */
+export function CropStep({ kind, photo, onDone, onCancel }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const widest = centredCrop(photo, kind);
+  const [crop, setCrop] = useState(widest);
+  const [{ busy = false, error }, setWork] = useState({});
+  const title = t(`images.${kind}.crop`);
+  // The frame holds still while its content is being compressed.
+  const framing = { crop, widest, onChange: (change) => busy || setCrop(change) };
+
+  function finish() {
+    setWork({ busy: true });
+    makePicture(photo, crop, kind).then(onDone, (failure) => setWork({ error: failure }));
+  }
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => busy || onCancel()}
+    >
+      <View style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+        <View style={styles.top}>
+          <IconButton icon="close" label={t('common.cancel')} disabled={busy} onPress={onCancel} />
+          <Text variant="title" level={1} center numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+          <IconButton
+            icon="restore"
+            label={t('images.reset')}
+            disabled={isSameCrop(crop, widest)}
+            onPress={() => framing.onChange(widest)}
+          />
+        </View>
+        <CropStage kind={kind} photo={photo} blurry={isBlurry(photo, crop, kind)} {...framing} />
+        <View style={styles.bottom}>
+          <Text variant="caption" color="secondary" center>
+            {t('images.cropHint')}
+          </Text>
+          <CropControls {...framing} />
+          {error ? <Callout tone="error" message={imageErrorText(error)} /> : null}
+          <Button icon="check" title={t('images.use')} busy={busy} onPress={finish} />
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  top: {
+    minHeight: sizes.row + space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: sizes.gutter,
+  },
+  title: { flex: 1 },
+  bottom: {
+    width: '100%',
+    maxWidth: sizes.sheet,
+    alignSelf: 'center',
+    gap: space.md,
+    padding: sizes.gutter,
+  },
+});

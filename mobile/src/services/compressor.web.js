@@ -1,0 +1,23 @@
+import { cropInPixels } from '#rules/images.js';
+
+const WHOLE = { x: 0, y: 0, width: 1, height: 1 };
+
+/** A canvas can crop, so only the framed part is kept: small enough to be its own data address. */
+export async function compressPhoto(photo, { crop, scale, quality, transparent, backdrop }) {
+  const { left, top, width, height } = cropInPixels(crop, photo);
+  const canvas = document.createElement('canvas');
+  canvas.width = Math.max(1, Math.round(width * scale));
+  canvas.height = Math.max(1, Math.round(height * scale));
+  const pen = canvas.getContext('2d');
+  if (!transparent) {
+    pen.fillStyle = backdrop;
+    pen.fillRect(0, 0, canvas.width, canvas.height);
+  }
+  pen.imageSmoothingQuality = 'high';
+  pen.drawImage(photo.image, left, top, width, height, 0, 0, canvas.width, canvas.height);
+
+  // Safari answers a request for WebP with a PNG.
+  const uri = canvas.toDataURL(transparent ? 'image/webp' : 'image/jpeg', quality);
+  const type = uri.slice('data:'.length, uri.indexOf(';'));
+  return { uri, type, crop: WHOLE, bytes: Math.ceil((uri.length * 3) / 4) };
+}
