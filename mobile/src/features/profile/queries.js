@@ -3,6 +3,7 @@ import { MINUTE } from '#rules/time.js';
 import { request } from '../../api/client';
 import { keys } from '../../api/keys';
 import { useWrite } from '../../api/write';
+import { startUpload } from '../images/uploads';
 
 async function fetchMe({ signal }) {
   try {
@@ -25,3 +26,7 @@ export const useSaveProfile = () =>
     send: (profile) => ({ method: 'put', url: '/me', data: profile }),
     stores: () => keys.me,
   });
+
+export const AVATAR_URL = '/me/avatar';
+
+export const uploadAvatar = (picture) => startUpload({ kind: 'avatar', url: AVATAR_URL, picture });

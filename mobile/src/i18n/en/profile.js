@@ -16,7 +16,7 @@ export const profile = {
 
   settings: 'Settings',
   edit: 'Edit profile',
-  editHint: 'Name, city, sports and skill',
+  editHint: 'Photo, name, city, sports and skill',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutMessage: 'Drafts and saved copies on this device are erased. Your teams stay as they are.',

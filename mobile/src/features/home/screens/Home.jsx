@@ -1,6 +1,8 @@
 import { Page } from '../../../components/Page';
 import { QueryState } from '../../../components/QueryState';
 import { useNow } from '../../../utils/clock';
+import { UploadStatus } from '../../images/components/UploadStatus';
+import { AVATAR_URL } from '../../profile/queries';
 import { AwaitingScore } from '../components/AwaitingScore';
 import { HomeHeader } from '../components/HomeHeader';
 import { NextMatches } from '../components/NextMatches';
@@ -13,6 +15,7 @@ export function Home() {
   const query = useHome();
   return (
     <Page header={<HomeHeader now={now} />} onRefresh={query.refetch}>
+      <UploadStatus url={AVATAR_URL} />
       <Shortcuts home={query.data} now={now} />
       <QueryState query={query}>
         {(home) => (

@@ -8,8 +8,9 @@ import { Icon } from '../../../components/Icon';
 import { Page } from '../../../components/Page';
 import { Row } from '../../../components/Row';
 import { colors, sizes } from '../../../theme/tokens';
+import { UploadStatus } from '../../images/components/UploadStatus';
 import { ProfileCard } from '../components/ProfileCard';
-import { useMe } from '../queries';
+import { AVATAR_URL, useMe } from '../queries';
 
 const GEONAMES_URL = 'https://www.geonames.org/';
 
@@ -31,6 +32,7 @@ export function Settings({ navigation }) {
   return (
     <Page header={<Header back title={t('profile.settings')} />}>
       <ProfileCard user={me} />
+      <UploadStatus url={AVATAR_URL} />
       <Card variant="rows">
         <Row
           icon="account-edit-outline"
