@@ -51,11 +51,18 @@ export const choice = (choices) =>
     problem('not_a_choice', { choices: choices.join(', ') }),
   );
 
-export const choices = (options) =>
-  array(choice(options).required(REQUIRED))
-    .transform((_, sent) => (Array.isArray(sent) ? Array.from(new Set(sent)) : sent))
+const setOf = (item, max) =>
+  array(item.required(REQUIRED))
+    // Cut just past the limit, so that a huge list is refused without each item being checked.
+    .transform((_, sent) =>
+      Array.isArray(sent) ? Array.from(new Set(sent)).slice(0, max + 1) : sent,
+    )
     .typeError(INVALID)
-    .min(1, problem('pick_one'));
+    .min(1, problem('pick_one'))
+    .max(max, problem('too_many', { max }));
+
+export const choices = (options) => setOf(choice(options), options.length);
+export const ids = (max) => setOf(id(), max);
 
 export const id = () => cleaned((value) => value.toLowerCase() || null).test(check(INVALID, isId));
 

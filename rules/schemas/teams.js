@@ -1,9 +1,9 @@
 import { object } from 'yup';
-import { MAX_LENGTH } from '../limits.js';
+import { MAX_LENGTH, MAX_TEAM_REQUESTS } from '../limits.js';
 import { problem } from '../problems.js';
 import { TEAM_ROLES } from '../roster.js';
 import { SKILLS, SPORTS } from '../sports.js';
-import { REQUIRED, choice, cityId, flag, text, username } from './fields.js';
+import { REQUIRED, choice, cityId, flag, ids, text, username } from './fields.js';
 import { pageQuery } from './lists.js';
 
 export const teamSchema = object({
@@ -24,3 +24,6 @@ export const lookUpSchema = object({ username: text(MAX_LENGTH.pasted).required(
 export const joinSchema = lookUpSchema.shape({ note: text(MAX_LENGTH.note) });
 
 export const roleSchema = object({ role: choice(TEAM_ROLES).required(REQUIRED) });
+
+/** The requests that the leader has seen, so that one arriving meanwhile is not let in unread. */
+export const approveAllSchema = object({ userIds: ids(MAX_TEAM_REQUESTS).required(REQUIRED) });

@@ -20,6 +20,8 @@ export const notices = {
   result_entered: 'The score is in for {{team}} v {{opponent}}',
   result_corrected: '{{actor}} corrected the score of {{team}} v {{opponent}}',
 
+  unknown: 'There is news about {{team}}',
+
   // Why a yes stopped counting.
   cause: {
     no: '{{player}} can’t play',

@@ -6,6 +6,7 @@ export const problems = {
   bad_characters: 'This holds a character that cannot be stored',
   not_a_choice: 'Choose one of: {{choices}}',
   pick_one: 'Choose at least one',
+  too_many: 'Choose at most {{max}}',
   not_in_range: 'Enter a whole number from {{min}} to {{max}}',
   bad_instant: 'Enter a date and time, such as 2030-03-06T12:15:00Z',
   bad_username: 'Use {{min}} to {{max}} letters a–z, digits or _',

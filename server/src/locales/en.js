@@ -1,5 +1,11 @@
 /** Text that only the server shows. */
 export const serverText = {
+  share: {
+    summary: '{{facts}}. Ask to join on $t(terms.appName).',
+    openWeb: 'Open in the browser',
+    openApp: 'Open in the app',
+    askAgain: 'Check the link, or ask the captain for a new one.',
+  },
   signInCode: {
     subject: '{{code}} is your $t(terms.appName) code',
     body: '{{code}} is your $t(terms.appName) code. It works once, for {{minutes}} minutes. If you did not ask for it, ignore this message.',

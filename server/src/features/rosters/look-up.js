@@ -1,5 +1,6 @@
 import { problem } from '#rules/problems.js';
 import { whyNotJoin } from '#rules/roster.js';
+import { fold } from '#rules/text.js';
 import { isUsername, usernameIn } from '#rules/usernames.js';
 import { prepared } from '../../db/prepared.js';
 import { enforce } from '../../services/refusal.js';
@@ -7,6 +8,7 @@ import { countTeamsOf, teamCards, toTeamCard } from '../teams/queries.js';
 import { holderOf } from '../users/usernames.js';
 
 const REFUSALS = ['declined', 'removed'];
+const SUGGESTIONS = 5;
 
 const standing = prepared((db, { teamId, userId }) =>
   teamCards(db, userId)
@@ -41,4 +43,31 @@ export async function previewTeam(db, teamId, userId, now) {
     now,
   });
   return { ...team, whyNotJoin: reason };
+}
+
+const startingWith = prepared((db, { userId, from, to }) => {
+  // A range on the key, unlike LIKE, uses its index on both engines and has no special characters.
+  const first = (column) =>
+    db
+      .select('id')
+      .from(
+        db('teams')
+          .select('id')
+          .whereNull('archivedAt')
+          .whereBetween(column, [from, to])
+          .orderBy(column)
+          .limit(SUGGESTIONS)
+          .as('some'),
+      );
+  return teamCards(db, userId)
+    .whereIn('teams.id', first('username').union(first('nameKey')))
+    .orderBy(['teams.nameKey', 'teams.id'])
+    .limit(SUGGESTIONS);
+});
+
+/** A few teams whose name or username starts with what was typed. */
+export async function suggestTeams(db, userId, typed) {
+  const from = fold(usernameIn(typed));
+  if (!from) return [];
+  return (await startingWith(db, { userId, from, to: `${from}\u{10ffff}` })).map(toTeamCard);
 }

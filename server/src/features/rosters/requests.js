@@ -1,3 +1,4 @@
+import { MAX_MEMBERS } from '#rules/limits.js';
 import { whyNotAdmit } from '#rules/roster.js';
 import { enforce, refuse } from '../../services/refusal.js';
 import { lockTeam, readTeam, requireLeader } from '../access/members.js';
@@ -83,4 +84,14 @@ export async function decideRequest(work, teamId, userId, decision) {
     enforce(whyNotAdmit(team.members.length));
     await admit(work, team, [userId]);
   }
+}
+
+/** Approves those of `userIds` who still wait, oldest first, for as long as there is room. */
+export async function approveRequests(work, teamId, userIds) {
+  const team = await lockTeam(work, teamId);
+  requireLeader(team, work.userId);
+  const stillWaiting = (await requesterIdsOf(work.db, teamId)).filter((id) => userIds.includes(id));
+  if (stillWaiting.length === 0) return;
+  enforce(whyNotAdmit(team.members.length));
+  await admit(work, team, stillWaiting.slice(0, MAX_MEMBERS - team.members.length));
 }

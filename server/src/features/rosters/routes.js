@@ -1,4 +1,4 @@
-import { joinSchema, lookUpSchema, roleSchema } from '#rules/schemas/teams.js';
+import { approveAllSchema, joinSchema, lookUpSchema, roleSchema } from '#rules/schemas/teams.js';
 import { wholeList } from '../../db/paging.js';
 import {
   anyObject,
@@ -13,9 +13,10 @@ import {
 import { teamDetail } from '../teams/detail.js';
 import { listRequestedTeams } from '../teams/queries.js';
 import { teamCardShape, teamShape } from '../teams/shapes.js';
-import { previewTeam, teamIdIn } from './look-up.js';
+import { previewTeam, suggestTeams, teamIdIn } from './look-up.js';
 import { removeMember, setRole } from './members.js';
-import { decideRequest, requestToJoin } from './requests.js';
+import { approveRequests, decideRequest, requestToJoin } from './requests.js';
+import { addSharePage } from './share-page.js';
 
 const previewShape = extend(teamCardShape, {
   captainName: maybeString,
@@ -23,7 +24,8 @@ const previewShape = extend(teamCardShape, {
 });
 const joinedShape = shape({ teamId: string, status: string });
 
-export function rosterRoutes(app, { db, clock }) {
+export function rosterRoutes(app, context) {
+  const { db, clock } = context;
   const response = { 200: teamShape };
   /** A leader's change to the roster answers with the team as it now stands. */
   const changeRoster = (action) => async (request) => {
@@ -49,6 +51,20 @@ export function rosterRoutes(app, { db, clock }) {
       return previewTeam(db, teamId, request.userId, clock.now());
     },
   );
+
+  app.get(
+    '/teams/suggestions',
+    {
+      schema: {
+        summary: 'Teams whose name or username starts that way',
+        querystring: lookUpSchema,
+        response: { 200: listOf(teamCardShape) },
+      },
+    },
+    async (request) => wholeList(await suggestTeams(db, request.userId, request.query.username)),
+  );
+
+  addSharePage(app, context);
 
   app.post(
     '/teams/join',
@@ -87,6 +103,12 @@ export function rosterRoutes(app, { db, clock }) {
     '/teams/:id/members/:userId/decline',
     { schema: { summary: 'Decline a request to join', response } },
     changeRoster((work, id, userId) => decideRequest(work, id, userId, 'declined')),
+  );
+
+  app.post(
+    '/teams/:id/requests/approve',
+    { schema: { summary: 'Approve several requests', body: approveAllSchema, response } },
+    changeRoster((work, id, _, { userIds }) => approveRequests(work, id, userIds)),
   );
 
   app.patch(

@@ -1,0 +1,44 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import i18next from 'i18next';
+import 'moment-timezone';
+import { initI18n } from '../i18n.js';
+import { describeNotice } from '../notices.js';
+
+const { t } = initI18n(i18next.createInstance(), { getZone: () => 'Asia/Kathmandu' });
+const params = { team: 'Kings', opponent: 'Bulls', cause: 'left', yesCount: 4, minimum: 5 };
+
+test('a cleared ready says who, why and the count now', () => {
+  assert.equal(
+    describeNotice(t, { type: 'ready_cleared', params: { ...params, player: 'Hema' } }),
+    'Kings is no longer ready to play Bulls: Hema left the team. Now 4 of 5.',
+  );
+});
+
+test('times are in the deployment’s zone', () => {
+  const notice = {
+    type: 'match_scheduled',
+    params: { ...params, startAt: '2030-03-06T12:15:00Z' },
+  };
+  assert.equal(describeNotice(t, notice), 'Can you play? Kings v Bulls, Wed 6 Mar, 18:00');
+});
+
+test('a name that looks like a placeholder stays as it was typed', () => {
+  for (const team of [
+    '{{opponent}}',
+    '$t(terms.appName)',
+    '$& <b>',
+    '{{- cause}}',
+    '{{yesCount}}',
+  ]) {
+    assert.equal(
+      describeNotice(t, { type: 'ready_cleared', params: { ...params, team, player: team } }),
+      `${team} is no longer ready to play Bulls: ${team} left the team. Now 4 of 5.`,
+    );
+  }
+});
+
+test('a deleted player and an unknown type still read as sentences', () => {
+  assert.equal(describeNotice(t, { type: 'member_left', params }), 'A former player left Kings');
+  assert.equal(describeNotice(t, { type: 'from_the_future', params }), 'There is news about Kings');
+});
