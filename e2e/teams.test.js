@@ -21,7 +21,7 @@ test('a team username that is in use in another letter case is taken', async () 
   const first = await app.open(await app.user(), 'teams');
   await see(first, 'No teams yet — create or join one');
   await createTeam(first, 'KTM Kings', 'ktm_kings');
-  await see(first, '@ktm_kings');
+  await see(first, 'Now bring in your players');
 
   const bina = await app.user();
   const second = await app.open(bina, 'teams');
@@ -29,9 +29,37 @@ test('a team username that is in use in another letter case is taken', async () 
   await see(second, 'Username taken');
   assert.deepEqual((await bina.get('/teams?mine=true')).items, []);
 
-  await fill(second, 'Team username', 'ktm_kings_2');
+  await tap(second, 'Use @ktm_kings_2');
   await tap(second, 'Create team');
+  await see(second, 'Now bring in your players');
   await see(second, '@ktm_kings_2');
+});
+
+test('a draft outlives a reload, and ends in an invitation to copy', async () => {
+  const permissions = ['clipboard-read', 'clipboard-write'];
+  const page = await app.open(await app.user(), 'teams/form', { permissions });
+  await fill(page, 'Team name', 'Boudha Blasters');
+  await see(page, '@boudha_blasters is free');
+  await page.reload();
+  await see(page, 'This is the draft that you left.');
+  await tap(page, 'Create team');
+  await tap(page, 'Invite players');
+  await see(page, /Invitation copied/);
+  const copied = await page.evaluate(() => navigator.clipboard.readText());
+  assert.ok(copied.endsWith(`${app.url}/t/boudha_blasters`), copied);
+});
+
+test('a captain who leaves hands the team over first', async () => {
+  const team = await app.team({ size: 3 });
+  const next = team.people[2];
+  const page = await app.open(team.captain, `teams/${team.id}`);
+  await tap(page, 'Leave team');
+  await tap(page, `Make ${next.displayName} captain`);
+  await tap(page, 'Pass captaincy');
+  await tap(page, 'Leave');
+  await see(page, 'No teams yet — create or join one');
+  const { viewer, memberCount } = await next.get(`/teams/${team.id}`);
+  assert.deepEqual([viewer.role, memberCount], ['captain', 2]);
 });
 
 test('a player asks to join by username, and is on the roster once the captain approves', async () => {

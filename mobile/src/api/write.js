@@ -7,15 +7,36 @@ import { currentAccount } from './session';
 // The server keeps keys per user, so they need to be unique but not secret.
 const newKey = () => [Date.now(), Math.random(), Math.random()].map((n) => n.toString(36)).join('');
 
+const withKey = (config, key) => ({ ...config, headers: { 'Idempotency-Key': key } });
+
+/**
+ * Creates one record however often its content changes between tries. A try that got no answer may
+ * have succeeded, so all share a key, and what was edited since then follows as an amendment.
+ */
+async function createOnce(config, { attempt, keep, amend }, account) {
+  const { key, tries } = attempt ?? { key: newKey(), tries: [] };
+  await keep({ key, tries: [...tries, config.data] });
+  const made = await request(withKey(config, key), account).catch(async (error) => {
+    if (!isRetryable(error)) await keep({ key, tries });
+    throw error;
+  });
+  const edits = Object.entries(config.data).filter(([name, value]) =>
+    tries.some((earlier) => earlier[name] !== value),
+  );
+  return edits.length > 0 ? request(amend(made, Object.fromEntries(edits)), account) : made;
+}
+
 /**
  * A mutation that is sent now or fails now.
  * - `send(input)` gives the axios request: `{method, url, data?, params?}`.
- * - `creates` adds an Idempotency-Key, which stays the same until that content has succeeded.
+ * - `creates` adds an Idempotency-Key, which a retry of the same content repeats.
+ * - `resumes` is for a record that has a draft: `{attempt, keep(attempt), amend(reply, edits)}`.
+ *   The draft keeps the `attempt` until it ends, and `amend` gives the request that edits the record.
  * - `stores(reply, input)` gives the query key that the reply belongs under.
  * - `refreshes` lists the query keys to invalidate, or is a function of `input` that does.
  * Other options are React Query's.
  */
-export function useWrite({ send, creates, stores, refreshes = [], ...options }) {
+export function useWrite({ send, creates, resumes, stores, refreshes = [], ...options }) {
   const queryClient = useQueryClient();
   const [account] = useState(currentAccount);
   const unsettledKeys = useRef(new Map());
@@ -24,9 +45,15 @@ export function useWrite({ send, creates, stores, refreshes = [], ...options }) 
     const content = JSON.stringify([config.url, config.data]);
     const key = unsettledKeys.current.get(content) ?? newKey();
     unsettledKeys.current.set(content, key);
-    const reply = await request({ ...config, headers: { 'Idempotency-Key': key } }, account);
-    unsettledKeys.current.delete(content);
+    const reply = await request(withKey(config, key), account);
+    // After a success, earlier content sent again is a new wish and must not be taken for a retry.
+    unsettledKeys.current.clear();
     return reply;
+  }
+
+  function deliver(config) {
+    if (resumes) return createOnce(config, resumes, account);
+    return creates ? sendOnce(config) : request(config, account);
   }
 
   function refresh(input) {
@@ -37,7 +64,7 @@ export function useWrite({ send, creates, stores, refreshes = [], ...options }) 
 
   async function mutationFn(input) {
     try {
-      const reply = await (creates ? sendOnce(send(input)) : request(send(input), account));
+      const reply = await deliver(send(input));
       if (stores) {
         // A read that began before the write would put the older state back.
         await queryClient.cancelQueries({ queryKey: stores(reply, input), exact: true });

@@ -5,6 +5,7 @@ import { Home } from '../features/home/screens/Home';
 import { MatchDetail } from '../features/matches/screens/MatchDetail';
 import { EditProfile } from '../features/profile/screens/EditProfile';
 import { Settings } from '../features/profile/screens/Settings';
+import { MatchHistory } from '../features/teams/screens/MatchHistory';
 import { TeamDetail } from '../features/teams/screens/TeamDetail';
 import { TeamForm } from '../features/teams/screens/TeamForm';
 import { Teams } from '../features/teams/screens/Teams';
@@ -30,6 +31,12 @@ export const routes = [
   },
   { name: 'TeamForm', component: TeamForm, path: 'teams/form/:teamId?', title: 'teams.form.title' },
   { name: 'TeamDetail', component: TeamDetail, path: 'teams/:teamId', title: 'teams.team' },
+  {
+    name: 'MatchHistory',
+    component: MatchHistory,
+    path: 'teams/:teamId/matches',
+    title: 'teams.history',
+  },
   {
     name: 'Settings',
     component: Settings,

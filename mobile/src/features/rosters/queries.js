@@ -1,6 +1,8 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { keys } from '../../api/keys';
 import { useRead } from '../../api/read';
 import { useWrite } from '../../api/write';
+import { useMe } from '../profile/queries';
 
 /** Its data is the list of teams that the user has asked to join. */
 export const useMyRequests = () =>
@@ -13,6 +15,8 @@ export const useJoinTeam = () =>
     refreshes: [keys.teams, keys.anyTeam],
   });
 
+const rosterKeys = (teamId) => [keys.team(teamId), keys.teams, keys.home, keys.anyMatch];
+
 /** Takes `{person, decision}`, where the decision is approve or decline. */
 export const useDecideRequest = (teamId) =>
   useWrite({
@@ -20,6 +24,40 @@ export const useDecideRequest = (teamId) =>
       method: 'post',
       url: `/teams/${teamId}/members/${person.userId}/${decision}`,
     }),
+    creates: true,
     stores: () => keys.team(teamId),
-    refreshes: [keys.team(teamId), keys.teams, keys.home, keys.anyMatch],
+    refreshes: rosterKeys(teamId),
   });
+
+/** Takes `{userId, role}`. */
+export const useSetRole = (teamId, onDone) =>
+  useWrite({
+    send: ({ userId, role }) => ({
+      method: 'patch',
+      url: `/teams/${teamId}/members/${userId}`,
+      data: { role },
+    }),
+    creates: true,
+    stores: () => keys.team(teamId),
+    refreshes: [...rosterKeys(teamId), keys.challenges],
+    onSuccess: () => void onDone(),
+  });
+
+/** Takes `{userId}`. With the user's own id it leaves the team, or withdraws their request. */
+export function useEndMembership(teamId, onDone) {
+  const queryClient = useQueryClient();
+  const me = useMe();
+  return useWrite({
+    send: ({ userId }) => ({ method: 'delete', url: `/teams/${teamId}/members/${userId}` }),
+    refreshes: [...rosterKeys(teamId), keys.challenges],
+    // The reply is empty, and on a weak signal the fresh roster is a while away.
+    onSuccess(reply, { userId }) {
+      queryClient.setQueryData(keys.team(teamId), (team) => {
+        const members = team.members.filter((member) => member.userId !== userId);
+        const viewer = userId === me.id ? { status: null, role: null } : team.viewer;
+        return { ...team, members, memberCount: members.length, viewer };
+      });
+      onDone?.();
+    },
+  });
+}

@@ -1,7 +1,7 @@
 import { MAX_USER_TEAMS } from '#rules/limits.js';
 import { isUsername, usernameIn } from '#rules/usernames.js';
 import { keys } from '../../api/keys';
-import { useRead } from '../../api/read';
+import { usePagedRead, useRead } from '../../api/read';
 import { useWrite } from '../../api/write';
 
 /** Its data is the list of the user's teams, each with `viewer.role`. */
@@ -24,17 +24,32 @@ export function useTeamLookUp(text) {
   });
 }
 
-export const useCreateTeam = () =>
+export const useMatchHistory = (id) =>
+  usePagedRead([...keys.team(id), 'matches'], `/teams/${id}/matches`);
+
+/** Its data is `{available, alternatives?}`. `ownerId` is the team that may hold it already. */
+export const useUsernameCheck = (username, { ownerId, sport, enabled }) =>
+  useRead([...keys.teams, 'username', username, ownerId, sport], `/usernames/${username}`, {
+    params: { ownerId, sport },
+    enabled,
+    gcTime: 0,
+    meta: { persist: false },
+  });
+
+const edit = (id, changes) => ({ method: 'patch', url: `/teams/${id}`, data: changes });
+
+/** `attempt` and `keep` are the draft's, as `useWrite` describes under `resumes`. */
+export const useCreateTeam = ({ attempt, keep }) =>
   useWrite({
     send: (team) => ({ method: 'post', url: '/teams', data: team }),
-    creates: true,
+    resumes: { attempt, keep, amend: (team, edits) => edit(team.id, edits) },
     stores: (team) => keys.team(team.id),
     refreshes: [keys.teams, keys.home],
   });
 
 export const useEditTeam = (id) =>
   useWrite({
-    send: (changes) => ({ method: 'patch', url: `/teams/${id}`, data: changes }),
+    send: (changes) => edit(id, changes),
     stores: () => keys.team(id),
     refreshes: [keys.teams, keys.home],
   });

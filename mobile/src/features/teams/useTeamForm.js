@@ -1,34 +1,23 @@
 import { teamSchema } from '#rules/schemas/teams.js';
 import { useWriteForm } from '../../components/form/useWriteForm';
-import { useMe } from '../profile/queries';
-import { useCreateTeam, useEditTeam } from './queries';
+import { startUpload } from '../images/uploads';
+import { PICTURE_KINDS, pictureUrl } from './teamPictures';
 
-const pick = (source, names) => Object.fromEntries(names.map((name) => [name, source[name]]));
-
-/** Edits `team`, or with none creates one that starts from the user's profile. */
-export function useTeamForm(team, onSaved) {
-  const { sports, skill, cityId } = useMe();
-  const start = team ?? {
-    name: '',
-    username: '',
-    description: '',
-    sport: sports[0],
-    skill,
-    cityId,
-  };
-  const create = useCreateTeam();
-  const edit = useEditTeam(team?.id);
-  const form = useWriteForm({
+/**
+ * What creating and editing share. `pictures` holds, by kind, a picked picture or null for a
+ * removed one. They upload after the team is saved, so a slow or failed one holds nothing up.
+ */
+export function useTeamForm({ pictures, onSaved, ...options }) {
+  return useWriteForm({
     schema: teamSchema,
-    // The form may open on a kept copy. Fields not yet touched follow the fresh one.
-    values: pick(start, Object.keys(teamSchema.fields)),
-    resetOptions: { keepDirtyValues: true, keepErrors: true },
-    write: team ? edit : create,
-    // An edit sends only what changed, so it cannot undo another leader's.
-    prepare: (values) => (team ? pick(values, Object.keys(dirtyFields)) : values),
     fieldOf: { username_taken: 'username' },
-    onSaved,
+    onSaved(team) {
+      for (const kind of PICTURE_KINDS) {
+        const picture = pictures[kind];
+        if (picture) startUpload({ kind, url: pictureUrl(team.id, kind), picture });
+      }
+      onSaved(team);
+    },
+    ...options,
   });
-  const { dirtyFields } = form.formState;
-  return form;
 }

@@ -24,6 +24,30 @@ export const teams = {
     skill: 'Skill level',
     description: 'Description',
     descriptionExample: 'When and where you play, and who you are looking for',
+
+    previewName: 'Your team',
+    checking: 'Checking…',
+    free: '@{{username}} is free',
+    alternatives: 'Free instead',
+    useAlternative: 'Use @{{username}}',
+
+    add: { banner: 'Add banner', logo: 'Add logo' },
+    change: { banner: 'Change banner', logo: 'Change logo' },
+
+    captain: 'You’ll be captain',
+    nameIsEnough: 'A name is enough',
+    draftKept: 'Draft saved',
+    draftNotKept: 'Draft not saved',
+    unsaved: 'Unsaved changes',
+    unchanged: 'No changes yet',
+
+    resumed: 'This is the draft that you left.',
+    landed: '{{name}} was created',
+    landedHint:
+      'Your last try did reach the server. Save to finish that team, or start over to make another.',
+    startOver: 'Start over',
+    startOverQuestion: 'Start over?',
+    startOverConsequence: 'The text and pictures in this draft are cleared.',
   },
 
   stats: {
@@ -35,6 +59,15 @@ export const teams = {
     notRated: 'Not rated',
   },
 
+  invite: {
+    title: 'Now bring in your players',
+    hint: 'Send them the link, or tell them to enter @{{username}} on their Teams tab.',
+    action: 'Invite players',
+    message: 'Join {{name}} (@{{username}}) on $t(terms.appName): {{link}}',
+    copied: 'Invitation copied. Paste it into your group chat.',
+    failed: 'Could not share it. Send this link instead: {{link}}',
+  },
+
   archived: 'This team has been archived. Its results stay on record.',
   challenge: 'Challenge',
   challengeOther: 'Challenge a team',
@@ -42,6 +75,10 @@ export const teams = {
   tabs: { roster: 'Roster', matches: 'Matches', requests: 'Requests' },
   upcoming: 'Upcoming',
   results: 'Recent results',
+  allResults: 'See all',
+  history: 'Match history',
+  noResults: 'No results yet',
+  noResultsHint: 'A match shows here once its score is entered.',
   noMatches: 'No matches yet',
   noMatchesHint: 'A match shows here once a challenge is accepted.',
 };

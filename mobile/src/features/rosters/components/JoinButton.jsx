@@ -2,20 +2,36 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { Failure } from '../../../components/Failure';
-import { useJoinTeam } from '../queries';
+import { useMe } from '../../profile/queries';
+import { useEndMembership, useJoinTeam } from '../queries';
 
 /** A visitor's way into a team, and then where their request stands. */
 export function JoinButton({ team, variant }) {
-  const { t } = useTranslation();
   if (team.viewer.status === 'active') return null;
   if (team.viewer.status !== 'requested') return <Ask team={team} variant={variant} />;
+  return <Waiting team={team} />;
+}
+
+function Waiting({ team }) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const withdraw = useEndMembership(team.id);
   return (
-    <Callout
-      tone="warning"
-      icon="clock-outline"
-      title={t('rosters.pending')}
-      message={t('rosters.sentHint')}
-    />
+    <>
+      <Callout
+        tone="warning"
+        icon="clock-outline"
+        title={t('rosters.pending')}
+        message={t('rosters.sentHint')}
+        action={{
+          write: true,
+          title: t('rosters.withdraw'),
+          busy: withdraw.isPending,
+          onPress: () => withdraw.mutate({ userId: me.id }),
+        }}
+      />
+      <Failure error={withdraw.error} onRetry={withdraw.retry} />
+    </>
   );
 }
 

@@ -5,20 +5,31 @@ import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { JoinButton } from '../../rosters/components/JoinButton';
 import { useMyTeams } from '../queries';
+import { InvitePrompt } from './InvitePrompt';
 
-/** What this user can do with a team: visitors join, and leaders challenge. */
+/** What this user can do with a team: visitors join, members invite, and leaders challenge. */
 export function TeamActions({ team }) {
   const { t } = useTranslation();
   const myTeams = useMyTeams().data ?? [];
   if (team.archivedAt) return <Callout icon="archive-outline" message={t('teams.archived')} />;
   if (isLeader(team.viewer.role)) {
-    return <ChallengeButton title={t('teams.challengeOther')} params={{ fromTeamId: team.id }} />;
+    return (
+      <>
+        <InvitePrompt team={team} />
+        <ChallengeButton
+          variant={team.memberCount === 1 ? 'secondary' : 'primary'}
+          title={t('teams.challengeOther')}
+          params={{ fromTeamId: team.id }}
+        />
+      </>
+    );
   }
   const leadsRival = myTeams.some(
     (mine) => mine.id !== team.id && mine.sport === team.sport && isLeader(mine.viewer.role),
   );
   return (
     <>
+      {team.viewer.role ? <InvitePrompt team={team} /> : null}
       <JoinButton team={team} variant={leadsRival ? 'secondary' : 'primary'} />
       {leadsRival && (
         <ChallengeButton title={t('teams.challenge')} params={{ toTeamId: team.id }} />
@@ -27,11 +38,12 @@ export function TeamActions({ team }) {
   );
 }
 
-function ChallengeButton({ title, params }) {
+function ChallengeButton({ title, variant, params }) {
   const navigation = useNavigation();
   return (
     <Button
       write
+      variant={variant}
       icon="sword-cross"
       title={title}
       onPress={() => navigation.navigate('ChallengeComposer', params)}

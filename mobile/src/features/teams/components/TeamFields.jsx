@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { MAX_LENGTH, USERNAME_LENGTH } from '#rules/limits.js';
+import { MAX_LENGTH } from '#rules/limits.js';
 import { Card } from '../../../components/Card';
 import { FormChoice } from '../../../components/form/FormChoice';
 import { FormText } from '../../../components/form/FormText';
-import { VERBATIM } from '../../../components/form/TextField';
 import { skillOptions, sportOptions } from '../../../utils/options';
 import { FormPlace } from '../../places/components/FormPlace';
+import { UsernameField } from './UsernameField';
 
 /** The fields of a `useTeamForm`. */
 export function TeamFields({ form }) {
@@ -23,14 +23,7 @@ export function TeamFields({ form }) {
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus('username')}
         />
-        <FormText
-          {...field('username')}
-          icon="at"
-          placeholder={t('teams.form.usernameExample')}
-          hint={t('teams.form.usernameHint', USERNAME_LENGTH)}
-          autoComplete="off"
-          {...VERBATIM}
-        />
+        <UsernameField form={form} />
       </Card>
       <Card variant="form">
         <FormChoice {...field('sport')} options={sportOptions(t)} />

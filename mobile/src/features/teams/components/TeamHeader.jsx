@@ -1,25 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
-import { TeamLogo } from '../../../components/TeamLogo';
 import { Text } from '../../../components/Text';
-import { colors, sizes, space } from '../../../theme/tokens';
+import { space } from '../../../theme/tokens';
 import { SPORT_ICONS } from '../../../utils/options';
 import { usePlaces } from '../../places/queries';
-import { TeamBanner } from './TeamBanner';
+import { TeamPictures } from './TeamPictures';
 
 /** Who a team is. It reads only what the team form holds, so the team need not be saved yet. */
-export function TeamHeader({ team }) {
+export function TeamHeader({ team, pictures, pickers }) {
   const { t } = useTranslation();
   const city = usePlaces().nameOf(team.cityId);
   return (
     <View style={styles.header}>
-      <View>
-        <TeamBanner team={team} />
-        <View style={styles.cutOut}>
-          <TeamLogo team={team} size="xl" />
-        </View>
-      </View>
+      <TeamPictures team={team} pictures={pictures} pickers={pickers} />
       <View>
         <Text variant="headline" level={2}>
           {team.name}
@@ -43,13 +37,5 @@ export function TeamHeader({ team }) {
 
 const styles = StyleSheet.create({
   header: { gap: space.sm },
-  cutOut: {
-    alignSelf: 'flex-start',
-    marginTop: -sizes.avatar.md,
-    marginLeft: space.md,
-    padding: space.xs,
-    borderRadius: sizes.avatar.xl * sizes.logoCorner + space.xs,
-    backgroundColor: colors.page,
-  },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

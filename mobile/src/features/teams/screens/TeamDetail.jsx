@@ -6,7 +6,8 @@ import { Page } from '../../../components/Page';
 import { hasData, QueryState } from '../../../components/QueryState';
 import { Text } from '../../../components/Text';
 import { TeamActions } from '../components/TeamActions';
-import { TeamHeader } from '../components/TeamHeader';
+import { SavedHeader } from '../components/SavedHeader';
+import { TeamMatches } from '../components/TeamMatches';
 import { TeamStats } from '../components/TeamStats';
 import { TeamTabs } from '../components/TeamTabs';
 import { useTeam } from '../queries';
@@ -28,11 +29,11 @@ export function TeamDetail({ route, navigation }) {
       <QueryState key={teamId} query={query}>
         {(team) => (
           <>
-            <TeamHeader team={team} />
+            <SavedHeader team={team} />
             {team.description ? <Text color="secondary">{team.description}</Text> : null}
             <TeamStats team={team} />
             <TeamActions team={team} />
-            <TeamTabs team={team} />
+            {team.archivedAt ? <TeamMatches team={team} /> : <TeamTabs team={team} />}
           </>
         )}
       </QueryState>

@@ -1,0 +1,29 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { colors, sizes, space } from '../../../theme/tokens';
+import { PersonLine } from './PersonLine';
+import { RoleBadge } from './RoleBadge';
+
+/** A member and their role. With `onPress` it is a button named `label`, which ends in `icon`. */
+export function MemberCard({ member, isMe, icon, busy, label, onPress, disabled }) {
+  const control = onPress ? { label, onPress, disabled } : { accessible: true };
+  return (
+    <View role="listitem">
+      <Card highlighted={isMe} style={styles.card} {...control}>
+        <View style={styles.person}>
+          <PersonLine person={member} isMe={isMe}>
+            <RoleBadge role={member.role} />
+          </PersonLine>
+        </View>
+        {busy && <ActivityIndicator aria-hidden color={colors.accent} />}
+        {onPress && !busy && <Icon name={icon} size={sizes.icon.md} color={colors.muted} />}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.md },
+  person: { flex: 1 },
+});

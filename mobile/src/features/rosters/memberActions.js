@@ -1,0 +1,36 @@
+import { REJOIN_WAIT } from '#rules/limits.js';
+import { whyNotRemove, whyNotSetRole } from '#rules/roster.js';
+import { HOUR } from '#rules/time.js';
+
+// `name` keys the action's words. One with a `role` gives the member that role.
+export const PASS = { name: 'pass', role: 'captain', icon: 'crown' };
+const PROMOTE = { name: 'promote', role: 'vice_captain', icon: 'star' };
+const DEMOTE = { name: 'demote', role: 'player', icon: 'account-arrow-down' };
+const STEP_DOWN = { ...DEMOTE, name: 'stepDown' };
+const REMOVE = { name: 'remove', icon: 'account-remove', danger: true };
+
+/**
+ * What `actorId` may do to a member. An action that is theirs by right, and that only a limit
+ * stands in the way of, stays in the list with its `obstacle`.
+ */
+export function memberActions(members, actorId, { userId, role: current }) {
+  const isSelf = userId === actorId;
+  const whyNot = ({ role }) =>
+    (role ? whyNotSetRole : whyNotRemove)({ members, actorId, userId, role });
+  return (isSelf ? [STEP_DOWN] : [PROMOTE, DEMOTE, PASS, REMOVE])
+    .filter((action) => action.role !== current)
+    .map((action) => ({ ...action, obstacle: whyNot(action) }))
+    .filter(({ obstacle }) => !obstacle || obstacle.code === 'too_many_vice_captains');
+}
+
+/** What `useConfirm` asks before an action. */
+export function questionFor(t, action, member) {
+  const words = { name: member.displayName, context: member.role, hours: REJOIN_WAIT / HOUR };
+  const say = (part) => t(`rosters.actions.${action.name}.${part}`, words);
+  return {
+    title: say('question'),
+    message: say('consequence'),
+    confirmTitle: say('confirm'),
+    danger: action.danger,
+  };
+}

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConfirm } from '../../components/Confirm';
+import { useMe } from '../profile/queries';
+import { memberActions, questionFor } from './memberActions';
+import { useEndMembership, useSetRole } from './queries';
+
+/** Whose sheet is open, and its writes. They live here, so a failure outlasts a closed sheet. */
+export function useMemberSheet(team) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const me = useMe();
+  const [userId, setUserId] = useState(null);
+  const close = () => setUserId(null);
+  const setRole = useSetRole(team.id, close);
+  const remove = useEndMembership(team.id, close);
+  const writes = [setRole, remove];
+  const pending = writes.find((write) => write.isPending)?.variables;
+  const forgetFailure = () => writes.forEach((write) => write.isError && write.reset());
+
+  // Read from the live roster: the member may leave, or the user lose their rights, meanwhile.
+  const member = team.members.find((each) => each.userId === userId);
+  const actionsFor = (person) => memberActions(team.members, me.id, person);
+  const actions = member ? actionsFor(member) : [];
+
+  async function take(action) {
+    if (!(await confirm(questionFor(t, action, member)))) return;
+    forgetFailure();
+    (action.role ? setRole : remove).mutate({ userId, role: action.role });
+  }
+
+  function open(person) {
+    forgetFailure();
+    setUserId(person.userId);
+  }
+
+  const failed = writes.find((write) => write.isError);
+  const visible = actions.length > 0;
+  return { visible, member, actions, actionsFor, pending, failed, open, close, take };
+}

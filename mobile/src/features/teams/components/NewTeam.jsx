@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Callout } from '../../../components/Callout';
+import { useConfirm } from '../../../components/Confirm';
+import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
+import { Page } from '../../../components/Page';
+import { useNewTeamForm } from '../useNewTeamForm';
+import { useTeamDraft } from '../useTeamDraft';
+import { TeamEditor } from './TeamEditor';
+
+export function NewTeam({ header }) {
+  const draft = useTeamDraft();
+  return draft ? <Editor header={header} draft={draft} /> : <Page header={header} />;
+}
+
+function Editor({ header, draft }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useNewTeamForm(draft, ({ id: teamId }) => {
+    allowLeaving();
+    if (navigation.isFocused()) navigation.replace('TeamDetail', { teamId });
+  });
+  const allowLeaving = useDiscardGuard(draft.unsafe);
+  const kept = draft.unsafe ? 'draftNotKept' : 'draftKept';
+  const summary = {
+    title: t('teams.form.captain'),
+    caption: t(`teams.form.${form.started ? kept : 'nameIsEnough'}`),
+    captionColor: draft.unsafe ? 'warning' : 'secondary',
+  };
+  return (
+    <TeamEditor header={header} form={form} summary={summary} creates={!form.owner}>
+      {form.resumed || form.owner ? <DraftNotice form={form} /> : null}
+    </TeamEditor>
+  );
+}
+
+function DraftNotice({ form: { owner, busy, startOver } }) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  async function ask() {
+    const agreed = await confirm({
+      title: t('teams.form.startOverQuestion'),
+      message: t('teams.form.startOverConsequence'),
+      confirmTitle: t('teams.form.startOver'),
+      danger: true,
+    });
+    if (agreed) startOver();
+  }
+  const action = { title: t('teams.form.startOver'), disabled: busy, onPress: ask };
+  if (!owner) return <Callout icon="history" message={t('teams.form.resumed')} action={action} />;
+  return (
+    <Callout
+      tone="success"
+      title={t('teams.form.landed', { name: owner.name })}
+      message={t('teams.form.landedHint')}
+      action={action}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Capsule } from '../../../components/Capsule';
+import { Failure } from '../../../components/Failure';
+import { Page } from '../../../components/Page';
+import { colors, radii } from '../../../theme/tokens';
+import { TeamFields } from './TeamFields';
+import { TeamPreview } from './TeamPreview';
+
+/** The page of a team form. `summary` holds the capsule's words, and `children` lead the page. */
+export function TeamEditor({ header, form, summary, creates, children }) {
+  const { t } = useTranslation();
+  const action = {
+    write: true,
+    title: t(creates ? 'teams.create' : 'teams.save'),
+    busy: form.busy,
+    onPress: form.submit,
+  };
+  const capsule = (
+    <>
+      {form.failure ? (
+        <View style={styles.backing}>
+          <Failure error={form.failure} onRetry={form.submit} />
+        </View>
+      ) : null}
+      <Capsule {...summary} action={action} />
+    </>
+  );
+  return (
+    <Page header={header} capsule={capsule}>
+      {children}
+      <TeamPreview form={form} />
+      <TeamFields form={form} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  backing: { borderRadius: radii.field, backgroundColor: colors.page },
+});

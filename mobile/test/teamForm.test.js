@@ -1,0 +1,152 @@
+import { screen } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import { fill, openApp, restartApp, see, tap } from './support/app';
+import { everythingStored } from './support/device';
+import { breakRoute, loseReply } from './support/network';
+import { world } from './support/server';
+
+const NO_REPLY = 'Could not reach the server. Check your connection.';
+const teamsOf = async (person) => (await person.get('/teams?mine=true')).items;
+const username = () => screen.getByLabelText('Team username');
+const seeTeamPage = () => see('Now bring in your players');
+
+async function openForm(name, profile) {
+  const captain = await world.user(profile);
+  await openApp({ as: captain, at: 'teams/form' });
+  await fill('Team name', name);
+  return captain;
+}
+
+async function createUnanswered() {
+  loseReply('POST /teams');
+  await tap('Create team');
+  await see(NO_REPLY);
+}
+
+test('a name alone makes a team, whose page offers an invitation', async () => {
+  const cityId = await world.cityId('Pokhara');
+  const asha = await openForm('Lakeside Lions', { sports: ['cricket'], skill: 'advanced', cityId });
+  await screen.findByRole('heading', { name: 'Lakeside Lions' });
+  await see('@lakeside_lions is free');
+  await tap('Create team');
+
+  await seeTeamPage();
+  expect(screen.getByLabelText('Fair play: Not rated')).toBeOnTheScreen();
+  expect(await teamsOf(asha)).toMatchObject([{ sport: 'cricket', skill: 'advanced', cityId }]);
+  expect(await everythingStored()).not.toContain('team-draft');
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+  await tap('Invite players');
+  expect(share.mock.calls[0][0].message).toMatch(/@lakeside_lions.* http:.*\/t\/lakeside_lions$/);
+});
+
+test('the username follows the name until it is edited, in any script', async () => {
+  await openForm('काठमाडौं किंग्स', { username: 'nirmal' });
+  await see('@nirmal_futsal is free');
+  await fill('Team username', 'Our Kings');
+  await fill('Team name', 'Kings');
+  await see('Use 3 to 20 letters a–z, digits or _');
+  expect(username()).toHaveDisplayValue('Our Kings');
+});
+
+test('a taken username is flagged while typing, with free ones to tap', async () => {
+  await world.team({ username: 'second_side' });
+  const bina = await openForm('Second Side');
+  await see('Username taken');
+  expect(username()).toHaveDisplayValue('second_side');
+  await tap('Create team');
+  await tap('Use @second_side_club');
+  await tap('Create team');
+  await seeTeamPage();
+  expect(await teamsOf(bina)).toMatchObject([{ username: 'second_side_club' }]);
+});
+
+test('a draft survives leaving and a restart, until the user starts over', async () => {
+  await openForm('Night Owls');
+  await fill('Team username', 'owls_xi');
+  await tap('Back');
+  await restartApp({ at: 'teams/form' });
+  await fill('Team name', 'Night Owls United');
+  expect(username()).toHaveDisplayValue('owls_xi');
+
+  await tap('Start over');
+  await tap('Start over');
+  await see('A name is enough');
+  await restartApp({ at: 'teams/form' });
+  await see('A name is enough');
+  expect(username()).toHaveDisplayValue('');
+});
+
+test('a retry after a lost reply makes one team', async () => {
+  const captain = await openForm('Retry Rovers');
+  await createUnanswered();
+  await tap('Retry');
+  await seeTeamPage();
+  expect(await teamsOf(captain)).toHaveLength(1);
+});
+
+test('edits after a lost reply reach the one team, and undo nobody else’s', async () => {
+  const captain = await openForm('First Try');
+  await createUnanswered();
+  const [{ id }] = await teamsOf(captain);
+  await captain.patch(`/teams/${id}`, { skill: 'beginner' });
+  await fill('Team name', 'Better Name');
+  await tap('Create team');
+  await seeTeamPage();
+  expect(await teamsOf(captain)).toMatchObject([
+    { id, name: 'Better Name', username: 'better_name', skill: 'beginner' },
+  ]);
+});
+
+test('after a lost reply and a restart, the form finishes the team that was made', async () => {
+  const captain = await openForm('Killed App');
+  await createUnanswered();
+  await restartApp({ at: 'teams/form' });
+  await see('Killed App was created');
+  await fill('Description', 'Fridays at six');
+  expect(screen.queryByText('Username taken')).toBeNull();
+  await tap('Save changes');
+  await seeTeamPage();
+  expect(await teamsOf(captain)).toMatchObject([{ description: 'Fridays at six' }]);
+});
+
+test('starting over after a team was made leaves that team alone', async () => {
+  const captain = await openForm('Made Already');
+  await createUnanswered();
+  await restartApp({ at: 'teams/form' });
+  await see('Made Already was created');
+  await tap('Start over');
+  await tap('Start over');
+  await fill('Team name', 'Other Side');
+  await tap('Create team');
+  await seeTeamPage();
+  expect(await teamsOf(captain)).toMatchObject([{ name: 'Made Already' }, { name: 'Other Side' }]);
+});
+
+test('a try that never arrived is sent again with its edits', async () => {
+  const captain = await openForm('Never Sent');
+  const mend = breakRoute('POST /teams');
+  await tap('Create team');
+  await see(NO_REPLY);
+  mend();
+  await fill('Team name', 'Sent At Last');
+  await tap('Create team');
+  await seeTeamPage();
+  expect(await teamsOf(captain)).toMatchObject([{ username: 'sent_at_last' }]);
+});
+
+test('an edit asks before it is dropped, and leaves another leader’s edit alone', async () => {
+  const team = await world.team({ description: 'Tuesdays at seven' });
+  await openApp({ as: team.captain, at: `teams/${team.id}` });
+  await tap('Edit team');
+  await fill('Team name', 'Renamed Rovers');
+  await fill('Description', '');
+  await tap('Back');
+  await tap('Keep editing');
+  await team.captain.patch(`/teams/${team.id}`, { skill: 'beginner' });
+  await tap('Save changes');
+
+  await seeTeamPage();
+  expect(await teamsOf(team.captain)).toMatchObject([
+    { name: 'Renamed Rovers', username: team.username, description: '', skill: 'beginner' },
+  ]);
+});
