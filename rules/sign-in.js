@@ -10,6 +10,8 @@ export const SIGN_IN_CAPS = {
     { by: 'addressHash', max: 240, window: HOUR, code: 'network_busy' },
     { by: 'channel', only: 'sms', max: 600, window: HOUR, code: 'sms_busy' },
   ],
+  // Counted apart from codes, so that a busy match day cannot lock anyone out.
+  notice: [{ by: 'channel', max: 600, window: HOUR, code: 'sms_busy' }],
   wrong: [
     { by: 'contactHash', max: 20, window: DAY, code: 'too_many_tries' },
     { by: 'contactHash', max: 5, window: 10 * MINUTE, code: 'too_many_tries' },

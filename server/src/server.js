@@ -1,6 +1,7 @@
 import { buildApp } from './app.js';
 import { SetupError } from './config.js';
 import { createContext } from './context.js';
+import { startJobs } from './jobs.js';
 
 const LISTEN_FAULTS = {
   EADDRINUSE: ({ port }) => `Port ${port} is already in use. Set PORT to a free one.`,
@@ -14,10 +15,12 @@ function localUrl(host, port) {
 }
 
 /** Starts listening. `close` lets requests in flight finish, then releases everything. */
-export async function startServer(config, options) {
+export async function startServer(config, { jobs = true, ...options } = {}) {
   const context = await createContext(config, options);
   const app = await buildApp(context);
+  let stopJobs;
   const close = async () => {
+    await stopJobs?.();
     await app.close();
     await context.db.destroy();
   };
@@ -31,5 +34,6 @@ export async function startServer(config, options) {
   }
   const url = localUrl(config.host, app.server.address().port);
   config.publicUrl ??= url;
+  if (jobs) stopJobs = startJobs(context, app.io);
   return { app, context, url, close };
 }

@@ -17,6 +17,19 @@ export const notices = {
   match_cancelled: '{{team}} v {{opponent}} on {{startAt, dateTime}} is cancelled',
   ready_cleared:
     '{{team}} is no longer ready to play {{opponent}}: {{cause}}. Now {{yesCount}} of {{minimum}}.',
+  minimum_reached:
+    '{{team}} has the {{minimum}} it needs to play {{opponent}}. You can mark it ready.',
+  yes_dropped: '{{cause}}. {{team}} has {{yesCount}} of {{minimum}} to play {{opponent}}.',
+  yes_restored:
+    '{{player}} can play again. {{team}} has {{yesCount}} of {{minimum}} to play {{opponent}}.',
+  opponent_ready: '{{opponent}} is ready to play {{team}}',
+  opponent_not_ready: '{{opponent}} is no longer ready to play {{team}}',
+  reminder: '{{team}} needs your answer. Can you play {{opponent}} on {{startAt, dateTime}}?',
+  still_short:
+    '{{team}} is still short, with {{yesCount}} of {{minimum}} to play {{opponent}} on {{startAt, dateTime}}',
+  not_ready_yet:
+    '{{team}} has enough players for {{opponent}} on {{startAt, dateTime}}, but is not marked ready',
+  result_needed: 'How did it go? Enter the score of {{team}} v {{opponent}}',
   result_entered: 'The score is in for {{team}} v {{opponent}}',
   result_corrected: '{{actor}} corrected the score of {{team}} v {{opponent}}',
 

@@ -90,6 +90,9 @@ export const problems = {
   not_in_squad: 'Only members of the two teams can do that',
   pick_team: 'You are in both teams. Choose the one that you mean.',
   not_enough_players: 'Need {{minimum}} available',
+  remind_too_soon:
+    'They were reminded a short while ago. You can remind again at {{retryAt, time}}.',
+  nobody_to_remind: 'Everyone else has already said yes or no',
   match_started: 'This match has kicked off, so answers and ready are closed',
   match_not_started: 'The score can be entered after kick-off',
   match_cancelled: 'This match has been cancelled',

@@ -5,6 +5,7 @@ import * as teams from './migrations/002-teams.js';
 import * as matches from './migrations/003-matches.js';
 import * as notices from './migrations/004-notices.js';
 import * as images from './migrations/005-images.js';
+import * as reminders from './migrations/006-reminders.js';
 
 // A released migration never changes. Add the next one at the end.
 const MIGRATIONS = {
@@ -13,6 +14,7 @@ const MIGRATIONS = {
   '003-matches': matches,
   '004-notices': notices,
   '005-images': images,
+  '006-reminders': reminders,
 };
 
 const migrationSource = {

@@ -6,6 +6,7 @@ export const serverText = {
     openApp: 'Open in the app',
     askAgain: 'Check the link, or ask the captain for a new one.',
   },
+  urgentNotice: '{{text}}\n\n{{link}}',
   signInCode: {
     subject: '{{code}} is your $t(terms.appName) code',
     body: '{{code}} is your $t(terms.appName) code. It works once, for {{minutes}} minutes. If you did not ask for it, ignore this message.',

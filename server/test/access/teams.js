@@ -79,6 +79,10 @@ export const teamRoutes = {
     LEADERS,
     async (s) => [`${await s.match()}/ready?teamId=${s.team.id}`],
   ],
+  'POST /matches/:id/remind': [
+    LEADERS,
+    async (s) => [`${await s.match()}/remind`, { teamId: s.team.id }],
+  ],
   'POST /matches/:id/result': [
     BOTH_LEADERS,
     async (s) => [`${await s.match({ played: true })}/result`, { homeScore: 2, awayScore: 1 }],

@@ -13,6 +13,7 @@ const CALLS = {
   tokenFor: server.tokenFor,
   now: server.clock.now,
   advance: server.clock.advance,
+  runJobs: server.runJobs,
 };
 
 process.on('message', async ({ id, call, args = [] }) => {

@@ -1,6 +1,7 @@
 import { plus } from '#rules/time.js';
 import { readConfig } from '../../src/config.js';
 import { openSession, signToken } from '../../src/features/auth/sessions.js';
+import { runJobs } from '../../src/jobs.js';
 import { startServer } from '../../src/server.js';
 import { createLog } from '../../src/services/log.js';
 import { createDatabase } from './database.js';
@@ -40,6 +41,8 @@ export async function startTestServer(env = {}) {
   const logged = [];
   const server = await startServer(config, {
     clock,
+    // A test runs them when it has moved the clock.
+    jobs: false,
     print: (line) => printed.push(line),
     log: createLog({ write: (line) => logged.push(line) }),
   });
@@ -54,6 +57,7 @@ export async function startTestServer(env = {}) {
     printed,
     logged,
     tokenFor,
+    runJobs: () => runJobs(context, server.app.io),
     /** The latest code printed for an e-mail address or E.164 number. */
     codeFor: (contact) =>
       printed.findLast((line) => line.startsWith(`Sign-in code for ${contact}: `))?.slice(-6),

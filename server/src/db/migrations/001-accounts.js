@@ -49,7 +49,7 @@ export async function up(db) {
 
   await db.schema.createTable('sign_in_attempts', (table) => {
     table.increments('seq');
-    table.enu('kind', ['sent', 'wrong']).notNullable();
+    table.enu('kind', ['sent', 'wrong', 'notice']).notNullable();
     table.text('contactHash').notNullable();
     table.text('addressHash').notNullable();
     table.text('channel').notNullable();

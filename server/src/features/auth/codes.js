@@ -20,7 +20,7 @@ function readAttempt({ config, keys }, typed, network) {
   return { contact, attempt, hashCode: (code) => keys.hash(`code ${contact.address} ${code}`) };
 }
 
-async function enforceCaps(work, kind, attempt) {
+async function whyOverCap(work, kind, attempt) {
   // Caps span contacts and addresses, and a contact may have no row yet, so one lock covers all.
   await work.lock({ name: 'sign-in' });
   for (const cap of SIGN_IN_CAPS[kind]) {
@@ -31,9 +31,20 @@ async function enforceCaps(work, kind, attempt) {
       .orderBy('createdAt', 'desc')
       .offset(cap.max - 1)
       .first('createdAt');
-    enforce(whyCapped(cap, oldest?.createdAt, work.now));
+    const reason = whyCapped(cap, oldest?.createdAt, work.now);
+    if (reason) return reason;
   }
+  return null;
 }
+
+/** Counts one notice against the server's hourly cap on SMS. False if there is no room for it. */
+export const countSmsNotice = ({ transact }) =>
+  transact(null, async (work) => {
+    const attempt = { kind: 'notice', channel: 'sms', contactHash: '', addressHash: '' };
+    if (await whyOverCap(work, 'notice', attempt)) return false;
+    await work.db('sign_in_attempts').insert({ ...attempt, createdAt: work.now });
+    return true;
+  });
 
 function whyNotSend({ config, senders }, { channel, country }) {
   if (channel === 'sms' && country !== config.country) {
@@ -60,7 +71,7 @@ export async function requestCode(context, typed, network) {
   enforce(whyNotSend(context, contact), 'contact');
   const code = String(randomInt(10 ** SIGN_IN.codeDigits)).padStart(SIGN_IN.codeDigits, '0');
   const [{ seq }] = await context.transact(null, async (work) => {
-    await enforceCaps(work, 'sent', attempt);
+    enforce(await whyOverCap(work, 'sent', attempt));
     const row = { ...attempt, kind: 'sent', codeHash: hashCode(code), createdAt: work.now };
     return work.db('sign_in_attempts').insert(row).returning('seq');
   });
@@ -86,7 +97,7 @@ async function accountOf({ db, now }, { address, channel }) {
 export async function verifyCode(context, { contact: typed, code }, network) {
   const { contact, attempt, hashCode } = readAttempt(context, typed, network);
   const session = await context.transact(null, async (work) => {
-    await enforceCaps(work, 'wrong', attempt);
+    enforce(await whyOverCap(work, 'wrong', attempt));
     const sent = () =>
       work.db('sign_in_attempts').where({ kind: 'sent', contactHash: attempt.contactHash });
     const live = await sent()

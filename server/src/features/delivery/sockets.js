@@ -66,7 +66,8 @@ export function attachSockets(app, context, identify) {
     try {
       const ids = rows.map((row) => row.id);
       for (const notice of await findNotices(db, ids)) {
-        io.to(userRoom(notice.userId)).emit('notice:new', publicPart(notice));
+        const { quiet } = rows.find((row) => row.id === notice.id);
+        io.to(userRoom(notice.userId)).emit('notice:new', { ...publicPart(notice), quiet });
       }
     } catch (error) {
       // They are safe in the inbox, where the app finds them when it next looks.

@@ -6,6 +6,7 @@ import { prepared } from '../../db/prepared.js';
 import { teamIdsOfUser } from '../access/members.js';
 import { listOpenChallenges } from '../challenges/queries.js';
 import { fixtures, toFixture } from '../matches/fixtures.js';
+import { wasCleared } from '../matches/history.js';
 import { countUnread } from '../notices/queries.js';
 
 const myMatches = prepared((db, { userId, since }) => {
@@ -28,7 +29,11 @@ const myMatches = prepared((db, { userId, since }) => {
     const teamId = db.ref(`matches.${side}TeamId`);
     const role = db('memberships').where({ teamId, userId, status: 'active' }).select('role');
     const yes = db('availability').where({ matchId: db.ref('matches.id'), teamId, state: 'yes' });
-    query.select(role.as(`${side}Role`), yes.count().as(`${side}YesCount`));
+    query.select(
+      role.as(`${side}Role`),
+      yes.count().as(`${side}YesCount`),
+      wasCleared(db, db.ref('matches.id'), teamId).as(`${side}Cleared`),
+    );
   }
   return query;
 });

@@ -16,6 +16,8 @@ const myMatchShape = extend(fixtureShape, {
   minimum: integer,
   homeReady: boolean,
   awayReady: boolean,
+  homeCleared: boolean,
+  awayCleared: boolean,
   homeYesCount: integer,
   awayYesCount: integer,
   viewer: matchShape.properties.viewer,

@@ -2,7 +2,7 @@ import { whyFrozen } from '#rules/matches.js';
 import { enforce } from '../../services/refusal.js';
 import { everyoneIn } from '../access/members.js';
 import { lockMatch, pickSide } from './lock.js';
-import { recount } from './ready.js';
+import { recount, welcomeYes } from './ready.js';
 
 /** A player answers for themselves. A member of both teams stays on the side that they picked. */
 export async function answer(work, matchId, { state, note = null, teamId }) {
@@ -24,5 +24,7 @@ export async function answer(work, matchId, { state, note = null, teamId }) {
     const cause = switched ? 'switched' : state;
     await recount(work, match, formerSide, { playerId: userId, cause });
   }
+  if (state === 'yes' && (switched || before?.state !== 'yes'))
+    await welcomeYes(work, match, team, userId);
   work.changed(everyoneIn(teams), 'match', matchId);
 }

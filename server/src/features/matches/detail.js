@@ -1,8 +1,11 @@
+import { CLASH_WINDOW } from '#rules/ready.js';
 import { isLeader } from '#rules/roster.js';
 import { MINIMUM_PLAYERS } from '#rules/sports.js';
+import { minus, plus } from '#rules/time.js';
 import { prepared } from '../../db/prepared.js';
 import { found } from '../../services/refusal.js';
 import { fixtures, toFixture } from './fixtures.js';
+import { historyOf } from './history.js';
 
 const matchRow = prepared((db, { id }) =>
   fixtures(db)
@@ -30,6 +33,21 @@ const squadRows = prepared((db, { id, homeTeamId, awayTeamId }) =>
     ),
 );
 
+const otherYeses = prepared((db, { id, userId, from, to }) =>
+  fixtures(db)
+    .join('availability', 'availability.matchId', 'matches.id')
+    .where({ userId, state: 'yes', 'matches.status': 'scheduled' })
+    .whereNot('matches.id', id)
+    .whereBetween('startAt', [from, to])
+    .orderBy('startAt'),
+);
+
+/** The user's other matches around this one's time that they have said yes to. */
+async function clashesOf(db, { id, startAt }, userId) {
+  const [from, to] = [minus(startAt, CLASH_WINDOW), plus(startAt, CLASH_WINDOW)];
+  return (await otherYeses(db, { id, userId, from, to })).map(toFixture);
+}
+
 /** A member of both teams is in both squads until their answer picks one. */
 const isInSquad = (row, match) =>
   row.sideId ? row.sideId === row.teamId : row.joinedAt < match.startAt;
@@ -50,5 +68,9 @@ export async function matchDetail(db, id, userId) {
   const availability = rows
     .filter((row) => isInSquad(row, match))
     .map((row) => (teamIds.includes(row.teamId) ? row : { ...row, note: null }));
-  return { ...match, availability, viewer: { teamIds, ledTeamIds } };
+  const history = (await historyOf(db, match)).filter(
+    (event) => event.type !== 'reminded' || teamIds.includes(event.teamId),
+  );
+  const clashes = await clashesOf(db, match, userId);
+  return { ...match, availability, history, clashes, viewer: { teamIds, ledTeamIds } };
 }

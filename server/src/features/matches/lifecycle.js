@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { teamIdsOf, whyNotCancel, whyNotScore } from '#rules/matches.js';
+import { nextCheckAt } from '#rules/reminders.js';
 import { enforce } from '../../services/refusal.js';
 import { readTeam } from '../access/members.js';
-import { announce } from './announce.js';
+import { announce, leadersOf } from './announce.js';
 import { lockMatch, sidesOf } from './lock.js';
 import { upcomingMatchesOf } from './squad-changes.js';
 
@@ -20,6 +21,7 @@ export async function scheduleMatch(work, challenge, teams) {
     status: 'scheduled',
     homeReady: false,
     awayReady: false,
+    nextCheckAt: nextCheckAt(challenge.proposedAt, work.now),
     createdAt: work.now,
   };
   await work.db('matches').insert(match);
@@ -45,7 +47,7 @@ export async function enterResult(work, matchId, { homeScore, awayScore }) {
       [correcting ? 'correctedAt' : 'completedAt']: work.now,
     });
   const type = correcting ? 'result_corrected' : 'result_entered';
-  await announce(work, match, teams, type, (team) => team.leaderIds);
+  await announce(work, match, teams, type, leadersOf);
 }
 
 async function storeCancelled(work, match, teams, cancelReason) {

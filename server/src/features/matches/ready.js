@@ -1,10 +1,11 @@
-import { whyFrozen } from '#rules/matches.js';
+import { opponentOf, whyFrozen } from '#rules/matches.js';
 import { isReady, losesReady, readyField, whyNotReady } from '#rules/ready.js';
 import { MINIMUM_PLAYERS } from '#rules/sports.js';
 import { prepared } from '../../db/prepared.js';
 import { enforce } from '../../services/refusal.js';
-import { everyoneIn } from '../access/members.js';
-import { notify } from '../notices/notify.js';
+import { everyoneIn, readTeam } from '../access/members.js';
+import { holdersOf, notify } from '../notices/notify.js';
+import { record } from './history.js';
 import { aboutMatch, lockMatch, pickSide } from './lock.js';
 
 // Leaving erases future answers, so every yes for an upcoming match is an active member's.
@@ -13,38 +14,68 @@ const yesAnswers = prepared((db, { matchId, teamId }) =>
 );
 
 /** Call with the team locked. In the statement that took the lock, the count would be stale. */
-const countYesOf = async (work, match, team) =>
-  (await yesAnswers(work.db, { matchId: match.id, teamId: team.id }))[0].count;
+export async function countSide(work, match, team) {
+  const [{ count }] = await yesAnswers(work.db, { matchId: match.id, teamId: team.id });
+  return { yesCount: count, minimum: MINIMUM_PLAYERS[match.sport] };
+}
 
-const storeReady = (work, match, team, ready) =>
-  work
+/** Stores a side's ready with the `event` behind it, and tells the other side's leaders. */
+async function storeReady(work, match, team, ready, event) {
+  await work
     .db('matches')
     .where({ id: match.id })
     .update({ [readyField(match, team.id)]: ready });
+  await record(work, match, team, event);
+  const opponent = await readTeam(work.db, opponentOf(match, team.id));
+  await notify(work, opponent.leaderIds, {
+    type: ready ? 'opponent_ready' : 'opponent_not_ready',
+    topic: `ready ${match.id} ${team.id}`,
+    ...aboutMatch(match, opponent.id),
+  });
+}
 
 /** A leader marks their side ready, or takes that back. */
 export async function setReady(work, matchId, { teamId, ready }) {
   const { match, teams } = await lockMatch(work, matchId);
   const team = pickSide(work, teams, 'leader', teamId);
-  const yesCount = await countYesOf(work, match, team);
+  const { yesCount } = await countSide(work, match, team);
   enforce(ready ? whyNotReady({ match, yesCount, now: work.now }) : whyFrozen(match, work.now));
   if (isReady(match, team.id) === ready) return;
-  await storeReady(work, match, team, ready);
+  const type = ready ? 'ready_marked' : 'ready_taken_back';
+  await storeReady(work, match, team, ready, { type, yesCount });
   work.changed(everyoneIn(teams), 'match', match.id);
 }
+
+// Each leader holds one notice about each player's yes, the latest, however often it flips.
+const yesTopic = (match, team, playerId) => `yes ${match.id} ${team.id} ${playerId}`;
 
 /**
  * The one recount: whatever takes a yes from a side calls this, in the same transaction and with
  * the team locked. `cause` is no, maybe, left, removed or switched.
  */
 export async function recount(work, match, team, { playerId, cause }) {
-  const yesCount = await countYesOf(work, match, team);
-  if (!losesReady({ match, teamId: team.id, yesCount })) return;
-  await storeReady(work, match, team, false);
-  await notify(work, team.leaderIds, {
-    type: 'ready_cleared',
-    toActor: true,
-    playerId,
-    ...aboutMatch(match, team.id, { cause, yesCount, minimum: MINIMUM_PLAYERS[match.sport] }),
-  });
+  const count = await countSide(work, match, team);
+  const { yesCount } = count;
+  const notice = { playerId, ...aboutMatch(match, team.id, { cause, ...count }) };
+  if (losesReady({ match, teamId: team.id, yesCount })) {
+    await notify(work, team.leaderIds, { ...notice, type: 'ready_cleared', toActor: true });
+    const event = { type: 'ready_cleared', userId: playerId, cause, yesCount };
+    await storeReady(work, match, team, false, event);
+  } else {
+    const topic = yesTopic(match, team, playerId);
+    await notify(work, team.leaderIds, { ...notice, type: 'yes_dropped', topic });
+  }
+}
+
+/** A new yes is news if it makes up the minimum, or if the leaders heard that it had dropped. */
+export async function welcomeYes(work, match, team, playerId) {
+  const count = await countSide(work, match, team);
+  const topic = yesTopic(match, team, playerId);
+  const notice = { playerId, topic, ...aboutMatch(match, team.id, count) };
+  if (count.yesCount === count.minimum) {
+    await notify(work, team.leaderIds, { ...notice, type: 'minimum_reached' });
+  } else {
+    const told = (await holdersOf(work, topic)).filter((id) => team.leaderIds.includes(id));
+    await notify(work, told, { ...notice, type: 'yes_restored' });
+  }
 }

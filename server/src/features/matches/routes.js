@@ -8,6 +8,7 @@ import { answer } from './availability.js';
 import { matchDetail } from './detail.js';
 import { cancelMatch, enterResult } from './lifecycle.js';
 import { setReady } from './ready.js';
+import { remind } from './reminders.js';
 import { matchShape } from './shapes.js';
 
 export function matchRoutes(app, { db }) {
@@ -38,6 +39,13 @@ export function matchRoutes(app, { db }) {
     'ready',
     { summary: 'Take ready back', querystring: sideSchema },
     (work, id, side) => setReady(work, id, { ...side, ready: false }),
+  );
+  write(
+    'POST',
+    'remind',
+    { summary: 'Remind Maybe and No reply', body: sideSchema },
+    remind,
+    'transactOnce',
   );
   write(
     'POST',

@@ -34,6 +34,17 @@ const availabilityShape = extend(personShape, {
   updatedAt: maybeString,
 });
 
+// `type` is ready_marked, ready_taken_back, ready_cleared or reminded.
+const eventShape = shape({
+  type: string,
+  teamId: string,
+  userId: string,
+  displayName: maybeString,
+  cause: maybeString,
+  yesCount: integer,
+  createdAt: string,
+});
+
 export const matchShape = extend(fixtureShape, {
   challengeId: maybeString,
   tournamentId: maybeString,
@@ -48,5 +59,7 @@ export const matchShape = extend(fixtureShape, {
   scoredByName: maybeString,
   cancelReason: maybeString,
   availability: arrayOf(availabilityShape),
+  history: arrayOf(eventShape),
+  clashes: arrayOf(fixtureShape),
   viewer: shape({ teamIds: arrayOf(string), ledTeamIds: arrayOf(string) }),
 });

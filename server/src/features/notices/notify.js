@@ -1,4 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import { QUIET_FOR, URGENT_NOTICES } from '#rules/notices.js';
+import { minus } from '#rules/time.js';
+
+/** The notices that this transaction has stored so far. */
+export const noticesOf = (work) =>
+  work.emitted.flatMap(([name, rows]) => (name === 'notices' ? rows : []));
+
+/** Deletes these users' notices of a topic. Gives those who had theirs only a moment ago. */
+async function supersede({ db, now }, topic, userIds) {
+  const earlier = () => db('notices').where({ topic }).whereIn('userId', userIds);
+  const justTold = await earlier().where('createdAt', '>', minus(now, QUIET_FOR)).pluck('userId');
+  await earlier().delete();
+  return justTold;
+}
 
 /**
  * Stores a notice in each user's inbox, in the transaction that caused it.
@@ -6,28 +20,42 @@ import { randomUUID } from 'node:crypto';
  * A notice is its `type`, the ids of what it is about (`teamId`, `opponentId`, `challengeId`,
  * `matchId`, `playerId`) and `details`, which hold counts and instants but never anyone's words.
  * It replaces an earlier notice of the same `topic`. Whoever acted is left out, unless `toActor`.
+ * One action tells a person about a match once, so send what matters most first.
  */
 export async function notify(work, userIds, { details = {}, toActor = false, ...notice }) {
-  const recipients = [...new Set(userIds)].filter((userId) => toActor || userId !== work.userId);
+  const { db, now } = work;
+  const skipped = noticesOf(work)
+    .filter(({ matchId }) => matchId && matchId === notice.matchId)
+    .map(({ userId }) => userId);
+  if (!toActor) skipped.push(work.userId);
+  const recipients = [...new Set(userIds)].filter((userId) => !skipped.includes(userId));
   if (recipients.length === 0) return;
-  if (notice.topic) {
-    await work.db('notices').where({ topic: notice.topic }).whereIn('userId', recipients).delete();
-  }
+
+  const justTold = notice.topic ? await supersede(work, notice.topic, recipients) : [];
   const rows = recipients.map((userId) => ({
     ...notice,
     id: randomUUID(),
     userId,
     actorId: work.userId,
     details: JSON.stringify(details),
-    createdAt: work.now,
+    createdAt: now,
   }));
-  await work.db('notices').insert(rows);
-  work.emit('notices', rows);
+  await db('notices').insert(rows);
+  if (URGENT_NOTICES.includes(notice.type)) {
+    await db('outbox').insert(rows.map(({ id }) => ({ noticeId: id, attempts: 0, dueAt: now })));
+  }
+  work.emit(
+    'notices',
+    rows.map((row) => ({ ...row, quiet: justTold.includes(row.userId) })),
+  );
 }
+
+/** Who holds a notice of this topic. */
+export const holdersOf = ({ db }, topic) => db('notices').where({ topic }).pluck('userId');
 
 /** Takes back the notices of a topic that no longer holds, such as a request that was withdrawn. */
 export async function retract(work, topic) {
-  const userIds = await work.db('notices').where({ topic }).pluck('userId');
+  const userIds = await holdersOf(work, topic);
   await work.db('notices').where({ topic }).delete();
   work.changed(userIds, 'notices', null);
 }

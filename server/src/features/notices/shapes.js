@@ -7,6 +7,8 @@ export const noticeShape = shape({
   opponentId: maybeString,
   challengeId: maybeString,
   matchId: maybeString,
+  // A later notice of the same topic replaces this one.
+  topic: maybeString,
   params: anyObject,
   createdAt: string,
   readAt: maybeString,

@@ -2,7 +2,7 @@ import { roleChanges, whyNotLeave, whyNotRemove, whyNotSetRole } from '#rules/ro
 import { enforce } from '../../services/refusal.js';
 import { lockTeam, readTeam } from '../access/members.js';
 import { dropFromSquads } from '../matches/squad-changes.js';
-import { notify } from '../notices/notify.js';
+import { noticesOf, notify } from '../notices/notify.js';
 import { archiveTeam } from '../teams/actions.js';
 import { endRequest, requesterIdsOf } from './requests.js';
 
@@ -35,8 +35,14 @@ async function endMembership(work, teamId, userId, endReason) {
   await membership(work, teamId, userId).update({ ...ended, decidedBy: work.userId });
   const team = await readTeam(work.db, teamId);
   await dropFromSquads(work, team, userId, endReason);
-  if (endReason === 'removed') await notify(work, [userId], { type: 'member_removed', teamId });
-  else await notify(work, team.leaderIds, { type: 'member_left', teamId });
+  if (endReason === 'removed') {
+    await notify(work, [userId], { type: 'member_removed', teamId });
+  } else {
+    // A leader who has just heard that this cost a yes has heard that they left.
+    const told = noticesOf(work).filter((each) => each.teamId === teamId);
+    const untold = team.leaderIds.filter((id) => !told.some((each) => each.userId === id));
+    await notify(work, untold, { type: 'member_left', teamId });
+  }
   if (team.members.length === 0) await closeTeam(work, team);
   work.changed([userId, ...team.memberIds], 'team', teamId);
 }

@@ -1,0 +1,42 @@
+import { whyFrozen } from './matches.js';
+import { problem } from './problems.js';
+import { HOUR, minus, plus, waitEndsAt } from './time.js';
+
+export const REMIND_WAIT = 3 * HOUR;
+
+/** The phone's own reminder of a match, which needs no server. */
+export const LOCAL_REMINDER_LEAD = 3 * HOUR;
+
+// When the server looks at a match unasked, from its kick-off.
+const CHECKS = [
+  { name: 'day_before', offset: -24 * HOUR },
+  { name: 'last_call', offset: -3 * HOUR },
+  { name: 'result', offset: 2 * HOUR },
+];
+const STALE_RESULT_PROMPT = 48 * HOUR;
+
+/** Who a leader's reminder reaches: Maybe and No reply. */
+export const needsReminder = (state) => state !== 'yes' && state !== 'no';
+
+export const nextRemindAt = (remindedAt, now) => waitEndsAt(remindedAt, REMIND_WAIT, now);
+
+/** `undecidedCount` leaves out the leader who is asking. */
+export function whyNotRemind({ match, remindedAt, undecidedCount, now }) {
+  const retryAt = nextRemindAt(remindedAt, now);
+  return (
+    whyFrozen(match, now) ??
+    (retryAt ? problem('remind_too_soon', { retryAt }) : null) ??
+    (undecidedCount === 0 ? problem('nobody_to_remind') : null)
+  );
+}
+
+export const nextCheckAt = (startAt, now) =>
+  CHECKS.map(({ offset }) => plus(startAt, offset)).find((at) => at > now) ?? null;
+
+/** The checks that have come due since `dueAt` and are still worth making at `now`. */
+export function dueChecks(startAt, dueAt, now) {
+  const isFresh = ({ offset }) =>
+    offset < 0 ? now < startAt : startAt > minus(now, STALE_RESULT_PROMPT);
+  const isDue = ({ offset }) => dueAt <= plus(startAt, offset) && plus(startAt, offset) <= now;
+  return CHECKS.filter((check) => isDue(check) && isFresh(check)).map(({ name }) => name);
+}

@@ -1,0 +1,45 @@
+import { prepared } from '../../db/prepared.js';
+
+const EVENTS_SHOWN = 20;
+
+export const record = (work, match, team, event) =>
+  work.db('match_events').insert({
+    matchId: match.id,
+    teamId: team.id,
+    userId: work.userId,
+    createdAt: work.now,
+    ...event,
+  });
+
+// Each side's latest, with its last reminder however old, so neither side can push the other out.
+const latestEvents = prepared((db, { id, homeTeamId, awayTeamId }) => {
+  const latest = (where, count) =>
+    db.select('seq').from(
+      db('match_events')
+        .where({ matchId: id, ...where })
+        .orderBy('seq', 'desc')
+        .limit(count)
+        .as('some'),
+    );
+  const [first, ...rest] = [homeTeamId, awayTeamId].flatMap((teamId) => [
+    latest({ teamId }, EVENTS_SHOWN / 2),
+    latest({ teamId, type: 'reminded' }, 1),
+  ]);
+  return db('match_events')
+    .join('users', 'users.id', 'match_events.userId')
+    .whereIn('seq', first.unionAll(rest))
+    .orderBy('seq', 'desc')
+    .select('match_events.*', 'users.displayName');
+});
+
+/** A match's short history, latest first. */
+export const historyOf = (db, match) => latestEvents(db, match);
+
+/** A subquery for whether the last that happened to a side's ready was being cleared. */
+export const wasCleared = (db, matchId, teamId) =>
+  db('match_events')
+    .where({ matchId, teamId })
+    .whereNot('type', 'reminded')
+    .orderBy('seq', 'desc')
+    .limit(1)
+    .select(db.raw("type = 'ready_cleared'"));
