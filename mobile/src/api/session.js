@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { jwtDecode } from 'jwt-decode';
+import { wipePhotoFiles } from '../services/compressor';
 import { clearToken, readToken, saveToken } from '../services/tokenStore';
 import { createQueryClient, persistCache } from './cache';
 import { keys } from './keys';
@@ -62,5 +63,5 @@ export async function replaceToken(account, token) {
 
 export async function endSession({ expired = false } = {}) {
   publish({ expired });
-  await Promise.all([clearToken(), wipeAccounts()]);
+  await Promise.all([clearToken(), wipeAccounts(), wipePhotoFiles()]);
 }

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { getFileSize, Image } from 'react-native-compressor';
+import { clearCache, getFileSize, Image } from 'react-native-compressor';
 
 /**
  * Scales a photo down, and gives `{uri, type, crop, bytes}`. The library cannot crop, so the crop
@@ -19,3 +19,9 @@ export async function compressPhoto(photo, { crop, scale, quality, transparent }
   const type = transparent ? 'image/png' : 'image/jpeg';
   return { uri, type, crop, bytes: Number(await getFileSize(uri)) };
 }
+
+// Where the picker and the compressor write, as seen from the app's cache folder.
+const PHOTO_FOLDER = Platform.select({ android: '/', ios: '../../tmp' });
+
+/** Deletes the app's own copies of photos. What is left after a failure, the system clears. */
+export const wipePhotoFiles = () => Promise.allSettled([clearCache(PHOTO_FOLDER)]);

@@ -21,3 +21,6 @@ export async function compressPhoto(photo, { crop, scale, quality, transparent, 
   const type = uri.slice('data:'.length, uri.indexOf(';'));
   return { uri, type, crop: WHOLE, bytes: Math.ceil((uri.length * 3) / 4) };
 }
+
+/** A picture here has no file: it goes with the account's storage. */
+export const wipePhotoFiles = async () => {};

@@ -33,6 +33,7 @@ async function launch() {
 export const imagePicker = { launchCamera: launch, launchImageLibrary: launch };
 
 export const compressor = {
+  clearCache: async () => clearFiles(),
   getFileSize: async (uri) => String(files.get(uri)?.length ?? 0),
   async getImageMetaData(uri) {
     const { orientation, hasAlpha } = await sharp(files.get(uri)).metadata();
