@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { fill, openApp, restartApp, see, tap } from './support/app';
@@ -90,7 +91,7 @@ test('edits after a lost reply reach the one team, and undo nobody else’s', as
   const [{ id }] = await teamsOf(captain);
   await captain.patch(`/teams/${id}`, { skill: 'beginner' });
   await fill('Team name', 'Better Name');
-  await tap('Create team');
+  await tap('Retry');
   await seeTeamPage();
   expect(await teamsOf(captain)).toMatchObject([
     { id, name: 'Better Name', username: 'better_name', skill: 'beginner' },
@@ -112,6 +113,8 @@ test('after a lost reply and a restart, the form finishes the team that was made
 test('starting over after a team was made leaves that team alone', async () => {
   const captain = await openForm('Made Already');
   await createUnanswered();
+  const [{ id }] = await teamsOf(captain);
+  await captain.patch(`/teams/${id}`, { username: 'renamed_since' });
   await restartApp({ at: 'teams/form' });
   await see('Made Already was created');
   await tap('Start over');
@@ -129,7 +132,7 @@ test('a try that never arrived is sent again with its edits', async () => {
   await see(NO_REPLY);
   mend();
   await fill('Team name', 'Sent At Last');
-  await tap('Create team');
+  await tap('Retry');
   await seeTeamPage();
   expect(await teamsOf(captain)).toMatchObject([{ username: 'sent_at_last' }]);
 });
@@ -149,4 +152,44 @@ test('an edit asks before it is dropped, and leaves another leader’s edit alon
   expect(await teamsOf(team.captain)).toMatchObject([
     { name: 'Renamed Rovers', username: team.username, description: '', skill: 'beginner' },
   ]);
+});
+
+test('a field changed back after a save with no answer is saved as it now reads', async () => {
+  const team = await world.team();
+  await openApp({ as: team.captain, at: `teams/form/${team.id}` });
+  await fill('Team name', 'Second Thoughts');
+  loseReply(`PATCH /teams/${team.id}`);
+  await tap('Save changes');
+  await see(NO_REPLY);
+  await fill('Team name', team.name);
+  await tap('Retry');
+  await seeTeamPage();
+  expect(await teamsOf(team.captain)).toMatchObject([{ name: team.name }]);
+});
+
+test('a draft whose team has since been archived makes a new one', async () => {
+  const captain = await openForm('Short Lived');
+  await createUnanswered();
+  const [{ id }] = await teamsOf(captain);
+  await captain.delete(`/teams/${id}/members/${captain.id}`);
+  await fill('Team name', 'Fresh Start');
+  await tap('Retry');
+  await seeTeamPage();
+  expect(await teamsOf(captain)).toMatchObject([{ name: 'Fresh Start' }]);
+});
+
+test('a draft that the phone cannot store says so, and leaving asks first', async () => {
+  await openForm('Full');
+  await see('Draft saved');
+  const { setItem } = AsyncStorage;
+  AsyncStorage.setItem = (key, value) =>
+    key.includes('team-draft') ? Promise.reject(new Error('Disk full')) : setItem(key, value);
+  try {
+    await fill('Team name', 'Full Disk');
+    await see('Draft not saved');
+    await tap('Back');
+    await see('Discard your changes?');
+  } finally {
+    AsyncStorage.setItem = setItem;
+  }
 });

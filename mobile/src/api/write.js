@@ -13,13 +13,15 @@ const withKey = (config, key) => ({ ...config, headers: { 'Idempotency-Key': key
  * Creates one record however often its content changes between tries. A try that got no answer may
  * have succeeded, so all share a key, and what was edited since then follows as an amendment.
  */
-async function createOnce(config, { attempt, keep, amend }, account) {
+async function createOnce(config, resumes, account) {
+  const { attempt, keep, amend, isSpent } = resumes;
   const { key, tries } = attempt ?? { key: newKey(), tries: [] };
   await keep({ key, tries: [...tries, config.data] });
   const made = await request(withKey(config, key), account).catch(async (error) => {
     if (!isRetryable(error)) await keep({ key, tries });
     throw error;
   });
+  if (attempt && isSpent(made)) return createOnce(config, { ...resumes, attempt: null }, account);
   const edits = Object.entries(config.data).filter(([name, value]) =>
     tries.some((earlier) => earlier[name] !== value),
   );
@@ -30,8 +32,9 @@ async function createOnce(config, { attempt, keep, amend }, account) {
  * A mutation that is sent now or fails now.
  * - `send(input)` gives the axios request: `{method, url, data?, params?}`.
  * - `creates` adds an Idempotency-Key, which a retry of the same content repeats.
- * - `resumes` is for a record that has a draft: `{attempt, keep(attempt), amend(reply, edits)}`.
- *   The draft keeps the `attempt` until it ends, and `amend` gives the request that edits the record.
+ * - `resumes` is for a record with a draft, which holds the `attempt` that `keep(attempt)` gave it.
+ *   `amend(reply, edits)` gives the request that edits the record, and `isSpent(reply)` says that
+ *   the user has since given that record up, so a new one is due.
  * - `stores(reply, input)` gives the query key that the reply belongs under.
  * - `refreshes` lists the query keys to invalidate, or is a function of `input` that does.
  * Other options are React Query's.

@@ -1,4 +1,5 @@
 import { MAX_USER_TEAMS } from '#rules/limits.js';
+import { isLeader } from '#rules/roster.js';
 import { isUsername, usernameIn } from '#rules/usernames.js';
 import { keys } from '../../api/keys';
 import { usePagedRead, useRead } from '../../api/read';
@@ -42,7 +43,12 @@ const edit = (id, changes) => ({ method: 'patch', url: `/teams/${id}`, data: cha
 export const useCreateTeam = ({ attempt, keep }) =>
   useWrite({
     send: (team) => ({ method: 'post', url: '/teams', data: team }),
-    resumes: { attempt, keep, amend: (team, edits) => edit(team.id, edits) },
+    resumes: {
+      attempt,
+      keep,
+      amend: (team, edits) => edit(team.id, edits),
+      isSpent: (team) => !isLeader(team.viewer.role),
+    },
     stores: (team) => keys.team(team.id),
     refreshes: [keys.teams, keys.home],
   });

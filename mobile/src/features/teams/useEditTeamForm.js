@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { teamSchema } from '#rules/schemas/teams.js';
+import { isRetryable } from '../../api/errors';
 import { useRemoveImage } from '../images/uploads';
 import { useEditTeam } from './queries';
 import { PICTURE_KINDS, pictureUrl, useSendingPictures } from './teamPictures';
@@ -20,8 +21,14 @@ export function useEditTeamForm(team, onSaved) {
     (kind) => pictures[kind] === null && (team[`${kind}Url`] || sending[kind]),
   );
 
+  // A save with no answer may have gone through, so its fields go again even if changed back.
+  const inDoubt = useRef([]);
+
   async function save(changes) {
-    const saved = await edit.mutateAsync(changes);
+    const saved = await edit.mutateAsync(changes).catch((error) => {
+      if (isRetryable(error)) inDoubt.current = Object.keys(changes);
+      throw error;
+    });
     for (const kind of removed) await removals[kind].mutateAsync();
     return saved;
   }
@@ -32,7 +39,7 @@ export function useEditTeamForm(team, onSaved) {
     resetOptions: { keepDirtyValues: true, keepErrors: true },
     write: { mutateAsync: save },
     // Only what changed is sent, so it cannot undo another leader's edit.
-    prepare: (values) => pick(values, Object.keys(dirtyFields)),
+    prepare: (values) => pick(values, [...Object.keys(dirtyFields), ...inDoubt.current]),
     pictures,
     onSaved,
   });

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { isLeader } from '#rules/roster.js';
 import { suggestUsername } from '#rules/usernames.js';
 import { useMe } from '../profile/queries';
 import { useCreateTeam, useMyTeams } from './queries';
@@ -15,9 +16,9 @@ export function useNewTeamForm(draft, onSaved) {
   const [resumed, setResumed] = useState(Boolean(draft.fields) || hasAny(pictures));
   const ownUsername = useRef(draft.fields?.ownUsername ?? false);
 
-  const myTeams = useMyTeams().data ?? [];
-  // `olderIds` tell a team that this draft made from an older one whose username it tried.
-  const olderIds = attempt?.olderIds ?? myTeams.map((team) => team.id);
+  const myTeams = useMyTeams().data;
+  // `olderIds` tell a team that this draft made from those that the user had already.
+  const olderIds = attempt ? attempt.olderIds : myTeams?.map((team) => team.id);
   const keepAttempt = (next) =>
     keep('attempt', next.tries.length > 0 ? { ...next, olderIds } : null);
 
@@ -49,9 +50,10 @@ export function useNewTeamForm(draft, onSaved) {
   // The team that an unanswered try turns out to have made.
   const tries = attempt?.tries ?? [];
   const triedUsernames = tries.map((tried) => tried.username);
-  const landed = myTeams.find(
-    (team) => triedUsernames.includes(team.username) && !olderIds.includes(team.id),
-  );
+  const isNew = (team) =>
+    olderIds ? !olderIds.includes(team.id) : triedUsernames.includes(team.username);
+  const isOwn = (team) => team.createdBy === me.id && isLeader(team.viewer.role);
+  const landed = attempt ? myTeams?.find((team) => isNew(team) && isOwn(team)) : undefined;
 
   function startOver() {
     ownUsername.current = false;

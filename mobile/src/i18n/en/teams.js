@@ -79,6 +79,7 @@ export const teams = {
   history: 'Match history',
   noResults: 'No results yet',
   noResultsHint: 'A match shows here once its score is entered.',
+  neverPlayed: 'No matches played',
   noMatches: 'No matches yet',
   noMatchesHint: 'A match shows here once a challenge is accepted.',
 };

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isRetryable } from '../../../api/errors';
 import { Capsule } from '../../../components/Capsule';
 import { Failure } from '../../../components/Failure';
 import { Page } from '../../../components/Page';
@@ -10,9 +11,10 @@ import { TeamPreview } from './TeamPreview';
 /** The page of a team form. `summary` holds the capsule's words, and `children` lead the page. */
 export function TeamEditor({ header, form, summary, creates, children }) {
   const { t } = useTranslation();
+  const title = creates ? 'teams.create' : 'teams.save';
   const action = {
     write: true,
-    title: t(creates ? 'teams.create' : 'teams.save'),
+    title: t(form.failure && isRetryable(form.failure) ? 'common.retry' : title),
     busy: form.busy,
     onPress: form.submit,
   };
@@ -20,7 +22,7 @@ export function TeamEditor({ header, form, summary, creates, children }) {
     <>
       {form.failure ? (
         <View style={styles.backing}>
-          <Failure error={form.failure} onRetry={form.submit} />
+          <Failure error={form.failure} />
         </View>
       ) : null}
       <Capsule {...summary} action={action} />

@@ -21,7 +21,7 @@ export function TeamMatches({ team }) {
     return (
       <EmptyState
         icon="calendar-blank-outline"
-        title={t('teams.noMatches')}
+        title={t(team.archivedAt ? 'teams.neverPlayed' : 'teams.noMatches')}
         hint={team.archivedAt ? null : t('teams.noMatchesHint')}
       />
     );

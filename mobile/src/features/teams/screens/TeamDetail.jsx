@@ -31,12 +31,17 @@ export function TeamDetail({ route, navigation }) {
           <>
             <SavedHeader team={team} />
             {team.description ? <Text color="secondary">{team.description}</Text> : null}
-            <TeamStats team={team} />
-            <TeamActions team={team} />
+            <Overview team={team} />
             {team.archivedAt ? <TeamMatches team={team} /> : <TeamTabs team={team} />}
           </>
         )}
       </QueryState>
     </Page>
   );
+}
+
+/** A team of one has no figures worth leading with, so its captain is first asked to invite. */
+function Overview({ team }) {
+  const parts = [<TeamStats key="stats" team={team} />, <TeamActions key="actions" team={team} />];
+  return team.viewer.role && team.memberCount === 1 ? parts.reverse() : parts;
 }
