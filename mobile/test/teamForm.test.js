@@ -193,3 +193,13 @@ test('a draft that the phone cannot store says so, and leaving asks first', asyn
     AsyncStorage.setItem = setItem;
   }
 });
+
+test('a refusal at a field that may be out of sight is named beside Save', async () => {
+  const team = await world.team();
+  await world.challenge(team, await world.team());
+  await openApp({ as: team.captain, at: `teams/form/${team.id}` });
+  await tap('Cricket', 'radio');
+  await tap('Save changes');
+  await see(/The sport cannot change/);
+  await see('Check: Sport');
+});

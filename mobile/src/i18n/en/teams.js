@@ -25,6 +25,9 @@ export const teams = {
     description: 'Description',
     descriptionExample: 'When and where you play, and who you are looking for',
 
+    cityId: 'City',
+    check: 'Check: {{field}}',
+
     previewName: 'Your team',
     checking: 'Checking…',
     free: '@{{username}} is free',

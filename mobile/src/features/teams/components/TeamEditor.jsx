@@ -18,6 +18,12 @@ export function TeamEditor({ header, form, summary, creates, children }) {
     busy: form.busy,
     onPress: form.submit,
   };
+  // The field at fault may be scrolled out of sight, and a picker cannot take the focus.
+  const [faulty] = Object.keys(form.formState.errors);
+  const pointer = faulty && {
+    caption: t('teams.form.check', { field: t(`teams.form.${faulty}`) }),
+    captionColor: 'error',
+  };
   const capsule = (
     <>
       {form.failure ? (
@@ -25,7 +31,7 @@ export function TeamEditor({ header, form, summary, creates, children }) {
           <Failure error={form.failure} />
         </View>
       ) : null}
-      <Capsule {...summary} action={action} />
+      <Capsule {...summary} {...pointer} action={action} />
     </>
   );
   return (

@@ -7,6 +7,9 @@ import { SPORT_ICONS } from '../../../utils/options';
 import { usePlaces } from '../../places/queries';
 import { TeamPictures } from './TeamPictures';
 
+// In the form, a name that kept growing would push its own field under the keyboard.
+const PREVIEW_LINES = 2;
+
 /** Who a team is. It reads only what the team form holds, so the team need not be saved yet. */
 export function TeamHeader({ team, pictures, pickers }) {
   const { t } = useTranslation();
@@ -15,7 +18,7 @@ export function TeamHeader({ team, pictures, pickers }) {
     <View style={styles.header}>
       <TeamPictures team={team} pictures={pictures} pickers={pickers} />
       <View>
-        <Text variant="headline" level={2}>
+        <Text variant="headline" level={2} numberOfLines={pickers ? PREVIEW_LINES : undefined}>
           {team.name}
         </Text>
         <Text selectable color="secondary">
