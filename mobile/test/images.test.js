@@ -8,7 +8,7 @@ import { makePicture } from '../src/features/images/picture';
 import { STALL_TIMEOUT, sendPicture } from '../src/features/images/sendPicture';
 import { startUpload } from '../src/features/images/uploads';
 import { pickPhoto } from '../src/services/photoPicker';
-import { openApp, restartApp, see, tap } from './support/app';
+import { fill, openApp, restartApp, see, tap } from './support/app';
 import { everythingStored } from './support/device';
 import { breakRoute, goOffline, goOnline, holdReply, sent } from './support/network';
 import { clearFiles, lastFile, offerPhoto } from './support/photos';
@@ -63,6 +63,16 @@ test('a photo chosen in Profile Setup is stored once the profile is', async () =
   expect(uploadsSent()).toBe(0);
   await tap('Save profile');
   await expectAvatar(newcomer, all('red'));
+});
+
+test('saving the profile keeps the photo', async () => {
+  const me = await editProfile();
+  await upload(red());
+  await finished();
+  await fill('Display name', 'Asha Gurung');
+  await tap('Save profile');
+  await see('Asha Gurung');
+  await expectAvatar(me, all('red'));
 });
 
 test('a pinch and a drag frame a part of a turned photo, and that part is stored', async () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Platform } from 'react-native';
 import sharp from 'sharp';
 
 // The phone's picker, compressor and files. Each does what its native source does.
@@ -24,10 +25,11 @@ export const lastFile = () => [...files.values()].at(-1);
 async function launch() {
   const answer = answers.shift() ?? { didCancel: true };
   if (!Buffer.isBuffer(answer)) return answer;
-  const { autoOrient, format } = await sharp(answer).metadata();
+  const { autoOrient, format, orientation, width, height } = await sharp(answer).metadata();
   // As on iOS, whatever is not a PNG is called a JPEG.
   const type = format === 'png' ? 'image/png' : 'image/jpg';
-  return { assets: [{ uri: keep(answer), type, ...autoOrient }] };
+  const asStored = Platform.OS === 'android' && ![6, 8].includes(orientation);
+  return { assets: [{ uri: keep(answer), type, ...(asStored ? { width, height } : autoOrient) }] };
 }
 
 export const imagePicker = { launchCamera: launch, launchImageLibrary: launch };

@@ -1,10 +1,7 @@
 import { useRef } from 'react';
 import { gripOf, gripped, zoomed } from './crop';
 
-// A mouse wheel's notch is about 100, which zooms by a fifth.
-const WHEEL_RATE = 0.002;
-
-/** Props for the stage's top view: drag, pinch, and the wheel where there is one. */
+/** Props for the stage's `Touchpad`: drag, pinch, and the wheel where there is one. */
 export function useCropGestures({ frame, widest, onChange }) {
   const origin = useRef({ x: 0, y: 0 });
   const grip = useRef(null);
@@ -35,9 +32,8 @@ export function useCropGestures({ frame, widest, onChange }) {
       grip.current = to;
       if (from && to) onChange((crop) => gripped(crop, widest, from, to));
     },
-    onWheel({ nativeEvent: { deltaY, offsetX, offsetY } }) {
-      const focus = gripOf([{ x: offsetX, y: offsetY }], frame);
-      onChange((crop) => zoomed(crop, widest, Math.exp(-deltaY * WHEEL_RATE), focus));
+    onWheelZoom(factor, point) {
+      onChange((crop) => zoomed(crop, widest, factor, gripOf([point], frame)));
     },
   };
 }

@@ -7,6 +7,7 @@ import { colors, radii, sizes, space } from '../../../theme/tokens';
 import { frameIn, zoomOf } from '../crop';
 import { KINDS } from '../kinds';
 import { useCropGestures } from '../useCropGestures';
+import { Touchpad } from './Touchpad';
 
 /** The photo beneath a fixed frame, which has the shape that everyone will see. */
 export function CropStage({ kind, photo, crop, widest, blurry, onChange }) {
@@ -38,7 +39,7 @@ export function CropStage({ kind, photo, crop, widest, blurry, onChange }) {
           {t('images.blurry')}
         </Text>
       ) : null}
-      <View
+      <Touchpad
         accessible
         role="img"
         aria-label={t('images.frame')}
@@ -84,6 +85,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     backgroundColor: colors.sheet,
   },
-  // A browser would otherwise take a pinch for itself.
-  touch: { flex: 1, touchAction: 'none', userSelect: 'none' },
+  touch: { flex: 1 },
 });

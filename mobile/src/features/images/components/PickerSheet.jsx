@@ -41,6 +41,8 @@ export function PickerSheet({ kind, hasImage, onPicked, onRemove, onClose }) {
                 <ActivityIndicator aria-hidden color={colors.accent} />
               ) : undefined
             }
+            disabled={Boolean(waitingOn)}
+            dimmed={false}
             onPress={() => pick(source)}
           />
         ))}
