@@ -2,12 +2,21 @@ import pg from 'pg';
 
 const { INT8, DATE, TIMESTAMPTZ } = pg.types.builtins;
 const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
+const IN_UTC = /^(\d{4}-\d\d-\d\d) (\d\d:\d\d:\d\d)(?:\.(\d{1,3}))?\+00$/;
+
+/** A roster holds dozens of instants, and one already in UTC need not go through a Date. */
+function readInstant(text) {
+  const parts = IN_UTC.exec(text);
+  if (!parts) return parseTimestamp(text).toISOString();
+  const [, date, time, fraction = ''] = parts;
+  return `${date}T${time}.${fraction.padEnd(3, '0')}Z`;
+}
 
 // The same values that SQLite gives: counts as numbers, instants and dates as ISO strings.
 const types = new pg.TypeOverrides();
 types.setTypeParser(INT8, Number);
 types.setTypeParser(DATE, (date) => date);
-types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+types.setTypeParser(TIMESTAMPTZ, readInstant);
 
 const DEADLOCK = '40P01';
 // Connection faults, a full disk or too many clients, and a server that is stopping or starting.

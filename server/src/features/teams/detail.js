@@ -12,10 +12,14 @@ import { viewerOf } from './queries.js';
 
 const RECENT_MATCHES = 5;
 
+// Shown the id itself, PostgreSQL plans afresh for every quiet team, which takes longer than the
+// query. Behind a subquery the id is unknown when planning, so one plan serves all teams.
+const anyTeam = (db, id) => db('teams as wanted').where('wanted.id', id).select('wanted.id');
+
 const teamWithRecord = prepared((db, { id }) => {
   const margin = `("homeScore" - "awayScore") * (case when "homeTeamId" = ? then 1 else -1 end)`;
   const countWhere = (test) => db.raw(`count(case when ${margin} ${test} then 1 end)`, [id]);
-  const record = matchesOf(db, id)
+  const record = matchesOf(db, anyTeam(db, id))
     .where({ status: 'completed' })
     .select({ won: countWhere('> 0'), drawn: countWhere('= 0'), lost: countWhere('< 0') });
   return db('teams').crossJoin(record.as('record')).where({ id });
@@ -35,11 +39,11 @@ const people = prepared((db, { id }) =>
 const history = (db, id) => fixturesOf(db, id).where('matches.status', 'completed');
 
 const matchesOnPage = prepared((db, { id }) => {
-  const scheduled = fixturesOf(db, id).where('matches.status', 'scheduled');
+  const scheduled = fixturesOf(db, anyTeam(db, id)).where('matches.status', 'scheduled');
   const first = (query, order, limit) =>
     db.from(query.orderBy('startAt', order).orderBy('matches.id', order).limit(limit).as('part'));
   return first(scheduled, 'asc', PAGE_SIZE).unionAll(
-    first(history(db, id), 'desc', RECENT_MATCHES),
+    first(history(db, anyTeam(db, id)), 'desc', RECENT_MATCHES),
   );
 });
 
