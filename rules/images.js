@@ -9,6 +9,7 @@ export const IMAGE_KINDS = {
   avatar: { width: 512, height: 512, smallWidth: 160, keepsTransparency: false },
   logo: { width: 512, height: 512, smallWidth: 160, keepsTransparency: true },
   banner: { width: 1500, height: 500, smallWidth: 600, keepsTransparency: false },
+  photo: { width: 1200, height: 800, smallWidth: 420, keepsTransparency: false },
 };
 
 export const aspectOf = (kind) => IMAGE_KINDS[kind].width / IMAGE_KINDS[kind].height;

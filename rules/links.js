@@ -6,3 +6,4 @@ export const webLink = (publicUrl, path) => `${publicUrl}/app/${path}`;
 
 export const joinPath = (username) => `join/${username}`;
 export const matchPath = (matchId) => `matches/${matchId}`;
+export const bookingPath = (bookingId) => `bookings/${bookingId}`;

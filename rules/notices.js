@@ -4,10 +4,12 @@ import { MINUTE } from './time.js';
 export const QUIET_FOR = 10 * MINUTE;
 
 /** These also go by e-mail or SMS to someone whose app is closed. */
-export const URGENT_NOTICES = ['ready_cleared', 'reminder', 'match_cancelled'];
+export const URGENT_NOTICES = ['ready_cleared', 'reminder', 'match_cancelled', 'booking_cancelled'];
 
-/** What a notice opens: `{ kind: 'match' | 'challenge' | 'team', id }`. */
-export function subjectOf({ matchId, challengeId, teamId }) {
+/** What a notice opens: `{ kind, id }`, the most particular thing that it is about. */
+export function subjectOf({ bookingId, tournamentId, matchId, challengeId, teamId }) {
+  if (bookingId) return { kind: 'booking', id: bookingId };
+  if (tournamentId) return { kind: 'tournament', id: tournamentId };
   if (matchId) return { kind: 'match', id: matchId };
   if (challengeId) return { kind: 'challenge', id: challengeId };
   return { kind: 'team', id: teamId };

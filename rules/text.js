@@ -44,3 +44,6 @@ function digitValue(digit) {
 }
 
 export const withAsciiDigits = (text) => text.replace(/\p{Nd}/gu, digitValue);
+
+/** What a record is searched by: each of its words after a space, so that a start can be matched. */
+export const searchKeyOf = (...texts) => ` ${wordsOf(texts.join(' ')).join(' ')}`;

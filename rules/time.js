@@ -28,3 +28,13 @@ export function waitEndsAt(since, wait, now) {
   if (!since || plus(since, wait) <= now) return null;
   return toInstant(Math.ceil((Date.parse(since) + wait) / MINUTE) * MINUTE);
 }
+
+export const addDays = (date, days) => plus(date, days * DAY).slice(0, 10);
+
+/** The first instant at which the zone's clocks show this time, or jump past it. */
+export function whenClocksReach(date, time, zone) {
+  const local = moment.tz(`${date}T${time}`, moment.ISO_8601, zone);
+  if (local.format('YYYY-MM-DD HH:mm') === `${date} ${time}`) return local.toISOString();
+  const changes = moment.tz.zone(zone).untils.filter((change) => change <= local.valueOf());
+  return toInstant(changes.pop());
+}

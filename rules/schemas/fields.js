@@ -102,3 +102,20 @@ export const username = () =>
   cleaned((value) => cleanUsername(value) || null).test(
     check(problem('bad_username', USERNAME_LENGTH), isUsername),
   );
+
+export const date = () =>
+  cleaned((value) => withAsciiDigits(value).trim() || null)
+    .test(check(problem('bad_date'), isDate))
+    .meta({ format: 'date' });
+
+export const isDate = (value) => isInstant(`${value}T00:00Z`);
+
+/** A time of day. Midnight as a closing time is often written 24:00. */
+export const time = () =>
+  cleaned(
+    (value) =>
+      withAsciiDigits(value)
+        .trim()
+        .replace(/^\d:/, '0$&')
+        .replace(/^24:00$/, '00:00') || null,
+  ).test(check(problem('bad_time'), (value) => /^([01]\d|2[0-3]):[0-5]\d$/.test(value)));

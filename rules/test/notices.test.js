@@ -40,5 +40,8 @@ test('a name that looks like a placeholder stays as it was typed', () => {
 
 test('a deleted player and an unknown type still read as sentences', () => {
   assert.equal(describeNotice(t, { type: 'member_left', params }), 'A former player left Kings');
-  assert.equal(describeNotice(t, { type: 'from_the_future', params }), 'There is news about Kings');
+  assert.equal(
+    describeNotice(t, { type: 'from_the_future', params }),
+    'Something has changed. Update the app to see what.',
+  );
 });

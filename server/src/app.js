@@ -4,6 +4,8 @@ import { createIdentify } from './features/auth/sessions.js';
 import { authRoutes } from './features/auth/routes.js';
 import { challengeRoutes } from './features/challenges/routes.js';
 import { attachSockets } from './features/delivery/sockets.js';
+import { bookingRoutes } from './features/grounds/booking-routes.js';
+import { groundRoutes } from './features/grounds/routes.js';
 import { homeRoutes } from './features/home/routes.js';
 import { imageRoutes } from './features/images/routes.js';
 import { matchRoutes } from './features/matches/routes.js';
@@ -12,6 +14,7 @@ import { placeRoutes } from './features/places/routes.js';
 import { rosterRoutes } from './features/rosters/routes.js';
 import { statusRoutes } from './features/status/routes.js';
 import { teamRoutes } from './features/teams/routes.js';
+import { tournamentRoutes } from './features/tournaments/routes.js';
 import { userRoutes } from './features/users/routes.js';
 import { createErrorHandler, notFoundHandler } from './http/errors.js';
 import { addGuards } from './http/guards.js';
@@ -27,10 +30,13 @@ const FEATURES = [
   noticeRoutes,
   userRoutes,
   authRoutes,
+  groundRoutes,
+  bookingRoutes,
   matchRoutes,
   challengeRoutes,
   teamRoutes,
   rosterRoutes,
+  tournamentRoutes,
   homeRoutes,
 ];
 

@@ -33,7 +33,12 @@ export const notices = {
   result_entered: 'The score is in for {{team}} v {{opponent}}',
   result_corrected: '{{actor}} corrected the score of {{team}} v {{opponent}}',
 
-  unknown: 'There is news about {{team}}',
+  booking_made: '{{actor}} booked {{ground}} for {{startAt, dateTime}}',
+  booking_given_up: '{{actor}} cancelled their booking of {{ground}} on {{startAt, dateTime}}',
+  booking_cancelled: '{{ground}} cancelled your booking on {{startAt, dateTime}}',
+  tournament_entered: '{{team}} is in {{tournament}}',
+  tournament_won: '{{team}} won {{tournament}}!',
+  unknown: 'Something has changed. Update the app to see what.',
 
   // Why a yes stopped counting.
   cause: {

@@ -6,6 +6,7 @@ import * as matches from './migrations/003-matches.js';
 import * as notices from './migrations/004-notices.js';
 import * as images from './migrations/005-images.js';
 import * as reminders from './migrations/006-reminders.js';
+import * as grounds from './migrations/007-grounds.js';
 
 // A released migration never changes. Add the next one at the end.
 const MIGRATIONS = {
@@ -15,6 +16,7 @@ const MIGRATIONS = {
   '004-notices': notices,
   '005-images': images,
   '006-reminders': reminders,
+  '007-grounds': grounds,
 };
 
 const migrationSource = {

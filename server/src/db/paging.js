@@ -1,10 +1,11 @@
-import { isId, isInstant } from '#rules/schemas/fields.js';
+import { isDate, isId, isInstant } from '#rules/schemas/fields.js';
 import { refuse } from '../services/refusal.js';
 
 const isString = (value) => typeof value === 'string';
 const VALID = {
   id: (value) => isString(value) && isId(value),
   instant: (value) => isString(value) && isInstant(value),
+  date: (value) => isString(value) && isDate(value),
   text: (value) => isString(value) && !value.includes('\0'),
   number: Number.isSafeInteger,
 };

@@ -15,6 +15,11 @@ const CODES_BY_STATUS = {
     'not_in_squad',
     'not_your_turn',
     'not_your_proposal',
+    'owners_only',
+    'not_owner',
+    'not_organiser',
+    'not_your_booking',
+    'not_your_team',
   ],
   404: [
     'not_found',
@@ -30,6 +35,10 @@ const CODES_BY_STATUS = {
     'request_withdrawn',
     'request_approved',
     'request_declined',
+    'slot_taken',
+    'price_changed',
+    'clashes_with_booking',
+    'clashes_with_block',
   ],
   413: ['body_too_large', 'image_too_large'],
   429: [

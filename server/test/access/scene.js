@@ -18,7 +18,7 @@ export const MEMBERS = [...LEADERS, 'player'];
 export const WITH_PROFILE = CALLERS.filter((name) => !['newcomer', 'signedOut'].includes(name));
 export const SIGNED_IN = [...WITH_PROFILE, 'newcomer'];
 
-/** A team with one caller of each kind around it. `rival` captains the team that it plays. */
+/** A team with one caller of each kind around it. `rival` captains its opponent, and `outsider` owns grounds. */
 export async function buildScene(app) {
   const sport = 'badminton';
   const team = await app.team({ size: 5, sport });
@@ -27,7 +27,11 @@ export async function buildScene(app) {
   await app.setRole(team, vice, 'vice_captain');
   await app.setRole(team, former, 'vice_captain');
   await former.delete(`/teams/${team.id}/members/${former.id}`);
-  const [requester, applicant, outsider] = [await app.user(), await app.user(), await app.user()];
+  const [requester, applicant, outsider] = [
+    await app.user(),
+    await app.user(),
+    await app.user({ role: 'owner' }),
+  ];
   for (const person of [requester, applicant]) await person.post('/teams/join', team);
 
   async function match({ played } = {}) {

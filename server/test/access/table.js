@@ -1,8 +1,9 @@
 import { accountRoutes } from './accounts.js';
+import { groundRoutes } from './grounds.js';
 import { teamRoutes } from './teams.js';
 
 /**
  * Every route, as `'METHOD /url': [who may call it, prepare]`. `prepare(scene)` sets up whatever a
  * valid call needs and gives `[path, body]`.
  */
-export const ROUTES = { ...accountRoutes, ...teamRoutes };
+export const ROUTES = { ...accountRoutes, ...teamRoutes, ...groundRoutes };

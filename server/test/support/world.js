@@ -1,5 +1,8 @@
-import { HOUR, plus } from '#rules/time.js';
+import 'moment-timezone';
+import { DAY, HOUR, fromWallClock, plus, toWallClock } from '#rules/time.js';
 import { createClient } from './client.js';
+
+const ZONE = 'Asia/Kathmandu';
 
 /**
  * Sets scenes through the real API, for server tests, browser journeys and benchmarks alike.
@@ -90,11 +93,55 @@ export function createWorld({ url, tokenFor, now }) {
     return seen;
   }
 
+  const groundFields = async (fields) => ({
+    name: `Ground ${++serial}`,
+    sports: ['futsal'],
+    address: 'Maharajgunj Road',
+    lat: 27.7361,
+    lng: 85.3305,
+    cityId: await cityId(),
+    openTime: '06:00',
+    closeTime: '22:00',
+    slotMinutes: 60,
+    pricePerSlot: '1500',
+    currency: 'NPR',
+    ...fields,
+  });
+
+  /** A ground with its `owner`. */
+  async function ground({ owner, ...fields } = {}) {
+    owner ??= await user({ role: 'owner' });
+    return { ...(await owner.post('/grounds', await groundFields(fields))), owner };
+  }
+
+  /** The date in Kathmandu so many days from now, and the instant of a time on it. */
+  const day = (days) => toWallClock(plus(now(), days * DAY), ZONE).date;
+  const at = (days, time) => fromWallClock(day(days), time, ZONE);
+
+  const book = (person, { id }, startAt, more) =>
+    person.post('/bookings', { groundId: id, startAt, ...more });
+
+  /** A tournament with its `organiser`, running `from` and `to` so many days from now. */
+  async function tournament({ organiser, from = 7, to = from + 1, ...fields } = {}) {
+    organiser ??= await user({ role: 'owner' });
+    const made = await organiser.post('/tournaments', {
+      name: `Cup ${++serial}`,
+      sport: 'futsal',
+      startDate: day(from),
+      endDate: day(to),
+      description: 'Sixteen teams, straight knock-out.',
+      entryInfo: 'NPR 5,000 a team.',
+      ...fields,
+    });
+    return { ...made, organiser };
+  }
+
   async function notices(person, type) {
     const { items } = await person.get('/notifications?limit=100');
     return items.filter((notice) => !type || notice.type === type);
   }
 
   const scenes = { user, teamFields, team, join, setRole, challenge, match, answer, notices };
-  return { anonymous, account, cityId, ...scenes };
+  const venues = { groundFields, ground, day, at, book, tournament };
+  return { anonymous, account, cityId, ...scenes, ...venues };
 }

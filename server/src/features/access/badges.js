@@ -13,10 +13,10 @@ export const badgeShape = shape({
 });
 
 /** Joins the team that `column` points at, under the name `as`. */
-export const joinBadge = (query, as, column) =>
-  query
-    .join(`teams as ${as}`, `${as}.id`, column)
-    .select(FIELDS.map((field) => `${as}.${field} as ${as}_${field}`));
+export const joinBadge = (query, as, column, join = 'join') =>
+  query[join](`teams as ${as}`, `${as}.id`, column).select(
+    FIELDS.map((field) => `${as}.${field} as ${as}_${field}`),
+  );
 
 export const readBadge = (row, as, id) => ({
   id,

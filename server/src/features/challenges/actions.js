@@ -11,6 +11,7 @@ import {
 import { problem } from '#rules/problems.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
 import { everyoneIn, lockTeams, readTeam, requireLeader } from '../access/members.js';
+import { findGround } from '../grounds/ground.js';
 import { scheduleMatch } from '../matches/lifecycle.js';
 import { notify } from '../notices/notify.js';
 import { openChallengesOf } from './queries.js';
@@ -34,16 +35,18 @@ async function tell(work, challenge, team, type) {
   });
 }
 
-function checkGround({ groundId }) {
-  // No ground can be listed yet, so no id names one.
-  enforce(groundId && problem('unknown_ground'), 'groundId');
+async function checkGround(work, groundId, sport) {
+  if (!groundId) return;
+  const ground = await findGround(work.db, groundId);
+  enforce(!ground?.active && problem('unknown_ground'), 'groundId');
+  enforce(!ground.sports.includes(sport) && problem('ground_wrong_sport'), 'groundId');
 }
 
 export async function sendChallenge(work, { fromTeamId, toTeamId, ...terms }) {
   const { db } = work;
   const [from, to] = await lockTeams(work, [fromTeamId, toTeamId]);
   requireLeader(from, work.userId);
-  checkGround(terms);
+  await checkGround(work, terms.groundId, from.sport);
 
   const pairKey = [fromTeamId, toTeamId].sort().join();
   const open = () => db('challenges').where({ pairKey }).whereIn('status', OPEN_STATUSES);
@@ -102,7 +105,7 @@ const STEPS = {
     if (terms.locationText) terms.groundId ??= input.groundId ?? null;
     if (terms.groundId) terms.locationText ??= input.locationText ?? null;
     if (terms.note) terms.noteBy = work.userId;
-    checkGround(terms);
+    await checkGround(work, terms.groundId, responder.sport);
     const countered = { ...challenge, ...terms };
     enforce(whyNotPropose(countered.proposedAt, work.now), 'proposedAt');
     await store(work, challenge, {

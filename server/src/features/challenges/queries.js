@@ -21,7 +21,8 @@ export const openChallengesOf = ({ db, now }, teamId) =>
 function seenBy(db, userId) {
   const query = db('challenges')
     .leftJoin('matches', 'matches.challengeId', 'challenges.id')
-    .select('challenges.*', 'matches.id as matchId');
+    .leftJoin('grounds', 'grounds.id', 'challenges.groundId')
+    .select('challenges.*', 'matches.id as matchId', 'grounds.name as groundName');
   for (const side of ['from', 'to']) {
     const role = db('memberships')
       .where({ userId, status: 'active', teamId: db.ref(`challenges.${side}TeamId`) })

@@ -9,6 +9,7 @@ export const challengeShape = shape({
   toTeam: badgeShape,
   proposedAt: string,
   groundId: maybeString,
+  groundName: maybeString,
   locationText: maybeString,
   format: maybeString,
   note: maybeString,

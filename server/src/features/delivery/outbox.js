@@ -1,4 +1,4 @@
-import { matchPath, webLink } from '#rules/links.js';
+import { bookingPath, matchPath, webLink } from '#rules/links.js';
 import { describeNotice } from '#rules/notices.js';
 import { isReady } from '#rules/ready.js';
 import { needsReminder } from '#rules/reminders.js';
@@ -32,7 +32,8 @@ async function recipientOf({ db, config, senders }, notice) {
 
 function messageFor({ t, config }, notice) {
   const text = describeNotice(t, notice);
-  const link = webLink(config.publicUrl, matchPath(notice.matchId));
+  const path = notice.matchId ? matchPath(notice.matchId) : bookingPath(notice.bookingId);
+  const link = webLink(config.publicUrl, path);
   return { subject: text, body: t('urgentNotice', { replace: { text, link } }) };
 }
 

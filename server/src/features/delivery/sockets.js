@@ -1,6 +1,7 @@
 import { Server } from 'socket.io';
 import { MAX_BODY_BYTES } from '#rules/limits.js';
 import { problem } from '#rules/problems.js';
+import { isId } from '#rules/schemas/fields.js';
 import { describeError } from '../../http/errors.js';
 import { Refusal } from '../../services/refusal.js';
 import { findNotices } from '../notices/queries.js';
@@ -11,6 +12,8 @@ const LONGEST_TIMER = 2 ** 31 - 1;
 // Rooms hold one user or one session and never a team: who may hear is looked up for each event.
 export const userRoom = (userId) => `user ${userId}`;
 const sessionRoom = (sessionId) => `session ${sessionId}`;
+
+const groundRoom = (groundId) => `ground ${groundId}`;
 
 const publicPart = (notice) =>
   Object.fromEntries(Object.keys(noticeShape.properties).map((name) => [name, notice[name]]));
@@ -42,6 +45,18 @@ function admitSignedIn(io, context, identify) {
   });
 }
 
+/** Anyone signed in may see which slots are free, so anyone may watch: one ground at a time. */
+function letWatchGround(socket) {
+  let watched;
+  socket.on('ground:watch', (payload, acknowledge) => {
+    if (watched) socket.leave(watched);
+    const groundId = payload?.groundId;
+    watched = typeof groundId === 'string' && isId(groundId) && groundRoom(groundId);
+    if (watched) socket.join(watched);
+    if (typeof acknowledge === 'function') acknowledge({ ok: true });
+  });
+}
+
 /** Passes what committed transactions raised on to the users' open apps. */
 export function attachSockets(app, context, identify) {
   const { db, events, log } = context;
@@ -59,6 +74,9 @@ export function attachSockets(app, context, identify) {
     // With no room named, Socket.IO would send to everyone.
     if (userIds.length > 0) io.to(userIds.map(userRoom)).emit('changed', { kind, id });
   });
+
+  io.on('connection', letWatchGround);
+  events.on('groundChanged', (id) => io.to(groundRoom(id)).emit('changed', { kind: 'ground', id }));
 
   events.on('sessionEnded', (id) => io.in(sessionRoom(id)).disconnectSockets(true));
 

@@ -1,13 +1,15 @@
 import { CORRECTION_WINDOW, MAX_PAGE_SIZE } from '#rules/limits.js';
 import { LEADER_ROLES, isLeader } from '#rules/roster.js';
 import { MINIMUM_PLAYERS } from '#rules/sports.js';
-import { minus } from '#rules/time.js';
+import { minus, toWallClock } from '#rules/time.js';
 import { prepared } from '../../db/prepared.js';
 import { teamIdsOfUser } from '../access/members.js';
 import { listOpenChallenges } from '../challenges/queries.js';
+import { nextBookings } from '../grounds/booking-queries.js';
 import { fixtures, toFixture } from '../matches/fixtures.js';
 import { wasCleared } from '../matches/history.js';
 import { countUnread } from '../notices/queries.js';
+import { featuredTournaments } from '../tournaments/queries.js';
 
 const myMatches = prepared((db, { userId, since }) => {
   const query = fixtures(db)
@@ -57,7 +59,7 @@ const teamCounts = prepared((db, { userId }) => {
 });
 
 /** All that Home and the tab badges show, so that it loads in one request. */
-export async function homeOf(db, userId, now) {
+export async function homeOf(db, userId, now, zone) {
   const rows = await myMatches(db, { userId, since: minus(now, CORRECTION_WINDOW) });
   const matches = rows.map(toMyMatch);
   return {
@@ -66,6 +68,8 @@ export async function homeOf(db, userId, now) {
       (match) => match.startAt <= now && match.viewer.ledTeamIds.length > 0,
     ),
     challenges: await listOpenChallenges(db, userId, now),
+    bookings: await nextBookings(db, userId, now),
+    tournaments: await featuredTournaments(db, userId, toWallClock(now, zone).date),
     unreadCount: await countUnread(db, userId),
     ...(await teamCounts(db, { userId }))[0],
   };

@@ -9,7 +9,9 @@ import {
   string,
 } from '../../http/shapes.js';
 import { challengeShape } from '../challenges/shapes.js';
+import { bookingShape } from '../grounds/shapes.js';
 import { fixtureShape, matchShape } from '../matches/shapes.js';
+import { tournamentCardShape } from '../tournaments/shapes.js';
 import { homeOf } from './queries.js';
 
 const myMatchShape = extend(fixtureShape, {
@@ -28,15 +30,17 @@ const homeShape = shape({
   matches: arrayOf(myMatchShape),
   awaitingResult: arrayOf(fixtureShape),
   challenges: arrayOf(challengeShape),
+  bookings: arrayOf(bookingShape),
+  tournaments: arrayOf(tournamentCardShape),
   unreadCount: integer,
   requestCount: integer,
   teamCount: integer,
 });
 
-export function homeRoutes(app, { db, clock }) {
+export function homeRoutes(app, { db, clock, config }) {
   app.get(
     '/home',
     { schema: { summary: 'My next matches and what awaits me', response: { 200: homeShape } } },
-    (request) => homeOf(db, request.userId, clock.now()),
+    (request) => homeOf(db, request.userId, clock.now(), config.timeZone),
   );
 }

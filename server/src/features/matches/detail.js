@@ -4,6 +4,7 @@ import { MINIMUM_PLAYERS } from '#rules/sports.js';
 import { minus, plus } from '#rules/time.js';
 import { prepared } from '../../db/prepared.js';
 import { found } from '../../services/refusal.js';
+import { earliestStartFor } from '../grounds/busy.js';
 import { fixtures, toFixture } from './fixtures.js';
 import { historyOf } from './history.js';
 
@@ -48,6 +49,23 @@ async function clashesOf(db, { id, startAt }, userId) {
   return (await otherYeses(db, { id, userId, from, to })).map(toFixture);
 }
 
+const teamBookings = prepared((db, { homeTeamId, awayTeamId, startAt, earliest }) =>
+  db('bookings')
+    .join('grounds', 'grounds.id', 'groundId')
+    .whereIn('teamId', [homeTeamId, awayTeamId])
+    .where({ status: 'confirmed' })
+    .whereBetween('startAt', [earliest, startAt])
+    .where('endAt', '>', startAt)
+    .select('groundId', 'grounds.name'),
+);
+
+/** Whether either team's booking covers the start: at the match's ground, if it names one. */
+async function bookingOf(db, match) {
+  const rows = await teamBookings(db, { ...match, earliest: earliestStartFor(match.startAt) });
+  const booking = rows.find(({ groundId }) => !match.groundId || groundId === match.groundId);
+  return { booked: Boolean(booking), bookedGroundName: booking?.name ?? null };
+}
+
 /** A member of both teams is in both squads until their answer picks one. */
 const isInSquad = (row, match) =>
   row.sideId ? row.sideId === row.teamId : row.joinedAt < match.startAt;
@@ -72,5 +90,6 @@ export async function matchDetail(db, id, userId) {
     (event) => event.type !== 'reminded' || teamIds.includes(event.teamId),
   );
   const clashes = await clashesOf(db, match, userId);
-  return { ...match, availability, history, clashes, viewer: { teamIds, ledTeamIds } };
+  const booking = await bookingOf(db, match);
+  return { ...match, ...booking, availability, history, clashes, viewer: { teamIds, ledTeamIds } };
 }

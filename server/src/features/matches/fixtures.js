@@ -16,7 +16,10 @@ const COLUMNS = [
 ];
 
 export function fixtures(db) {
-  const query = db('matches').select(COLUMNS.map((column) => `matches.${column}`));
+  const query = db('matches')
+    .leftJoin('grounds', 'grounds.id', 'matches.groundId')
+    .select(COLUMNS.map((column) => `matches.${column}`))
+    .select('grounds.name as groundName');
   joinBadge(query, 'home', 'matches.homeTeamId');
   return joinBadge(query, 'away', 'matches.awayTeamId');
 }

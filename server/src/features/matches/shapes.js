@@ -20,6 +20,7 @@ export const fixtureShape = shape({
   sport: string,
   startAt: string,
   groundId: maybeString,
+  groundName: maybeString,
   locationText: maybeString,
   status: string,
   homeScore: maybeInteger,
@@ -54,6 +55,8 @@ export const matchShape = extend(fixtureShape, {
   correctedAt: maybeString,
   // The rest is for the two squads only.
   note: maybeString,
+  booked: boolean,
+  bookedGroundName: maybeString,
   homeReady: boolean,
   awayReady: boolean,
   scoredByName: maybeString,

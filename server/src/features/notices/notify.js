@@ -17,8 +17,8 @@ async function supersede({ db, now }, topic, userIds) {
 /**
  * Stores a notice in each user's inbox, in the transaction that caused it.
  *
- * A notice is its `type`, the ids of what it is about (`teamId`, `opponentId`, `challengeId`,
- * `matchId`, `playerId`) and `details`, which hold counts and instants but never anyone's words.
+ * A notice is its `type`, the ids of what it is about (`teamId`, `matchId`, `bookingId` and
+ * the like) and `details`, which hold counts and instants but never anyone's words.
  * It replaces an earlier notice of the same `topic`. Whoever acted is left out, unless `toActor`.
  * One action tells a person about a match once, so send what matters most first.
  */

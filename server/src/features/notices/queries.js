@@ -7,22 +7,20 @@ const namedNotices = (db) =>
     .leftJoin('users as player', 'player.id', 'notices.playerId')
     .leftJoin('teams as team', 'team.id', 'notices.teamId')
     .leftJoin('teams as opponent', 'opponent.id', 'notices.opponentId')
+    .leftJoin('grounds', 'grounds.id', 'notices.groundId')
+    .leftJoin('tournaments', 'tournaments.id', 'notices.tournamentId')
     .select('notices.*', {
-      actorName: 'actor.displayName',
-      playerName: 'player.displayName',
-      teamName: 'team.name',
-      opponentName: 'opponent.name',
+      actor: 'actor.displayName',
+      player: 'player.displayName',
+      team: 'team.name',
+      opponent: 'opponent.name',
+      ground: 'grounds.name',
+      tournament: 'tournaments.name',
     });
 
-const toNotice = ({ actorName, playerName, teamName, opponentName, details, ...notice }) => ({
+const toNotice = ({ actor, player, team, opponent, ground, tournament, details, ...notice }) => ({
   ...notice,
-  params: {
-    ...JSON.parse(details),
-    actor: actorName,
-    player: playerName,
-    team: teamName,
-    opponent: opponentName,
-  },
+  params: { ...JSON.parse(details), actor, player, team, opponent, ground, tournament },
 });
 
 export async function listNotices(db, userId, page) {

@@ -7,6 +7,9 @@ export const noticeShape = shape({
   opponentId: maybeString,
   challengeId: maybeString,
   matchId: maybeString,
+  groundId: maybeString,
+  bookingId: maybeString,
+  tournamentId: maybeString,
   // A later notice of the same topic replaces this one.
   topic: maybeString,
   params: anyObject,

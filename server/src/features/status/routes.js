@@ -1,3 +1,4 @@
+import currencies from 'country-to-currency';
 import moment from 'moment-timezone';
 import 'moment-timezone/moment-timezone-utils.js';
 import { PUBLIC, PUBLIC_FILE } from '../../http/guards.js';
@@ -5,6 +6,7 @@ import { boolean, shape, string } from '../../http/shapes.js';
 
 const configShape = shape({
   country: string,
+  currency: string,
   timeZone: string,
   zoneData: string,
   publicUrl: string,
@@ -48,7 +50,8 @@ export function statusRoutes(app, { config, db, clock, senders }) {
     },
     async () => {
       const { country, timeZone, publicUrl } = config;
-      return { country, timeZone, zoneData, publicUrl, signIn, now: clock.now() };
+      const currency = currencies[country];
+      return { country, currency, timeZone, zoneData, publicUrl, signIn, now: clock.now() };
     },
   );
 }

@@ -1,4 +1,5 @@
-import { found } from '../../services/refusal.js';
+import { problem } from '#rules/problems.js';
+import { enforce, found } from '../../services/refusal.js';
 import { replaceImage } from '../images/store.js';
 import { placeIdsOf } from '../places/queries.js';
 import { claimUsername } from './usernames.js';
@@ -18,6 +19,8 @@ export async function findUser(db, id) {
 export async function saveProfile(work, { cityId, sports, ...fields }) {
   const { db, userId: id } = work;
   await work.lock({ users: [id] });
+  const runsGround = () => db('grounds').where({ ownerId: id, active: true }).first('id');
+  enforce(fields.role === 'player' && (await runsGround()) && problem('owns_grounds'), 'role');
   const profile = { ...fields, sports: sports.join(), ...(await placeIdsOf(db, cityId)) };
   await claimUsername(work, fields.username, 'user', id);
   await db('users')

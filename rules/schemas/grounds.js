@@ -1,0 +1,103 @@
+import { boolean, number, object } from 'yup';
+import { MAX_LENGTH } from '../limits.js';
+import { problem } from '../problems.js';
+import { SLOT_MINUTES } from '../slots.js';
+import { SPORTS } from '../sports.js';
+import { withAsciiDigits } from '../text.js';
+import {
+  REQUIRED,
+  check,
+  choice,
+  choices,
+  cityId,
+  cleaned,
+  date,
+  flag,
+  id,
+  instant,
+  text,
+  time,
+  whole,
+} from './fields.js';
+import { pageQuery, placeFilters } from './lists.js';
+
+const BAD_PRICE = problem('bad_price');
+// Groups of three, or lakhs. Any other comma might be a decimal one, so it is refused.
+const GROUPED = /^[1-9]\d{0,2}(,\d{2,3})*,\d{3}(\.\d+)?$/;
+
+function cleanAmount(typed) {
+  const amount = withAsciiDigits(typed).replace(/\s/g, '');
+  return (GROUPED.test(amount) ? amount.replace(/,/g, '') : amount) || null;
+}
+
+const amount = () =>
+  cleaned(cleanAmount)
+    .transform((value) => (typeof value === 'number' ? String(value) : value))
+    .test(check(BAD_PRICE, (value) => /^\d{1,9}(\.\d{1,3})?$/.test(value)));
+
+function degrees(max) {
+  const message = problem('bad_degrees', { max });
+  const read = (typed) => {
+    const value = withAsciiDigits(typed)
+      .trim()
+      .replace(',', '.')
+      .replace('−', '-')
+      .replace(/°$/, '');
+    return value === '' ? undefined : /^[+-]?\d+(\.\d+)?$/.test(value) ? Number(value) : NaN;
+  };
+  return number()
+    .transform((_, sent) => (typeof sent === 'string' ? read(sent) : sent))
+    .typeError(message)
+    .min(-max, message)
+    .max(max, message)
+    .required(REQUIRED);
+}
+
+export const groundSchema = object({
+  name: text(MAX_LENGTH.name).required(REQUIRED),
+  sports: choices(SPORTS).required(problem('pick_one')),
+  address: text(MAX_LENGTH.location).required(REQUIRED),
+  lat: degrees(90),
+  lng: degrees(180),
+  cityId: cityId().required(problem('unknown_city')),
+  openTime: time().required(REQUIRED),
+  closeTime: time().required(REQUIRED),
+  slotMinutes: whole(SLOT_MINUTES.min, SLOT_MINUTES.max).required(REQUIRED),
+  pricePerSlot: amount().required(REQUIRED),
+  currency: cleaned((value) => value.trim().toUpperCase() || null)
+    .test(check(problem('bad_currency'), (value) => /^[A-Z]{3}$/.test(value)))
+    .required(REQUIRED),
+});
+
+export const groundChangesSchema = groundSchema.partial().shape({
+  active: boolean().strict().typeError(problem('invalid')).nonNullable(REQUIRED),
+});
+
+/** With `date` alone, grounds with any free slot that day. With `time` too, free at that time. */
+export const groundListQuery = placeFilters.shape({
+  mine: flag(),
+  sport: choice(SPORTS),
+  date: date(),
+  time: time(),
+});
+
+export const dayQuery = object({ date: date().required(REQUIRED) });
+
+export const blockSchema = object({
+  startAt: instant().required(REQUIRED),
+  endAt: instant().required(REQUIRED),
+  reason: text(MAX_LENGTH.note),
+});
+
+export const bookingSchema = object({
+  groundId: id().required(REQUIRED),
+  startAt: instant().required(REQUIRED),
+  teamId: id().nullable(),
+  // The price that the user was shown, and its currency.
+  price: amount().nullable(),
+  currency: text(3),
+});
+
+export const cancelBookingSchema = object({ reason: text(MAX_LENGTH.note) });
+
+export const bookingListQuery = pageQuery.shape({ tab: choice(['upcoming', 'past', 'cancelled']) });

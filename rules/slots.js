@@ -1,0 +1,36 @@
+import { MINUTE, addDays, toInstant, toWallClock, whenClocksReach } from './time.js';
+
+// `hours` is a ground's `{ openTime, closeTime, slotMinutes }`. Opening hours are wall-clock times.
+
+export const SLOT_MINUTES = { min: 30, max: 180 };
+
+/** Closing at or before opening means the next day, so equal times mean 24 hours. */
+export const closesNextDay = ({ openTime, closeTime }) => closeTime <= openTime;
+
+/** A day's grid of `{ startAt, endAt }`, from its opening. A last partial slot is dropped. */
+export function slotsOfDay(hours, date, zone) {
+  const closingDate = closesNextDay(hours) ? addDays(date, 1) : date;
+  const opens = Date.parse(whenClocksReach(date, hours.openTime, zone));
+  const closes = Date.parse(whenClocksReach(closingDate, hours.closeTime, zone));
+  const length = hours.slotMinutes * MINUTE;
+  return Array.from({ length: Math.floor((closes - opens) / length) }, (_, index) => ({
+    startAt: toInstant(opens + index * length),
+    endAt: toInstant(opens + (index + 1) * length),
+  }));
+}
+
+/** The day whose grid an instant belongs to: the small hours are the evening before's. */
+export function gridDateOf(hours, instant, zone) {
+  const { date } = toWallClock(instant, zone);
+  const isOvernight =
+    closesNextDay(hours) && instant < whenClocksReach(date, hours.closeTime, zone);
+  return isOvernight ? addDays(date, -1) : date;
+}
+
+export const covers = ({ startAt, endAt }, instant) => startAt <= instant && instant < endAt;
+
+/** The slot under way at an instant, if the ground has one then. */
+export const slotAt = (hours, instant, zone) =>
+  slotsOfDay(hours, gridDateOf(hours, instant, zone), zone).find((slot) => covers(slot, instant));
+
+export const overlaps = (a, b) => a.startAt < b.endAt && b.startAt < a.endAt;

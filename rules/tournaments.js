@@ -1,0 +1,21 @@
+import { problem } from './problems.js';
+
+export const TOURNAMENT_STATUSES = ['upcoming', 'ongoing', 'completed'];
+export const MAX_TOURNAMENT_TEAMS = 128;
+
+/** `today` is the date in the deployment's zone. */
+export function tournamentStatus({ startDate, endDate }, today) {
+  if (today < startDate) return 'upcoming';
+  return today <= endDate ? 'ongoing' : 'completed';
+}
+
+export const whyNotSetWinner = (tournament, today) =>
+  tournamentStatus(tournament, today) === 'completed' ? null : problem('tournament_not_over');
+
+export function whyNotEnter({ tournament, team, teamCount }) {
+  if (team.archivedAt) return problem('team_archived');
+  if (team.sport !== tournament.sport) return problem('wrong_sport');
+  return teamCount >= MAX_TOURNAMENT_TEAMS
+    ? problem('tournament_full', { max: MAX_TOURNAMENT_TEAMS })
+    : null;
+}

@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_GROUND_PHOTOS, MAX_OWNER_GROUNDS } from '#rules/bookings.js';
+import { decimalsOf, toMinor } from '#rules/money.js';
+import { problem } from '#rules/problems.js';
+import { slotsOfDay } from '#rules/slots.js';
+import { fold, searchKeyOf } from '#rules/text.js';
+import { enforce, found, refuse } from '../../services/refusal.js';
+import { replaceImage } from '../images/store.js';
+import { placeIdsOf } from '../places/queries.js';
+import { futureBookings, storeCancelled } from './bookings.js';
+import { groundChanged, lockOwnGround, lockOwner } from './ground.js';
+
+const AS_THEY_ARE = [
+  'name',
+  'address',
+  'lat',
+  'lng',
+  'openTime',
+  'closeTime',
+  'slotMinutes',
+  'currency',
+  'active',
+];
+
+async function toColumns(db, ground) {
+  const { name, address, currency } = ground;
+  const priceMinor = toMinor(ground.pricePerSlot, currency);
+  const tooFine = problem('price_too_fine', { currency, decimals: decimalsOf(currency) });
+  enforce(priceMinor === null && tooFine, 'pricePerSlot');
+  enforce(
+    slotsOfDay(ground, '2030-01-01', 'UTC').length === 0 && problem('no_slots'),
+    'slotMinutes',
+  );
+  return {
+    ...Object.fromEntries(AS_THEY_ARE.map((field) => [field, ground[field]])),
+    ...(await placeIdsOf(db, ground.cityId)),
+    nameKey: fold(name),
+    searchKey: searchKeyOf(name, address),
+    sports: ground.sports.join(),
+    priceMinor,
+  };
+}
+
+export async function createGround(work, fields) {
+  const { db, userId: ownerId } = work;
+  await lockOwner(work);
+  const owned = await db('grounds').where({ ownerId }).pluck('id');
+  if (owned.length >= MAX_OWNER_GROUNDS) refuse('too_many_grounds', { max: MAX_OWNER_GROUNDS });
+  const ground = { id: randomUUID(), ownerId, photos: '[]', createdAt: work.now };
+  await db('grounds').insert({ ...ground, ...(await toColumns(db, { ...fields, active: true })) });
+  groundChanged(work, ground);
+  return ground.id;
+}
+
+/** Bookings keep their time and price through any edit. Closing cancels those yet to start. */
+export async function updateGround(work, id, changes) {
+  if (changes.active) await lockOwner(work);
+  const ground = await lockOwnGround(work, id);
+  const columns = await toColumns(work.db, { ...ground, ...changes });
+  await work.db('grounds').where({ id }).update(columns);
+  if (changes.active === false) await cancelFutureBookings(work, ground);
+  groundChanged(work, ground);
+}
+
+export async function cancelFutureBookings(work, ground) {
+  for (const booking of await futureBookings(work).where({ groundId: ground.id })) {
+    await storeCancelled(work, ground, booking, { asOwner: true });
+  }
+}
+
+const whyNoMorePhotos = ({ photos }) =>
+  photos.length >= MAX_GROUND_PHOTOS
+    ? problem('too_many_photos', { max: MAX_GROUND_PHOTOS })
+    : null;
+
+async function storePhotos(work, ground, photos) {
+  await work
+    .db('grounds')
+    .where({ id: ground.id })
+    .update({ photos: JSON.stringify(photos) });
+  groundChanged(work, ground);
+}
+
+export async function addPhoto(work, id, image) {
+  const ground = await lockOwnGround(work, id);
+  enforce(whyNoMorePhotos(ground));
+  await storePhotos(work, ground, [...ground.photos, await replaceImage(work, null, image)]);
+  return id;
+}
+
+export async function removePhoto(work, id, name) {
+  const ground = await lockOwnGround(work, id);
+  const url = found(ground.photos.find((photo) => photo.endsWith(`/${name}`)));
+  await replaceImage(work, url, null);
+  await storePhotos(
+    work,
+    ground,
+    ground.photos.filter((photo) => photo !== url),
+  );
+}

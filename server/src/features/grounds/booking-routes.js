@@ -1,0 +1,61 @@
+import {
+  bookingListQuery,
+  bookingSchema,
+  cancelBookingSchema,
+  dayQuery,
+} from '#rules/schemas/grounds.js';
+import { wholeList } from '../../db/paging.js';
+import { listOf } from '../../http/shapes.js';
+import { bookingDetail, listBookings, ownersDay } from './booking-queries.js';
+import { book, cancelBooking } from './bookings.js';
+import { bookingShape } from './shapes.js';
+
+export function bookingRoutes(app, { db, clock, config: { timeZone: zone } }) {
+  const view = (request, id) => bookingDetail(db, id, request.userId, clock.now());
+  const [one, many] = [{ 200: bookingShape }, { 200: listOf(bookingShape) }];
+
+  app.get(
+    '/bookings',
+    { schema: { summary: 'My bookings', querystring: bookingListQuery, response: many } },
+    (request) => listBookings(db, request.userId, request.query, clock.now()),
+  );
+
+  app.post(
+    '/bookings',
+    {
+      schema: {
+        summary: 'Book a slot, to pay at the venue',
+        body: bookingSchema,
+        response: { 201: bookingShape },
+      },
+    },
+    async (request, reply) => {
+      const id = await request.transactOnce((work) => book(work, request.body, zone));
+      reply.code(201);
+      return view(request, id);
+    },
+  );
+
+  app.get('/bookings/:id', { schema: { summary: 'A booking', response: one } }, (request) =>
+    view(request, request.params.id),
+  );
+
+  app.post(
+    '/bookings/:id/cancel',
+    { schema: { summary: 'Cancel a booking', body: cancelBookingSchema, response: one } },
+    async (request) =>
+      view(
+        request,
+        await request.transactOnce((work) => cancelBooking(work, request.params.id, request.body)),
+      ),
+  );
+
+  app.get(
+    '/owner/bookings',
+    {
+      schema: { summary: 'A day’s bookings at my grounds', querystring: dayQuery, response: many },
+    },
+    async ({ userId, query }) =>
+      wholeList(await ownersDay(db, userId, query.date, { zone, now: clock.now() })),
+  );
+}

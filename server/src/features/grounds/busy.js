@@ -1,0 +1,36 @@
+import { SLOT_MINUTES } from '#rules/slots.js';
+import { MINUTE, minus } from '#rules/time.js';
+import { prepared } from '../../db/prepared.js';
+
+/** No booking is longer than this, which bounds how far back an overlapping one can start. */
+export const earliestStartFor = (instant) => minus(instant, SLOT_MINUTES.max * MINUTE);
+
+export const spanOf = ({ startAt, endAt }) => ({
+  startAt,
+  endAt,
+  earliest: earliestStartFor(startAt),
+});
+
+/** The confirmed bookings and the blocks that overlap a `spanOf`, as two queries. */
+export const overlapping = (db, { startAt, endAt, earliest }) => ({
+  booking: db('bookings')
+    .where({ status: 'confirmed' })
+    .where('startAt', '>', earliest)
+    .where('startAt', '<', endAt)
+    .where('endAt', '>', startAt),
+  block: db('slot_blocks').where('endAt', '>', startAt).where('startAt', '<', endAt),
+});
+
+const busyAtGround = prepared((db, params) => {
+  const { booking, block } = overlapping(db, params);
+  const select = (query, kind, more) =>
+    query
+      .where({ groundId: params.groundId })
+      .select('id', 'startAt', 'endAt', db.raw('? as kind', kind), db.raw(more));
+  return select(booking, 'booking', '"userId", null as reason')
+    .unionAll(select(block, 'block', 'null, reason'))
+    .orderBy('startAt');
+});
+
+/** What takes up any part of `span` at a ground: `{ kind: 'booking' | 'block', startAt, endAt }`. */
+export const busyDuring = (db, groundId, span) => busyAtGround(db, { groundId, ...spanOf(span) });

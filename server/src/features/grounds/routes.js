@@ -1,0 +1,132 @@
+import {
+  blockSchema,
+  dayQuery,
+  groundChangesSchema,
+  groundListQuery,
+  groundSchema,
+} from '#rules/schemas/grounds.js';
+import { wholeList } from '../../db/paging.js';
+import { listOf, noContent } from '../../http/shapes.js';
+import { found } from '../../services/refusal.js';
+import { receiveImage, uploadSchema } from '../images/upload.js';
+import { addPhoto, createGround, removePhoto, updateGround } from './actions.js';
+import { futureBookings } from './bookings.js';
+import { ownedBy, readGround } from './ground.js';
+import { listGrounds } from './listing.js';
+import { blockShape, groundShape, slotShape } from './shapes.js';
+import { blockSlots, liftBlock, slotGrid } from './slots.js';
+
+export function groundRoutes(app, { db, clock, config }) {
+  const when = ({ userId }) => ({ userId, zone: config.timeZone, now: clock.now() });
+
+  async function view({ userId, params }, id = params.id) {
+    const ground = await readGround(db, id);
+    if (ground.ownerId !== userId) return ground;
+    const future = futureBookings({ db, now: clock.now() }).where({ groundId: id });
+    return { ...ground, ...(await future.count({ futureBookingCount: '*' }).first()) };
+  }
+  const response = { 200: groundShape };
+
+  app.get(
+    '/grounds',
+    {
+      schema: {
+        summary: 'Grounds by place, sport and free time, or mine',
+        querystring: groundListQuery,
+        response: { 200: listOf(groundShape) },
+      },
+    },
+    async (request) =>
+      wholeList(await listGrounds(db, request.userId, request.query, when(request))),
+  );
+
+  app.post(
+    '/grounds',
+    { schema: { summary: 'List a ground', body: groundSchema, response: { 201: groundShape } } },
+    async (request, reply) => {
+      const id = await request.transactOnce((work) => createGround(work, request.body));
+      reply.code(201);
+      return view(request, id);
+    },
+  );
+
+  app.get('/grounds/:id', { schema: { summary: 'A ground', response } }, (request) =>
+    view(request),
+  );
+
+  app.patch(
+    '/grounds/:id',
+    { schema: { summary: 'Edit, close or reopen a ground', body: groundChangesSchema, response } },
+    async (request) => {
+      await request.transact((work) => updateGround(work, request.params.id, request.body));
+      return view(request);
+    },
+  );
+
+  app.post(
+    '/grounds/:id/photos',
+    {
+      schema: {
+        summary: 'Add a photo from a multipart "file"',
+        ...uploadSchema,
+        response: { 201: groundShape },
+      },
+    },
+    async (request, reply) => {
+      ownedBy(await readGround(db, request.params.id), request.userId);
+      const image = await receiveImage(request, 'photo');
+      await request.transactOnce((work) => addPhoto(work, request.params.id, image));
+      reply.code(201);
+      return view(request);
+    },
+  );
+
+  app.delete(
+    '/grounds/:id/photos/:name',
+    { schema: { summary: 'Remove the photo whose address ends in this name', response } },
+    async (request) => {
+      await request.transact((work) => removePhoto(work, request.params.id, request.params.name));
+      return view(request);
+    },
+  );
+
+  app.get(
+    '/grounds/:id/slots',
+    {
+      schema: {
+        summary: 'A day’s slots',
+        querystring: dayQuery,
+        response: { 200: listOf(slotShape) },
+      },
+    },
+    async (request) =>
+      wholeList(await slotGrid(db, request.params.id, request.query.date, when(request))),
+  );
+
+  app.post(
+    '/grounds/:id/blocks',
+    {
+      schema: {
+        summary: 'Block a stretch of time',
+        body: blockSchema,
+        response: { 201: blockShape },
+      },
+    },
+    async (request, reply) => {
+      const id = await request.transactOnce((work) =>
+        blockSlots(work, request.params.id, request.body),
+      );
+      reply.code(201);
+      return found(await db('slot_blocks').where({ id }).first());
+    },
+  );
+
+  app.delete(
+    '/grounds/:id/blocks/:blockId',
+    { schema: { summary: 'Lift a block', response: noContent } },
+    async (request, reply) => {
+      await request.transact((work) => liftBlock(work, request.params.id, request.params.blockId));
+      reply.code(204);
+    },
+  );
+}

@@ -1,0 +1,68 @@
+import {
+  arrayOf,
+  boolean,
+  extend,
+  integer,
+  maybeString,
+  number,
+  shape,
+  string,
+} from '../../http/shapes.js';
+import { personShape, placeFields } from '../users/shapes.js';
+
+const span = { startAt: string, endAt: string };
+
+export const groundShape = shape({
+  id: string,
+  ownerId: string,
+  name: string,
+  sports: arrayOf(string),
+  address: string,
+  lat: number,
+  lng: number,
+  ...placeFields,
+  photos: arrayOf(string),
+  openTime: string,
+  closeTime: string,
+  slotMinutes: integer,
+  pricePerSlot: string,
+  currency: string,
+  active: boolean,
+  // In a list filtered by date: the first slot that is free.
+  freeSlot: shape(span),
+  // For the owner: how many bookings closing the ground would cancel.
+  futureBookingCount: integer,
+});
+
+export const blockShape = shape({ id: string, groundId: string, ...span, reason: maybeString });
+
+export const slotShape = shape({
+  ...span,
+  price: string,
+  currency: string,
+  free: boolean,
+  // The user's own booking or, for the owner, anyone's.
+  bookingId: string,
+  // For the owner only.
+  block: blockShape,
+});
+
+export const bookingShape = shape({
+  id: string,
+  groundId: string,
+  groundName: string,
+  address: string,
+  photoUrl: maybeString,
+  ownerId: string,
+  userId: string,
+  teamId: maybeString,
+  teamName: maybeString,
+  ...span,
+  price: string,
+  currency: string,
+  status: string,
+  cancelReason: maybeString,
+  createdAt: string,
+  // For the owner only.
+  booker: extend(personShape, { contact: maybeString }),
+});

@@ -1,0 +1,61 @@
+import { tournamentStatus } from '#rules/tournaments.js';
+import { mapPage, pageOf } from '../../db/paging.js';
+import { prepared } from '../../db/prepared.js';
+import { found } from '../../services/refusal.js';
+import { joinBadge, readBadge } from '../access/badges.js';
+
+const FEATURED = 3;
+
+function tournaments(db) {
+  const teamCount = db('tournament_teams')
+    .where({ tournamentId: db.ref('tournaments.id') })
+    .count();
+  const query = db('tournaments')
+    .leftJoin('grounds', 'grounds.id', 'tournaments.groundId')
+    .select('tournaments.*', 'grounds.name as groundName', teamCount.as('teamCount'));
+  return joinBadge(query, 'winner', 'tournaments.winnerTeamId', 'leftJoin');
+}
+
+const toTournament = (row, today) => ({
+  ...row,
+  status: tournamentStatus(row, today),
+  winner: row.winnerTeamId && readBadge(row, 'winner', row.winnerTeamId),
+});
+
+export async function tournamentDetail(db, id, today) {
+  const row = found(await tournaments(db).where('tournaments.id', id).first());
+  const teams = await db('tournament_teams')
+    .join('teams', 'teams.id', 'teamId')
+    .where({ tournamentId: id })
+    .orderBy(['nameKey', 'id']);
+  return { ...toTournament(row, today), teams };
+}
+
+// `tournamentStatus`, as the database has to ask it.
+const WITH_STATUS = {
+  upcoming: (query, today) => query.where('startDate', '>', today),
+  ongoing: (query, today) => query.where('startDate', '<=', today).where('endDate', '>=', today),
+  completed: (query, today) => query.where('endDate', '<', today),
+};
+
+/** What is to come is listed soonest first, and anything else latest first. */
+export async function listTournaments(db, userId, { status, mine, ...page }, today) {
+  const query = tournaments(db);
+  WITH_STATUS[status]?.(query, today);
+  if (mine === 'true') query.where({ organiserId: userId });
+  const keys = { 'tournaments.startDate': 'date', 'tournaments.id': 'id' };
+  const rows = await pageOf(query, page, keys, status === 'upcoming' ? 'asc' : 'desc');
+  return mapPage(rows, (row) => toTournament(row, today));
+}
+
+const nearby = prepared((db, { userId, today }) =>
+  tournaments(db)
+    .where('tournaments.provinceId', db('users').where({ id: userId }).select('provinceId'))
+    .where('endDate', '>=', today)
+    .orderBy(['startDate', 'tournaments.id'])
+    .limit(FEATURED),
+);
+
+/** The soonest that are not over, in the user's province. */
+export const featuredTournaments = async (db, userId, today) =>
+  (await nearby(db, { userId, today })).map((row) => toTournament(row, today));

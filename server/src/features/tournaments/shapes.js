@@ -1,0 +1,32 @@
+import {
+  arrayOf,
+  extend,
+  integer,
+  maybeString,
+  nullable,
+  shape,
+  string,
+} from '../../http/shapes.js';
+import { badgeShape } from '../access/badges.js';
+import { placeFields } from '../users/shapes.js';
+
+export const tournamentCardShape = shape({
+  id: string,
+  organiserId: string,
+  name: string,
+  sport: string,
+  startDate: string,
+  endDate: string,
+  status: string,
+  groundId: maybeString,
+  groundName: maybeString,
+  locationText: maybeString,
+  ...placeFields,
+  description: string,
+  entryInfo: string,
+  teamCount: integer,
+  winnerTeamId: maybeString,
+  winner: nullable(badgeShape),
+});
+
+export const tournamentShape = extend(tournamentCardShape, { teams: arrayOf(badgeShape) });

@@ -1,0 +1,84 @@
+import { asForm, quarters } from '../support/pictures.js';
+import { WITH_PROFILE } from './scene.js';
+
+const picture = await quarters(30, 30).png().toBuffer();
+const OWNER = ['outsider'];
+
+// The rival is an owner too, so that being some ground's owner is shown not to be enough.
+async function ownerOf(s) {
+  await s.callers.rival.put('/me', { ...s.callers.rival, role: 'owner' });
+  return s.callers.outsider;
+}
+const ground = async (s) => s.app.ground({ owner: await ownerOf(s) });
+const groundAt = async (s, path = '') => `/grounds/${(await ground(s)).id}${path}`;
+const evening = (s) => ({ startAt: s.app.at(2, '18:00'), endAt: s.app.at(2, '19:00') });
+const bookingAt = async (s, path = '') =>
+  `/bookings/${(await s.app.book(s.callers.player, await ground(s), evening(s).startAt)).id}${path}`;
+const cupAt = async (s, path = '') => {
+  const { id } = await s.app.tournament({
+    organiser: await ownerOf(s),
+    sport: 'badminton',
+    from: -5,
+  });
+  return `/tournaments/${id}${path}`;
+};
+
+export const groundRoutes = {
+  'GET /grounds': [WITH_PROFILE, () => ['/grounds']],
+  'POST /grounds': [OWNER, async (s) => ['/grounds', await s.app.groundFields()]],
+  'GET /grounds/:id': [WITH_PROFILE, async (s) => [await groundAt(s)]],
+  'PATCH /grounds/:id': [OWNER, async (s) => [await groundAt(s), { active: false }]],
+  'POST /grounds/:id/photos': [OWNER, async (s) => [await groundAt(s, '/photos'), asForm(picture)]],
+  'DELETE /grounds/:id/photos/:name': [
+    OWNER,
+    async (s) => {
+      const path = await groundAt(s, '/photos');
+      const { photos } = await s.callers.outsider.post(path, asForm(picture));
+      return [photos[0].replace('/images', path)];
+    },
+  ],
+  'GET /grounds/:id/slots': [
+    WITH_PROFILE,
+    async (s) => [await groundAt(s, `/slots?date=${s.app.day(1)}`)],
+  ],
+  'POST /grounds/:id/blocks': [OWNER, async (s) => [await groundAt(s, '/blocks'), evening(s)]],
+  'DELETE /grounds/:id/blocks/:blockId': [
+    OWNER,
+    async (s) => {
+      const path = await groundAt(s, '/blocks');
+      return [`${path}/${(await s.callers.outsider.post(path, evening(s))).id}`];
+    },
+  ],
+
+  'GET /bookings': [WITH_PROFILE, () => ['/bookings']],
+  'POST /bookings': [
+    WITH_PROFILE,
+    async (s) => ['/bookings', { groundId: (await ground(s)).id, ...evening(s) }],
+  ],
+  'GET /bookings/:id': [['player', ...OWNER], async (s) => [await bookingAt(s)]],
+  'POST /bookings/:id/cancel': [['player', ...OWNER], async (s) => [await bookingAt(s, '/cancel')]],
+  'GET /owner/bookings': [WITH_PROFILE, (s) => [`/owner/bookings?date=${s.app.day(0)}`]],
+
+  'GET /tournaments': [WITH_PROFILE, () => ['/tournaments']],
+  'POST /tournaments': [
+    OWNER,
+    () => [
+      '/tournaments',
+      { name: 'Cup', sport: 'futsal', startDate: '2030-03-06', endDate: '2030-03-07' },
+    ],
+  ],
+  'GET /tournaments/:id': [WITH_PROFILE, async (s) => [await cupAt(s)]],
+  'PATCH /tournaments/:id': [OWNER, async (s) => [await cupAt(s), { name: 'Shield' }]],
+  'POST /tournaments/:id/teams': [
+    OWNER,
+    async (s) => [await cupAt(s, '/teams'), { username: s.team.username }],
+  ],
+  'DELETE /tournaments/:id/teams/:teamId': [
+    OWNER,
+    async (s) => [await cupAt(s, `/teams/${s.team.id}`)],
+  ],
+  'PUT /tournaments/:id/winner': [
+    OWNER,
+    async (s) => [await cupAt(s, '/winner'), { teamId: s.team.id }],
+  ],
+};

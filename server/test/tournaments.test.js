@@ -1,0 +1,84 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertRefused } from './support/client.js';
+import { serverForFile } from './support/suite.js';
+
+const app = await serverForFile();
+app.clock.freeze('2030-03-01T00:00:00.000Z');
+
+const change = (cup, method, path, body) =>
+  cup.organiser.call(method, `/tournaments/${cup.id}${path}`, body);
+
+test('the status turns at midnight in the deployment’s zone, in the tabs and the detail alike', async () => {
+  const cup = await app.tournament({ startDate: '2030-03-06', endDate: '2030-03-07' });
+  const turns = {
+    '2030-03-05T18:14:59.999Z': 'upcoming',
+    '2030-03-05T18:15:00.000Z': 'ongoing',
+    '2030-03-07T18:14:59.999Z': 'ongoing',
+    '2030-03-07T18:15:00.000Z': 'completed',
+  };
+  for (const [now, status] of Object.entries(turns)) {
+    app.clock.freeze(now);
+    const seen = await cup.organiser.get(`/tournaments/${cup.id}`);
+    assert.deepEqual([seen.status, seen.startDate], [status, '2030-03-06']);
+    for (const tab of ['upcoming', 'ongoing', 'completed']) {
+      const { items } = await cup.organiser.get(`/tournaments?status=${tab}`);
+      assert.equal(items.length, tab === status ? 1 : 0, `${tab} at ${now}`);
+    }
+  }
+});
+
+test('teams of its sport are added by username, once', async () => {
+  const [cup, team] = [await app.tournament(), await app.team()];
+  await change(cup, 'POST', '/teams', { username: `@${team.username.toUpperCase()}` });
+  const { body } = await change(cup, 'POST', '/teams', team);
+  assert.deepEqual(
+    body.teams.map(({ id }) => id),
+    [team.id],
+  );
+  assert.equal((await app.notices(team.captain, 'tournament_entered')).length, 1);
+  await assertRefused(
+    change(cup, 'POST', '/teams', await app.team({ sport: 'cricket' })),
+    422,
+    'wrong_sport',
+  );
+  await assertRefused(change(cup, 'PATCH', '', { sport: 'cricket' }), 422, 'teams_entered');
+  await assertRefused(
+    change(cup, 'PUT', '/winner', { teamId: team.id }),
+    422,
+    'tournament_not_over',
+  );
+  assert.deepEqual((await change(cup, 'DELETE', `/teams/${team.id}`)).body.teams, []);
+});
+
+test('a completed tournament takes a winner, who is listed and stays so', async () => {
+  const [cup, wrong, winner] = [
+    await app.tournament({ from: -3 }),
+    await app.team(),
+    await app.team(),
+  ];
+  await change(cup, 'PUT', '/winner', { teamId: wrong.id });
+  const { body } = await change(cup, 'PUT', '/winner', { teamId: winner.id });
+  assert.deepEqual(
+    [body.winnerTeamId, body.winner.name, body.teamCount],
+    [winner.id, winner.name, 2],
+  );
+  assert.deepEqual(await app.notices(wrong.captain, 'tournament_won'), []);
+  await assertRefused(change(cup, 'DELETE', `/teams/${winner.id}`), 422, 'winner_stays');
+  await assertRefused(change(cup, 'PATCH', '', { endDate: app.day(0) }), 422, 'winner_is_set');
+  await assertRefused(change(cup, 'PATCH', '', { endDate: app.day(-9) }), 422, 'ends_before_start');
+  await assertRefused(change(cup, 'PATCH', '', { startDate: '2030-02-30' }), 422, 'bad_date');
+});
+
+test('Home features the soonest in the user’s province, placed by their ground', async () => {
+  const cityId = await app.cityId('Pokhara');
+  const { id: groundId, owner: organiser } = await app.ground({ cityId });
+  await assert.rejects(app.tournament({ groundId }), /not_owner/);
+  const made = [];
+  for (const from of [9, -4, 0]) made.push(await app.tournament({ organiser, groundId, from }));
+  const { tournaments } = await (await app.user({ cityId })).get('/home');
+  assert.deepEqual(
+    tournaments.map(({ id }) => id),
+    [made[2].id, made[0].id],
+  );
+});
