@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { openApp, see, tap } from './support/app';
 import { goOffline, loseReply } from './support/network';
 import { world } from './support/server';
+import { cutSocket } from './support/sockets';
 
 const ACTIONS = [
   'Make vice-captain',
@@ -81,6 +82,7 @@ test('a removal says what it costs, and cannot be started offline', async () => 
 });
 
 test('a leader who was demoted meanwhile is told why nothing changed', async () => {
+  cutSocket();
   const { team, vice, player } = await squad();
   await open(team, vice);
   await tap(cardOf(player));

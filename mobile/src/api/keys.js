@@ -12,4 +12,10 @@ export const keys = {
   anyMatch: ['match'],
   match: (id) => ['match', id],
   notices: ['notices'],
+  notificationPermission: ['notification-permission'],
+  grounds: ['grounds'],
+  ground: (id) => ['ground', id],
+  bookings: ['bookings'],
+  tournaments: ['tournaments'],
+  tournament: (id) => ['tournament', id],
 };

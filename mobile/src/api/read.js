@@ -1,6 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { request } from './client';
+import { afterHeadStart } from './live';
+
+async function read(config) {
+  await afterHeadStart();
+  return request(config);
+}
 
 // Only the screen in front subscribes. One beneath it costs no requests, and refetches on return.
 
@@ -8,7 +14,7 @@ import { request } from './client';
 export function useRead(queryKey, url, { params, ...options } = {}) {
   return useQuery({
     queryKey,
-    queryFn: ({ signal }) => request({ url, params, signal }),
+    queryFn: ({ signal }) => read({ url, params, signal }),
     subscribed: useIsFocused(),
     ...options,
   });
@@ -21,7 +27,7 @@ export function usePagedRead(queryKey, url, { params, ...options } = {}) {
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam, signal }) =>
-      request({ url, params: { ...params, cursor: pageParam }, signal }),
+      read({ url, params: { ...params, cursor: pageParam }, signal }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     select: allItems,

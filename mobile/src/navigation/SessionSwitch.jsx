@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { createQueryClient } from '../api/cache';
 import { useConfig } from '../api/deployment';
+import { startLiveUpdates } from '../api/live';
 import { useSession } from '../api/session';
 import { ConfirmProvider } from '../components/Confirm';
 import { Header } from '../components/Header';
@@ -11,6 +12,7 @@ import { NoData } from '../components/QueryState';
 import { SignIn } from '../features/auth/screens/SignIn';
 import { useMeQuery } from '../features/profile/queries';
 import { ProfileSetup } from '../features/profile/screens/ProfileSetup';
+import { Notifier } from '../services/notifier';
 import { SignedIn } from './SignedIn';
 import { forgetWaitingLink } from './waitingLink';
 
@@ -19,10 +21,14 @@ export function SessionSwitch() {
   const { account, expired } = useSession();
   const [signedOutClient] = useState(createQueryClient);
 
+  // A layout effect, so that it comes before any screen's first read.
+  useLayoutEffect(() => (account ? startLiveUpdates(account) : undefined), [account]);
+
   // Whoever signs in after a sign-out starts at the beginning.
   const wasSignedIn = useRef(false);
   useEffect(() => {
     if (wasSignedIn.current && !account && !expired) forgetWaitingLink();
+    if (wasSignedIn.current && !account) Notifier.clear();
     wasSignedIn.current = Boolean(account);
   }, [account, expired]);
 

@@ -4,6 +4,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
 jest.mock('@react-native-community/netinfo', () => require('./device').netInfo);
+jest.mock('@notifee/react-native', () => require('./tray').notifee);
+jest.mock('socket.io-client', () => require('./sockets').socketClient);
 jest.mock('react-native-keychain', () => require('./device').keychain);
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -14,4 +16,7 @@ jest.mock(
 );
 jest.mock('react-native-image-picker', () => require('./photos').imagePicker);
 jest.mock('react-native-compressor', () => require('./photos').compressor);
+jest.mock('@react-native-clipboard/clipboard', () =>
+  require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
+);
 globalThis.FormData = require('./photos').FileFormData;

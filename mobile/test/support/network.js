@@ -30,9 +30,9 @@ function nextTime(route, fault) {
 }
 
 export const goOffline = () =>
-  act(() => reportConnection({ isConnected: false, isInternetReachable: false }));
+  void act(() => reportConnection({ isConnected: false, isInternetReachable: false }));
 
-export const goOnline = () => act(() => reportConnection());
+export const goOnline = () => void act(() => reportConnection());
 
 /** The route cannot be reached until the returned function is called. */
 export function breakRoute(route) {

@@ -2,6 +2,8 @@ import { format } from 'node:util';
 import { cleanup, configure } from '@testing-library/react-native';
 import { resetDevice } from './device';
 import { resetNetwork } from './network';
+import { resetSockets } from './sockets';
+import { resetTray } from './tray';
 
 configure({ asyncUtilTimeout: 10_000 });
 
@@ -12,6 +14,8 @@ beforeEach(async () => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   jest.spyOn(console, 'error').mockImplementation((...parts) => complaints.push(format(...parts)));
   resetNetwork();
+  resetSockets();
+  resetTray();
   await resetDevice();
 });
 

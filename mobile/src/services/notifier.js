@@ -1,0 +1,77 @@
+import notifee, {
+  AndroidImportance,
+  AndroidStyle,
+  AuthorizationStatus,
+  EventType,
+} from '@notifee/react-native';
+import { Linking, Platform } from 'react-native';
+import { i18n } from '../i18n/i18n';
+import { colors } from '../theme/tokens';
+import { createPresses } from './presses';
+
+// On Android the channel decides whether a notification sounds and pops.
+const LOUD = { id: 'notices', importance: AndroidImportance.HIGH, sound: 'default' };
+const QUIET = { id: 'updates', importance: AndroidImportance.LOW };
+
+const presses = createPresses();
+const reportPress = ({ notification }) => presses.report(JSON.parse(notification.data.json));
+
+async function onEvent({ type, detail }) {
+  if (type === EventType.PRESS) reportPress(detail);
+}
+
+// Notifee wants its background handler set as the bundle loads, before any screen.
+notifee.onBackgroundEvent(onEvent);
+notifee.onForegroundEvent(onEvent);
+
+// Android reads a notification's words as HTML, and they hold names that users typed.
+const asText = (words) =>
+  Platform.OS === 'android' ? words.replace(/&/g, '&amp;').replace(/</g, '&lt;') : words;
+
+const toPermission = ({ authorizationStatus }) =>
+  authorizationStatus >= AuthorizationStatus.AUTHORIZED ? 'on' : 'off';
+
+/** The system's notifications. A push vendor would replace this module and nothing else. */
+export const Notifier = {
+  /** Resolves to `on`, `off`, or `unavailable` where the system has none. */
+  permission: async () => toPermission(await notifee.getNotificationSettings()),
+
+  /** Asks the user, if the system still lets it, and resolves to the permission. */
+  register: async () => toPermission(await notifee.requestPermission()),
+
+  /** Where a refusal can be undone. Null on the web. */
+  openSettings: () => Linking.openSettings(),
+
+  /** Shows a message, in place of any with the same `tag`. A press gives `data` back. */
+  async onMessage({ tag, title, body, quiet, data }) {
+    const channel = quiet ? QUIET : LOUD;
+    await notifee.createChannel({ ...channel, name: i18n.t(`inbox.channels.${channel.id}`) });
+    await notifee.displayNotification({
+      id: tag,
+      title: asText(title),
+      body: asText(body),
+      data: { json: JSON.stringify(data) },
+      android: {
+        channelId: channel.id,
+        smallIcon: 'ic_notification',
+        color: colors.accent,
+        pressAction: { id: 'default' },
+        style: { type: AndroidStyle.BIGTEXT, text: asText(body) },
+      },
+      ios: quiet ? { interruptionLevel: 'passive' } : { sound: 'default' },
+    });
+  },
+
+  /** Returns a function that stops. */
+  onPress(listener) {
+    // iOS reports the press that started the app as an event. Android has to be asked.
+    if (Platform.OS === 'android') {
+      notifee.getInitialNotification().then((initial) => initial && reportPress(initial));
+    }
+    return presses.listen(listener);
+  },
+
+  dismiss: (tag) => notifee.cancelDisplayedNotification(tag),
+
+  clear: () => notifee.cancelAllNotifications(),
+};

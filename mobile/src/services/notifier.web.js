@@ -1,0 +1,50 @@
+import { createPresses } from './presses';
+
+// Chrome on Android shows notifications only through a service worker, so every browser uses one.
+const WORKER = `${import.meta.env.BASE_URL}notifications.js`;
+
+// Plain http has no service workers, and Safari on a phone has no notifications in a tab.
+const available = 'serviceWorker' in navigator && 'Notification' in window;
+
+const presses = createPresses();
+navigator.serviceWorker?.addEventListener('message', ({ data }) => presses.report(data));
+
+const isOn = () => available && Notification.permission === 'granted';
+
+async function worker() {
+  await navigator.serviceWorker.register(WORKER);
+  return navigator.serviceWorker.ready;
+}
+
+async function close(filter) {
+  if (!isOn()) return;
+  const registration = await navigator.serviceWorker.getRegistration(WORKER);
+  const shown = await registration?.getNotifications(filter);
+  shown?.forEach((notification) => notification.close());
+}
+
+export const Notifier = {
+  async permission() {
+    if (!available) return 'unavailable';
+    return isOn() ? 'on' : 'off';
+  },
+
+  async register() {
+    if (available) await Notification.requestPermission();
+    return Notifier.permission();
+  },
+
+  openSettings: null,
+
+  async onMessage({ tag, title, body, quiet, data }) {
+    if (!isOn()) return;
+    const options = { tag, body, data, silent: quiet, renotify: !quiet };
+    await (await worker()).showNotification(title, options);
+  },
+
+  onPress: presses.listen,
+
+  dismiss: (tag) => close({ tag }),
+
+  clear: () => close(),
+};

@@ -1,0 +1,53 @@
+// The phone's notification tray, behind the part of notifee's interface that the app uses.
+
+const { AndroidImportance, AndroidStyle } = jest.requireActual(
+  '@notifee/react-native/dist/types/NotificationAndroid',
+);
+const { AuthorizationStatus, EventType } = jest.requireActual(
+  '@notifee/react-native/dist/types/Notification',
+);
+
+const handlers = {};
+const channels = new Map();
+const shown = new Map();
+
+/** `allows` is the user's answer to the next prompt, and `prompts` counts them. */
+export const tray = {
+  shown: () => [...shown.values()],
+  channelOf: (notification) => channels.get(notification.android.channelId),
+  /** `where` is foreground or background. */
+  press: (notification, where) =>
+    handlers[where]({ type: EventType.PRESS, detail: { notification } }),
+};
+
+export function resetTray() {
+  shown.clear();
+  Object.assign(tray, { allows: true, prompts: 0, status: AuthorizationStatus.NOT_DETERMINED });
+}
+
+const settings = async () => ({ authorizationStatus: tray.status });
+
+export const notifee = {
+  __esModule: true,
+  AndroidImportance,
+  AndroidStyle,
+  AuthorizationStatus,
+  EventType,
+  default: {
+    onBackgroundEvent: (handler) => (handlers.background = handler),
+    onForegroundEvent: (handler) => (handlers.foreground = handler),
+    getInitialNotification: jest.fn(async () => null),
+    getNotificationSettings: settings,
+    requestPermission() {
+      tray.prompts += 1;
+      tray.status = tray.allows ? AuthorizationStatus.AUTHORIZED : AuthorizationStatus.DENIED;
+      return settings();
+    },
+    createChannel: async (channel) => channels.set(channel.id, channel),
+    async displayNotification(notification) {
+      if (tray.status === AuthorizationStatus.AUTHORIZED) shown.set(notification.id, notification);
+    },
+    cancelDisplayedNotification: async (id) => shown.delete(id),
+    cancelAllNotifications: async () => shown.clear(),
+  },
+};
