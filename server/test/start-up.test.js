@@ -104,9 +104,11 @@ test('the demo fills a database that a server can open', async (t) => {
   const DATA_DIR = await scratch(t);
   await fillDemo(readConfig({ DATA_DIR }));
   const server = await startTestServer({ DATA_DIR });
-  const home = await createClient(server.url, await server.tokenFor('asha@example.com')).get(
-    '/home',
-  );
+  const asha = createClient(server.url, await server.tokenFor('asha@example.com'));
+  const home = await asha.get('/home');
+  const { items: teams } = await asha.get('/teams?mine=true');
   await server.close();
+  const withLogo = teams.filter((team) => team.logoUrl).map((team) => team.username);
+  assert.deepEqual([teams.length, withLogo], [2, ['ktm_kings']]);
   assert.deepEqual([home.matches[0].homeYesCount, home.challenges.length], [4, 1]);
 });
