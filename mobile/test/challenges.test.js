@@ -3,6 +3,7 @@ import { DAY, plus } from '#rules/time.js';
 import { fill, openApp, see, tap } from './support/app';
 import { goOffline, loseReply } from './support/network';
 import { now, world } from './support/server';
+import { cutSocket } from './support/sockets';
 
 const OPPONENT = 'Opponent’s username';
 const pair = async (fields) => [await world.team(), await world.team(fields)];
@@ -10,9 +11,7 @@ const statusOf = async ({ id }, team) => (await team.captain.get(`/challenges/${
 
 async function pickTime(instant) {
   for (const label of ['Date', 'Time']) {
-    // A blank field becomes the system's picker at the first tap.
-    fireEvent.press(await screen.findByLabelText(label));
-    fireEvent(screen.getByLabelText(label), 'change', {
+    fireEvent(await screen.findByLabelText(label), 'change', {
       nativeEvent: { timestamp: Date.parse(instant) },
     });
   }
@@ -51,6 +50,28 @@ test('a preset opponent picks the team of its sport, and a retry sends one chall
   expect(items).toMatchObject([{ fromTeamId: cricket.id, format: 'T20' }]);
 });
 
+test('the composer starts at tomorrow evening, so an opponent is enough', async () => {
+  const [mine, opponent] = await pair();
+  await openApp({ as: mine.captain, at: `challenges/new?toTeamId=${opponent.id}` });
+  await see(opponent.name);
+  await tap('Send challenge');
+  expect(await see('Tomorrow, 18:00')).toBeOnTheScreen();
+});
+
+test('an edited resend after a lost reply leads to the challenge that did arrive', async () => {
+  const [mine, opponent] = await pair();
+  await openApp({ as: mine.captain, at: `challenges/new?toTeamId=${opponent.id}` });
+  await see(opponent.name);
+  await fill('Location', 'First court');
+  loseReply('POST /challenges');
+  await tap('Send challenge');
+  await see('Retry');
+  await fill('Location', 'Second court');
+  await tap('Send challenge');
+  await tap('See that challenge');
+  expect(await see('First court')).toBeOnTheScreen();
+});
+
 test('a player follows challenges but cannot send or answer them', async () => {
   const [from, to] = await pair({ size: 2 });
   await world.challenge(from, to);
@@ -62,6 +83,7 @@ test('a player follows challenges but cannot send or answer them', async () => {
 });
 
 test('accepting terms that have changed is refused, and the new ones are shown', async () => {
+  cutSocket();
   const [from, to] = await pair();
   const challenge = await world.challenge(from, to);
   await openApp({ as: to.captain, at: 'challenges' });

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { isOpen, whyNotPair } from '#rules/challenges.js';
-import { problem } from '#rules/problems.js';
 import { errorText } from '../../api/errors';
 import { hasData } from '../../components/QueryState';
 import { serverNow } from '../../utils/clock';
@@ -32,7 +31,10 @@ function useOpponent(presetId) {
   };
 }
 
-/** Which of `ledTeams` challenges whom, and the `objection` if those two cannot be paired. */
+/**
+ * Which of `ledTeams` challenges whom, the `objection` if those two cannot be paired, and the
+ * challenge that is already `open` between them.
+ */
 export function usePairing(ledTeams, { fromTeamId, toTeamId }) {
   const [chosenId, chooseFrom] = useState(fromTeamId);
   const opponent = useOpponent(toTeamId);
@@ -49,8 +51,6 @@ export function usePairing(ledTeams, { fromTeamId, toTeamId }) {
     (challenge) => isBetweenThem(challenge) && isOpen(challenge, serverNow()),
   );
 
-  const objection = to
-    ? (whyNotPair(from, to) ?? (open && problem('challenge_open')))
-    : opponent.error && errorText(opponent.error);
-  return { from, to, chooseFrom, opponent, objection };
+  const objection = to ? whyNotPair(from, to) : opponent.error && errorText(opponent.error);
+  return { from, to, chooseFrom, opponent, objection, open };
 }

@@ -46,6 +46,8 @@ export const challenges = {
     warning: 'The other team’s leaders will be told.',
     confirm: 'Yes, cancel',
   },
+  alreadyOpen: '{{name}} sent it. {{when}} is on the table. Settle or cancel it to send another.',
+  seeOpen: 'See that challenge',
   keep: 'Keep it',
   openMatch: 'Open match',
   counterTitle: 'Propose other terms',

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { MAX_LENGTH } from '#rules/limits.js';
+import { addDays, fromWallClock, toWallClock } from '#rules/time.js';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ChipGroup } from '../../../components/Chip';
@@ -12,23 +13,32 @@ import { FormText } from '../../../components/form/FormText';
 import { TextField, VERBATIM } from '../../../components/form/TextField';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { colors } from '../../../theme/tokens';
+import { getZone, serverNow } from '../../../utils/clock';
 import { SPORT_ICONS } from '../../../utils/options';
 import { Versus } from '../../matches/components/Versus';
 import { useSendChallenge } from '../queries';
 import { usePairing } from '../usePairing';
 import { useTermsForm } from '../useTermsForm';
+import { AlreadyOpen } from './AlreadyOpen';
 import { FormatField } from './FormatField';
 import { WhenAndWhere } from './WhenAndWhere';
+
+const USUAL_START = '18:00';
+
+function tomorrowEvening() {
+  const today = toWallClock(serverNow(), getZone()).date;
+  return fromWallClock(addDays(today, 1), USUAL_START, getZone());
+}
 
 /** `preset` may hold a `fromTeamId` and a `toTeamId`. */
 export function ChallengeForm({ ledTeams, preset }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { from, to, chooseFrom, opponent, objection } = usePairing(ledTeams, preset);
+  const { from, to, chooseFrom, opponent, objection, open } = usePairing(ledTeams, preset);
   const opponentInput = useRef(null);
   const [tried, setTried] = useState(false);
   const form = useTermsForm({
-    defaultValues: { proposedAt: null, locationText: '', format: '', note: '' },
+    defaultValues: { proposedAt: tomorrowEvening(), locationText: '', format: '', note: '' },
     write: useSendChallenge(),
     prepare: (terms) => ({ ...terms, fromTeamId: from.id, toTeamId: to.id }),
     onSaved() {
@@ -48,6 +58,8 @@ export function ChallengeForm({ ledTeams, preset }) {
   }
 
   const missing = tried && !to && !opponent.looking && t('challenges.form.opponentNeeded');
+  // After a refusal the way on belongs beside the button, where the user is looking.
+  const refusedAsOpen = open && form.failure?.code === 'challenge_open';
   return (
     <>
       <Card variant="form">
@@ -80,6 +92,7 @@ export function ChallengeForm({ ledTeams, preset }) {
           trailing={opponent.looking && <ActivityIndicator aria-hidden color={colors.accent} />}
           {...VERBATIM}
         />
+        {open && !refusedAsOpen && <AlreadyOpen challenge={open} />}
       </Card>
       <Card variant="form">
         <WhenAndWhere form={form} />
@@ -94,7 +107,11 @@ export function ChallengeForm({ ledTeams, preset }) {
           multiline
         />
       </Card>
-      <Failure error={form.failure} onRetry={send} />
+      {refusedAsOpen ? (
+        <AlreadyOpen challenge={open} />
+      ) : (
+        <Failure error={form.failure} onRetry={send} />
+      )}
       <Button
         write
         icon="send"

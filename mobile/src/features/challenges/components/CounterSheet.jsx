@@ -3,6 +3,7 @@ import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { useConfirm } from '../../../components/Confirm';
 import { Failure } from '../../../components/Failure';
+import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { Sheet } from '../../../components/Sheet';
 import { formatWhen } from '../../../utils/time';
 import { useChallengeStep } from '../queries';
@@ -21,6 +22,7 @@ export function CounterSheet({ challenge, now, onClose }) {
     onSaved: onClose,
   });
   const { isDirty } = form.formState;
+  useDiscardGuard(isDirty);
 
   async function close() {
     const discard = () =>
