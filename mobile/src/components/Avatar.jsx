@@ -2,15 +2,18 @@ import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { colors, fonts, radii, sizes } from '../theme/tokens';
 import { imageUri } from '../utils/imageUri';
+import { initialsOf } from '../utils/teamLook';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 const INITIAL_SCALE = 0.42;
+const ICON_SCALE = 0.55;
 
 /** A person's picture, or their initial. It is decoration: put the name beside it. */
 export function Avatar({ name, url, size = 'md', ring }) {
   const [failedUrl, setFailedUrl] = useState(null);
   const side = sizes.avatar[size];
-  const [initial = ''] = name?.trim() ?? '';
+  const [initial] = initialsOf({ name: name ?? '' });
   return (
     <View aria-hidden style={[styles.disc, ring && styles.ring, { width: side, height: side }]}>
       {url && url !== failedUrl ? (
@@ -19,14 +22,16 @@ export function Avatar({ name, url, size = 'md', ring }) {
           onError={() => setFailedUrl(url)}
           style={StyleSheet.absoluteFill}
         />
-      ) : (
+      ) : initial ? (
         <Text
           color="accent"
           allowFontScaling={false}
           style={[styles.initial, { fontSize: side * INITIAL_SCALE, lineHeight: side * 0.6 }]}
         >
-          {initial.toUpperCase()}
+          {initial}
         </Text>
+      ) : (
+        <Icon name="account" size={side * ICON_SCALE} color={colors.accent} />
       )}
     </View>
   );

@@ -42,9 +42,20 @@ export function Button({
       ]}
       {...props}
     >
-      {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
+      {busy && (
+        <ActivityIndicator
+          aria-hidden
+          color={colors[ink]}
+          style={icon ? styles.inIconsPlace : StyleSheet.absoluteFill}
+        />
+      )}
       {!busy && icon && <Icon name={icon} size={sizes.icon.sm} color={colors[ink]} />}
-      <Text variant="strong" color={ink} center style={styles.title}>
+      <Text
+        variant="strong"
+        color={ink}
+        center
+        style={[styles.title, busy && !icon && styles.covered]}
+      >
         {title}
       </Text>
     </Tappable>
@@ -70,4 +81,7 @@ const styles = StyleSheet.create({
   danger: { backgroundColor: tones.error.tint, borderColor: tones.error.tint },
   quiet: { backgroundColor: colors.clear },
   title: { flexShrink: 1 },
+  // The spinner takes no room of its own, so nothing moves or wraps under the finger.
+  inIconsPlace: { width: sizes.icon.sm, height: sizes.icon.sm },
+  covered: { opacity: 0 },
 });

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useEffect, useId, useState } from 'react';
+import { createContext, useContext, useEffect, useId, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space } from '../theme/tokens';
@@ -8,25 +8,33 @@ import { Text } from './Text';
 const AskContext = createContext(null);
 const QuestionContext = createContext(null);
 
-/** `await confirm({title, message?, confirmTitle, cancelTitle?, danger?})` is true or false. */
-export const useConfirm = () => useContext(AskContext);
+/**
+ * `await confirm({title, message?, confirmTitle, cancelTitle?, danger?})` is true or false. A
+ * question goes away, as a no, with the component that asked it.
+ */
+export function useConfirm() {
+  const setQuestion = useContext(AskContext);
+  const latest = useRef(null);
+  useEffect(() => () => latest.current?.answer(false), []);
+  return (wording) =>
+    new Promise((resolve) => {
+      const question = {
+        ...wording,
+        answer(agreed) {
+          setQuestion((shown) => (shown === question ? null : shown));
+          resolve(agreed);
+        },
+      };
+      latest.current = question;
+      setQuestion(question);
+    });
+}
 
 export function ConfirmProvider({ children }) {
   const [question, setQuestion] = useState(null);
   const [outlets, setOutlets] = useState([]);
-  const ask = useCallback(
-    (wording) =>
-      new Promise((resolve) => {
-        const answer = (agreed) => {
-          setQuestion(null);
-          resolve(agreed);
-        };
-        setQuestion({ ...wording, answer });
-      }),
-    [],
-  );
   return (
-    <AskContext value={ask}>
+    <AskContext value={setQuestion}>
       <QuestionContext value={{ question, topOutlet: outlets.at(-1), setOutlets }}>
         <ConfirmOutlet />
         {children}

@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { opacity, sizes } from '../theme/tokens';
+import { spaceKey } from './spaceKey';
 
 /** The base of every control. Give a `label` unless the text inside already names it. */
 export function Tappable({ role = 'button', label, disabled, dimmed = disabled, style, ...props }) {
@@ -14,6 +15,7 @@ export function Tappable({ role = 'button', label, disabled, dimmed = disabled, 
         pressed && styles.pressed,
         dimmed && styles.dimmed,
       ]}
+      {...spaceKey(role)}
       {...props}
     />
   );

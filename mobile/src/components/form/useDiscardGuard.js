@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../Confirm';
+import { useUnloadGuard } from './useUnloadGuard';
 
 /** Asks before a screen with unsaved changes is left. Call what it returns once they are saved. */
 export function useDiscardGuard(unsaved) {
@@ -18,6 +19,7 @@ export function useDiscardGuard(unsaved) {
       cancelTitle: t('common.discard.cancel'),
       danger: true,
     });
+  useUnloadGuard(unsaved);
   usePreventRemove(unsaved, async ({ data }) => {
     if (saved.current || (await ask())) navigation.dispatch(data.action);
   });
