@@ -20,7 +20,9 @@ export async function compressPhoto(photo, { crop, scale, quality, transparent }
   return { uri, type, crop, bytes: Number(await getFileSize(uri)) };
 }
 
-// Where the picker and the compressor write, as seen from the app's cache folder.
+// Where the picker and the compressor write. The library appends this to the app's cache folder,
+// so it stays inside the app's sandbox: on Android the loose files of that folder go, and on iOS
+// all of the app's own tmp. Both are places that the system may empty too.
 const PHOTO_FOLDER = Platform.select({ android: '/', ios: '../../tmp' });
 
 /** Deletes the app's own copies of photos. What is left after a failure, the system clears. */
