@@ -1,11 +1,17 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { startJourney } from './support/journey.js';
-import { control, field, fill, see, seeNo, tap, text } from './support/steps.js';
+import { control, field, fill, see, seeNo, signIn, tap, text } from './support/steps.js';
 
 let app;
 before(async () => (app = await startJourney()));
 after(() => app.close());
+
+async function declineReload(page) {
+  const asked = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await asked;
+}
 
 test('the space bar works chips and tabs', async () => {
   const team = await app.team();
@@ -40,11 +46,17 @@ test('Back and a reload both ask before a counter-proposal is lost', async () =>
   await fill(page, 'Location', 'Our court');
   await page.goBack();
   await tap(page, 'Keep editing');
-
-  const asked = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
-  await page.evaluate(() => void setTimeout(() => location.reload()));
-  await asked;
+  await declineReload(page);
   assert.equal(await field(page, 'Location').inputValue(), 'Our court');
+});
+
+test('a reload asks before a half-made profile is lost', async () => {
+  const page = await app.open(null);
+  await signIn(page, app, 'halfway@example.com');
+  await tap(page, 'Futsal', 'checkbox');
+  await fill(page, 'Display name', 'Half Way');
+  await declineReload(page);
+  assert.equal(await field(page, 'Display name').inputValue(), 'Half Way');
 });
 
 test('a button keeps its size while it is busy', async () => {

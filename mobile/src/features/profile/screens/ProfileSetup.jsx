@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { signOut } from '../../../api/client';
 import { Button } from '../../../components/Button';
+import { useUnloadGuard } from '../../../components/form/useUnloadGuard';
 import { Header } from '../../../components/Header';
 import { Page } from '../../../components/Page';
 import { AvatarPicker } from '../components/AvatarPicker';
@@ -15,6 +16,7 @@ export function ProfileSetup() {
   // An avatar needs a profile to belong to, so it waits for the save.
   const [picture, setPicture] = useState(null);
   const form = useProfileForm(() => picture && uploadAvatar(picture));
+  useUnloadGuard(form.formState.isDirty || Boolean(picture));
   const name = useWatch({ control: form.control, name: 'displayName' });
   return (
     <Page header={<Header overline={t('profile.welcome')} title={t('profile.setUp')} />}>
