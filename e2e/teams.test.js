@@ -44,6 +44,7 @@ test('a draft outlives a reload, and ends in an invitation to copy', async () =>
   await see(page, 'This is the draft that you left.');
   await tap(page, 'Create team');
   await tap(page, 'Invite players');
+  await tap(page, 'Copy');
   await see(page, /Invitation copied/);
   const copied = await page.evaluate(() => navigator.clipboard.readText());
   assert.ok(copied.endsWith(`${app.url}/t/boudha_blasters`), copied);
@@ -69,7 +70,9 @@ test('a player asks to join by username, and is on the roster once the captain a
   const player = await app.open(chandra, 'teams');
   await fill(player, 'Join by username', 'patan_panthers');
   await tap(player, 'Join');
+  await tap(player, 'Ask to join');
   await see(player, 'Request sent');
+  await tap(player, 'Back');
   await see(player, 'Waiting for approval');
 
   const captain = await app.open(team.captain, 'teams');

@@ -14,6 +14,7 @@ import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { URL_SCHEME } from '../../rules/links.js';
 
 const MOBILE = path.join(import.meta.dirname, '..');
 const MODULES = path.join(MOBILE, '../node_modules');
@@ -95,13 +96,13 @@ async function checkCodegen(platform) {
 
 // Gradle and Xcode cannot import app.json or list a folder, so they hold copies that could drift.
 function checkProjects() {
-  const { name, displayName, urlScheme } = require('../app.json');
+  const { name, displayName } = require('../app.json');
   const fonts = readdirSync(path.join(MOBILE, 'assets/fonts')).map((font) => `>fonts/${font}<`);
   const expected = {
-    'android/app/src/main/AndroidManifest.xml': [`android:scheme="${urlScheme}"`],
+    'android/app/src/main/AndroidManifest.xml': [`android:scheme="${URL_SCHEME}"`],
     'android/app/src/main/res/values/strings.xml': [`>${displayName}<`],
     'android/app/src/main/java/com/sportsteambooking/MainActivity.kt': [`"${name}"`],
-    [`ios/${name}/Info.plist`]: [`>${urlScheme}<`, `>${displayName}<`, ...fonts],
+    [`ios/${name}/Info.plist`]: [`>${URL_SCHEME}<`, `>${displayName}<`, ...fonts],
     [`ios/${name}/AppDelegate.swift`]: [`"${name}"`],
   };
   for (const [file, texts] of Object.entries(expected)) {

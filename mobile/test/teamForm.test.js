@@ -37,6 +37,7 @@ test('a name alone makes a team, whose page offers an invitation', async () => {
   expect(await everythingStored()).not.toContain('team-draft');
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
   await tap('Invite players');
+  await tap('Share');
   expect(share.mock.calls[0][0].message).toMatch(/@lakeside_lions.* http:.*\/t\/lakeside_lions$/);
 });
 

@@ -8,6 +8,8 @@ import { challenges } from './en/challenges';
 import { common } from './en/common';
 import { home } from './en/home';
 import { images } from './en/images';
+import { inbox } from './en/inbox';
+import { joining } from './en/joining';
 import { matches } from './en/matches';
 import { places } from './en/places';
 import { profile } from './en/profile';
@@ -21,6 +23,8 @@ const text = {
   common,
   home,
   images,
+  inbox,
+  joining,
   matches,
   places,
   profile,

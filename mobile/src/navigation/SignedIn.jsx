@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { URL_SCHEME } from '#rules/links.js';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Header } from '../components/Header';
 import { i18n } from '../i18n/i18n';
-import { URL_SCHEME } from '../services/buildSettings';
 import { colors } from '../theme/tokens';
 import { routes } from './routes';
 import { TabBar } from './TabBar';

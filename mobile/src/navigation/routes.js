@@ -1,3 +1,4 @@
+import { joinPath } from '#rules/links.js';
 import { ChallengeComposer } from '../features/challenges/screens/ChallengeComposer';
 import { ChallengeDetail } from '../features/challenges/screens/ChallengeDetail';
 import { Challenges } from '../features/challenges/screens/Challenges';
@@ -5,6 +6,8 @@ import { Home } from '../features/home/screens/Home';
 import { MatchDetail } from '../features/matches/screens/MatchDetail';
 import { EditProfile } from '../features/profile/screens/EditProfile';
 import { Settings } from '../features/profile/screens/Settings';
+import { useRequestCount } from '../features/rosters/queries';
+import { JoinTeam } from '../features/rosters/screens/JoinTeam';
 import { MatchHistory } from '../features/teams/screens/MatchHistory';
 import { TeamDetail } from '../features/teams/screens/TeamDetail';
 import { TeamForm } from '../features/teams/screens/TeamForm';
@@ -27,9 +30,14 @@ export const routes = [
     component: Teams,
     path: 'teams',
     title: 'teams.title',
-    tab: { icon: 'shield-account-outline', activeIcon: 'shield-account' },
+    tab: {
+      icon: 'shield-account-outline',
+      activeIcon: 'shield-account',
+      useCount: useRequestCount,
+    },
   },
   { name: 'TeamForm', component: TeamForm, path: 'teams/form/:teamId?', title: 'teams.form.title' },
+  { name: 'JoinTeam', component: JoinTeam, path: joinPath(':username'), title: 'joining.title' },
   { name: 'TeamDetail', component: TeamDetail, path: 'teams/:teamId', title: 'teams.team' },
   {
     name: 'MatchHistory',

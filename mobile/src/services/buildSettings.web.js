@@ -1,5 +1,2 @@
-import { urlScheme } from '../../app.json';
-
 export const SERVER_URL = window.location.origin;
 export const HAS_MAPS_KEY = false;
-export const URL_SCHEME = urlScheme;

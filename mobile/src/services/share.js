@@ -1,7 +1,10 @@
+import Clipboard from '@react-native-clipboard/clipboard';
 import { Share } from 'react-native';
 
-/** Offers `message` to the system's share sheet. Resolves to `{copied}`. */
-export async function shareText(message) {
-  await Share.share({ message });
-  return { copied: false };
-}
+export const CAN_SHARE = true;
+
+/** Offers `message` to the system's share sheet. */
+export const shareText = (message) => Share.share({ message });
+
+/** Rejects if the text did not reach the clipboard. */
+export const copyText = async (text) => Clipboard.setString(text);

@@ -1,14 +1,19 @@
-import Clipboard from '@react-native-clipboard/clipboard';
+// Most desktop browsers have no share sheet, and none has one on plain http.
+export const CAN_SHARE = Boolean(navigator.share);
 
-/** Most desktop browsers have no share sheet, so there the message is copied. */
-export async function shareText(message) {
-  if (!navigator.share) {
-    Clipboard.setString(message);
-    return { copied: true };
-  }
-  await navigator.share({ text: message }).catch((error) => {
+export const shareText = (text) =>
+  navigator.share({ text }).catch((error) => {
     // Closing the sheet is no failure.
     if (error.name !== 'AbortError') throw error;
   });
-  return { copied: false };
+
+export async function copyText(text) {
+  if (navigator.clipboard) return navigator.clipboard.writeText(text);
+  // Plain http has only the older command, which copies the selection.
+  const holder = document.body.appendChild(document.createElement('span'));
+  holder.textContent = text;
+  getSelection().selectAllChildren(holder);
+  const copied = document.execCommand('copy');
+  holder.remove();
+  if (!copied) throw new Error('The browser refused to copy');
 }

@@ -97,6 +97,7 @@ export const sizes = {
   name: 150,
   emblem: 84,
   brand: 132,
+  qrCode: 192,
   dialog: 340,
   skeleton: 88,
   /** A logo's corner radius, as a share of its side. */

@@ -7,8 +7,8 @@ import {
   within,
 } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { URL_SCHEME } from '#rules/links.js';
 import App from '../../src/App';
-import { URL_SCHEME } from '../../src/services/buildSettings';
 import { saveToken } from '../../src/services/tokenStore';
 
 const user = userEvent.setup();

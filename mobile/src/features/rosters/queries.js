@@ -1,19 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { keys } from '../../api/keys';
-import { useRead } from '../../api/read';
 import { useWrite } from '../../api/write';
+import { useHome } from '../home/queries';
 import { useMe } from '../profile/queries';
 
-/** Its data is the list of teams that the user has asked to join. */
-export const useMyRequests = () =>
-  useRead([...keys.teams, 'requested'], '/me/requests', { select: (page) => page.items });
-
-/** Takes `{username}`. The reply's `status` is requested, or active for a member. */
-export const useJoinTeam = () =>
-  useWrite({
-    send: (request) => ({ method: 'post', url: '/teams/join', data: request }),
-    refreshes: [keys.teams, keys.anyTeam],
-  });
+/** How many requests wait in all the teams that the user leads. */
+export const useRequestCount = () => useHome().data?.requestCount ?? 0;
 
 const rosterKeys = (teamId) => [keys.team(teamId), keys.teams, keys.home, keys.anyMatch];
 
@@ -25,6 +17,18 @@ export const useDecideRequest = (teamId) =>
       url: `/teams/${teamId}/members/${person.userId}/${decision}`,
     }),
     creates: true,
+    stores: () => keys.team(teamId),
+    refreshes: rosterKeys(teamId),
+  });
+
+/** Takes the ids of the users whose requests the leader has seen. */
+export const useApproveAll = (teamId) =>
+  useWrite({
+    send: (userIds) => ({
+      method: 'post',
+      url: `/teams/${teamId}/requests/approve`,
+      data: { userIds },
+    }),
     stores: () => keys.team(teamId),
     refreshes: rosterKeys(teamId),
   });
@@ -43,7 +47,7 @@ export const useSetRole = (teamId, onDone) =>
     onSuccess: () => void onDone(),
   });
 
-/** Takes `{userId}`. With the user's own id it leaves the team, or withdraws their request. */
+/** Takes `{userId}`. With the user's own id it leaves the team. */
 export function useEndMembership(teamId, onDone) {
   const queryClient = useQueryClient();
   const me = useMe();

@@ -15,10 +15,12 @@ export const useMyTeams = () =>
 /** Waits while there is no `id`. */
 export const useTeam = (id) => useRead(keys.team(id), `/teams/${id}`, { enabled: Boolean(id) });
 
+export const LOOK_UPS = [...keys.teams, 'look-up'];
+
 /** The team that typed or pasted text names. Waits until the text holds a possible username. */
 export function useTeamLookUp(text) {
   const username = usernameIn(text ?? '');
-  return useRead([...keys.teams, 'look-up', username], '/teams/look-up', {
+  return useRead([...LOOK_UPS, username], '/teams/look-up', {
     params: { username },
     enabled: isUsername(username),
     meta: { persist: false },

@@ -1,17 +1,4 @@
 export const rosters = {
-  joinByUsername: 'Join by username',
-  usernameExample: 'team_username',
-  join: 'Join',
-  joinTeam: 'Join team',
-  sent: 'Request sent',
-  sentHint: 'The team’s leaders will decide.',
-  alreadyMember: 'You are already a member of this team',
-  openTeam: 'Open team',
-
-  myRequests: 'Pending requests',
-  pending: 'Waiting for approval',
-  withdraw: 'Withdraw request',
-
   you: '{{name}} (you)',
   alone: 'Players join by entering @{{username}} on their Teams tab.',
 
@@ -87,7 +74,18 @@ export const rosters = {
   approveName: 'Approve {{name}}',
   decline: 'Decline',
   declineName: 'Decline {{name}}',
-  approved: '{{name}} is now on the roster',
-  declined: 'You declined {{name}}’s request',
+  approveAll: 'Approve all',
+  outcome: {
+    approving: 'Approving {{name}}…',
+    approved: '{{name}} is now on the roster',
+    declining: 'Declining {{name}}…',
+    declined: 'You declined {{name}}’s request',
+    gone: 'Withdrawn, or declined by another leader',
+  },
+  waitingCount_one: '{{count}} player waiting',
+  waitingCount_other: '{{count}} players waiting',
+  placesTaken: '{{taken}} of {{max}} places taken',
+  filledUp_one: 'The team filled up first, so {{count}} player is still waiting.',
+  filledUp_other: 'The team filled up first, so {{count}} players are still waiting.',
   noRequests: 'No requests waiting',
 };

@@ -5,6 +5,7 @@ import { useSession } from '../../../api/session';
 import { Callout } from '../../../components/Callout';
 import { Page } from '../../../components/Page';
 import { space } from '../../../theme/tokens';
+import { InvitedTo } from '../../rosters/components/InvitedTo';
 import { Brand } from '../components/Brand';
 import { CodeStep } from '../components/CodeStep';
 import { ContactStep } from '../components/ContactStep';
@@ -16,6 +17,7 @@ export function SignIn() {
   return (
     <Page contentStyle={styles.centred}>
       <Brand compact={Boolean(resendAt)} />
+      <InvitedTo />
       {resendAt ? (
         <CodeStep
           contact={contact}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -11,69 +10,75 @@ import { FormText } from '../../../components/form/FormText';
 import { VERBATIM } from '../../../components/form/TextField';
 import { useWriteForm } from '../../../components/form/useWriteForm';
 import { space } from '../../../theme/tokens';
-import { useJoinTeam, useMyRequests } from '../queries';
+import { namesNoTeam } from '../namesNoTeam';
+import { useFindTeam } from '../joinQueries';
+import { NearMisses } from './NearMisses';
 
+/** Finds the team that was typed or pasted, and opens its preview. */
 export function JoinByUsername() {
   const { t } = useTranslation();
-  const [outcome, setOutcome] = useState(null);
+  const navigation = useNavigation();
+  const find = useFindTeam();
   const form = useWriteForm({
     schema: lookUpSchema,
     defaultValues: { username: '' },
-    write: useJoinTeam(),
-    onSaved(reply) {
-      setOutcome(reply);
-      form.reset();
-      Keyboard.dismiss();
+    write: find,
+    onSaved(team) {
+      if (team.viewer.status === 'active' || !navigation.isFocused()) return;
+      leaveFor('JoinTeam', { username: team.username });
     },
   });
-  function submit() {
-    setOutcome(null);
-    form.submit();
+
+  function leaveFor(screen, params) {
+    Keyboard.dismiss();
+    form.reset();
+    find.reset();
+    navigation.navigate(screen, params);
   }
+
   return (
     <Card variant="form">
       <FormText
         form={form}
         name="username"
-        label={t('rosters.joinByUsername')}
+        label={t('joining.byUsername')}
         icon="at"
-        placeholder={t('rosters.usernameExample')}
+        placeholder={t('joining.example')}
         autoComplete="off"
-        enterKeyHint="send"
-        onChangeText={() => setOutcome(null)}
-        onSubmitEditing={submit}
+        enterKeyHint="search"
+        onChangeText={() => form.busy || find.reset()}
+        onSubmitEditing={form.submit}
         trailing={
           <Button
             write
             compact
             variant="secondary"
-            title={t('rosters.join')}
+            title={t('joining.join')}
             busy={form.busy}
-            onPress={submit}
+            onPress={form.submit}
             style={styles.join}
           />
         }
         {...VERBATIM}
       />
-      <Failure error={form.failure} onRetry={submit} />
-      {outcome && <Outcome {...outcome} />}
+      <Failure error={form.failure} onRetry={form.submit} />
+      {namesNoTeam(find.error) && (
+        <NearMisses
+          text={find.variables.username}
+          onPick={({ username }) => leaveFor('JoinTeam', { username })}
+        />
+      )}
+      {find.data?.viewer.status === 'active' && (
+        <Callout
+          message={t('joining.alreadyMember')}
+          action={{
+            title: t('joining.openTeam'),
+            onPress: () => leaveFor('TeamDetail', { teamId: find.data.id }),
+          }}
+        />
+      )}
     </Card>
   );
-}
-
-function Outcome({ teamId, status }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const requests = useMyRequests();
-  if (status === 'active') {
-    const onPress = () => navigation.navigate('TeamDetail', { teamId });
-    const action = { title: t('rosters.openTeam'), onPress };
-    return <Callout message={t('rosters.alreadyMember')} action={action} />;
-  }
-  // The tab stays mounted, so the message has to go once the request is decided.
-  const current = requests.isSuccess && requests.isFetchedAfterMount;
-  if (current && !requests.data.some((team) => team.id === teamId)) return null;
-  return <Callout tone="success" title={t('rosters.sent')} message={t('rosters.sentHint')} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,31 +1,37 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { errorText } from '../../../api/errors';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
+import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
+import { Failure } from '../../../components/Failure';
 import { Text } from '../../../components/Text';
-import { space } from '../../../theme/tokens';
-import { useNow } from '../../../utils/clock';
-import { formatRelative } from '../../../utils/time';
+import { colors, sizes, space } from '../../../theme/tokens';
 import { usePlaces } from '../../places/queries';
+import { AskedBadge } from './AskedBadge';
 import { PersonLine } from './PersonLine';
 
-/** `decide` is a `useDecideRequest`. */
-export function RequestCard({ person, decide }) {
+const LOOKS = {
+  approving: { tone: 'success', icon: 'timer-sand' },
+  approved: { tone: 'success' },
+  declining: { tone: 'neutral', icon: 'timer-sand' },
+  declined: { tone: 'neutral', icon: 'close-circle-outline' },
+  gone: { tone: 'neutral', icon: 'information-outline' },
+  tooLate: { tone: 'warning' },
+};
+
+/** One of `useRequestList`'s cards. Its outcome takes the place of its buttons. */
+export function RequestCard({ person, outcome, error, decide, retry }) {
   const { t } = useTranslation();
   const city = usePlaces().nameOf(person.cityId);
-  const now = useNow();
-  // The app's idea of the server's time can lag, and nobody asks in the future.
-  const askedAt = person.requestedAt < now ? person.requestedAt : now;
-  const sending = decide.isPending && decide.variables.person.userId === person.userId;
+  const name = person.displayName;
   const button = (decision) => ({
     write: true,
     compact: true,
     title: t(`rosters.${decision}`),
-    label: t(`rosters.${decision}Name`, { name: person.displayName }),
-    busy: sending && decide.variables.decision === decision,
-    disabled: decide.isPending,
-    onPress: () => decide.mutate({ person, decision }),
+    label: t(`rosters.${decision}Name`, { name }),
+    onPress: () => decide(decision),
     style: styles.button,
   });
   return (
@@ -34,21 +40,31 @@ export function RequestCard({ person, decide }) {
       <View style={styles.wrap}>
         {city ? <Badge icon="map-marker" label={city} /> : null}
         <Badge icon="signal-cellular-3" label={t(`terms.skill.${person.skill}`)} />
-        <Badge
-          icon="clock-outline"
-          label={t('rosters.asked', { when: formatRelative(askedAt, now) })}
+        <AskedBadge at={person.requestedAt} />
+      </View>
+      {person.note ? <Text style={styles.note}>{person.note}</Text> : null}
+      {outcome ? (
+        <Callout
+          {...LOOKS[outcome]}
+          message={
+            outcome === 'tooLate' ? errorText(error) : t(`rosters.outcome.${outcome}`, { name })
+          }
         />
-      </View>
-      {person.note ? <Text color="secondary">{person.note}</Text> : null}
-      <View style={styles.wrap}>
-        <Button variant="danger" icon="close" {...button('decline')} />
-        <Button icon="check" {...button('approve')} />
-      </View>
+      ) : (
+        <>
+          <View style={styles.wrap}>
+            <Button variant="danger" icon="close" {...button('decline')} />
+            <Button icon="check" {...button('approve')} />
+          </View>
+          <Failure error={error} onRetry={retry} />
+        </>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  note: { paddingLeft: space.md, borderLeftWidth: sizes.ring, borderColor: colors.accentLine },
   button: { flexGrow: 1 },
 });

@@ -1,46 +1,38 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { teamLink } from '#rules/links.js';
-import { useConfig } from '../../../api/deployment';
 import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
-import { shareText } from '../../../services/share';
+import { InviteSheet } from '../../rosters/components/InviteSheet';
 
-/** Shares the team's link: a card while its captain is alone, and after that a plain button. */
-export function InvitePrompt({ team: { name, username, memberCount } }) {
+/** Opens the invitation: a card while the team's captain is alone, and after that a plain button. */
+export function InvitePrompt({ team }) {
   const { t } = useTranslation();
-  const link = teamLink(useConfig().data.publicUrl, username);
-  const [outcome, setOutcome] = useState(null);
-  const alone = memberCount === 1;
-
-  const invite = () =>
-    shareText(t('teams.invite.message', { name, username, link })).then(
-      ({ copied }) => setOutcome(copied && { tone: 'success', message: t('teams.invite.copied') }),
-      () => setOutcome({ tone: 'error', message: t('teams.invite.failed', { link }) }),
-    );
-
-  const controls = (
-    <>
-      <Button
-        variant={alone ? 'primary' : 'secondary'}
-        icon="share-variant"
-        title={t('teams.invite.action')}
-        onPress={invite}
-      />
-      {outcome && <Callout {...outcome} />}
-    </>
+  const [open, setOpen] = useState(false);
+  const alone = team.memberCount === 1;
+  const button = (
+    <Button
+      variant={alone ? 'primary' : 'secondary'}
+      icon="share-variant"
+      title={t('teams.invite.action')}
+      onPress={() => setOpen(true)}
+    />
   );
-  if (!alone) return controls;
   return (
-    <Card highlighted>
-      <Row
-        icon="account-multiple-plus"
-        title={t('teams.invite.title')}
-        subtitle={t('teams.invite.hint', { username })}
-      />
-      {controls}
-    </Card>
+    <>
+      {alone ? (
+        <Card highlighted>
+          <Row
+            icon="account-multiple-plus"
+            title={t('teams.invite.title')}
+            subtitle={t('teams.invite.hint', { username: team.username })}
+          />
+          {button}
+        </Card>
+      ) : (
+        button
+      )}
+      {open && <InviteSheet team={team} onClose={() => setOpen(false)} />}
+    </>
   );
 }

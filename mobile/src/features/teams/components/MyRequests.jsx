@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Failure } from '../../../components/Failure';
 import { Section } from '../../../components/Section';
-import { TeamCard } from './TeamCard';
+import { PendingCard } from '../../rosters/components/PendingCard';
 
 /** The teams of a `useMyRequests`. Most people have none, so it takes no room until there are. */
 export function MyRequests({ query }) {
@@ -9,9 +9,9 @@ export function MyRequests({ query }) {
   if (!query.data) return <Failure error={query.error} onRetry={query.refetch} />;
   if (query.data.length === 0) return null;
   return (
-    <Section title={t('rosters.myRequests')} count={query.data.length}>
+    <Section title={t('joining.myRequests')} count={query.data.length}>
       {query.data.map((team) => (
-        <TeamCard key={team.id} team={team} />
+        <PendingCard key={team.id} team={team} />
       ))}
     </Section>
   );

@@ -4,6 +4,7 @@ import { Callout } from '../../../components/Callout';
 import { useConfirm } from '../../../components/Confirm';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { Page } from '../../../components/Page';
+import { useAskForNotifications } from '../../notices/permission';
 import { useNewTeamForm } from '../useNewTeamForm';
 import { useTeamDraft } from '../useTeamDraft';
 import { TeamEditor } from './TeamEditor';
@@ -16,8 +17,10 @@ export function NewTeam({ header }) {
 function Editor({ header, draft }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const askForNotifications = useAskForNotifications();
   const form = useNewTeamForm(draft, ({ id: teamId }) => {
     allowLeaving();
+    askForNotifications();
     if (navigation.isFocused()) navigation.replace('TeamDetail', { teamId });
   });
   const allowLeaving = useDiscardGuard(draft.unsafe);

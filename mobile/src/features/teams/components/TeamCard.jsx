@@ -55,7 +55,7 @@ export function TeamCard({ team }) {
 function Standing({ team: { viewer, requestCount } }) {
   const { t } = useTranslation();
   if (viewer.status === 'requested') {
-    return <Badge tone="warning" icon="clock-outline" label={t('rosters.pending')} />;
+    return <Badge tone="warning" icon="clock-outline" label={t('joining.pending')} />;
   }
   return (
     <>

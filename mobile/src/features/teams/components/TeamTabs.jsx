@@ -6,9 +6,9 @@ import { Requests } from '../../rosters/components/Requests';
 import { Roster } from '../../rosters/components/Roster';
 import { TeamMatches } from './TeamMatches';
 
-export function TeamTabs({ team }) {
+export function TeamTabs({ team, initial = 'roster' }) {
   const { t } = useTranslation();
-  const [chosen, setChosen] = useState('roster');
+  const [chosen, setChosen] = useState(initial);
   const tabs = [
     { value: 'roster', Panel: Roster },
     { value: 'matches', Panel: TeamMatches },

@@ -6,7 +6,7 @@ import { Page } from '../../../components/Page';
 import { QueryState } from '../../../components/QueryState';
 import { Section } from '../../../components/Section';
 import { JoinByUsername } from '../../rosters/components/JoinByUsername';
-import { useMyRequests } from '../../rosters/queries';
+import { useMyRequests } from '../../rosters/joinQueries';
 import { MyRequests } from '../components/MyRequests';
 import { TeamCard } from '../components/TeamCard';
 import { useMyTeams } from '../queries';

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Callout } from '../../../components/Callout';
+import { useMyMatchesWith } from '../joinQueries';
+
+/** Leads a member, above all a new one, to the next match that they have not answered for. */
+export function AnswerPrompt({ team }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const open = useMyMatchesWith(team.id).filter((match) => !match.myAnswer);
+  if (open.length === 0) return null;
+  return (
+    <Callout
+      tone="accent"
+      icon="hand-wave"
+      title={t('joining.unanswered', { count: open.length })}
+      action={{
+        title: t('joining.answerNow'),
+        onPress: () => navigation.navigate('MatchDetail', { matchId: open[0].id }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { usernameIn } from '#rules/usernames.js';
+import { keys } from '../../api/keys';
+import { useRead } from '../../api/read';
+import { useWrite } from '../../api/write';
+import { useHome } from '../home/queries';
+import { useAskForNotifications } from '../notices/permission';
+import { useMe } from '../profile/queries';
+import { LOOK_UPS } from '../teams/queries';
+
+const MY_REQUESTS = [...keys.teams, 'requested'];
+const items = (page) => page.items;
+
+/** Its data is the list of teams that the user has asked to join. */
+export const useMyRequests = () => useRead(MY_REQUESTS, '/me/requests', { select: items });
+
+/** Takes `{username}` as it was pasted, and leaves the preview ready for the join screen. */
+export const useFindTeam = () =>
+  useWrite({
+    send: (params) => ({ method: 'get', url: '/teams/look-up', params }),
+    stores: (team) => [...LOOK_UPS, team.username],
+  });
+
+/** Its data is a few teams whose name or username starts with `text`. */
+export const useSuggestions = (text) =>
+  useRead([...keys.teams, 'suggestions', text], '/teams/suggestions', {
+    params: { username: text },
+    enabled: Boolean(usernameIn(text)),
+    select: items,
+    meta: { persist: false },
+  });
+
+/** The user's upcoming matches with this team, as Home lists them. */
+export const useMyMatchesWith = (teamId) =>
+  useHome().data?.matches.filter((match) => match.viewer.teamIds.includes(teamId)) ?? [];
+
+// The replies hold no team, and on a weak signal a fresh one is a while away.
+function showStanding(queryClient, teamId, status) {
+  const update = (team) =>
+    team?.id === teamId ? { ...team, viewer: { ...team.viewer, status } } : undefined;
+  queryClient.setQueriesData({ queryKey: LOOK_UPS }, update);
+  queryClient.setQueryData(keys.team(teamId), update);
+}
+
+/** Takes `{username, note}`. The reply's `status` is requested, or active for a member. */
+export function useJoinTeam() {
+  const queryClient = useQueryClient();
+  const askForNotifications = useAskForNotifications();
+  return useWrite({
+    send: (request) => ({ method: 'post', url: '/teams/join', data: request }),
+    refreshes: [keys.teams, keys.anyTeam],
+    onSuccess({ teamId, status }) {
+      showStanding(queryClient, teamId, status);
+      askForNotifications();
+    },
+  });
+}
+
+export function useWithdraw(teamId) {
+  const queryClient = useQueryClient();
+  const me = useMe();
+  return useWrite({
+    send: () => ({ method: 'delete', url: `/teams/${teamId}/members/${me.id}` }),
+    refreshes: [keys.teams, keys.team(teamId), keys.home],
+    onSuccess() {
+      showStanding(queryClient, teamId, null);
+      queryClient.setQueryData(
+        MY_REQUESTS,
+        (page) => page && { ...page, items: page.items.filter((team) => team.id !== teamId) },
+      );
+    },
+  });
+}
