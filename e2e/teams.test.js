@@ -84,7 +84,7 @@ test('a player asks to join by username, and is on the roster once the captain a
   await tap(captain, 'Roster', 'tab');
   await see(captain.getByRole('listitem').filter({ hasText: 'Chandra Rai' }), 'Player');
 
-  await tap(player, /Patan Panthers/);
+  await tap(player, /@patan_panthers/);
   await see(player.getByRole('listitem').filter({ hasText: 'Chandra Rai (you)' }), 'Player');
   await tap(player, 'Back');
   await see(player, 'My teams');

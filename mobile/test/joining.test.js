@@ -80,7 +80,8 @@ test('an approved player is led to the team’s next match', async () => {
   await see('You’re in!');
   await see('Can you play?');
   await tap('Open team');
-  await see('An upcoming match needs your answer');
+  await tap(/An upcoming match needs your answer/);
+  await screen.findByRole('radio', { name: 'Maybe' });
 });
 
 test('a declined player is told when they can ask again', async () => {

@@ -126,6 +126,9 @@ test('a visitor can only ask to join, and a requester only withdraw', async () =
   const visitor = await world.user();
   await open(team, visitor);
   await tap('Join team');
+  await tap('Ask to join');
+  await see('Request sent');
+  await tap('Back');
   await see('Withdraw request');
   expect(button(/Manage|Invite|Leave|Edit|Join/)).toBeNull();
   await tap('Withdraw request');

@@ -29,7 +29,7 @@ test.each([
   await see(own.name);
   await fill('Join by username', other.username);
   await tap('Join');
-  await tap(new RegExp(other.username));
+  await tap(new RegExp(other.captain.displayName));
   await screen.findByRole('tab', { name: 'Roster' });
   expect(Boolean(button('Challenge'))).toBe(offered);
 });

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import { initialsOf } from '#rules/team-look.js';
 import { colors, fonts, radii, sizes } from '../theme/tokens';
 import { imageUri } from '../utils/imageUri';
-import { initialsOf } from '../utils/teamLook';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import { colorsOf, initialsOf } from '#rules/team-look.js';
 import { colors, fonts, sizes } from '../theme/tokens';
 import { imageUri } from '../utils/imageUri';
 import { SPORT_ICONS } from '../utils/options';
-import { colorsOf, initialsOf } from '../utils/teamLook';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

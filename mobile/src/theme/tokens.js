@@ -38,18 +38,6 @@ export const tones = {
   info: { ink: 'info', tint: 'rgba(33, 150, 243, 0.15)' },
 };
 
-/** A team with no pictures wears one of these: `bright` initials and motif on a `deep` ground. */
-export const teamColors = [
-  { bright: '#FF9B8A', deep: '#4A1712' },
-  { bright: '#FFB866', deep: '#5C2606' },
-  { bright: '#C3E86B', deep: '#28380D' },
-  { bright: '#6EE7A8', deep: '#0C3A26' },
-  { bright: '#67DDE8', deep: '#0A3740' },
-  { bright: '#8FBBFF', deep: '#132B57' },
-  { bright: '#C3A8FF', deep: '#2F1F5C' },
-  { bright: '#FF9ECF', deep: '#4A1535' },
-];
-
 export const fonts = {
   regular: 'Outfit-Regular',
   medium: 'Outfit-Medium',

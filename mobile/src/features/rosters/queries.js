@@ -1,11 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { keys } from '../../api/keys';
 import { useWrite } from '../../api/write';
-import { useHome } from '../home/queries';
+import { useHomeCount } from '../home/queries';
 import { useMe } from '../profile/queries';
 
 /** How many requests wait in all the teams that the user leads. */
-export const useRequestCount = () => useHome().data?.requestCount ?? 0;
+export const useRequestCount = () => useHomeCount('requestCount');
 
 const rosterKeys = (teamId) => [keys.team(teamId), keys.teams, keys.home, keys.anyMatch];
 

@@ -33,5 +33,4 @@ export const joining = {
   canYouPlay: 'Can you play?',
   unanswered_one: 'An upcoming match needs your answer',
   unanswered_other: '{{count}} upcoming matches need your answer',
-  answerNow: 'Answer now',
 };

@@ -1,5 +1,7 @@
 import escape from 'escape-html';
 import { URL_SCHEME, joinPath, teamLink, webLink } from '#rules/links.js';
+import { CANVAS, MOTIFS, STRIPES } from '#rules/motifs.js';
+import { colorsOf, initialsOf } from '#rules/team-look.js';
 
 class Markup {
   constructor(text) {
@@ -9,7 +11,8 @@ class Markup {
 
 /** A template in which every value is escaped, unless it is another such template. */
 function html(strings, ...values) {
-  const show = (value) => (value instanceof Markup ? value.text : escape(value || ''));
+  const one = (value) => (value instanceof Markup ? value.text : escape(value || ''));
+  const show = (value) => [value].flat().map(one).join('');
   return new Markup(String.raw({ raw: strings }, ...values.map(show)));
 }
 
@@ -24,10 +27,13 @@ const STYLE = new Markup(`<style>
   p { color: #a0aab5; white-space: pre-line }
   .brand { color: #fc0; font-size: 12px; font-weight: 700; letter-spacing: 1.2px;
     text-transform: uppercase; text-align: center; margin-bottom: 16px }
-  .banner { display: block; width: 100%; aspect-ratio: 3;
-    background: repeating-linear-gradient(110deg, #2b2300 0 28px, #211b00 28px 56px) }
+  .banner { display: block; width: 100%; aspect-ratio: 3; background: var(--deep) }
   .logo { width: 84px; height: 84px; margin-top: -62px; border: 4px solid #111; border-radius: 24px;
-    background: #1a1a1a; color: #fc0; display: grid; place-items: center; font-size: 34px; font-weight: 800 }
+    background: var(--deep); color: var(--bright); display: grid; place-items: center;
+    font-size: 30px; font-weight: 800 }
+  ul { display: flex; flex-wrap: wrap; gap: 8px; padding: 0; list-style: none }
+  li { padding: 4px 8px; border-radius: 6px; font-size: 13px; color: #a0aab5; background: #ffffff12 }
+  li:first-child { color: #fc0; background: #ffcc001a }
   a { display: grid; place-items: center; min-height: 52px; padding: 8px; border-radius: 14px; font-weight: 700;
     text-decoration: none; color: #fc0; background: #ffcc001a; border: 1px solid #ffcc004d }
   a.main { color: #000; background: #fc0; margin-top: 8px }
@@ -52,6 +58,18 @@ const page = (t, title, head, body) =>
       </body>
     </html>`.text;
 
+const drawnBanner = (sport) =>
+  html`<svg class="banner" viewBox="0 0 ${CANVAS.width} ${CANVAS.height}" aria-hidden="true">
+    <path d="${STRIPES}" fill="var(--bright)" opacity=".06" />
+    <path
+      d="${MOTIFS[sport]}"
+      fill="none"
+      stroke="var(--bright)"
+      stroke-width="${CANVAS.line}"
+      opacity=".55"
+    />
+  </svg>`;
+
 export function teamPage({ t, config: { publicUrl } }, team) {
   const { name, username, bannerUrl, logoUrl } = team;
   const facts = [t(`terms.sport.${team.sport}`), t(`terms.skill.${team.skill}`), team.city];
@@ -65,19 +83,27 @@ export function teamPage({ t, config: { publicUrl } }, team) {
     <meta name="twitter:card" content="${bannerUrl ? 'summary_large_image' : 'summary'}" />`;
   const banner = bannerUrl
     ? html`<img class="banner" src="${bannerUrl}" alt="" />`
-    : html`<div class="banner"></div>`;
+    : drawnBanner(team.sport);
   const logo = logoUrl
     ? html`<img class="logo" src="${logoUrl}?size=small" alt="" />`
-    : html`<div class="logo" aria-hidden="true">${[...name][0].toUpperCase()}</div>`;
-  const body = html`${banner}
+    : html`<div class="logo" aria-hidden="true">${initialsOf(team) || '@'}</div>`;
+  const { bright, deep } = colorsOf(team);
+  const body = html`<div style="--bright: ${bright}; --deep: ${deep}">
+    ${banner}
     <section>
       ${logo}
-      <h1 dir="auto">${name}</h1>
-      <p>@${username} · ${facts.join(' · ')}</p>
+      <header>
+        <h1 dir="auto">${name}</h1>
+        <p>@${username}</p>
+      </header>
+      <ul>
+        ${facts.map((fact) => html`<li>${fact}</li>`)}
+      </ul>
       ${team.description && html`<p dir="auto">${team.description}</p>`}
       <a class="main" href="${webLink('', joinPath(username))}">${t('share.openWeb')}</a>
       <a href="${URL_SCHEME}://${joinPath(username)}">${t('share.openApp')}</a>
-    </section>`;
+    </section>
+  </div>`;
   return page(t, name, head, body);
 }
 

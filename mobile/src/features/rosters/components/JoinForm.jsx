@@ -12,10 +12,18 @@ import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { useWriteForm } from '../../../components/form/useWriteForm';
 import { Page } from '../../../components/Page';
 import { RefreshFailure } from '../../../components/QueryState';
+import { TeamHeader } from '../../teams/components/TeamHeader';
 import { useJoinTeam } from '../joinQueries';
 import { JoinPreview } from './JoinPreview';
 import { Waiting } from './Waiting';
 import { Welcome } from './Welcome';
+
+/** What `value` was before its last change. */
+function usePrevious(value) {
+  const [{ previous, current }, setPair] = useState({ current: value });
+  if (value !== current) setPair({ previous: current, current: value });
+  return previous;
+}
 
 /** The join screen for a team that was found. It follows the request through to the decision. */
 export function JoinForm({ header, query }) {
@@ -30,8 +38,7 @@ export function JoinForm({ header, query }) {
     write: join,
     onSaved: () => form.reset(),
   });
-  const [waited, setWaited] = useState(false);
-  if (status === 'requested' && !waited) setWaited(true);
+  const before = usePrevious(status);
   const canAsk = !status && !team.whyNotJoin;
   const { isDirty } = form.formState;
   useDiscardGuard(canAsk && isDirty);
@@ -59,14 +66,16 @@ export function JoinForm({ header, query }) {
   );
   // A request whose reply was lost has been sent all the same.
   const sent = join.isSuccess || (join.isError && isRetryable(join.error));
+  const declined = before === 'requested' && team.whyNotJoin?.code === 'join_too_soon';
   return (
     <Page header={header} capsule={capsule} onRefresh={query.refetch}>
       <RefreshFailure query={query} />
-      <JoinPreview
-        team={team}
-        onOpen={status === 'active' ? null : () => navigation.navigate('TeamDetail', params)}
-      />
-      {status === 'active' && <Welcome team={team} justJoined={waited} />}
+      <TeamHeader team={team} pictures={{}} />
+      {status === 'active' ? (
+        <Welcome team={team} justJoined={before === 'requested'} />
+      ) : (
+        <JoinPreview team={team} onOpen={() => navigation.navigate('TeamDetail', params)} />
+      )}
       {status === 'requested' && (
         <Waiting
           team={team}
@@ -77,7 +86,7 @@ export function JoinForm({ header, query }) {
       {!status && team.whyNotJoin && (
         <Callout
           tone="warning"
-          title={waited && team.whyNotJoin.code === 'join_too_soon' && t('joining.declined')}
+          title={declined && t('joining.declined')}
           message={problemText(team.whyNotJoin)}
         />
       )}

@@ -3,15 +3,13 @@ import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
-import { TeamHeader } from '../../teams/components/TeamHeader';
 
-/** What tells a player that this is the right team. `onOpen` leads to its full page. */
+/** Under the header, what tells a player that this is the right team. `onOpen` leads to its full page. */
 export function JoinPreview({ team, onOpen }) {
   const { t } = useTranslation();
   const size = t('teams.memberCount', { count: team.memberCount });
   return (
     <>
-      <TeamHeader team={team} pictures={{}} />
       {team.description ? (
         <Text color="secondary" numberOfLines={3}>
           {team.description}

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { CANVAS, MOTIFS, STRIPES } from '#rules/motifs.js';
+import { colorsOf } from '#rules/team-look.js';
 import { opacity, radii } from '../../../theme/tokens';
 import { imageUri } from '../../../utils/imageUri';
-import { colorsOf } from '../../../utils/teamLook';
-import { CANVAS, MOTIFS, STRIPES } from '../motifs';
 
 /** A team's banner, or its sport's markings in the team's colour. No text goes on top of it. */
 export function TeamBanner({ team }) {

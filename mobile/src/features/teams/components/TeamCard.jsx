@@ -54,9 +54,6 @@ export function TeamCard({ team }) {
 
 function Standing({ team: { viewer, requestCount } }) {
   const { t } = useTranslation();
-  if (viewer.status === 'requested') {
-    return <Badge tone="warning" icon="clock-outline" label={t('joining.pending')} />;
-  }
   return (
     <>
       {viewer.role ? <RoleBadge role={viewer.role} /> : null}
