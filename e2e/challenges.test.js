@@ -57,14 +57,12 @@ test('a countered time, once accepted, is the time of the match', async () => {
   await tap(opponent, 'Send counter');
   await see(opponent, 'Waiting for Thamel Tigers');
 
-  await challenger.reload();
   await see(challenger, 'Patan Rhinos proposed new terms');
   await tap(challenger, 'Accept');
   await see(challenger, 'Scheduled');
   await see(challenger, /, 19:30$/);
   await see(challenger, '5-a-side');
 
-  await opponent.reload();
   await tap(opponent, 'Open match');
   await see(opponent, 'Can you play?');
   const { matches } = await rhinos.captain.get('/home');

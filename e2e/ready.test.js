@@ -35,7 +35,6 @@ test('a futsal team can be marked ready only once five have said yes', async () 
   await seeNo(captain, 'Need 5 available');
   assert.equal(await isReady(), true);
 
-  await fifth.reload();
   await see(fifth, 'Ready');
 });
 

@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { URL_SCHEME } from '#rules/links.js';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Header } from '../components/Header';
+import { Arrivals } from '../features/notices/components/Arrivals';
 import { i18n } from '../i18n/i18n';
 import { colors } from '../theme/tokens';
 import { routes } from './routes';
@@ -64,12 +66,19 @@ function TabScreens() {
 }
 
 export function SignedIn() {
+  const [ready, setReady] = useState(false);
   return (
-    <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle}>
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      documentTitle={documentTitle}
+      onReady={() => setReady(true)}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabScreens} />
         {screensOf(Stack, detailRoutes)}
       </Stack.Navigator>
+      {ready && <Arrivals />}
     </NavigationContainer>
   );
 }

@@ -4,6 +4,7 @@ import { ChallengeDetail } from '../features/challenges/screens/ChallengeDetail'
 import { Challenges } from '../features/challenges/screens/Challenges';
 import { Home } from '../features/home/screens/Home';
 import { MatchDetail } from '../features/matches/screens/MatchDetail';
+import { Inbox } from '../features/notices/screens/Inbox';
 import { EditProfile } from '../features/profile/screens/EditProfile';
 import { Settings } from '../features/profile/screens/Settings';
 import { useRequestCount } from '../features/rosters/queries';
@@ -66,4 +67,5 @@ export const routes = [
     title: 'challenges.one',
   },
   { name: 'MatchDetail', component: MatchDetail, path: 'matches/:matchId', title: 'matches.title' },
+  { name: 'Inbox', component: Inbox, path: 'notifications', title: 'inbox.title' },
 ];

@@ -5,6 +5,7 @@ import { Avatar } from '../../../components/Avatar';
 import { Header } from '../../../components/Header';
 import { Tappable } from '../../../components/Tappable';
 import { getZone } from '../../../utils/clock';
+import { Bell } from '../../notices/components/Bell';
 import { useMe } from '../../profile/queries';
 
 const partOfDay = (hour) => (hour < 12 ? 'morning' : hour < 17 ? 'afternoon' : 'evening');
@@ -18,9 +19,12 @@ export function HomeHeader({ now }) {
       overline={t(`home.greeting.${partOfDay(inZone(now, getZone()).hour())}`)}
       title={me.displayName}
       actions={
-        <Tappable label={t('profile.settings')} onPress={() => navigation.navigate('Settings')}>
-          <Avatar ring name={me.displayName} url={me.avatarUrl} />
-        </Tappable>
+        <>
+          <Bell />
+          <Tappable label={t('profile.settings')} onPress={() => navigation.navigate('Settings')}>
+            <Avatar ring name={me.displayName} url={me.avatarUrl} />
+          </Tappable>
+        </>
       }
     />
   );

@@ -1,0 +1,55 @@
+import { useContext, useEffect, useEffectEvent, useState } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { describeNotice } from '#rules/notices.js';
+import { useSession } from '../../../api/session';
+import { useSocketEvent } from '../../../api/socket';
+import { Notifier } from '../../../services/notifier';
+import { showsSubject, tagOf } from '../subjects';
+import { useOpenNotice } from '../useOpenNotice';
+import { PopUp } from './PopUp';
+
+/**
+ * Announces each new notice: with a pop-up while the app is in front, and through the system
+ * otherwise. Mount it once the navigator is ready, since a press may already be waiting.
+ */
+export function Arrivals() {
+  const { t } = useTranslation();
+  const navigation = useContext(NavigationContainerRefContext);
+  const accountId = useSession().account?.id;
+  const open = useOpenNotice();
+  const [popped, setPopped] = useState(null);
+
+  function announceInApp(notice) {
+    Notifier.dismiss(tagOf(notice));
+    const route = navigation.getCurrentRoute();
+    const inView = route?.name === 'Inbox' || showsSubject(route, notice);
+    if (!notice.quiet && !inView) setPopped(notice);
+    else setPopped((shown) => (shown && tagOf(shown) === tagOf(notice) ? null : shown));
+  }
+
+  useSocketEvent('notice:new', (notice) => {
+    if (focusManager.isFocused()) return announceInApp(notice);
+    const { ground, tournament, team } = notice.params;
+    Notifier.onMessage({
+      tag: tagOf(notice),
+      title: tournament ?? team ?? ground ?? t('terms.appName'),
+      body: describeNotice(t, notice),
+      quiet: notice.quiet,
+      data: { accountId, notice },
+    });
+  });
+
+  // A press can wait behind Sign-in, where someone else may sign in.
+  const onPress = useEffectEvent((data) => data.accountId === accountId && open(data.notice));
+  useEffect(() => Notifier.onPress((data) => onPress(data)), []);
+
+  if (!popped) return null;
+  const close = () => setPopped(null);
+  const openPopped = () => {
+    close();
+    open(popped);
+  };
+  return <PopUp key={popped.id} notice={popped} onOpen={openPopped} onClose={close} />;
+}
