@@ -12,6 +12,7 @@ export const MAX_LENGTH = {
   note: 200,
   location: 200,
   description: 500,
+  message: 2000,
   contact: 254,
   /** What may be pasted where a username is expected: a whole invitation. */
   pasted: 1000,

@@ -29,3 +29,17 @@ export function describeNotice(t, { type, params }) {
     replace: { ...params, actor, player, cause },
   });
 }
+
+// Settings has one switch for each group. The first pattern that a notice's type fits decides.
+const GROUP_PATTERNS = {
+  teams: /^(join|member|role|team|tournament)_/,
+  challenges: /^challenge_/,
+  bookings: /^booking_/,
+  matches: /./,
+};
+
+/** The switches mute pop-ups and e-mail, never the inbox. `email` covers SMS as well. */
+export const NOTICE_SWITCHES = ['matches', 'challenges', 'teams', 'bookings', 'chat', 'email'];
+
+export const groupOf = (type) =>
+  Object.keys(GROUP_PATTERNS).find((group) => GROUP_PATTERNS[group].test(type));

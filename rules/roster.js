@@ -80,3 +80,9 @@ export function whyNotLeave({ members, userId }) {
   if (!role) return problem('not_on_roster');
   return role === 'captain' && members.length > 1 ? problem('pass_captaincy_first') : null;
 }
+
+/** Who captains a team whose captain's account is deleted. `members` is longest-serving first. */
+export function heirOf(members) {
+  const others = members.filter((member) => member.role !== 'captain');
+  return others.find((member) => member.role === 'vice_captain') ?? others[0] ?? null;
+}

@@ -1,4 +1,4 @@
-import { array, number, string } from 'yup';
+import { array, boolean, number, string } from 'yup';
 import { USERNAME_LENGTH } from '../limits.js';
 import { problem } from '../problems.js';
 import { charCount, withAsciiDigits, withoutInvisibles } from '../text.js';
@@ -84,6 +84,9 @@ export function whole(min, max, message = problem('not_in_range', { min, max }))
 export const MAX_INTEGER = 2 ** 31 - 1;
 export const cityId = () => whole(1, MAX_INTEGER, problem('unknown_city'));
 
+export const onOff = () => boolean().strict().typeError(INVALID).nonNullable(REQUIRED);
+
+/** On or off, as a query string has it. */
 export const flag = () => choice(['true', 'false']);
 
 export function isInstant(value) {

@@ -1,4 +1,4 @@
-import { boolean, number, object } from 'yup';
+import { number, object } from 'yup';
 import { MAX_LENGTH } from '../limits.js';
 import { problem } from '../problems.js';
 import { SLOT_MINUTES } from '../slots.js';
@@ -15,6 +15,7 @@ import {
   flag,
   id,
   instant,
+  onOff,
   text,
   time,
   whole,
@@ -70,7 +71,7 @@ export const groundSchema = object({
 });
 
 export const groundChangesSchema = groundSchema.partial().shape({
-  active: boolean().strict().typeError(problem('invalid')).nonNullable(REQUIRED),
+  active: onOff(),
 });
 
 /** With `date` alone, grounds with any free slot that day. With `time` too, free at that time. */

@@ -1,5 +1,6 @@
 import { object } from 'yup';
 import { MAX_LENGTH, MAX_SCORE } from '../limits.js';
+import { RATING_LEVELS } from '../ratings.js';
 import { ANSWERS } from '../ready.js';
 import { REQUIRED, choice, id, text, whole } from './fields.js';
 
@@ -17,3 +18,5 @@ export const resultSchema = object({
 });
 
 export const cancelMatchSchema = object({ reason: text(MAX_LENGTH.note).required(REQUIRED) });
+
+export const ratingSchema = sideSchema.shape({ level: choice(RATING_LEVELS).required(REQUIRED) });

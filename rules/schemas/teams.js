@@ -4,7 +4,7 @@ import { problem } from '../problems.js';
 import { TEAM_ROLES } from '../roster.js';
 import { SKILLS, SPORTS } from '../sports.js';
 import { REQUIRED, choice, cityId, flag, ids, text, username } from './fields.js';
-import { pageQuery } from './lists.js';
+import { discoverQuery } from './search.js';
 
 export const teamSchema = object({
   name: text(MAX_LENGTH.name).required(REQUIRED),
@@ -17,7 +17,7 @@ export const teamSchema = object({
 
 export const teamChangesSchema = teamSchema.partial();
 
-export const teamListQuery = pageQuery.shape({ mine: flag() });
+export const teamListQuery = discoverQuery.shape({ mine: flag() });
 
 export const lookUpSchema = object({ username: text(MAX_LENGTH.pasted).required(REQUIRED) });
 

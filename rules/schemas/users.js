@@ -1,8 +1,9 @@
 import { object } from 'yup';
 import { MAX_LENGTH } from '../limits.js';
+import { NOTICE_SWITCHES } from '../notices.js';
 import { problem } from '../problems.js';
 import { SKILLS, SPORTS } from '../sports.js';
-import { REQUIRED, choice, choices, cityId, id, text, username } from './fields.js';
+import { REQUIRED, choice, choices, cityId, id, onOff, text, username } from './fields.js';
 
 export const USER_ROLES = ['player', 'owner'];
 
@@ -19,3 +20,7 @@ export const usernameSchema = object({ username: username().required(REQUIRED) }
 
 /** `ownerId` is the user or team being edited, and `sport` shapes the alternatives. */
 export const usernameQuery = object({ ownerId: id(), sport: choice(SPORTS) });
+
+export const switchesSchema = object(
+  Object.fromEntries(NOTICE_SWITCHES.map((name) => [name, onOff()])),
+);

@@ -3,6 +3,8 @@ import { MAX_BODY_BYTES, UPLOAD_TIMEOUT } from '#rules/limits.js';
 import { createIdentify } from './features/auth/sessions.js';
 import { authRoutes } from './features/auth/routes.js';
 import { challengeRoutes } from './features/challenges/routes.js';
+import { chatRoutes } from './features/chat/routes.js';
+import { deletionRoutes } from './features/deletion/routes.js';
 import { attachSockets } from './features/delivery/sockets.js';
 import { bookingRoutes } from './features/grounds/booking-routes.js';
 import { groundRoutes } from './features/grounds/routes.js';
@@ -12,7 +14,9 @@ import { matchRoutes } from './features/matches/routes.js';
 import { noticeRoutes } from './features/notices/routes.js';
 import { placeRoutes } from './features/places/routes.js';
 import { rosterRoutes } from './features/rosters/routes.js';
+import { searchRoutes } from './features/search/routes.js';
 import { statusRoutes } from './features/status/routes.js';
+import { ratingRoutes } from './features/teams/ratings.js';
 import { teamRoutes } from './features/teams/routes.js';
 import { tournamentRoutes } from './features/tournaments/routes.js';
 import { userRoutes } from './features/users/routes.js';
@@ -33,11 +37,15 @@ const FEATURES = [
   groundRoutes,
   bookingRoutes,
   matchRoutes,
+  chatRoutes,
   challengeRoutes,
   teamRoutes,
+  ratingRoutes,
   rosterRoutes,
   tournamentRoutes,
   homeRoutes,
+  searchRoutes,
+  deletionRoutes,
 ];
 
 /** Builds the API, the sockets and the web app on one Fastify instance, without listening. */

@@ -118,3 +118,33 @@ for (const [SMS_NOTICES, count] of [
     );
   });
 }
+
+for (const name of ['matches', 'email']) {
+  test(`the ${name} switch stops the mail, and not the inbox`, async (t) => {
+    const { app, gateway, captain, say, passTime } = await scene(t, startMailServer);
+    await captain.patch('/me/notifications', { [name]: false, chat: false });
+    assert.deepEqual((await captain.patch('/me/notifications', { chat: true })).muted, [name]);
+    const live = await connect(app.url, captain.token);
+    await say('no');
+    assert.equal((await live.next({ type: 'ready_cleared' })).muted, name === 'matches');
+    app.app.io.disconnectSockets(true);
+    await passTime();
+    assert.deepEqual(
+      [gateway.received, (await app.notices(captain, 'ready_cleared')).length],
+      [[], 1],
+    );
+  });
+}
+
+test('a booking that its owner cancels is mailed to the booker', async (t) => {
+  const { app, gateway, captain, passTime } = await scene(t, startMailServer);
+  const ground = await app.ground();
+  const { id } = await app.book(captain, ground, app.at(1, '18:00'));
+  await ground.owner.post(`/bookings/${id}/cancel`, { reason: 'Flooded' });
+  await passTime();
+  assert.deepEqual(
+    gateway.received.map(({ to }) => to),
+    [[captain.contact]],
+  );
+  assert.ok(gateway.received[0].raw.includes(`/app/bookings/${id}`));
+});

@@ -139,5 +139,11 @@ export const problems = {
   match_not_started: 'The score can be entered after kick-off',
   match_cancelled: 'This match has been cancelled',
   match_completed: 'This match has been completed',
+  match_not_completed: 'You can rate the opponent once the score is in',
+  already_rated: 'Your team has already rated this match',
+  rating_closed: 'A match can be rated for {{days}} days only',
+  chat_read_only:
+    'These teams have no open challenge or recent match. Send a challenge to write again.',
+  bad_city_order: 'Give up to {{max}} city ids between commas',
   score_final: 'A score can be corrected for {{days}} days only',
 };

@@ -12,5 +12,6 @@ export const terms = {
   skill: { beginner: 'Beginner', intermediate: 'Intermediate', advanced: 'Advanced' },
   userRole: { player: 'Player', owner: 'Ground owner' },
   teamRole: { captain: 'Captain', vice_captain: 'Vice-captain', player: 'Player' },
+  rating: { easy: 'Easy', normal: 'Normal', hard: 'Hard' },
   answer: { yes: 'Yes', maybe: 'Maybe', no: 'No', none: 'No reply' },
 };

@@ -3,6 +3,9 @@ import { SetupError } from '../config.js';
 import { postgres } from './postgres.js';
 import { sqlite } from './sqlite.js';
 
+/** Rows for one insert: SQLite takes at most 500 as Knex writes them. */
+export const INSERT_BATCH = 400;
+
 /** All that differs between the two engines, for a database or one of its transactions. */
 export const engineOf = (db) => (db.client.dialect === 'postgresql' ? postgres : sqlite);
 

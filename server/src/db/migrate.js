@@ -7,6 +7,7 @@ import * as notices from './migrations/004-notices.js';
 import * as images from './migrations/005-images.js';
 import * as reminders from './migrations/006-reminders.js';
 import * as grounds from './migrations/007-grounds.js';
+import * as chatAndRatings from './migrations/008-chat-and-ratings.js';
 
 // A released migration never changes. Add the next one at the end.
 const MIGRATIONS = {
@@ -17,6 +18,7 @@ const MIGRATIONS = {
   '005-images': images,
   '006-reminders': reminders,
   '007-grounds': grounds,
+  '008-chat-and-ratings': chatAndRatings,
 };
 
 const migrationSource = {

@@ -10,7 +10,7 @@ const VALID = {
   number: Number.isSafeInteger,
 };
 
-function readCursor(cursor, kinds) {
+export function readCursor(cursor, kinds) {
   let values;
   try {
     values = JSON.parse(Buffer.from(cursor, 'base64url').toString());

@@ -1,9 +1,10 @@
+import { refuse } from '../services/refusal.js';
 import { engineOf } from './database.js';
 
 const ATTEMPTS = 3;
 
 // Everyone locks in this order, so two actions can wait for each other only in one direction.
-const LOCK_ORDER = ['name', 'users', 'teams', 'grounds', 'conversations'];
+const LOCK_ORDER = ['name', 'users', 'teams', 'grounds'];
 
 /** What an action works with: one transaction, who is acting, and the time. */
 class Work {
@@ -29,10 +30,19 @@ class Work {
       if (rank < this.#lockRank) throw new Error(`Locked ${kind} out of order`);
       this.#lockRank = rank;
       if (kind === 'name') await engine.lockName(this.db, wanted.name);
+      else if (kind === 'users') await this.#lockAccounts(engine, wanted.users);
       else await engine.lockRows(this.db, kind, wanted[kind]);
     }
     // The wait may have crossed a deadline.
     this.now = this.#clock.now();
+  }
+
+  // A user is locked by their account, which is there before the profile. A request that waited
+  // behind the account's deletion goes no further.
+  async #lockAccounts(engine, ids) {
+    await engine.lockRows(this.db, 'accounts', ids);
+    if (await this.db('accounts').whereIn('id', ids).whereNull('contact').first('id'))
+      refuse('signed_out');
   }
 
   /** Raises an event once the transaction has committed, and not at all if it fails. */

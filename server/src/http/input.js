@@ -3,7 +3,8 @@ import { isId } from '#rules/schemas/fields.js';
 import { parse } from '#rules/schemas/parse.js';
 import { Refusal, refuse } from '../services/refusal.js';
 
-function validate(schema, input) {
+/** Gives `{ value }`, cleaned, or `{ error }` with each bad field's problem. */
+export function validate(schema, input) {
   if (typeof input !== 'object' || Array.isArray(input)) {
     return { error: new Refusal(problem('bad_request')) };
   }

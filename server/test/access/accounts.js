@@ -36,6 +36,12 @@ export const accountRoutes = {
   'GET /usernames/:username': [SIGNED_IN, () => ['/usernames/anything']],
   ...mine('GET', '/me/requests'),
   ...mine('GET', '/home'),
+  'PATCH /me/notifications': [WITH_PROFILE, () => ['/me/notifications', { chat: false }]],
+  ...mine('GET', '/me/deletion'),
+  'DELETE /me': [SIGNED_IN, () => ['/me']],
+  ...mine('GET', '/players'),
+  'GET /players/:id': [WITH_PROFILE, (s) => [`/players/${s.teammate.id}`]],
+  ...mine('GET', '/search'),
 
   ...mine('GET', '/notifications'),
   ...mine('POST', '/notifications/read'),

@@ -24,6 +24,18 @@ async function step(s, name, body, [from, to] = [s.rivals, s.team]) {
   return [`/challenges/${id}/${name}`, { version, ...body }];
 }
 
+async function chatAt(s, path = '') {
+  await s.app.challenge(s.team, s.rivals);
+  const { items } = await s.team.captain.get('/conversations');
+  return `/conversations/${items.find(({ kind }) => kind === 'challenge').id}${path}`;
+}
+
+async function rating(s) {
+  const match = await s.match({ played: true });
+  await s.team.captain.post(`${match}/result`, { homeScore: 2, awayScore: 1 });
+  return [`${match}/rating`, { level: 'hard', teamId: s.team.id }];
+}
+
 export const teamRoutes = {
   'GET /teams': [WITH_PROFILE, () => ['/teams']],
   'POST /teams': [WITH_PROFILE, async (s) => ['/teams', await s.app.teamFields()]],
@@ -66,6 +78,15 @@ export const teamRoutes = {
   'POST /challenges/:id/counter': [LEADERS, (s) => step(s, 'counter', { locationText: 'Ours' })],
   'POST /challenges/:id/cancel': [LEADERS, (s) => step(s, 'cancel', {}, [s.team, s.rivals])],
 
+  'GET /conversations': [WITH_PROFILE, () => ['/conversations']],
+  'GET /conversations/:id': [BOTH_LEADERS, async (s) => [await chatAt(s)]],
+  'GET /conversations/:id/messages': [BOTH_LEADERS, async (s) => [await chatAt(s, '/messages')]],
+  'POST /conversations/:id/read': [
+    BOTH_LEADERS,
+    async (s) => [await chatAt(s, '/read'), { seq: 0 }],
+  ],
+
+  'POST /matches/:id/rating': [LEADERS, rating],
   'GET /matches/:id': [WITH_PROFILE, async (s) => [await s.match()]],
   'PUT /matches/:id/availability': [
     SQUADS,

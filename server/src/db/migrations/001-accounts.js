@@ -30,6 +30,7 @@ export async function up(db) {
     table.uuid('id').primary().references('accounts.id');
     table.specificType('username', keyType).unique();
     table.text('displayName');
+    table.specificType('nameKey', keyType);
     table.text('avatarUrl');
     table.enu('role', ['player', 'owner']).notNullable();
     table.integer('provinceId').references('places.id');
@@ -39,6 +40,10 @@ export async function up(db) {
     table.text('skill');
     table.datetime('createdAt').notNullable();
     table.datetime('deletedAt');
+    // The notification switches that are off, between commas.
+    table.text('muted').notNullable().defaultTo('');
+    for (const place of ['provinceId', 'districtId', 'cityId'])
+      table.index([place, 'nameKey', 'id']);
   });
 
   await db.schema.createTable('sessions', (table) => {

@@ -8,6 +8,7 @@ export async function up(db) {
     table.specificType('username', keyType).notNullable().unique();
     table.text('name').notNullable();
     table.specificType('nameKey', keyType).notNullable().index();
+    table.text('searchKey').notNullable();
     table.text('sport').notNullable();
     table.text('skill').notNullable();
     table.text('description').notNullable();
@@ -21,6 +22,8 @@ export async function up(db) {
     table.uuid('createdBy').notNullable().references('users.id');
     table.datetime('createdAt').notNullable();
     table.datetime('archivedAt');
+    for (const place of ['provinceId', 'districtId', 'cityId'])
+      table.index([place, 'nameKey', 'id']);
   });
 
   // The one namespace of users and teams. A team has a row for each name that it has had.

@@ -49,6 +49,8 @@ export async function up(db) {
     table.uuid('cancelledBy').references('users.id').index();
     table.text('cancelReason');
     table.datetime('createdAt').notNullable();
+    table.index(['startAt', 'id']);
+    table.index(['groundId']);
     table.index(['homeTeamId', 'status', 'startAt']);
     table.index(['awayTeamId', 'status', 'startAt']);
   });

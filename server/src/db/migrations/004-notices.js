@@ -2,7 +2,7 @@ export async function up(db) {
   // Ids only. Names are looked up when a notice is read, so a deletion leaves none behind.
   await db.schema.createTable('notices', (table) => {
     table.bigIncrements('seq');
-    table.uuid('id').notNullable().unique();
+    table.uuid('id').notNullable();
     table.uuid('userId').notNullable().references('users.id');
     table.text('type').notNullable();
     table.uuid('actorId');
@@ -15,8 +15,10 @@ export async function up(db) {
     table.text('topic');
     table.datetime('createdAt').notNullable();
     table.datetime('readAt');
-    table.index(['userId', 'seq']);
-    table.index(['userId', 'readAt']);
-    table.index(['topic', 'userId']);
+    // A match tells two whole squads at once, and each index costs a page per person.
+    table.index(['userId', 'seq', 'readAt']);
   });
+  await db.raw(
+    'create index notices_by_topic on notices (topic, "userId") where topic is not null',
+  );
 }

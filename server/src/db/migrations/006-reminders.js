@@ -19,7 +19,7 @@ export async function up(db) {
 
   // Urgent notices that wait to go by e-mail or SMS.
   await db.schema.createTable('outbox', (table) => {
-    table.uuid('noticeId').primary().references('notices.id').onDelete('cascade');
+    table.bigInteger('noticeSeq').primary().references('notices.seq').onDelete('cascade');
     table.integer('attempts').notNullable();
     table.datetime('dueAt').notNullable().index();
   });

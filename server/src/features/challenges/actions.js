@@ -11,6 +11,7 @@ import {
 import { problem } from '#rules/problems.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
 import { everyoneIn, lockTeams, readTeam, requireLeader } from '../access/members.js';
+import { openConversation } from '../chat/actions.js';
 import { findGround } from '../grounds/ground.js';
 import { scheduleMatch } from '../matches/lifecycle.js';
 import { notify } from '../notices/notify.js';
@@ -76,6 +77,7 @@ export async function sendChallenge(work, { fromTeamId, toTeamId, ...terms }) {
     updatedAt: work.now,
   };
   await db('challenges').insert(challenge);
+  await openConversation(work, [fromTeamId, toTeamId]);
   await tell(work, challenge, to, 'challenge_received');
   work.changed(everyoneIn([from, to]), 'challenge', challenge.id);
   return challenge.id;

@@ -1,5 +1,5 @@
 import { bookingPath, matchPath, webLink } from '#rules/links.js';
-import { describeNotice } from '#rules/notices.js';
+import { describeNotice, groupOf } from '#rules/notices.js';
 import { isReady } from '#rules/ready.js';
 import { needsReminder } from '#rules/reminders.js';
 import { MINUTE, plus } from '#rules/time.js';
@@ -25,6 +25,8 @@ async function stillHolds({ db, clock }, notice) {
 }
 
 async function recipientOf({ db, config, senders }, notice) {
+  if (['email', groupOf(notice.type)].some((name) => notice.switchedOff.includes(name)))
+    return null;
   const { contact, channel } = await db('accounts').where({ id: notice.userId }).first();
   const isOpen = channel === 'email' || config.smsNotices;
   return contact && isOpen && senders[channel] ? { contact, channel } : null;
@@ -38,8 +40,8 @@ function messageFor({ t, config }, notice) {
 }
 
 /** Tries one notice. True if it is finished with, whether sent or not. */
-async function attempt(context, io, { noticeId, attempts }) {
-  const [notice] = await findNotices(context.db, [noticeId]);
+async function attempt(context, io, { noticeSeq, attempts }) {
+  const [notice] = await findNotices(context.db, [noticeSeq]);
   const to = notice && (await recipientOf(context, notice));
   if (!to || !(await stillHolds(context, notice))) return true;
 
@@ -58,13 +60,13 @@ async function attempt(context, io, { noticeId, attempts }) {
 
 async function claimAndSend(context, io, entry) {
   const { db, clock } = context;
-  const { noticeId, attempts } = entry;
+  const { noticeSeq, attempts } = entry;
   // Booking the retry first is the claim: another server's update then matches no row, and a
   // crash in mid-send is retried like any other failure.
   const retry = { attempts: attempts + 1, dueAt: plus(clock.now(), MINUTE * 2 ** attempts) };
-  if ((await db('outbox').where({ noticeId, attempts }).update(retry)) === 0) return;
+  if ((await db('outbox').where({ noticeSeq, attempts }).update(retry)) === 0) return;
   const finished = (await attempt(context, io, entry)) || retry.attempts >= MAX_ATTEMPTS;
-  if (finished) await db('outbox').where({ noticeId }).delete();
+  if (finished) await db('outbox').where({ noticeSeq }).delete();
 }
 
 /** The job that sends urgent notices by e-mail or SMS to people whose app is closed. */

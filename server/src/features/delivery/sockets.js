@@ -1,19 +1,18 @@
 import { Server } from 'socket.io';
 import { MAX_BODY_BYTES } from '#rules/limits.js';
+import { groupOf } from '#rules/notices.js';
 import { problem } from '#rules/problems.js';
-import { isId } from '#rules/schemas/fields.js';
 import { describeError } from '../../http/errors.js';
 import { Refusal } from '../../services/refusal.js';
 import { findNotices } from '../notices/queries.js';
 import { noticeShape } from '../notices/shapes.js';
+import { answerCalls, groundRoom } from './socket-calls.js';
 
 const LONGEST_TIMER = 2 ** 31 - 1;
 
 // Rooms hold one user or one session and never a team: who may hear is looked up for each event.
 export const userRoom = (userId) => `user ${userId}`;
 const sessionRoom = (sessionId) => `session ${sessionId}`;
-
-const groundRoom = (groundId) => `ground ${groundId}`;
 
 const publicPart = (notice) =>
   Object.fromEntries(Object.keys(noticeShape.properties).map((name) => [name, notice[name]]));
@@ -45,18 +44,6 @@ function admitSignedIn(io, context, identify) {
   });
 }
 
-/** Anyone signed in may see which slots are free, so anyone may watch: one ground at a time. */
-function letWatchGround(socket) {
-  let watched;
-  socket.on('ground:watch', (payload, acknowledge) => {
-    if (watched) socket.leave(watched);
-    const groundId = payload?.groundId;
-    watched = typeof groundId === 'string' && isId(groundId) && groundRoom(groundId);
-    if (watched) socket.join(watched);
-    if (typeof acknowledge === 'function') acknowledge({ ok: true });
-  });
-}
-
 /** Passes what committed transactions raised on to the users' open apps. */
 export function attachSockets(app, context, identify) {
   const { db, events, log } = context;
@@ -69,23 +56,27 @@ export function attachSockets(app, context, identify) {
   // The phones reconnect by themselves after a closed transport, but not after a disconnect.
   app.addHook('preClose', async () => void io.engine.close());
   admitSignedIn(io, context, identify);
+  answerCalls(io, context);
 
   events.on('changed', ({ userIds, kind, id }) => {
     // With no room named, Socket.IO would send to everyone.
     if (userIds.length > 0) io.to(userIds.map(userRoom)).emit('changed', { kind, id });
   });
 
-  io.on('connection', letWatchGround);
+  events.on('message', ({ userIds, message }) =>
+    io.to(userIds.map(userRoom)).emit('message:new', message),
+  );
   events.on('groundChanged', (id) => io.to(groundRoom(id)).emit('changed', { kind: 'ground', id }));
 
   events.on('sessionEnded', (id) => io.in(sessionRoom(id)).disconnectSockets(true));
 
   events.on('notices', async (rows) => {
     try {
-      const ids = rows.map((row) => row.id);
-      for (const notice of await findNotices(db, ids)) {
+      const seqs = rows.map((row) => row.seq);
+      for (const notice of await findNotices(db, seqs)) {
         const { quiet } = rows.find((row) => row.id === notice.id);
-        io.to(userRoom(notice.userId)).emit('notice:new', { ...publicPart(notice), quiet });
+        const muted = notice.switchedOff.includes(groupOf(notice.type));
+        io.to(userRoom(notice.userId)).emit('notice:new', { ...publicPart(notice), quiet, muted });
       }
     } catch (error) {
       // They are safe in the inbox, where the app finds them when it next looks.

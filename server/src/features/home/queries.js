@@ -1,10 +1,12 @@
 import { CORRECTION_WINDOW, MAX_PAGE_SIZE } from '#rules/limits.js';
+import { RATING_WINDOW } from '#rules/ratings.js';
 import { LEADER_ROLES, isLeader } from '#rules/roster.js';
 import { MINIMUM_PLAYERS } from '#rules/sports.js';
 import { minus, toWallClock } from '#rules/time.js';
 import { prepared } from '../../db/prepared.js';
 import { teamIdsOfUser } from '../access/members.js';
 import { listOpenChallenges } from '../challenges/queries.js';
+import { countUnreadConversations } from '../chat/queries.js';
 import { nextBookings } from '../grounds/booking-queries.js';
 import { fixtures, toFixture } from '../matches/fixtures.js';
 import { wasCleared } from '../matches/history.js';
@@ -51,6 +53,24 @@ function toMyMatch(row) {
   };
 }
 
+const unrated = prepared((db, { userId, since }) =>
+  fixtures(db)
+    .where((either) => {
+      for (const column of ['homeTeamId', 'awayTeamId']) {
+        const rated = db('ratings').where({
+          matchId: db.ref('matches.id'),
+          raterTeamId: db.ref(column),
+        });
+        const led = teamIdsOfUser(db, userId).whereIn('role', LEADER_ROLES);
+        either.orWhere((side) => side.whereIn(column, led).whereNotExists(rated));
+      }
+    })
+    .where('matches.status', 'completed')
+    .where('completedAt', '>=', since)
+    .orderBy('completedAt')
+    .limit(MAX_PAGE_SIZE),
+);
+
 const teamCounts = prepared((db, { userId }) => {
   const led = teamIdsOfUser(db, userId).whereIn('role', LEADER_ROLES);
   const requests = db('memberships').where({ status: 'requested' }).whereIn('teamId', led);
@@ -67,9 +87,13 @@ export async function homeOf(db, userId, now, zone) {
     awaitingResult: matches.filter(
       (match) => match.startAt <= now && match.viewer.ledTeamIds.length > 0,
     ),
+    awaitingRating: (await unrated(db, { userId, since: minus(now, RATING_WINDOW) })).map(
+      toFixture,
+    ),
     challenges: await listOpenChallenges(db, userId, now),
     bookings: await nextBookings(db, userId, now),
     tournaments: await featuredTournaments(db, userId, toWallClock(now, zone).date),
+    unreadChatCount: await countUnreadConversations(db, userId),
     unreadCount: await countUnread(db, userId),
     ...(await teamCounts(db, { userId }))[0],
   };

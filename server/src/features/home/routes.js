@@ -29,9 +29,11 @@ const myMatchShape = extend(fixtureShape, {
 const homeShape = shape({
   matches: arrayOf(myMatchShape),
   awaitingResult: arrayOf(fixtureShape),
+  awaitingRating: arrayOf(fixtureShape),
   challenges: arrayOf(challengeShape),
   bookings: arrayOf(bookingShape),
   tournaments: arrayOf(tournamentCardShape),
+  unreadChatCount: integer,
   unreadCount: integer,
   requestCount: integer,
   teamCount: integer,

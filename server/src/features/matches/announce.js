@@ -1,13 +1,14 @@
 import { everyoneIn } from '../access/members.js';
-import { notify } from '../notices/notify.js';
+import { notifyEach } from '../notices/notify.js';
 import { aboutMatch } from './lock.js';
 
 export const leadersOf = (team) => team.leaderIds;
 
 /** Tells `audience(team)` of each side about a match, and refreshes both squads' screens. */
 export async function announce(work, match, teams, type, audience = (team) => team.memberIds) {
-  for (const team of teams) {
-    await notify(work, audience(team), { type, ...aboutMatch(match, team.id) });
-  }
+  await notifyEach(
+    work,
+    teams.map((team) => [audience(team), { type, ...aboutMatch(match, team.id) }]),
+  );
   work.changed(everyoneIn(teams), 'match', match.id);
 }

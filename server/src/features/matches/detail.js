@@ -66,6 +66,8 @@ async function bookingOf(db, match) {
   return { booked: Boolean(booking), bookedGroundName: booking?.name ?? null };
 }
 
+const ratingsOf = prepared((db, { id }) => db('ratings').where({ matchId: id }));
+
 /** A member of both teams is in both squads until their answer picks one. */
 const isInSquad = (row, match) =>
   row.sideId ? row.sideId === row.teamId : row.joinedAt < match.startAt;
@@ -91,5 +93,17 @@ export async function matchDetail(db, id, userId) {
   );
   const clashes = await clashesOf(db, match, userId);
   const booking = await bookingOf(db, match);
-  return { ...match, ...booking, availability, history, clashes, viewer: { teamIds, ledTeamIds } };
+  // What the opponent thought of us is seen only in the mean.
+  const ratings = (await ratingsOf(db, { id })).filter((each) =>
+    teamIds.includes(each.raterTeamId),
+  );
+  return {
+    ...match,
+    ...booking,
+    ratings,
+    availability,
+    history,
+    clashes,
+    viewer: { teamIds, ledTeamIds },
+  };
 }

@@ -62,6 +62,7 @@ export const matchShape = extend(fixtureShape, {
   scoredByName: maybeString,
   cancelReason: maybeString,
   availability: arrayOf(availabilityShape),
+  ratings: arrayOf(shape({ raterTeamId: string, level: string })),
   history: arrayOf(eventShape),
   clashes: arrayOf(fixtureShape),
   viewer: shape({ teamIds: arrayOf(string), ledTeamIds: arrayOf(string) }),

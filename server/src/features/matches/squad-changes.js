@@ -1,6 +1,5 @@
-import { isUpcoming, opponentOf } from '#rules/matches.js';
-import { readTeam } from '../access/members.js';
-import { notify } from '../notices/notify.js';
+import { isUpcoming, teamIdsOf } from '#rules/matches.js';
+import { notifyEach } from '../notices/notify.js';
 import { aboutMatch } from './lock.js';
 import { recount } from './ready.js';
 
@@ -15,30 +14,56 @@ export const matchesOf = (db, teamId) =>
 export const upcomingMatchesOf = ({ db, now }, teamId) =>
   matchesOf(db, teamId).where({ status: 'scheduled' }).where('startAt', '>', now).orderBy('id');
 
-async function refreshSquads(work, match, team) {
-  const opponent = await readTeam(work.db, opponentOf(match, team.id));
-  work.changed([...team.memberIds, ...opponent.memberIds], 'match', match.id);
+const idsOf = (matches) => matches.map(({ id }) => id);
+
+async function refreshSquads(work, matches) {
+  const members = await work
+    .db('memberships')
+    .whereIn('teamId', [...new Set(matches.flatMap(teamIdsOf))])
+    .where({ status: 'active' })
+    .select('teamId', 'userId');
+  for (const match of matches) {
+    const squads = members.filter(({ teamId }) => teamIdsOf(match).includes(teamId));
+    work.changed(
+      squads.map(({ userId }) => userId),
+      'match',
+      match.id,
+    );
+  }
 }
 
 /** Newcomers are asked about each upcoming match straight away. */
 export async function addToSquads(work, team, userIds) {
-  for (const match of await upcomingMatchesOf(work, team.id)) {
-    const answered = await work.db('availability').where({ matchId: match.id }).pluck('userId');
-    const unasked = userIds.filter((userId) => !answered.includes(userId));
-    await notify(work, unasked, { type: 'match_scheduled', ...aboutMatch(match, team.id) });
-    await refreshSquads(work, match, team);
-  }
+  const matches = await upcomingMatchesOf(work, team.id);
+  const answers = await work
+    .db('availability')
+    .whereIn('matchId', idsOf(matches))
+    .whereIn('userId', userIds);
+  const hasAnswered = (match, userId) =>
+    answers.some((answer) => answer.matchId === match.id && answer.userId === userId);
+  await notifyEach(
+    work,
+    matches.map((match) => [
+      userIds.filter((userId) => !hasAnswered(match, userId)),
+      { type: 'match_scheduled', ...aboutMatch(match, team.id) },
+    ]),
+  );
+  await refreshSquads(work, matches);
 }
 
 /** Erases someone's future answers for this team, and recounts wherever they had said yes. */
 export async function dropFromSquads(work, team, playerId, cause) {
   const future = await matchesOf(work.db, team.id).where('startAt', '>', work.now).orderBy('id');
-  for (const match of future) {
-    const theirs = { matchId: match.id, userId: playerId, teamId: team.id };
-    const erased = await work.db('availability').where(theirs).first('state');
-    await work.db('availability').where(theirs).delete();
-    if (!isUpcoming(match, work.now)) continue;
-    if (erased?.state === 'yes') await recount(work, match, team, { playerId, cause });
-    await refreshSquads(work, match, team);
+  const theirs = () =>
+    work
+      .db('availability')
+      .where({ userId: playerId, teamId: team.id })
+      .whereIn('matchId', idsOf(future));
+  const saidYesTo = await theirs().where({ state: 'yes' }).pluck('matchId');
+  await theirs().delete();
+  const upcoming = future.filter((match) => isUpcoming(match, work.now));
+  for (const match of upcoming) {
+    if (saidYesTo.includes(match.id)) await recount(work, match, team, { playerId, cause });
   }
+  await refreshSquads(work, upcoming);
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { QUIET_FOR, URGENT_NOTICES } from '#rules/notices.js';
 import { minus } from '#rules/time.js';
+import { INSERT_BATCH } from '../../db/database.js';
 
 /** The notices that this transaction has stored so far. */
 export const noticesOf = (work) =>
@@ -14,6 +15,55 @@ async function supersede({ db, now }, topic, userIds) {
   return justTold;
 }
 
+async function rowsFor(work, userIds, { details = {}, toActor = false, ...notice }, before) {
+  const skipped = before
+    .filter(({ matchId }) => matchId && matchId === notice.matchId)
+    .map(({ userId }) => userId);
+  if (!toActor) skipped.push(work.userId);
+  const recipients = [...new Set(userIds)].filter((userId) => !skipped.includes(userId));
+  if (recipients.length === 0) return [];
+  const justTold = notice.topic ? await supersede(work, notice.topic, recipients) : [];
+  const shared = {
+    ...notice,
+    actorId: work.userId,
+    details: JSON.stringify(details),
+    createdAt: work.now,
+  };
+  return recipients.map((userId) => ({
+    ...shared,
+    id: randomUUID(),
+    userId,
+    quiet: justTold.includes(userId),
+  }));
+}
+
+async function store(work, rows) {
+  const { db, now } = work;
+  const stored = await db('notices')
+    .insert(rows.map(({ quiet, ...row }) => row))
+    .returning(['seq', 'id']);
+  const seqOf = new Map(stored.map(({ id, seq }) => [id, seq]));
+  for (const row of rows) row.seq = seqOf.get(row.id);
+  const urgent = rows.filter(({ type }) => URGENT_NOTICES.includes(type));
+  if (urgent.length > 0) {
+    await db('outbox').insert(
+      urgent.map(({ seq }) => ({ noticeSeq: seq, attempts: 0, dueAt: now })),
+    );
+  }
+  work.emit('notices', rows);
+}
+
+/** As `notify`, for a list of `[userIds, notice]`, stored together. */
+export async function notifyEach(work, list) {
+  const rows = [];
+  for (const [userIds, notice] of list) {
+    rows.push(...(await rowsFor(work, userIds, notice, [...noticesOf(work), ...rows])));
+  }
+  for (let start = 0; start < rows.length; start += INSERT_BATCH) {
+    await store(work, rows.slice(start, start + INSERT_BATCH));
+  }
+}
+
 /**
  * Stores a notice in each user's inbox, in the transaction that caused it.
  *
@@ -22,33 +72,7 @@ async function supersede({ db, now }, topic, userIds) {
  * It replaces an earlier notice of the same `topic`. Whoever acted is left out, unless `toActor`.
  * One action tells a person about a match once, so send what matters most first.
  */
-export async function notify(work, userIds, { details = {}, toActor = false, ...notice }) {
-  const { db, now } = work;
-  const skipped = noticesOf(work)
-    .filter(({ matchId }) => matchId && matchId === notice.matchId)
-    .map(({ userId }) => userId);
-  if (!toActor) skipped.push(work.userId);
-  const recipients = [...new Set(userIds)].filter((userId) => !skipped.includes(userId));
-  if (recipients.length === 0) return;
-
-  const justTold = notice.topic ? await supersede(work, notice.topic, recipients) : [];
-  const rows = recipients.map((userId) => ({
-    ...notice,
-    id: randomUUID(),
-    userId,
-    actorId: work.userId,
-    details: JSON.stringify(details),
-    createdAt: now,
-  }));
-  await db('notices').insert(rows);
-  if (URGENT_NOTICES.includes(notice.type)) {
-    await db('outbox').insert(rows.map(({ id }) => ({ noticeId: id, attempts: 0, dueAt: now })));
-  }
-  work.emit(
-    'notices',
-    rows.map((row) => ({ ...row, quiet: justTold.includes(row.userId) })),
-  );
-}
+export const notify = (work, userIds, notice) => notifyEach(work, [[userIds, notice]]);
 
 /** Who holds a notice of this topic. */
 export const holdersOf = ({ db }, topic) => db('notices').where({ topic }).pluck('userId');

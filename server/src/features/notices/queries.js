@@ -28,8 +28,15 @@ export async function listNotices(db, userId, page) {
   return mapPage(await pageOf(query, page, { 'notices.seq': 'number' }), toNotice);
 }
 
-export const findNotices = async (db, ids) =>
-  (await namedNotices(db).whereIn('notices.id', ids)).map(toNotice);
+/** Notices to deliver, each with the `switchedOff` list of the person that it is for. */
+export async function findNotices(db, seqs) {
+  const rows = await namedNotices(db)
+    .join('users as reader', 'reader.id', 'notices.userId')
+    .whereIn('notices.seq', seqs)
+    .orderBy('notices.seq')
+    .select('reader.muted');
+  return rows.map((row) => ({ ...toNotice(row), switchedOff: row.muted.split(',') }));
+}
 
 const unread = prepared((db, { userId }) =>
   db('notices').where({ userId, readAt: null }).count({ count: '*' }),

@@ -1,9 +1,9 @@
 import { fold } from '#rules/text.js';
 import { SetupError } from '../../config.js';
+import { INSERT_BATCH } from '../../db/database.js';
 import { geonamesRows } from './geonames.js';
 
 const LEVELS = ['province', 'district', 'city'];
-const BATCH = 400;
 
 /** Turns rows into the three-level tree. A name repeated under one parent is one place. */
 function toPlaces(rows) {
@@ -30,8 +30,8 @@ export async function loadPlaces({ db }, country) {
   }
   if (loaded) return;
   const places = toPlaces(geonamesRows(country));
-  for (let start = 0; start < places.length; start += BATCH) {
-    await db('places').insert(places.slice(start, start + BATCH));
+  for (let start = 0; start < places.length; start += INSERT_BATCH) {
+    await db('places').insert(places.slice(start, start + INSERT_BATCH));
   }
   await db('settings').insert({ name: 'country', value: country });
 }

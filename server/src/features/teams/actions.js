@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { MAX_EARLIER_USERNAMES } from '#rules/limits.js';
 import { problem } from '#rules/problems.js';
 import { whyNotAddTeam } from '#rules/roster.js';
-import { fold } from '#rules/text.js';
+import { fold, searchKeyOf } from '#rules/text.js';
 import { enforce } from '../../services/refusal.js';
 import { lockTeam, requireLeader } from '../access/members.js';
 import { cancelOpenChallenges } from '../challenges/actions.js';
 import { openChallengesOf } from '../challenges/queries.js';
+import { openConversation } from '../chat/actions.js';
 import { replaceImage } from '../images/store.js';
 import { cancelUpcomingMatches } from '../matches/lifecycle.js';
 import { matchesOf } from '../matches/squad-changes.js';
@@ -15,9 +16,9 @@ import { claimUsername } from '../users/usernames.js';
 import { countTeamsOf } from './queries.js';
 
 /** The columns for the fields that were sent, and only those: other leaders' edits stay. */
-async function toColumns(db, fields) {
-  const columns = { ...fields };
-  if (fields.name) columns.nameKey = fold(fields.name);
+async function toColumns(db, fields, team) {
+  const { name, username } = { ...team, ...fields };
+  const columns = { ...fields, nameKey: fold(name), searchKey: searchKeyOf(name, username) };
   if (fields.description === null) columns.description = '';
   return fields.cityId ? { ...columns, ...(await placeIdsOf(db, fields.cityId)) } : columns;
 }
@@ -32,6 +33,7 @@ export async function createTeam(work, fields) {
   await db('teams').insert({ ...columns, id, createdBy: userId, createdAt: work.now });
   const captain = { teamId: id, userId, role: 'captain', status: 'active', joinedAt: work.now };
   await db('memberships').insert(captain);
+  await openConversation(work, [id]);
   work.changed([userId], 'team', id);
   return id;
 }
@@ -57,7 +59,7 @@ export async function updateTeam(work, id, fields) {
   if (Object.keys(fields).length === 0) return;
   if (fields.sport && fields.sport !== team.sport) await checkSportIsFree(work, team);
   if (fields.username) await rename(work, team, fields.username);
-  const columns = await toColumns(work.db, fields);
+  const columns = await toColumns(work.db, fields, team);
   await work.db('teams').where({ id }).update(columns);
   work.changed(team.memberIds, 'team', id);
 }

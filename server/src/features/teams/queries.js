@@ -2,6 +2,7 @@ import { fairPlayScore } from '#rules/matches.js';
 import { isLeader } from '#rules/roster.js';
 import { mapPage, pageOf } from '../../db/paging.js';
 import { prepared } from '../../db/prepared.js';
+import { pageNearby } from '../places/nearby.js';
 
 const CURRENT = ['active', 'requested'];
 
@@ -38,11 +39,22 @@ export function toTeamCard({ requestCount, ...row }) {
   return isLeader(viewer.role) ? { ...card, requestCount } : card;
 }
 
-export async function listTeams(db, userId, { mine, ...page }) {
-  const query = teamCards(db, userId).whereNull('teams.archivedAt');
-  if (mine === 'true') query.where({ 'mine.userId': userId, 'mine.status': 'active' });
+export function matchingTeams(query, { sport, skill }) {
+  query.whereNull('teams.archivedAt');
+  if (sport) query.where('teams.sport', sport);
+  return skill ? query.where('teams.skill', skill) : query;
+}
+
+/** The user's own teams, or Discover's. */
+export async function listTeams(db, userId, filters) {
+  const select = () => teamCards(db, userId);
+  if (filters.mine !== 'true') {
+    const source = { table: 'teams', select, matching: (query) => matchingTeams(query, filters) };
+    return mapPage(await pageNearby(db, userId, source, filters), toTeamCard);
+  }
+  const mine = select().where({ 'mine.userId': userId, 'mine.status': 'active' });
   const keys = { 'teams.nameKey': 'text', 'teams.id': 'id' };
-  return mapPage(await pageOf(query, page, keys, 'asc'), toTeamCard);
+  return mapPage(await pageOf(mine, filters, keys, 'asc'), toTeamCard);
 }
 
 const requestedTeams = prepared((db, { userId }) =>

@@ -14,7 +14,7 @@ export function teamRoutes(app, { db }) {
     '/teams',
     {
       schema: {
-        summary: 'Teams by name, or just mine',
+        summary: 'Teams nearby, or just mine',
         querystring: teamListQuery,
         response: { 200: listOf(teamCardShape) },
       },

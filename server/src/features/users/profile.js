@@ -1,4 +1,6 @@
+import { NOTICE_SWITCHES } from '#rules/notices.js';
 import { problem } from '#rules/problems.js';
+import { fold } from '#rules/text.js';
 import { enforce, found } from '../../services/refusal.js';
 import { replaceImage } from '../images/store.js';
 import { placeIdsOf } from '../places/queries.js';
@@ -8,6 +10,7 @@ export const toUser = (row) => ({
   ...row,
   authId: row.id,
   sports: row.sports.split(',').filter(Boolean),
+  muted: row.muted.split(',').filter(Boolean),
 });
 
 export async function findUser(db, id) {
@@ -21,7 +24,12 @@ export async function saveProfile(work, { cityId, sports, ...fields }) {
   await work.lock({ users: [id] });
   const runsGround = () => db('grounds').where({ ownerId: id, active: true }).first('id');
   enforce(fields.role === 'player' && (await runsGround()) && problem('owns_grounds'), 'role');
-  const profile = { ...fields, sports: sports.join(), ...(await placeIdsOf(db, cityId)) };
+  const profile = {
+    ...fields,
+    nameKey: fold(fields.displayName),
+    sports: sports.join(),
+    ...(await placeIdsOf(db, cityId)),
+  };
   await claimUsername(work, fields.username, 'user', id);
   await db('users')
     .insert({ id, ...profile, createdAt: work.now })
@@ -38,5 +46,15 @@ export async function setAvatar(work, image) {
   await work.lock({ users: [id] });
   const avatarUrl = await replaceImage(work, found(await findUser(db, id)).avatarUrl, image);
   await db('users').where({ id }).update({ avatarUrl });
+  work.changed([id], 'me', id);
+}
+
+/** Sets the notification switches that were sent, and leaves the others. */
+export async function setSwitches(work, switches) {
+  const { db, userId: id } = work;
+  await work.lock({ users: [id] });
+  const before = (await findUser(db, id)).muted;
+  const muted = NOTICE_SWITCHES.filter((name) => !(switches[name] ?? !before.includes(name)));
+  await db('users').where({ id }).update({ muted: muted.join() });
   work.changed([id], 'me', id);
 }

@@ -1,9 +1,14 @@
-import { profileSchema, usernameQuery, usernameSchema } from '#rules/schemas/users.js';
+import {
+  profileSchema,
+  switchesSchema,
+  usernameQuery,
+  usernameSchema,
+} from '#rules/schemas/users.js';
 import { BEFORE_PROFILE } from '../../http/guards.js';
 import { arrayOf, boolean, shape, string } from '../../http/shapes.js';
 import { refuse } from '../../services/refusal.js';
 import { addImageRoutes } from '../images/upload.js';
-import { findUser, saveProfile, setAvatar } from './profile.js';
+import { findUser, saveProfile, setAvatar, setSwitches } from './profile.js';
 import { userShape } from './shapes.js';
 import { checkUsername } from './usernames.js';
 
@@ -26,6 +31,21 @@ export function userRoutes(app, { db }) {
     },
     async (request) => {
       await request.transact((work) => saveProfile(work, request.body));
+      return findUser(db, request.userId);
+    },
+  );
+
+  app.patch(
+    '/me/notifications',
+    {
+      schema: {
+        summary: 'Turn kinds of notification on or off',
+        body: switchesSchema,
+        response: { 200: userShape },
+      },
+    },
+    async (request) => {
+      await request.transact((work) => setSwitches(work, request.body));
       return findUser(db, request.userId);
     },
   );

@@ -12,6 +12,8 @@ export const userShape = shape({
   ...placeFields,
   sports: arrayOf(string),
   skill: string,
+  // The notification switches that are off.
+  muted: arrayOf(string),
   createdAt: string,
   deletedAt: maybeString,
 });

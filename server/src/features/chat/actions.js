@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import { whyReadOnly } from '#rules/chat.js';
+import { enforce, found, refuse } from '../../services/refusal.js';
+import { lockTeams } from '../access/members.js';
+import { findMessage, readConversation, teamIdsIn } from './queries.js';
+
+/** Opens the conversation of one team's leaders, or of two teams'. A pair's is reused. */
+export async function openConversation(work, teamIds) {
+  const [firstTeamId, secondTeamId = null] = teamIds.toSorted();
+  await work
+    .db('conversations')
+    .insert({
+      id: randomUUID(),
+      // The same key that a pair's challenges have.
+      channelName: teamIds.toSorted().join(),
+      kind: secondTeamId ? 'challenge' : 'team_leaders',
+      firstTeamId,
+      secondTeamId,
+      lastSeq: 0,
+      updatedAt: work.now,
+    })
+    .onConflict('channelName')
+    .merge(['updatedAt']);
+}
+
+const storeRead = ({ db, userId }, conversationId, seq) =>
+  db('conversation_reads')
+    .insert({ userId, conversationId, seq })
+    .onConflict(['userId', 'conversationId'])
+    .merge()
+    .where('conversation_reads.seq', '<', seq);
+
+/** Stores a message and raises it for today's leaders. Gives the message. */
+export async function sendMessage(work, { conversationId, text, clientId = null }) {
+  const { db, userId: senderId } = work;
+  const teamIds = teamIdsIn(found(await db('conversations').where({ id: conversationId }).first()));
+  // The teams' locks put each send before or after a demotion, and the messages in one order.
+  const teams = await lockTeams(work, teamIds);
+  const side = teams.find((team) => team.leaderIds.includes(senderId)) ?? refuse('not_leader');
+  const earlier = clientId && (await findMessage(db, { conversationId, senderId, clientId }));
+  if (earlier) return earlier;
+
+  const conversation = await readConversation(db, conversationId, senderId, work.now);
+  enforce(whyReadOnly(conversation, work.now));
+  const seq = conversation.lastSeq + 1;
+  await db('conversations')
+    .where({ id: conversationId })
+    .update({ lastSeq: seq, updatedAt: work.now });
+  const fields = { senderId, teamId: side.id, text, clientId, createdAt: work.now };
+  await db('messages').insert({ id: randomUUID(), conversationId, seq, ...fields });
+  await storeRead(work, conversationId, seq);
+
+  const message = await findMessage(db, { conversationId, seq });
+  work.emit('message', { userIds: teams.flatMap((team) => team.leaderIds), message });
+  return message;
+}
+
+export async function markReadUpTo(work, conversationId, seq) {
+  const { lastSeq } = await readConversation(work.db, conversationId, work.userId, work.now);
+  await storeRead(work, conversationId, Math.min(seq, lastSeq));
+  work.changed([work.userId], 'conversation', conversationId);
+}

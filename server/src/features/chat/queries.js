@@ -1,0 +1,120 @@
+import { OPEN_STATUSES } from '#rules/challenges.js';
+import { whyReadOnly } from '#rules/chat.js';
+import { LEADER_ROLES } from '#rules/roster.js';
+import { pageOf } from '../../db/paging.js';
+import { prepared } from '../../db/prepared.js';
+import { found, refuse } from '../../services/refusal.js';
+import { joinBadge, readBadge } from '../access/badges.js';
+import { teamIdsOfUser } from '../access/members.js';
+
+export const teamIdsIn = ({ firstTeamId, secondTeamId }) =>
+  [firstTeamId, secondTeamId].filter(Boolean);
+
+/** The conversations of the teams that a user leads today, with how far they have read. */
+function conversationsOf(db, userId) {
+  const led = () => teamIdsOfUser(db, userId).whereIn('role', LEADER_ROLES);
+  return db('conversations')
+    .leftJoin('conversation_reads as read', (on) =>
+      on.on('read.conversationId', 'conversations.id').onVal('read.userId', userId),
+    )
+    .where((either) => either.whereIn('firstTeamId', led()).orWhereIn('secondTeamId', led()));
+}
+
+function described(db, userId, now) {
+  const challenges = () => db('challenges').where({ pairKey: db.ref('conversations.channelName') });
+  const matches = () => challenges().join('matches', 'matches.challengeId', 'challenges.id');
+  const query = conversationsOf(db, userId)
+    .leftJoin('messages as last', {
+      'last.conversationId': 'conversations.id',
+      'last.seq': 'lastSeq',
+    })
+    .leftJoin('users as sender', 'sender.id', 'last.senderId')
+    .select('conversations.*', {
+      readSeq: 'read.seq',
+      lastText: 'last.text',
+      lastSenderId: 'last.senderId',
+      lastSenderName: 'sender.displayName',
+      hasOpenChallenge: challenges()
+        .whereIn('status', OPEN_STATUSES)
+        .where('proposedAt', '>', now)
+        .count(),
+      hasScheduledMatch: matches().where('matches.status', 'scheduled').count(),
+      lastCompletedAt: matches().max('completedAt'),
+    });
+  joinBadge(query, 'first', 'firstTeamId');
+  return joinBadge(query, 'second', 'secondTeamId', 'leftJoin');
+}
+
+const oneConversation = prepared((db, { id, userId, now }) =>
+  described(db, userId, now).where('conversations.id', id),
+);
+
+/** Refuses anyone who does not lead one of its teams today. */
+export async function readConversation(db, id, userId, now) {
+  const [row] = await oneConversation(db, { id, userId, now });
+  if (row) return row;
+  found(await db('conversations').where({ id }).first('id'));
+  return refuse('not_leader');
+}
+
+async function toConversations(db, rows, userId, now) {
+  const leaders = await db('memberships')
+    .whereIn('teamId', rows.flatMap(teamIdsIn))
+    .whereIn('role', LEADER_ROLES);
+  return rows.map((row) => {
+    const teamIds = teamIdsIn(row);
+    const here = leaders.filter(({ teamId }) => teamIds.includes(teamId));
+    return {
+      ...row,
+      teamIds,
+      teams: teamIds.map((id, index) => readBadge(row, index === 0 ? 'first' : 'second', id)),
+      memberUserIds: [...new Set(here.map((leader) => leader.userId))],
+      ledTeamIds: here.filter((leader) => leader.userId === userId).map(({ teamId }) => teamId),
+      readOnly: Boolean(whyReadOnly(row, now)),
+      unreadCount: row.lastSeq - (row.readSeq ?? 0),
+      lastMessage: row.lastSenderId && {
+        senderId: row.lastSenderId,
+        senderName: row.lastSenderName,
+        text: row.lastText,
+      },
+    };
+  });
+}
+
+export async function conversationDetail(db, id, userId, now) {
+  const row = await readConversation(db, id, userId, now);
+  return (await toConversations(db, [row], userId, now))[0];
+}
+
+/** With `teamId`, just the conversation of that team, or of it and `otherTeamId`. */
+export async function listConversations(db, userId, { teamId, otherTeamId, ...page }, now) {
+  const query = described(db, userId, now);
+  if (teamId) query.where({ channelName: [teamId, otherTeamId].filter(Boolean).sort().join() });
+  const keys = { 'conversations.updatedAt': 'instant', 'conversations.id': 'id' };
+  const { items, nextCursor } = await pageOf(query, page, keys);
+  return { items: await toConversations(db, items, userId, now), nextCursor };
+}
+
+const unread = prepared((db, { userId }) =>
+  conversationsOf(db, userId)
+    .whereRaw('?? > coalesce(??, 0)', ['lastSeq', 'read.seq'])
+    .count({ count: '*' }),
+);
+export const countUnreadConversations = async (db, userId) =>
+  (await unread(db, { userId }))[0].count;
+
+const messages = (db) =>
+  db('messages')
+    .join('users', 'users.id', 'senderId')
+    .select('messages.*', 'users.displayName as senderName', 'users.avatarUrl as senderAvatarUrl');
+
+export const findMessage = (db, where) => messages(db).where(where).first();
+
+/** Each page is oldest first. Pages go back from the latest or, with `after`, on from that number. */
+export async function listMessages(db, conversationId, { after, ...page }) {
+  const query = messages(db).where({ conversationId });
+  const keys = { seq: 'number' };
+  if (after !== undefined) return pageOf(query.where('seq', '>', after), page, keys, 'asc');
+  const { items, nextCursor } = await pageOf(query, page, keys);
+  return { items: items.reverse(), nextCursor };
+}

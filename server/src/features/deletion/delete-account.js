@@ -1,0 +1,69 @@
+import { heirOf, roleOf } from '#rules/roster.js';
+import { readTeam } from '../access/members.js';
+import { endSessions } from '../auth/sessions.js';
+import { updateGround } from '../grounds/actions.js';
+import { futureBookings, storeCancelled } from '../grounds/bookings.js';
+import { readGround } from '../grounds/ground.js';
+import { removeMember, setRole } from '../rosters/members.js';
+import { erase } from './erase.js';
+
+const teamIdsOf = (db, userId, statuses) =>
+  db('memberships').where({ userId }).whereIn('status', statuses).orderBy('teamId').pluck('teamId');
+const openGroundsOf = (db, ownerId) => db('grounds').where({ ownerId, active: true }).orderBy('id');
+
+const heirIn = ({ members }, userId) =>
+  roleOf(members, userId) === 'captain' ? heirOf(members) : null;
+
+/** What deleting the account would do, for the user to read first. */
+export async function previewDeletion(db, userId, now) {
+  const teams = [];
+  for (const teamId of await teamIdsOf(db, userId, ['active'])) {
+    const team = await readTeam(db, teamId);
+    const heir = heirIn(team, userId);
+    const heirName = heir && (await db('users').where({ id: heir.userId }).first()).displayName;
+    const outcome = heir ? 'handed_over' : team.members.length === 1 ? 'archived' : 'left';
+    teams.push({ ...team, outcome, heirName });
+  }
+  const grounds = await openGroundsOf(db, userId).select('id', 'name');
+  const count = async (query) => (await query.count({ count: '*' }).first()).count;
+  const groundIds = grounds.map(({ id }) => id);
+  return {
+    teams,
+    grounds,
+    bookingCount: await count(futureBookings({ db, now }).where({ userId })),
+    groundBookingCount: await count(futureBookings({ db, now }).whereIn('groundId', groundIds)),
+  };
+}
+
+async function leaveTeams(work) {
+  const { db, userId } = work;
+  const teamIds = await teamIdsOf(db, userId, ['active', 'requested']);
+  await work.lock({ teams: teamIds });
+  // Read again: a leader may have removed or declined them while we waited.
+  for (const teamId of await teamIdsOf(db, userId, ['active', 'requested'])) {
+    const heir = heirIn(await readTeam(db, teamId), userId);
+    if (heir) await setRole(work, teamId, heir.userId, 'captain');
+    await removeMember(work, teamId, userId);
+  }
+}
+
+async function leaveGrounds(work) {
+  const { db, userId } = work;
+  const owned = await openGroundsOf(db, userId).pluck('id');
+  const booked = await futureBookings(work).where({ userId }).pluck('groundId');
+  await work.lock({ grounds: [...owned, ...booked] });
+  for (const booking of await futureBookings(work).where({ userId })) {
+    await storeCancelled(work, await readGround(db, booking.groundId), booking, { asOwner: false });
+  }
+  for (const id of owned) await updateGround(work, id, { active: false });
+}
+
+/** Never refused. It goes through the same actions as the user would, so every rule still holds. */
+export async function deleteAccount(work) {
+  // The first lock keeps a sign-in from opening a session on the account as it goes.
+  await work.lock({ name: 'sign-in', users: [work.userId] });
+  await leaveTeams(work);
+  await leaveGrounds(work);
+  await erase(work, work.userId);
+  await endSessions(work, { accountId: work.userId });
+}

@@ -1,0 +1,49 @@
+import { replaceImage } from '../images/store.js';
+
+const NO_PROFILE = {
+  ...{ username: null, displayName: null, nameKey: null, avatarUrl: null, sports: '', skill: null },
+  ...{ provinceId: null, districtId: null, cityId: null },
+};
+
+/**
+ * Erases all that a person wrote or that says who they are. Ids, ratings and results stay. This is
+ * the one place that writes other features' tables, so that the whole list can be read at once.
+ */
+export async function erase(work, id) {
+  const { db } = work;
+  const ownGrounds = () => db('grounds').where({ ownerId: id }).select('id');
+  const user = await db('users').where({ id }).first();
+  await replaceImage(work, user?.avatarUrl, null);
+  for (const photos of await db('grounds').where({ ownerId: id }).pluck('photos')) {
+    for (const url of JSON.parse(photos)) await replaceImage(work, url, null);
+  }
+
+  const steps = [
+    db('accounts').where({ id }).update({ contact: null, channel: null }),
+    db('users')
+      .where({ id })
+      .update({ ...NO_PROFILE, deletedAt: work.now }),
+    db('usernames').where({ ownerId: id }).delete(),
+    db('idempotency_keys').where({ userId: id }).delete(),
+    db('notices').where({ userId: id }).delete(),
+    db('conversation_reads').where({ userId: id }).delete(),
+    db('messages').where({ senderId: id }).update({ text: null, clientId: null }),
+    db('availability').where({ userId: id }).update({ note: null }),
+    db('challenges').where({ noteBy: id }).update({ note: null }),
+    db('matches').where({ noteBy: id }).update({ note: null }),
+    db('matches').where({ cancelledBy: id }).update({ cancelReason: null }),
+    db('bookings')
+      .where({ userId: id })
+      .whereNotNull('cancelReason')
+      .update({ cancelReason: null }),
+    db('bookings')
+      .whereIn('groundId', ownGrounds())
+      .where({ status: 'cancelled_by_owner' })
+      .update({ cancelReason: null }),
+    db('slot_blocks').whereIn('groundId', ownGrounds()).delete(),
+    db('grounds').where({ ownerId: id }).update({ photos: '[]' }),
+    // These are where an organiser writes how to reach them.
+    db('tournaments').where({ organiserId: id }).update({ description: '', entryInfo: '' }),
+  ];
+  for (const step of steps) await step;
+}

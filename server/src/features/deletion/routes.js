@@ -1,0 +1,37 @@
+import { BEFORE_PROFILE } from '../../http/guards.js';
+import {
+  arrayOf,
+  extend,
+  integer,
+  maybeString,
+  noContent,
+  shape,
+  string,
+} from '../../http/shapes.js';
+import { badgeShape } from '../access/badges.js';
+import { deleteAccount, previewDeletion } from './delete-account.js';
+
+const previewShape = shape({
+  // `outcome` is left, handed_over or archived.
+  teams: arrayOf(extend(badgeShape, { outcome: string, heirName: maybeString })),
+  bookingCount: integer,
+  grounds: arrayOf(shape({ id: string, name: string })),
+  groundBookingCount: integer,
+});
+
+export function deletionRoutes(app, { db, clock }) {
+  app.get(
+    '/me/deletion',
+    { schema: { summary: 'What deleting my account would do', response: { 200: previewShape } } },
+    (request) => previewDeletion(db, request.userId, clock.now()),
+  );
+
+  app.delete(
+    '/me',
+    { config: BEFORE_PROFILE, schema: { summary: 'Delete my account', response: noContent } },
+    async (request, reply) => {
+      await request.transact(deleteAccount);
+      reply.code(204);
+    },
+  );
+}

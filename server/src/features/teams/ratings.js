@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+import { opponentOf } from '#rules/matches.js';
+import { RATING_SCORES, whyNotRate } from '#rules/ratings.js';
+import { ratingSchema } from '#rules/schemas/matches.js';
+import { shape, string } from '../../http/shapes.js';
+import { enforce } from '../../services/refusal.js';
+import { lockMatch, pickSide } from '../matches/lock.js';
+
+/** A leader rates the opponent. The totals on the team move in the same transaction. */
+export async function rateOpponent(work, matchId, { level, teamId }) {
+  const { db, now } = work;
+  const { match, teams } = await lockMatch(work, matchId);
+  const rater = pickSide(work, teams, 'leader', teamId);
+  const hasRated = Boolean(await db('ratings').where({ matchId, raterTeamId: rater.id }).first());
+  enforce(whyNotRate({ match, hasRated, now }));
+
+  const rated = teams.find((team) => team.id === opponentOf(match, rater.id));
+  const id = randomUUID();
+  await db('ratings').insert({
+    id,
+    matchId,
+    raterTeamId: rater.id,
+    ratedTeamId: rated.id,
+    level,
+    createdAt: now,
+  });
+  await db('teams')
+    .where({ id: rated.id })
+    .increment({ ratingsCount: 1, ratingsTotal: RATING_SCORES[level] });
+  work.changed(rater.memberIds, 'match', matchId);
+  work.changed(rated.memberIds, 'team', rated.id);
+  return id;
+}
+
+const ratingShape = shape({
+  id: string,
+  matchId: string,
+  raterTeamId: string,
+  ratedTeamId: string,
+  level: string,
+  createdAt: string,
+});
+
+export function ratingRoutes(app, { db }) {
+  app.post(
+    '/matches/:id/rating',
+    {
+      schema: { summary: 'Rate the opponent', body: ratingSchema, response: { 201: ratingShape } },
+    },
+    async (request, reply) => {
+      const id = await request.transactOnce((work) =>
+        rateOpponent(work, request.params.id, request.body),
+      );
+      reply.code(201);
+      return db('ratings').where({ id }).first();
+    },
+  );
+}

@@ -1,0 +1,155 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY, HOUR, MINUTE } from '#rules/time.js';
+import { assertRefused } from './support/client.js';
+import { connect } from './support/socket.js';
+import { serverForFile, serverForTest, times } from './support/suite.js';
+
+const app = await serverForFile();
+app.clock.freeze();
+
+async function scene(t) {
+  const [a, b] = [await app.team({ size: 3 }), await app.team()];
+  await app.setRole(a, a.people[1], 'vice_captain');
+  const challenge = await app.challenge(a, b, { inHours: 3 });
+  const [{ id: conversationId }] = (
+    await b.captain.get(`/conversations?teamId=${a.id}&otherTeamId=${b.id}`)
+  ).items;
+  async function online(person) {
+    const live = await connect(app.url, person.token);
+    t.after(() => live.socket.close());
+    const call = (name, more) => live.socket.emitWithAck(name, { conversationId, ...more });
+    const texts = () =>
+      live.heard.filter(({ name }) => name === 'message:new').map(({ text }) => text);
+    return {
+      ...live,
+      call,
+      texts,
+      say: (text, clientId) => call('message:send', { text, clientId }),
+    };
+  }
+  return { a, b, challenge, online, path: `/conversations/${conversationId}` };
+}
+
+const kindsFor = async (person) =>
+  (await person.get('/conversations')).items.map(({ kind }) => kind).sort();
+
+test('leaders have their team’s conversation and the pair’s, and a player has neither', async (t) => {
+  const { a, b, online, path } = await scene(t);
+  const [captain, vice, player] = a.people;
+  assert.deepEqual(
+    [await kindsFor(vice), await kindsFor(player)],
+    [['challenge', 'team_leaders'], []],
+  );
+  const { memberUserIds } = await captain.get(path);
+  assert.deepEqual(memberUserIds.sort(), [captain.id, vice.id, b.captain.id].sort());
+  const outsider = await online(player);
+  for (const reply of [await outsider.call('conversation:join'), await outsider.say('Hello')]) {
+    assert.deepEqual([reply.ok, reply.code], [false, 'not_leader']);
+  }
+});
+
+test('someone who drops out fetches what they missed, once each and in order', async (t) => {
+  const { a, b, online, path } = await scene(t);
+  const [first, sender] = [await online(a.captain), await online(b.captain)];
+  await sender.say('1');
+  const { seq } = await first.next({ text: '1' });
+  first.socket.close();
+  await Promise.all([sender.say('2', 'two'), sender.say('2', 'two'), sender.say('3')]);
+  const second = await online(a.captain);
+  assert.equal((await second.call('conversation:join')).lastSeq, 3);
+  const missed = (await a.captain.get(`${path}/messages?after=${seq}`)).items;
+  await sender.say('4');
+  await second.next({ text: '4' });
+  assert.deepEqual(
+    [...first.texts(), ...missed.map(({ text }) => text), ...second.texts()],
+    ['1', '2', '3', '4'],
+  );
+});
+
+test('messages sent at once get one order, and history pages back through it', async (t) => {
+  const { a, b, online, path } = await scene(t);
+  const senders = [await online(a.captain), await online(b.captain)];
+  await Promise.all(times(25, (n) => senders[n % 2].say(`Message ${n}`)));
+  const seqs = [];
+  for (let cursor = ''; cursor !== null;) {
+    const page = await a.captain.get(`${path}/messages?limit=10&cursor=${cursor}`);
+    seqs.unshift(...page.items.map(({ seq }) => seq));
+    cursor = page.nextCursor;
+  }
+  assert.deepEqual(
+    seqs,
+    times(25, (n) => n + 1),
+  );
+
+  const vice = a.people[1];
+  const unread = async () => [
+    (await vice.get(path)).unreadCount,
+    (await vice.get('/home')).unreadChatCount,
+  ];
+  assert.deepEqual(await unread(), [25, 1]);
+  for (const seq of [999, 3]) await vice.post(`${path}/read`, { seq });
+  assert.deepEqual(await unread(), [0, 0]);
+});
+
+test('a vice-captain demoted with the chat open gets nothing more', async (t) => {
+  const { a, b, online, path } = await scene(t);
+  const vice = a.people[1];
+  const [demoted, sender] = [await online(vice), await online(b.captain)];
+  await demoted.call('conversation:join');
+  await sender.say('Before');
+  await app.setRole(a, vice, 'player');
+  await Promise.all(times(10, () => sender.say('After')));
+  assert.equal((await demoted.say('Still here?')).code, 'not_leader');
+  assert.deepEqual([demoted.texts(), await kindsFor(vice)], [['Before'], []]);
+  await assertRefused(vice.call('GET', `${path}/messages`), 403, 'not_leader');
+});
+
+test('a pair writes only while it has business, and reuses its conversation', async (t) => {
+  const { a, b, challenge, online, path } = await scene(t);
+  const live = await online(a.captain);
+  const canWrite = async () => {
+    const { ok } = await live.say('Hello');
+    assert.equal((await a.captain.get(path)).readOnly, !ok);
+    return ok;
+  };
+  await a.captain.post(`/challenges/${challenge.id}/cancel`, challenge);
+  assert.equal(await canWrite(), false);
+  const { id } = await app.match(b, a, { inHours: 3 });
+  assert.equal(await canWrite(), true);
+  app.clock.advance(4 * HOUR);
+  await a.captain.post(`/matches/${id}/result`, { homeScore: 1, awayScore: 1 });
+  app.clock.advance(7 * DAY);
+  assert.equal(await canWrite(), true);
+  app.clock.advance(MINUTE);
+  assert.equal(await canWrite(), false);
+  assert.deepEqual(await kindsFor(a.captain), ['challenge', 'team_leaders']);
+});
+
+test('a bad call gets an answer, and the socket carries on', async (t) => {
+  const { a, online } = await scene(t);
+  const live = await online(a.captain);
+  const bad = {
+    required: ' ',
+    too_long: 'x'.repeat(2001),
+    bad_characters: 'a\0',
+    invalid: { toString: 1 },
+  };
+  for (const [code, text] of Object.entries(bad)) assert.equal((await live.say(text)).code, code);
+  for (const payload of [null, 'text', [1], 7]) {
+    assert.equal((await live.socket.emitWithAck('message:send', payload)).ok, false);
+  }
+  live.socket.emit('message:send');
+  assert.equal((await live.call('constructor')).code, 'not_found');
+  assert.equal((await live.say('<b>नमस्ते</b>\n🙏')).message.text, '<b>नमस्ते</b>\n🙏');
+});
+
+test('socket calls are rate-limited too', async (t) => {
+  const server = await serverForTest(t, { RATE_LIMIT: 3 });
+  const { socket } = await connect(server.url, (await server.user()).token);
+  const replies = await Promise.all(times(5, () => socket.emitWithAck('ground:watch', {})));
+  assert.deepEqual(
+    replies.map(({ code }) => code ?? 'ok'),
+    ['ok', 'ok', 'ok', 'rate_limited', 'rate_limited'],
+  );
+});
