@@ -150,11 +150,11 @@ test('a change of mind replaces the notification without a sound', async () => {
   const away = await world.team({ sport: 'badminton' });
   const match = await world.match(home, away);
   await world.answer(match, [away.captain], 'yes');
-  const setReady = (ready) => away.captain.post(`/matches/${match.id}/ready`, { ready });
+  const ready = `/matches/${match.id}/ready`;
   await leaveInBackground(home.captain);
-  await setReady(true);
+  await away.captain.post(ready, {});
   const first = await inTray(`${away.name} is ready to play ${home.name}`);
-  await setReady(false);
+  await away.captain.delete(ready);
   const second = await inTray(`${away.name} is no longer ready to play ${home.name}`);
   expect(tray.shown()).toEqual([second]);
   const sounds = (shown) => [shown.ios.sound, tray.channelOf(shown).sound];
