@@ -7,6 +7,9 @@ export const REMIND_WAIT = 3 * HOUR;
 /** The phone's own reminder of a match, which needs no server. */
 export const LOCAL_REMINDER_LEAD = 3 * HOUR;
 
+/** Android keeps at most this many for an app, and iOS only a few more. */
+export const MAX_LOCAL_REMINDERS = 50;
+
 // When the server looks at a match unasked, from its kick-off.
 const CHECKS = [
   { name: 'day_before', offset: -24 * HOUR },

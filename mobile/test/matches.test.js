@@ -2,14 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { HOUR } from '#rules/time.js';
 import { fill, openApp, see, tap } from './support/app';
 import { breakRoute, sent } from './support/network';
+import { fixture } from './support/scenes';
 import { advanceClock, world } from './support/server';
-
-async function fixture({ inHours, ...fields } = {}) {
-  const home = await world.team(fields);
-  const away = await world.team({ sport: home.sport });
-  const match = await world.match(home, away, { inHours });
-  return { home, away, match, at: `matches/${match.id}` };
-}
 
 test('Home tells someone with no team where to start', async () => {
   await openApp({ as: await world.user() });
@@ -23,24 +17,25 @@ test('Home loads in one request, and shows an answer on the way back from the ma
   await openApp({ as: home.captain });
   await see('0 of 5 available');
   expect(sent.filter(({ route }) => /home|matches|challenges/.test(route))).toHaveLength(1);
-  await tap(/Answer needed/);
+  await tap(/0 of 5 available/);
   await tap('Yes', 'radio');
   await see('4 more needed');
   await tap('Back');
-  await see('You said yes');
+  expect(await screen.findByRole('radio', { name: 'Yes' })).toBeChecked();
 });
 
 test('Ready names the minimum when short, then works, and can be taken back', async () => {
-  const { home, at } = await fixture({ sport: 'badminton' });
+  const { home, match, at } = await fixture({ sport: 'badminton' });
   await openApp({ as: home.captain, at });
   await tap('Ready');
   await see('Need 1 available');
-  await tap('Yes', 'radio');
+  await world.answer(match, [home.captain], 'yes');
   await see('Enough to play');
   expect(screen.queryByText('Need 1 available')).toBeNull();
   await tap('Ready');
   await tap('Take back ready');
   await screen.findByRole('button', { name: 'Ready' });
+  await see(`${home.captain.displayName} took ready back`);
   expect((await home.captain.get(`/${at}`)).homeReady).toBe(false);
 });
 
@@ -49,10 +44,11 @@ test('an answer that was not saved is not shown as given, and Retry sends it', a
   await openApp({ as: home.captain, at });
   const mend = breakRoute(`PUT /${at}/availability`);
   await tap('Yes', 'radio');
-  await see(/^Could not reach the server/);
+  await see('Not sent: Yes');
   expect(screen.getByRole('radio', { name: 'Yes' })).not.toBeChecked();
   mend();
   await tap('Retry');
+  await see('Saved');
   await see('4 more needed');
 });
 
@@ -66,11 +62,12 @@ test('a member of both teams picks a side, and counts for that one alone', async
 
   await tap(away.name, 'radio');
   await tap('Yes', 'radio');
-  await see('1 of 5 available');
+  await see('Saved');
   expect(await answers()).toMatchObject([{ teamId: away.id, state: 'yes' }]);
 
   await tap(home.name, 'radio');
   await see(/\(you\)$/);
+  await see('Saved');
   expect(await answers()).toMatchObject([{ teamId: home.id, state: 'yes' }]);
 });
 

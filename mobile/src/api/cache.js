@@ -5,7 +5,7 @@ import { DAY } from '#rules/time.js';
 import { isGone } from './errors';
 
 // Raise this when a reply changes shape, so that no screen meets an older build's copy.
-const CACHE_VERSION = '1';
+const CACHE_VERSION = '2';
 const KEEP_FOR = 30 * DAY;
 
 export const createQueryClient = () =>

@@ -28,7 +28,10 @@ export function SessionSwitch() {
   const wasSignedIn = useRef(false);
   useEffect(() => {
     if (wasSignedIn.current && !account && !expired) forgetWaitingLink();
-    if (wasSignedIn.current && !account) Notifier.clear();
+    if (wasSignedIn.current && !account) {
+      Notifier.schedule([]);
+      Notifier.clear();
+    }
     wasSignedIn.current = Boolean(account);
   }, [account, expired]);
 

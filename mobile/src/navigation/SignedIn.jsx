@@ -5,6 +5,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { URL_SCHEME } from '#rules/links.js';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Header } from '../components/Header';
+import { useLocalReminders } from '../features/matches/useLocalReminders';
 import { Arrivals } from '../features/notices/components/Arrivals';
 import { i18n } from '../i18n/i18n';
 import { colors } from '../theme/tokens';
@@ -67,6 +68,7 @@ function TabScreens() {
 
 export function SignedIn() {
   const [ready, setReady] = useState(false);
+  useLocalReminders();
   return (
     <NavigationContainer
       linking={linking}

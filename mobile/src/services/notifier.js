@@ -1,8 +1,10 @@
 import notifee, {
+  AlarmType,
   AndroidImportance,
   AndroidStyle,
   AuthorizationStatus,
   EventType,
+  TriggerType,
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 import { i18n } from '../i18n/i18n';
@@ -31,6 +33,45 @@ const asText = (words) =>
 const toPermission = ({ authorizationStatus }) =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED ? 'on' : 'off';
 
+async function toNotification({ tag, title, body, quiet, data }) {
+  const channel = quiet ? QUIET : LOUD;
+  await notifee.createChannel({ ...channel, name: i18n.t(`inbox.channels.${channel.id}`) });
+  return {
+    id: tag,
+    title: asText(title),
+    body: asText(body),
+    data: { json: JSON.stringify(data) },
+    android: {
+      channelId: channel.id,
+      smallIcon: 'ic_notification',
+      color: colors.accent,
+      pressAction: { id: 'default' },
+      style: { type: AndroidStyle.BIGTEXT, text: asText(body) },
+    },
+    ios: quiet ? { interruptionLevel: 'passive' } : { sound: 'default' },
+  };
+}
+
+let scheduling;
+
+async function replaceScheduled(due) {
+  const wanted = due.map(({ message }) => message.tag);
+  for (const id of await notifee.getTriggerNotificationIds()) {
+    if (!wanted.includes(id)) await notifee.cancelTriggerNotification(id);
+  }
+  for (const { message, at } of due) {
+    const notification = await toNotification(message);
+    // Notifee refuses a time that has passed.
+    if (at <= Date.now()) continue;
+    await notifee.createTriggerNotification(notification, {
+      type: TriggerType.TIMESTAMP,
+      timestamp: at,
+      // Inexact, so it needs no special permission.
+      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+    });
+  }
+}
+
 /** The system's notifications. A push vendor would replace this module and nothing else. */
 export const Notifier = {
   /** Resolves to `on`, `off`, or `unavailable` where the system has none. */
@@ -43,23 +84,14 @@ export const Notifier = {
   openSettings: () => Linking.openSettings(),
 
   /** Shows a message, in place of any with the same `tag`. A press gives `data` back. */
-  async onMessage({ tag, title, body, quiet, data }) {
-    const channel = quiet ? QUIET : LOUD;
-    await notifee.createChannel({ ...channel, name: i18n.t(`inbox.channels.${channel.id}`) });
-    await notifee.displayNotification({
-      id: tag,
-      title: asText(title),
-      body: asText(body),
-      data: { json: JSON.stringify(data) },
-      android: {
-        channelId: channel.id,
-        smallIcon: 'ic_notification',
-        color: colors.accent,
-        pressAction: { id: 'default' },
-        style: { type: AndroidStyle.BIGTEXT, text: asText(body) },
-      },
-      ios: quiet ? { interruptionLevel: 'passive' } : { sound: 'default' },
-    });
+  onMessage: async (message) => notifee.displayNotification(await toNotification(message)),
+
+  /** Makes these the only messages that wait to be shown, each after its `delay` in milliseconds. */
+  schedule(messages) {
+    const due = messages.map(({ delay, ...message }) => ({ message, at: Date.now() + delay }));
+    // One call at a time, so that a sign-out's is not overtaken by the one before it.
+    scheduling = Promise.allSettled([scheduling]).then(() => replaceScheduled(due));
+    return scheduling;
   },
 
   /** Returns a function that stops. */
@@ -73,5 +105,6 @@ export const Notifier = {
 
   dismiss: (tag) => notifee.cancelDisplayedNotification(tag),
 
-  clear: () => notifee.cancelAllNotifications(),
+  /** Empties the tray, and leaves what is scheduled. */
+  clear: () => notifee.cancelDisplayedNotifications(),
 };

@@ -6,6 +6,10 @@ const WORKER = `${import.meta.env.BASE_URL}notifications.js`;
 // Plain http has no service workers, and Safari on a phone has no notifications in a tab.
 const available = 'serviceWorker' in navigator && 'Notification' in window;
 
+// A timer set for longer than this fires at once.
+const LONGEST_TIMER = 2 ** 31 - 1;
+let timers = [];
+
 const presses = createPresses();
 navigator.serviceWorker?.addEventListener('message', ({ data }) => presses.report(data));
 
@@ -40,6 +44,14 @@ export const Notifier = {
     if (!isOn()) return;
     const options = { tag, body, data, silent: quiet, renotify: !quiet };
     await (await worker()).showNotification(title, options);
+  },
+
+  /** A browser has no alarms, so these are shown only if the tab is still open. */
+  async schedule(messages) {
+    timers.forEach(clearTimeout);
+    timers = messages
+      .filter(({ delay }) => delay <= LONGEST_TIMER)
+      .map((message) => setTimeout(Notifier.onMessage, message.delay, message));
   },
 
   onPress: presses.listen,

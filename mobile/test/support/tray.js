@@ -7,13 +7,18 @@ const { AuthorizationStatus, EventType } = jest.requireActual(
   '@notifee/react-native/dist/types/Notification',
 );
 
+const { AlarmType, TriggerType } = jest.requireActual('@notifee/react-native/dist/types/Trigger');
+
 const handlers = {};
 const channels = new Map();
 const shown = new Map();
+const scheduled = new Map();
 
 /** `allows` is the user's answer to the next prompt, and `prompts` counts them. */
 export const tray = {
   shown: () => [...shown.values()],
+  /** Each as `{notification, trigger}`. */
+  scheduled: () => [...scheduled.values()],
   channelOf: (notification) => channels.get(notification.android.channelId),
   /** `where` is foreground or background. */
   press: (notification, where) =>
@@ -22,6 +27,7 @@ export const tray = {
 
 export function resetTray() {
   shown.clear();
+  scheduled.clear();
   Object.assign(tray, { allows: true, prompts: 0, status: AuthorizationStatus.NOT_DETERMINED });
 }
 
@@ -29,10 +35,12 @@ const settings = async () => ({ authorizationStatus: tray.status });
 
 export const notifee = {
   __esModule: true,
+  AlarmType,
   AndroidImportance,
   AndroidStyle,
   AuthorizationStatus,
   EventType,
+  TriggerType,
   default: {
     onBackgroundEvent: (handler) => (handlers.background = handler),
     onForegroundEvent: (handler) => (handlers.foreground = handler),
@@ -48,6 +56,10 @@ export const notifee = {
       if (tray.status === AuthorizationStatus.AUTHORIZED) shown.set(notification.id, notification);
     },
     cancelDisplayedNotification: async (id) => shown.delete(id),
-    cancelAllNotifications: async () => shown.clear(),
+    cancelDisplayedNotifications: async () => shown.clear(),
+    createTriggerNotification: async (notification, trigger) =>
+      scheduled.set(notification.id, { notification, trigger }),
+    getTriggerNotificationIds: async () => [...scheduled.keys()],
+    cancelTriggerNotification: async (id) => scheduled.delete(id),
   },
 };

@@ -4,14 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../Confirm';
 import { useUnloadGuard } from './useUnloadGuard';
 
-/** Asks before a screen with unsaved changes is left. Call what it returns once they are saved. */
-export function useDiscardGuard(unsaved) {
+function useAskToDiscard() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const confirm = useConfirm();
-  const saved = useRef(false);
-
-  const ask = () =>
+  return () =>
     confirm({
       title: t('common.discard.title'),
       message: t('common.discard.message'),
@@ -19,6 +15,19 @@ export function useDiscardGuard(unsaved) {
       cancelTitle: t('common.discard.cancel'),
       danger: true,
     });
+}
+
+/** Gives a sheet's `onClose`, which asks first while there are unsaved changes. */
+export function useCloseGuard(unsaved, close) {
+  const ask = useAskToDiscard();
+  return async () => (!unsaved || (await ask())) && close();
+}
+
+/** Asks before a screen with unsaved changes is left. Call what it returns once they are saved. */
+export function useDiscardGuard(unsaved) {
+  const navigation = useNavigation();
+  const ask = useAskToDiscard();
+  const saved = useRef(false);
   useUnloadGuard(unsaved);
   usePreventRemove(unsaved, async ({ data }) => {
     if (saved.current || (await ask())) navigation.dispatch(data.action);

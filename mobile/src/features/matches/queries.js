@@ -1,27 +1,34 @@
 import { keys } from '../../api/keys';
 import { useRead } from '../../api/read';
 import { useWrite } from '../../api/write';
+import { useTaps } from './useTaps';
 
-export const useMatch = (id) => useRead(keys.match(id), `/matches/${id}`);
+/** With the user's unsaved taps painted on. Waits while there is no `id`. */
+export function useMatch(id) {
+  const query = useRead(keys.match(id), `/matches/${id}`, { enabled: Boolean(id) });
+  return { ...query, data: useTaps().paint(query.data) };
+}
+
+/** The matches that Home has loaded, painted likewise. It makes no request of its own. */
+export function useListedMatches() {
+  const { data } = useRead(keys.home, '/home', { enabled: false, subscribed: true });
+  const { paint } = useTaps();
+  return data?.matches.map(paint) ?? [];
+}
 
 /** Every write to a match is answered with the match as it now stands. */
-const useMatchWrite = (id, send) =>
+const useMatchWrite = (id, action, options) =>
   useWrite({
-    send,
+    send: (data) => ({ method: 'post', url: `/matches/${id}/${action}`, data }),
     stores: () => keys.match(id),
     refreshes: [keys.match(id), keys.home, keys.anyTeam],
+    ...options,
   });
 
-/** Takes `{teamId, state, note}`. */
-export const useAnswer = (id) =>
-  useMatchWrite(id, (data) => ({ method: 'put', url: `/matches/${id}/availability`, data }));
+/** Takes `{teamId}`. */
+export const useRemind = (id) => useMatchWrite(id, 'remind', { creates: true });
 
-/** Takes `{teamId, ready}`. */
-export const useSetReady = (id) =>
-  useMatchWrite(id, ({ teamId, ready }) => ({
-    url: `/matches/${id}/ready`,
-    ...(ready ? { method: 'post', data: { teamId } } : { method: 'delete', params: { teamId } }),
-  }));
+/** Takes `{reason}`. */
+export const useCancelMatch = (id) => useMatchWrite(id, 'cancel', { creates: true });
 
-export const useEnterScore = (id) =>
-  useMatchWrite(id, (data) => ({ method: 'post', url: `/matches/${id}/result`, data }));
+export const useEnterScore = (id) => useMatchWrite(id, 'result');

@@ -2,6 +2,8 @@ export const home = {
   title: 'Home',
   greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
   nextMatches: 'Next matches',
+  laterMatches_one: 'Show 1 later match',
+  laterMatches_other: 'Show {{count}} later matches',
   awaitingScore: 'Awaiting a score',
   pendingChallenges: 'Pending challenges',
   seeAll: 'See all',

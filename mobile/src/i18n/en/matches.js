@@ -20,10 +20,100 @@ export const matches = {
     question: 'Can you play?',
     side: 'You are in both teams. Which one are you answering for?',
     sideLabel: 'Your side',
+    questionFor: 'Can you play against {{opponent}}, {{when}}?',
+    clash: 'You also said yes to {{first}} vs {{second}} at {{time}}. Can you make both?',
+  },
+
+  tap: {
     needed: 'Answer needed',
-    yes: 'You said yes',
-    maybe: 'You said maybe',
-    no: 'You said no',
+    sending: 'Sending…',
+    saved: 'Saved',
+    failed: 'Not sent: {{what}}',
+  },
+
+  note: {
+    add: 'Add a note',
+    edit: 'Edit your note: {{note}}',
+    title: 'A note for your team',
+    label: 'Note',
+    placeholder: 'Ten minutes late, bringing the bibs…',
+    hint: 'The other team does not see it.',
+    save: 'Save note',
+  },
+
+  cost: {
+    title: '{{team}} will lose its ready',
+    message: 'Without your yes it has {{left}} of {{minimum}}. Its leaders will be told.',
+    confirm: 'Change anyway',
+    cancel: 'Keep my yes',
+  },
+
+  verdict: {
+    ready: '{{team}} is ready',
+    enough: '{{team}} can play',
+    short: '{{team}} can’t play yet',
+  },
+
+  cleared: { title: 'Ready was cleared' },
+
+  next: {
+    remind: 'Remind {{undecidedCount}} undecided',
+    reminded: 'Reminded',
+    again: 'Sent: {{when}}. You can remind again at {{time}}.',
+    last: 'Sent: {{when}}. That was the last one before kick-off.',
+    invite: 'Invite players',
+    tooFew: 'With a roster of {{number}}, the team needs more players.',
+    tooManyOut: 'Too many have said no, so the team needs more players.',
+  },
+
+  share: {
+    action: 'Share',
+    title: 'Share with the team',
+    when: '{{startAt, dateTime}} · {{place}}',
+    ready: '{{team}} is ready: {{tally}}',
+    enough: '{{team}} can play: {{tally}}',
+    short: '{{team}} needs more players: {{tally}}',
+    group: '{{state}} ({{number}}): {{names}}',
+    link: 'Answer here: {{link}}',
+    copy: 'Copy text',
+    share: 'Share…',
+    copied: 'Copied. Paste it into your group chat.',
+    failed: 'Could not open sharing. Copy the text instead.',
+    notCopied: 'Could not copy. Select the text above instead.',
+  },
+
+  // It may be shown after a change that the phone has not heard of.
+  localReminder: 'This match was set for {{startAt, dateTime}}. Open the app for the latest.',
+
+  history: {
+    title: 'History',
+    ready_marked: '{{name}} marked ready',
+    ready_taken_back: '{{name}} took ready back',
+    ready_cleared: 'Ready cleared: {{cause}}',
+    reminded: '{{name}} sent a reminder',
+    showAll: 'Show all',
+    showAllLabel: 'Show all history',
+  },
+
+  move: {
+    action: 'Move match',
+    hint: 'Propose a new time or place',
+    title: 'Nothing changes until you send',
+    message:
+      'Sending cancels the match on {{startAt, dateTime}}. If {{opponent}} accepts, everyone is asked again.',
+    send: 'Cancel match and send',
+    reason: 'Moving it: {{proposedAt, dateTime}} is proposed instead.',
+    halfway: 'The challenge is sent, but the old match is still on',
+    finish: 'Cancel the old match',
+  },
+
+  cancel: {
+    action: 'Cancel match',
+    hint: 'Both squads are told why',
+    title: 'Cancel this match?',
+    reason: 'Reason',
+    placeholder: 'The pitch is flooded…',
+    warning: 'Both squads will see this. A cancelled match cannot be brought back.',
   },
 
   meter: {
@@ -40,11 +130,15 @@ export const matches = {
     takeBack: 'Take back',
     takeBackLabel: 'Take back ready',
     marked: 'Marked ready',
+    opponentYes: 'Opponent is ready',
+    opponentNo: 'Opponent not ready',
   },
 
   squads: {
     title: 'Squads',
     you: '{{name}} (you)',
+    note: '“{{note}}”',
+    group: '{{state}} · {{number}}',
     empty: 'Nobody is in this squad.',
   },
 

@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { MAX_LENGTH } from '#rules/limits.js';
 import { addDays, fromWallClock, toWallClock } from '#rules/time.js';
 import { Button } from '../../../components/Button';
+import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
 import { ChipGroup } from '../../../components/Chip';
 import { Failure } from '../../../components/Failure';
@@ -16,8 +17,8 @@ import { colors } from '../../../theme/tokens';
 import { getZone, serverNow } from '../../../utils/clock';
 import { SPORT_ICONS } from '../../../utils/options';
 import { Versus } from '../../matches/components/Versus';
-import { useSendChallenge } from '../queries';
 import { usePairing } from '../usePairing';
+import { useSendOrMove } from '../useSendOrMove';
 import { useTermsForm } from '../useTermsForm';
 import { AlreadyOpen } from './AlreadyOpen';
 import { FormatField } from './FormatField';
@@ -30,16 +31,22 @@ function tomorrowEvening() {
   return fromWallClock(addDays(today, 1), USUAL_START, getZone());
 }
 
-/** `preset` may hold a `fromTeamId` and a `toTeamId`. */
-export function ChallengeForm({ ledTeams, preset }) {
+/** `preset` may hold a `fromTeamId` and a `toTeamId`. `moving` is a match that this replaces. */
+export function ChallengeForm({ ledTeams, preset, moving }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { from, to, chooseFrom, opponent, objection, open } = usePairing(ledTeams, preset);
   const opponentInput = useRef(null);
   const [tried, setTried] = useState(false);
+  const write = useSendOrMove(moving);
   const form = useTermsForm({
-    defaultValues: { proposedAt: tomorrowEvening(), locationText: '', format: '', note: '' },
-    write: useSendChallenge(),
+    defaultValues: {
+      proposedAt: moving?.startAt ?? tomorrowEvening(),
+      locationText: moving?.locationText ?? '',
+      format: moving?.format ?? '',
+      note: moving?.note ?? '',
+    },
+    write,
     prepare: (terms) => ({ ...terms, fromTeamId: from.id, toTeamId: to.id }),
     onSaved() {
       markSaved();
@@ -60,8 +67,23 @@ export function ChallengeForm({ ledTeams, preset }) {
   const missing = tried && !to && !opponent.looking && t('challenges.form.opponentNeeded');
   // After a refusal the way on belongs beside the button, where the user is looking.
   const refusedAsOpen = open && form.failure?.code === 'challenge_open';
+  if (write.halfway) {
+    const finish = { title: t('matches.move.finish'), write: true, busy: form.busy, onPress: send };
+    return (
+      <>
+        <Callout tone="warning" title={t('matches.move.halfway')} action={finish} />
+        <Failure error={form.failure} />
+      </>
+    );
+  }
   return (
     <>
+      {moving && to && (
+        <Callout
+          title={t('matches.move.title')}
+          message={t('matches.move.message', { startAt: moving.startAt, opponent: to.name })}
+        />
+      )}
       <Card variant="form">
         <Versus
           home={{ team: from }}
@@ -84,8 +106,11 @@ export function ChallengeForm({ ledTeams, preset }) {
         <TextField
           ref={opponentInput}
           label={t('challenges.form.opponentUsername')}
-          hint={t('challenges.form.opponentHint', { sport: t(`terms.sport.${from.sport}`) })}
+          hint={
+            !moving && t('challenges.form.opponentHint', { sport: t(`terms.sport.${from.sport}`) })
+          }
           icon="at"
+          readOnly={Boolean(moving)}
           value={opponent.text}
           onChangeText={opponent.setText}
           error={objection || missing}
@@ -115,7 +140,7 @@ export function ChallengeForm({ ledTeams, preset }) {
       <Button
         write
         icon="send"
-        title={t('challenges.send')}
+        title={t(moving ? 'matches.move.send' : 'challenges.send')}
         busy={form.busy}
         disabled={opponent.looking}
         onPress={send}

@@ -1,65 +1,92 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { sideOf } from '#rules/matches.js';
+import { clashes, isReady } from '#rules/ready.js';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
+import { TeamLogo } from '../../../components/TeamLogo';
 import { Text } from '../../../components/Text';
-import { space } from '../../../theme/tokens';
+import { colors, sizes, space } from '../../../theme/tokens';
 import { formatWhen } from '../../../utils/time';
-import { ANSWER_LOOKS, sidesOf, teamOf } from '../fixture';
+import { sidesOf } from '../fixture';
+import { useListedMatches } from '../queries';
+import { clearedTeamIds } from '../taps';
+import { useMyAnswer } from '../useMyAnswer';
+import { useTaps } from '../useTaps';
+import { AnswerBadge } from './AnswerBadge';
 import { Meter } from './Meter';
+import { MyAnswer } from './MyAnswer';
 import { ReadyBadge } from './ReadyBadge';
-import { Versus } from './Versus';
 
-/** One of the user's upcoming matches, as Home lists it. */
-export function MatchCard({ match, now }) {
+/** One of the matches that Home lists, seen from the user's side and answered in one tap. */
+export function MatchCard({ match: given, now }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const state = match.myAnswer?.state;
-  const teamId = match.myAnswer?.teamId ?? match.viewer.teamIds[0];
-  const [home, away] = sidesOf(match).map(({ team }) => ({
-    team,
-    badge: <ReadyBadge match={match} teamId={team.id} />,
-  }));
+  const listed = useListedMatches();
+  const match = listed.find(({ id }) => id === given.id) ?? given;
+  const mine = useMyAnswer(match);
+  const cleared = clearedTeamIds(match);
+  const [{ team }, { team: opponent }] = sidesOf(match, mine.teamId ?? match.viewer.teamIds[0]);
+  const when = formatWhen(match.startAt, now);
+  // Of two that clash, the one answered last warns, so no card above grows under the finger.
+  const { answeredAt } = useTaps();
+  const rank = (each) => [answeredAt(each), each.startAt, each.id].join();
+  const yeses = listed.filter(
+    (other) => other.myAnswer?.state === 'yes' && rank(other) < rank(match),
+  );
   return (
-    <Card highlighted={!state}>
+    <Card highlighted={!mine.answer}>
       <Tappable
         style={styles.body}
         onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
       >
-        <View>
-          <View style={styles.top}>
-            <Text variant="heading">{formatWhen(match.startAt, now)}</Text>
-            {state ? (
-              <Badge {...ANSWER_LOOKS[state]} label={t(`matches.answer.${state}`)} />
-            ) : (
-              <Badge tone="accent" icon="hand-wave" label={t('matches.answer.needed')} />
-            )}
-          </View>
-          <Text color="secondary" numberOfLines={1}>
-            {match.locationText ?? t('matches.noLocation')}
-          </Text>
+        <View style={styles.top}>
+          <Text variant="heading">{when}</Text>
+          <AnswerBadge mine={mine} />
         </View>
-        <Versus home={home} away={away} size="lg" />
-        <Meter
-          match={match}
-          team={teamOf(match, teamId)}
-          yesCount={match[`${sideOf(match, teamId)}YesCount`]}
-        />
+        <View style={styles.fixture}>
+          <TeamLogo team={team} size="md" />
+          <View style={styles.names}>
+            <Text variant="strong" numberOfLines={1}>
+              {team.name}
+            </Text>
+            <Text numberOfLines={1}>{t('matches.against', opponent)}</Text>
+            <Text variant="caption" color="secondary" numberOfLines={1}>
+              {match.locationText ?? t('matches.noLocation')}
+            </Text>
+          </View>
+          <Icon name="chevron-right" size={sizes.icon.md} color={colors.muted} />
+        </View>
+        <Meter match={match} teamId={team.id} />
       </Tappable>
+      <MyAnswer
+        match={match}
+        mine={mine}
+        clashes={yeses.filter((other) => clashes(match, other))}
+        label={t('matches.answer.questionFor', { opponent: opponent.name, when })}
+      />
+      <View style={styles.states}>
+        {cleared.includes(team.id) ? (
+          <Badge tone="warning" icon="alert" label={t('matches.cleared.title')} />
+        ) : (
+          <ReadyBadge match={match} teamId={team.id} />
+        )}
+        <Text variant="caption" color="secondary">
+          {t(`matches.ready.${isReady(match, opponent.id) ? 'opponentYes' : 'opponentNo'}`)}
+        </Text>
+      </View>
     </Card>
   );
 }
 
+const spread = { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' };
+
 const styles = StyleSheet.create({
-  body: { gap: space.lg },
-  top: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: space.xs,
-    marginBottom: space.xxs,
-  },
+  body: { gap: space.md },
+  top: { ...spread, gap: space.xs },
+  fixture: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  names: { flex: 1 },
+  states: { ...spread, alignItems: 'center', gap: space.xs },
 });

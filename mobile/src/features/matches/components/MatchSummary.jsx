@@ -23,7 +23,7 @@ export function MatchSummary({ match, now }) {
   }));
   const scoredBy = match.correctedAt ? 'matches.score.correctedBy' : 'matches.score.enteredBy';
   return (
-    <Card variant="form">
+    <Card>
       <View style={styles.status}>
         <Badge {...PHASES[phase]} label={t(`matches.phase.${phase}`)} />
         {phase === 'scheduled' && (
@@ -35,7 +35,7 @@ export function MatchSummary({ match, now }) {
       <Versus
         home={home}
         away={away}
-        size={phase === 'completed' ? 'lg' : 'xl'}
+        size="lg"
         score={
           phase === 'completed' && t('matches.scoreline', { first: home.score, second: away.score })
         }

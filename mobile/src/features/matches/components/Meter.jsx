@@ -4,20 +4,17 @@ import { hasEnough } from '#rules/ready.js';
 import { Text } from '../../../components/Text';
 import { colors, radii, space } from '../../../theme/tokens';
 import { countText } from '../fixture';
+import { yesCountOf } from '../taps';
 
 /** A team's yeses against the sport's minimum, with one bar for each player needed. */
-export function Meter({ match, team, yesCount }) {
+export function Meter({ match, teamId }) {
   const { t } = useTranslation();
-  const { minimum, sport, viewer } = match;
+  const { minimum, sport } = match;
+  const yesCount = yesCountOf(match, teamId);
   const enough = hasEnough(sport, yesCount);
   const ink = enough ? 'success' : 'accent';
   return (
     <View style={styles.meter}>
-      {viewer.teamIds.length > 1 && (
-        <Text variant="caption" color="secondary">
-          {team.name}
-        </Text>
-      )}
       <View style={styles.words}>
         <Text variant="strong">{countText(t, match, yesCount)}</Text>
         <Text variant="label" color={ink}>

@@ -1,61 +1,63 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ANSWERS } from '#rules/ready.js';
-import { useOnline } from '../../../api/online';
+import { Callout } from '../../../components/Callout';
 import { ChipGroup } from '../../../components/Chip';
-import { Failure } from '../../../components/Failure';
 import { Field } from '../../../components/form/Field';
 import { Segments } from '../../../components/Segments';
+import { formatTime } from '../../../utils/time';
 import { ANSWER_LOOKS, teamOf } from '../fixture';
-import { useAnswer } from '../queries';
+import { NotSent } from './NotSent';
 
-/** Yes, Maybe or No. `saved` is the user's `{teamId, state, note}` on the server, if any. */
-export function MyAnswer({ match, saved }) {
+/** Yes, Maybe or No. `mine` is from `useMyAnswer`, and `clashes` are the user's yeses close by. */
+export function MyAnswer({ match, mine, clashes, label }) {
   const { t } = useTranslation();
-  const online = useOnline();
-  const answer = useAnswer(match.id);
+  const { answer, sent, locked, change } = mine;
   const { teamIds } = match.viewer;
-  const inBoth = teamIds.length > 1;
-  const [pickedId, setPickedId] = useState(null);
-  const shown = answer.isPending ? answer.variables : saved;
-  const teamId = shown?.teamId ?? (inBoth ? pickedId : teamIds[0]);
-  const locked = !online || answer.isPending;
-
-  const send = (changes) =>
-    answer.mutate({ teamId, state: saved?.state, note: saved?.note, ...changes });
-
-  function pickSide(id) {
-    setPickedId(id);
-    if (saved) send({ teamId: id });
-    else answer.reset();
-  }
-
   return (
     <>
-      {inBoth && (
-        <Field label={t('matches.answer.side')}>
+      {teamIds.length > 1 && (
+        <Field label={t('matches.answer.side')} error={mine.needsSide && t('problems.pick_team')}>
           <ChipGroup
             label={t('matches.answer.sideLabel')}
             options={teamIds.map((id) => ({ value: id, label: teamOf(match, id).name }))}
-            value={teamId}
+            value={mine.teamId}
             disabled={locked}
-            onChange={pickSide}
+            onChange={mine.pickSide}
           />
         </Field>
       )}
       <Segments
-        label={t('matches.answer.question')}
+        label={label}
         options={ANSWERS.map((value) => ({
           value,
           label: t(`terms.answer.${value}`),
           icon: ANSWER_LOOKS[value].icon,
           color: ANSWER_LOOKS[value].tone,
         }))}
-        value={shown?.state}
+        value={answer?.state}
         disabled={locked}
-        onChange={(state) => send({ state })}
+        onChange={(state) => change({ state })}
       />
-      <Failure error={answer.error} onRetry={answer.retry} />
+      {sent.error && (
+        <NotSent
+          what={t(`terms.answer.${sent.tap.state}`)}
+          error={sent.error}
+          onRetry={() => change(sent.tap)}
+        />
+      )}
+      {answer?.state === 'yes' &&
+        clashes.map(({ id, homeTeam, awayTeam, startAt }) => (
+          <Callout
+            key={id}
+            tone="warning"
+            icon="calendar-alert"
+            message={t('matches.answer.clash', {
+              first: homeTeam.name,
+              second: awayTeam.name,
+              time: formatTime(startAt),
+            })}
+          />
+        ))}
     </>
   );
 }

@@ -1,46 +1,71 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { countYes, hasEnough, isReady } from '#rules/ready.js';
+import { isReady, whyNotReady } from '#rules/ready.js';
+import { problemText } from '../../../api/errors';
 import { Capsule } from '../../../components/Capsule';
-import { Failure } from '../../../components/Failure';
+import { Sheet } from '../../../components/Sheet';
 import { colors, radii } from '../../../theme/tokens';
 import { countText, teamOf } from '../fixture';
-import { useSetReady } from '../queries';
+import { yesCountOf } from '../taps';
+import { useTap } from '../useTaps';
+import { Meter } from './Meter';
+import { NextStep } from './NextStep';
+import { NotSent } from './NotSent';
 
-/**
- * A leader's Ready. It asks the server even when the count on screen is short, since a yes may
- * have come in since.
- */
-export function ReadyCapsule({ match, teamId }) {
+/** A leader's Ready. When short it says why, and calls `onDoubt` in case a yes has been missed. */
+export function ReadyCapsule({ match, teamId, now, onDoubt }) {
   const { t } = useTranslation();
-  const write = useSetReady(match.id);
+  const sent = useTap(match, 'ready');
+  const [asked, setAsked] = useState(false);
   const ready = isReady(match, teamId);
-  const yesCount = countYes(match.availability, teamId);
-  const outdated = write.error?.code === 'not_enough_players' && hasEnough(match.sport, yesCount);
-  const look = ready
-    ? {
-        title: t('matches.ready.takeBack'),
-        label: t('matches.ready.takeBackLabel'),
-        variant: 'secondary',
-      }
-    : { title: t('matches.ready.mark'), icon: 'check-decagram' };
+  const yesCount = yesCountOf(match, teamId);
+  const objection = whyNotReady({ match, yesCount, now });
+  if (asked && !objection) setAsked(false);
+
+  // A yes can go while Ready is on its way, and the refusal is then explained in the same way.
+  const refused = Boolean(objection) && sent.error?.code === objection.code;
+  useEffect(() => {
+    if (!refused) return;
+    setAsked(true);
+    sent.dismiss();
+  }, [refused, sent]);
+
+  function press() {
+    if (ready || !objection) return sent.send({ teamId, ready: !ready });
+    setAsked(true);
+    onDoubt();
+  }
+
+  const takeBack = { title: t('matches.ready.takeBack'), label: t('matches.ready.takeBackLabel') };
+  const mark = { title: t('matches.ready.mark'), icon: 'check-decagram' };
   return (
     <>
-      {write.error && !outdated && (
+      {sent.error && !refused && (
         <View style={styles.backing}>
-          <Failure error={write.error} onRetry={write.retry} />
+          <NotSent
+            what={sent.tap.ready ? mark.title : takeBack.label}
+            error={sent.error}
+            onRetry={() => sent.send(sent.tap)}
+          />
         </View>
       )}
       <Capsule
         title={ready ? t('matches.ready.marked') : countText(t, match, yesCount)}
-        caption={teamOf(match, teamId).name}
+        caption={sent.status === 'sending' ? t('matches.tap.sending') : teamOf(match, teamId).name}
         action={{
-          ...look,
+          ...(ready ? takeBack : mark),
+          variant: ready ? 'secondary' : 'primary',
           write: true,
-          busy: write.isPending,
-          onPress: () => write.mutate({ teamId, ready: !ready }),
+          onPress: press,
         }}
       />
+      {asked && objection && (
+        <Sheet visible title={problemText(objection)} onClose={() => setAsked(false)}>
+          <Meter match={match} teamId={teamId} />
+          <NextStep match={match} teamId={teamId} now={now} />
+        </Sheet>
+      )}
     </>
   );
 }

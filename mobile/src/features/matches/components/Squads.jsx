@@ -1,25 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { ANSWERS } from '#rules/ready.js';
+import { StyleSheet, View } from 'react-native';
 import { isLeader } from '#rules/roster.js';
 import { Avatar } from '../../../components/Avatar';
-import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
-import { Row } from '../../../components/Row';
+import { Icon } from '../../../components/Icon';
 import { Section } from '../../../components/Section';
 import { Tabs } from '../../../components/Tabs';
 import { Text } from '../../../components/Text';
+import { colors, sizes, space, tones } from '../../../theme/tokens';
+import { formatWhen } from '../../../utils/time';
 import { useMe } from '../../profile/queries';
 import { ANSWER_LOOKS, sidesOf } from '../fixture';
+import { groupsOf } from '../squad';
 
-const ORDER = [...ANSWERS, null];
-const CENTRED = { alignSelf: 'center' };
-
-/** Both squads, one at a time, with those who can play first. */
-export function Squads({ match, teamId, onChangeTeam }) {
+/** Both squads, one at a time, grouped by answer. */
+export function Squads({ match, teamId, now, onChangeTeam }) {
   const { t } = useTranslation();
-  const squad = ORDER.flatMap((state) =>
-    match.availability.filter((member) => member.teamId === teamId && member.state === state),
-  );
+  const groups = groupsOf(match, teamId);
   return (
     <Section title={t('matches.squads.title')}>
       <Tabs
@@ -28,13 +25,10 @@ export function Squads({ match, teamId, onChangeTeam }) {
         value={teamId}
         onChange={onChangeTeam}
       />
-      {squad.length > 0 ? (
-        <Card variant="rows">
-          {squad.map((member) => (
-            <SquadMember key={member.userId} member={member} />
-          ))}
-        </Card>
-      ) : (
+      {groups.map((group) => (
+        <Group key={group.state} {...group} now={now} />
+      ))}
+      {groups.length === 0 && (
         <Text color="secondary" center>
           {t('matches.squads.empty')}
         </Text>
@@ -43,19 +37,50 @@ export function Squads({ match, teamId, onChangeTeam }) {
   );
 }
 
-function SquadMember({ member }) {
+function Group({ state, members, now }) {
   const { t } = useTranslation();
-  const me = useMe();
-  const { displayName: name, role } = member;
-  const state = member.state ?? 'none';
+  const { icon, tone } = ANSWER_LOOKS[state];
+  const { ink } = tones[tone];
   return (
-    <Row
-      leading={<Avatar name={name} url={member.avatarUrl} size="sm" />}
-      title={member.userId === me.id ? t('matches.squads.you', { name }) : name}
-      subtitle={isLeader(role) && t(`terms.teamRole.${role}`)}
-      trailing={
-        <Badge {...ANSWER_LOOKS[state]} label={t(`terms.answer.${state}`)} style={CENTRED} />
-      }
-    />
+    <Card>
+      <View style={styles.title}>
+        <Icon name={icon} size={sizes.icon.sm} color={colors[ink]} />
+        <Text variant="strong" level={3} color={ink}>
+          {t('matches.squads.group', { state: t(`terms.answer.${state}`), number: members.length })}
+        </Text>
+      </View>
+      {members.map((member) => (
+        <SquadMember key={member.userId} member={member} now={now} />
+      ))}
+    </Card>
   );
 }
+
+function SquadMember({ member: { userId, displayName, avatarUrl, role, note, updatedAt }, now }) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const name = displayName ?? t('terms.deletedUser');
+  const first = isLeader(role) && t(`terms.teamRole.${role}`);
+  const second = updatedAt && formatWhen(updatedAt, now);
+  const caption = first && second ? t('matches.pair', { first, second }) : first || second;
+  return (
+    <View accessible style={styles.member}>
+      <Avatar name={displayName} url={avatarUrl} size="sm" />
+      <View style={styles.words}>
+        <Text variant="strong">{userId === me.id ? t('matches.squads.you', { name }) : name}</Text>
+        {caption ? (
+          <Text variant="caption" color="muted">
+            {caption}
+          </Text>
+        ) : null}
+        {note ? <Text color="secondary">{t('matches.squads.note', { note })}</Text> : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  member: { flexDirection: 'row', gap: space.md },
+  words: { flex: 1, justifyContent: 'center' },
+});

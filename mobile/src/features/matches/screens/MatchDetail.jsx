@@ -1,42 +1,53 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isUpcoming, whyNotScore } from '#rules/matches.js';
+import { isUpcoming, whyNotCancel, whyNotScore } from '#rules/matches.js';
 import { Callout } from '../../../components/Callout';
 import { Header } from '../../../components/Header';
 import { Page } from '../../../components/Page';
 import { hasData, QueryState } from '../../../components/QueryState';
 import { useNow } from '../../../utils/clock';
-import { Availability } from '../components/Availability';
+import { CallOff } from '../components/CallOff';
+import { CanWePlay } from '../components/CanWePlay';
+import { CanYouPlay } from '../components/CanYouPlay';
+import { History } from '../components/History';
 import { MatchSummary } from '../components/MatchSummary';
 import { ReadyCapsule } from '../components/ReadyCapsule';
 import { ScoreCapsule } from '../components/ScoreCapsule';
+import { ShareSummary } from '../components/ShareSummary';
 import { Squads } from '../components/Squads';
 import { useMatch } from '../queries';
 
-/** Someone who leads both teams acts for the one whose squad is on screen. */
-function capsuleFor(match, squadId, now) {
-  const led = match?.viewer?.ledTeamIds ?? [];
-  if (led.length === 0) return null;
-  if (!isUpcoming(match, now))
-    return whyNotScore(match, now) ? null : <ScoreCapsule match={match} />;
-  const teamId = led.includes(squadId) ? squadId : led[0];
-  return <ReadyCapsule key={teamId} match={match} teamId={teamId} />;
-}
+/** Someone in both teams acts for the one whose squad is on screen. */
+const actingFor = (teamIds = [], squadId) => (teamIds.includes(squadId) ? squadId : teamIds[0]);
 
 export function MatchDetail({ route }) {
   const { t } = useTranslation();
   const now = useNow();
   const query = useMatch(route.params.matchId);
   const match = hasData(query) ? query.data : null;
+  const viewer = match?.viewer;
   const [chosenSquadId, setSquadId] = useState(null);
-  const squadId = chosenSquadId ?? match?.viewer?.teamIds[0];
-  const overline = match && t(`terms.sport.${match.sport}`);
+  const squadId = chosenSquadId ?? viewer?.ledTeamIds[0] ?? viewer?.teamIds[0];
+  const ledId = actingFor(viewer?.ledTeamIds, squadId);
+  const isOpen = Boolean(viewer) && isUpcoming(match, now);
+
+  const header = (
+    <Header
+      back
+      overline={match && t(`terms.sport.${match.sport}`)}
+      title={t('matches.title')}
+      actions={isOpen && <ShareSummary match={match} teamId={actingFor(viewer.teamIds, squadId)} />}
+    />
+  );
+
+  function capsule() {
+    if (!ledId) return null;
+    if (!isOpen) return whyNotScore(match, now) ? null : <ScoreCapsule match={match} />;
+    return <ReadyCapsule match={match} teamId={ledId} now={now} onDoubt={query.refetch} />;
+  }
+
   return (
-    <Page
-      header={<Header back overline={overline} title={t('matches.title')} />}
-      capsule={capsuleFor(match, squadId, now)}
-      onRefresh={query.refetch}
-    >
+    <Page header={header} capsule={capsule()} onRefresh={query.refetch}>
       <QueryState query={query}>
         {() => (
           <>
@@ -48,14 +59,22 @@ export function MatchDetail({ route }) {
                 message={match.cancelReason}
               />
             ) : null}
-            {match.viewer ? (
+            {/* A leader's first question is about the team, and a player's about themselves. */}
+            {isOpen && !ledId && <CanYouPlay match={match} />}
+            {isOpen &&
+              viewer.teamIds.map((id) => (
+                <CanWePlay key={id} match={match} teamId={id} now={now} />
+              ))}
+            {isOpen && ledId && <CanYouPlay match={match} />}
+            {viewer ? (
               <>
-                {isUpcoming(match, now) && <Availability match={match} />}
-                <Squads match={match} teamId={squadId} onChangeTeam={setSquadId} />
+                <Squads match={match} teamId={squadId} now={now} onChangeTeam={setSquadId} />
+                <History match={match} now={now} />
               </>
             ) : (
               <Callout tone="neutral" icon="lock-outline" message={t('matches.outsider')} />
             )}
+            {ledId && !whyNotCancel(match) && <CallOff match={match} teamId={ledId} />}
           </>
         )}
       </QueryState>

@@ -1,0 +1,46 @@
+import { matchPath, webLink } from '#rules/links.js';
+import { ANSWERS, hasEnough, isReady } from '#rules/ready.js';
+import { countText, teamOf } from './fixture';
+import { yesCountOf } from './taps';
+
+export const squadOf = (match, teamId) =>
+  match.availability.filter((member) => member.teamId === teamId);
+
+/** Yes, Maybe, No and No reply as `{state, members}`, without the empty ones. */
+export const groupsOf = (match, teamId) =>
+  [...ANSWERS, 'none']
+    .map((state) => ({
+      state,
+      members: squadOf(match, teamId).filter((member) => (member.state ?? 'none') === state),
+    }))
+    .filter(({ members }) => members.length > 0);
+
+/** The answer to "can we play?": ready, enough or short. */
+export function verdictOf(match, teamId) {
+  if (isReady(match, teamId)) return 'ready';
+  return hasEnough(match.sport, yesCountOf(match, teamId)) ? 'enough' : 'short';
+}
+
+/** Plain text for the team's group chat. Notes stay out, as they are for the team alone. */
+export function summaryText(t, match, teamId, publicUrl) {
+  const { homeTeam, awayTeam, startAt, locationText } = match;
+  const groups = groupsOf(match, teamId).map(({ state, members }) =>
+    t('matches.share.group', {
+      state: t(`terms.answer.${state}`),
+      number: members.length,
+      names: members.map(({ displayName }) => displayName ?? t('terms.deletedUser')).join(', '),
+    }),
+  );
+  return [
+    t('matches.fixture', { first: homeTeam.name, second: awayTeam.name }),
+    t('matches.share.when', { startAt, place: locationText ?? t('matches.noLocation') }),
+    '',
+    t(`matches.share.${verdictOf(match, teamId)}`, {
+      team: teamOf(match, teamId).name,
+      tally: countText(t, match, yesCountOf(match, teamId)),
+    }),
+    ...groups,
+    '',
+    t('matches.share.link', { link: webLink(publicUrl, matchPath(match.id)) }),
+  ].join('\n');
+}

@@ -1,0 +1,53 @@
+import { useEffect } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { LOCAL_REMINDER_LEAD, MAX_LOCAL_REMINDERS } from '#rules/reminders.js';
+import { msBetween } from '#rules/time.js';
+import { keys } from '../../api/keys';
+import { i18n } from '../../i18n/i18n';
+import { Notifier } from '../../services/notifier';
+import { serverNow } from '../../utils/clock';
+import { useNotificationPermission } from '../notices/permission';
+import { useMe } from '../profile/queries';
+
+function reminderFor({ id, homeTeam, awayTeam, startAt }, accountId) {
+  const tag = `upcoming ${id}`;
+  return {
+    tag,
+    title: i18n.t('matches.fixture', { first: homeTeam.name, second: awayTeam.name }),
+    body: i18n.t('matches.localReminder', { startAt }),
+    // A press opens it as a notice that the inbox has no need to mark.
+    data: { accountId, notice: { id: tag, matchId: id, readAt: startAt } },
+  };
+}
+
+const delayOf = ({ startAt }) => msBetween(serverNow(), startAt) - LOCAL_REMINDER_LEAD;
+
+/** Keeps one reminder on the phone for each match that Home lists, since a closed app hears nothing. */
+export function useLocalReminders() {
+  const queryClient = useQueryClient();
+  const { id: accountId, muted } = useMe();
+  const isMuted = muted.includes('matches');
+  // iOS schedules nothing before the user has allowed it.
+  const permission = useNotificationPermission();
+
+  useEffect(() => {
+    let scheduled;
+    function reconcile() {
+      const matches = isMuted ? [] : queryClient.getQueryData(keys.home)?.matches;
+      if (!matches) return;
+      const due = matches.filter((match) => delayOf(match) > 0).slice(0, MAX_LOCAL_REMINDERS);
+      const reminders = due.map((match) => reminderFor(match, accountId));
+      // Home syncs at every answer of every teammate, which changes no reminder.
+      const wanted = JSON.stringify(reminders);
+      if (wanted === scheduled) return;
+      scheduled = wanted;
+      const timed = reminders.map((each, index) => ({ ...each, delay: delayOf(due[index]) }));
+      // A failure leaves it to the next sync.
+      Notifier.schedule(timed).catch(() => (scheduled = null));
+    }
+    reconcile();
+    return queryClient.getQueryCache().subscribe(({ query, action }) => {
+      if (action?.type === 'success' && query.queryKey[0] === keys.home[0]) reconcile();
+    });
+  }, [queryClient, accountId, isMuted, permission]);
+}
