@@ -122,3 +122,21 @@ export const time = () =>
         .replace(/^\d:/, '0$&')
         .replace(/^24:00$/, '00:00') || null,
   ).test(check(problem('bad_time'), (value) => /^([01]\d|2[0-3]):[0-5]\d$/.test(value)));
+
+/** A latitude or longitude. It has no thousands, so a comma can only be a decimal one. */
+export function degrees(max) {
+  const message = problem('bad_degrees', { max });
+  const read = (typed) => {
+    const value = withAsciiDigits(typed)
+      .trim()
+      .replace(',', '.')
+      .replace('−', '-')
+      .replace(/°$/, '');
+    return value === '' ? undefined : /^[+-]?\d+(\.\d+)?$/.test(value) ? Number(value) : NaN;
+  };
+  return number()
+    .transform((_, sent) => (typeof sent === 'string' ? read(sent) : sent))
+    .typeError(message)
+    .min(-max, message)
+    .max(max, message);
+}

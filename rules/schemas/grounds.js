@@ -1,4 +1,4 @@
-import { number, object } from 'yup';
+import { object } from 'yup';
 import { MAX_LENGTH } from '../limits.js';
 import { problem } from '../problems.js';
 import { SLOT_MINUTES } from '../slots.js';
@@ -12,6 +12,7 @@ import {
   cityId,
   cleaned,
   date,
+  degrees,
   flag,
   id,
   instant,
@@ -36,30 +37,12 @@ const amount = () =>
     .transform((value) => (typeof value === 'number' ? String(value) : value))
     .test(check(BAD_PRICE, (value) => /^\d{1,9}(\.\d{1,3})?$/.test(value)));
 
-function degrees(max) {
-  const message = problem('bad_degrees', { max });
-  const read = (typed) => {
-    const value = withAsciiDigits(typed)
-      .trim()
-      .replace(',', '.')
-      .replace('−', '-')
-      .replace(/°$/, '');
-    return value === '' ? undefined : /^[+-]?\d+(\.\d+)?$/.test(value) ? Number(value) : NaN;
-  };
-  return number()
-    .transform((_, sent) => (typeof sent === 'string' ? read(sent) : sent))
-    .typeError(message)
-    .min(-max, message)
-    .max(max, message)
-    .required(REQUIRED);
-}
-
 export const groundSchema = object({
   name: text(MAX_LENGTH.name).required(REQUIRED),
   sports: choices(SPORTS).required(problem('pick_one')),
   address: text(MAX_LENGTH.location).required(REQUIRED),
-  lat: degrees(90),
-  lng: degrees(180),
+  lat: degrees(90).required(REQUIRED),
+  lng: degrees(180).required(REQUIRED),
   cityId: cityId().required(problem('unknown_city')),
   openTime: time().required(REQUIRED),
   closeTime: time().required(REQUIRED),

@@ -1,11 +1,15 @@
-import { SECOND } from '#rules/time.js';
+import { HOUR, SECOND } from '#rules/time.js';
 import { sendUrgentNotices } from './features/delivery/outbox.js';
+import { disconnectSuspended } from './features/delivery/sockets.js';
 import { sendTimedNotices } from './features/matches/reminders.js';
+import { prune } from './features/status/prune.js';
 
 // Each job finds its work in the database, so a missed or repeated run changes nothing.
 const JOBS = [
   { run: sendTimedNotices, every: 20 * SECOND },
   { run: sendUrgentNotices, every: 2 * SECOND },
+  { run: disconnectSuspended, every: 2 * SECOND },
+  { run: prune, every: HOUR },
 ];
 
 /** Runs every job once, in order. */

@@ -1,21 +1,15 @@
 import assert from 'node:assert/strict';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 import { fillDemo } from '../demo/fill.js';
 import { readConfig } from '../src/config.js';
 import { geonamesRows } from '../src/features/places/geonames.js';
+import { scratch } from './support/cli.js';
 import { createClient } from './support/client.js';
 import { spawnServer } from './support/process.js';
 import { startTestServer } from './support/server.js';
 import { serverForTest } from './support/suite.js';
-
-async function scratch(t) {
-  const folder = await mkdtemp(path.join(tmpdir(), 'server-'));
-  t.after(() => rm(folder, { recursive: true }));
-  return folder;
-}
 
 test('a bad setting is named, and its value is not echoed', () => {
   const bad = {

@@ -8,6 +8,7 @@ import * as images from './migrations/005-images.js';
 import * as reminders from './migrations/006-reminders.js';
 import * as grounds from './migrations/007-grounds.js';
 import * as chatAndRatings from './migrations/008-chat-and-ratings.js';
+import * as operations from './migrations/009-operations.js';
 
 // A released migration never changes. Add the next one at the end.
 const MIGRATIONS = {
@@ -19,6 +20,7 @@ const MIGRATIONS = {
   '006-reminders': reminders,
   '007-grounds': grounds,
   '008-chat-and-ratings': chatAndRatings,
+  '009-operations': operations,
 };
 
 const migrationSource = {

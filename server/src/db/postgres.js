@@ -32,6 +32,7 @@ export const postgres = {
   lockRows: (db, table, ids) =>
     db(table).select('id').whereIn('id', ids).orderBy('id').forNoKeyUpdate(),
   lockName: (db, name) => db.raw('select pg_advisory_xact_lock(hashtext(?))', [name]),
+  tidy: async () => {},
   isRetryable: (error) => error.code === DEADLOCK,
   isUnavailable: (error) =>
     UNAVAILABLE.test(error.code) || /connection (terminated|error)/i.test(error.message),

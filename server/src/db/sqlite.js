@@ -51,6 +51,8 @@ export const sqlite = {
   },
   lockRows: async () => {},
   lockName: async () => {},
+  // Empties the write-ahead log, where erased text would otherwise linger.
+  tidy: (db) => db.raw('pragma wal_checkpoint(truncate)'),
   isRetryable: () => false,
   isUnavailable: (error) => /^SQLITE_(BUSY|FULL|IOERR|CANTOPEN|READONLY)/.test(error.code),
   keyType: 'text',

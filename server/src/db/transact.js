@@ -1,5 +1,5 @@
 import { refuse } from '../services/refusal.js';
-import { engineOf } from './database.js';
+import { engineOf, isUnavailable } from './database.js';
 
 const ATTEMPTS = 3;
 
@@ -67,6 +67,7 @@ export const createTransact = ({ db, clock, events }) =>
       if (attempt < ATTEMPTS && engineOf(db).isRetryable(error)) {
         return transact(userId, action, attempt + 1);
       }
+      if (isUnavailable(db, error)) events.emit('unavailable');
       throw error;
     }
     for (const [name, payload] of work.emitted) events.emit(name, payload);

@@ -9,6 +9,7 @@ const CODES_BY_STATUS = {
   401: ['signed_out'],
   403: [
     'profile_required',
+    'suspended',
     'not_leader',
     'not_captain',
     'cannot_remove_captain',

@@ -50,8 +50,22 @@ const kannelSender =
     if (!ok) throw new SendError(`HTTP ${status}`, { final: status < 500 });
   };
 
+/** Keeps `isFailing` for the health check. A refused recipient is no fault of the gateway's. */
+function watched(send) {
+  const sender = async (message) => {
+    try {
+      await send(message);
+      sender.isFailing = false;
+    } catch (error) {
+      sender.isFailing = !error.final;
+      throw error;
+    }
+  };
+  return sender;
+}
+
 /** The configured senders by channel. Each takes `{ to, subject, body }` or throws a SendError. */
 export const createSenders = (config) => ({
-  email: config.smtpUrl ? emailSender(config) : null,
-  sms: config.smsUrl ? kannelSender(config) : null,
+  email: config.smtpUrl ? watched(emailSender(config)) : null,
+  sms: config.smsUrl ? watched(kannelSender(config)) : null,
 });

@@ -86,7 +86,8 @@ export async function requestCode(context, typed, network) {
 }
 
 async function accountOf({ db, now }, { address, channel }) {
-  const known = await db('accounts').where({ contact: address }).first('id');
+  const known = await db('accounts').where({ contact: address }).first();
+  if (known?.suspendedAt) refuse('suspended');
   if (known) return known.id;
   const id = randomUUID();
   await db('accounts').insert({ id, contact: address, channel, createdAt: now });

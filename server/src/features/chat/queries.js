@@ -60,7 +60,8 @@ export async function readConversation(db, id, userId, now) {
 async function toConversations(db, rows, userId, now) {
   const leaders = await db('memberships')
     .whereIn('teamId', rows.flatMap(teamIdsIn))
-    .whereIn('role', LEADER_ROLES);
+    .whereIn('role', LEADER_ROLES)
+    .orderBy(['teamId', 'userId']);
   return rows.map((row) => {
     const teamIds = teamIdsIn(row);
     const here = leaders.filter(({ teamId }) => teamIds.includes(teamId));

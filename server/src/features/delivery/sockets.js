@@ -2,6 +2,7 @@ import { Server } from 'socket.io';
 import { MAX_BODY_BYTES } from '#rules/limits.js';
 import { groupOf } from '#rules/notices.js';
 import { problem } from '#rules/problems.js';
+import { joinCluster } from '../../db/cluster.js';
 import { describeError } from '../../http/errors.js';
 import { Refusal } from '../../services/refusal.js';
 import { findNotices } from '../notices/queries.js';
@@ -44,6 +45,12 @@ function admitSignedIn(io, context, identify) {
   });
 }
 
+/** The job that hangs up on suspended accounts: the command that suspends has no sockets to tell. */
+export async function disconnectSuspended({ db }, io) {
+  const ids = await db('accounts').whereNotNull('suspendedAt').pluck('id');
+  if (ids.length > 0) io.local.in(ids.map(userRoom)).disconnectSockets(true);
+}
+
 /** Passes what committed transactions raised on to the users' open apps. */
 export function attachSockets(app, context, identify) {
   const { db, events, log } = context;
@@ -55,6 +62,11 @@ export function attachSockets(app, context, identify) {
   app.decorate('io', io);
   // The phones reconnect by themselves after a closed transport, but not after a disconnect.
   app.addHook('preClose', async () => void io.engine.close());
+  if (context.config.databaseUrl) {
+    // Reconnecting makes each app catch up, and has its session checked again.
+    const reconnectAll = () => io.sockets.sockets.forEach((socket) => socket.conn.close());
+    app.addHook('onClose', joinCluster(io, context, reconnectAll));
+  }
   admitSignedIn(io, context, identify);
   answerCalls(io, context);
 

@@ -3,6 +3,7 @@ import moment from 'moment-timezone';
 import 'moment-timezone/moment-timezone-utils.js';
 import { PUBLIC, PUBLIC_FILE } from '../../http/guards.js';
 import { boolean, shape, string } from '../../http/shapes.js';
+import { createHealthCheck } from './health.js';
 
 const configShape = shape({
   country: string,
@@ -18,21 +19,20 @@ const configShape = shape({
 const packZone = (name) =>
   moment.tz.pack({ ...moment.tz.filterYears(moment.tz.zone(name), 2000, 2100), name });
 
-export function statusRoutes(app, { config, db, clock, senders }) {
+export function statusRoutes(app, context) {
+  const { config, clock, senders } = context;
+  const checkHealth = createHealthCheck(context);
   app.get(
     '/health',
     {
       // Every phone on one network probes this, so it is not counted.
       config: PUBLIC_FILE,
       schema: {
-        summary: 'Whether the server can reach its database',
-        response: { 200: shape({ status: string }) },
+        summary: '503 while the database is failing, and how the last sends went',
+        response: { 200: shape({ status: string, email: string, sms: string }) },
       },
     },
-    async () => {
-      await db.raw('select 1');
-      return { status: 'ok' };
-    },
+    () => checkHealth(),
   );
 
   const zoneData = packZone(config.timeZone);

@@ -1,0 +1,11 @@
+import { endSessions } from './sessions.js';
+
+/** A suspended account is signed out and cannot sign in. Its teams and bookings stay as they are. */
+export async function setSuspended(work, id, suspended) {
+  await work.lock({ name: 'sign-in' });
+  await work
+    .db('accounts')
+    .where({ id })
+    .update({ suspendedAt: suspended ? work.now : null });
+  if (suspended) await endSessions(work, { accountId: id });
+}
