@@ -6,6 +6,7 @@ import { getZone } from '../utils/clock';
 import { auth } from './en/auth';
 import { challenges } from './en/challenges';
 import { common } from './en/common';
+import { grounds } from './en/grounds';
 import { home } from './en/home';
 import { images } from './en/images';
 import { inbox } from './en/inbox';
@@ -21,6 +22,7 @@ const text = {
   auth,
   challenges,
   common,
+  grounds,
   home,
   images,
   inbox,

@@ -88,6 +88,9 @@ export const sizes = {
   qrCode: 192,
   dialog: 340,
   skeleton: 88,
+  day: 64,
+  thumbnail: 90,
+  cover: 180,
   /** A logo's corner radius, as a share of its side. */
   logoCorner: 0.28,
   handle: { width: 38, height: 4 },

@@ -19,4 +19,10 @@ jest.mock('react-native-compressor', () => require('./photos').compressor);
 jest.mock('@react-native-clipboard/clipboard', () =>
   require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
 );
+jest.mock('react-native-maps', () => require('./maps').maps);
+jest.mock('@react-native-community/geolocation', () => require('./maps').geolocation);
+jest.mock('../../src/services/buildSettings', () => ({
+  ...jest.requireActual('../../src/services/buildSettings'),
+  HAS_MAPS_KEY: true,
+}));
 globalThis.FormData = require('./photos').FileFormData;

@@ -1,6 +1,7 @@
 import { format } from 'node:util';
 import { cleanup, configure } from '@testing-library/react-native';
 import { resetDevice } from './device';
+import { resetWhereabouts } from './maps';
 import { resetNetwork } from './network';
 import { resetSockets } from './sockets';
 import { resetTray } from './tray';
@@ -16,6 +17,7 @@ beforeEach(async () => {
   resetNetwork();
   resetSockets();
   resetTray();
+  resetWhereabouts();
   await resetDevice();
 });
 

@@ -12,6 +12,8 @@ export const common = {
   username: '@{{username}}',
   pageTitle: '{{title}} · $t(terms.appName)',
 
+  sport: 'Sport',
+  anySport: 'Any sport',
   date: 'Date',
   time: 'Time',
   today: 'Today',

@@ -6,6 +6,18 @@ export const places = {
   search: 'Search',
   searchHint: 'Type the start of a name',
   inside: '{{name}}, {{parent}}',
+  place: 'Place',
+  anywhere: 'Anywhere',
+  named: { city: '{{name}}', district: '{{name}} district', province: '{{name}}' },
+  metres: '{{number}} m',
+  kilometres: '{{number}} km',
+  origin: {
+    city: 'Nearest to {{city}} first',
+    device: 'Nearest to you first',
+    refused: 'Your location is unavailable, so distances are from {{city}}',
+    use: 'Use my location',
+    update: 'Update',
+  },
   none: 'No place matches that',
   noneHint: 'Check the spelling, or choose the nearest town.',
 };

@@ -1,0 +1,12 @@
+import { fromWallClock, toWallClock } from '#rules/time.js';
+import { getZone } from '../../utils/clock';
+import { formatDay, formatTime } from '../../utils/time';
+
+/** The `YYYY-MM-DD` of an instant in the deployment's zone. */
+export const dateOf = (instant) => toWallClock(instant, getZone()).date;
+
+/** `formatDay` for a `YYYY-MM-DD`. */
+export const formatDate = (date, now) => formatDay(fromWallClock(date, '12:00', getZone()), now);
+
+/** "18:00–19:00" */
+export const formatSpan = ({ startAt, endAt }) => `${formatTime(startAt)}–${formatTime(endAt)}`;

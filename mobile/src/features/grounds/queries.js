@@ -1,0 +1,41 @@
+import { useEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { keys } from '../../api/keys';
+import { useRead } from '../../api/read';
+import { emit, useConnected } from '../../api/socket';
+
+const items = (reply) => reply.items;
+
+/** The grounds that match `params`, whole. */
+export const useGrounds = (params) =>
+  useRead([...keys.grounds, 'list', params], '/grounds', { params, select: items });
+
+/** Waits while there is no `id`. */
+export const useGround = (id) =>
+  useRead(keys.ground(id), `/grounds/${id}`, { enabled: Boolean(id) });
+
+/** A socket watches one ground, so the screen in front claims it. */
+function useWatch(groundId) {
+  const queryClient = useQueryClient();
+  const [connected, inFront] = [useConnected(), useIsFocused()];
+  useEffect(() => {
+    if (!connected || !inFront || !groundId) return;
+    emit('ground:watch', { groundId }).then(
+      // A slot may have gone between the first read and the start of the watch.
+      () => queryClient.invalidateQueries({ queryKey: [...keys.ground(groundId), 'slots'] }),
+      // The socket has dropped, and the next one asks again.
+      () => {},
+    );
+  }, [connected, inFront, groundId, queryClient]);
+}
+
+/** A day's slots, kept up to date as others book. Waits while there is no `date`. */
+export function useSlots(groundId, date) {
+  useWatch(groundId);
+  return useRead([...keys.ground(groundId), 'slots', date], `/grounds/${groundId}/slots`, {
+    params: { date },
+    select: items,
+    enabled: Boolean(groundId && date),
+  });
+}

@@ -1,0 +1,3 @@
+import { readPosition } from './position';
+
+export const currentLocation = (options) => readPosition(navigator.geolocation, options);
