@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCancelMatch } from '../matches/queries';
 import { useSendChallenge } from './queries';
@@ -10,6 +11,7 @@ export function useSendOrMove(moving) {
   const { t } = useTranslation();
   const send = useSendChallenge();
   const cancel = useCancelMatch(moving?.id);
+  const [halfway, setHalfway] = useState(false);
   if (!moving) return send;
 
   async function mutateAsync(terms) {
@@ -17,8 +19,10 @@ export function useSendOrMove(moving) {
     await cancel
       .mutateAsync({ reason: t('matches.move.reason', { proposedAt }) })
       .catch((error) => {
-        if (error.code !== 'match_cancelled') throw error;
+        if (error.code === 'match_cancelled') return;
+        setHalfway(true);
+        throw error;
       });
   }
-  return { mutateAsync, halfway: send.isSuccess && cancel.isError };
+  return { mutateAsync, halfway };
 }

@@ -28,7 +28,8 @@ export const matches = {
     needed: 'Answer needed',
     sending: 'Sending…',
     saved: 'Saved',
-    failed: 'Not sent: {{what}}',
+    failed: 'Not sent',
+    failedWhat: 'Not sent: {{what}}',
   },
 
   note: {

@@ -9,7 +9,7 @@ export function NotSent({ what, error, onRetry }) {
   return (
     <Callout
       tone="error"
-      title={t('matches.tap.failed', { what })}
+      title={t('matches.tap.failedWhat', { what })}
       message={errorText(error)}
       action={isRetryable(error) ? retry : undefined}
     />

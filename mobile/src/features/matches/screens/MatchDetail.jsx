@@ -46,8 +46,10 @@ export function MatchDetail({ route }) {
     return <ReadyCapsule match={match} teamId={ledId} now={now} onDoubt={query.refetch} />;
   }
 
+  // Cancel is at the foot of the page and its result at the top, where a new page starts.
+  const key = match?.status === 'cancelled' ? 'cancelled' : 'on';
   return (
-    <Page header={header} capsule={capsule()} onRefresh={query.refetch}>
+    <Page key={key} header={header} capsule={capsule()} onRefresh={query.refetch}>
       <QueryState query={query}>
         {() => (
           <>
