@@ -5,7 +5,8 @@ import { isRetryable } from './errors';
 import { currentAccount } from './session';
 
 // The server keeps keys per user, so they need to be unique but not secret.
-const newKey = () => [Date.now(), Math.random(), Math.random()].map((n) => n.toString(36)).join('');
+export const newKey = () =>
+  [Date.now(), Math.random(), Math.random()].map((n) => n.toString(36)).join('');
 
 const withKey = (config, key) => ({ ...config, headers: { 'Idempotency-Key': key } });
 

@@ -6,8 +6,9 @@ const ofTeam = { keyOf: (team) => keys.team(team.id), refreshes: WITH_TEAMS };
 
 /**
  * What the app adds to each of the rules' `IMAGE_KINDS`. An upload to `route` answers with the
- * record that is cached under `keyOf(record)` and names the image in `field`. `corner` is the
- * frame's radius as a share of its height, and `backdrop` what shows through clear pixels.
+ * record that is cached under `keyOf(record)` and names the image in `field`, which for a gallery
+ * is a list. `corner` is the frame's radius as a share of its height, and `backdrop` what shows
+ * through clear pixels.
  */
 export const KINDS = {
   avatar: {
@@ -30,6 +31,14 @@ export const KINDS = {
     route: /\/banner$/,
     field: 'bannerUrl',
     corner: 0.13,
+    backdrop: colors.card,
+  },
+  photo: {
+    route: /\/photos$/,
+    field: 'photos',
+    keyOf: (ground) => keys.ground(ground.id),
+    refreshes: [keys.grounds, keys.bookings],
+    corner: 0.08,
     backdrop: colors.card,
   },
 };

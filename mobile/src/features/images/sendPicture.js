@@ -3,16 +3,18 @@ import { SECOND } from '#rules/time.js';
 import { request } from '../../api/client';
 import { ApiError } from '../../api/errors';
 import { uploadPart } from '../../services/uploadPart';
+import { splitAddress } from './address';
 
 export const STALL_TIMEOUT = 30 * SECOND;
 // "All sent" means handed to the system, whose buffers take a while to drain on a weak signal.
 export const REPLY_TIMEOUT = 60 * SECOND;
 
 /** Uploads a picture now. However slow, it times out only when nothing moves. */
-export async function sendPicture({ url, picture }, account, onProgress) {
+export async function sendPicture({ url: address, picture }, account, onProgress) {
   if (!onlineManager.isOnline()) throw new ApiError({ code: 'network' });
   const part = await uploadPart(picture);
   if (!part) throw new ApiError({ code: 'gone' });
+  const { url, key } = splitAddress(address);
   const data = new FormData();
   data.append('file', part);
 
@@ -29,12 +31,12 @@ export async function sendPicture({ url, picture }, account, onProgress) {
   try {
     return await request(
       {
-        method: 'put',
+        method: key ? 'post' : 'put',
         url,
         params: picture.crop,
         data,
         // Without it, axios labels the body as a URL-encoded form on Android.
-        headers: { 'Content-Type': 'multipart/form-data' },
+        headers: { 'Content-Type': 'multipart/form-data', ...(key && { 'Idempotency-Key': key }) },
         timeout: 0,
         signal: stall.signal,
         onUploadProgress: watch,

@@ -3,6 +3,7 @@ import { SECOND } from '#rules/time.js';
 import { request } from '../../api/client';
 import { ApiError } from '../../api/errors';
 import { imageUri } from '../../utils/imageUri';
+import { splitAddress } from './address';
 import { KINDS, storeImage } from './kinds';
 import { sendPicture } from './sendPicture';
 
@@ -57,7 +58,9 @@ export function createUploadStore(account) {
   }
 
   // Aborting cannot recall what has reached the server, so requests to one address take turns.
-  function inTurn(url, work) {
+  // A gallery's do too, which keeps its pictures in order.
+  function inTurn(address, work) {
+    const { url } = splitAddress(address);
     const result = (turns.get(url) ?? restored).then(work);
     turns.set(url, Promise.allSettled([result]));
     return result;
@@ -76,7 +79,7 @@ export function createUploadStore(account) {
           report({ status: 'sending', progress }),
         );
         await storeImage(account.queryClient, kind, record);
-        if (isLatest()) await warmUp(record[KINDS[kind].field]);
+        if (isLatest()) await warmUp([record[KINDS[kind].field]].flat().at(-1));
         if (isLatest()) forget(url);
       } catch (error) {
         report({ status: 'failed', error });
@@ -98,5 +101,8 @@ export function createUploadStore(account) {
     return () => listeners.delete(listener);
   }
 
-  return { start, remove, subscribe, get: (url) => uploads.get(url) ?? null };
+  const addressesIn = (url) =>
+    [...uploads.keys()].filter((address) => splitAddress(address).url === url);
+
+  return { start, remove, subscribe, addressesIn, get: (url) => uploads.get(url) ?? null };
 }

@@ -22,6 +22,12 @@ export const images = {
     sending: 'Uploading banner',
     failed: 'Banner not uploaded',
   },
+  photo: {
+    name: 'Ground photo',
+    crop: 'Crop photo',
+    sending: 'Uploading photo',
+    failed: 'Photo not uploaded',
+  },
 
   gallery: 'Gallery',
   camera: 'Camera',
