@@ -127,12 +127,16 @@ export const time = () =>
 export function degrees(max) {
   const message = problem('bad_degrees', { max });
   const read = (typed) => {
-    const value = withAsciiDigits(typed)
+    const value = withAsciiDigits(typed.normalize('NFKC'))
       .trim()
       .replace(',', '.')
       .replace('−', '-')
       .replace(/°$/, '');
-    return value === '' ? undefined : /^[+-]?\d+(\.\d+)?$/.test(value) ? Number(value) : NaN;
+    return value === ''
+      ? undefined
+      : /^[+-]?\d+(\.\d+)?(e[+-]?\d+)?$/i.test(value)
+        ? Number(value)
+        : NaN;
   };
   return number()
     .transform((_, sent) => (typeof sent === 'string' ? read(sent) : sent))

@@ -135,7 +135,7 @@ test('places are added and updated with their ids kept, or not at all', async (t
   const places = async () => (await app.anonymous.get('/places')).items;
   const before = await places();
   const good =
-    'province,district,city,lat,lng\nBagmati,Kathmandu,Kathmandu,27.5,85.5\nBagmati,Kathmandu,Newtown,27.1,85.1\n';
+    'province,district,city,lat,lng\nBagmati,Kathmandu,Kathmandu,27.5,85.5\nBAGMATI.,Kathmandu District,Newtown,27.1,85.1\n';
 
   await writeFile(file, `${good}Bagmati,Kathmandu,Oldtown,127.1,85\n`);
   await fails(/^Row 4: lat is "127.1"/, env, 'places', 'import', file);

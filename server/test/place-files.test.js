@@ -10,6 +10,7 @@ test('a place list reads the same however a spreadsheet saved it', () => {
     { province: 'North', district: 'Hills', city: 'Tea Town', lat: 27.5, lng: -85.25 },
   ];
   const saved = [
+    'province,district,city,lat,lng\nNorth,Hills,Tea Town,2.75E+01,－８５．２５',
     'province,district,city,lat,lng\nNorth,Hills,Tea Town,27.5,-85.25',
     'sep=;\r\nProvince;District;City;Lat;Lng\r\nNorth;Hills;Tea Town;27,5;-85,25\r\n;;;;\r\n',
     'Our places, 2030\n\n"Longitude"\tLatitude\t City \tNotes\tDistrict\tState\r−85.25\t२७.५\t Tea\u00a0Town \t"a\nb"\tHills\tNorth',

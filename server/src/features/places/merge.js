@@ -1,4 +1,4 @@
-import { fold } from '#rules/text.js';
+import { wordsOf } from '#rules/text.js';
 import { INSERT_BATCH } from '../../db/database.js';
 
 const LEVELS = ['province', 'district', 'city'];
@@ -7,10 +7,10 @@ const LEVELS = ['province', 'district', 'city'];
 const KIND_OF_PLACE = {
   province: / (province|pradesh|state|region)$/,
   district: / (district|county)$/,
-  city: / (district|((rural|sub-?metropolitan|metropolitan) )?municipality|(sub-?)?metropolitan city)$/,
+  city: / (district|((rural|sub ?metropolitan|metropolitan) )?municipality|(sub ?)?metropolitan city)$/,
 };
 const keyOf = ({ parentId, level, name }) =>
-  `${parentId}/${fold(name).replace(KIND_OF_PLACE[level], '')}`;
+  `${parentId}/${wordsOf(name).join(' ').replace(KIND_OF_PLACE[level], '')}`;
 
 /**
  * Works out how rows of `{ province, district, city, lat, lng }` add to and update `existing`. No
