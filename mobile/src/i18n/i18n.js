@@ -4,6 +4,7 @@ import { initReactI18next } from 'react-i18next';
 import { initI18n } from '#rules/i18n.js';
 import { getZone } from '../utils/clock';
 import { auth } from './en/auth';
+import { bookings } from './en/bookings';
 import { challenges } from './en/challenges';
 import { common } from './en/common';
 import { grounds } from './en/grounds';
@@ -12,14 +13,17 @@ import { images } from './en/images';
 import { inbox } from './en/inbox';
 import { joining } from './en/joining';
 import { matches } from './en/matches';
+import { owner } from './en/owner';
 import { places } from './en/places';
 import { profile } from './en/profile';
 import { rosters } from './en/rosters';
 import { teams } from './en/teams';
+import { tournaments } from './en/tournaments';
 
 // One file for each feature, beside the rules' own `problems`, `terms` and `notices`.
 const text = {
   auth,
+  bookings,
   challenges,
   common,
   grounds,
@@ -28,10 +32,12 @@ const text = {
   inbox,
   joining,
   matches,
+  owner,
   places,
   profile,
   rosters,
   teams,
+  tournaments,
 };
 
 export const i18n = initI18n(createInstance().use(initReactI18next), {

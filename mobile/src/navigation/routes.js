@@ -1,10 +1,18 @@
-import { joinPath } from '#rules/links.js';
+import { bookingPath, joinPath } from '#rules/links.js';
+import { BookingConfirm } from '../features/bookings/screens/BookingConfirm';
+import { BookingDetail } from '../features/bookings/screens/BookingDetail';
+import { MyBookings } from '../features/bookings/screens/MyBookings';
 import { ChallengeComposer } from '../features/challenges/screens/ChallengeComposer';
 import { ChallengeDetail } from '../features/challenges/screens/ChallengeDetail';
 import { Challenges } from '../features/challenges/screens/Challenges';
+import { GroundDetail } from '../features/grounds/screens/GroundDetail';
+import { Grounds } from '../features/grounds/screens/Grounds';
 import { Home } from '../features/home/screens/Home';
 import { MatchDetail } from '../features/matches/screens/MatchDetail';
 import { Inbox } from '../features/notices/screens/Inbox';
+import { GroundForm } from '../features/owner/screens/GroundForm';
+import { OwnerConsole } from '../features/owner/screens/OwnerConsole';
+import { OwnerGround } from '../features/owner/screens/OwnerGround';
 import { EditProfile } from '../features/profile/screens/EditProfile';
 import { Settings } from '../features/profile/screens/Settings';
 import { useRequestCount } from '../features/rosters/queries';
@@ -13,6 +21,9 @@ import { MatchHistory } from '../features/teams/screens/MatchHistory';
 import { TeamDetail } from '../features/teams/screens/TeamDetail';
 import { TeamForm } from '../features/teams/screens/TeamForm';
 import { Teams } from '../features/teams/screens/Teams';
+import { TournamentDetail } from '../features/tournaments/screens/TournamentDetail';
+import { TournamentForm } from '../features/tournaments/screens/TournamentForm';
+import { Tournaments } from '../features/tournaments/screens/Tournaments';
 
 /**
  * Every signed-in screen. `path` is its link, and `title` the key of its text. A route with
@@ -36,6 +47,20 @@ export const routes = [
       activeIcon: 'shield-account',
       useCount: useRequestCount,
     },
+  },
+  {
+    name: 'Grounds',
+    component: Grounds,
+    path: 'grounds',
+    title: 'grounds.title',
+    tab: { icon: 'stadium-outline', activeIcon: 'stadium' },
+  },
+  {
+    name: 'Tournaments',
+    component: Tournaments,
+    path: 'tournaments',
+    title: 'tournaments.title',
+    tab: { icon: 'trophy-outline', activeIcon: 'trophy' },
   },
   { name: 'TeamForm', component: TeamForm, path: 'teams/form/:teamId?', title: 'teams.form.title' },
   { name: 'JoinTeam', component: JoinTeam, path: joinPath(':username'), title: 'joining.title' },
@@ -67,5 +92,49 @@ export const routes = [
     title: 'challenges.one',
   },
   { name: 'MatchDetail', component: MatchDetail, path: 'matches/:matchId', title: 'matches.title' },
+  {
+    name: 'GroundDetail',
+    component: GroundDetail,
+    path: 'grounds/:groundId',
+    title: 'grounds.one',
+  },
+  {
+    name: 'BookingConfirm',
+    component: BookingConfirm,
+    path: 'grounds/:groundId/book',
+    title: 'bookings.confirm.title',
+  },
+  { name: 'MyBookings', component: MyBookings, path: 'bookings', title: 'bookings.title' },
+  {
+    name: 'BookingDetail',
+    component: BookingDetail,
+    path: bookingPath(':bookingId'),
+    title: 'bookings.one',
+  },
+  {
+    name: 'TournamentDetail',
+    component: TournamentDetail,
+    path: 'tournaments/:tournamentId',
+    title: 'tournaments.one',
+  },
+  {
+    name: 'TournamentForm',
+    component: TournamentForm,
+    path: 'owner/tournament-form/:tournamentId?',
+    title: 'tournaments.one',
+  },
+  { name: 'OwnerConsole', component: OwnerConsole, path: 'owner', title: 'owner.title' },
+  {
+    name: 'OwnerGround',
+    component: OwnerGround,
+    path: 'owner/grounds/:groundId',
+    title: 'owner.ground',
+  },
+  {
+    name: 'GroundForm',
+    component: GroundForm,
+    path: 'owner/ground-form/:groundId?',
+    title: 'grounds.one',
+  },
   { name: 'Inbox', component: Inbox, path: 'notifications', title: 'inbox.title' },
 ];

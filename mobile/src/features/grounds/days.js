@@ -1,4 +1,4 @@
-import { fromWallClock, toWallClock } from '#rules/time.js';
+import { fromWallClock, toInstant, toWallClock } from '#rules/time.js';
 import { getZone } from '../../utils/clock';
 import { formatDay, formatTime } from '../../utils/time';
 
@@ -10,3 +10,6 @@ export const formatDate = (date, now) => formatDay(fromWallClock(date, '12:00', 
 
 /** "18:00–19:00" */
 export const formatSpan = ({ startAt, endAt }) => `${formatTime(startAt)}–${formatTime(endAt)}`;
+
+/** The instant in a route's param, which anyone can have typed, or null. */
+export const instantIn = (param) => (Number.isNaN(Date.parse(param)) ? null : toInstant(param));

@@ -5,15 +5,29 @@ import { keys } from '../../api/keys';
 import { useRead } from '../../api/read';
 import { emit, useConnected } from '../../api/socket';
 
+const LISTS = [...keys.grounds, 'list'];
+
 const items = (reply) => reply.items;
 
 /** The grounds that match `params`, whole. */
 export const useGrounds = (params) =>
-  useRead([...keys.grounds, 'list', params], '/grounds', { params, select: items });
+  useRead([...LISTS, params], '/grounds', { params, select: items });
 
-/** Waits while there is no `id`. */
-export const useGround = (id) =>
-  useRead(keys.ground(id), `/grounds/${id}`, { enabled: Boolean(id) });
+/** Waits while there is no `id`. A list's copy stands in, so a ground opens at once, even offline. */
+export function useGround(id) {
+  const queryClient = useQueryClient();
+  const listed = () =>
+    queryClient
+      .getQueryCache()
+      .findAll({ queryKey: LISTS })
+      .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+      .flatMap(({ state }) => state.data?.items ?? [])
+      .find((ground) => ground.id === id);
+  return useRead(keys.ground(id), `/grounds/${id}`, {
+    enabled: Boolean(id),
+    placeholderData: listed,
+  });
+}
 
 /** A socket watches one ground, so the screen in front claims it. */
 function useWatch(groundId) {

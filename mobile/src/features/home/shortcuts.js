@@ -1,6 +1,9 @@
 import { isMyTurn } from '../challenges/turn';
 
-/** Home's shortcuts, in order. `title` is a text key, and `count(home, now)` what awaits the user. */
+/**
+ * Home's shortcuts, in order. `title` is a text key, `count(home, now)` what awaits the user, and
+ * `role` the only kind of user to be shown it.
+ */
 export const shortcuts = [
   {
     route: 'Challenges',
@@ -9,4 +12,6 @@ export const shortcuts = [
     count: (home, now) => home.challenges.filter((open) => isMyTurn(open, now)).length,
   },
   { route: 'ChallengeComposer', title: 'challenges.new', icon: 'calendar-plus' },
+  { route: 'MyBookings', title: 'bookings.title', icon: 'calendar-check-outline' },
+  { route: 'OwnerConsole', title: 'owner.title', icon: 'store-cog-outline', role: 'owner' },
 ];

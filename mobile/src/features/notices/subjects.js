@@ -5,6 +5,8 @@ const SCREENS = {
   team: { name: 'TeamDetail', param: 'teamId' },
   challenge: { name: 'ChallengeDetail', param: 'challengeId' },
   match: { name: 'MatchDetail', param: 'matchId' },
+  tournament: { name: 'TournamentDetail', param: 'tournamentId' },
+  booking: { name: 'BookingDetail', param: 'bookingId' },
 };
 
 /** The part of its screen that a type of notice is about. */

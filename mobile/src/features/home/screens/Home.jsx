@@ -1,8 +1,10 @@
 import { Page } from '../../../components/Page';
 import { QueryState } from '../../../components/QueryState';
 import { useNow } from '../../../utils/clock';
+import { UpcomingBookings } from '../../bookings/components/UpcomingBookings';
 import { UploadStatus } from '../../images/components/UploadStatus';
 import { AVATAR_URL } from '../../profile/queries';
+import { FeaturedTournaments } from '../../tournaments/components/FeaturedTournaments';
 import { AwaitingScore } from '../components/AwaitingScore';
 import { HomeHeader } from '../components/HomeHeader';
 import { NextMatches } from '../components/NextMatches';
@@ -23,6 +25,8 @@ export function Home() {
             <NextMatches home={home} now={now} />
             <AwaitingScore matches={home.awaitingResult} now={now} />
             <PendingChallenges challenges={home.challenges} now={now} />
+            <UpcomingBookings bookings={home.bookings} now={now} />
+            <FeaturedTournaments tournaments={home.tournaments} />
           </>
         )}
       </QueryState>

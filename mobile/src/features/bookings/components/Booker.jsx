@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../../components/Avatar';
+import { Card } from '../../../components/Card';
+import { Row } from '../../../components/Row';
+import { Section } from '../../../components/Section';
+import { ContactRow } from './ContactRow';
+
+/** Who booked, for the ground's owner, with a `contact` only while the booking is confirmed. */
+export function Booker({ booker: { displayName, username, avatarUrl, contact } }) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('bookings.bookedBy')}>
+      <Card variant="rows">
+        <Row
+          leading={<Avatar name={displayName} url={avatarUrl} size="sm" />}
+          title={displayName ?? t('terms.deletedUser')}
+          subtitle={username && t('common.username', { username })}
+        />
+        {contact ? <ContactRow contact={contact} /> : null}
+      </Card>
+    </Section>
+  );
+}

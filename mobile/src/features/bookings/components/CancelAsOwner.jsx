@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { whyNotCancelBooking } from '#rules/bookings.js';
+import { MAX_LENGTH } from '#rules/limits.js';
+import { cancelBookingSchema } from '#rules/schemas/grounds.js';
+import { Button } from '../../../components/Button';
+import { Failure } from '../../../components/Failure';
+import { FormText } from '../../../components/form/FormText';
+import { useWriteForm } from '../../../components/form/useWriteForm';
+import { Sheet } from '../../../components/Sheet';
+import { useCancelBooking } from '../queries';
+
+/** The form outlives its sheet, so closing that keeps the reason. */
+export function CancelAsOwner({ booking, now }) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const form = useWriteForm({
+    schema: cancelBookingSchema,
+    defaultValues: { reason: '' },
+    write: useCancelBooking(booking),
+  });
+  if (whyNotCancelBooking({ booking, asOwner: true, now })) return null;
+  const action = { write: true, variant: 'danger', title: t('bookings.cancel.action') };
+  return (
+    <>
+      <Button {...action} onPress={() => setOpen(true)} />
+      <Sheet visible={open} title={t('bookings.cancel.question')} onClose={() => setOpen(false)}>
+        <FormText
+          form={form}
+          name="reason"
+          label={t('bookings.cancel.reason')}
+          hint={t('bookings.cancel.reasonHint')}
+          max={MAX_LENGTH.note}
+          optional
+          multiline
+        />
+        <Failure error={form.failure} onRetry={form.submit} />
+        <Button {...action} busy={form.busy} onPress={form.submit} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { Callout } from '../../../components/Callout';
+import { Header } from '../../../components/Header';
+import { Page } from '../../../components/Page';
+import { QueryState } from '../../../components/QueryState';
+import { useNow } from '../../../utils/clock';
+import { Booker } from '../components/Booker';
+import { BookingFacts } from '../components/BookingFacts';
+import { CancelAsOwner } from '../components/CancelAsOwner';
+import { GiveUp } from '../components/GiveUp';
+import { StatusBadge } from '../components/StatusBadge';
+import { useBooking } from '../queries';
+
+/** For the booker, and for the ground's owner, whose copy has a `booker`. */
+export function BookingDetail({ navigation, route }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const query = useBooking(route.params.bookingId);
+  return (
+    <Page header={<Header back title={t('bookings.one')} />} onRefresh={query.refetch}>
+      <QueryState query={query}>
+        {(booking) => (
+          <>
+            <StatusBadge booking={booking} now={now} />
+            {booking.cancelReason ? (
+              <Callout
+                tone="warning"
+                title={t('bookings.cancel.reason')}
+                message={booking.cancelReason}
+              />
+            ) : null}
+            <BookingFacts
+              booking={booking}
+              now={now}
+              onPressGround={() =>
+                navigation.navigate('GroundDetail', {
+                  groundId: booking.groundId,
+                  at: booking.startAt,
+                })
+              }
+            />
+            {booking.booker ? (
+              <>
+                <Booker booker={booking.booker} />
+                <CancelAsOwner key={booking.id} booking={booking} now={now} />
+              </>
+            ) : (
+              <GiveUp booking={booking} now={now} />
+            )}
+          </>
+        )}
+      </QueryState>
+    </Page>
+  );
+}

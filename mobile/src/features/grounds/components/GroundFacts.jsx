@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
+import { Text } from '../../../components/Text';
+import { space } from '../../../theme/tokens';
+import { SPORT_ICONS } from '../../../utils/options';
+import { usePlaces } from '../../places/queries';
+import { priceText } from './GroundCard';
+
+export function GroundFacts({ ground }) {
+  const { t } = useTranslation();
+  const city = usePlaces().nameOf(ground.cityId);
+  const { openTime, closeTime } = ground;
+  return (
+    <Card style={styles.card}>
+      <Text variant="title" level={2}>
+        {ground.name}
+      </Text>
+      <Text color="secondary" selectable>
+        {t('grounds.pair', { first: ground.address, second: city })}
+      </Text>
+      <View style={styles.badges}>
+        {ground.sports.map((sport) => (
+          <Badge
+            key={sport}
+            tone="accent"
+            icon={SPORT_ICONS[sport]}
+            label={t(`terms.sport.${sport}`)}
+          />
+        ))}
+        <Badge
+          icon="clock-outline"
+          label={t(openTime === closeTime ? 'grounds.allDay' : 'grounds.hours', {
+            openTime,
+            closeTime,
+          })}
+        />
+      </View>
+      <Text variant="strong" color="accent">
+        {priceText(t, ground)}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

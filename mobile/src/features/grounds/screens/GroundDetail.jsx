@@ -1,0 +1,69 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { keys } from '../../../api/keys';
+import { Callout } from '../../../components/Callout';
+import { Capsule } from '../../../components/Capsule';
+import { Header } from '../../../components/Header';
+import { Page } from '../../../components/Page';
+import { QueryState } from '../../../components/QueryState';
+import { Gallery } from '../components/Gallery';
+import { GroundFacts } from '../components/GroundFacts';
+import { SlotPicker } from '../components/SlotPicker';
+import { instantIn } from '../days';
+import { useGround } from '../queries';
+
+/** `at` picks the day, `teamId` is who a booking is for, and `taken` says that one just lost. */
+export function GroundDetail({ navigation, route }) {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const { groundId, at, teamId, taken } = route.params;
+  const query = useGround(groundId);
+  const dismiss = () => taken && navigation.setParams({ taken: undefined });
+
+  function open({ startAt, bookingId }) {
+    dismiss();
+    if (bookingId) navigation.navigate('BookingDetail', { bookingId });
+    else navigation.navigate('BookingConfirm', { groundId, startAt, teamId });
+  }
+
+  // It floats, as the user comes back to wherever in the grid they had scrolled.
+  const lost = taken && (
+    <Capsule
+      title={t('problems.slot_taken')}
+      caption={t('grounds.pickAnother')}
+      captionColor="warning"
+      action={{ title: t('common.close'), variant: 'secondary', onPress: dismiss }}
+    />
+  );
+  return (
+    <Page
+      header={<Header back title={t('grounds.one')} />}
+      capsule={lost}
+      onRefresh={() => queryClient.invalidateQueries({ queryKey: keys.ground(groundId) })}
+    >
+      <QueryState query={query}>
+        {(ground) => (
+          <>
+            {ground.photos.length > 0 && <Gallery photos={ground.photos} />}
+            <GroundFacts ground={ground} />
+            {ground.active ? (
+              <SlotPicker
+                key={ground.id}
+                ground={ground}
+                at={instantIn(at)}
+                onPress={open}
+                onChangeDay={dismiss}
+              />
+            ) : (
+              <Callout
+                tone="warning"
+                title={t('problems.ground_closed')}
+                message={t('grounds.closedHint')}
+              />
+            )}
+          </>
+        )}
+      </QueryState>
+    </Page>
+  );
+}
