@@ -1,5 +1,6 @@
 import { matchPath, webLink } from '#rules/links.js';
 import { ANSWERS, hasEnough, isReady } from '#rules/ready.js';
+import { placeOf } from '../grounds/placeOf';
 import { countText, teamOf } from './fixture';
 import { yesCountOf } from './taps';
 
@@ -23,7 +24,7 @@ export function verdictOf(match, teamId) {
 
 /** Plain text for the team's group chat. Notes stay out, as they are for the team alone. */
 export function summaryText(t, match, teamId, publicUrl) {
-  const { homeTeam, awayTeam, startAt, locationText } = match;
+  const { homeTeam, awayTeam, startAt } = match;
   const groups = groupsOf(match, teamId).map(({ state, members }) =>
     t('matches.share.group', {
       state: t(`terms.answer.${state}`),
@@ -33,7 +34,7 @@ export function summaryText(t, match, teamId, publicUrl) {
   );
   return [
     t('matches.fixture', { first: homeTeam.name, second: awayTeam.name }),
-    t('matches.share.when', { startAt, place: locationText ?? t('matches.noLocation') }),
+    t('matches.share.when', { startAt, place: placeOf(match) ?? t('matches.noLocation') }),
     '',
     t(`matches.share.${verdictOf(match, teamId)}`, {
       team: teamOf(match, teamId).name,

@@ -26,7 +26,8 @@ export const bookings = {
     book: 'Book',
     bookFor: 'Book for',
     justMe: 'Just me',
-    contact: 'While the booking is confirmed, the ground’s owner sees your contact: {{contact}}',
+    contact:
+      'While the booking is confirmed, the ground’s owner sees the e-mail address or phone number that you sign in with.',
     canCancel: 'You can cancel up to {{hours}} hours before it starts.',
     tooLate: 'This slot starts in under {{hours}} hours, so you will not be able to cancel.',
   },

@@ -1,32 +1,13 @@
-import { useState } from 'react';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { CANCEL_LEAD, isTooLateToCancel, whyNotBook } from '#rules/bookings.js';
-import { formatMoney } from '#rules/money.js';
 import { slotAt } from '#rules/slots.js';
-import { HOUR } from '#rules/time.js';
-import { isRetryable, problemText } from '../../../api/errors';
-import { Callout } from '../../../components/Callout';
-import { Capsule } from '../../../components/Capsule';
-import { ChipGroup } from '../../../components/Chip';
 import { EmptyState } from '../../../components/EmptyState';
-import { Failure } from '../../../components/Failure';
-import { Field } from '../../../components/form/Field';
 import { Header } from '../../../components/Header';
 import { Page } from '../../../components/Page';
 import { hasData, NoData } from '../../../components/QueryState';
-import { Text } from '../../../components/Text';
-import { colors, radii, sizes } from '../../../theme/tokens';
-import { getZone, useNow } from '../../../utils/clock';
-import { GroundPhoto } from '../../grounds/components/GroundPhoto';
+import { getZone } from '../../../utils/clock';
 import { instantIn } from '../../grounds/days';
 import { useGround } from '../../grounds/queries';
-import { useMe } from '../../profile/queries';
-import { useMyTeams } from '../../teams/queries';
-import { BookingFacts } from '../components/BookingFacts';
-import { useBook } from '../queries';
-import { slotText } from '../slotText';
+import { Offer } from '../components/Offer';
 
 export function BookingConfirm({ navigation, route }) {
   const { t } = useTranslation();
@@ -53,88 +34,3 @@ export function BookingConfirm({ navigation, route }) {
     </Page>
   );
 }
-
-function Offer({ header, ground, slot, preset }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const now = useNow();
-  const { contact } = useMe();
-  const teams = useMyTeams().data;
-  const write = useBook(ground.id);
-  const [chosenId, setTeamId] = useState(preset ?? null);
-  const teamId = teams && !teams.some(({ id }) => id === chosenId) ? null : chosenId;
-  // The price never changes under the user's finger: only a refusal that names the new one moves it.
-  const [shown, setShown] = useState({ price: ground.pricePerSlot, currency: ground.currency });
-  const objection = whyNotBook({ ground, slot, busy: [], futureCount: 0, now });
-  // A try that got no answer may have booked, and only the same request again can find out.
-  const unsettled = write.isPending || (write.isError && isRetryable(write.error));
-
-  function onError({ code, params }) {
-    if (code === 'price_changed') setShown(params);
-    if (code !== 'slot_taken') return;
-    const back = { groundId: ground.id, at: slot.startAt, teamId: preset, taken: true };
-    navigation.popTo('GroundDetail', back);
-  }
-  const book = () =>
-    write.mutate(
-      { startAt: slot.startAt, teamId, ...shown },
-      { onError, onSuccess: ({ id }) => navigation.replace('MyBookings', { booked: id }) },
-    );
-
-  const capsule = (
-    <>
-      <View style={styles.failure}>
-        <Failure error={write.error} onRetry={book} />
-      </View>
-      <Capsule
-        title={formatMoney(shown.price, shown.currency)}
-        caption={slotText(t, slot, now)}
-        action={{
-          title: t('bookings.confirm.book'),
-          write: true,
-          busy: write.isPending,
-          disabled: Boolean(objection),
-          onPress: book,
-        }}
-      />
-    </>
-  );
-  const facts = { ...slot, ...shown, groundName: ground.name, address: ground.address };
-  const hours = CANCEL_LEAD / HOUR;
-  return (
-    <Page header={header} capsule={capsule}>
-      {objection && <Callout tone="error" message={problemText(objection)} />}
-      {!objection && isTooLateToCancel(slot, now) && (
-        <Callout tone="warning" message={t('bookings.confirm.tooLate', { hours })} />
-      )}
-      {ground.photos.length > 0 && (
-        <GroundPhoto large url={ground.photos[0]} style={styles.photo} />
-      )}
-      <BookingFacts booking={facts} now={now} />
-      {teams?.length > 0 && (
-        <Field label={t('bookings.confirm.bookFor')}>
-          <ChipGroup
-            label={t('bookings.confirm.bookFor')}
-            options={[
-              { value: null, label: t('bookings.confirm.justMe') },
-              ...teams.map(({ id, name }) => ({ value: id, label: name })),
-            ]}
-            value={teamId}
-            disabled={unsettled}
-            onChange={setTeamId}
-          />
-        </Field>
-      )}
-      <Text color="secondary">{t('bookings.confirm.contact', { contact })}</Text>
-      {!isTooLateToCancel(slot, now) && (
-        <Text color="secondary">{t('bookings.confirm.canCancel', { hours })}</Text>
-      )}
-    </Page>
-  );
-}
-
-const styles = StyleSheet.create({
-  photo: { height: sizes.cover, borderRadius: radii.card },
-  // A callout's tint is see-through, and this one floats over the page.
-  failure: { borderRadius: radii.field, backgroundColor: colors.page },
-});

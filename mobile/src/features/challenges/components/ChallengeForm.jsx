@@ -42,6 +42,7 @@ export function ChallengeForm({ ledTeams, preset, moving }) {
   const form = useTermsForm({
     defaultValues: {
       proposedAt: moving?.startAt ?? tomorrowEvening(),
+      groundId: moving?.groundId ?? null,
       locationText: moving?.locationText ?? '',
       format: moving?.format ?? '',
       note: moving?.note ?? '',
@@ -120,7 +121,7 @@ export function ChallengeForm({ ledTeams, preset, moving }) {
         {open && !refusedAsOpen && <AlreadyOpen challenge={open} />}
       </Card>
       <Card variant="form">
-        <WhenAndWhere form={form} />
+        <WhenAndWhere form={form} sport={from.sport} />
         <FormatField form={form} sport={from.sport} />
         <FormText
           form={form}

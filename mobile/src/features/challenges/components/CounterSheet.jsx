@@ -6,6 +6,7 @@ import { Failure } from '../../../components/Failure';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { Sheet } from '../../../components/Sheet';
 import { formatWhen } from '../../../utils/time';
+import { placeOf } from '../../grounds/placeOf';
 import { useChallengeStep } from '../queries';
 import { useTermsForm } from '../useTermsForm';
 import { WhenAndWhere } from './WhenAndWhere';
@@ -14,9 +15,9 @@ import { WhenAndWhere } from './WhenAndWhere';
 export function CounterSheet({ challenge, now, onClose }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const { id, version, proposedAt, locationText } = challenge;
+  const { id, version, proposedAt, groundId, locationText } = challenge;
   const form = useTermsForm({
-    defaultValues: { proposedAt, locationText: locationText ?? '' },
+    defaultValues: { proposedAt, groundId, locationText: locationText ?? '' },
     write: useChallengeStep(id),
     prepare: (terms) => ({ ...terms, step: 'counter', version }),
     onSaved: onClose,
@@ -43,10 +44,10 @@ export function CounterSheet({ challenge, now, onClose }) {
         title={t('challenges.onTheTable')}
         message={t('matches.pair', {
           first: formatWhen(proposedAt, now),
-          second: locationText ?? t('matches.noLocation'),
+          second: placeOf(challenge) ?? t('matches.noLocation'),
         })}
       />
-      <WhenAndWhere form={form} />
+      <WhenAndWhere form={form} sport={challenge.fromTeam.sport} />
       <Failure error={form.failure} onRetry={form.submit} />
       <Button write title={t('challenges.sendCounter')} busy={form.busy} onPress={form.submit} />
     </Sheet>

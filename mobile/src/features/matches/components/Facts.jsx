@@ -4,17 +4,20 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { colors, sizes, space } from '../../../theme/tokens';
 import { formatWhen } from '../../../utils/time';
+import { placeOf } from '../../grounds/placeOf';
 
 /** When and where a match is played or proposed, with its format and note if it has them. */
-export function Facts({ at, now, terms: { locationText, format, note } }) {
+export function Facts({ at, now, terms }) {
   const { t } = useTranslation();
+  const { format, note } = terms;
+  const place = placeOf(terms);
   return (
     <View style={styles.facts}>
       <Fact icon="calendar-clock" variant="strong" text={formatWhen(at, now)} />
       <Fact
         icon="map-marker-outline"
-        color={locationText ? 'text' : 'muted'}
-        text={locationText ?? t('matches.noLocation')}
+        color={place ? 'text' : 'muted'}
+        text={place ?? t('matches.noLocation')}
       />
       {format ? <Fact icon="whistle-outline" text={format} /> : null}
       {note ? <Fact icon="message-text-outline" color="secondary" text={note} /> : null}

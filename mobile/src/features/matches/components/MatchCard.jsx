@@ -10,6 +10,7 @@ import { TeamLogo } from '../../../components/TeamLogo';
 import { Text } from '../../../components/Text';
 import { colors, sizes, space } from '../../../theme/tokens';
 import { formatWhen } from '../../../utils/time';
+import { placeOf } from '../../grounds/placeOf';
 import { sidesOf } from '../fixture';
 import { useListedMatches } from '../queries';
 import { clearedTeamIds } from '../taps';
@@ -54,7 +55,7 @@ export function MatchCard({ match: given, now }) {
             </Text>
             <Text numberOfLines={1}>{t('matches.against', opponent)}</Text>
             <Text variant="caption" color="secondary" numberOfLines={1}>
-              {match.locationText ?? t('matches.noLocation')}
+              {placeOf(match) ?? t('matches.noLocation')}
             </Text>
           </View>
           <Icon name="chevron-right" size={sizes.icon.md} color={colors.muted} />

@@ -6,6 +6,7 @@ import { Header } from '../../../components/Header';
 import { Page } from '../../../components/Page';
 import { hasData, QueryState } from '../../../components/QueryState';
 import { useNow } from '../../../utils/clock';
+import { MatchBooking } from '../../bookings/components/MatchBooking';
 import { CallOff } from '../components/CallOff';
 import { CanWePlay } from '../components/CanWePlay';
 import { CanYouPlay } from '../components/CanYouPlay';
@@ -68,6 +69,7 @@ export function MatchDetail({ route }) {
                 <CanWePlay key={id} match={match} teamId={id} now={now} />
               ))}
             {isOpen && ledId && <CanYouPlay match={match} />}
+            {isOpen && <MatchBooking match={match} teamId={ledId} />}
             {viewer ? (
               <>
                 <Squads match={match} teamId={squadId} now={now} onChangeTeam={setSquadId} />
