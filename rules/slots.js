@@ -19,6 +19,9 @@ export function slotsOfDay(hours, date, zone) {
   }));
 }
 
+/** The grid of a day with no clock change, with its times of day in UTC. */
+export const slotsOfPlainDay = (hours) => slotsOfDay(hours, '2030-01-01', 'UTC');
+
 /** The day whose grid an instant belongs to: the small hours are the evening before's. */
 export function gridDateOf(hours, instant, zone) {
   const { date } = toWallClock(instant, zone);

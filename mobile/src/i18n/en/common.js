@@ -5,6 +5,7 @@ export const common = {
   retry: 'Retry',
   loading: 'Loading',
   optional: 'Optional',
+  checkFields: 'Check the fields marked above.',
   mainTabs: 'Main',
   counted: '{{label}}, {{number}}',
   valued: '{{label}}: {{value}}',

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MAX_GROUND_PHOTOS, MAX_OWNER_GROUNDS } from '#rules/bookings.js';
 import { decimalsOf, toMinor } from '#rules/money.js';
 import { problem } from '#rules/problems.js';
-import { slotsOfDay } from '#rules/slots.js';
+import { slotsOfPlainDay } from '#rules/slots.js';
 import { fold, searchKeyOf } from '#rules/text.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
 import { replaceImage } from '../images/store.js';
@@ -27,10 +27,7 @@ async function toColumns(db, ground) {
   const priceMinor = toMinor(ground.pricePerSlot, currency);
   const tooFine = problem('price_too_fine', { currency, decimals: decimalsOf(currency) });
   enforce(priceMinor === null && tooFine, 'pricePerSlot');
-  enforce(
-    slotsOfDay(ground, '2030-01-01', 'UTC').length === 0 && problem('no_slots'),
-    'slotMinutes',
-  );
+  enforce(slotsOfPlainDay(ground).length === 0 && problem('no_slots'), 'slotMinutes');
   return {
     ...Object.fromEntries(AS_THEY_ARE.map((field) => [field, ground[field]])),
     ...(await placeIdsOf(db, ground.cityId)),

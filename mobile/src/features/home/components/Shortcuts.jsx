@@ -6,15 +6,18 @@ import { Count } from '../../../components/Count';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { colors, sizes, space } from '../../../theme/tokens';
+import { useMe } from '../../profile/queries';
 import { shortcuts } from '../shortcuts';
 
 /** They work before `home` has loaded, and gain their counts when it has. */
 export function Shortcuts({ home, now }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const me = useMe();
+  const offered = shortcuts.filter(({ role }) => !role || role === me.role);
   return (
     <View style={styles.row}>
-      {shortcuts.map(({ route, title, icon, count }) => {
+      {offered.map(({ route, title, icon, count }) => {
         const label = t(title);
         const number = home && count?.(home, now);
         return (

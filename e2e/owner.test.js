@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import sharp from 'sharp';
+import { quarters } from '../server/test/support/pictures.js';
+import { startJourney } from './support/journey.js';
+import { control, fill, see, seeNo, tap } from './support/steps.js';
+
+let app;
+before(async () => {
+  app = await startJourney();
+});
+after(() => app.close());
+
+test('an owner sets the winner of a finished tournament, and Completed shows it', async () => {
+  const { organiser } = await app.tournament({ name: 'Valley Cup', from: -3, to: -1 });
+  const kings = await app.team({ name: 'Kathmandu Kings' });
+  const page = await app.open(organiser);
+  await tap(page, 'Owner Console');
+  await tap(page, 'Tournaments', 'tab');
+  await tap(page, /Valley Cup/);
+  await fill(page, 'Team’s username', kings.username);
+  await tap(page, 'Add team');
+  await see(page, 'Kathmandu Kings');
+  await tap(page, 'Set winner');
+  await tap(page, /^Kathmandu Kings/);
+  await tap(page, 'Confirm winner');
+  await control(page, 'Winner: Kathmandu Kings').waitFor();
+
+  const fan = await app.open(kings.captain);
+  await tap(fan, 'Tournaments', 'tab');
+  await see(fan, 'No tournaments in this tab');
+  await tap(fan, 'Completed', 'tab');
+  await see(fan, 'Valley Cup');
+  await see(fan, 'Winner: Kathmandu Kings');
+});
+
+test('an owner lists a ground, blocks a slot, and cancels a booking with a reason', async () => {
+  const owner = await app.user({ role: 'owner' });
+  const page = await app.open(owner);
+  await tap(page, 'Owner Console');
+  await tap(page, 'List a ground');
+  await tap(page, 'Add photo');
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, 'Gallery');
+  const buffer = await quarters(1800, 1200).jpeg().toBuffer();
+  await (await chooser).setFiles({ name: 'photo', mimeType: 'image/jpeg', buffer });
+  await tap(page, 'Use photo');
+  await seeNo(page, 'Use photo');
+  await fill(page, 'Ground name', 'Hilltop Futsal');
+  await tap(page, 'Futsal', 'checkbox');
+  await fill(page, 'Address', 'Ring Road, Sukedhara');
+  await fill(page, 'Latitude', '27.7281, 85.3456');
+  await fill(page, 'Closes', '21:00');
+  await see(page, '15 slots a day, 06:00–21:00');
+  await fill(page, 'Price per slot', '1,800');
+  const uploaded = page.waitForResponse(/\/photos\?/);
+  await tap(page, 'List ground');
+  const ground = await (await uploaded).json();
+  assert.deepEqual([ground.lat, ground.lng, ground.pricePerSlot], [27.7281, 85.3456, '1800.00']);
+  const stored = await sharp((await owner.call('GET', ground.photos[0])).bytes).metadata();
+  assert.deepEqual([stored.width, stored.height], [1200, 800]);
+
+  const asha = await app.user({ displayName: 'Asha Gurung' });
+  await app.book(asha, ground, app.at(1, '18:00'));
+  await tap(page, 'Tomorrow', 'radio');
+  await control(page, '18:00–19:00, Booked').waitFor();
+  await tap(page, '10:00–11:00, Free');
+  await fill(page, 'Reason', 'New nets');
+  await tap(page, 'Block');
+  await control(page, '10:00–11:00, Blocked').waitFor();
+  await assert.rejects(app.book(asha, ground, app.at(1, '10:00')), /slot_taken/);
+
+  await tap(page, '10:00–11:00, Blocked');
+  await see(page, 'New nets');
+  await tap(page, 'Lift block');
+  await control(page, '10:00–11:00, Free').waitFor();
+
+  await tap(page, 'Back');
+  await tap(page, 'Bookings', 'tab');
+  await tap(page, 'Tomorrow', 'radio');
+  await see(page, asha.contact);
+  await tap(page, /^Asha Gurung/);
+  await tap(page, 'Cancel booking');
+  await fill(page, /^Reason/, 'The floodlights have failed');
+  await tap(page, 'Cancel booking');
+
+  const booker = await app.open(asha, 'notifications');
+  await tap(booker, /Hilltop Futsal cancelled your booking/);
+  await see(booker, /The floodlights have failed/);
+});

@@ -1,0 +1,50 @@
+import { keys } from '../../api/keys';
+import { usePagedRead } from '../../api/read';
+import { useWrite } from '../../api/write';
+
+export const photosUrl = (groundId) => `/grounds/${groundId}/photos`;
+
+/** The user's own grounds, closed ones included. */
+export const useMyGrounds = () =>
+  usePagedRead([...keys.grounds, 'mine'], '/grounds', { params: { mine: true } });
+
+/** A day's bookings across the user's grounds. */
+export const useOwnersDay = (date) =>
+  usePagedRead([...keys.bookings, 'owner', date], '/owner/bookings', { params: { date } });
+
+const stores = (ground) => keys.ground(ground.id);
+
+/** Edits, closes or reopens the ground, or with no `id` lists a new one. */
+export const useSaveGround = (id) =>
+  useWrite({
+    send: (data) =>
+      id
+        ? { method: 'patch', url: `/grounds/${id}`, data }
+        : { method: 'post', url: '/grounds', data },
+    creates: !id,
+    stores,
+    refreshes: [keys.ground(id), keys.grounds, keys.bookings],
+  });
+
+/** Takes the photo's path. */
+export const useRemovePhoto = (id) =>
+  useWrite({
+    send: (path) => ({ method: 'delete', url: `${photosUrl(id)}/${path.split('/').at(-1)}` }),
+    stores,
+    refreshes: [keys.grounds],
+  });
+
+/** Takes `{startAt, endAt, reason}`. */
+export const useBlock = (id) =>
+  useWrite({
+    send: (data) => ({ method: 'post', url: `/grounds/${id}/blocks`, data }),
+    creates: true,
+    refreshes: [keys.ground(id), keys.grounds],
+  });
+
+export const useLiftBlock = (id, options) =>
+  useWrite({
+    send: (blockId) => ({ method: 'delete', url: `/grounds/${id}/blocks/${blockId}` }),
+    refreshes: [keys.ground(id), keys.grounds],
+    ...options,
+  });

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { Header } from '../../../components/Header';
+import { Page } from '../../../components/Page';
+import { Tabs } from '../../../components/Tabs';
+import { DayBookings } from '../components/DayBookings';
+import { MyGrounds } from '../components/MyGrounds';
+import { MyTournaments } from '../components/MyTournaments';
+import { OwnersOnly } from '../components/OwnersOnly';
+import { useMyGrounds } from '../queries';
+
+const PARTS = { bookings: DayBookings, grounds: MyGrounds, tournaments: MyTournaments };
+const TABS = Object.keys(PARTS);
+
+export function OwnerConsole({ navigation, route }) {
+  const { t } = useTranslation();
+  // With no ground there can be no bookings, so a new owner starts by listing one.
+  const start = useMyGrounds().data?.length === 0 ? 'grounds' : 'bookings';
+  const tab = TABS.includes(route.params?.tab) ? route.params.tab : start;
+  const Part = PARTS[tab];
+  return (
+    <Page scroll={false} header={<Header back title={t('owner.title')} />}>
+      <OwnersOnly>
+        <Tabs
+          options={TABS.map((value) => ({ value, label: t(`owner.tab.${value}`) }))}
+          value={tab}
+          onChange={(chosen) => navigation.setParams({ tab: chosen })}
+        />
+        <Part />
+      </OwnersOnly>
+    </Page>
+  );
+}

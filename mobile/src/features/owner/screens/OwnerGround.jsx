@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { Header } from '../../../components/Header';
+import { IconButton } from '../../../components/IconButton';
+import { Page } from '../../../components/Page';
+import { QueryState } from '../../../components/QueryState';
+import { useGround } from '../../grounds/queries';
+import { useMe } from '../../profile/queries';
+import { GroundLine } from '../components/GroundLine';
+import { OpenOrClose } from '../components/OpenOrClose';
+import { OwnerSlots } from '../components/OwnerSlots';
+import { OwnersOnly } from '../components/OwnersOnly';
+import { PhotoUploads } from '../components/PhotoUploads';
+
+export function OwnerGround({ navigation, route }) {
+  const { t } = useTranslation();
+  const { groundId } = route.params;
+  const query = useGround(groundId);
+  const edit = useMe().id === query.data?.ownerId && (
+    <IconButton
+      write
+      icon="pencil-outline"
+      label={t('owner.editGround')}
+      onPress={() => navigation.navigate('GroundForm', { groundId })}
+    />
+  );
+  return (
+    <Page header={<Header back title={t('owner.ground')} actions={edit} />}>
+      <QueryState query={query}>
+        {(ground) => (
+          <OwnersOnly ownerId={ground.ownerId}>
+            <GroundLine ground={ground} />
+            <PhotoUploads groundId={groundId} />
+            {ground.active && <OwnerSlots ground={ground} />}
+            <OpenOrClose query={query} />
+          </OwnersOnly>
+        )}
+      </QueryState>
+    </Page>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { groundSchema } from '#rules/schemas/grounds.js';
+import { useConfig } from '../../api/deployment';
+import { useRecordForm } from '../../components/form/useRecordForm';
+import { addToGallery } from '../images/uploads';
+import { useMe } from '../profile/queries';
+import { photosUrl, useRemovePhoto, useSaveGround } from './queries';
+
+const BLANK = {
+  name: '',
+  sports: [],
+  address: '',
+  lat: '',
+  lng: '',
+  openTime: '06:00',
+  closeTime: '22:00',
+  slotMinutes: '60',
+  pricePerSlot: '',
+};
+
+/** Edits `ground`, or with none lists one. Nothing changes before Save, photos included. */
+export function useGroundForm(ground, onSaved) {
+  const [added, setAdded] = useState([]);
+  const [dropped, setDropped] = useState([]);
+  const write = useSaveGround(ground?.id);
+  const removal = useRemovePhoto(ground?.id);
+
+  async function save(fields) {
+    const saved = await write.mutateAsync(fields);
+    // The reply tells which are still there, should an earlier try have removed some.
+    for (const path of saved.photos) if (dropped.includes(path)) await removal.mutateAsync(path);
+    for (const picture of added) addToGallery({ kind: 'photo', url: photosUrl(saved.id), picture });
+    return saved;
+  }
+
+  const form = useRecordForm({
+    schema: groundSchema,
+    record: ground,
+    blank: { ...BLANK, cityId: useMe().cityId, currency: useConfig().data.currency ?? '' },
+    save,
+    unsaved: added.length + dropped.length > 0,
+    onSaved,
+  });
+
+  const photos = {
+    kept: ground?.photos.filter((path) => !dropped.includes(path)) ?? [],
+    added,
+    add: (picture) => setAdded((held) => [...held, picture]),
+    takeBack: (picture) => setAdded((held) => held.filter((other) => other !== picture)),
+    drop: (path) => setDropped((paths) => [...paths, path]),
+  };
+  return { ...form, photos };
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/Card';
+import { Row } from '../../../components/Row';
+import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
+import { useWording } from '../wording';
+
+export function TournamentFacts({ tournament }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { dates, venue } = useWording(tournament);
+  const { groundId } = tournament;
+  const openGround = () => navigation.navigate('GroundDetail', { groundId });
+  return (
+    <>
+      <Card variant="rows">
+        <Row icon="calendar-range" title={dates} subtitle={t('tournaments.dates')} />
+        <Row
+          icon="map-marker-outline"
+          title={venue}
+          subtitle={t('tournaments.venue')}
+          onPress={groundId ? openGround : undefined}
+        />
+      </Card>
+      {['entryInfo', 'description']
+        .filter((name) => tournament[name])
+        .map((name) => (
+          <Section key={name} title={t(`tournaments.${name}`)}>
+            <Text selectable color="secondary">
+              {tournament[name]}
+            </Text>
+          </Section>
+        ))}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/Row';
+import { Section } from '../../../components/Section';
+import { colors, sizes } from '../../../theme/tokens';
+import { Entrant } from './Entrant';
+import { WinnerSheet } from './WinnerSheet';
+
+/** A completed tournament's winner, which its organiser sets and can correct. */
+export function Winner({ tournament, isOrganiser }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isChoosing, setChoosing] = useState(false);
+  const { winner } = tournament;
+  return (
+    <Section title={t('tournaments.winner')}>
+      <Card variant="rows" highlighted={Boolean(winner)}>
+        {winner ? (
+          <Entrant
+            team={winner}
+            label={t('tournaments.wonBy', { team: winner.name })}
+            trailing={<Icon name="trophy" size={sizes.icon.lg} color={colors.accent} />}
+            onPress={() => navigation.push('TeamDetail', { teamId: winner.id })}
+          />
+        ) : (
+          <Row icon="trophy-outline" tone="neutral" title={t('tournaments.noWinner')} />
+        )}
+      </Card>
+      {isOrganiser && (
+        <Button
+          write
+          compact={Boolean(winner)}
+          variant={winner ? 'quiet' : 'primary'}
+          title={t(winner ? 'tournaments.changeWinner' : 'tournaments.setWinner')}
+          onPress={() => setChoosing(true)}
+        />
+      )}
+      {isChoosing && <WinnerSheet tournament={tournament} onClose={() => setChoosing(false)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,42 @@
+import { keys } from '../../api/keys';
+import { usePagedRead, useRead } from '../../api/read';
+import { useWrite } from '../../api/write';
+
+/** `filter` is `{status}` or `{mine: true}`. */
+export const useTournaments = (filter) =>
+  usePagedRead([...keys.tournaments, filter], '/tournaments', { params: filter });
+
+/** Waits while there is no `id`. */
+export const useTournament = (id) =>
+  useRead(keys.tournament(id), `/tournaments/${id}`, { enabled: Boolean(id) });
+
+// Every change answers with the tournament as it now stands.
+const useChange = (send, options) =>
+  useWrite({
+    send,
+    stores: (tournament) => keys.tournament(tournament.id),
+    refreshes: [keys.tournaments, keys.home],
+    ...options,
+  });
+
+/** Edits the tournament, or with no `id` creates one. */
+export const useSaveTournament = (id) =>
+  useChange(
+    (data) =>
+      id
+        ? { method: 'patch', url: `/tournaments/${id}`, data }
+        : { method: 'post', url: '/tournaments', data },
+    { creates: !id },
+  );
+
+export const useAddTeam = (id) =>
+  useChange((data) => ({ method: 'post', url: `/tournaments/${id}/teams`, data }));
+
+export const useRemoveTeam = (id) =>
+  useChange((teamId) => ({ method: 'delete', url: `/tournaments/${id}/teams/${teamId}` }));
+
+export const useSetWinner = (id, options) =>
+  useChange(
+    (teamId) => ({ method: 'put', url: `/tournaments/${id}/winner`, data: { teamId } }),
+    options,
+  );

@@ -1,0 +1,145 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import sharp from 'sharp';
+import { pairIn } from '../src/features/owner/coordinates';
+import { fill, openApp, restartApp, see, tap } from './support/app';
+import { whereabouts } from './support/maps';
+import { loseReply } from './support/network';
+import { offerPhoto } from './support/photos';
+import { world } from './support/server';
+import { pickWallClock } from './support/wallClock';
+
+const mine = async (owner) => (await owner.get('/grounds?mine=true')).items;
+const pin = () =>
+  ['Latitude', 'Longitude'].map((label) => screen.getByLabelText(label).props.value);
+
+async function openNewForm() {
+  const owner = await world.user({ role: 'owner' });
+  await openApp({ as: owner, at: 'owner/ground-form' });
+  await fill('Ground name', 'Hilltop Futsal');
+  await tap('Futsal', 'checkbox');
+  await fill('Address', 'Ring Road');
+  await fill('Latitude', '27.7172, 85.3240');
+  await fill('Price per slot', '1,500');
+  return owner;
+}
+
+async function addPhoto(background) {
+  const create = { width: 900, height: 600, channels: 3, background };
+  offerPhoto(await sharp({ create }).jpeg().toBuffer());
+  await tap('Add photo');
+  await tap('Gallery');
+  await tap('Use photo');
+  await waitFor(() => expect(screen.queryByText('Use photo')).toBeNull());
+}
+
+const photosBecome = (owner, count) =>
+  waitFor(async () => expect((await mine(owner))[0].photos).toHaveLength(count));
+
+test.each([
+  ['27.7172, 85.3240', { lat: '27.7172', lng: '85.3240' }],
+  [' (27.7,85.3) ', { lat: '27.7', lng: '85.3' }],
+  ['33.9° S, 18.4° E', { lat: '-33.9', lng: '18.4' }],
+  ['−22,9; −43,2', { lat: '-22.9', lng: '-43.2' }],
+  ['२७.७ ८५.३', { lat: '27.7', lng: '85.3' }],
+  ['27,7172', null],
+  ['27.7172', null],
+])('the pair in "%s"', (text, pair) => expect(pairIn(text)).toEqual(pair));
+
+test('a ground is listed with every field, and the form previews its slots', async () => {
+  const owner = await openNewForm();
+  await see('16 slots a day, 06:00–22:00');
+  await pickWallClock('Closes', '06:20');
+  await see('Not even one slot fits in the opening hours');
+  await pickWallClock('Closes', '01:00');
+  await fill('Slot length', '90');
+  await see('12 slots a day, 06:00–00:00');
+  await tap('List ground');
+  await see('Manage ground');
+  expect(await mine(owner)).toMatchObject([
+    {
+      name: 'Hilltop Futsal',
+      sports: ['futsal'],
+      address: 'Ring Road',
+      lat: 27.7172,
+      lng: 85.324,
+      cityId: owner.cityId,
+      closeTime: '01:00',
+      slotMinutes: 90,
+      pricePerSlot: '1500.00',
+      currency: 'NPR',
+    },
+  ]);
+});
+
+test('bad input is named beside its field, and nothing typed is lost', async () => {
+  const owner = await openNewForm();
+  await fill('Latitude', '127.5');
+  await fill('Slot length', '20');
+  await tap('List ground');
+  await see(/Enter decimal degrees from -90 to 90/);
+  await see('Enter a whole number from 30 to 180');
+  await tap('Back');
+  await tap('Keep editing');
+  expect(screen.getByLabelText('Address')).toHaveDisplayValue('Ring Road');
+  expect(await mine(owner)).toEqual([]);
+});
+
+test('the pin comes from the map, the phone’s location, or a pair typed key by key', async () => {
+  await openNewForm();
+  const coordinate = { latitude: 27.123456789, longitude: 85.5 };
+  fireEvent(screen.getByTestId('map'), 'press', { nativeEvent: { coordinate } });
+  await waitFor(() => expect(pin()).toEqual(['27.123457', '85.5']));
+
+  await tap('Use my current location');
+  await see(/Your location is not available/);
+  whereabouts.position = { lat: 28.2, lng: 83.9 };
+  await tap('Use my current location');
+  await waitFor(() => expect(pin()).toEqual(['28.2', '83.9']));
+
+  const pair = '26.45, 87.27';
+  for (let length = 0; length <= pair.length; length++)
+    await fill('Latitude', pair.slice(0, length));
+  expect(pin()).toEqual([pair, '83.9']);
+  fireEvent(screen.getByLabelText('Latitude'), 'blur');
+  await waitFor(() => expect(pin()).toEqual(['26.45', '87.27']));
+});
+
+test('photos go up in order, and one can be removed later', async () => {
+  const owner = await openNewForm();
+  await addPhoto('red');
+  await addPhoto('blue');
+  await tap('List ground');
+  await photosBecome(owner, 2);
+  const [{ photos }] = await mine(owner);
+  const { bytes } = await owner.call('GET', photos[0]);
+  expect((await sharp(bytes).stats()).dominant.r).toBeGreaterThan(200);
+
+  await tap('Edit ground');
+  await see('2/8');
+  await tap('Remove photo 1');
+  await tap('Save changes');
+  await photosBecome(owner, 1);
+  expect((await mine(owner))[0].photos).toEqual([photos[1]]);
+});
+
+test('a photo whose reply was lost is not added twice, even after a restart', async () => {
+  const { id, owner } = await world.ground();
+  await openApp({ as: owner, at: `owner/grounds/${id}` });
+  await tap('Edit ground');
+  await addPhoto('red');
+  loseReply(`POST /grounds/${id}/photos`);
+  await tap('Save changes');
+  await see('Photo not uploaded');
+  await restartApp({ at: `owner/grounds/${id}` });
+  await tap('Retry');
+  await waitFor(() => expect(screen.queryByText(/Photo not uploaded|Uploading photo/)).toBeNull());
+  expect((await mine(owner))[0].photos).toHaveLength(1);
+});
+
+test('a ninth photo is not offered', async () => {
+  await openNewForm();
+  for (let count = 0; count < 8; count++) await addPhoto('green');
+  expect(screen.queryByText('Add photo')).toBeNull();
+  await tap('Remove photo 8');
+  await see('Add photo');
+});

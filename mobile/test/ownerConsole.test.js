@@ -1,0 +1,103 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { msBetween } from '#rules/time.js';
+import { fill, openApp, see, tap } from './support/app';
+import { advanceClock, now, world } from './support/server';
+
+const slotsOf = async ({ id, owner }) =>
+  (await owner.get(`/grounds/${id}/slots?date=${world.day(1)}`)).items;
+
+test('a player has no shortcut to the console, and a link does not let them in', async () => {
+  await openApp({ as: await world.user(), at: 'owner' });
+  await see('No access');
+  await tap('Back');
+  await see('Pending challenges');
+  expect(screen.queryByText('Owner Console')).toBeNull();
+});
+
+test('one owner cannot manage another’s ground', async () => {
+  const { id } = await world.ground();
+  await openApp({ as: await world.user({ role: 'owner' }), at: `owner/grounds/${id}` });
+  await see('Only this ground’s owner can do that');
+});
+
+test('a new owner is led to list a ground', async () => {
+  await openApp({ as: await world.user({ role: 'owner' }) });
+  await tap('Owner Console');
+  await see('No grounds listed yet');
+});
+
+test('the day shows bookings across grounds as they come, and how to reach each booker', async () => {
+  const first = await world.ground({ name: 'Court One' });
+  const second = await world.ground({ name: 'Court Two', owner: first.owner });
+  const asha = await world.user({ displayName: 'Asha', contact: '+9779841234567' });
+  const bikash = await world.user({ displayName: 'Bikash' });
+  await world.book(asha, first, world.at(1, '18:00'));
+  await openApp({ as: first.owner, at: 'owner' });
+  await see('No bookings on this day');
+  await tap('Tomorrow', 'radio');
+  await see('18:00–19:00');
+  await world.book(bikash, second, world.at(1, '07:00'));
+  await see('Court Two');
+
+  Linking.openURL.mockResolvedValue();
+  await tap(/\+9779841234567/);
+  expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+9779841234567');
+  await tap(new RegExp(bikash.contact));
+  expect(Linking.openURL).toHaveBeenLastCalledWith(`mailto:${bikash.contact}`);
+});
+
+test('a block runs up to the next booking at most, keeps its reason, and can be lifted', async () => {
+  const ground = await world.ground();
+  await world.book(await world.user(), ground, world.at(1, '12:00'));
+  await openApp({ as: ground.owner, at: `owner/grounds/${ground.id}` });
+  await tap('Tomorrow', 'radio');
+  await screen.findByRole('button', { name: '12:00–13:00, Booked' });
+  await tap('10:00–11:00, Free');
+  await tap('12:00', 'radio');
+  expect(screen.queryByRole('radio', { name: '13:00' })).toBeNull();
+  await fill('Reason', 'Ram rang');
+  await tap('Block');
+  await tap('11:00–12:00, Blocked');
+  await see('Ram rang');
+  expect((await slotsOf(ground)).filter((slot) => slot.block)).toHaveLength(2);
+
+  await tap('Lift block');
+  await screen.findByRole('button', { name: '10:00–11:00, Free' });
+  expect((await slotsOf(ground)).filter((slot) => slot.block)).toEqual([]);
+});
+
+test('a block that a booking has just beaten names the clash', async () => {
+  const ground = await world.ground();
+  await openApp({ as: ground.owner, at: `owner/grounds/${ground.id}` });
+  await world.book(await world.user(), ground, world.at(1, '21:00'));
+  await tap('Tomorrow', 'radio');
+  await screen.findByRole('button', { name: '21:00–22:00, Booked' });
+  await tap('10:00–11:00, Free');
+  await world.book(await world.user(), ground, world.at(1, '10:00'));
+  await tap('Block');
+  await see(/This clashes with a booking on .*10:00–11:00/);
+});
+
+test('closing says how many bookings it cancels, and the ground can reopen', async () => {
+  const ground = await world.ground();
+  const player = await world.user();
+  await openApp({ as: ground.owner, at: `owner/grounds/${ground.id}` });
+  await see('Slots');
+  for (const time of ['08:00', '09:00']) await world.book(player, ground, world.at(2, time));
+  await tap('Close ground');
+  await see(/Its 2 future bookings are cancelled/);
+  await tap('Close ground');
+  await see('This ground is closed');
+  expect(await world.notices(player, 'booking_cancelled')).toHaveLength(2);
+  await tap('Reopen ground');
+  await see('Slots');
+});
+
+test('after midnight, the day shown is the one that a late ground is still in', async () => {
+  const ground = await world.ground({ closeTime: '02:00' });
+  await world.book(await world.user(), ground, world.at(2, '01:00'));
+  await advanceClock(msBetween(now(), world.at(2, '00:30')));
+  await openApp({ as: ground.owner, at: 'owner' });
+  await see('01:00–02:00');
+});
