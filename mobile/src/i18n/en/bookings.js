@@ -6,7 +6,7 @@ export const bookings = {
   find: 'Find a ground',
   made: 'You’re booked',
   payAtVenue: 'Pay at venue',
-  forTeam: 'Booked for',
+  forTeam: 'Team',
   bookedBy: 'Booked by',
   reach: { tel: 'Call', mailto: 'Send an e-mail' },
   tab: { upcoming: 'Upcoming', past: 'Past', cancelled: 'Cancelled' },
@@ -41,7 +41,7 @@ export const bookings = {
   match: {
     booked: 'Booked',
     notBooked: 'Not booked',
-    notBookedHint: 'Neither team has booked a ground in the app',
+    notBookedHint: 'No booking in the app yet',
     book: 'Book a ground for this match',
   },
 };

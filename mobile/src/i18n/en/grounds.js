@@ -28,7 +28,7 @@ export const grounds = {
   free_one: '1 free slot',
   free_other: '{{count}} free slots',
   unknownOffline: 'Reconnect to see which of these are free.',
-  pickAnother: 'Someone booked it first. Pick another.',
+  pickAnother: 'Pick another one',
   closedHint: 'It takes no bookings for now.',
   daypart: { night: 'Night', morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening' },
   slot: {

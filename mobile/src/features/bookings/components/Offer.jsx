@@ -78,6 +78,7 @@ export function Offer({ header, ground, slot, preset }) {
         <GroundPhoto large url={ground.photos[0]} style={styles.photo} />
       )}
       <BookingFacts booking={facts} now={now} />
+      <Text color="secondary">{t('bookings.confirm.contact')}</Text>
       {teams?.length > 0 && (
         <Field label={t('bookings.confirm.bookFor')}>
           <ChipGroup
@@ -92,7 +93,6 @@ export function Offer({ header, ground, slot, preset }) {
           />
         </Field>
       )}
-      <Text color="secondary">{t('bookings.confirm.contact')}</Text>
       {!isTooLateToCancel(slot, now) && (
         <Text color="secondary">{t('bookings.confirm.canCancel', { hours })}</Text>
       )}

@@ -17,7 +17,15 @@ export function BookingConfirm({ navigation, route }) {
   const startAt = instantIn(route.params.startAt);
   const slot = hasData(query) && startAt && slotAt(query.data, startAt, getZone());
   if (slot && slot.startAt === startAt) {
-    return <Offer key={startAt} header={header} ground={query.data} slot={slot} preset={teamId} />;
+    return (
+      <Offer
+        key={groundId + startAt}
+        header={header}
+        ground={query.data}
+        slot={slot}
+        preset={teamId}
+      />
+    );
   }
   const toGrid = () => navigation.popTo('GroundDetail', { groundId, teamId });
   return (
