@@ -1,11 +1,13 @@
 import { keys } from '../../api/keys';
 import { useRead } from '../../api/read';
 import { useWrite } from '../../api/write';
+import { useKickOff } from './useKickOff';
 import { useTaps } from './useTaps';
 
 /** With the user's unsaved taps painted on. Waits while there is no `id`. */
 export function useMatch(id) {
   const query = useRead(keys.match(id), `/matches/${id}`, { enabled: Boolean(id) });
+  useKickOff(query.data && [query.data]);
   return { ...query, data: useTaps().paint(query.data) };
 }
 

@@ -8,6 +8,7 @@ import { Sheet } from '../../../components/Sheet';
 import { colors, radii } from '../../../theme/tokens';
 import { countText, teamOf } from '../fixture';
 import { yesCountOf } from '../taps';
+import { useTapGuard } from '../useTapGuard';
 import { useTap } from '../useTaps';
 import { Meter } from './Meter';
 import { NextStep } from './NextStep';
@@ -22,6 +23,9 @@ export function ReadyCapsule({ match, teamId, now, onDoubt }) {
   const yesCount = yesCountOf(match, teamId);
   const objection = whyNotReady({ match, yesCount, now });
   if (asked && !objection) setAsked(false);
+  // Take back replaces Ready under the finger, and the sheet's Remind rises to the same spot.
+  const guard = useTapGuard(ready);
+  const sheetGuard = useTapGuard(asked);
 
   // A yes can go while Ready is on its way, and the refusal is then explained in the same way.
   const refused = Boolean(objection) && sent.error?.code === objection.code;
@@ -58,12 +62,13 @@ export function ReadyCapsule({ match, teamId, now, onDoubt }) {
           variant: ready ? 'secondary' : 'primary',
           write: true,
           onPress: press,
+          ...guard,
         }}
       />
       {asked && objection && (
         <Sheet visible title={problemText(objection)} onClose={() => setAsked(false)}>
           <Meter match={match} teamId={teamId} />
-          <NextStep match={match} teamId={teamId} now={now} />
+          <NextStep match={match} teamId={teamId} now={now} guard={sheetGuard} />
         </Sheet>
       )}
     </>

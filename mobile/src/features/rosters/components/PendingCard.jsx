@@ -11,7 +11,7 @@ import { AskedBadge } from './AskedBadge';
 import { TeamRow } from './TeamRow';
 
 /** A team that the user has asked to join. */
-export function PendingCard({ team }) {
+export function PendingCard({ team, guard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const withdraw = useWithdraw(team.id);
@@ -31,6 +31,7 @@ export function PendingCard({ team }) {
           label={t('joining.withdrawFrom', { team: team.name })}
           busy={withdraw.isPending}
           onPress={() => withdraw.mutate()}
+          {...guard}
         />
       </View>
       <Failure error={withdraw.error} onRetry={withdraw.retry} />
