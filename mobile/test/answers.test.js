@@ -146,3 +146,13 @@ test('Home folds away later matches that need nothing', async () => {
   await tap('Show 2 later matches');
   expect(screen.getAllByRole('radio', { name: 'Yes' })).toHaveLength(6);
 });
+
+test('a note stays behind when its writer switches sides', async () => {
+  const { home, away, match, at } = await fixture();
+  const player = await world.join(away, await world.join(home, await world.user()));
+  await world.answer(match, [player], 'yes', { teamId: home.id, note: 'Their keeper is slow' });
+  await openApp({ as: player, at });
+  await tap(away.name, 'radio');
+  await see('Saved');
+  expect(await heldFor(player, at)).toMatchObject({ teamId: away.id, state: 'yes', note: null });
+});

@@ -44,7 +44,9 @@ export function useMyAnswer(match) {
 
   async function change(changes) {
     // The server replaces the note along with the answer, and one that was not sent is not lost.
-    const { note = null } = sent.tap ?? answer ?? {};
+    // A note was written for one team's eyes, so it does not follow a switch of sides.
+    const side = changes.teamId ?? teamId;
+    const { note = null } = [sent.tap, answer].find((each) => each?.teamId === side) ?? {};
     const next = { teamId, state: answer?.state, note, ...changes };
     setNeedsSide(!next.teamId);
     if (!next.teamId || (isCostly(next) && !(await acceptsCost()))) return;
