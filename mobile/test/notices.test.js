@@ -186,3 +186,17 @@ test('every type of notice has a look of its own', () => {
   const plain = lookOf('from_a_newer_server').icon;
   expect(Object.keys(types).filter((type) => lookOf(type).icon === plain)).toEqual([]);
 });
+
+test('a muted kind of notice reaches the inbox, with no pop-up and no alert', async () => {
+  const team = await world.team();
+  await team.captain.patch('/me/notifications', { teams: false });
+  await leaveInBackground(team.captain);
+  await ask(team, 'Hema');
+  await button('Notifications, 1');
+  expect(tray.shown()).toEqual([]);
+
+  focusManager.setFocused(true);
+  const sentence = await ask(team, 'Gita');
+  await button('Notifications, 2');
+  expect(screen.queryByText(sentence)).toBeNull();
+});

@@ -45,3 +45,13 @@ test('a deleted player and an unknown type still read as sentences', () => {
     'Something has changed. Update the app to see what.',
   );
 });
+
+test('a count above the minimum does not read as a fraction of it', () => {
+  const plenty = { ...params, player: 'Hema', yesCount: 12 };
+  for (const type of ['yes_dropped', 'yes_restored']) {
+    assert.match(
+      describeNotice(t, { type, params: plenty }),
+      /has 12 to play Bulls, and the minimum is 5\.$/,
+    );
+  }
+});

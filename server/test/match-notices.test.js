@@ -159,3 +159,20 @@ test('a match names the user’s other yeses within 2 hours of it', async () => 
   );
   assert.deepEqual((await home.people[1].get(path)).clashes, []);
 });
+
+test('of several matches, the newest notice is about the nearest', async () => {
+  const [team, rivals] = [await app.team(), await app.team()];
+  const ids = {};
+  for (const inHours of [50, 10, 90, 30, 70])
+    ids[inHours] = (await app.match(team, rivals, { inHours })).id;
+  const nearestFirst = Object.values(ids);
+  const matchIdsOf = async (person, type) =>
+    (await app.notices(person, type)).map(({ matchId }) => matchId);
+
+  const player = await app.join(team, await app.user());
+  assert.deepEqual(await matchIdsOf(player, 'match_scheduled'), nearestFirst);
+
+  for (const id of nearestFirst) await app.answer({ id }, [player], 'yes');
+  await player.delete(`/teams/${team.id}/members/${player.id}`);
+  assert.deepEqual(await matchIdsOf(team.captain, 'yes_dropped'), nearestFirst);
+});

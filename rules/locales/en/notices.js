@@ -19,9 +19,10 @@ export const notices = {
     '{{team}} is no longer ready to play {{opponent}}: {{cause}}. Now {{yesCount}} of {{minimum}}.',
   minimum_reached:
     '{{team}} has the {{minimum}} it needs to play {{opponent}}. You can mark it ready.',
-  yes_dropped: '{{cause}}. {{team}} has {{yesCount}} of {{minimum}} to play {{opponent}}.',
+  yes_dropped:
+    '{{cause}}. {{team}} has {{yesCount}} to play {{opponent}}, and the minimum is {{minimum}}.',
   yes_restored:
-    '{{player}} can play again. {{team}} has {{yesCount}} of {{minimum}} to play {{opponent}}.',
+    '{{player}} can play again. {{team}} has {{yesCount}} to play {{opponent}}, and the minimum is {{minimum}}.',
   opponent_ready: '{{opponent}} is ready to play {{team}}',
   opponent_not_ready: '{{opponent}} is no longer ready to play {{team}}',
   reminder: '{{team}} needs your answer. Can you play {{opponent}} on {{startAt, dateTime}}?',

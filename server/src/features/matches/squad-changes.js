@@ -11,8 +11,12 @@ export const matchesOf = (db, teamId) =>
     either.where({ homeTeamId: teamId }).orWhere({ awayTeamId: teamId }),
   );
 
+/** Furthest first, so that the notice about the nearest is the newest: it pops up, and tops the inbox. */
 export const upcomingMatchesOf = ({ db, now }, teamId) =>
-  matchesOf(db, teamId).where({ status: 'scheduled' }).where('startAt', '>', now).orderBy('id');
+  matchesOf(db, teamId)
+    .where({ status: 'scheduled' })
+    .where('startAt', '>', now)
+    .orderBy('startAt', 'desc');
 
 const idsOf = (matches) => matches.map(({ id }) => id);
 
@@ -53,7 +57,9 @@ export async function addToSquads(work, team, userIds) {
 
 /** Erases someone's future answers for this team, and recounts wherever they had said yes. */
 export async function dropFromSquads(work, team, playerId, cause) {
-  const future = await matchesOf(work.db, team.id).where('startAt', '>', work.now).orderBy('id');
+  const future = await matchesOf(work.db, team.id)
+    .where('startAt', '>', work.now)
+    .orderBy('startAt', 'desc');
   const theirs = () =>
     work
       .db('availability')

@@ -30,6 +30,7 @@ export function Arrivals() {
   }
 
   useSocketEvent('notice:new', (notice) => {
+    if (notice.muted) return;
     if (focusManager.isFocused()) return announceInApp(notice);
     const { ground, tournament, team } = notice.params;
     Notifier.onMessage({
