@@ -22,9 +22,9 @@ async function createOnce(config, resumes, account) {
     if (!isRetryable(error)) await keep({ key, tries });
     throw error;
   });
-  if (attempt && isSpent(made)) return createOnce(config, { ...resumes, attempt: null }, account);
+  if (attempt && isSpent?.(made)) return createOnce(config, { ...resumes, attempt: null }, account);
   const edits = Object.entries(config.data).filter(([name, value]) =>
-    tries.some((earlier) => earlier[name] !== value),
+    tries.some((earlier) => JSON.stringify(earlier[name]) !== JSON.stringify(value)),
   );
   return edits.length > 0 ? request(amend(made, Object.fromEntries(edits)), account) : made;
 }
@@ -85,4 +85,15 @@ export function useWrite({ send, creates, resumes, stores, refreshes = [], ...op
 
   const write = useMutation({ mutationFn, ...options });
   return { ...write, retry: () => write.mutate(write.variables) };
+}
+
+/** Edits the record `id` under `url` or, with no `id`, creates one, for a form with no draft. */
+export function useSave(url, id, options) {
+  const [attempt, keep] = useState(null);
+  const amend = (record, data) => ({ method: 'patch', url: `${url}/${record.id}`, data });
+  return useWrite({
+    send: (data) => (id ? amend({ id }, data) : { method: 'post', url, data }),
+    resumes: id ? null : { attempt, keep, amend },
+    ...options,
+  });
 }

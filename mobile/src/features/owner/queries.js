@@ -1,6 +1,6 @@
 import { keys } from '../../api/keys';
 import { usePagedRead } from '../../api/read';
-import { useWrite } from '../../api/write';
+import { useSave, useWrite } from '../../api/write';
 
 export const photosUrl = (groundId) => `/grounds/${groundId}/photos`;
 
@@ -16,15 +16,7 @@ const stores = (ground) => keys.ground(ground.id);
 
 /** Edits, closes or reopens the ground, or with no `id` lists a new one. */
 export const useSaveGround = (id) =>
-  useWrite({
-    send: (data) =>
-      id
-        ? { method: 'patch', url: `/grounds/${id}`, data }
-        : { method: 'post', url: '/grounds', data },
-    creates: !id,
-    stores,
-    refreshes: [keys.ground(id), keys.grounds, keys.bookings],
-  });
+  useSave('/grounds', id, { stores, refreshes: [keys.ground(id), keys.grounds, keys.bookings] });
 
 /** Takes the photo's path. */
 export const useRemovePhoto = (id) =>

@@ -1,6 +1,6 @@
 import { keys } from '../../api/keys';
 import { usePagedRead, useRead } from '../../api/read';
-import { useWrite } from '../../api/write';
+import { useSave, useWrite } from '../../api/write';
 
 /** `filter` is `{status}` or `{mine: true}`. */
 export const useTournaments = (filter) =>
@@ -11,23 +11,14 @@ export const useTournament = (id) =>
   useRead(keys.tournament(id), `/tournaments/${id}`, { enabled: Boolean(id) });
 
 // Every change answers with the tournament as it now stands.
-const useChange = (send, options) =>
-  useWrite({
-    send,
-    stores: (tournament) => keys.tournament(tournament.id),
-    refreshes: [keys.tournaments, keys.home],
-    ...options,
-  });
+const caching = {
+  stores: (tournament) => keys.tournament(tournament.id),
+  refreshes: [keys.tournaments, keys.home],
+};
+const useChange = (send, options) => useWrite({ send, ...caching, ...options });
 
 /** Edits the tournament, or with no `id` creates one. */
-export const useSaveTournament = (id) =>
-  useChange(
-    (data) =>
-      id
-        ? { method: 'patch', url: `/tournaments/${id}`, data }
-        : { method: 'post', url: '/tournaments', data },
-    { creates: !id },
-  );
+export const useSaveTournament = (id) => useSave('/tournaments', id, caching);
 
 export const useAddTeam = (id) =>
   useChange((data) => ({ method: 'post', url: `/tournaments/${id}/teams`, data }));
