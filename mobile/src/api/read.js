@@ -3,7 +3,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { request } from './client';
 import { afterHeadStart } from './live';
 
-async function read(config) {
+export async function read(config) {
   await afterHeadStart();
   return request(config);
 }

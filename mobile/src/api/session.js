@@ -31,7 +31,10 @@ async function openAccount(token) {
 
 export const currentAccount = () => session.account;
 
-/** `{account, expired}`. `expired` says that the server ended the last session, not the user. */
+/**
+ * `{account, expired, deleted}`. `expired` says that the server ended the last session, not the
+ * user, and `deleted` that it did so because they deleted the account.
+ */
 export const useSession = () => useSyncExternalStore(subscribe, () => session);
 
 /** `{read, write, remove}` for drafts and the like. Sign-out wipes it. */
@@ -62,6 +65,6 @@ export async function replaceToken(account, token) {
 }
 
 export async function endSession({ expired = false } = {}) {
-  publish({ expired });
+  publish(expired && session.account?.deleting ? { deleted: true } : { expired });
   await Promise.all([clearToken(), wipeAccounts(), wipePhotoFiles()]);
 }

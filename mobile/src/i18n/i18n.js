@@ -6,7 +6,9 @@ import { getZone } from '../utils/clock';
 import { auth } from './en/auth';
 import { bookings } from './en/bookings';
 import { challenges } from './en/challenges';
+import { chat } from './en/chat';
 import { common } from './en/common';
+import { discover } from './en/discover';
 import { grounds } from './en/grounds';
 import { home } from './en/home';
 import { images } from './en/images';
@@ -16,7 +18,9 @@ import { matches } from './en/matches';
 import { owner } from './en/owner';
 import { places } from './en/places';
 import { profile } from './en/profile';
+import { ratings } from './en/ratings';
 import { rosters } from './en/rosters';
+import { search } from './en/search';
 import { teams } from './en/teams';
 import { tournaments } from './en/tournaments';
 
@@ -25,7 +29,9 @@ const text = {
   auth,
   bookings,
   challenges,
+  chat,
   common,
+  discover,
   grounds,
   home,
   images,
@@ -35,7 +41,9 @@ const text = {
   owner,
   places,
   profile,
+  ratings,
   rosters,
+  search,
   teams,
   tournaments,
 };

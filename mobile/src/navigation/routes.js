@@ -5,6 +5,10 @@ import { MyBookings } from '../features/bookings/screens/MyBookings';
 import { ChallengeComposer } from '../features/challenges/screens/ChallengeComposer';
 import { ChallengeDetail } from '../features/challenges/screens/ChallengeDetail';
 import { Challenges } from '../features/challenges/screens/Challenges';
+import { Conversation } from '../features/chat/screens/Conversation';
+import { Conversations } from '../features/chat/screens/Conversations';
+import { Discover } from '../features/discover/screens/Discover';
+import { Player } from '../features/discover/screens/Player';
 import { GroundDetail } from '../features/grounds/screens/GroundDetail';
 import { Grounds } from '../features/grounds/screens/Grounds';
 import { Home } from '../features/home/screens/Home';
@@ -13,10 +17,12 @@ import { Inbox } from '../features/notices/screens/Inbox';
 import { GroundForm } from '../features/owner/screens/GroundForm';
 import { OwnerConsole } from '../features/owner/screens/OwnerConsole';
 import { OwnerGround } from '../features/owner/screens/OwnerGround';
+import { DeleteAccount } from '../features/profile/screens/DeleteAccount';
 import { EditProfile } from '../features/profile/screens/EditProfile';
 import { Settings } from '../features/profile/screens/Settings';
 import { useRequestCount } from '../features/rosters/queries';
 import { JoinTeam } from '../features/rosters/screens/JoinTeam';
+import { Search } from '../features/search/screens/Search';
 import { MatchHistory } from '../features/teams/screens/MatchHistory';
 import { TeamDetail } from '../features/teams/screens/TeamDetail';
 import { TeamForm } from '../features/teams/screens/TeamForm';
@@ -49,6 +55,13 @@ export const routes = [
     },
   },
   {
+    name: 'Discover',
+    component: Discover,
+    path: 'discover',
+    title: 'discover.title',
+    tab: { icon: 'compass-outline', activeIcon: 'compass' },
+  },
+  {
     name: 'Grounds',
     component: Grounds,
     path: 'grounds',
@@ -78,6 +91,14 @@ export const routes = [
     title: 'profile.settings',
   },
   { name: 'EditProfile', component: EditProfile, path: 'settings/profile', title: 'profile.edit' },
+  {
+    name: 'DeleteAccount',
+    component: DeleteAccount,
+    path: 'settings/delete',
+    title: 'profile.deletion.title',
+  },
+  { name: 'Player', component: Player, path: 'players/:userId', title: 'discover.player' },
+  { name: 'Search', component: Search, path: 'search', title: 'search.title' },
   { name: 'Challenges', component: Challenges, path: 'challenges', title: 'challenges.title' },
   {
     name: 'ChallengeComposer',
@@ -135,6 +156,13 @@ export const routes = [
     component: GroundForm,
     path: 'owner/ground-form/:groundId?',
     title: 'grounds.one',
+  },
+  { name: 'Conversations', component: Conversations, path: 'chat', title: 'chat.title' },
+  {
+    name: 'Conversation',
+    component: Conversation,
+    path: 'chat/:conversationId',
+    title: 'chat.title',
   },
   { name: 'Inbox', component: Inbox, path: 'notifications', title: 'inbox.title' },
 ];

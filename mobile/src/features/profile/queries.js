@@ -27,6 +27,14 @@ export const useSaveProfile = () =>
     stores: () => keys.me,
   });
 
+/** Takes whether the switch is on. Quick taps go one after another, so the last one holds. */
+export const useSetSwitch = (name) =>
+  useWrite({
+    send: (on) => ({ method: 'patch', url: '/me/notifications', data: { [name]: on } }),
+    stores: () => keys.me,
+    scope: { id: 'switches' },
+  });
+
 export const AVATAR_URL = '/me/avatar';
 
 export const uploadAvatar = (picture) => startUpload({ kind: 'avatar', url: AVATAR_URL, picture });

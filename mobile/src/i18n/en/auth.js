@@ -5,6 +5,7 @@ export const auth = {
   title: 'Sign in or sign up',
   intro: 'No password. We send you a {{digits}}-digit code.',
   expired: 'Your session has ended. Sign in again to carry on.',
+  deleted: 'Your account has been deleted.',
   contact: { either: 'E-mail or phone number', email: 'E-mail address', sms: 'Phone number' },
   example: { either: 'you@example.com', email: 'you@example.com', sms: 'Your mobile number' },
   sendCode: 'Send code',

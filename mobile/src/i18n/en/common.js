@@ -15,6 +15,11 @@ export const common = {
 
   sport: 'Sport',
   anySport: 'Any sport',
+  skill: 'Skill level',
+  anySkill: 'Any level',
+  showMap: 'Show map',
+  showList: 'Show list',
+  mapFailed: 'The map could not load, so here is the list.',
   date: 'Date',
   time: 'Time',
   today: 'Today',

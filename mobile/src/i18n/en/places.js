@@ -8,6 +8,7 @@ export const places = {
   inside: '{{name}}, {{parent}}',
   place: 'Place',
   anywhere: 'Anywhere',
+  anyOf: { province: 'Any province', city: 'Any city' },
   named: { city: '{{name}}', district: '{{name}} district', province: '{{name}}' },
   metres: '{{number}} m',
   kilometres: '{{number}} km',

@@ -2,6 +2,7 @@ export const rosters = {
   you: '{{name}} (you)',
   alone: 'Players join by entering @{{username}} on their Teams tab.',
 
+  view: 'View {{name}}, {{role}}',
   manage: 'Manage {{name}}, {{role}}',
   member: 'Team member',
   actions: {

@@ -12,7 +12,7 @@ import { ContactStep } from '../components/ContactStep';
 
 export function SignIn() {
   const { t } = useTranslation();
-  const { expired } = useSession();
+  const { expired, deleted } = useSession();
   const [{ contact, resendAt }, setSent] = useState({ contact: '' });
   return (
     <Page contentStyle={styles.centred}>
@@ -27,6 +27,7 @@ export function SignIn() {
       ) : (
         <>
           {expired && <Callout tone="warning" message={t('auth.expired')} />}
+          {deleted && <Callout tone="success" message={t('auth.deleted')} />}
           <ContactStep contact={contact} onSent={setSent} />
         </>
       )}

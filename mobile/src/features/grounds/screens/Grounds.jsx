@@ -1,17 +1,16 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Callout } from '../../../components/Callout';
 import { FilterBar } from '../../../components/Filter';
 import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { Page } from '../../../components/Page';
-import { MAP_AVAILABLE } from '../../../components/PinMap';
+import { ResultsMap } from '../../../components/ResultsMap';
 import { SportFilter } from '../../../components/SportFilter';
+import { useMapView } from '../../../components/useMapView';
 import { OriginLine } from '../../places/components/OriginLine';
 import { PlaceFilter } from '../../places/components/PlaceFilter';
+import { GroundCard } from '../components/GroundCard';
 import { GroundList } from '../components/GroundList';
-import { GroundMap } from '../components/GroundMap';
 import { WhenFilter } from '../components/WhenFilter';
 import { useNearbyGrounds } from '../useNearbyGrounds';
 
@@ -19,20 +18,13 @@ export function Grounds({ navigation }) {
   const { t } = useTranslation();
   const search = useNearbyGrounds();
   const { filters, change, query } = search;
-  const [view, setView] = useState('list');
-  const wantsMap = view === 'map';
+  const map = useMapView();
   const open = ({ id, freeSlot }) =>
     navigation.navigate('GroundDetail', { groundId: id, at: freeSlot?.startAt });
 
   const actions = (
     <>
-      {MAP_AVAILABLE && (
-        <IconButton
-          icon={wantsMap ? 'format-list-bulleted' : 'map-outline'}
-          label={t(wantsMap ? 'grounds.showList' : 'grounds.showMap')}
-          onPress={() => setView(wantsMap ? 'list' : 'map')}
-        />
-      )}
+      {map.toggle}
       <IconButton
         icon="calendar-check-outline"
         label={t('bookings.title')}
@@ -48,19 +40,21 @@ export function Grounds({ navigation }) {
         <WhenFilter date={filters.date} time={filters.time} onChange={change} />
       </FilterBar>
       <OriginLine />
-      {view === 'mapFailed' && <Callout tone="warning" message={t('grounds.mapFailed')} />}
+      {map.warning}
     </View>
   );
 
   // With nothing to pin, the list says why.
   return (
     <Page scroll={false} header={<Header title={t('grounds.title')} actions={actions} />}>
-      {wantsMap && query.data?.length > 0 ? (
-        <GroundMap
-          grounds={query.data}
+      {map.wanted && query.data?.length > 0 ? (
+        <ResultsMap
+          label={t('grounds.map')}
+          hint={t('grounds.mapHint')}
+          items={query.data}
+          renderItem={(ground) => <GroundCard ground={ground} onPress={() => open(ground)} />}
           header={controls}
-          onPress={open}
-          onFail={() => setView('mapFailed')}
+          onFail={map.onFail}
         />
       ) : (
         <GroundList search={search} header={controls} onPress={open} />

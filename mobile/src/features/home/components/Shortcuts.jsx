@@ -14,7 +14,9 @@ export function Shortcuts({ home, now }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const me = useMe();
-  const offered = shortcuts.filter(({ role }) => !role || role === me.role);
+  const offered = shortcuts
+    .filter(({ role }) => !role || role === me.role)
+    .filter(({ forLeaders }) => !forLeaders || home?.ledTeamCount > 0);
   return (
     <View style={styles.row}>
       {offered.map(({ route, title, icon, count }) => {
@@ -46,7 +48,8 @@ const styles = StyleSheet.create({
     flexBasis: '30%',
     alignItems: 'center',
     gap: space.xs,
-    padding: space.md,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.md,
   },
   count: { position: 'absolute', top: space.sm, right: space.sm },
 });

@@ -12,14 +12,15 @@ import { PHASES, phaseOf, sidesOf } from '../fixture';
 
 const OUTCOME_TONES = { won: 'success', drawn: 'neutral', lost: 'error' };
 
-/** A fixture as one of its teams sees it, with that team's score first. For a "rows" `Card`. */
+/** For a "rows" `Card`. With a `teamId`, the fixture is as that team sees it, its score first. */
 export function FixtureRow({ match, teamId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
   const [own, opponent] = sidesOf(match, teamId);
   const phase = phaseOf(match, now);
-  const outcome = phase === 'completed' && outcomeFor(match, teamId);
+  const isPlayed = phase === 'completed';
+  const outcome = isPlayed && teamId && outcomeFor(match, teamId);
   const { ink, tint } = tones[outcome ? OUTCOME_TONES[outcome] : PHASES[phase].tone];
   return (
     <Row
@@ -34,13 +35,17 @@ export function FixtureRow({ match, teamId }) {
           )}
         </View>
       }
-      title={t('matches.against', { name: opponent.team.name })}
+      title={
+        teamId
+          ? t('matches.against', { name: opponent.team.name })
+          : t('matches.fixture', { first: own.team.name, second: opponent.team.name })
+      }
       subtitle={t('matches.pair', {
         first: t(outcome ? `matches.outcome.${outcome}` : `matches.phase.${phase}`),
         second: formatWhen(match.startAt, now),
       })}
       trailing={
-        outcome ? (
+        isPlayed ? (
           <Text variant="heading">
             {t('matches.scoreline', { first: own.score, second: opponent.score })}
           </Text>

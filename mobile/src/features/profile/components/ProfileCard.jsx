@@ -16,9 +16,11 @@ export function ProfileCard({ user }) {
       <View style={styles.identity}>
         <Avatar ring size="xl" name={user.displayName} url={user.avatarUrl} />
         <View style={styles.names}>
-          <Text variant="overline" color="accent">
-            {t(`terms.userRole.${user.role}`)}
-          </Text>
+          {user.role && (
+            <Text variant="overline" color="accent">
+              {t(`terms.userRole.${user.role}`)}
+            </Text>
+          )}
           <Text variant="title" level={2}>
             {user.displayName}
           </Text>

@@ -9,6 +9,7 @@ import { Page } from '../../../components/Page';
 import { Row } from '../../../components/Row';
 import { colors, sizes } from '../../../theme/tokens';
 import { UploadStatus } from '../../images/components/UploadStatus';
+import { NoticeSwitches } from '../components/NoticeSwitches';
 import { ProfileCard } from '../components/ProfileCard';
 import { AVATAR_URL, useMe } from '../queries';
 
@@ -40,12 +41,22 @@ export function Settings({ navigation }) {
           subtitle={t('profile.editHint')}
           onPress={() => navigation.navigate('EditProfile')}
         />
+      </Card>
+      <NoticeSwitches />
+      <Card variant="rows">
         <Row
           icon="logout"
-          tone="error"
+          tone="neutral"
           title={t('profile.signOut')}
           trailing={null}
           onPress={askToSignOut}
+        />
+        <Row
+          icon="delete-outline"
+          tone="error"
+          title={t('profile.deletion.action')}
+          subtitle={t('profile.deletion.hint')}
+          onPress={() => navigation.navigate('DeleteAccount')}
         />
       </Card>
       <Card variant="rows">

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../theme/tokens';
@@ -9,8 +10,20 @@ import { MemberSheet } from './MemberSheet';
 
 export function Roster({ team }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const me = useMe();
   const sheet = useMemberSheet(team);
+
+  function controlFor(member) {
+    const named = { name: member.displayName, role: t(`terms.teamRole.${member.role}`) };
+    if (sheet.actionsFor(member).length > 0) {
+      const label = t('rosters.manage', named);
+      return { icon: 'dots-vertical', label, onPress: () => sheet.open(member) };
+    }
+    const onPress = () => navigation.navigate('Player', { userId: member.userId });
+    return { icon: 'chevron-right', label: t('rosters.view', named), onPress };
+  }
+
   return (
     <>
       <MemberSheet sheet={sheet} />
@@ -20,13 +33,8 @@ export function Roster({ team }) {
             key={member.userId}
             member={member}
             isMe={member.userId === me.id}
-            icon="dots-vertical"
-            label={t('rosters.manage', {
-              name: member.displayName,
-              role: t(`terms.teamRole.${member.role}`),
-            })}
             busy={sheet.pending?.userId === member.userId}
-            onPress={sheet.actionsFor(member).length > 0 ? () => sheet.open(member) : undefined}
+            {...controlFor(member)}
           />
         ))}
       </View>

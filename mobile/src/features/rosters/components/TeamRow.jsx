@@ -3,10 +3,11 @@ import { Row } from '../../../components/Row';
 import { TeamLogo } from '../../../components/TeamLogo';
 import { usePlaces } from '../../places/queries';
 
-/** Enough of a team to tell it from one with a similar name. */
-export function TeamRow({ team, onPress }) {
+/** Enough of a team to tell it from one with a similar name. `role` is someone's in it. */
+export function TeamRow({ team, role, onPress }) {
   const { t } = useTranslation();
   const facts = [
+    role && t(`terms.teamRole.${role}`),
     t('common.username', { username: team.username }),
     t(`terms.sport.${team.sport}`),
     usePlaces().nameOf(team.cityId),

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { Callout } from '../../../components/Callout';
+import { Header } from '../../../components/Header';
+import { IconButton } from '../../../components/IconButton';
+import { Page } from '../../../components/Page';
+import { useMapView } from '../../../components/useMapView';
+import { CityMap } from '../components/CityMap';
+import { DiscoverFilters } from '../components/DiscoverFilters';
+import { NearbyList } from '../components/NearbyList';
+import { useOccupiedCities } from '../queries';
+import { useDiscovery } from '../useDiscovery';
+
+export function Discover({ navigation }) {
+  const { t } = useTranslation();
+  const discovery = useDiscovery();
+  const map = useMapView();
+  const occupied = useOccupiedCities(discovery, map.wanted);
+  const pinned = discovery.cities.filter(
+    ({ id, lat }) => lat != null && occupied.data?.includes(id),
+  );
+  const showsMap = map.wanted && (occupied.isLoading || pinned.length > 0);
+  // With no results at all, the list says why.
+  const cannotPin = map.wanted && !showsMap && occupied.data?.length !== 0;
+  const reason = occupied.data ? 'discover.unmapped' : 'common.mapFailed';
+
+  function listCity(city) {
+    discovery.choosePlace(city);
+    map.showList();
+  }
+
+  const actions = (
+    <>
+      {map.toggle}
+      <IconButton
+        icon="magnify"
+        label={t('search.title')}
+        onPress={() => navigation.navigate('Search')}
+      />
+    </>
+  );
+  const filters = (
+    <DiscoverFilters discovery={discovery}>
+      {map.warning}
+      {cannotPin && <Callout tone="warning" message={t(reason)} />}
+    </DiscoverFilters>
+  );
+  return (
+    <Page scroll={false} header={<Header title={t('discover.title')} actions={actions} />}>
+      {showsMap ? (
+        <CityMap
+          kind={discovery.kind}
+          cities={pinned}
+          centre={discovery.cities[0]}
+          occupied={occupied}
+          header={filters}
+          onChoose={listCity}
+          onFail={map.onFail}
+        />
+      ) : (
+        <NearbyList discovery={discovery} header={filters} />
+      )}
+    </Page>
+  );
+}
