@@ -7,7 +7,15 @@ export const QUIET_FOR = 10 * MINUTE;
 export const URGENT_NOTICES = ['ready_cleared', 'reminder', 'match_cancelled', 'booking_cancelled'];
 
 /** What a notice opens: `{ kind, id }`, the most particular thing that it is about. */
-export function subjectOf({ bookingId, tournamentId, matchId, challengeId, teamId }) {
+export function subjectOf({
+  bookingId,
+  tournamentId,
+  matchId,
+  challengeId,
+  teamId,
+  conversationId,
+}) {
+  if (conversationId) return { kind: 'conversation', id: conversationId };
   if (bookingId) return { kind: 'booking', id: bookingId };
   if (tournamentId) return { kind: 'tournament', id: tournamentId };
   if (matchId) return { kind: 'match', id: matchId };

@@ -3,13 +3,17 @@ import { keys } from './keys';
 import { createRefresher } from './refresher';
 import { listen, openSocket } from './socket';
 
+// A change of roster can end access, or be a deletion that erased messages.
+const CHAT = [keys.conversations, keys.anyMessages];
+
 /** The queries that each kind of `changed` event can leave out of date. */
 const AFFECTED = {
   me: () => [keys.me, keys.anyTeam, keys.anyMatch],
   // A team's name and roles also show in its matches and challenges.
-  team: (id) => [keys.team(id), keys.teams, keys.home, keys.anyMatch, keys.challenges],
-  challenge: () => [keys.challenges, keys.home],
-  match: (id) => [keys.match(id), keys.home, keys.anyTeam],
+  team: (id) => [keys.team(id), keys.teams, keys.home, keys.anyMatch, keys.challenges, ...CHAT],
+  challenge: () => [keys.challenges, keys.home, keys.conversations, keys.anyConversationId],
+  match: (id) => [keys.match(id), keys.home, keys.anyTeam, keys.conversations],
+  conversation: () => [keys.conversations, keys.home],
   notices: () => [keys.notices, keys.home],
   ground: (id) => [keys.ground(id), keys.grounds],
   booking: () => [keys.bookings, keys.home],
@@ -47,6 +51,7 @@ export function startLiveUpdates(account) {
     // A newer server may send a kind that this build does not know.
     listen('changed', ({ kind, id }) => refresh(AFFECTED[kind]?.(id) ?? [])),
     listen('notice:new', () => refresh(AFFECTED.notices())),
+    listen('message:new', () => refresh(AFFECTED.conversation())),
     openSocket(account),
     startReading,
     stop,

@@ -11,9 +11,6 @@ export function PagedList({ query, renderItem, header, empty, skeleton, ...props
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(query.refetch);
   const loaded = hasData(query);
-  const loadMore = () => {
-    if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
-  };
   return (
     <FlatList
       data={loaded ? query.data : []}
@@ -28,7 +25,7 @@ export function PagedList({ query, renderItem, header, empty, skeleton, ...props
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={loaded ? empty : <NoData query={query} skeleton={skeleton} />}
       ListFooterComponent={<NextPage query={query} />}
-      onEndReached={loadMore}
+      onEndReached={() => loadMore(query)}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
@@ -38,7 +35,11 @@ export function PagedList({ query, renderItem, header, empty, skeleton, ...props
   );
 }
 
-function NextPage({ query }) {
+export function loadMore(query) {
+  if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
+}
+
+export function NextPage({ query }) {
   if (query.isFetchingNextPage) return <Skeleton heights={[sizes.skeleton]} />;
   if (!query.isFetchNextPageError) return null;
   return <Failure error={query.error} onRetry={query.fetchNextPage} />;

@@ -34,6 +34,7 @@ export const notices = {
   result_entered: 'The score is in for {{team}} v {{opponent}}',
   result_corrected: '{{actor}} corrected the score of {{team}} v {{opponent}}',
 
+  message_received: '{{actor}}: {{text}}',
   booking_made: '{{actor}} booked {{ground}} for {{startAt, dateTime}}',
   booking_given_up: '{{actor}} cancelled their booking of {{ground}} on {{startAt, dateTime}}',
   booking_cancelled: '{{ground}} cancelled your booking on {{startAt, dateTime}}',

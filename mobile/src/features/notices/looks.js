@@ -28,6 +28,7 @@ const LOOKS = {
   result_needed: look('scoreboard-outline', 'accent'),
   result_entered: look('scoreboard-outline', 'info'),
   result_corrected: look('pencil-outline', 'info'),
+  message_received: look('forum-outline', 'accent'),
   booking_made: look('soccer-field', 'success'),
   booking_given_up: look('calendar-minus', 'neutral'),
   booking_cancelled: look('calendar-remove-outline', 'error'),

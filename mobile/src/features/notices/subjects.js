@@ -5,6 +5,7 @@ const SCREENS = {
   team: { name: 'TeamDetail', param: 'teamId' },
   challenge: { name: 'ChallengeDetail', param: 'challengeId' },
   match: { name: 'MatchDetail', param: 'matchId' },
+  conversation: { name: 'Conversation', param: 'conversationId' },
   tournament: { name: 'TournamentDetail', param: 'tournamentId' },
   booking: { name: 'BookingDetail', param: 'bookingId' },
 };

@@ -37,6 +37,7 @@ const homeShape = shape({
   unreadCount: integer,
   requestCount: integer,
   teamCount: integer,
+  ledTeamCount: integer,
 });
 
 export function homeRoutes(app, { db, clock, config }) {

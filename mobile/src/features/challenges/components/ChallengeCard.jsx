@@ -4,6 +4,7 @@ import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { space } from '../../../theme/tokens';
+import { ChatButton } from '../../chat/components/ChatButton';
 import { Facts } from '../../matches/components/Facts';
 import { Versus } from '../../matches/components/Versus';
 import { isMyTurn, statusBadge, turnText } from '../turn';
@@ -25,6 +26,14 @@ export function ChallengeCard({ challenge, now }) {
       <Versus home={{ team: challenge.fromTeam }} away={{ team: challenge.toTeam }} size="md" />
       <Facts at={challenge.proposedAt} now={now} terms={challenge} />
       <ChallengeSteps challenge={challenge} now={now} />
+      {challenge.ledTeamIds.length > 0 && (
+        <ChatButton
+          compact
+          variant="quiet"
+          teamIds={[challenge.fromTeamId, challenge.toTeamId]}
+          title={t('chat.withOpponent')}
+        />
+      )}
     </Card>
   );
 }

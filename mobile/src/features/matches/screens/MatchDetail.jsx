@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isUpcoming, whyNotCancel, whyNotScore } from '#rules/matches.js';
+import { isUpcoming, teamIdsOf, whyNotCancel, whyNotScore } from '#rules/matches.js';
 import { Callout } from '../../../components/Callout';
 import { Header } from '../../../components/Header';
 import { Page } from '../../../components/Page';
 import { hasData, QueryState } from '../../../components/QueryState';
 import { useNow } from '../../../utils/clock';
 import { MatchBooking } from '../../bookings/components/MatchBooking';
+import { ChatButton } from '../../chat/components/ChatButton';
+import { MatchRating } from '../../ratings/components/MatchRating';
 import { CallOff } from '../components/CallOff';
 import { CanWePlay } from '../components/CanWePlay';
 import { CanYouPlay } from '../components/CanYouPlay';
@@ -55,6 +57,7 @@ export function MatchDetail({ route }) {
         {() => (
           <>
             <MatchSummary match={match} now={now} />
+            <MatchRating match={match} now={now} />
             {match.cancelReason ? (
               <Callout
                 tone="warning"
@@ -70,6 +73,7 @@ export function MatchDetail({ route }) {
               ))}
             {isOpen && ledId && <CanYouPlay match={match} />}
             {isOpen && <MatchBooking match={match} teamId={ledId} />}
+            {ledId && <ChatButton teamIds={teamIdsOf(match)} title={t('chat.withOpponent')} />}
             {viewer ? (
               <>
                 <Squads match={match} teamId={squadId} now={now} onChangeTeam={setSquadId} />

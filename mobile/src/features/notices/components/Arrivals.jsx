@@ -6,30 +6,34 @@ import { describeNotice } from '#rules/notices.js';
 import { useSession } from '../../../api/session';
 import { useSocketEvent } from '../../../api/socket';
 import { Notifier } from '../../../services/notifier';
+import { noticeOf } from '../../chat/notice';
+import { useMe } from '../../profile/queries';
 import { showsSubject, tagOf } from '../subjects';
 import { useOpenNotice } from '../useOpenNotice';
 import { PopUp } from './PopUp';
 
 /**
- * Announces each new notice: with a pop-up while the app is in front, and through the system
+ * Announces each new notice and chat message: with a pop-up while the app is in front, and through the system
  * otherwise. Mount it once the navigator is ready, since a press may already be waiting.
  */
 export function Arrivals() {
   const { t } = useTranslation();
   const navigation = useContext(NavigationContainerRefContext);
   const accountId = useSession().account?.id;
+  const me = useMe();
   const open = useOpenNotice();
   const [popped, setPopped] = useState(null);
 
   function announceInApp(notice) {
     Notifier.dismiss(tagOf(notice));
     const route = navigation.getCurrentRoute();
-    const inView = route?.name === 'Inbox' || showsSubject(route, notice);
+    const inView =
+      (route?.name === 'Inbox' && !notice.conversationId) || showsSubject(route, notice);
     if (!notice.quiet && !inView) setPopped(notice);
     else setPopped((shown) => (shown && tagOf(shown) === tagOf(notice) ? null : shown));
   }
 
-  useSocketEvent('notice:new', (notice) => {
+  function announce(notice) {
     if (notice.muted) return;
     if (focusManager.isFocused()) return announceInApp(notice);
     const { ground, tournament, team } = notice.params;
@@ -40,7 +44,10 @@ export function Arrivals() {
       quiet: notice.quiet,
       data: { accountId, notice },
     });
-  });
+  }
+
+  useSocketEvent('notice:new', announce);
+  useSocketEvent('message:new', (message) => announce(noticeOf(message, me)));
 
   // A press can wait behind Sign-in, where someone else may sign in.
   const onPress = useEffectEvent((data) => data.accountId === accountId && open(data.notice));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isLeader } from '#rules/roster.js';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
+import { TeamChat } from '../../chat/components/TeamChat';
 import { JoinButton } from '../../rosters/components/JoinButton';
 import { useMyTeams } from '../queries';
 import { InvitePrompt } from './InvitePrompt';
@@ -21,6 +22,7 @@ export function TeamActions({ team }) {
           title={t('teams.challengeOther')}
           params={{ fromTeamId: team.id }}
         />
+        <TeamChat team={team} />
       </>
     );
   }
@@ -34,6 +36,7 @@ export function TeamActions({ team }) {
       {leadsRival && (
         <ChallengeButton title={t('teams.challenge')} params={{ toTeamId: team.id }} />
       )}
+      <TeamChat team={team} />
     </>
   );
 }

@@ -9,6 +9,7 @@ export function TeamStats({ team }) {
   const { t } = useTranslation();
   const { record } = team;
   const played = record.won + record.drawn + record.lost;
+  const rated = team.fairPlayScore !== null;
   return (
     <View style={styles.tiles}>
       <Tile label={t('teams.stats.members')} value={team.memberCount} />
@@ -21,7 +22,9 @@ export function TeamStats({ team }) {
       <Tile
         label={t('teams.stats.fairPlay')}
         value={fairPlayText(t, team)}
-        quiet={team.fairPlayScore === null}
+        detail={rated && t('ratings.scale')}
+        spoken={rated ? t('ratings.scoreSpoken', { score: fairPlayText(t, team) }) : undefined}
+        quiet={!rated}
       />
     </View>
   );

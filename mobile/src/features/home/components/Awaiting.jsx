@@ -4,19 +4,19 @@ import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { formatWhen } from '../../../utils/time';
-import { PHASES } from '../../matches/fixture';
 
-export function AwaitingScore({ matches, now }) {
+/** Played matches that still need something from a leader. `look` is a row's icon and tone. */
+export function Awaiting({ title, look, matches, now }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (matches.length === 0) return null;
   return (
-    <Section title={t('home.awaitingScore')} count={matches.length}>
+    <Section title={title} count={matches.length}>
       <Card variant="rows">
         {matches.map(({ id, homeTeam, awayTeam, startAt }) => (
           <Row
             key={id}
-            {...PHASES.awaitingScore}
+            {...look}
             title={t('matches.fixture', { first: homeTeam.name, second: awayTeam.name })}
             subtitle={formatWhen(startAt, now)}
             onPress={() => navigation.navigate('MatchDetail', { matchId: id })}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { messageSchema } from '#rules/schemas/chat.js';
+import { parse } from '#rules/schemas/parse.js';
+import { problemText } from '../../../api/errors';
+import { useConnected } from '../../../api/socket';
+import { TextField } from '../../../components/form/TextField';
+import { IconButton } from '../../../components/IconButton';
+import { Text } from '../../../components/Text';
+import { sizes, space, type } from '../../../theme/tokens';
+import { useDraft } from '../drafts';
+
+const MOST_LINES = 5;
+
+export function Composer({ conversationId, disabled, onSend }) {
+  const { t } = useTranslation();
+  const connected = useConnected();
+  const { fontScale } = useWindowDimensions();
+  const [text, update] = useDraft(conversationId, 'text');
+  const [contentHeight, setContentHeight] = useState(0);
+  if (text === undefined) return null;
+
+  const { value, problems } = parse(messageSchema, { conversationId, text });
+  const problem = problems?.text?.code !== 'required' && problems?.text;
+  const heightOf = (lines) => lines * type.input.lineHeight * fontScale + 2 * space.md;
+  const height = Math.min(Math.max(text ? contentHeight : 0, heightOf(1)), heightOf(MOST_LINES));
+  return (
+    <>
+      {problem || !connected ? (
+        <Text role="status" variant="caption" color={problem ? 'error' : 'warning'}>
+          {problem ? problemText(problem) : t('chat.disconnected')}
+        </Text>
+      ) : null}
+      <View style={styles.bar}>
+        <TextField
+          hideLabel
+          multiline
+          label={t('chat.message')}
+          placeholder={t('chat.message')}
+          value={text}
+          onChangeText={(typed) => update(() => ({ text: typed }))}
+          onContentSizeChange={({ nativeEvent }) =>
+            setContentHeight(nativeEvent.contentSize.height)
+          }
+          style={styles.field}
+          inputStyle={[styles.input, { height }]}
+        />
+        <IconButton
+          accent
+          icon="send"
+          label={t('chat.send')}
+          disabled={disabled || !connected || !value}
+          onPress={() => onSend(value.text)}
+          style={styles.send}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+  field: { flex: 1 },
+  input: { minHeight: 0, lineHeight: type.input.lineHeight },
+  send: { marginBottom: (sizes.field - sizes.target) / 2 },
+});

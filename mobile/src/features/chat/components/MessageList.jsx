@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { loadMore, NextPage } from '../../../components/PagedList';
+import { Text } from '../../../components/Text';
+import { sizes, space } from '../../../theme/tokens';
+import { useNow } from '../../../utils/clock';
+import { formatDay, formatTime } from '../../../utils/time';
+import { useMe } from '../../profile/queries';
+import { senderOf } from '../wording';
+import { Bubble } from './Bubble';
+import { Unsent } from './Unsent';
+
+// Holds the reader's place when a message arrives, unless they are at the latest one.
+const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: sizes.row };
+
+/** The list is upside down, so it opens at the latest message and its end is the past. */
+export function MessageList({ ref, conversation, history, outbox }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const me = useMe();
+  const rows = [...history.messages, ...outbox.unsent].reverse();
+  const dayOf = (row) => row && formatDay(row.createdAt ?? now, now);
+
+  function bubbleOf(message, previous, startsDay) {
+    const mine = message.senderId === me.id;
+    const time = formatTime(message.createdAt);
+    const team = conversation.teams.find(({ id }) => id === message.teamId).name;
+    const continues = !startsDay && previous.senderId === message.senderId;
+    return (
+      <Bubble
+        mine={mine}
+        sender={!mine && !continues && t('chat.sender', { name: senderOf(t, message), team })}
+        text={message.text}
+        status={mine ? t('chat.sent', { time }) : time}
+      />
+    );
+  }
+
+  function renderRow({ item, index }) {
+    const previous = rows[index + 1];
+    const startsDay = dayOf(item) !== dayOf(previous);
+    return (
+      <View style={styles.row}>
+        {startsDay && (
+          <Text variant="caption" color="muted" center style={styles.day}>
+            {dayOf(item)}
+          </Text>
+        )}
+        {item.seq ? (
+          bubbleOf(item, previous, startsDay)
+        ) : (
+          <Unsent entry={item} outbox={outbox} readOnly={conversation.readOnly} />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      ref={ref}
+      inverted
+      role="log"
+      aria-label={t('chat.messages')}
+      tabIndex={0}
+      data={rows}
+      keyExtractor={(row) => row.id ?? row.clientId}
+      renderItem={renderRow}
+      ListFooterComponent={<NextPage query={history.query} />}
+      onEndReached={() => loadMore(history.query)}
+      maintainVisibleContentPosition={KEEP_PLACE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: sizes.gutter },
+  row: { paddingVertical: space.xs },
+  day: { paddingTop: space.sm, paddingBottom: space.md },
+});
