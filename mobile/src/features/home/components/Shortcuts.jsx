@@ -17,6 +17,8 @@ export function Shortcuts({ home, now }) {
   const offered = shortcuts
     .filter(({ role }) => !role || role === me.role)
     .filter(({ forLeaders }) => !forLeaders || home?.ledTeamCount > 0);
+  // Three to a row, unless that would leave one alone in the last.
+  const inPairs = offered.length % 3 === 1;
   return (
     <View style={styles.row}>
       {offered.map(({ route, title, icon, count }) => {
@@ -26,7 +28,7 @@ export function Shortcuts({ home, now }) {
           <Card
             key={route}
             label={number ? t('common.counted', { label, number }) : label}
-            style={styles.shortcut}
+            style={[styles.shortcut, inPairs && styles.paired]}
             onPress={() => navigation.navigate(route)}
           >
             <Icon name={icon} size={sizes.icon.lg} color={colors.accent} />
@@ -51,5 +53,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     paddingVertical: space.md,
   },
+  paired: { flexBasis: '40%' },
   count: { position: 'absolute', top: space.sm, right: space.sm },
 });
