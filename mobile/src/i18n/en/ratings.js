@@ -7,6 +7,6 @@ export const ratings = {
   level: 'They were',
   save: 'Save rating',
   given: '{{team}} rated {{opponent}}: {{level}}',
-  scale: '1 Easy to 3 Hard',
+  scale: '1\u00a0Easy to 3\u00a0Hard',
   scoreSpoken: '{{score}}, from $t(ratings.scale)',
 };
