@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { startJourney } from './support/journey.js';
-import { control, fill, see, tap, text } from './support/steps.js';
+import { control, field, fill, see, tap, text } from './support/steps.js';
 
 let app, mine, rival;
 before(async () => {
@@ -43,4 +43,14 @@ test('Search finds a team, a ground and a match as it is typed', async () => {
   assert.ok(await control(page, 'Province: Bagmati Province').isVisible());
   await tap(page, /Valley Kings vs Hill Rovers/);
   await page.waitForURL(`**/matches/${match.id}`);
+});
+
+test('a filter’s long list of places scrolls within its sheet', async () => {
+  const page = await app.open(mine.captain, 'search', { width: 320, height: 640 });
+  await tap(page, /^City/);
+  const dialog = page.getByRole('dialog');
+  await control(dialog, 'Any city').click({ trial: true });
+  const { y } = await control(dialog, 'Any city').boundingBox();
+  const { y: fieldY } = await field(dialog, 'Search').boundingBox();
+  assert.ok(fieldY > 0 && y < 640, 'the search field and the last button are both in view');
 });

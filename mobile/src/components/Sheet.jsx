@@ -7,6 +7,7 @@ import { driver } from '../utils/motion';
 import { ConfirmOutlet } from './Confirm';
 import { IconButton } from './IconButton';
 import { KeyboardAvoider } from './KeyboardScroll';
+import { ListBoundary } from './ListBoundary';
 import { Text } from './Text';
 
 /**
@@ -51,7 +52,9 @@ function OpenSheet({ title, onClose, fill, children }) {
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
           {fill ? (
-            <View style={[styles.content, styles.list]}>{children}</View>
+            <View style={[styles.content, styles.list]}>
+              <ListBoundary>{children}</ListBoundary>
+            </View>
           ) : (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
