@@ -7,11 +7,11 @@ import { createWorld } from './world.js';
 const MAIN = path.join(import.meta.dirname, '../../src/main.js');
 
 /** The server as an operator runs it: a process of its own. Rejects with what it printed. */
-export async function spawnServer(settings, main = MAIN) {
+export async function spawnServer(settings, main = MAIN, onSpawn = () => {}) {
   const env = { PATH: process.env.PATH, PORT: 0, RATE_LIMIT: 1e9, TRUST_PROXY: 1, ...settings };
   const child = spawn(process.execPath, [main], { env });
   const exited = once(child, 'close').then(([code]) => code);
-  onSpawn?.(child);
+  onSpawn(child);
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (part) => (output += part));
 
