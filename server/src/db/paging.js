@@ -1,13 +1,15 @@
-import { isDate, isId, isInstant } from '#rules/schemas/fields.js';
+import { MAX_INTEGER, isDate, isId, isInstant } from '#rules/schemas/fields.js';
+import { toInstant } from '#rules/time.js';
 import { refuse } from '../services/refusal.js';
 
 const isString = (value) => typeof value === 'string';
 const VALID = {
   id: (value) => isString(value) && isId(value),
-  instant: (value) => isString(value) && isInstant(value),
+  instant: (value) => isString(value) && isInstant(value) && toInstant(value) === value,
   date: (value) => isString(value) && isDate(value),
   text: (value) => isString(value) && !value.includes('\0'),
-  number: Number.isSafeInteger,
+  number: (value) => Number.isInteger(value) && value >= 0 && value <= MAX_INTEGER,
+  bigNumber: Number.isSafeInteger,
 };
 
 export function readCursor(cursor, kinds) {
@@ -23,11 +25,10 @@ export function readCursor(cursor, kinds) {
 }
 
 /**
- * One page of a query, by key and not by offset, so that a row added meanwhile repeats nothing.
- * `keys` maps the sort columns, unique together and all selected, to their kinds:
- * `{ 'matches.startAt': 'instant', 'matches.id': 'id' }`.
+ * Sorts a query, and starts it after the cursor. `keys` maps the sort columns, unique together, to
+ * their kinds: `{ 'matches.startAt': 'instant', 'matches.id': 'id' }`.
  */
-export async function pageOf(query, { cursor, limit }, keys, direction = 'desc') {
+export function inPageOrder(query, { cursor }, keys, direction = 'desc') {
   const columns = Object.keys(keys);
   if (cursor) {
     const list = (mark) => `(${columns.map(() => mark).join(', ')})`;
@@ -36,11 +37,23 @@ export async function pageOf(query, { cursor, limit }, keys, direction = 'desc')
       ...readCursor(cursor, Object.values(keys)),
     ]);
   }
-  const order = columns.map((column) => ({ column, order: direction }));
-  const rows = await query.orderBy(order).limit(limit + 1);
+  return query.orderBy(columns.map((column) => ({ column, order: direction })));
+}
+
+/** The rows that a page needs. As a subquery, it spares all other rows the page's joins. */
+export const rowsForPage = (query, page, keys, direction) =>
+  inPageOrder(query, page, keys, direction).limit(page.limit + 1);
+
+/**
+ * One page of a query that selects its `keys`. It goes by key and not by offset, so that a row
+ * added meanwhile repeats nothing.
+ */
+export async function pageOf(query, page, keys, direction) {
+  const { limit } = page;
+  const rows = await rowsForPage(query, page, keys, direction);
   const items = rows.slice(0, limit);
   if (rows.length <= limit) return wholeList(items);
-  const last = columns.map((column) => items.at(-1)[column.split('.').pop()]);
+  const last = Object.keys(keys).map((column) => items.at(-1)[column.split('.').pop()]);
   return { items, nextCursor: Buffer.from(JSON.stringify(last)).toString('base64url') };
 }
 

@@ -38,4 +38,7 @@ export const postgres = {
     UNAVAILABLE.test(error.code) || /connection (terminated|error)/i.test(error.message),
   // Byte order, as on SQLite, whatever the database's locale.
   keyType: 'text collate "C"',
+  instantType: 'timestamptz',
+  // Beside an OR, `in (select …)` is tried on every row of the table, whatever its indexes.
+  among: '?? = any(array?)',
 };

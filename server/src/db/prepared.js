@@ -1,3 +1,5 @@
+import { engineOf } from './database.js';
+
 const PARAM = /'@@(\w+)'/g;
 const placeholders = new Proxy({}, { get: (_, name) => `@@${name}` });
 let statementCount = 0;
@@ -12,6 +14,13 @@ function compile(db, build) {
     });
   return { sql, names, options: { name: `statement_${statementCount++}` } };
 }
+
+/**
+ * An instant that is unknown when planning. Shown the value, PostgreSQL finds a plan for it a little
+ * cheaper than the one it keeps, and so plans afresh on every call.
+ */
+export const anyInstant = (db, instant) =>
+  db.raw(`(select cast(? as ${engineOf(db).instantType}))`, [instant]);
 
 /**
  * A select for a hot path: Knex builds its SQL once, and the engine plans it once.

@@ -3,6 +3,8 @@ import path from 'node:path';
 import BaseClient from 'knex/lib/dialects/better-sqlite3/index.js';
 
 const MAX_STATEMENTS = 500;
+// Holds the pages that a search of a whole country's teams or grounds reads.
+const CACHE_KB = 48_000;
 
 /** Knex prepares a statement afresh for every query, which costs more than running most of them. */
 function reuseStatements(connection) {
@@ -23,6 +25,7 @@ class SqliteClient extends BaseClient {
     connection.pragma('synchronous = FULL');
     connection.pragma('foreign_keys = ON');
     connection.pragma('secure_delete = ON');
+    connection.pragma(`cache_size = -${CACHE_KB}`);
     reuseStatements(connection);
     return connection;
   }
@@ -56,4 +59,6 @@ export const sqlite = {
   isRetryable: () => false,
   isUnavailable: (error) => /^SQLITE_(BUSY|FULL|IOERR|CANTOPEN|READONLY)/.test(error.code),
   keyType: 'text',
+  instantType: 'text',
+  among: '?? in ?',
 };

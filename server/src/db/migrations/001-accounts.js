@@ -42,8 +42,9 @@ export async function up(db) {
     table.datetime('deletedAt');
     // The notification switches that are off, between commas.
     table.text('muted').notNullable().defaultTo('');
-    for (const place of ['provinceId', 'districtId', 'cityId'])
-      table.index([place, 'nameKey', 'id']);
+    for (const place of ['provinceId', 'districtId']) table.index([place, 'nameKey', 'id']);
+    // Discover by distance may try its filters on every city, and does so from the index alone.
+    table.index(['cityId', 'nameKey', 'id', 'skill', 'sports'], 'users_by_city');
   });
 
   await db.schema.createTable('sessions', (table) => {

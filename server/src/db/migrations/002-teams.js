@@ -7,7 +7,7 @@ export async function up(db) {
     table.uuid('id').primary();
     table.specificType('username', keyType).notNullable().unique();
     table.text('name').notNullable();
-    table.specificType('nameKey', keyType).notNullable().index();
+    table.specificType('nameKey', keyType).notNullable();
     table.text('searchKey').notNullable();
     table.text('sport').notNullable();
     table.text('skill').notNullable();
@@ -22,8 +22,11 @@ export async function up(db) {
     table.uuid('createdBy').notNullable().references('users.id');
     table.datetime('createdAt').notNullable();
     table.datetime('archivedAt');
-    for (const place of ['provinceId', 'districtId', 'cityId'])
-      table.index([place, 'nameKey', 'id']);
+    for (const place of ['provinceId', 'districtId']) table.index([place, 'nameKey', 'id']);
+    // A search may try every team, and does so from an index alone.
+    const searched = ['nameKey', 'id', 'sport', 'skill', 'archivedAt', 'searchKey'];
+    table.index(searched, 'teams_by_name');
+    table.index(['cityId', ...searched], 'teams_by_city');
   });
 
   // The one namespace of users and teams. A team has a row for each name that it has had.

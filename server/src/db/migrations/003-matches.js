@@ -51,8 +51,10 @@ export async function up(db) {
     table.datetime('createdAt').notNullable();
     table.index(['startAt', 'id']);
     table.index(['groundId']);
-    table.index(['homeTeamId', 'status', 'startAt']);
-    table.index(['awayTeamId', 'status', 'startAt']);
+    // The later columns let a search sift a team's matches without reading them.
+    const sifted = ['status', 'startAt', 'sport', 'groundId', 'id'];
+    table.index(['homeTeamId', ...sifted, 'awayTeamId'], 'matches_at_home');
+    table.index(['awayTeamId', ...sifted, 'homeTeamId'], 'matches_away');
   });
 
   // One row per person and match: a member of both teams counts for one side only.

@@ -11,7 +11,7 @@ export async function up(db) {
     table.uuid('id').primary();
     table.uuid('ownerId').notNullable().references('users.id').index();
     table.text('name').notNullable();
-    table.specificType('nameKey', engineOf(db).keyType).notNullable().index();
+    table.specificType('nameKey', engineOf(db).keyType).notNullable();
     table.text('searchKey').notNullable();
     table.text('sports').notNullable();
     table.text('address').notNullable();
@@ -26,6 +26,7 @@ export async function up(db) {
     table.text('currency').notNullable();
     table.boolean('active').notNullable();
     table.datetime('createdAt').notNullable();
+    table.index(['nameKey', 'id']);
   });
 
   await db.schema.createTable('bookings', (table) => {
@@ -41,7 +42,7 @@ export async function up(db) {
     table.text('cancelReason');
     table.datetime('createdAt').notNullable();
     table.index(['groundId', 'startAt', 'endAt', 'status']);
-    table.index(['userId', 'startAt']);
+    table.index(['userId', 'startAt', 'status']);
     table.index(['teamId', 'startAt']);
   });
   await db.raw(`create unique index one_booking_per_slot on bookings ("groundId", "startAt")
@@ -53,7 +54,7 @@ export async function up(db) {
     table.datetime('startAt').notNullable();
     table.datetime('endAt').notNullable();
     table.text('reason');
-    table.index(['groundId', 'endAt']);
+    table.index(['groundId', 'endAt', 'startAt']);
   });
 
   await db.schema.createTable('tournaments', (table) => {

@@ -1,7 +1,8 @@
 import { OPEN_STATUSES, challengeStatus } from '#rules/challenges.js';
 import { PAGE_SIZE } from '#rules/limits.js';
 import { isLeader } from '#rules/roster.js';
-import { mapPage, pageOf } from '../../db/paging.js';
+import { anyAmong } from '../../db/among.js';
+import { mapPage, pageOf, rowsForPage } from '../../db/paging.js';
 import { prepared } from '../../db/prepared.js';
 import { found, refuse } from '../../services/refusal.js';
 import { joinBadge, readBadge } from '../access/badges.js';
@@ -18,8 +19,8 @@ export const openChallengesOf = ({ db, now }, teamId) =>
   );
 
 /** Challenges with both teams, the match if there is one, and this user's role in each team. */
-function seenBy(db, userId) {
-  const query = db('challenges')
+function seenBy(db, challenges, userId) {
+  const query = challenges
     .leftJoin('matches', 'matches.challengeId', 'challenges.id')
     .leftJoin('grounds', 'grounds.id', 'challenges.groundId')
     .select('challenges.*', 'matches.id as matchId', 'grounds.name as groundName');
@@ -33,9 +34,7 @@ function seenBy(db, userId) {
 }
 
 const ofUsersTeams = (db, userId, columns = Object.values(SIDES)) =>
-  seenBy(db, userId).where((either) => {
-    for (const column of columns) either.orWhereIn(column, teamIdsOfUser(db, userId));
-  });
+  db('challenges').where(anyAmong(db, columns, teamIdsOfUser(db, userId)));
 
 const toChallenge = (row, now) => ({
   ...row,
@@ -49,7 +48,7 @@ const toChallenge = (row, now) => ({
 });
 
 const oneChallenge = prepared((db, { id, userId }) =>
-  seenBy(db, userId).where('challenges.id', id),
+  seenBy(db, db('challenges'), userId).where('challenges.id', id),
 );
 
 export async function challengeDetail(db, id, userId, now) {
@@ -58,13 +57,14 @@ export async function challengeDetail(db, id, userId, now) {
 }
 
 export async function listChallenges(db, userId, { box, ...page }, now) {
-  const query = ofUsersTeams(db, userId, box && [SIDES[box]]);
+  const mine = ofUsersTeams(db, userId, box && [SIDES[box]]);
   const keys = { 'challenges.updatedAt': 'instant', 'challenges.id': 'id' };
-  return mapPage(await pageOf(query, page, keys), (row) => toChallenge(row, now));
+  const query = seenBy(db, db.from(rowsForPage(mine, page, keys).as('challenges')), userId);
+  return mapPage(await pageOf(query, { limit: page.limit }, keys), (row) => toChallenge(row, now));
 }
 
 const openForUser = prepared((db, { userId, now }) =>
-  whereOpen(ofUsersTeams(db, userId), now)
+  whereOpen(seenBy(db, ofUsersTeams(db, userId), userId), now)
     .orderBy(['proposedAt', 'challenges.id'])
     .limit(PAGE_SIZE),
 );

@@ -1,7 +1,8 @@
 import { OPEN_STATUSES } from '#rules/challenges.js';
 import { whyReadOnly } from '#rules/chat.js';
 import { LEADER_ROLES } from '#rules/roster.js';
-import { pageOf } from '../../db/paging.js';
+import { anyAmong } from '../../db/among.js';
+import { pageOf, rowsForPage } from '../../db/paging.js';
 import { prepared } from '../../db/prepared.js';
 import { found, refuse } from '../../services/refusal.js';
 import { joinBadge, readBadge } from '../access/badges.js';
@@ -10,20 +11,21 @@ import { teamIdsOfUser } from '../access/members.js';
 export const teamIdsIn = ({ firstTeamId, secondTeamId }) =>
   [firstTeamId, secondTeamId].filter(Boolean);
 
-/** The conversations of the teams that a user leads today, with how far they have read. */
+/** The conversations of the teams that a user leads today. */
 function conversationsOf(db, userId) {
-  const led = () => teamIdsOfUser(db, userId).whereIn('role', LEADER_ROLES);
-  return db('conversations')
-    .leftJoin('conversation_reads as read', (on) =>
-      on.on('read.conversationId', 'conversations.id').onVal('read.userId', userId),
-    )
-    .where((either) => either.whereIn('firstTeamId', led()).orWhereIn('secondTeamId', led()));
+  const led = teamIdsOfUser(db, userId).whereIn('role', LEADER_ROLES);
+  return db('conversations').where(anyAmong(db, ['firstTeamId', 'secondTeamId'], led));
 }
 
-function described(db, userId, now) {
+const withReads = (conversations, userId) =>
+  conversations.leftJoin('conversation_reads as read', (on) =>
+    on.on('read.conversationId', 'conversations.id').onVal('read.userId', userId),
+  );
+
+function described(db, conversations, userId, now) {
   const challenges = () => db('challenges').where({ pairKey: db.ref('conversations.channelName') });
   const matches = () => challenges().join('matches', 'matches.challengeId', 'challenges.id');
-  const query = conversationsOf(db, userId)
+  const query = withReads(conversations, userId)
     .leftJoin('messages as last', {
       'last.conversationId': 'conversations.id',
       'last.seq': 'lastSeq',
@@ -46,7 +48,7 @@ function described(db, userId, now) {
 }
 
 const oneConversation = prepared((db, { id, userId, now }) =>
-  described(db, userId, now).where('conversations.id', id),
+  described(db, conversationsOf(db, userId), userId, now).where('conversations.id', id),
 );
 
 /** Refuses anyone who does not lead one of its teams today. */
@@ -89,15 +91,17 @@ export async function conversationDetail(db, id, userId, now) {
 
 /** With `teamId`, just the conversation of that team, or of it and `otherTeamId`. */
 export async function listConversations(db, userId, { teamId, otherTeamId, ...page }, now) {
-  const query = described(db, userId, now);
-  if (teamId) query.where({ channelName: [teamId, otherTeamId].filter(Boolean).sort().join() });
+  const mine = conversationsOf(db, userId);
+  if (teamId) mine.where({ channelName: [teamId, otherTeamId].filter(Boolean).sort().join() });
   const keys = { 'conversations.updatedAt': 'instant', 'conversations.id': 'id' };
-  const { items, nextCursor } = await pageOf(query, page, keys);
+  const onPage = db.from(rowsForPage(mine, page, keys).as('conversations'));
+  const query = described(db, onPage, userId, now);
+  const { items, nextCursor } = await pageOf(query, { limit: page.limit }, keys);
   return { items: await toConversations(db, items, userId, now), nextCursor };
 }
 
 const unread = prepared((db, { userId }) =>
-  conversationsOf(db, userId)
+  withReads(conversationsOf(db, userId), userId)
     .whereRaw('?? > coalesce(??, 0)', ['lastSeq', 'read.seq'])
     .count({ count: '*' }),
 );

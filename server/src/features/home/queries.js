@@ -3,7 +3,8 @@ import { RATING_WINDOW } from '#rules/ratings.js';
 import { LEADER_ROLES, isLeader } from '#rules/roster.js';
 import { MINIMUM_PLAYERS } from '#rules/sports.js';
 import { minus, toWallClock } from '#rules/time.js';
-import { prepared } from '../../db/prepared.js';
+import { among, anyAmong } from '../../db/among.js';
+import { anyInstant, prepared } from '../../db/prepared.js';
 import { teamIdsOfUser } from '../access/members.js';
 import { listOpenChallenges } from '../challenges/queries.js';
 import { countUnreadConversations } from '../chat/queries.js';
@@ -13,18 +14,16 @@ import { wasCleared } from '../matches/history.js';
 import { countUnread } from '../notices/queries.js';
 import { featuredTournaments } from '../tournaments/queries.js';
 
+const SIDES = ['homeTeamId', 'awayTeamId'];
+
 const myMatches = prepared((db, { userId, since }) => {
   const query = fixtures(db)
     .leftJoin('availability as mine', (on) =>
       on.on('mine.matchId', 'matches.id').onVal('mine.userId', userId),
     )
-    .where((either) =>
-      either
-        .whereIn('homeTeamId', teamIdsOfUser(db, userId))
-        .orWhereIn('awayTeamId', teamIdsOfUser(db, userId)),
-    )
+    .where(anyAmong(db, SIDES, teamIdsOfUser(db, userId)))
     .where('matches.status', 'scheduled')
-    .where('startAt', '>', since)
+    .where('startAt', '>', anyInstant(db, since))
     .orderBy(['startAt', 'matches.id'])
     .limit(MAX_PAGE_SIZE)
     .select('homeReady', 'awayReady')
@@ -56,17 +55,17 @@ function toMyMatch(row) {
 const unrated = prepared((db, { userId, since }) =>
   fixtures(db)
     .where((either) => {
-      for (const column of ['homeTeamId', 'awayTeamId']) {
+      for (const column of SIDES) {
         const rated = db('ratings').where({
           matchId: db.ref('matches.id'),
           raterTeamId: db.ref(column),
         });
         const led = teamIdsOfUser(db, userId).whereIn('role', LEADER_ROLES);
-        either.orWhere((side) => side.whereIn(column, led).whereNotExists(rated));
+        either.orWhere((side) => side.where(among(db, column, led)).whereNotExists(rated));
       }
     })
     .where('matches.status', 'completed')
-    .where('completedAt', '>=', since)
+    .where('completedAt', '>=', anyInstant(db, since))
     .orderBy('completedAt')
     .limit(MAX_PAGE_SIZE),
 );
@@ -75,7 +74,11 @@ const teamCounts = prepared((db, { userId }) => {
   const led = teamIdsOfUser(db, userId).whereIn('role', LEADER_ROLES);
   const requests = db('memberships').where({ status: 'requested' }).whereIn('teamId', led);
   const teams = db('memberships').where({ userId, status: 'active' });
-  return db.select(requests.count().as('requestCount'), teams.count().as('teamCount'));
+  return db.select(
+    requests.count().as('requestCount'),
+    teams.clone().count().as('teamCount'),
+    teams.whereIn('role', LEADER_ROLES).count().as('ledTeamCount'),
+  );
 });
 
 /** All that Home and the tab badges show, so that it loads in one request. */

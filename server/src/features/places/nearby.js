@@ -1,6 +1,8 @@
 import { SCOPES } from '#rules/schemas/search.js';
-import { pageOf, readCursor, wholeList } from '../../db/paging.js';
+import { pageOf, readCursor, rowsForPage, wholeList } from '../../db/paging.js';
 import { withinPlace } from './queries.js';
+
+const CITY_KEYS = { 'parts.rank': 'number', 'parts.nameKey': 'text', 'parts.id': 'id' };
 
 /** The place that Discover looks in: the one named, else the user's city, widened to `scope`. */
 async function placeInScope(db, userId, filters) {
@@ -36,13 +38,12 @@ async function citiesToFill(db, table, matching, cityIds, wanted) {
 /** City by city in the order given, and by name within each. No city is read past one page. */
 async function pageByCity(db, { table, select, matching }, { cityOrder, cursor, limit }) {
   const order = [...new Set(cityOrder.split(',').map(Number))];
-  const keys = { rank: 'number', nameKey: 'text', id: 'id' };
-  const [rank, nameKey, id] = cursor ? readCursor(cursor, Object.values(keys)) : [-1];
+  const [rank, nameKey, id] = cursor ? readCursor(cursor, Object.values(CITY_KEYS)) : [-1];
   const ahead = await citiesToFill(db, table, matching, order.slice(rank + 1), limit + 1);
   const parts = [order[rank], ...ahead].filter(Boolean).map((cityId) => {
-    const part = matching(select())
+    const part = matching(db(table))
       .where(`${table}.cityId`, cityId)
-      .select(db.raw(`${order.indexOf(cityId)} as rank`));
+      .select('id', 'nameKey', db.raw(`${order.indexOf(cityId)} as rank`));
     if (cityId === order[rank])
       part.whereRaw('(??, ??) > (?, ?)', [`${table}.nameKey`, `${table}.id`, nameKey, id]);
     return db.from(
@@ -53,7 +54,9 @@ async function pageByCity(db, { table, select, matching }, { cityOrder, cursor, 
     );
   });
   if (parts.length === 0) return wholeList([]);
-  return pageOf(db.from(db.unionAll(parts).as('parts')), { limit }, keys, 'asc');
+  const first = rowsForPage(db.from(db.unionAll(parts).as('parts')), { limit }, CITY_KEYS, 'asc');
+  const query = select().join(first.as('parts'), 'parts.id', `${table}.id`).select('parts.rank');
+  return pageOf(query, { limit }, CITY_KEYS, 'asc');
 }
 
 /**
