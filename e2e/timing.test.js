@@ -13,8 +13,8 @@ async function stopTime(page) {
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
 }
 
-async function open(person, path) {
-  const page = await app.open(person, path);
+async function open(person, path, options) {
+  const page = await app.open(person, path, options);
   await page.clock.install();
   await page.reload();
   return page;
@@ -63,6 +63,51 @@ test('a double tap on Ready when short does not spend the reminder', async () =>
   await doubleTap(page, 'Ready', () => see(page, 'Need 5 available'));
   await control(page, 'Remind 4 undecided').last().click({ trial: true });
   assert.deepEqual(writes, []);
+});
+
+test('a double tap answers no question unseen, and a tap elsewhere is taken at once', async () => {
+  const team = await app.team({ size: 5 });
+  const match = await app.match(team, await app.team());
+  await app.answer(match, team.people, 'yes');
+  await team.captain.post(`/matches/${match.id}/ready`, {});
+  const page = await open(team.captain, `matches/${match.id}`, { width: 320, height: 640 });
+  const writes = writesOf(page);
+  const middleOf = async (locator) => {
+    const { x, y, width, height } = await locator.boundingBox();
+    return [x + width / 2, y + height / 2];
+  };
+  const [no, anyway] = [control(page, 'No', 'radio'), control(page, 'Change anyway')];
+
+  // Learns where the dialog's button comes, and brings No to that very spot.
+  await no.press('Enter');
+  const spot = await middleOf(anyway);
+  await page.keyboard.press('Escape');
+  await anyway.waitFor({ state: 'hidden' });
+  const moveNo = (top) =>
+    no.evaluate((node, y) => {
+      let scroller = node;
+      while (getComputedStyle(scroller).overflowY !== 'auto') scroller = scroller.parentElement;
+      scroller.firstElementChild.style.paddingTop = '640px';
+      scroller.scrollTop += node.getBoundingClientRect().top + node.offsetHeight / 2 - y;
+    }, top);
+  await moveNo(spot[1]);
+  await stopTime(page);
+  await page.touchscreen.tap(...(await middleOf(no)));
+  await anyway.waitFor();
+  await page.clock.runFor(200);
+  await page.touchscreen.tap(...spot);
+  await page.clock.runFor(1000);
+  assert.equal(await anyway.count(), 1);
+  assert.deepEqual(writes, []);
+
+  await page.keyboard.press('Escape');
+  await anyway.waitFor({ state: 'hidden' });
+  await moveNo(spot[1] - 150);
+  await page.clock.runFor(1000);
+  await page.touchscreen.tap(...(await middleOf(no)));
+  await anyway.waitFor();
+  await page.touchscreen.tap(...spot);
+  await anyway.waitFor({ state: 'hidden' });
 });
 
 test('a double tap on Withdraw spares the next request', async () => {

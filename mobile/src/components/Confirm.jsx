@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space } from '../theme/tokens';
 import { Tappable } from './Tappable';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 const AskContext = createContext(null);
@@ -84,6 +85,7 @@ function Dialog({ title, message, confirmTitle, cancelTitle, danger, answer }) {
           </View>
         </View>
       </View>
+      <TapShield />
     </Modal>
   );
 }

@@ -8,6 +8,7 @@ import { ConfirmOutlet } from './Confirm';
 import { IconButton } from './IconButton';
 import { KeyboardAvoider } from './KeyboardScroll';
 import { ListBoundary } from './ListBoundary';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 /**
@@ -62,6 +63,7 @@ function OpenSheet({ title, onClose, fill, children }) {
           )}
         </Animated.View>
       </KeyboardAvoider>
+      <TapShield />
       <ConfirmOutlet />
     </Modal>
   );

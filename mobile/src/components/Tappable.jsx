@@ -1,9 +1,14 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { opacity, sizes } from '../theme/tokens';
 import { spaceKey } from './spaceKey';
+import { notePress } from './TapShield';
 
 /** The base of every control. Give a `label` unless the text inside already names it. */
 export function Tappable({ role = 'button', label, disabled, dimmed = disabled, style, ...props }) {
+  function press(event) {
+    notePress(event);
+    props.onPress?.(event);
+  }
   return (
     <Pressable
       role={role}
@@ -17,6 +22,7 @@ export function Tappable({ role = 'button', label, disabled, dimmed = disabled, 
       ]}
       {...spaceKey(role)}
       {...props}
+      onPress={press}
     />
   );
 }

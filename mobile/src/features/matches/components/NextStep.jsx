@@ -15,7 +15,7 @@ import { useRemind } from '../queries';
 import { squadOf } from '../squad';
 
 /** Remind the undecided and, if even all of them would not be enough, invite more players. */
-export function NextStep({ match, teamId, now, guard }) {
+export function NextStep({ match, teamId, now }) {
   const { t } = useTranslation();
   const me = useMe();
   const remind = useRemind(match.id);
@@ -56,7 +56,6 @@ export function NextStep({ match, teamId, now, guard }) {
             disabled={Boolean(objection)}
             style={styles.button}
             onPress={() => remind.mutate({ teamId })}
-            {...(!objection && guard)}
           />
         )}
         {needsPlayers && (
@@ -67,7 +66,6 @@ export function NextStep({ match, teamId, now, guard }) {
             title={t('matches.next.invite')}
             style={styles.button}
             onPress={() => setInviting(true)}
-            {...guard}
           />
         )}
       </View>

@@ -5,10 +5,10 @@ import { isReady, whyNotReady } from '#rules/ready.js';
 import { problemText } from '../../../api/errors';
 import { Capsule } from '../../../components/Capsule';
 import { Sheet } from '../../../components/Sheet';
+import { useTapGuard } from '../../../components/useTapGuard';
 import { colors, radii } from '../../../theme/tokens';
 import { countText, teamOf } from '../fixture';
 import { yesCountOf } from '../taps';
-import { useTapGuard } from '../useTapGuard';
 import { useTap } from '../useTaps';
 import { Meter } from './Meter';
 import { NextStep } from './NextStep';
@@ -23,9 +23,8 @@ export function ReadyCapsule({ match, teamId, now, onDoubt }) {
   const yesCount = yesCountOf(match, teamId);
   const objection = whyNotReady({ match, yesCount, now });
   if (asked && !objection) setAsked(false);
-  // Take back replaces Ready under the finger, and the sheet's Remind rises to the same spot.
+  // Take back replaces Ready under the finger.
   const guard = useTapGuard(ready);
-  const sheetGuard = useTapGuard(asked);
 
   // A yes can go while Ready is on its way, and the refusal is then explained in the same way.
   const refused = Boolean(objection) && sent.error?.code === objection.code;
@@ -68,7 +67,7 @@ export function ReadyCapsule({ match, teamId, now, onDoubt }) {
       {asked && objection && (
         <Sheet visible title={problemText(objection)} onClose={() => setAsked(false)}>
           <Meter match={match} teamId={teamId} />
-          <NextStep match={match} teamId={teamId} now={now} guard={sheetGuard} />
+          <NextStep match={match} teamId={teamId} now={now} />
         </Sheet>
       )}
     </>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Failure } from '../../../components/Failure';
 import { Section } from '../../../components/Section';
-import { useTapGuard } from '../../matches/useTapGuard';
+import { useTapGuard } from '../../../components/useTapGuard';
 import { PendingCard } from '../../rosters/components/PendingCard';
 
 /** The teams of a `useMyRequests`. Most people have none, so it takes no room until there are. */

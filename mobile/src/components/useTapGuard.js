@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const DOUBLE_TAP = 400;
+export const DOUBLE_TAP = 400;
 const RESTING = { disabled: true, dimmed: false };
 
 /**
