@@ -2,6 +2,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { DAY } from '#rules/time.js';
+import { withinBudget } from './cacheBudget';
 import { isGone } from './errors';
 
 // Raise this when a reply changes shape, so that no screen meets an older build's copy.
@@ -28,11 +29,19 @@ const isWorthKeeping = ({ state, meta }) =>
 /** A kept copy comes back as good data that is due for a refetch. */
 function asRestored({ clientState, ...saved }) {
   const settled = { status: 'success', error: null, fetchFailureReason: null, isInvalidated: true };
-  const queries = clientState.queries.map((query) => ({
+  const queries = withinBudget(clientState.queries).map((query) => ({
     ...query,
     state: { ...query.state, ...settled },
   }));
   return { ...saved, clientState: { ...clientState, queries } };
+}
+
+/** After a save that failed, as on a full device, tries the more wanted half, down to nothing. */
+function halved({ persistedClient: { clientState, ...saved } }) {
+  const queries = withinBudget(clientState.queries);
+  if (queries.length === 0) return undefined;
+  const half = queries.slice(0, Math.floor(queries.length / 2));
+  return { ...saved, clientState: { ...clientState, queries: half } };
 }
 
 /** Fills the client from storage and keeps the two in step. Resolves to a function that stops. */
@@ -44,6 +53,7 @@ export async function persistCache(queryClient, storage) {
       storage: { getItem: storage.read, setItem: storage.write, removeItem: storage.remove },
       serialize: asRestored,
       deserialize: (saved) => saved,
+      retry: halved,
     }),
     buster: CACHE_VERSION,
     maxAge: KEEP_FOR,

@@ -16,6 +16,7 @@ export const keychain = {
 
 export const netInfo = {
   configure: jest.fn(),
+  refresh: async () => connection,
   addEventListener(listener) {
     listeners.add(listener);
     listener(connection);
