@@ -145,7 +145,8 @@ test('a block never takes a booking’s place, and its reason is the owner’s a
 
   const { body: made } = await block(ground, '19:00', '20:30', 'Ram, 9841000000');
   await assertRefused(book(me, ground, app.at(1, '20:00')), 409, 'slot_taken');
-  assert.equal((await slot(ground, '20:00', ground.owner)).block.reason, 'Ram, 9841000000');
+  assert.deepEqual((await slot(ground, '20:00', ground.owner)).block, made);
+  assert.equal(made.reason, 'Ram, 9841000000');
   assert.doesNotMatch(
     JSON.stringify(await grid(ground, 1, await app.user())),
     /Ram|block|bookingId/,

@@ -4,7 +4,7 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
 /** A real SMTP server on loopback. Set `failWith` to a reply code to make it refuse recipients. */
-export async function startMailServer() {
+export async function startMailServer(port = 0) {
   const mail = { received: [], failWith: null };
   const server = new SMTPServer({
     authOptional: true,
@@ -21,7 +21,7 @@ export async function startMailServer() {
       done();
     },
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  await once(server.listen(port, '127.0.0.1'), 'listening');
   return Object.assign(mail, {
     env: {
       SMTP_URL: `smtp://127.0.0.1:${server.server.address().port}`,

@@ -26,7 +26,7 @@ const busyAtGround = prepared((db, params) => {
   const select = (query, kind, more) =>
     query
       .where({ groundId: params.groundId })
-      .select('id', 'startAt', 'endAt', db.raw('? as kind', kind), db.raw(more));
+      .select('id', 'groundId', 'startAt', 'endAt', db.raw('? as kind', kind), db.raw(more));
   return select(booking, 'booking', '"userId", null as reason')
     .unionAll(select(block, 'block', 'null, reason'))
     .orderBy('startAt');

@@ -25,7 +25,7 @@ const toNotice = ({ actor, player, team, opponent, ground, tournament, details, 
 
 export async function listNotices(db, userId, page) {
   const query = namedNotices(db).where('notices.userId', userId);
-  return mapPage(await pageOf(query, page, { 'notices.seq': 'number' }), toNotice);
+  return mapPage(await pageOf(query, page, { 'notices.seq': 'bigNumber' }), toNotice);
 }
 
 /** Notices to deliver, each with the `switchedOff` list of the person that it is for. */

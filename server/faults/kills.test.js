@@ -1,0 +1,130 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { createClient } from '../test/support/client.js';
+import { assertRosterRules, sidesReadyButShort } from '../test/support/invariants.js';
+import { spawnServer } from '../test/support/process.js';
+import { times } from '../test/support/suite.js';
+import { ENGINES, inspect, lastingDatabase } from './support.js';
+
+const KILLS = 20;
+
+/** Writers that each touch one rule. They note what the server acknowledged. */
+async function createWriters(app) {
+  const home = await app.team({ size: 5 });
+  const match = await app.match(home, await app.team());
+  await app.answer(match, home.people, 'yes');
+  const ground = await app.ground({ openTime: '00:00', closeTime: '00:00', slotMinutes: 30 });
+  const { items: slots } = await ground.owner.get(`/grounds/${ground.id}/slots?date=${app.day(2)}`);
+  const [chain, bookers] = [
+    await app.team({ size: 3 }),
+    await Promise.all(times(3, () => app.user())),
+  ];
+  const acknowledged = { bookings: [], cancelled: [], edit: 0 };
+  let edits = 0;
+
+  const writers = [
+    (as, n) =>
+      as(home.people[4]).call('PUT', `/matches/${match.id}/availability`, {
+        state: n % 2 ? 'yes' : 'no',
+      }),
+    (as) => as(home.captain).call('POST', `/matches/${match.id}/ready`),
+    (as, n) =>
+      as(chain.people[n % 3]).call(
+        'PATCH',
+        `/teams/${chain.id}/members/${chain.people[(n + 1) % 3].id}`,
+        { role: 'captain' },
+      ),
+    async (as) => {
+      await as(home.captain).patch(`/teams/${home.id}`, { description: String(++edits) });
+      acknowledged.edit = edits;
+    },
+    ...bookers.map((booker) => async (as, n) => {
+      const { startAt } = slots[n % slots.length];
+      const { status, body } = await as(booker).call('POST', '/bookings', {
+        groundId: ground.id,
+        startAt,
+      });
+      if (status !== 201) return;
+      acknowledged.bookings.push(body.id);
+      await as(booker).post(`/bookings/${body.id}/cancel`);
+      acknowledged.cancelled.push(body.id);
+    }),
+  ];
+  return { writers, acknowledged, teamId: home.id };
+}
+
+async function assertNothingLost(db, { acknowledged, teamId }) {
+  const bookings = await db('bookings');
+  const statusOf = new Map(bookings.map(({ id, status }) => [id, status]));
+  assert.deepEqual(
+    acknowledged.bookings.filter((id) => !statusOf.has(id)),
+    [],
+  );
+  assert.deepEqual(
+    acknowledged.cancelled.filter((id) => statusOf.get(id) === 'confirmed'),
+    [],
+  );
+  assert.ok(
+    Number((await db('teams').where({ id: teamId }).first()).description) >= acknowledged.edit,
+  );
+
+  const held = bookings
+    .filter(({ status }) => status === 'confirmed')
+    .map(({ startAt }) => startAt);
+  assert.equal(new Set(held).size, held.length);
+  assert.equal((await db('notices').where({ type: 'booking_made' })).length, bookings.length);
+  await assertRosterRules(db);
+  assert.deepEqual(await sidesReadyButShort(db), []);
+}
+
+for (const engine of ENGINES) {
+  test(`${KILLS} kills during writes lose nothing acknowledged and break no rule, on ${engine}`, async (t) => {
+    const settings = await lastingDatabase(t, engine);
+    let server = await spawnServer(settings);
+    t.after(() => server.stop());
+    const scene = await createWriters(server);
+
+    for (let kill = 0; kill < KILLS; kill += 1) {
+      const { url } = server;
+      const as = (person) => createClient(url, person.token);
+      // Each ends on its first failure, which must be the connection's and not an error reply.
+      const running = scene.writers.map(async (write) => {
+        for (let n = kill; ; n += 1) assert.ok(((await write(as, n))?.status ?? 200) < 500);
+      });
+      const ended = Promise.allSettled(running);
+      await sleep(300 + 13 * kill);
+      await server.stop('SIGKILL');
+      for (const { reason } of await ended) assert.equal(reason.name, 'TypeError', reason.stack);
+      server = await spawnServer(settings);
+      await inspect(settings, (db) => assertNothingLost(db, scene));
+    }
+    assert.ok(scene.acknowledged.bookings.length > KILLS && scene.acknowledged.edit > KILLS);
+  });
+
+  test(`a kill at any point of the first start leaves a database that starts, on ${engine}`, async (t) => {
+    const began = performance.now();
+    await (await spawnServer(await lastingDatabase(t, engine))).stop();
+    const firstStart = performance.now() - began;
+
+    // The first part goes on loading code. The migrations and the places come after it.
+    for (const share of [0.35, 0.42, 0.5, 0.57, 0.65, 0.75, 0.85]) {
+      const settings = await lastingDatabase(t, engine);
+      let kill;
+      const starting = spawnServer(
+        settings,
+        undefined,
+        (child) => (kill = () => child.kill('SIGKILL')),
+      );
+      await Promise.allSettled([starting, sleep(firstStart * share).then(() => kill())]);
+      const server = await spawnServer(settings);
+      const { items } = await server.anonymous.get('/places');
+      const team = await server.team();
+      await server.stop();
+      assert.deepEqual(
+        [items.filter(({ level }) => level === 'district').length, team.memberCount],
+        [77, 1],
+      );
+    }
+  });
+}
