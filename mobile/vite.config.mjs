@@ -2,6 +2,7 @@ import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { precompress } from './scripts/precompress.mjs';
+import { serviceWorker } from './scripts/serviceWorker.mjs';
 import { webFonts } from './scripts/webFonts.mjs';
 
 const here = (file) => path.join(import.meta.dirname, file);
@@ -10,7 +11,7 @@ const EXTENSIONS = ['.jsx', '.js', '.mjs', '.tsx', '.ts'];
 export default defineConfig({
   root: here('web'),
   base: '/app/',
-  plugins: [react(), webFonts(), precompress()],
+  plugins: [react(), webFonts(), serviceWorker(), precompress()],
   define: { __DEV__: 'false', global: 'globalThis' },
   resolve: {
     extensions: [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXTENSIONS, '.json'],

@@ -4,3 +4,9 @@ import App from '../src/App';
 
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
+
+// After the load, so that the worker copies files that the browser already has. Plain http has no
+// workers, and the app runs without one.
+addEventListener('load', () =>
+  Promise.allSettled([navigator.serviceWorker?.register(`${import.meta.env.BASE_URL}worker.js`)]),
+);

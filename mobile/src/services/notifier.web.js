@@ -1,8 +1,5 @@
 import { createPresses } from './presses';
 
-// Chrome on Android shows notifications only through a service worker, so every browser uses one.
-const WORKER = `${import.meta.env.BASE_URL}notifications.js`;
-
 // Plain http has no service workers, and Safari on a phone has no notifications in a tab.
 const available = 'serviceWorker' in navigator && 'Notification' in window;
 
@@ -15,14 +12,9 @@ navigator.serviceWorker?.addEventListener('message', ({ data }) => presses.repor
 
 const isOn = () => available && Notification.permission === 'granted';
 
-async function worker() {
-  await navigator.serviceWorker.register(WORKER);
-  return navigator.serviceWorker.ready;
-}
-
 async function close(filter) {
   if (!isOn()) return;
-  const registration = await navigator.serviceWorker.getRegistration(WORKER);
+  const registration = await navigator.serviceWorker.getRegistration();
   const shown = await registration?.getNotifications(filter);
   shown?.forEach((notification) => notification.close());
 }
@@ -43,7 +35,8 @@ export const Notifier = {
   async onMessage({ tag, title, body, quiet, data }) {
     if (!isOn()) return;
     const options = { tag, body, data, silent: quiet, renotify: !quiet };
-    await (await worker()).showNotification(title, options);
+    // Chrome on Android shows notifications only through a service worker, so every browser does.
+    await (await navigator.serviceWorker.ready).showNotification(title, options);
   },
 
   /** A browser has no alarms, so these are shown only if the tab is still open. */
