@@ -1,0 +1,42 @@
+import { act, screen } from '@testing-library/react-native';
+import { Linking, Switch } from 'react-native';
+import { Tappable } from '../../src/components/Tappable';
+
+const WAYS_OUT = ['navigate', 'push', 'replace', 'popTo', 'goBack', 'dispatch'];
+// These would shut a sheet or dialog before the rest of it was tried, or end the session.
+const SKIPPED = ['Close', 'Cancel', 'Sign out'];
+const MOST_IN_A_GROUP = 3;
+
+const wordsOf = (node) => (typeof node === 'string' ? node : node.children.map(wordsOf).join(''));
+const nameOf = (control) => control.props.label ?? wordsOf(control);
+
+/**
+ * Presses each enabled control of a screen once, and of each sheet and dialog that opens on the
+ * way, without leaving the screen. Of controls that differ only in their figures it tries a few.
+ */
+export async function pressEverything(Screen) {
+  Linking.openURL.mockResolvedValue();
+  const pressed = new Set();
+  const counts = new Map();
+  const groupOf = (control) => nameOf(control).replace(/\d+/g, '');
+
+  for (;;) {
+    const page = screen.UNSAFE_getByType(Screen);
+    WAYS_OUT.forEach((way) => (page.props.navigation[way] = () => {}));
+    const modal = screen.UNSAFE_queryAllByType('Modal').at(-1);
+    const idOf = (control) => `${modal?.props['aria-label']}: ${nameOf(control)}`;
+    const next = (modal ?? page)
+      .findAll(({ type, props }) => [Tappable, Switch].includes(type) && !props.disabled)
+      .filter((control) => !SKIPPED.includes(nameOf(control)) && !pressed.has(idOf(control)))
+      .findLast((control) => (counts.get(groupOf(control)) ?? 0) < MOST_IN_A_GROUP);
+    if (!next && !modal) return;
+    if (next) {
+      pressed.add(idOf(next));
+      counts.set(groupOf(next), (counts.get(groupOf(next)) ?? 0) + 1);
+    }
+    const { onPress, onValueChange, value } = next?.props ?? {
+      onPress: modal.props.onRequestClose,
+    };
+    await act(async () => void (onPress ? onPress() : onValueChange?.(!value)));
+  }
+}
