@@ -25,7 +25,7 @@ test('two leaders talk about a challenge, and a player has no access', async () 
   await see(captain, /Sent$/);
 
   await tap(opponent, 'Chat, 1');
-  await tap(opponent, /^1 unread\. Thamel Tigers/);
+  await tap(opponent, /^Thamel Tigers.*1 unread$/);
   await see(opponent, `${tigers.captain.displayName} · Thamel Tigers`);
   await send(opponent, 'Fine by us');
   await see(captain, 'Fine by us');

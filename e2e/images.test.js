@@ -165,6 +165,15 @@ test('a failed upload keeps the team and its old logo, and Retry outlives a relo
   await seeNo(page, 'Logo not uploaded');
 });
 
+test('on the smallest screen the warning of a blurry photo stays clear of the frame', async () => {
+  const { page } = await openForm();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await choose(page, 'Add logo', ruler(90, 90).jpeg().toBuffer());
+  const warning = await page.getByText('This may look blurry at full size').boundingBox();
+  const stage = await control(page, 'Crop frame', 'img').boundingBox();
+  assert.ok(warning.y >= stage.y + stage.height);
+});
+
 test('a file that is no picture is refused in plain words', async () => {
   const { page } = await openForm();
   await choose(page, 'Add logo', Buffer.from('not a picture'));

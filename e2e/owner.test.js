@@ -17,14 +17,14 @@ test('an owner sets the winner of a finished tournament, and Completed shows it'
   const page = await app.open(organiser);
   await tap(page, 'Owner Console');
   await tap(page, 'Tournaments', 'tab');
-  await tap(page, /Valley Cup/);
+  await tap(page, /Valley Cup.*Winner not announced yet/);
   await fill(page, 'Team’s username', kings.username);
   await tap(page, 'Add team');
   await see(page, 'Kathmandu Kings');
   await tap(page, 'Set winner');
   await tap(page, /^Kathmandu Kings/);
   await tap(page, 'Confirm winner');
-  await control(page, 'Winner: Kathmandu Kings').waitFor();
+  await control(page, /Winner: Kathmandu Kings$/).waitFor();
 
   const fan = await app.open(kings.captain);
   await tap(fan, 'Tournaments', 'tab');

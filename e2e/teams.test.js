@@ -55,7 +55,7 @@ test('a captain who leaves hands the team over first', async () => {
   const next = team.people[2];
   const page = await app.open(team.captain, `teams/${team.id}`);
   await tap(page, 'Leave team');
-  await tap(page, `Make ${next.displayName} captain`);
+  await tap(page, new RegExp(`Make ${next.displayName} captain$`));
   await tap(page, 'Pass captaincy');
   await tap(page, 'Leave');
   await see(page, 'No teams yet — create or join one');

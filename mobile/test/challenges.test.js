@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DAY, plus } from '#rules/time.js';
-import { fill, openApp, see, tap } from './support/app';
+import { fill, openApp, restartApp, see, tap } from './support/app';
 import { goOffline, loseReply } from './support/network';
 import { now, world } from './support/server';
 import { cutSocket } from './support/sockets';
@@ -78,8 +78,25 @@ test('a player follows challenges but cannot send or answer them', async () => {
   await openApp({ as: to.people[1], at: 'challenges' });
   await see(`Waiting for ${to.name}`);
   expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
-  await tap('New challenge');
+  expect(screen.queryByRole('button', { name: 'New challenge' })).toBeNull();
+  await restartApp({ at: 'challenges/new' });
   await see('Leaders send challenges');
+});
+
+test.each([
+  ['', 'No matches coming up'],
+  ['challenges', 'No challenges received'],
+])('only a leader is invited to send a challenge at "%s"', async (at, empty) => {
+  const [captain, player] = (await world.team({ size: 2 })).people;
+  const offers = () =>
+    screen.queryAllByRole('button', { name: /^(New challenge|Challenge a team)$/ });
+  await openApp({ as: captain, at });
+  await waitFor(() => expect(offers()).toHaveLength(2));
+  screen.unmount();
+  await openApp({ as: player, at });
+  await see(empty);
+  await see(/^(When your captain|Captains and vice-captains)/);
+  expect(offers()).toEqual([]);
 });
 
 test('accepting terms that have changed is refused, and the new ones are shown', async () => {
@@ -106,7 +123,7 @@ test('a counter must change something, and keeps the format and note', async () 
   await openApp({ as: to.captain, at: 'challenges' });
   await tap('Counter');
   await tap('Send counter');
-  await see(/^Change the time, the location/);
+  await see('Change the time or the location to counter');
   await fill('Location', 'Our court');
   await tap('Send counter');
   await see(`Waiting for ${from.name}`);

@@ -22,12 +22,14 @@ test('a message pops up, counts on Home and in the list, and is read by opening 
   await say(bulls.captain, 'Bring bibs');
   await button('Om: Bring bibs');
   await tap('Chat, 1');
-  await tap('1 unread. Bulls, As Kings. Om: Bring bibs');
+  await tap('1 unread');
   await see('Om · Bulls');
   await see('Today');
   await waitFor(async () => expect((await kings.captain.get('/home')).unreadChatCount).toBe(0));
   await tap('Back');
-  await button('Bulls, As Kings. Om: Bring bibs');
+  await button('Om: Bring bibs');
+  await see('As Kings');
+  await waitFor(() => expect(screen.queryByLabelText('1 unread')).toBeNull());
 });
 
 test('a pop-up opens its conversation, where later messages do not pop up', async () => {

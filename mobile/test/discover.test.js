@@ -151,9 +151,9 @@ test('a city with no position, or a map that does not load, leaves the list', as
 
 test('a roster leads to a player, and the player to their team', async () => {
   await openApp({ as: me, at: `teams/${zenith.id}` });
-  await tap('View Captain of Zenith, Captain');
+  await tap('View Captain of Zenith');
   await tap(/Captain · @/);
-  await screen.findByRole('button', { name: 'View Captain of Zenith, Captain' });
+  await screen.findByRole('button', { name: 'View Captain of Zenith' });
 });
 
 test('a list seen before opens offline after a restart', async () => {

@@ -12,7 +12,7 @@ const ACTIONS = [
   'Remove from team',
 ];
 const button = (name) => screen.queryByRole('button', { name });
-const cardOf = (person) => new RegExp(`^Manage ${person.displayName},`);
+const cardOf = (person) => `Manage ${person.displayName}`;
 const open = (team, as) => openApp({ as, at: `teams/${team.id}` });
 const sheetCloses = () => waitFor(() => expect(screen.queryByText('Team member')).toBeNull());
 

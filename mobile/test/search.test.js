@@ -30,6 +30,7 @@ test('one query finds all three kinds, and each opens', async () => {
   await see('Find a team, ground or match');
   await search('LAKE');
   await expectTeams(['Aces', 'Bats', 'Cats']);
+  await see('Advanced');
   expect(screen.queryByRole('button', { name: 'More grounds' })).toBeNull();
   await tap(/^The Lakeside Arena/);
   await see('Pick a slot');

@@ -20,7 +20,7 @@ test('times are in the deployment’s zone', () => {
     type: 'match_scheduled',
     params: { ...params, startAt: '2030-03-06T12:15:00Z' },
   };
-  assert.equal(describeNotice(t, notice), 'Can you play? Kings v Bulls, Wed 6 Mar, 18:00');
+  assert.equal(describeNotice(t, notice), 'Can you play? Kings vs Bulls, Wed 6 Mar, 18:00');
 });
 
 test('a name that looks like a placeholder stays as it was typed', () => {

@@ -27,5 +27,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radii.badge,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

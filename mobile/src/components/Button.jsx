@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
   secondary: { backgroundColor: colors.accentTint, borderColor: colors.accentLine },
   danger: { backgroundColor: tones.error.tint, borderColor: tones.error.tint },
   quiet: { backgroundColor: colors.clear },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   // The spinner takes no room of its own, so nothing moves or wraps under the finger.
   inIconsPlace: { width: sizes.icon.sm, height: sizes.icon.sm },
   covered: { opacity: 0 },

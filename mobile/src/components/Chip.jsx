@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accent },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -29,7 +29,7 @@ export function Section({ title, count, action, children }) {
 const styles = StyleSheet.create({
   section: { gap: space.md, marginTop: space.xs },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   action: {
     marginLeft: 'auto',
     marginVertical: -space.md,

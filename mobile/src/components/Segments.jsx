@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     borderRadius: radii.field - space.xxs,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

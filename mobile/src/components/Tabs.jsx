@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
   },
   even: { flexBasis: 0, padding: space.xs },
   current: { borderColor: colors.accent },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

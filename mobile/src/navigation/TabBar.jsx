@@ -50,15 +50,13 @@ function Tab({ title, icon, activeIcon, useCount = useNoCount, current, onPress 
       onPress={onPress}
       style={styles.tab}
     >
-      <View>
-        <Animated.View style={{ transform }}>
-          <Icon name={current ? activeIcon : icon} size={sizes.icon.md} color={colors[ink]} />
-        </Animated.View>
-        <Count value={count} style={styles.count} />
-      </View>
+      <Animated.View style={{ transform }}>
+        <Icon name={current ? activeIcon : icon} size={sizes.icon.md} color={colors[ink]} />
+      </Animated.View>
       <Text variant="caption" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {title}
       </Text>
+      <Count value={count} style={styles.count} />
       <View style={[styles.dash, current && styles.lit]} />
     </Tappable>
   );
@@ -75,7 +73,7 @@ const styles = StyleSheet.create({
     paddingTop: space.md,
     paddingBottom: space.xs,
   },
-  count: { position: 'absolute', top: -space.sm, left: space.lg },
+  count: { position: 'absolute', top: space.xs, left: '50%', marginLeft: space.xs },
   dash: { ...sizes.dash, borderRadius: radii.pill },
   lit: { backgroundColor: colors.accent },
 });

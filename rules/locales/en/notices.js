@@ -13,8 +13,8 @@ export const notices = {
   challenge_countered: '{{opponent}} proposed new terms to {{team}} for {{startAt, dateTime}}',
   challenge_rejected: '{{opponent}} rejected the challenge from {{team}}',
   challenge_cancelled: '{{opponent}} cancelled their challenge with {{team}}',
-  match_scheduled: 'Can you play? {{team}} v {{opponent}}, {{startAt, dateTime}}',
-  match_cancelled: '{{team}} v {{opponent}} on {{startAt, dateTime}} is cancelled',
+  match_scheduled: 'Can you play? {{team}} vs {{opponent}}, {{startAt, dateTime}}',
+  match_cancelled: '{{team}} vs {{opponent}} on {{startAt, dateTime}} is cancelled',
   ready_cleared:
     '{{team}} is no longer ready to play {{opponent}}: {{cause}}. Now {{yesCount}} of {{minimum}}.',
   minimum_reached:
@@ -30,9 +30,9 @@ export const notices = {
     '{{team}} is still short, with {{yesCount}} of {{minimum}} to play {{opponent}} on {{startAt, dateTime}}',
   not_ready_yet:
     '{{team}} has enough players for {{opponent}} on {{startAt, dateTime}}, but is not marked ready',
-  result_needed: 'How did it go? Enter the score of {{team}} v {{opponent}}',
-  result_entered: 'The score is in for {{team}} v {{opponent}}',
-  result_corrected: '{{actor}} corrected the score of {{team}} v {{opponent}}',
+  result_needed: 'How did it go? Enter the score of {{team}} vs {{opponent}}',
+  result_entered: 'The score is in for {{team}} vs {{opponent}}',
+  result_corrected: '{{actor}} corrected the score of {{team}} vs {{opponent}}',
 
   message_received: '{{actor}}: {{text}}',
   booking_made: '{{actor}} booked {{ground}} for {{startAt, dateTime}}',

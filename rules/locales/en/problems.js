@@ -81,7 +81,7 @@ export const problems = {
   challenge_open: 'These teams already have an open challenge',
   challenge_too_soon: 'They rejected your last challenge. Try again after {{retryAt, dateTime}}.',
   terms_changed: 'This challenge has changed since you saw it',
-  terms_unchanged: 'Change the time, the location or another term to counter',
+  terms_unchanged: 'Change the time or the location to counter',
   challenge_accepted: 'This challenge has already been accepted',
   challenge_rejected: 'This challenge has been rejected',
   challenge_cancelled: 'This challenge has been cancelled',

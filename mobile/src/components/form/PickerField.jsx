@@ -28,4 +28,4 @@ export function PickerField({ label, icon, value, placeholder, hint, error, styl
   );
 }
 
-const styles = StyleSheet.create({ value: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({ value: { flexGrow: 1, flexShrink: 1, minWidth: 0 } });

@@ -12,7 +12,7 @@ export const shortcuts = [
     icon: 'sword-cross',
     count: (home, now) => home.challenges.filter((open) => isMyTurn(open, now)).length,
   },
-  { route: 'ChallengeComposer', title: 'challenges.new', icon: 'calendar-plus' },
+  { route: 'ChallengeComposer', title: 'challenges.new', icon: 'calendar-plus', forLeaders: true },
   {
     route: 'Conversations',
     title: 'chat.title',

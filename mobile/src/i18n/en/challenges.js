@@ -6,6 +6,7 @@ export const challenges = {
   send: 'Send challenge',
   leadersOnly: 'Leaders send challenges',
   leadersOnlyHint: 'Ask your captain or a vice-captain, or create a team of your own.',
+  playerHint: 'Captains and vice-captains send and answer them. You can follow them here.',
   goToTeams: 'Go to Teams',
 
   incoming: {

@@ -16,6 +16,7 @@ export const home = {
   noMatches: {
     title: 'No matches coming up',
     hint: 'A match is on as soon as a challenge is accepted.',
+    playerHint: 'When your captain arranges one, you are asked here whether you can play.',
     action: 'Challenge a team',
   },
   noChallenges: {

@@ -2,8 +2,8 @@ export const rosters = {
   you: '{{name}} (you)',
   alone: 'Players join by entering @{{username}} on their Teams tab.',
 
-  view: 'View {{name}}, {{role}}',
-  manage: 'Manage {{name}}, {{role}}',
+  view: 'View {{name}}',
+  manage: 'Manage {{name}}',
   member: 'Team member',
   actions: {
     promote: {

@@ -34,6 +34,7 @@ export const tournaments = {
   winner: 'Winner',
   wonBy: 'Winner: {{team}}',
   noWinner: 'Not announced yet',
+  winnerAwaited: 'Winner not announced yet',
   setWinner: 'Set winner',
   changeWinner: 'Change winner',
   whoWon: 'Who won?',

@@ -41,7 +41,7 @@ export function GiveUp({ booking, now, compact }) {
       <Button
         write
         compact={compact}
-        variant="danger"
+        variant={compact ? 'quiet' : 'danger'}
         title={t('bookings.cancel.action')}
         busy={write.isPending}
         onPress={cancel}

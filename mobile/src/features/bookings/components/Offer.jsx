@@ -13,9 +13,8 @@ import { Failure } from '../../../components/Failure';
 import { Field } from '../../../components/form/Field';
 import { Page } from '../../../components/Page';
 import { Text } from '../../../components/Text';
-import { colors, radii, sizes } from '../../../theme/tokens';
+import { colors, radii } from '../../../theme/tokens';
 import { useNow } from '../../../utils/clock';
-import { GroundPhoto } from '../../grounds/components/GroundPhoto';
 import { useMyTeams } from '../../teams/queries';
 import { BookingFacts } from './BookingFacts';
 import { useBook } from '../queries';
@@ -74,9 +73,6 @@ export function Offer({ header, ground, slot, preset }) {
       {!objection && isTooLateToCancel(slot, now) && (
         <Callout tone="warning" message={t('bookings.confirm.tooLate', { hours })} />
       )}
-      {ground.photos.length > 0 && (
-        <GroundPhoto large url={ground.photos[0]} style={styles.photo} />
-      )}
       <BookingFacts booking={facts} now={now} />
       <Text color="secondary">{t('bookings.confirm.contact')}</Text>
       {teams?.length > 0 && (
@@ -101,7 +97,6 @@ export function Offer({ header, ground, slot, preset }) {
 }
 
 const styles = StyleSheet.create({
-  photo: { height: sizes.cover, borderRadius: radii.card },
   // A callout's tint is see-through, and this one floats over the page.
   failure: { borderRadius: radii.field, backgroundColor: colors.page },
 });

@@ -40,5 +40,5 @@ export function ChallengeCard({ challenge, now }) {
 
 const styles = StyleSheet.create({
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  turn: { flexShrink: 1 },
+  turn: { flexShrink: 1, minWidth: 0 },
 });

@@ -22,9 +22,13 @@ export function Challenges({ navigation, route }) {
   const now = useNow();
   const box = BOXES.includes(route.params?.box) ? route.params.box : BOXES[0];
   const query = useChallenges(box);
-  const toAnswer = useHome().data?.challenges.filter((open) => isMyTurn(open, now)) ?? [];
+  const home = useHome().data;
+  const leads = home?.ledTeamCount > 0;
+  const toAnswer = home?.challenges.filter((open) => isMyTurn(open, now)) ?? [];
   const compose = () => navigation.navigate('ChallengeComposer');
-  const add = <IconButton accent icon="plus" label={t('challenges.new')} onPress={compose} />;
+  const add = leads && (
+    <IconButton accent icon="plus" label={t('challenges.new')} onPress={compose} />
+  );
   return (
     <Page scroll={false} header={<Header back title={t('challenges.title')} actions={add} />}>
       <Tabs
@@ -45,8 +49,8 @@ export function Challenges({ navigation, route }) {
           <EmptyState
             icon="sword-cross"
             title={t(`challenges.${box}.empty`)}
-            hint={t(`challenges.${box}.emptyHint`)}
-            action={{ title: t('challenges.start'), onPress: compose }}
+            hint={t(leads ? `challenges.${box}.emptyHint` : 'challenges.playerHint')}
+            action={leads && { title: t('challenges.start'), onPress: compose }}
           />
         }
       />

@@ -9,7 +9,7 @@ export function Bubble({ mine, failed, sender, text, status }) {
   return (
     <View accessible style={[styles.bubble, mine && styles.mine, failed && styles.failed]}>
       {sender ? (
-        <Text variant="label" color="accent">
+        <Text variant="label" color="accent" numberOfLines={2}>
           {sender}
         </Text>
       ) : null}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Count } from '../../../components/Count';
+import { Spoken } from '../../../components/Spoken';
 import { TeamLogo } from '../../../components/TeamLogo';
 import { Text } from '../../../components/Text';
 import { space } from '../../../theme/tokens';
@@ -12,28 +13,24 @@ import { headingOf, previewOf } from '../wording';
 export function ConversationCard({ conversation, now, onPress }) {
   const { t } = useTranslation();
   const me = useMe();
-  const { unreadCount, updatedAt } = conversation;
+  const { unreadCount, updatedAt, lastMessage } = conversation;
   const { team, title, side } = headingOf(t, conversation);
   const preview = previewOf(t, conversation, me.id);
-  const summary = t('chat.summary', { title, side, preview });
   const day = formatDay(updatedAt, now);
   const unread = unreadCount > 0;
   return (
-    <Card
-      highlighted={unread}
-      label={unread ? t('chat.unreadSummary', { number: unreadCount, summary }) : summary}
-      onPress={onPress}
-      style={styles.card}
-    >
+    <Card highlighted={unread} onPress={onPress} style={styles.card}>
       <TeamLogo team={team} />
       <View style={styles.words}>
         <View style={styles.line}>
           <Text variant="strong" numberOfLines={1} style={styles.grow}>
             {title}
           </Text>
-          <Text variant="caption" color={unread ? 'accent' : 'muted'}>
-            {day === formatDay(now, now) ? formatTime(updatedAt) : day}
-          </Text>
+          {lastMessage && (
+            <Text variant="caption" color={unread ? 'accent' : 'muted'}>
+              {day === formatDay(now, now) ? formatTime(updatedAt) : day}
+            </Text>
+          )}
         </View>
         <Text variant="caption" color="muted" numberOfLines={1}>
           {side}
@@ -42,7 +39,11 @@ export function ConversationCard({ conversation, now, onPress }) {
           <Text color={unread ? 'text' : 'secondary'} numberOfLines={1} style={styles.grow}>
             {preview}
           </Text>
-          <Count value={unreadCount} />
+          {unread && (
+            <Spoken label={t('chat.unread', { number: unreadCount })}>
+              <Count value={unreadCount} />
+            </Spoken>
+          )}
         </View>
       </View>
     </Card>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
+import { SkillBadge } from '../../../components/SkillBadge';
 import { usePlaces } from '../../places/queries';
 import { distanceText } from '../../places/useOrigin';
 import { TeamCard } from '../../teams/components/TeamCard';
@@ -19,7 +20,7 @@ export function NearbyList({ discovery, header }) {
     const km = cities.length > 1 && cities.find(({ id }) => id === item.cityId)?.km;
     const badges = (
       <>
-        <Badge icon="signal-cellular-3" label={t(`terms.skill.${item.skill}`)} />
+        <SkillBadge skill={item.skill} />
         {km > 0 && <Badge tone="accent" icon="map-marker-distance" label={distanceText(t, km)} />}
       </>
     );

@@ -17,6 +17,7 @@ export function Gallery({ photos }) {
         horizontal
         pagingEnabled
         role="group"
+        tabIndex={0}
         aria-label={t('grounds.photos', { count })}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={100}

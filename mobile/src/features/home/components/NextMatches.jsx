@@ -11,9 +11,9 @@ import { useTaps } from '../../matches/useTaps';
 
 const ALWAYS_SHOWN = 3;
 
-export function NextMatches({ home: { matches, teamCount }, now }) {
+export function NextMatches({ home, now }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { matches } = home;
   const { answeredAt } = useTaps();
   const [expanded, setExpanded] = useState(false);
   // One that was answered just now stays, so that nothing moves under the finger.
@@ -22,10 +22,6 @@ export function NextMatches({ home: { matches, teamCount }, now }) {
   const shown = matches.filter(
     (match, index) => expanded || index < ALWAYS_SHOWN || needsAttention(match),
   );
-  const [lack, icon, nextRoute] =
-    teamCount === 0
-      ? ['noTeam', 'account-group', 'Teams']
-      : ['noMatches', 'calendar-blank-outline', 'ChallengeComposer'];
   return (
     <Section title={t('home.nextMatches')} count={matches.length}>
       {shown.map((match) => (
@@ -42,18 +38,28 @@ export function NextMatches({ home: { matches, teamCount }, now }) {
       )}
       {matches.length === 0 && (
         <Card variant="rows">
-          <EmptyState
-            icon={icon}
-            title={t(`home.${lack}.title`)}
-            hint={t(`home.${lack}.hint`)}
-            action={{
-              title: t(`home.${lack}.action`),
-              variant: 'primary',
-              onPress: () => navigation.navigate(nextRoute),
-            }}
-          />
+          <NoMatches {...home} />
         </Card>
       )}
     </Section>
   );
+}
+
+function NoMatches({ teamCount, ledTeamCount }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [lack, icon, nextRoute] =
+    teamCount === 0
+      ? ['noTeam', 'account-group', 'Teams']
+      : ['noMatches', 'calendar-blank-outline', 'ChallengeComposer'];
+  const title = t(`home.${lack}.title`);
+  if (teamCount > 0 && ledTeamCount === 0) {
+    return <EmptyState icon={icon} title={title} hint={t('home.noMatches.playerHint')} />;
+  }
+  const action = {
+    title: t(`home.${lack}.action`),
+    variant: 'primary',
+    onPress: () => navigation.navigate(nextRoute),
+  };
+  return <EmptyState icon={icon} title={title} hint={t(`home.${lack}.hint`)} action={action} />;
 }

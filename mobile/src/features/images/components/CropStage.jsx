@@ -2,15 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { aspectOf } from '#rules/images.js';
-import { Text } from '../../../components/Text';
-import { colors, radii, sizes, space } from '../../../theme/tokens';
+import { colors, sizes } from '../../../theme/tokens';
 import { frameIn, zoomOf } from '../crop';
 import { KINDS } from '../kinds';
 import { useCropGestures } from '../useCropGestures';
 import { Touchpad } from './Touchpad';
 
 /** The photo beneath a fixed frame, which has the shape that everyone will see. */
-export function CropStage({ kind, photo, crop, widest, blurry, onChange }) {
+export function CropStage({ kind, photo, crop, widest, onChange }) {
   const { t } = useTranslation();
   const [stage, setStage] = useState({ width: 0, height: 0 });
   const frame = frameIn(stage, aspectOf(kind), sizes.gutter);
@@ -34,11 +33,6 @@ export function CropStage({ kind, photo, crop, widest, blurry, onChange }) {
         style={[styles.layer, shade(frame, borderRadius, Math.max(stage.width, stage.height))]}
       />
       <View style={[styles.layer, styles.outline, frame, { borderRadius }]} />
-      {blurry ? (
-        <Text role="status" variant="caption" color="warning" center style={styles.warning}>
-          {t('images.blurry')}
-        </Text>
-      ) : null}
       <Touchpad
         accessible
         role="img"
@@ -75,15 +69,5 @@ const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden' },
   layer: { position: 'absolute' },
   outline: { borderWidth: sizes.ring, borderColor: colors.accent },
-  warning: {
-    position: 'absolute',
-    bottom: space.sm,
-    alignSelf: 'center',
-    overflow: 'hidden',
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-    borderRadius: radii.field,
-    backgroundColor: colors.sheet,
-  },
   touch: { flex: 1 },
 });

@@ -50,17 +50,34 @@ export function CropStep({ kind, photo, onDone, onCancel }) {
             onPress={() => framing.onChange(widest)}
           />
         </View>
-        <CropStage kind={kind} photo={photo} blurry={isBlurry(photo, crop, kind)} {...framing} />
+        <CropStage kind={kind} photo={photo} {...framing} />
         <View style={styles.bottom}>
-          <Text variant="caption" color="secondary" center>
-            {t('images.cropHint')}
-          </Text>
+          <Advice blurry={isBlurry(photo, crop, kind)} />
           <CropControls {...framing} />
           {error ? <Callout tone="error" message={imageErrorText(error)} /> : null}
           <Button icon="check" title={t('images.use')} busy={busy} onPress={finish} />
         </View>
       </View>
     </Modal>
+  );
+}
+
+/** The warning lies over the hint, so that it neither covers the frame nor moves it mid-gesture. */
+function Advice({ blurry }) {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <Text variant="caption" color="secondary" center>
+        {t('images.cropHint')}
+      </Text>
+      {blurry && (
+        <View role="status" style={[StyleSheet.absoluteFill, styles.warning]}>
+          <Text variant="caption" color="warning" center>
+            {t('images.blurry')}
+          </Text>
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -74,6 +91,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.gutter,
   },
   title: { flex: 1 },
+  warning: { justifyContent: 'center', backgroundColor: colors.page },
   bottom: {
     width: '100%',
     maxWidth: sizes.sheet,

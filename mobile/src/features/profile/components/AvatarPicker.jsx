@@ -16,7 +16,7 @@ export function AvatarPicker({ name, url, picture, disabled, onPicked, onRemove 
   const label = t(hasImage ? 'images.avatar.change' : 'images.avatar.add');
   return (
     <>
-      <Tappable label={label} disabled={disabled} style={styles.button} onPress={picker.open}>
+      <Tappable disabled={disabled} style={styles.button} onPress={picker.open}>
         <View style={styles.centred}>
           {picture ? (
             <PicturePreview picture={picture} style={styles.preview} />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
+import { SkillBadge } from '../../../components/SkillBadge';
 import { Text } from '../../../components/Text';
 import { space } from '../../../theme/tokens';
 import { SPORT_ICONS } from '../../../utils/options';
@@ -29,7 +30,7 @@ export function ProfileCard({ user }) {
       </View>
       <View style={styles.badges}>
         {city ? <Badge icon="map-marker" label={city} /> : null}
-        <Badge icon="signal-cellular-3" label={t(`terms.skill.${user.skill}`)} />
+        <SkillBadge skill={user.skill} />
         {user.sports.map((sport) => (
           <Badge
             key={sport}

@@ -1,13 +1,14 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
+import { Spoken } from '../../../components/Spoken';
 import { colors, sizes, space } from '../../../theme/tokens';
 import { PersonLine } from './PersonLine';
 import { RoleBadge } from './RoleBadge';
 
-/** A member and their role. With `onPress` it is a button named `label`, which ends in `icon`. */
+/** A member and their role. With `onPress` it is a button, whose `icon` says `label`. */
 export function MemberCard({ member, isMe, icon, busy, label, onPress, disabled }) {
-  const control = onPress ? { label, onPress, disabled } : { accessible: true };
+  const control = onPress ? { onPress, disabled } : { accessible: true };
   return (
     <View role="listitem">
       <Card highlighted={isMe} style={styles.card} {...control}>
@@ -17,7 +18,11 @@ export function MemberCard({ member, isMe, icon, busy, label, onPress, disabled 
           </PersonLine>
         </View>
         {busy && <ActivityIndicator aria-hidden color={colors.accent} />}
-        {onPress && !busy && <Icon name={icon} size={sizes.icon.md} color={colors.muted} />}
+        {onPress && !busy && (
+          <Spoken label={label}>
+            <Icon name={icon} size={sizes.icon.md} color={colors.muted} />
+          </Spoken>
+        )}
       </Card>
     </View>
   );

@@ -44,7 +44,6 @@ function ActionRow({ action, sheet: { member, pending, take } }) {
     <Row
       icon={icon}
       tone={danger ? 'error' : 'accent'}
-      label={title}
       title={title}
       subtitle={t(online ? `rosters.actions.${name}.hint` : 'common.offlineHint')}
       trailing={busy ? <ActivityIndicator aria-hidden color={colors.accent} /> : undefined}

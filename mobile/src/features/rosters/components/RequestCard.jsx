@@ -6,6 +6,7 @@ import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
 import { Failure } from '../../../components/Failure';
+import { SkillBadge } from '../../../components/SkillBadge';
 import { Text } from '../../../components/Text';
 import { colors, sizes, space } from '../../../theme/tokens';
 import { usePlaces } from '../../places/queries';
@@ -39,7 +40,7 @@ export function RequestCard({ person, outcome, error, decide, retry }) {
       <PersonLine person={person} />
       <View style={styles.wrap}>
         {city ? <Badge icon="map-marker" label={city} /> : null}
-        <Badge icon="signal-cellular-3" label={t(`terms.skill.${person.skill}`)} />
+        <SkillBadge skill={person.skill} />
         <AskedBadge at={person.requestedAt} />
       </View>
       {person.note ? <Text style={styles.note}>{person.note}</Text> : null}

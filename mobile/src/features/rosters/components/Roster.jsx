@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFirstFew } from '../../../components/useFirstFew';
 import { space } from '../../../theme/tokens';
 import { useMe } from '../../profile/queries';
 import { useMemberSheet } from '../useMemberSheet';
@@ -13,9 +14,10 @@ export function Roster({ team }) {
   const navigation = useNavigation();
   const me = useMe();
   const sheet = useMemberSheet(team);
+  const members = useFirstFew(team.members);
 
   function controlFor(member) {
-    const named = { name: member.displayName, role: t(`terms.teamRole.${member.role}`) };
+    const named = { name: member.displayName };
     if (sheet.actionsFor(member).length > 0) {
       const label = t('rosters.manage', named);
       return { icon: 'dots-vertical', label, onPress: () => sheet.open(member) };
@@ -28,7 +30,7 @@ export function Roster({ team }) {
     <>
       <MemberSheet sheet={sheet} />
       <View role="list" aria-label={t('teams.tabs.roster')} style={styles.list}>
-        {team.members.map((member) => (
+        {members.map((member) => (
           <MemberCard
             key={member.userId}
             member={member}

@@ -2,13 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { Section } from '../../../components/Section';
+import { SkillBadge } from '../../../components/SkillBadge';
 import { GroundCard } from '../../grounds/components/GroundCard';
 import { FixtureRow } from '../../matches/components/FixtureRow';
 import { TeamCard } from '../../teams/components/TeamCard';
 
 export function Result({ kind, item }) {
   const navigation = useNavigation();
-  if (kind === 'teams') return <TeamCard team={item} />;
+  if (kind === 'teams')
+    return (
+      <TeamCard team={item}>
+        <SkillBadge skill={item.skill} />
+      </TeamCard>
+    );
   if (kind === 'grounds') {
     const open = () => navigation.navigate('GroundDetail', { groundId: item.id });
     return <GroundCard ground={item} onPress={open} />;

@@ -32,10 +32,10 @@ export function TeamActions({ team }) {
   return (
     <>
       {team.viewer.role ? <InvitePrompt team={team} /> : null}
-      <JoinButton team={team} variant={leadsRival ? 'secondary' : 'primary'} />
       {leadsRival && (
         <ChallengeButton title={t('teams.challenge')} params={{ toTeamId: team.id }} />
       )}
+      <JoinButton team={team} variant={leadsRival ? 'secondary' : 'primary'} />
       <TeamChat team={team} />
     </>
   );

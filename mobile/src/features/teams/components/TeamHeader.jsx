@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
+import { SkillBadge } from '../../../components/SkillBadge';
 import { Text } from '../../../components/Text';
 import { space } from '../../../theme/tokens';
 import { SPORT_ICONS } from '../../../utils/options';
@@ -31,7 +32,7 @@ export function TeamHeader({ team, pictures, pickers }) {
           icon={SPORT_ICONS[team.sport]}
           label={t(`terms.sport.${team.sport}`)}
         />
-        <Badge icon="signal-cellular-3" label={t(`terms.skill.${team.skill}`)} />
+        <SkillBadge skill={team.skill} />
         {city ? <Badge icon="map-marker" label={city} /> : null}
       </View>
     </View>

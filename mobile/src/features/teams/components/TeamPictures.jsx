@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
+import { Spoken } from '../../../components/Spoken';
 import { Tappable } from '../../../components/Tappable';
 import { TeamLogo } from '../../../components/TeamLogo';
 import { Text } from '../../../components/Text';
@@ -32,12 +33,19 @@ export function TeamPictures({ team, pictures, pickers }) {
 
 function Slot({ picker, worded, children }) {
   if (!picker) return <View>{children}</View>;
+  const camera = <Icon name="camera" size={sizes.icon.sm} color={colors.accent} />;
   return (
-    <Tappable label={picker.label} onPress={() => picker.open()}>
+    <Tappable onPress={() => picker.open()}>
       {children}
       <View style={[styles.tag, worded ? styles.worded : styles.corner]}>
-        <Icon name="camera" size={sizes.icon.sm} color={colors.accent} />
-        {worded ? <Text variant="label">{picker.label}</Text> : null}
+        {worded ? (
+          <>
+            {camera}
+            <Text variant="label">{picker.label}</Text>
+          </>
+        ) : (
+          <Spoken label={picker.label}>{camera}</Spoken>
+        )}
       </View>
     </Tappable>
   );

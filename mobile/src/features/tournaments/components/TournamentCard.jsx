@@ -10,7 +10,7 @@ import { TournamentHeading } from './TournamentHeading';
 export function TournamentCard({ tournament }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, teamCount, winner } = tournament;
+  const { id, status, teamCount, winner } = tournament;
   const { line, dates, venue } = useWording(tournament);
   return (
     <Card onPress={() => navigation.navigate('TournamentDetail', { tournamentId: id })}>
@@ -25,6 +25,9 @@ export function TournamentCard({ tournament }) {
       </View>
       {winner && (
         <Badge tone="accent" icon="trophy" label={t('tournaments.wonBy', { team: winner.name })} />
+      )}
+      {status === 'completed' && !winner && (
+        <Badge icon="trophy-outline" label={t('tournaments.winnerAwaited')} />
       )}
     </Card>
   );

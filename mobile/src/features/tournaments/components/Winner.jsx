@@ -6,6 +6,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
+import { Spoken } from '../../../components/Spoken';
 import { colors, sizes } from '../../../theme/tokens';
 import { Entrant } from './Entrant';
 import { WinnerSheet } from './WinnerSheet';
@@ -22,8 +23,11 @@ export function Winner({ tournament, isOrganiser }) {
         {winner ? (
           <Entrant
             team={winner}
-            label={t('tournaments.wonBy', { team: winner.name })}
-            trailing={<Icon name="trophy" size={sizes.icon.lg} color={colors.accent} />}
+            trailing={
+              <Spoken label={t('tournaments.wonBy', { team: winner.name })}>
+                <Icon name="trophy" size={sizes.icon.lg} color={colors.accent} />
+              </Spoken>
+            }
             onPress={() => navigation.push('TeamDetail', { teamId: winner.id })}
           />
         ) : (
