@@ -6,6 +6,9 @@ import { Skeleton } from './Skeleton';
 import { useRefreshControl } from './useRefreshControl';
 import { Failure } from './Failure';
 
+// The default, 21, keeps three times the rows to draw again whenever the list comes to the front.
+const SCREENS_DRAWN = 7;
+
 /** The virtualised list of a `usePagedRead`. `header` and `empty` are nodes. */
 export function PagedList({ query, renderItem, header, empty, skeleton, ...props }) {
   const insets = useSafeAreaInsets();
@@ -25,6 +28,7 @@ export function PagedList({ query, renderItem, header, empty, skeleton, ...props
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={loaded ? empty : <NoData query={query} skeleton={skeleton} />}
       ListFooterComponent={<NextPage query={query} />}
+      windowSize={SCREENS_DRAWN}
       onEndReached={() => loadMore(query)}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

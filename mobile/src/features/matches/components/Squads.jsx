@@ -7,6 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { Section } from '../../../components/Section';
 import { Tabs } from '../../../components/Tabs';
 import { Text } from '../../../components/Text';
+import { useFirstFew } from '../../../components/useFirstFew';
 import { colors, sizes, space, tones } from '../../../theme/tokens';
 import { formatWhen } from '../../../utils/time';
 import { useMe } from '../../profile/queries';
@@ -41,6 +42,7 @@ function Group({ state, members, now }) {
   const { t } = useTranslation();
   const { icon, tone } = ANSWER_LOOKS[state];
   const { ink } = tones[tone];
+  const drawn = useFirstFew(members);
   return (
     <Card>
       <View style={styles.title}>
@@ -49,7 +51,7 @@ function Group({ state, members, now }) {
           {t('matches.squads.group', { state: t(`terms.answer.${state}`), number: members.length })}
         </Text>
       </View>
-      {members.map((member) => (
+      {drawn.map((member) => (
         <SquadMember key={member.userId} member={member} now={now} />
       ))}
     </Card>

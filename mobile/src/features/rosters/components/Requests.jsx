@@ -6,6 +6,7 @@ import { Callout } from '../../../components/Callout';
 import { EmptyState } from '../../../components/EmptyState';
 import { Failure } from '../../../components/Failure';
 import { Text } from '../../../components/Text';
+import { useFirstFew } from '../../../components/useFirstFew';
 import { sizes, space } from '../../../theme/tokens';
 import { useRequestList } from '../useRequestList';
 import { RequestCard } from './RequestCard';
@@ -14,6 +15,7 @@ import { RequestCard } from './RequestCard';
 export function Requests({ team }) {
   const { t } = useTranslation();
   const { cards, waiting, approveAll, all, leftOutCount } = useRequestList(team);
+  const drawn = useFirstFew(cards);
   if (cards.length === 0) {
     return (
       <EmptyState
@@ -51,7 +53,7 @@ export function Requests({ team }) {
       {leftOutCount > 0 && (
         <Callout tone="warning" message={t('rosters.filledUp', { count: leftOutCount })} />
       )}
-      {cards.map((card) => (
+      {drawn.map((card) => (
         <RequestCard key={card.person.userId} {...card} />
       ))}
     </>

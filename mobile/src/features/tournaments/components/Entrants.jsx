@@ -7,6 +7,7 @@ import { Failure } from '../../../components/Failure';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
+import { useFirstFew } from '../../../components/useFirstFew';
 import { space } from '../../../theme/tokens';
 import { useAddTeam, useRemoveTeam } from '../queries';
 import { Entrant } from './Entrant';
@@ -20,6 +21,7 @@ export function Entrants({ tournament, isOrganiser }) {
   const { id, teams, winnerTeamId } = tournament;
   const add = useAddTeam(id);
   const removal = useRemoveTeam(id);
+  const drawn = useFirstFew(teams);
 
   async function remove(team) {
     const agreed = await confirm({
@@ -33,7 +35,7 @@ export function Entrants({ tournament, isOrganiser }) {
   return (
     <Section title={t('tournaments.teams')} count={teams.length}>
       <Card variant="rows">
-        {teams.map((team) => (
+        {drawn.map((team) => (
           <View key={team.id} style={styles.line}>
             <View style={styles.grow}>
               <Entrant
