@@ -6,14 +6,29 @@ const MAX_STATEMENTS = 500;
 // Holds the pages that a search of a whole country's teams or grounds reads.
 const CACHE_KB = 48_000;
 
+/** The driver takes twice as long to give a row as an object as it takes us to make one of a list. */
+function withQuickRows(statement) {
+  if (!statement.reader) return statement;
+  statement.raw();
+  let names = [];
+  function toRow(values) {
+    // Read again if a migration has changed what `*` stands for.
+    if (names.length !== values.length) names = statement.columns().map(({ name }) => name);
+    const row = {};
+    for (let index = 0; index < names.length; index += 1) row[names[index]] = values[index];
+    return row;
+  }
+  return { reader: true, all: (bindings) => statement.all(bindings).map(toRow) };
+}
+
 /** Knex prepares a statement afresh for every query, which costs more than running most of them. */
 function reuseStatements(connection) {
   const statements = new Map();
   const prepare = connection.prepare.bind(connection);
   connection.prepare = (sql) => {
     if (/^pragma/i.test(sql)) return prepare(sql);
-    if (statements.size >= MAX_STATEMENTS) statements.clear();
-    if (!statements.has(sql)) statements.set(sql, prepare(sql));
+    if (statements.size >= MAX_STATEMENTS || /^alter/i.test(sql)) statements.clear();
+    if (!statements.has(sql)) statements.set(sql, withQuickRows(prepare(sql)));
     return statements.get(sql);
   };
 }
