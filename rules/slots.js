@@ -1,3 +1,4 @@
+import { remembering } from './remember.js';
 import { MINUTE, addDays, toInstant, toWallClock, whenClocksReach } from './time.js';
 
 // `hours` is a ground's `{ openTime, closeTime, slotMinutes }`. Opening hours are wall-clock times.
@@ -7,11 +8,14 @@ export const SLOT_MINUTES = { min: 30, max: 180 };
 /** Closing at or before opening means the next day, so equal times mean 24 hours. */
 export const closesNextDay = ({ openTime, closeTime }) => closeTime <= openTime;
 
+/** When a ground that opens on `date` closes. */
+export const closingOf = (hours, date, zone) =>
+  whenClocksReach(closesNextDay(hours) ? addDays(date, 1) : date, hours.closeTime, zone);
+
 /** A day's grid of `{ startAt, endAt }`, from its opening. A last partial slot is dropped. */
 export function slotsOfDay(hours, date, zone) {
-  const closingDate = closesNextDay(hours) ? addDays(date, 1) : date;
   const opens = Date.parse(whenClocksReach(date, hours.openTime, zone));
-  const closes = Date.parse(whenClocksReach(closingDate, hours.closeTime, zone));
+  const closes = Date.parse(closingOf(hours, date, zone));
   const length = hours.slotMinutes * MINUTE;
   return Array.from({ length: Math.floor((closes - opens) / length) }, (_, index) => ({
     startAt: toInstant(opens + index * length),
@@ -22,9 +26,11 @@ export function slotsOfDay(hours, date, zone) {
 /** The grid of a day with no clock change, with its times of day in UTC. */
 export const slotsOfPlainDay = (hours) => slotsOfDay(hours, '2030-01-01', 'UTC');
 
+const dateAt = remembering((instant, zone) => toWallClock(instant, zone).date);
+
 /** The day whose grid an instant belongs to: the small hours are the evening before's. */
 export function gridDateOf(hours, instant, zone) {
-  const { date } = toWallClock(instant, zone);
+  const date = dateAt(instant, zone);
   const isOvernight =
     closesNextDay(hours) && instant < whenClocksReach(date, hours.closeTime, zone);
   return isOvernight ? addDays(date, -1) : date;

@@ -1,5 +1,6 @@
 // The build without the zone table: the server loads the table, and the app gets its one zone.
 import moment from 'moment-timezone/moment-timezone.js';
+import { remembering } from './remember.js';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
@@ -32,9 +33,9 @@ export function waitEndsAt(since, wait, now) {
 export const addDays = (date, days) => plus(date, days * DAY).slice(0, 10);
 
 /** The first instant at which the zone's clocks show this time, or jump past it. */
-export function whenClocksReach(date, time, zone) {
+export const whenClocksReach = remembering((date, time, zone) => {
   const local = moment.tz(`${date}T${time}`, moment.ISO_8601, zone);
   if (local.format('YYYY-MM-DD HH:mm') === `${date} ${time}`) return local.toISOString();
   const changes = moment.tz.zone(zone).untils.filter((change) => change <= local.valueOf());
   return toInstant(changes.pop());
-}
+});

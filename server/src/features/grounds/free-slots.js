@@ -1,6 +1,7 @@
 import { MAX_GROUNDS_LISTED, isFree, whyNotOffer } from '#rules/bookings.js';
-import { closesNextDay, covers, slotsOfDay } from '#rules/slots.js';
-import { addDays, whenClocksReach } from '#rules/time.js';
+import { remembering } from '#rules/remember.js';
+import { closingOf, covers, gridDateOf, slotsOfDay } from '#rules/slots.js';
+import { whenClocksReach } from '#rules/time.js';
 import { engineOf } from '../../db/database.js';
 import { overlapping, spanOf } from './busy.js';
 
@@ -15,35 +16,27 @@ const BATCH = MAX_GROUNDS_LISTED + 50;
 
 const hoursKeyOf = (ground) => HOURS.map((name) => ground[name]).join();
 
-function remembering(work) {
-  const known = new Map();
-  return (...args) =>
-    known.get(String(args)) ?? known.set(String(args), work(...args)).get(String(args));
-}
+const wholeDay = remembering((date, openTime, slotMinutes, zone) =>
+  slotsOfDay({ openTime, closeTime: openTime, slotMinutes }, date, zone),
+);
 
-/** `slotsOfDay`, for many hours: time zones are slow, and grids that open alike differ only in length. */
-function gridMaker(reach, zone) {
-  const allDay = remembering((date, openTime, slotMinutes) =>
-    slotsOfDay({ openTime, closeTime: openTime, slotMinutes }, date, zone),
+/** `slotsOfDay`, for many hours at once: grids that open alike differ only in where they stop. */
+function gridOf(hours, date, zone) {
+  const closes = closingOf(hours, date, zone);
+  return wholeDay(date, hours.openTime, hours.slotMinutes, zone).filter(
+    ({ endAt }) => endAt <= closes,
   );
-  return (hours, date) => {
-    const closes = reach(closesNextDay(hours) ? addDays(date, 1) : date, hours.closeTime);
-    return allDay(date, hours.openTime, hours.slotMinutes).filter(({ endAt }) => endAt <= closes);
-  };
 }
 
 /** Each pattern of hours that has slots on offer for the date, or at the time, with those `slots`. */
 function wantedSlots(patterns, { date, time }, { zone, now }) {
-  const reach = remembering((day, clock) => whenClocksReach(day, clock, zone));
-  const gridOf = gridMaker(reach, zone);
-  const instant = time && reach(date, time);
-  function slotsFor(hours) {
-    if (!time) return gridOf(hours, date);
-    const isOvernight = closesNextDay(hours) && instant < reach(date, hours.closeTime);
-    return gridOf(hours, isOvernight ? addDays(date, -1) : date).filter((slot) =>
-      covers(slot, instant),
-    );
-  }
+  const instant = time && whenClocksReach(date, time, zone);
+  const slotsFor = (hours) =>
+    instant
+      ? gridOf(hours, gridDateOf(hours, instant, zone), zone).filter((slot) =>
+          covers(slot, instant),
+        )
+      : gridOf(hours, date, zone);
   const isOffered = remembering((startAt) => !whyNotOffer({ startAt }, now));
   return patterns
     .map((hours) => ({
