@@ -1,5 +1,5 @@
 import { heirOf, roleOf } from '#rules/roster.js';
-import { readTeam } from '../access/members.js';
+import { readTeam, teamIdsOfUser } from '../access/members.js';
 import { endSessions } from '../auth/sessions.js';
 import { updateGround } from '../grounds/actions.js';
 import { futureBookings, storeCancelled } from '../grounds/bookings.js';
@@ -7,8 +7,12 @@ import { readGround } from '../grounds/ground.js';
 import { removeMember, setRole } from '../rosters/members.js';
 import { erase } from './erase.js';
 
-const teamIdsOf = (db, userId, statuses) =>
-  db('memberships').where({ userId }).whereIn('status', statuses).orderBy('teamId').pluck('teamId');
+const teamIdsOf = (db, userId) =>
+  db('memberships')
+    .where({ userId })
+    .whereIn('status', ['active', 'requested'])
+    .orderBy('teamId')
+    .pluck('teamId');
 const openGroundsOf = (db, ownerId) => db('grounds').where({ ownerId, active: true }).orderBy('id');
 
 const heirIn = ({ members }, userId) =>
@@ -16,14 +20,21 @@ const heirIn = ({ members }, userId) =>
 
 /** What deleting the account would do, for the user to read first. */
 export async function previewDeletion(db, userId, now) {
-  const teams = [];
-  for (const teamId of await teamIdsOf(db, userId, ['active'])) {
-    const team = await readTeam(db, teamId);
-    const heir = heirIn(team, userId);
-    const heirName = heir && (await db('users').where({ id: heir.userId }).first()).displayName;
-    const outcome = heir ? 'handed_over' : team.members.length === 1 ? 'archived' : 'left';
-    teams.push({ ...team, outcome, heirName });
-  }
+  const everyone = await db('memberships')
+    .join('users', 'users.id', 'userId')
+    .whereIn('teamId', teamIdsOfUser(db, userId))
+    .where({ status: 'active' })
+    .orderBy(['joinedAt', 'userId'])
+    .select('teamId', 'userId', 'memberships.role', 'displayName');
+  const mine = await db('teams')
+    .whereIn('id', teamIdsOfUser(db, userId))
+    .orderBy(['nameKey', 'id']);
+  const teams = mine.map((team) => {
+    const members = everyone.filter(({ teamId }) => teamId === team.id);
+    const heir = heirIn({ members }, userId);
+    const outcome = heir ? 'handed_over' : members.length === 1 ? 'archived' : 'left';
+    return { ...team, outcome, heirName: heir?.displayName ?? null };
+  });
   const grounds = await openGroundsOf(db, userId).select('id', 'name');
   const count = async (query) => (await query.count({ count: '*' }).first()).count;
   const groundIds = grounds.map(({ id }) => id);
@@ -37,10 +48,10 @@ export async function previewDeletion(db, userId, now) {
 
 async function leaveTeams(work) {
   const { db, userId } = work;
-  const teamIds = await teamIdsOf(db, userId, ['active', 'requested']);
+  const teamIds = await teamIdsOf(db, userId);
   await work.lock({ teams: teamIds });
   // Read again: a leader may have removed or declined them while we waited.
-  for (const teamId of await teamIdsOf(db, userId, ['active', 'requested'])) {
+  for (const teamId of await teamIdsOf(db, userId)) {
     const heir = heirIn(await readTeam(db, teamId), userId);
     if (heir) await setRole(work, teamId, heir.userId, 'captain');
     await removeMember(work, teamId, userId);
