@@ -1,0 +1,58 @@
+import assert from 'node:assert/strict';
+import { readFileSync, readdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import { gunzipSync } from 'node:zlib';
+import Database from 'better-sqlite3';
+import { scratch } from './support/cli.js';
+import { createClient } from './support/client.js';
+import { assertRosterRules } from './support/invariants.js';
+import { startTestServer } from './support/server.js';
+
+// Each file is the demo's database as a release wrote it. None is ever changed or removed.
+const RELEASES = path.join(import.meta.dirname, 'releases');
+
+function readTables(file) {
+  const database = new Database(file);
+  const all = (sql) => database.prepare(sql).all();
+  const tables = all(
+    "select name from sqlite_master where type = 'table' and name not like 'knex%'",
+  );
+  const rows = tables.map(({ name }) => [name, all(`select * from "${name}" order by rowid`)]);
+  database.close();
+  return Object.fromEntries(rows);
+}
+
+for (const release of readdirSync(RELEASES)) {
+  test(`${release} opens whole, and can be used`, async (t) => {
+    const DATA_DIR = await scratch(t);
+    const file = path.join(DATA_DIR, 'database.sqlite');
+    writeFileSync(file, gunzipSync(readFileSync(path.join(RELEASES, release))));
+    const stored = readTables(file);
+    const app = await startTestServer({ DATA_DIR });
+    t.after(app.close);
+
+    // A migration that reshapes a table on purpose must say here what its old rows became.
+    const opened = readTables(file);
+    for (const [table, rows] of Object.entries(stored)) {
+      const asStored = (row) =>
+        Object.fromEntries(Object.keys(rows[0] ?? row).map((key) => [key, row[key]]));
+      assert.deepEqual(opened[table].map(asStored), rows, table);
+    }
+    await assertRosterRules(app.db);
+
+    app.clock.freeze(stored.notices.at(-1).createdAt);
+    const as = async (name) => createClient(app.url, await app.tokenFor(`${name}@example.com`));
+    const [captain, player] = [await as('asha'), await as('hema')];
+    const { matches, bookings, tournaments } = await captain.get('/home');
+    assert.ok(bookings.length > 0 && tournaments.length > 0);
+    const [{ id, homeTeam }] = matches;
+    assert.equal(
+      (await captain.call('GET', homeTeam.logoUrl)).headers.get('content-type'),
+      'image/webp',
+    );
+    assert.equal((await captain.get(`/teams/${homeTeam.id}`)).fairPlayScore, 2.5);
+    await player.put(`/matches/${id}/availability`, { state: 'yes' });
+    assert.equal((await captain.post(`/matches/${id}/ready`)).homeReady, true);
+  });
+}
