@@ -59,7 +59,7 @@ test('a hidden tab raises a browser notification, whose press opens the subject'
     document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
   });
   const [worker, sentence] = await Promise.all([
-    page.context().waitForEvent('serviceworker'),
+    page.context().serviceWorkers()[0] ?? page.context().waitForEvent('serviceworker'),
     ask(team, 'Hema'),
   ]);
 
