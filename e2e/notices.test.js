@@ -58,14 +58,18 @@ test('a hidden tab raises a browser notification, whose press opens the subject'
     Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
     document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
   });
-  const [worker, sentence] = await Promise.all([
-    page.context().serviceWorkers()[0] ?? page.context().waitForEvent('serviceworker'),
-    ask(team, 'Hema'),
-  ]);
+  await page.evaluate(async () => {
+    const registration = await navigator.serviceWorker.ready;
+    const show = registration.showNotification.bind(registration);
+    registration.showNotification = (...args) => show(...args).then(() => (window.raised = true));
+  });
+  const sentence = await ask(team, 'Hema');
+  // Chromium can forget a notification that is asked after while it is still being raised.
+  await page.waitForFunction(() => window.raised);
+  const [worker] = page.context().serviceWorkers();
 
   const body = await worker.evaluate(async () => {
-    let notification;
-    while (!notification) [notification] = await self.registration.getNotifications();
+    const [notification] = await self.registration.getNotifications();
     self.dispatchEvent(new self.NotificationEvent('notificationclick', { notification }));
     return notification.body;
   });
