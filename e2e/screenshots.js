@@ -54,6 +54,13 @@ const PICTURES = {
 async function photograph([person, screen]) {
   const page = await app.open(person, screen, PHONE);
   await page.waitForLoadState('networkidle');
+  await page.waitForFunction(
+    () =>
+      !document.querySelector('[aria-label^=Loading]') &&
+      [...document.images].every((image) => image.complete),
+  );
+  // Pictures fade in.
+  await page.waitForTimeout(500);
   const picture = await page.screenshot();
   await page.context().close();
   return picture;
