@@ -34,7 +34,9 @@ function termsOf(db, words, filters) {
 
 /** A term as one condition. A match is where its ground is, and at home only if it has none. */
 function conditionOf(db, { parts, isPlace }, holdsFor) {
-  const each = (part) => (isPlace && part === 'home' ? '(? and "groundId" is null)' : '?');
+  // `is true` keeps SQLite from starting with all the matches that have no ground.
+  const each = (part) =>
+    isPlace && part === 'home' ? '(? and ("groundId" is null) is true)' : '?';
   return db.raw(`(${parts.map(each).join(' or ')})`, parts.map(holdsFor));
 }
 
