@@ -54,13 +54,10 @@ const PICTURES = {
 async function photograph([person, screen]) {
   const page = await app.open(person, screen, PHONE);
   await page.waitForLoadState('networkidle');
-  await page.waitForFunction(
-    () =>
-      !document.querySelector('[aria-label^=Loading]') &&
-      [...document.images].every((image) => image.complete),
-  );
-  // Pictures fade in.
-  await page.waitForTimeout(500);
+  await page.getByRole('heading').first().waitFor();
+  await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
+  // Pictures load and fade in.
+  await page.waitForTimeout(1000);
   const picture = await page.screenshot();
   await page.context().close();
   return picture;
