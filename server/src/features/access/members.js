@@ -36,3 +36,6 @@ export const everyoneIn = (teams) => teams.flatMap((team) => team.memberIds);
 /** A subquery for the ids of the teams that a user is in. */
 export const teamIdsOfUser = (db, userId) =>
   db('memberships').where({ userId, status: 'active' }).select('teamId');
+
+/** One key for a team or a pair, in either order. A pair's challenges and conversation join on it. */
+export const keyOfTeams = (teamIds) => teamIds.toSorted().join();

@@ -10,7 +10,7 @@ import {
 } from '#rules/challenges.js';
 import { problem } from '#rules/problems.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
-import { everyoneIn, lockTeams, readTeam, requireLeader } from '../access/members.js';
+import { everyoneIn, keyOfTeams, lockTeams, readTeam, requireLeader } from '../access/members.js';
 import { openConversation } from '../chat/actions.js';
 import { findGround } from '../grounds/ground.js';
 import { scheduleMatch } from '../matches/lifecycle.js';
@@ -49,7 +49,7 @@ export async function sendChallenge(work, { fromTeamId, toTeamId, ...terms }) {
   requireLeader(from, work.userId);
   await checkGround(work, terms.groundId, from.sport);
 
-  const pairKey = [fromTeamId, toTeamId].sort().join();
+  const pairKey = keyOfTeams([fromTeamId, toTeamId]);
   const open = () => db('challenges').where({ pairKey }).whereIn('status', OPEN_STATUSES);
   // One that has lapsed would still trip the index that allows a pair a single open challenge.
   await open().where('proposedAt', '<=', work.now).update({ status: 'expired' });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { whyReadOnly } from '#rules/chat.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
-import { lockTeams } from '../access/members.js';
+import { keyOfTeams, lockTeams } from '../access/members.js';
 import { findMessage, readConversation, teamIdsIn } from './queries.js';
 
 /** Opens the conversation of one team's leaders, or of two teams'. A pair's is reused. */
@@ -11,8 +11,7 @@ export async function openConversation(work, teamIds) {
     .db('conversations')
     .insert({
       id: randomUUID(),
-      // The same key that a pair's challenges have.
-      channelName: teamIds.toSorted().join(),
+      channelName: keyOfTeams(teamIds),
       kind: secondTeamId ? 'challenge' : 'team_leaders',
       firstTeamId,
       secondTeamId,

@@ -6,7 +6,7 @@ import { pageOf, rowsForPage } from '../../db/paging.js';
 import { prepared } from '../../db/prepared.js';
 import { found, refuse } from '../../services/refusal.js';
 import { joinBadge, readBadge } from '../access/badges.js';
-import { teamIdsOfUser } from '../access/members.js';
+import { keyOfTeams, teamIdsOfUser } from '../access/members.js';
 
 export const teamIdsIn = ({ firstTeamId, secondTeamId }) =>
   [firstTeamId, secondTeamId].filter(Boolean);
@@ -92,7 +92,7 @@ export async function conversationDetail(db, id, userId, now) {
 /** With `teamId`, just the conversation of that team, or of it and `otherTeamId`. */
 export async function listConversations(db, userId, { teamId, otherTeamId, ...page }, now) {
   const mine = conversationsOf(db, userId);
-  if (teamId) mine.where({ channelName: [teamId, otherTeamId].filter(Boolean).sort().join() });
+  if (teamId) mine.where({ channelName: keyOfTeams([teamId, otherTeamId].filter(Boolean)) });
   const keys = { 'conversations.updatedAt': 'instant', 'conversations.id': 'id' };
   const onPage = db.from(rowsForPage(mine, page, keys).as('conversations'));
   const query = described(db, onPage, userId, now);
