@@ -20,6 +20,7 @@ async function join(team, captain, displayName) {
   await tap(page, 'Ask to join');
   await tap(captain, `Approve ${displayName}`);
   await see(page, 'Answer needed');
+  await app.untilListening(person);
   return { ...person, page };
 }
 

@@ -13,10 +13,12 @@ async function ask(team, displayName) {
   return `${displayName} asked to join ${team.name}`;
 }
 
-async function openHome(person, options) {
-  const page = await app.open(person, '', options);
+async function openHome(person, { beforeLoad, ...options } = {}) {
+  const page = await app.open(person, 'about:blank', options);
+  if (beforeLoad) await page.addInitScript(beforeLoad);
+  await page.goto('');
   await control(page, /^Notifications/).waitFor();
-  await page.waitForLoadState('networkidle');
+  await app.untilListening(person);
   return page;
 }
 
@@ -79,12 +81,12 @@ test('a hidden tab raises a browser notification, whose press opens the subject'
 
 test('a browser with no notifications still has the pop-up and the inbox', async () => {
   const team = await app.team();
-  const page = await app.open(team.captain);
-  await page.addInitScript(() => {
-    delete window.Notification;
-    delete Navigator.prototype.serviceWorker;
+  const page = await openHome(team.captain, {
+    beforeLoad: () => {
+      delete window.Notification;
+      delete Navigator.prototype.serviceWorker;
+    },
   });
-  await page.goto('', { waitUntil: 'networkidle' });
   const sentence = await ask(team, 'Hema');
   await tap(page, 'Dismiss');
   await tap(page, 'Notifications, 1');

@@ -58,6 +58,7 @@ test('a no from one of the five clears ready, and both leaders are told', async 
   ];
   await see(inMatch, 'Marked ready');
   await see(onHome, 'Ready');
+  await app.untilListening(deputy);
 
   await dropOut(await app.open(player), team);
   await see(onHome, new RegExp(`no longer ready.*${player.displayName} can’t play. Now 4 of 5`));

@@ -7,6 +7,8 @@
 //
 // `WEB_DIR` names a build other than mobile/dist: `npm run build:web -- --outDir DIR`.
 import assert from 'node:assert/strict';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { userRoom } from '../../server/src/features/delivery/sockets.js';
 import { startTestServer } from '../../server/test/support/server.js';
 import { launchBrowser, openPhone } from './browser.js';
 
@@ -21,9 +23,18 @@ export async function startJourney(env) {
     /** Opens a path under /app/ on a new phone, signed in as `person` unless that is null. */
     async open(person, path = '', options) {
       const page = await openPhone(browser, server.url, { token: person?.token, ...options });
-      page.on('pageerror', (error) => crashes.push(error.stack));
+      page.on('pageerror', (error) => crashes.push(error.stack || error.message));
       await page.goto(path);
       return page;
+    },
+
+    /** A pop-up reaches only an app whose socket is up, and a quiet network does not prove that. */
+    async untilListening(person) {
+      const room = server.app.io.in(userRoom(person.id));
+      for (let tries = 0; (await room.fetchSockets()).length === 0; tries++) {
+        assert.ok(tries < 600, `No socket for ${person.displayName}`);
+        await sleep(25);
+      }
     },
 
     /** Also fails the journey if a page crashed or the server logged a fault. */
