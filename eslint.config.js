@@ -10,6 +10,7 @@ const SERVER_LAYERS = [
   ['users'],
   ['auth'],
   ['access'],
+  ['search-index'],
   ['grounds'],
   ['matches'],
   ['chat'],

@@ -75,6 +75,7 @@ test(
         '/places',
         '/grounds',
         '/conversations',
+        '/search?q=tigers',
       ];
       return [
         home,

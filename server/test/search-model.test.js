@@ -6,6 +6,7 @@ import { MAX_GROUNDS_LISTED } from '#rules/bookings.js';
 import { covers } from '#rules/slots.js';
 import { matchesWords } from '#rules/text.js';
 import { HOUR, plus } from '#rules/time.js';
+import { indexAllMatches } from '../src/features/search-index/upkeep.js';
 import { serverForFile, times } from './support/suite.js';
 
 // Both searches take short cuts that depend on the data, so they are held to the plain answer.
@@ -37,7 +38,7 @@ test('matches are found alike whether a search is common or rare', async () => {
   const matches = await copy(
     'matches',
     first.id,
-    times(400, (n) => ({
+    times(1300, (n) => ({
       challengeId: null,
       homeTeamId: teams[n % 150 === 7 ? 4 : n % 4].id,
       awayTeamId: teams[(n + 1 + (n % 3)) % 4].id,
@@ -47,6 +48,8 @@ test('matches are found alike whether a search is common or rare', async () => {
       startAt: plus(first.startAt, -(n + 1) * HOUR),
     })),
   );
+
+  await indexAllMatches(db);
 
   const fits =
     ({ q = '', cityId, skill, sport }) =>

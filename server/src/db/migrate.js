@@ -10,6 +10,8 @@ import * as grounds from './migrations/007-grounds.js';
 import * as chatAndRatings from './migrations/008-chat-and-ratings.js';
 import * as operations from './migrations/009-operations.js';
 
+import * as searchIndex from './migrations/010-search-index.js';
+
 // A released migration never changes. Add the next one at the end.
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -21,6 +23,7 @@ const MIGRATIONS = {
   '007-grounds': grounds,
   '008-chat-and-ratings': chatAndRatings,
   '009-operations': operations,
+  '010-search-index': searchIndex,
 };
 
 const migrationSource = {

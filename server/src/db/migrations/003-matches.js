@@ -49,12 +49,9 @@ export async function up(db) {
     table.uuid('cancelledBy').references('users.id').index();
     table.text('cancelReason');
     table.datetime('createdAt').notNullable();
-    table.index(['startAt', 'id']);
     table.index(['groundId']);
-    // The later columns let a search sift a team's matches without reading them.
-    const sifted = ['status', 'startAt', 'sport', 'groundId', 'id'];
-    table.index(['homeTeamId', ...sifted, 'awayTeamId'], 'matches_at_home');
-    table.index(['awayTeamId', ...sifted, 'homeTeamId'], 'matches_away');
+    table.index(['homeTeamId', 'status', 'startAt'], 'matches_at_home');
+    table.index(['awayTeamId', 'status', 'startAt'], 'matches_away');
   });
 
   // One row per person and match: a member of both teams counts for one side only.

@@ -7,6 +7,7 @@ import { fold, searchKeyOf } from '#rules/text.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
 import { replaceImage } from '../images/store.js';
 import { placeIdsOf } from '../places/queries.js';
+import { followGroundEdit } from '../search-index/upkeep.js';
 import { futureBookings, storeCancelled } from './bookings.js';
 import { groundChanged, lockOwnGround, lockOwner } from './ground.js';
 
@@ -55,6 +56,7 @@ export async function updateGround(work, id, changes) {
   const ground = await lockOwnGround(work, id);
   const columns = await toColumns(work.db, { ...ground, ...changes });
   await work.db('grounds').where({ id }).update(columns);
+  await followGroundEdit(work, ground, columns);
   if (changes.active === false) await cancelFutureBookings(work, ground);
   groundChanged(work, ground);
 }

@@ -4,6 +4,7 @@ import { toMinor } from '#rules/money.js';
 import { problem } from '#rules/problems.js';
 import { slotAt } from '#rules/slots.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
+import { matchesOf } from '../access/matches.js';
 import { notify } from '../notices/notify.js';
 import { busyDuring } from './busy.js';
 import { groundChanged, lockGround } from './ground.js';
@@ -13,9 +14,7 @@ export const futureBookings = ({ db, now }) =>
 
 /** A team's booking turns the matches that it covers from "Not booked" to "Booked", and back. */
 async function refreshMatches(work, { teamId, startAt, endAt }) {
-  const matches = await work
-    .db('matches')
-    .where((either) => either.where({ homeTeamId: teamId }).orWhere({ awayTeamId: teamId }))
+  const matches = await matchesOf(work.db, teamId)
     .where({ status: 'scheduled' })
     .where('startAt', '>=', startAt)
     .where('startAt', '<', endAt);

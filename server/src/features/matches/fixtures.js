@@ -1,4 +1,5 @@
 import { joinBadge, readBadge } from '../access/badges.js';
+import { playedBy } from '../access/matches.js';
 
 // A fixture is what anyone may see of a match: who, when, where and the score.
 
@@ -24,10 +25,7 @@ export function fixtures(db) {
   return joinBadge(query, 'away', 'matches.awayTeamId');
 }
 
-export const fixturesOf = (db, teamId) =>
-  fixtures(db).where((either) =>
-    either.where({ homeTeamId: teamId }).orWhere({ awayTeamId: teamId }),
-  );
+export const fixturesOf = (db, teamId) => fixtures(db).where(playedBy(teamId));
 
 export function toFixture(row) {
   row.homeTeam = readBadge(row, 'home', row.homeTeamId);

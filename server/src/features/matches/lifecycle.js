@@ -3,6 +3,7 @@ import { teamIdsOf, whyNotCancel, whyNotScore } from '#rules/matches.js';
 import { nextCheckAt } from '#rules/reminders.js';
 import { enforce } from '../../services/refusal.js';
 import { readTeam } from '../access/members.js';
+import { indexMatch, unindexMatch } from '../search-index/upkeep.js';
 import { announce, leadersOf } from './announce.js';
 import { lockMatch, sidesOf } from './lock.js';
 import { upcomingMatchesOf } from './squad-changes.js';
@@ -25,6 +26,7 @@ export async function scheduleMatch(work, challenge, teams) {
     createdAt: work.now,
   };
   await work.db('matches').insert(match);
+  await indexMatch(work, match);
   await announce(work, match, teams, 'match_scheduled');
 }
 
@@ -58,6 +60,7 @@ async function storeCancelled(work, match, teams, cancelReason) {
     cancelledBy: work.userId,
     cancelReason,
   });
+  await unindexMatch(work, match.id);
   await announce(work, match, teams, 'match_cancelled');
 }
 

@@ -1,15 +1,11 @@
 import { isUpcoming, teamIdsOf } from '#rules/matches.js';
+import { matchesOf } from '../access/matches.js';
 import { notifyEach } from '../notices/notify.js';
 import { aboutMatch } from './lock.js';
 import { recount } from './ready.js';
 
 // What a change of roster means for a team's matches. The caller holds the team's lock, and
 // passes the team as it is after the change.
-
-export const matchesOf = (db, teamId) =>
-  db('matches').where((either) =>
-    either.where({ homeTeamId: teamId }).orWhere({ awayTeamId: teamId }),
-  );
 
 /** Furthest first, so that the notice about the nearest is the newest: it pops up, and tops the inbox. */
 export const upcomingMatchesOf = ({ db, now }, teamId) =>

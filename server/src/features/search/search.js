@@ -14,12 +14,12 @@ const SEARCHES = {
   async teams(db, userId, words, filters) {
     const query = withinPlace(matchingTeams(teamCards(db, userId), filters), 'teams', filters);
     return mapPage(
-      await pageOf(withWords(db, query, 'teams', words), filters, byName('teams'), 'asc'),
+      await pageOf(withWords(query, 'teams', words), filters, byName('teams'), 'asc'),
       toTeamCard,
     );
   },
   async grounds(db, userId, words, filters) {
-    const query = withWords(db, openGrounds(db, filters), 'grounds', words).select(
+    const query = withWords(openGrounds(db, filters), 'grounds', words).select(
       ...CARD_COLUMNS,
       'nameKey',
     );

@@ -1,6 +1,8 @@
-/** The condition that a word starts one of the words in a table's search key. */
-export const hasWord = (db, table, word) =>
-  db.raw("?? like ? escape '!'", [`${table}.searchKey`, `% ${word.replace(/[%_!]/g, '!$&')}%`]);
-
-export const withWords = (db, query, table, words) =>
-  words.reduce((narrowed, word) => narrowed.where(hasWord(db, table, word)), query);
+/** Narrows a query to the rows in which each word starts one of the words of the search key. */
+export function withWords(query, table, words) {
+  for (const word of words) {
+    const pattern = `% ${word.replace(/[%_!]/g, '!$&')}%`;
+    query.whereRaw("?? like ? escape '!'", [`${table}.searchKey`, pattern]);
+  }
+  return query;
+}

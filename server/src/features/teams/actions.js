@@ -4,14 +4,16 @@ import { problem } from '#rules/problems.js';
 import { whyNotAddTeam } from '#rules/roster.js';
 import { fold, searchKeyOf } from '#rules/text.js';
 import { enforce } from '../../services/refusal.js';
+import { matchesOf } from '../access/matches.js';
 import { lockTeam, requireLeader } from '../access/members.js';
 import { cancelOpenChallenges } from '../challenges/actions.js';
 import { openChallengesOf } from '../challenges/queries.js';
 import { openConversation } from '../chat/actions.js';
 import { replaceImage } from '../images/store.js';
 import { cancelUpcomingMatches } from '../matches/lifecycle.js';
-import { matchesOf } from '../matches/squad-changes.js';
+
 import { placeIdsOf } from '../places/queries.js';
+import { followTeamEdit } from '../search-index/upkeep.js';
 import { claimUsername } from '../users/usernames.js';
 import { countTeamsOf } from './queries.js';
 
@@ -61,6 +63,7 @@ export async function updateTeam(work, id, fields) {
   if (fields.username) await rename(work, team, fields.username);
   const columns = await toColumns(work.db, fields, team);
   await work.db('teams').where({ id }).update(columns);
+  await followTeamEdit(work, team, columns);
   work.changed(team.memberIds, 'team', id);
 }
 

@@ -4,8 +4,9 @@ import { TEAM_ROLES, isLeader } from '#rules/roster.js';
 import { mapPage, pageOf } from '../../db/paging.js';
 import { prepared } from '../../db/prepared.js';
 import { found } from '../../services/refusal.js';
+import { matchesOf } from '../access/matches.js';
 import { fixturesOf, toFixture } from '../matches/fixtures.js';
-import { matchesOf } from '../matches/squad-changes.js';
+
 import { viewerOf } from './queries.js';
 
 // The most read page, so it takes three statements however large the team is.
