@@ -55,7 +55,7 @@ test('any script or sign in a name is found as typed, and is no operator', async
   const home = await app.team({ name: "O'Neil & Sons* a|b c\\d ^e" });
   const away = await app.team({ name: 'काठमाडौं ⚽️Stars NOT 100%' });
   const finds = finderOf(home.captain, await app.match(home, away));
-  for (const q of ["o'n", '&', 'sons*', 'a|b', 'c\\', '^e', 'काठ', '⚽', 'NOT', '100%']) {
+  for (const q of ["o'n", '&', 'sons*', 'a|b', 'c\\', '^e', 'काठ', 'क', '⚽', 'NOT', '100%']) {
     assert.ok(await finds({ q }), q);
   }
   for (const q of [

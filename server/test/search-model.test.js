@@ -27,7 +27,7 @@ async function copy(table, id, changes) {
 }
 
 test('matches are found alike whether a search is common or rare', async () => {
-  const words = ['red', 'kings', 'yaks', 'valley', 'reds', 'rare'];
+  const words = ['red', 'kings', 'yaks', 'valley', 'reds', 'rare', 'y', 'ra'];
   const teams = [];
   for (const [index, name] of ['Red Kings', 'Red Yaks', 'Valley Reds', 'Kings', 'Rare'].entries()) {
     const skill = index % 2 ? 'advanced' : 'beginner';

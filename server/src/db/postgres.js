@@ -41,6 +41,8 @@ export const postgres = {
   instantType: 'timestamptz',
   // Beside an OR, `in (select …)` is tried on every row of the table, whatever its indexes.
   among: '?? = any(array?)',
-  withTermsStarting: (query, starts) =>
-    query.whereRaw('vector @@ cast(? as tsquery)', [starts.map((start) => `${start}:*`).join('&')]),
+  withTerms: (query, wanted) =>
+    query.whereRaw('vector @@ cast(? as tsquery)', [
+      wanted.map(({ term, isStart }) => (isStart ? `${term}:*` : term)).join('&'),
+    ]),
 };

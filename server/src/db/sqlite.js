@@ -76,8 +76,8 @@ export const sqlite = {
   keyType: 'text',
   instantType: 'text',
   among: '?? in ?',
-  withTermsStarting: (query, starts) =>
+  withTerms: (query, wanted) =>
     query.whereRaw('seq in (select rowid from match_terms_index(?))', [
-      starts.map((start) => `"${start}"*`).join(' '),
+      wanted.map(({ term, isStart }) => (isStart ? `${term}*` : term)).join(' '),
     ]),
 };

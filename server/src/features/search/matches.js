@@ -1,7 +1,7 @@
 import { engineOf } from '../../db/database.js';
 import { inPageOrder, mapPage, pageOf, rowsForPage } from '../../db/paging.js';
 import { fixtures, toFixture } from '../matches/fixtures.js';
-import { startsFor } from '../search-index/terms.js';
+import { patternFor, wantedTerms } from '../search-index/terms.js';
 
 // The index gives every match that a search finds, in no order. That suits a rare search, and a
 // common one fills its page from the latest matches without it.
@@ -10,17 +10,17 @@ const KEYS = { 'matches.startAt': 'instant', 'matches.id': 'id' };
 
 const indexed = (db) => db('match_terms as matches');
 
-function amongLatest(db, starts, page) {
+function amongLatest(db, wanted, page) {
   const latest = inPageOrder(indexed(db), page, KEYS)
     .select('id', 'startAt', 'terms')
     .limit(LATEST);
   const query = db.from(latest.as('matches'));
-  for (const start of starts) query.where('terms', 'like', `% ${start}%`);
+  for (const each of wanted) query.where('terms', 'like', patternFor(each));
   return rowsForPage(query, { limit: page.limit }, KEYS).pluck('id');
 }
 
-function amongAll(db, starts, page) {
-  const found = engineOf(db).withTermsStarting(db('match_terms'), starts).select('id', 'startAt');
+function amongAll(db, wanted, page) {
+  const found = engineOf(db).withTerms(db('match_terms'), wanted).select('id', 'startAt');
   // Materialized, or the planner may try every match in the page's order.
   const query = db.withMaterialized('found', found).from('found as matches').select('id');
   return rowsForPage(query, page, KEYS);
@@ -28,12 +28,12 @@ function amongAll(db, starts, page) {
 
 /** Matches that are not cancelled, latest first, in two statements. */
 export async function searchMatches(db, userId, words, filters) {
-  const starts = startsFor(words, filters);
-  const latest = await amongLatest(db, starts, filters);
-  const isEnough = latest.length > filters.limit || starts.length === 0;
+  const wanted = wantedTerms(words, filters);
+  const latest = await amongLatest(db, wanted, filters);
+  const isEnough = latest.length > filters.limit || wanted.length === 0;
   const query = fixtures(db).whereIn(
     'matches.id',
-    isEnough ? latest : amongAll(db, starts, filters),
+    isEnough ? latest : amongAll(db, wanted, filters),
   );
   return mapPage(await pageOf(query, { limit: filters.limit }, KEYS), toFixture);
 }
