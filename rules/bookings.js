@@ -21,8 +21,9 @@ export function whyNotOffer({ startAt }, now) {
 }
 
 /** `busy` is the ground's confirmed bookings and blocks. */
-export const isFree = (slot, busy, now) =>
-  !whyNotOffer(slot, now) && !busy.some((span) => overlaps(span, slot));
+export const isTaken = (slot, busy) => busy.some((span) => overlaps(span, slot));
+
+export const isFree = (slot, busy, now) => !whyNotOffer(slot, now) && !isTaken(slot, busy);
 
 export function whyNotBook({ ground, slot, busy, futureCount, now }) {
   if (!ground.active) return problem('ground_closed');

@@ -1,8 +1,9 @@
 import { engineOf } from '../database.js';
 
-function place(table) {
+function place(table, sortedBy = []) {
   for (const column of ['provinceId', 'districtId', 'cityId']) {
-    table.integer(column).notNullable().references('places.id').index();
+    table.integer(column).notNullable().references('places.id');
+    table.index([column, ...sortedBy]);
   }
 }
 
@@ -17,7 +18,7 @@ export async function up(db) {
     table.text('address').notNullable();
     table.double('lat').notNullable();
     table.double('lng').notNullable();
-    place(table);
+    place(table, ['nameKey', 'id']);
     table.text('photos').notNullable();
     table.text('openTime').notNullable();
     table.text('closeTime').notNullable();
@@ -27,6 +28,7 @@ export async function up(db) {
     table.boolean('active').notNullable();
     table.datetime('createdAt').notNullable();
     table.index(['nameKey', 'id']);
+    table.index(['openTime', 'closeTime', 'slotMinutes']);
   });
 
   await db.schema.createTable('bookings', (table) => {
@@ -42,6 +44,7 @@ export async function up(db) {
     table.text('cancelReason');
     table.datetime('createdAt').notNullable();
     table.index(['groundId', 'startAt', 'endAt', 'status']);
+    table.index(['startAt', 'endAt', 'status', 'groundId']);
     table.index(['userId', 'startAt', 'status']);
     table.index(['teamId', 'startAt']);
   });
@@ -55,6 +58,7 @@ export async function up(db) {
     table.datetime('endAt').notNullable();
     table.text('reason');
     table.index(['groundId', 'endAt', 'startAt']);
+    table.index(['endAt', 'startAt', 'groundId']);
   });
 
   await db.schema.createTable('tournaments', (table) => {

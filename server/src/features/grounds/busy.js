@@ -2,6 +2,8 @@ import { SLOT_MINUTES } from '#rules/slots.js';
 import { MINUTE, minus } from '#rules/time.js';
 import { prepared } from '../../db/prepared.js';
 
+const SPAN = ['startAt', 'endAt'];
+
 /** No booking is longer than this, which bounds how far back an overlapping one can start. */
 export const earliestStartFor = (instant) => minus(instant, SLOT_MINUTES.max * MINUTE);
 
@@ -34,3 +36,27 @@ const busyAtGround = prepared((db, params) => {
 
 /** What takes up any part of `span` at a ground: `{ kind: 'booking' | 'block', startAt, endAt }`. */
 export const busyDuring = (db, groundId, span) => busyAtGround(db, { groundId, ...spanOf(span) });
+
+// Grounds share their times of day, so a row for each span is far fewer than one for each booking.
+function groundsBySpan(db, span, narrow) {
+  const ids = db.raw(`string_agg(cast("groundId" as text), ',') as ids`);
+  const grouped = (query) => narrow(query).groupBy(SPAN).select(SPAN).select(ids);
+  return db.unionAll(Object.values(overlapping(db, span)).map(grouped));
+}
+
+const spansAnywhere = prepared((db, span) => groundsBySpan(db, span, (query) => query));
+
+function byGround(rows) {
+  const busy = new Map();
+  for (const row of rows) {
+    for (const id of row.ids.split(',')) busy.get(id)?.push(row) ?? busy.set(id, [row]);
+  }
+  return busy;
+}
+
+/** A Map from each ground at which any part of `span` is taken up to what takes it. */
+export const busyAnywhere = async (db, span) => byGround(await spansAnywhere(db, spanOf(span)));
+
+/** As `busyAnywhere`, for some grounds. */
+export const busyAtEach = async (db, ids, span) =>
+  byGround(await groundsBySpan(db, spanOf(span), (query) => query.whereIn('groundId', ids)));

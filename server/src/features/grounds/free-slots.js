@@ -1,122 +1,61 @@
-import { MAX_GROUNDS_LISTED, isFree, whyNotOffer } from '#rules/bookings.js';
-import { remembering } from '#rules/remember.js';
-import { closingOf, covers, gridDateOf, slotsOfDay } from '#rules/slots.js';
-import { whenClocksReach } from '#rules/time.js';
-import { engineOf } from '../../db/database.js';
-import { overlapping, spanOf } from './busy.js';
+import { MAX_GROUNDS_LISTED, isTaken } from '#rules/bookings.js';
+import { SLOT_MINUTES } from '#rules/slots.js';
+import { MINUTE, plus, whenClocksReach } from '#rules/time.js';
+import { busyAnywhere, busyAtEach, overlapping, spanOf } from './busy.js';
+import { wantedSlots } from './wanted-slots.js';
 
-// The database tries the first wanted slot at each ground, which is nearly always enough. Bookings
-// are read only for a ground where that slot is taken and a later one would do.
+// A few hours of a whole country's bookings are quicker to read than to look up ground by ground.
+// They hold every slot under way at one time, and nearly every ground's first free slot of a day.
+const FIRST_HOURS = 2 * SLOT_MINUTES.max * MINUTE;
 
-export const HOURS = ['openTime', 'closeTime', 'slotMinutes'];
-const SPAN = ['startAt', 'endAt', 'earliest'];
 const BY_NAME = ['nameKey', 'id'];
 // A little over what is listed, since a few grounds prove to be full.
 const BATCH = MAX_GROUNDS_LISTED + 50;
 
-const hoursKeyOf = (ground) => HOURS.map((name) => ground[name]).join();
+const bookedAt = (db, instant) =>
+  overlapping(db, spanOf({ startAt: instant, endAt: plus(instant, 1) })).booking.select('groundId');
 
-const wholeDay = remembering((date, openTime, slotMinutes, zone) =>
-  slotsOfDay({ openTime, closeTime: openTime, slotMinutes }, date, zone),
-);
-
-/** `slotsOfDay`, for many hours at once: grids that open alike differ only in where they stop. */
-function gridOf(hours, date, zone) {
-  const closes = closingOf(hours, date, zone);
-  return wholeDay(date, hours.openTime, hours.slotMinutes, zone).filter(
-    ({ endAt }) => endAt <= closes,
-  );
+function batchAfter(last, grounds) {
+  const batch = grounds.clone().orderBy(BY_NAME).limit(BATCH);
+  return last ? batch.whereRaw('(??) > (?, ?)', [BY_NAME, last.nameKey, last.id]) : batch;
 }
 
-/** Each pattern of hours that has slots on offer for the date, or at the time, with those `slots`. */
-function wantedSlots(patterns, { date, time }, { zone, now }) {
-  const instant = time && whenClocksReach(date, time, zone);
-  const slotsFor = (hours) =>
-    instant
-      ? gridOf(hours, gridDateOf(hours, instant, zone), zone).filter((slot) =>
-          covers(slot, instant),
-        )
-      : gridOf(hours, date, zone);
-  const isOffered = remembering((startAt) => !whyNotOffer({ startAt }, now));
-  return patterns
-    .map((hours) => ({
-      ...hours,
-      slots: slotsFor(hours).filter(({ startAt }) => isOffered(startAt)),
-    }))
-    .filter(({ slots }) => slots.length > 0);
-}
-
-/** Grounds by name that may have a slot free, each with whether its first `isTaken`. */
-function tryFirstSlots(db, grounds, wanted) {
-  const types = ['text', 'text', 'integer', ...SPAN.map(() => engineOf(db).instantType), 'integer'];
-  const row = `(${types.map((type) => `cast(? as ${type})`)})`;
-  const values = wanted.flatMap(({ slots, ...hours }) => {
-    const first = spanOf(slots[0]);
-    return [...HOURS.map((name) => hours[name]), ...SPAN.map((name) => first[name]), slots.length];
-  });
-  const open = grounds
-    .crossJoin('wanted')
-    .where(Object.fromEntries(HOURS.map((name) => [name, db.ref(`wanted_${name}`)])))
-    .select([...SPAN, 'count'].map((name) => `wanted_${name}`))
-    .orderBy(BY_NAME);
-
-  const span = Object.fromEntries(SPAN.map((name) => [name, db.ref(`wanted_${name}`)]));
-  const clashes = Object.values(overlapping(db, span)).map((query) =>
-    query.where({ groundId: db.ref('open.id') }).select(db.raw('1')),
+/** Gives each ground its first `freeSlot`, if it has one. `early` is what is busy until `endAt`. */
+async function markFreeSlots(db, grounds, wanted, early) {
+  function mark(ground, busy) {
+    const spans = busy.get(ground.id) ?? [];
+    ground.freeSlot = wanted.at(ground).find((slot) => !isTaken(slot, spans));
+  }
+  for (const ground of grounds) mark(ground, early.busy);
+  const unsure = grounds.filter(({ freeSlot }) => freeSlot?.endAt > early.endAt);
+  if (unsure.length === 0) return;
+  const busy = await busyAtEach(
+    db,
+    unsure.map(({ id }) => id),
+    wanted,
   );
-  const isTaken = db.raw('(exists ? or exists ?)', clashes);
-  const names = [...HOURS, ...SPAN, 'count'].map((name) => `wanted_${name}`);
-  return db
-    .with('wanted', names, db.raw(`values ${wanted.map(() => row)}`, values))
-    .from(open.as('open'))
-    .select(db.raw('case when wanted_count > 1 then ? end as "isTaken"', [isTaken]))
-    .whereRaw('(wanted_count > 1 or not ?)', [isTaken])
-    .orderBy(BY_NAME)
-    .limit(BATCH);
-}
-
-/** A Map from each ground's id to its bookings and blocks during any of `slots`. */
-async function busyAt(db, groundIds, slots) {
-  const busy = new Map(groundIds.map((id) => [id, []]));
-  if (groundIds.length === 0) return busy;
-  const startAt = slots.map((slot) => slot.startAt).sort()[0];
-  const endAt = slots
-    .map((slot) => slot.endAt)
-    .sort()
-    .at(-1);
-  const [bookings, blocks] = Object.values(overlapping(db, spanOf({ startAt, endAt }))).map(
-    (query) => query.whereIn('groundId', groundIds).select('groundId', 'startAt', 'endAt'),
-  );
-  for (const span of await bookings.unionAll(blocks)) busy.get(span.groundId).push(span);
-  return busy;
+  for (const ground of unsure) mark(ground, busy);
 }
 
 /** The first by name of the query `grounds` that have a wanted slot free, each with its `freeSlot`. */
-export async function withFreeSlot(db, grounds, columns, filters, when) {
-  const wanted = wantedSlots(await grounds.clone().distinct(HOURS), filters, when);
-  if (wanted.length === 0) return [];
-  const slotsByHours = new Map(wanted.map((hours) => [hoursKeyOf(hours), hours.slots]));
-  const ends = wanted.flatMap(({ slots }) => [slots[0], slots.at(-1)]);
+export async function withFreeSlot(db, grounds, { date, time }, when) {
+  const instant = time && whenClocksReach(date, time, when.zone);
+  const wanted = await wantedSlots(db, { date, instant }, when);
+  if (!wanted) return [];
+  const likely = wanted.narrow(grounds).select('nameKey');
+  if (instant) likely.whereNotIn('id', bookedAt(db, instant));
 
+  const [endAt] = [wanted.endAt, plus(wanted.startAt, FIRST_HOURS)].sort();
+  const [first, busy] = await Promise.all([
+    batchAfter(null, likely),
+    busyAnywhere(db, { startAt: wanted.startAt, endAt }),
+  ]);
   const found = [];
-  let batch;
-  do {
-    const rest = grounds.clone().select(...columns, 'nameKey');
-    if (batch)
-      rest.whereRaw('(??) > (?, ?)', [BY_NAME, ...BY_NAME.map((key) => batch.at(-1)[key])]);
-    batch = await tryFirstSlots(db, rest, wanted).select(...columns, 'nameKey');
-    const busy = await busyAt(
-      db,
-      batch.filter((row) => row.isTaken).map(({ id }) => id),
-      ends,
-    );
-    for (const ground of batch) {
-      const slots = slotsByHours.get(hoursKeyOf(ground));
-      ground.freeSlot = ground.isTaken
-        ? slots.find((slot) => isFree(slot, busy.get(ground.id), when.now))
-        : slots[0];
-      if (ground.freeSlot) found.push(ground);
+  for (let batch = first; ; batch = await batchAfter(batch.at(-1), likely)) {
+    await markFreeSlots(db, batch, wanted, { busy, endAt });
+    found.push(...batch.filter(({ freeSlot }) => freeSlot));
+    if (batch.length < BATCH || found.length >= MAX_GROUNDS_LISTED) {
+      return found.slice(0, MAX_GROUNDS_LISTED);
     }
-  } while (batch.length === BATCH && found.length < MAX_GROUNDS_LISTED);
-  return found.slice(0, MAX_GROUNDS_LISTED);
+  }
 }

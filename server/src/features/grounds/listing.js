@@ -2,8 +2,9 @@ import { MAX_GROUNDS_LISTED } from '#rules/bookings.js';
 import { problem } from '#rules/problems.js';
 import { enforce } from '../../services/refusal.js';
 import { withinPlace } from '../places/queries.js';
-import { HOURS, withFreeSlot } from './free-slots.js';
+import { withFreeSlot } from './free-slots.js';
 import { toGround } from './ground.js';
+import { HOURS } from './wanted-slots.js';
 
 export const CARD_COLUMNS = [
   ...[
@@ -32,9 +33,10 @@ export async function listGrounds(db, userId, filters, when) {
   enforce(filters.time && !filters.date && problem('required'), 'date');
   const isMine = filters.mine === 'true';
   const query = isMine ? db('grounds').where({ ownerId: userId }) : openGrounds(db, filters);
+  query.select(CARD_COLUMNS);
   const grounds =
     filters.date && !isMine
-      ? await withFreeSlot(db, query, CARD_COLUMNS, filters, when)
-      : await query.select(CARD_COLUMNS).orderBy(['nameKey', 'id']).limit(MAX_GROUNDS_LISTED);
+      ? await withFreeSlot(db, query, filters, when)
+      : await query.orderBy(['nameKey', 'id']).limit(MAX_GROUNDS_LISTED);
   return grounds.map(toGround);
 }

@@ -1,0 +1,45 @@
+import { whyNotOffer } from '#rules/bookings.js';
+import { remembering } from '#rules/remember.js';
+import { covers, gridDateOf, slotsOfDay } from '#rules/slots.js';
+import { prepared } from '../../db/prepared.js';
+
+// Thousands of grounds share a hundred or so patterns of hours, so grids are made per pattern.
+
+export const HOURS = ['openTime', 'closeTime', 'slotMinutes'];
+const KEY_SQL = '"openTime" || "closeTime" || "slotMinutes"';
+const keyOf = ({ openTime, closeTime, slotMinutes }) => openTime + closeTime + slotMinutes;
+
+const allPatterns = prepared((db) => db('grounds').distinct(HOURS));
+
+const gridOf = remembering((date, zone, openTime, closeTime, slotMinutes) =>
+  slotsOfDay({ openTime, closeTime, slotMinutes }, date, zone),
+);
+
+/** The slots on offer for a date, or under way at an `instant`. Null if no ground has any. */
+export async function wantedSlots(db, { date, instant }, { zone, now }) {
+  const isOfferedAt = remembering((startAt) => !whyNotOffer({ startAt }, now));
+  const isOffered = (slot) => isOfferedAt(slot.startAt);
+  function slotsFor(hours) {
+    const day = instant ? gridDateOf(hours, instant, zone) : date;
+    const grid = gridOf(day, zone, ...HOURS.map((name) => hours[name]));
+    const slots = instant ? grid.filter((slot) => covers(slot, instant)) : grid;
+    return slots.slice(slots.findIndex(isOffered), slots.findLastIndex(isOffered) + 1);
+  }
+  const patterns = (await allPatterns(db)).map((hours) => [keyOf(hours), slotsFor(hours)]);
+  const byKey = new Map(patterns.filter(([, slots]) => slots.length > 0));
+  if (byKey.size === 0) return null;
+
+  const grids = [...byKey.values()];
+  return {
+    startAt: grids.map((slots) => slots[0].startAt).sort()[0],
+    endAt: grids
+      .map((slots) => slots.at(-1).endAt)
+      .sort()
+      .at(-1),
+    // A ground's hours may have changed since the patterns were read.
+    at: (ground) => byKey.get(keyOf(ground)) ?? [],
+    /** Narrows a query of grounds to those that have any. */
+    narrow: (grounds) =>
+      byKey.size < patterns.length ? grounds.whereIn(db.raw(KEY_SQL), [...byKey.keys()]) : grounds,
+  };
+}
