@@ -7,3 +7,7 @@ export const among = (db, column, subquery) => db.raw(engineOf(db).among, [colum
 export const anyAmong = (db, columns, subquery) => (either) => {
   for (const column of columns) either.orWhere(among(db, column, subquery));
 };
+
+/** As `among`, for a JSON list of whole numbers. One SQL text serves any length, as `prepared` needs. */
+export const amongNumbers = (db, column, json) =>
+  among(db, column, db.raw(engineOf(db).numbersIn, [json]));

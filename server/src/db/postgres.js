@@ -1,4 +1,6 @@
+import BaseClient from 'knex/lib/dialects/postgres/index.js';
 import pg from 'pg';
+import { MINUTE } from '#rules/time.js';
 
 const { INT8, DATE, TIMESTAMPTZ } = pg.types.builtins;
 const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
@@ -18,15 +20,35 @@ types.setTypeParser(INT8, Number);
 types.setTypeParser(DATE, (date) => date);
 types.setTypeParser(TIMESTAMPTZ, readInstant);
 
+const MAX_STATEMENTS = 500;
+// More than this is a long list, whose statement seldom comes again.
+const MAX_BINDINGS = 24;
+const statementNames = new Map();
+
+/** An action runs dozens of small statements, and parsing one costs about as much as running it. */
+class PostgresClient extends BaseClient {
+  _query(connection, query) {
+    const { sql, bindings = [] } = query;
+    if (this.transacting && bindings.length > 0 && bindings.length <= MAX_BINDINGS) {
+      if (!statementNames.has(sql) && statementNames.size < MAX_STATEMENTS) {
+        statementNames.set(sql, `reused_${statementNames.size}`);
+      }
+      query.options = { name: statementNames.get(sql), ...query.options };
+    }
+    return super._query(connection, query);
+  }
+}
+
 const DEADLOCK = '40P01';
 // Connection faults, a full disk or too many clients, and a server that is stopping or starting.
 const UNAVAILABLE = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|ENOENT)/;
 
 export const postgres = {
   options: ({ databaseUrl }) => ({
-    client: 'pg',
+    client: PostgresClient,
     connection: { connectionString: databaseUrl, types, connectionTimeoutMillis: 5000 },
-    pool: { min: 0, max: 10 },
+    // A new connection must sign in and plan everything afresh, which takes longer than a request.
+    pool: { min: 0, max: 10, idleTimeoutMillis: 4 * MINUTE },
   }),
   // NO KEY leaves foreign keys free to point at a locked row; a full lock deadlocks through them.
   lockRows: (db, table, ids) =>
@@ -41,6 +63,7 @@ export const postgres = {
   instantType: 'timestamptz',
   // Beside an OR, `in (select …)` is tried on every row of the table, whatever its indexes.
   among: '?? = any(array?)',
+  numbersIn: '(select cast(json_array_elements_text(?) as bigint))',
   withTerms: (query, wanted) =>
     query.whereRaw('vector @@ cast(? as tsquery)', [
       wanted.map(({ term, isStart }) => (isStart ? `${term}:*` : term)).join('&'),

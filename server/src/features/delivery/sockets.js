@@ -83,6 +83,8 @@ export function attachSockets(app, context, identify) {
   events.on('sessionEnded', (id) => io.in(sessionRoom(id)).disconnectSockets(true));
 
   events.on('notices', async (rows) => {
+    // Whoever acted gets their reply first, since two squads' notices take a while to send.
+    await new Promise(setImmediate);
     try {
       const seqs = rows.map((row) => row.seq);
       for (const notice of await findNotices(db, seqs)) {

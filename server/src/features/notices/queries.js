@@ -1,3 +1,4 @@
+import { amongNumbers } from '../../db/among.js';
 import { mapPage, pageOf } from '../../db/paging.js';
 import { prepared } from '../../db/prepared.js';
 
@@ -28,13 +29,17 @@ export async function listNotices(db, userId, page) {
   return mapPage(await pageOf(query, page, { 'notices.seq': 'bigNumber' }), toNotice);
 }
 
+const noticesBySeq = prepared((db, { seqs }) =>
+  namedNotices(db)
+    .join('users as reader', 'reader.id', 'notices.userId')
+    .where(amongNumbers(db, 'notices.seq', seqs))
+    .orderBy('notices.seq')
+    .select('reader.muted'),
+);
+
 /** Notices to deliver, each with the `switchedOff` list of the person that it is for. */
 export async function findNotices(db, seqs) {
-  const rows = await namedNotices(db)
-    .join('users as reader', 'reader.id', 'notices.userId')
-    .whereIn('notices.seq', seqs)
-    .orderBy('notices.seq')
-    .select('reader.muted');
+  const rows = await noticesBySeq(db, { seqs: JSON.stringify(seqs) });
   return rows.map((row) => ({ ...toNotice(row), switchedOff: row.muted.split(',') }));
 }
 
