@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { DAY } from '#rules/time.js';
 import { assertRefused } from './support/client.js';
 import { assertRosterRules } from './support/invariants.js';
-import { serverForFile, tally, times } from './support/suite.js';
+import { serverForFile, statementsOf, tally, times } from './support/suite.js';
 
 const app = await serverForFile();
 
@@ -140,16 +140,21 @@ test('the role rules hold after each of any run of roster actions', async () => 
 
 test('Team Detail takes no more statements for 60 members than for 2', async () => {
   const team = await app.team({ size: 2 });
-  const statements = async () => {
-    const seen = [];
-    const listener = ({ sql }) => seen.push(sql);
-    app.db.on('query', listener);
-    await team.captain.get(`/teams/${team.id}`);
-    app.db.removeListener('query', listener);
-    return seen.length;
-  };
+  const statements = () => statementsOf(app, () => team.captain.get(`/teams/${team.id}`));
   const forTwo = await statements();
   await Promise.all(times(58, async () => app.join(team, await app.user())));
   await team.captain.get('/me');
   assert.deepEqual([forTwo, await statements()], [4, 4]);
+});
+
+test('approving twelve requests takes no more statements than approving one', async () => {
+  async function statementsFor(count) {
+    const { id, username, captain } = await app.team();
+    const people = await Promise.all(times(count, () => app.user()));
+    for (const person of people) await person.post('/teams/join', { username });
+    await captain.get('/me');
+    const userIds = people.map((person) => person.id);
+    return statementsOf(app, () => captain.post(`/teams/${id}/requests/approve`, { userIds }));
+  }
+  assert.equal(await statementsFor(12), await statementsFor(1));
 });

@@ -27,3 +27,13 @@ export function tally(replies) {
   for (const { status } of replies) counts[status] = (counts[status] ?? 0) + 1;
   return counts;
 }
+
+/** How many SQL statements the server runs for one request. */
+export async function statementsOf({ db }, request) {
+  let count = 0;
+  const listener = () => (count += 1);
+  db.on('query', listener);
+  await request();
+  db.removeListener('query', listener);
+  return count;
+}

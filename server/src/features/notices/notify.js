@@ -77,10 +77,11 @@ export const notify = (work, userIds, notice) => notifyEach(work, [[userIds, not
 /** Who holds a notice of this topic. */
 export const holdersOf = ({ db }, topic) => db('notices').where({ topic }).pluck('userId');
 
-/** Takes back the notices of a topic that no longer holds, such as a request that was withdrawn. */
-export async function retract(work, topic) {
-  const userIds = await holdersOf(work, topic);
-  await work.db('notices').where({ topic }).delete();
+/** Takes back the notices of topics that no longer hold, such as a request that was withdrawn. */
+export async function retract(work, ...topics) {
+  const notices = () => work.db('notices').whereIn('topic', topics);
+  const userIds = await notices().distinct().pluck('userId');
+  await notices().delete();
   work.changed(userIds, 'notices', null);
 }
 

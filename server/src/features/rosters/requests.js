@@ -49,7 +49,7 @@ async function admit(work, team, userIds) {
   await waiting(work.db, teamId)
     .whereIn('userId', userIds)
     .update({ status: 'active', note: null, joinedAt: work.now, decidedBy: work.userId });
-  for (const userId of userIds) await retract(work, requestTopic(teamId, userId));
+  await retract(work, ...userIds.map((userId) => requestTopic(teamId, userId)));
   await notify(work, userIds, { type: 'join_approved', teamId });
   const grown = await readTeam(work.db, teamId);
   await addToSquads(work, grown, userIds);
