@@ -7,12 +7,8 @@ import { readGround } from '../grounds/ground.js';
 import { removeMember, setRole } from '../rosters/members.js';
 import { erase } from './erase.js';
 
-const teamIdsOf = (db, userId) =>
-  db('memberships')
-    .where({ userId })
-    .whereIn('status', ['active', 'requested'])
-    .orderBy('teamId')
-    .pluck('teamId');
+const membershipsOf = (db, userId) =>
+  db('memberships').where({ userId }).whereIn('status', ['active', 'requested']);
 const openGroundsOf = (db, ownerId) => db('grounds').where({ ownerId, active: true }).orderBy('id');
 
 const heirIn = ({ members }, userId) =>
@@ -48,11 +44,10 @@ export async function previewDeletion(db, userId, now) {
 
 async function leaveTeams(work) {
   const { db, userId } = work;
-  const teamIds = await teamIdsOf(db, userId);
-  await work.lock({ teams: teamIds });
-  // Read again: a leader may have removed or declined them while we waited.
-  for (const teamId of await teamIdsOf(db, userId)) {
-    const heir = heirIn(await readTeam(db, teamId), userId);
+  await work.lock({ teams: membershipsOf(db, userId).select('teamId') });
+  // Read after the lock: a leader may have removed or declined them while we waited.
+  for (const { teamId, role } of await membershipsOf(db, userId).orderBy('teamId')) {
+    const heir = role === 'captain' && heirIn(await readTeam(db, teamId), userId);
     if (heir) await setRole(work, teamId, heir.userId, 'captain');
     await removeMember(work, teamId, userId);
   }

@@ -5,18 +5,31 @@ const NO_PROFILE = {
   ...{ provinceId: null, districtId: null, cityId: null },
 };
 
+async function eraseFromGrounds(work, ownerId) {
+  const { db } = work;
+  const grounds = await db('grounds').where({ ownerId }).select('id', 'photos');
+  if (grounds.length === 0) return;
+  for (const url of grounds.flatMap(({ photos }) => JSON.parse(photos))) {
+    await replaceImage(work, url, null);
+  }
+  const ids = grounds.map(({ id }) => id);
+  await db('bookings')
+    .whereIn('groundId', ids)
+    .where({ status: 'cancelled_by_owner' })
+    .update({ cancelReason: null });
+  await db('slot_blocks').whereIn('groundId', ids).delete();
+  await db('grounds').where({ ownerId }).update({ photos: '[]' });
+}
+
 /**
  * Erases all that a person wrote or that says who they are. Ids, ratings and results stay. This is
  * the one place that writes other features' tables, so that the whole list can be read at once.
  */
 export async function erase(work, id) {
   const { db } = work;
-  const ownGrounds = () => db('grounds').where({ ownerId: id }).select('id');
   const user = await db('users').where({ id }).first();
   await replaceImage(work, user?.avatarUrl, null);
-  for (const photos of await db('grounds').where({ ownerId: id }).pluck('photos')) {
-    for (const url of JSON.parse(photos)) await replaceImage(work, url, null);
-  }
+  await eraseFromGrounds(work, id);
 
   const steps = [
     db('accounts').where({ id }).update({ contact: null, channel: null }),
@@ -36,12 +49,6 @@ export async function erase(work, id) {
       .where({ userId: id })
       .whereNotNull('cancelReason')
       .update({ cancelReason: null }),
-    db('bookings')
-      .whereIn('groundId', ownGrounds())
-      .where({ status: 'cancelled_by_owner' })
-      .update({ cancelReason: null }),
-    db('slot_blocks').whereIn('groundId', ownGrounds()).delete(),
-    db('grounds').where({ ownerId: id }).update({ photos: '[]' }),
     // These are where an organiser writes how to reach them.
     db('tournaments').where({ organiserId: id }).update({ description: '', entryInfo: '' }),
   ];
