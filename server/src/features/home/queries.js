@@ -83,21 +83,25 @@ const teamCounts = prepared((db, { userId }) => {
 
 /** All that Home and the tab badges show, so that it loads in one request. */
 export async function homeOf(db, userId, now, zone) {
-  const rows = await myMatches(db, { userId, since: minus(now, CORRECTION_WINDOW) });
+  const [rows, toRate, challenges, bookings, tournaments, unreadChatCount, unreadCount, [counts]] =
+    await Promise.all([
+      myMatches(db, { userId, since: minus(now, CORRECTION_WINDOW) }),
+      unrated(db, { userId, since: minus(now, RATING_WINDOW) }),
+      listOpenChallenges(db, userId, now),
+      nextBookings(db, userId, now),
+      featuredTournaments(db, userId, toWallClock(now, zone).date),
+      countUnreadConversations(db, userId),
+      countUnread(db, userId),
+      teamCounts(db, { userId }),
+    ]);
   const matches = rows.map(toMyMatch);
   return {
     matches: matches.filter((match) => match.startAt > now),
     awaitingResult: matches.filter(
       (match) => match.startAt <= now && match.viewer.ledTeamIds.length > 0,
     ),
-    awaitingRating: (await unrated(db, { userId, since: minus(now, RATING_WINDOW) })).map(
-      toFixture,
-    ),
-    challenges: await listOpenChallenges(db, userId, now),
-    bookings: await nextBookings(db, userId, now),
-    tournaments: await featuredTournaments(db, userId, toWallClock(now, zone).date),
-    unreadChatCount: await countUnreadConversations(db, userId),
-    unreadCount: await countUnread(db, userId),
-    ...(await teamCounts(db, { userId }))[0],
+    awaitingRating: toRate.map(toFixture),
+    ...{ challenges, bookings, tournaments, unreadChatCount, unreadCount },
+    ...counts,
   };
 }
