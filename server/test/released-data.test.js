@@ -15,8 +15,8 @@ const RELEASES = path.join(import.meta.dirname, 'releases');
 function readTables(file) {
   const database = new Database(file);
   const all = (sql) => database.prepare(sql).all();
-  const tables = all(
-    "select name from sqlite_master where type = 'table' and name not like 'knex%'",
+  const tables = all("select name from pragma_table_list where type = 'table'").filter(
+    ({ name }) => !/^(knex|sqlite)_/.test(name),
   );
   const rows = tables.map(({ name }) => [name, all(`select * from "${name}" order by rowid`)]);
   database.close();
@@ -52,6 +52,8 @@ for (const release of readdirSync(RELEASES)) {
       'image/webp',
     );
     assert.equal((await captain.get(`/teams/${homeTeam.id}`)).fairPlayScore, 2.5);
+    const found = await player.get(`/search?q=${homeTeam.name}`);
+    assert.ok(found.matches.items.some((match) => match.id === id));
     await player.put(`/matches/${id}/availability`, { state: 'yes' });
     assert.equal((await captain.post(`/matches/${id}/ready`)).homeReady, true);
   });
