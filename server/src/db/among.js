@@ -8,6 +8,6 @@ export const anyAmong = (db, columns, subquery) => (either) => {
   for (const column of columns) either.orWhere(among(db, column, subquery));
 };
 
-/** As `among`, for a JSON list of whole numbers. One SQL text serves any length, as `prepared` needs. */
-export const amongNumbers = (db, column, json) =>
-  among(db, column, db.raw(engineOf(db).numbersIn, [json]));
+/** As `among`, for a JSON list of an SQL `type`. One text serves any length, as `prepared` needs. */
+export const amongList = (db, column, json, type) =>
+  among(db, column, db.raw(engineOf(db).itemsOf(type), [json]));

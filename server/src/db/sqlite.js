@@ -76,7 +76,7 @@ export const sqlite = {
   keyType: 'text',
   instantType: 'text',
   among: '?? in ?',
-  numbersIn: '(select value from json_each(?))',
+  itemsOf: () => '(select value from json_each(?))',
   withTerms: (query, wanted) =>
     query.whereRaw('seq in (select rowid from match_terms_index(?))', [
       wanted.map(({ term, isStart }) => (isStart ? `${term}*` : term)).join(' '),

@@ -1,5 +1,6 @@
 import { SLOT_MINUTES } from '#rules/slots.js';
 import { MINUTE, minus } from '#rules/time.js';
+import { amongList } from '../../db/among.js';
 import { prepared } from '../../db/prepared.js';
 
 const SPAN = ['startAt', 'endAt'];
@@ -46,6 +47,10 @@ function groundsBySpan(db, span, narrow) {
 
 const spansAnywhere = prepared((db, span) => groundsBySpan(db, span, (query) => query));
 
+const spansAtEach = prepared((db, params) =>
+  groundsBySpan(db, params, (query) => query.where(amongList(db, 'groundId', params.ids, 'uuid'))),
+);
+
 function byGround(rows) {
   const busy = new Map();
   for (const row of rows) {
@@ -59,4 +64,4 @@ export const busyAnywhere = async (db, span) => byGround(await spansAnywhere(db,
 
 /** As `busyAnywhere`, for some grounds. */
 export const busyAtEach = async (db, ids, span) =>
-  byGround(await groundsBySpan(db, spanOf(span), (query) => query.whereIn('groundId', ids)));
+  byGround(await spansAtEach(db, { ids: JSON.stringify(ids), ...spanOf(span) }));

@@ -1,4 +1,4 @@
-import { amongNumbers } from '../../db/among.js';
+import { amongList } from '../../db/among.js';
 import { mapPage, pageOf } from '../../db/paging.js';
 import { prepared } from '../../db/prepared.js';
 
@@ -32,7 +32,7 @@ export async function listNotices(db, userId, page) {
 const noticesBySeq = prepared((db, { seqs }) =>
   namedNotices(db)
     .join('users as reader', 'reader.id', 'notices.userId')
-    .where(amongNumbers(db, 'notices.seq', seqs))
+    .where(amongList(db, 'notices.seq', seqs, 'bigint'))
     .orderBy('notices.seq')
     .select('reader.muted'),
 );
