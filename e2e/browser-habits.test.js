@@ -25,6 +25,18 @@ test('the space bar works chips and tabs', async () => {
   }
 });
 
+test('the Tab key never reaches a tab that is behind the one in front', async () => {
+  const team = await app.team();
+  const page = await app.open(team.captain);
+  await see(page, 'Next matches');
+  await tap(page, /^Teams/, 'tab');
+  await see(page, team.name);
+  for (let presses = 0; presses < 20; presses++) {
+    await page.keyboard.press('Tab');
+    assert.equal(await page.locator('[aria-hidden=true] :focus').count(), 0);
+  }
+});
+
 test('Back takes a question away with the screen that asked it', async () => {
   const team = await app.team({ size: 2 });
   const { displayName } = team.people[1];

@@ -12,6 +12,12 @@ body {
   height: 100%;
 }
 
+/* The navigator leaves the other tabs behind the one in front, where the browser would lay them out
+   and paint them, and the Tab key would reach them. This keeps their sizes and scroll positions. */
+[aria-hidden='true'] main {
+  content-visibility: hidden;
+}
+
 /* On a wide window the app is a phone-wide column. The transform keeps sheets and dialogs, which are
    fixed to the body, inside it. */
 @media (min-width: 600px) {

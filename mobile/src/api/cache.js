@@ -1,6 +1,9 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
 import { DAY } from '#rules/time.js';
 import { withinBudget } from './cacheBudget';
 import { isGone } from './errors';
@@ -44,9 +47,13 @@ function halved({ persistedClient: { clientState, ...saved } }) {
   return { ...saved, clientState: { ...clientState, queries: half } };
 }
 
+// Not the start of a fetch, which comes with the tap that opens a screen and changes nothing kept.
+const changesCopy = ({ type, action }) =>
+  type === 'removed' || (type === 'updated' && action.type !== 'fetch');
+
 /** Fills the client from storage and keeps the two in step. Resolves to a function that stops. */
 export async function persistCache(queryClient, storage) {
-  const [unsubscribe, restored] = persistQueryClient({
+  const options = {
     queryClient,
     persister: createAsyncStoragePersister({
       key: 'cache',
@@ -61,9 +68,12 @@ export async function persistCache(queryClient, storage) {
       shouldDehydrateQuery: isWorthKeeping,
       shouldDehydrateMutation: () => false,
     },
-  });
-  // An unreadable copy has been removed by now, and the app starts without it.
-  await Promise.allSettled([restored]);
+  };
+  // An unreadable copy is removed, and the app starts without it.
+  await Promise.allSettled([persistQueryClientRestore(options)]);
+  const unsubscribe = queryClient
+    .getQueryCache()
+    .subscribe((event) => changesCopy(event) && persistQueryClientSave(options));
   return () => {
     unsubscribe();
     storage.close();

@@ -1,4 +1,4 @@
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import { colors, type } from '../theme/tokens';
 
 /** `variant` names a `type` token and `color` a `colors` token. `level` makes it a heading. */
@@ -6,8 +6,15 @@ export function Text({ variant = 'body', color = 'text', center, level, style, .
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      style={[type[variant], { color: colors[color] }, center && { textAlign: 'center' }, style]}
+      style={[faces[variant], inks[color], center && styles.center, style]}
       {...props}
     />
   );
 }
+
+// A browser gets these as classes. A plain object it would have to set on each element, rule by rule.
+const faces = StyleSheet.create(type);
+const inks = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+const styles = StyleSheet.create({ center: { textAlign: 'center' } });

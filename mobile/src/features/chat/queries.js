@@ -10,9 +10,10 @@ import { forgetAllBut, forgetConversation, updateListed } from './cache';
 
 export function useConversations() {
   const queryClient = useQueryClient();
-  const query = usePagedRead(keys.conversationList, '/conversations');
+  const inFront = useIsFocused();
+  const query = usePagedRead(keys.conversationList, '/conversations', { subscribed: inFront });
   // Beneath another screen the list is not kept up to date, so it proves nothing.
-  const isCurrent = useIsFocused() && query.isFetchedAfterMount && query.fetchStatus === 'idle';
+  const isCurrent = inFront && query.isFetchedAfterMount && query.fetchStatus === 'idle';
   const whole = isCurrent && query.isSuccess && !query.hasNextPage && query.data;
   useEffect(() => {
     if (whole) forgetAllBut(queryClient, whole);
@@ -23,7 +24,9 @@ export function useConversations() {
 /** Keeps the list's copy in step, and leaves nothing on the phone once access is lost. */
 export function useConversation(id) {
   const queryClient = useQueryClient();
-  const query = useRead(keys.conversation(id), `/conversations/${id}`);
+  const query = useRead(keys.conversation(id), `/conversations/${id}`, {
+    subscribed: useIsFocused(),
+  });
   const lost = isGone(query.error);
   const fresh = query.isFetchedAfterMount && query.isSuccess && query.data;
   useEffect(() => {

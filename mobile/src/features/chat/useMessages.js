@@ -11,10 +11,10 @@ import { appendMessages, inOrder, keepLatestPage, lastSeqOf, merged } from './ca
 export function useMessages(id) {
   const queryClient = useQueryClient();
   const url = `/conversations/${id}/messages`;
-  const query = usePagedRead(keys.messages(id), url, { select: inOrder });
+  const inFront = useIsFocused();
+  const query = usePagedRead(keys.messages(id), url, { select: inOrder, subscribed: inFront });
   const held = query.data;
   const heldSeq = lastSeqOf(held ?? []);
-  const inFront = useIsFocused();
   const connected = useConnected();
   const settled = inFront && query.isSuccess && query.fetchStatus === 'idle';
 

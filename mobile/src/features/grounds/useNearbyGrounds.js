@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { distanceKm } from '#rules/distance.js';
+import { withData } from '../../api/read';
 import { placeParams } from '../places/components/PlaceFilter';
 import { useOrigin } from '../places/useOrigin';
 import { useMe } from '../profile/queries';
@@ -26,6 +27,6 @@ export function useNearbyGrounds(preset) {
   return {
     filters,
     change: (changes) => setChosen((before) => ({ ...before, ...changes })),
-    query: { ...query, data },
+    query: withData(query, data),
   };
 }

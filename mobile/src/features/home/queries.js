@@ -1,6 +1,6 @@
 import { isUpcoming } from '#rules/matches.js';
 import { keys } from '../../api/keys';
-import { useRead } from '../../api/read';
+import { useRead, withData } from '../../api/read';
 import { useKickOff } from '../matches/useKickOff';
 
 /** Home with the matches that have kicked off since it was read, as the server would now list them. */
@@ -18,7 +18,7 @@ function asOf(home, now) {
 export function useHome() {
   const query = useRead(keys.home, '/home');
   const now = useKickOff(query.data?.matches);
-  return { ...query, data: query.data && asOf(query.data, now) };
+  return withData(query, query.data && asOf(query.data, now));
 }
 
 /** One of Home's counts, for a badge. It stays live whichever screen is in front. */

@@ -1,5 +1,5 @@
 import { keys } from '../../api/keys';
-import { useRead } from '../../api/read';
+import { useRead, withData } from '../../api/read';
 import { useWrite } from '../../api/write';
 import { useKickOff } from './useKickOff';
 import { useTaps } from './useTaps';
@@ -8,7 +8,7 @@ import { useTaps } from './useTaps';
 export function useMatch(id) {
   const query = useRead(keys.match(id), `/matches/${id}`, { enabled: Boolean(id) });
   useKickOff(query.data && [query.data]);
-  return { ...query, data: useTaps().paint(query.data) };
+  return withData(query, useTaps().paint(query.data));
 }
 
 /** The matches that Home has loaded, painted likewise. It makes no request of its own. */

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { withData } from '../../../api/read';
 import { Badge } from '../../../components/Badge';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
@@ -29,7 +30,7 @@ export function NearbyList({ discovery, header }) {
   }
 
   // With no city to look in, either the places have not loaded or this one has none.
-  const query = cities.length > 0 ? nearby : { ...places, data: places.data && [] };
+  const query = cities.length > 0 ? nearby : withData(places, places.data && []);
   return (
     <PagedList
       query={query}
