@@ -33,7 +33,7 @@ test('a stranger goes from the link to the roster while the captain watches', as
   await see(stranger, 'You’re in!');
   await see(stranger, 'Can you play?');
   await tap(stranger, 'Open team');
-  await see(stranger.getByRole('listitem').filter({ hasText: 'Chandra Rai (you)' }), 'Player');
+  await see(control(stranger, /Chandra Rai \(you\)/), 'Player');
 });
 
 test('a returning player asks in two taps, and the captain’s tab gets its badge', async () => {

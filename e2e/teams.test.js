@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { MAX_LENGTH } from '#rules/limits.js';
 import { startJourney } from './support/journey.js';
-import { fill, see, seeNo, tap, text } from './support/steps.js';
+import { control, fill, see, seeNo, tap, text } from './support/steps.js';
 
 let app;
 before(async () => {
@@ -82,10 +82,10 @@ test('a player asks to join by username, and is on the roster once the captain a
   await tap(captain, 'Approve Chandra Rai');
   await see(captain, 'No requests waiting');
   await tap(captain, 'Roster', 'tab');
-  await see(captain.getByRole('listitem').filter({ hasText: 'Chandra Rai' }), 'Player');
+  await see(control(captain, /Chandra Rai/), 'Player');
 
   await tap(player, /@patan_panthers/);
-  await see(player.getByRole('listitem').filter({ hasText: 'Chandra Rai (you)' }), 'Player');
+  await see(control(player, /Chandra Rai \(you\)/), 'Player');
   await tap(player, 'Back');
   await see(player, 'My teams');
   await seeNo(player, 'Waiting for approval');

@@ -1,15 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { FlatList } from 'react-native';
 import { MAX_RANKED_CITIES } from '#rules/schemas/search.js';
 import { MAP_LOAD_LIMIT } from '../src/components/PinMap';
 import { occupiedPage, resultsPage } from '../src/features/discover/cities';
-import { fill, openApp, restartApp, see, tap } from './support/app';
+import { fill, list, openApp, restartApp, see, tap } from './support/app';
 import { everythingStored } from './support/device';
 import { whereabouts } from './support/maps';
 import { goOffline } from './support/network';
 import { world } from './support/server';
 
-const list = () => screen.UNSAFE_getByType(FlatList);
 const listed = () => list().props.data.map((item) => item.name ?? item.displayName);
 const expectList = (names) => waitFor(() => expect(listed()).toEqual(names));
 const pins = () =>

@@ -1,8 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { FlatList } from 'react-native';
 import { PAGE_SIZE } from '#rules/limits.js';
 import { DAY } from '#rules/time.js';
-import { fill, openApp, see, tap } from './support/app';
+import { fill, list, openApp, see, tap } from './support/app';
 import { goOffline } from './support/network';
 import { advanceClock, world } from './support/server';
 
@@ -72,8 +71,8 @@ test('the match history goes on past its first page', async () => {
   await openApp({ as: await world.user(), at: `teams/${home.id}` });
   await tap('Matches', 'tab');
   await tap('See all');
-  const listed = () => screen.UNSAFE_getByType(FlatList).props.data.map((match) => match.id);
+  const listed = () => list().props.data.map((match) => match.id);
   await waitFor(() => expect(listed()).toHaveLength(PAGE_SIZE));
-  fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
+  fireEvent(list(), 'endReached');
   await waitFor(() => expect(listed()).toEqual(matches.map((match) => match.id).reverse()));
 });

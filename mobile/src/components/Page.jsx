@@ -3,31 +3,29 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../theme/tokens';
 import { KeyboardScroll } from './KeyboardScroll';
+import { LongList } from './LongList';
 import { OfflineBanner } from './OfflineBanner';
 import { useRefreshControl } from './useRefreshControl';
 
+const scroller = (props) => <KeyboardScroll {...props} />;
+
 /**
  * The frame of every screen. Its children scroll inside the gutter, clear of the keyboard and the
- * `capsule`. Pass `scroll={false}` when the child is a `PagedList`, which scrolls itself.
+ * `capsule`, and are followed by the `list` that `LongList` describes. A page with a list has one
+ * from the start: `{}` until there is data. Pass `scroll={false}` when the child scrolls itself.
  */
-export function Page({ header, capsule, onRefresh, scroll = true, contentStyle, children }) {
+export function Page({ header, capsule, scroll = true, contentStyle, children, ...body }) {
   const insets = useSafeAreaInsets();
-  const refreshControl = useRefreshControl(onRefresh);
   const [capsuleHeight, setCapsuleHeight] = useState(sizes.capsule);
   const safe = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
-  const paddingBottom = insets.bottom + space.huge + (capsule ? capsuleHeight : 0);
   return (
     <View role="main" style={[styles.page, safe]}>
       {header}
       <OfflineBanner />
       {scroll ? (
-        <KeyboardScroll
-          style={styles.body}
-          refreshControl={refreshControl}
-          contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
-        >
+        <PageBody covered={capsule ? capsuleHeight : 0} contentStyle={contentStyle} {...body}>
           {children}
-        </KeyboardScroll>
+        </PageBody>
       ) : (
         <View style={[styles.body, contentStyle]}>{children}</View>
       )}
@@ -41,6 +39,19 @@ export function Page({ header, capsule, onRefresh, scroll = true, contentStyle, 
       ) : null}
     </View>
   );
+}
+
+/** The part of a page that scrolls, for a child that makes the `list` itself. */
+export function PageBody({ list, onRefresh, covered = 0, contentStyle, children }) {
+  const paddingBottom = useSafeAreaInsets().bottom + space.huge + covered;
+  const props = {
+    style: styles.body,
+    refreshControl: useRefreshControl(onRefresh),
+    contentContainerStyle: [styles.content, { paddingBottom }, contentStyle],
+    children,
+  };
+  if (!list) return scroller(props);
+  return <LongList list={list} renderScrollComponent={scroller} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,13 +1,17 @@
+import { memo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, space } from '../theme/tokens';
+import { SCREENS_DRAWN } from './LongList';
 import { hasData, NoData, RefreshFailure } from './QueryState';
 import { Skeleton } from './Skeleton';
 import { useRefreshControl } from './useRefreshControl';
 import { Failure } from './Failure';
 
-// The default, 21, keeps three times the rows to draw again whenever the list comes to the front.
-const SCREENS_DRAWN = 7;
+// A FlatList draws every row again whenever it adds some, unless the row declines.
+const Item = memo(function Item({ item, draw }) {
+  return draw(item);
+});
 
 /** The virtualised list of a `usePagedRead`. `header` and `empty` are nodes. */
 export function PagedList({ query, renderItem, header, empty, skeleton, ...props }) {
@@ -18,7 +22,7 @@ export function PagedList({ query, renderItem, header, empty, skeleton, ...props
     <FlatList
       data={loaded ? query.data : []}
       keyExtractor={(item) => item.id}
-      renderItem={({ item }) => renderItem(item)}
+      renderItem={({ item }) => <Item item={item} draw={renderItem} />}
       ListHeaderComponent={
         <>
           {header}
@@ -40,7 +44,7 @@ export function PagedList({ query, renderItem, header, empty, skeleton, ...props
 }
 
 export function loadMore(query) {
-  if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
+  if (query.hasNextPage && !query.isError) query.fetchNextPage({ cancelRefetch: false });
 }
 
 export function NextPage({ query }) {

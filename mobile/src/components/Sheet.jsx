@@ -8,18 +8,20 @@ import { ConfirmOutlet } from './Confirm';
 import { IconButton } from './IconButton';
 import { KeyboardAvoider } from './KeyboardScroll';
 import { ListBoundary } from './ListBoundary';
+import { LongList } from './LongList';
 import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 /**
  * A panel over the bottom of the screen, whose children exist only while it is `visible`. It
- * scrolls them, unless `fill` gives them the full height for a list of their own.
+ * scrolls them, and after them the `list` that `LongList` describes, unless `fill` gives them the
+ * full height for a list of their own.
  */
 export function Sheet({ visible, ...props }) {
   return visible ? <OpenSheet {...props} /> : null;
 }
 
-function OpenSheet({ title, onClose, fill, children }) {
+function OpenSheet({ title, onClose, fill, list, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [drop] = useState(() => new Animated.Value(sizes.capsule));
@@ -52,21 +54,27 @@ function OpenSheet({ title, onClose, fill, children }) {
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
-          {fill ? (
-            <View style={[styles.content, styles.list]}>
-              <ListBoundary>{children}</ListBoundary>
-            </View>
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ListBoundary>
+            <Content fill={fill} list={list}>
               {children}
-            </ScrollView>
-          )}
+            </Content>
+          </ListBoundary>
         </Animated.View>
       </KeyboardAvoider>
       <TapShield />
       <ConfirmOutlet />
     </Modal>
   );
+}
+
+function Content({ fill, list, children }) {
+  if (fill) return <View style={[styles.content, styles.list]}>{children}</View>;
+  const props = {
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: styles.content,
+    children,
+  };
+  return list ? <LongList list={list} {...props} /> : <ScrollView {...props} />;
 }
 
 const styles = StyleSheet.create({

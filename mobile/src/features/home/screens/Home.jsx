@@ -1,51 +1,67 @@
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../../components/Page';
-import { QueryState } from '../../../components/QueryState';
+import { hasData, QueryState } from '../../../components/QueryState';
+import { Section } from '../../../components/Section';
+import { space } from '../../../theme/tokens';
 import { useNow } from '../../../utils/clock';
 import { UpcomingBookings } from '../../bookings/components/UpcomingBookings';
 import { UploadStatus } from '../../images/components/UploadStatus';
+import { MATCH_HEIGHT } from '../../matches/components/MatchCard';
 import { PHASES } from '../../matches/fixture';
 import { AVATAR_URL } from '../../profile/queries';
 import { FeaturedTournaments } from '../../tournaments/components/FeaturedTournaments';
 import { Awaiting } from '../components/Awaiting';
 import { HomeHeader } from '../components/HomeHeader';
-import { NextMatches } from '../components/NextMatches';
 import { PendingChallenges } from '../components/PendingChallenges';
 import { Shortcuts } from '../components/Shortcuts';
 import { useHome } from '../queries';
+import { useNextMatches } from '../useNextMatches';
 
+const LIST_TOP = 280;
 const UNRATED = { icon: 'star-outline', tone: 'accent' };
 
 export function Home() {
   const { t } = useTranslation();
   const now = useNow();
   const query = useHome();
+  const home = hasData(query) ? query.data : null;
+  const list = {
+    rows: useNextMatches(home, now),
+    rowHeight: MATCH_HEIGHT,
+    top: LIST_TOP,
+    gaps: { above: space.md, between: space.md },
+    footer: home && <Sections home={home} now={now} />,
+  };
   return (
-    <Page header={<HomeHeader now={now} />} onRefresh={query.refetch}>
+    <Page header={<HomeHeader now={now} />} list={list} onRefresh={query.refetch}>
       <UploadStatus url={AVATAR_URL} />
       <Shortcuts home={query.data} now={now} />
       <QueryState query={query}>
-        {(home) => (
-          <>
-            <NextMatches home={home} now={now} />
-            <Awaiting
-              title={t('home.awaitingScore')}
-              look={PHASES.awaitingScore}
-              matches={home.awaitingResult}
-              now={now}
-            />
-            <Awaiting
-              title={t('ratings.awaiting')}
-              look={UNRATED}
-              matches={home.awaitingRating}
-              now={now}
-            />
-            <PendingChallenges challenges={home.challenges} now={now} />
-            <UpcomingBookings bookings={home.bookings} now={now} />
-            <FeaturedTournaments tournaments={home.tournaments} />
-          </>
-        )}
+        {() => <Section title={t('home.nextMatches')} count={home.matches.length} />}
       </QueryState>
     </Page>
+  );
+}
+
+function Sections({ home, now }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Awaiting
+        title={t('home.awaitingScore')}
+        look={PHASES.awaitingScore}
+        matches={home.awaitingResult}
+        now={now}
+      />
+      <Awaiting
+        title={t('ratings.awaiting')}
+        look={UNRATED}
+        matches={home.awaitingRating}
+        now={now}
+      />
+      <PendingChallenges challenges={home.challenges} now={now} />
+      <UpcomingBookings bookings={home.bookings} now={now} />
+      <FeaturedTournaments tournaments={home.tournaments} />
+    </>
   );
 }

@@ -2,22 +2,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isLeader } from '#rules/roster.js';
 import { Avatar } from '../../../components/Avatar';
-import { Card } from '../../../components/Card';
+import { cardRows } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Section } from '../../../components/Section';
 import { Tabs } from '../../../components/Tabs';
 import { Text } from '../../../components/Text';
-import { useFirstFew } from '../../../components/useFirstFew';
 import { colors, sizes, space, tones } from '../../../theme/tokens';
 import { formatWhen } from '../../../utils/time';
 import { useMe } from '../../profile/queries';
 import { ANSWER_LOOKS, sidesOf } from '../fixture';
-import { groupsOf } from '../squad';
+import { groupsOf, squadOf } from '../squad';
 
-/** Both squads, one at a time, grouped by answer. */
-export function Squads({ match, teamId, now, onChangeTeam }) {
+/** The heading and tabs above a `squadList`, which shows one squad at a time. */
+export function SquadTabs({ match, teamId, onChangeTeam }) {
   const { t } = useTranslation();
-  const groups = groupsOf(match, teamId);
   return (
     <Section title={t('matches.squads.title')}>
       <Tabs
@@ -26,10 +24,7 @@ export function Squads({ match, teamId, now, onChangeTeam }) {
         value={teamId}
         onChange={onChangeTeam}
       />
-      {groups.map((group) => (
-        <Group key={group.state} {...group} now={now} />
-      ))}
-      {groups.length === 0 && (
+      {squadOf(match, teamId).length === 0 && (
         <Text color="secondary" center>
           {t('matches.squads.empty')}
         </Text>
@@ -38,23 +33,32 @@ export function Squads({ match, teamId, now, onChangeTeam }) {
   );
 }
 
-function Group({ state, members, now }) {
+/** A squad as a page's `list`, with a card for each answer. */
+export function squadList(match, teamId, now) {
+  const rows = groupsOf(match, teamId).flatMap(({ state, members }, index) =>
+    cardRows(
+      [
+        <GroupTitle key={state} state={state} number={members.length} />,
+        ...members.map((member) => <SquadMember key={member.userId} member={member} now={now} />),
+      ],
+      { spaceAbove: index > 0 ? space.md : 0 },
+    ),
+  );
+  const rowHeight = sizes.avatar.sm + space.md;
+  return { name: teamId, rows, rowHeight, gaps: { above: space.md, between: 0 } };
+}
+
+function GroupTitle({ state, number }) {
   const { t } = useTranslation();
   const { icon, tone } = ANSWER_LOOKS[state];
   const { ink } = tones[tone];
-  const drawn = useFirstFew(members);
   return (
-    <Card>
-      <View style={styles.title}>
-        <Icon name={icon} size={sizes.icon.sm} color={colors[ink]} />
-        <Text variant="strong" level={3} color={ink}>
-          {t('matches.squads.group', { state: t(`terms.answer.${state}`), number: members.length })}
-        </Text>
-      </View>
-      {drawn.map((member) => (
-        <SquadMember key={member.userId} member={member} now={now} />
-      ))}
-    </Card>
+    <View style={styles.title}>
+      <Icon name={icon} size={sizes.icon.sm} color={colors[ink]} />
+      <Text variant="strong" level={3} color={ink}>
+        {t('matches.squads.group', { state: t(`terms.answer.${state}`), number })}
+      </Text>
+    </View>
   );
 }
 

@@ -17,8 +17,10 @@ import { MatchSummary } from '../components/MatchSummary';
 import { ReadyCapsule } from '../components/ReadyCapsule';
 import { ScoreCapsule } from '../components/ScoreCapsule';
 import { ShareSummary } from '../components/ShareSummary';
-import { Squads } from '../components/Squads';
+import { squadList, SquadTabs } from '../components/Squads';
 import { useMatch } from '../queries';
+
+const SQUADS_TOP = { open: 800, closed: 440 };
 
 /** Someone in both teams acts for the one whose squad is on screen. */
 const actingFor = (teamIds = [], squadId) => (teamIds.includes(squadId) ? squadId : teamIds[0]);
@@ -49,10 +51,19 @@ export function MatchDetail({ route }) {
     return <ReadyCapsule match={match} teamId={ledId} now={now} onDoubt={query.refetch} />;
   }
 
+  const footer = viewer && (
+    <>
+      <History match={match} now={now} />
+      {ledId && !whyNotCancel(match) && <CallOff match={match} teamId={ledId} />}
+    </>
+  );
+  const top = isOpen ? SQUADS_TOP.open : SQUADS_TOP.closed;
+  const list = viewer ? { ...squadList(match, squadId, now), top, footer } : {};
+
   // Cancel is at the foot of the page and its result at the top, where a new page starts.
   const key = match?.status === 'cancelled' ? 'cancelled' : 'on';
   return (
-    <Page key={key} header={header} capsule={capsule()} onRefresh={query.refetch}>
+    <Page key={key} header={header} list={list} capsule={capsule()} onRefresh={query.refetch}>
       <QueryState query={query}>
         {() => (
           <>
@@ -75,14 +86,10 @@ export function MatchDetail({ route }) {
             {isOpen && <MatchBooking match={match} teamId={ledId} />}
             {ledId && <ChatButton teamIds={teamIdsOf(match)} title={t('chat.withOpponent')} />}
             {viewer ? (
-              <>
-                <Squads match={match} teamId={squadId} now={now} onChangeTeam={setSquadId} />
-                <History match={match} now={now} />
-              </>
+              <SquadTabs match={match} teamId={squadId} onChangeTeam={setSquadId} />
             ) : (
               <Callout tone="neutral" icon="lock-outline" message={t('matches.outsider')} />
             )}
-            {ledId && !whyNotCancel(match) && <CallOff match={match} teamId={ledId} />}
           </>
         )}
       </QueryState>

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../../api/online';
 import { useConfirm } from '../../../components/Confirm';
 import { Failure } from '../../../components/Failure';
@@ -9,7 +8,7 @@ import { space } from '../../../theme/tokens';
 import { useMe } from '../../profile/queries';
 import { PASS, questionFor } from '../memberActions';
 import { useSetRole } from '../queries';
-import { MemberCard } from './MemberCard';
+import { MEMBER_HEIGHT, MemberCard } from './MemberCard';
 
 /** A leaving captain chooses the next one. `onDone` runs once the captaincy has passed. */
 export function HandOverSheet({ team, onDone, onClose }) {
@@ -25,27 +24,22 @@ export function HandOverSheet({ team, onDone, onClose }) {
     pass.mutate({ userId: member.userId, role: PASS.role });
   }
 
+  const rows = others.map((member) => (
+    <MemberCard
+      key={member.userId}
+      member={member}
+      icon="chevron-right"
+      label={t('rosters.handOver.choose', { name: member.displayName })}
+      busy={pass.isPending && pass.variables.userId === member.userId}
+      disabled={!online || pass.isPending}
+      onPress={() => choose(member)}
+    />
+  ));
+  const list = { rows, rowHeight: MEMBER_HEIGHT, gaps: { between: space.sm } };
   return (
-    <Sheet visible title={t('rosters.handOver.title')} onClose={onClose}>
+    <Sheet visible title={t('rosters.handOver.title')} list={list} onClose={onClose}>
       <Text color="secondary">{t(online ? 'rosters.handOver.hint' : 'common.offlineHint')}</Text>
       <Failure error={pass.error} onRetry={pass.retry} />
-      <View role="list" style={styles.list}>
-        {others.map((member) => (
-          <MemberCard
-            key={member.userId}
-            member={member}
-            icon="chevron-right"
-            label={t('rosters.handOver.choose', { name: member.displayName })}
-            busy={pass.isPending && pass.variables.userId === member.userId}
-            disabled={!online || pass.isPending}
-            onPress={() => choose(member)}
-          />
-        ))}
-      </View>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { gap: space.sm },
-});

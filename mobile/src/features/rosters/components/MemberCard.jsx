@@ -6,25 +6,25 @@ import { colors, sizes, space } from '../../../theme/tokens';
 import { PersonLine } from './PersonLine';
 import { RoleBadge } from './RoleBadge';
 
+export const MEMBER_HEIGHT = sizes.avatar.md + 2 * space.md;
+
 /** A member and their role. With `onPress` it is a button, whose `icon` says `label`. */
 export function MemberCard({ member, isMe, icon, busy, label, onPress, disabled }) {
   const control = onPress ? { onPress, disabled } : { accessible: true };
   return (
-    <View role="listitem">
-      <Card highlighted={isMe} style={styles.card} {...control}>
-        <View style={styles.person}>
-          <PersonLine person={member} isMe={isMe}>
-            <RoleBadge role={member.role} />
-          </PersonLine>
-        </View>
-        {busy && <ActivityIndicator aria-hidden color={colors.accent} />}
-        {onPress && !busy && (
-          <Spoken label={label}>
-            <Icon name={icon} size={sizes.icon.md} color={colors.muted} />
-          </Spoken>
-        )}
-      </Card>
-    </View>
+    <Card highlighted={isMe} style={styles.card} {...control}>
+      <View style={styles.person}>
+        <PersonLine person={member} isMe={isMe}>
+          <RoleBadge role={member.role} />
+        </PersonLine>
+      </View>
+      {busy && <ActivityIndicator aria-hidden color={colors.accent} />}
+      {onPress && !busy && (
+        <Spoken label={label}>
+          <Icon name={icon} size={sizes.icon.md} color={colors.muted} />
+        </Spoken>
+      )}
+    </Card>
   );
 }
 

@@ -13,6 +13,8 @@ import { usePlaces } from '../../places/queries';
 import { AskedBadge } from './AskedBadge';
 import { PersonLine } from './PersonLine';
 
+export const REQUEST_HEIGHT = 180;
+
 const LOOKS = {
   approving: { tone: 'success', icon: 'timer-sand' },
   approved: { tone: 'success' },

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useOnline } from '../../../api/online';
 import { useConfirm } from '../../../components/Confirm';
 import { Failure } from '../../../components/Failure';
 import { Sheet } from '../../../components/Sheet';
+import { space } from '../../../theme/tokens';
 import { useFindTeam } from '../../rosters/joinQueries';
 import { useSetWinner } from '../queries';
 import { Entrant } from './Entrant';
@@ -26,24 +26,27 @@ export function WinnerSheet({ tournament, onClose }) {
     if (agreed) crowning.mutate(team.id);
   }
 
-  return (
-    <Sheet visible title={t('tournaments.whoWon')} onClose={onClose}>
-      <Failure error={crowning.error} onRetry={crowning.retry} />
-      <View>
-        {tournament.teams.map((team) => (
-          <Entrant
-            key={team.id}
-            team={team}
-            disabled={!online || crowning.isPending}
-            onPress={() => choose(team)}
-          />
-        ))}
-      </View>
+  const list = {
+    rows: tournament.teams.map((team) => (
+      <Entrant
+        key={team.id}
+        team={team}
+        disabled={!online || crowning.isPending}
+        onPress={() => choose(team)}
+      />
+    )),
+    gaps: { above: crowning.error ? space.lg : 0, between: 0 },
+    footer: (
       <UsernameForm
         label={t('tournaments.winnerUsername')}
         title={t('tournaments.chooseTeam')}
         write={{ mutateAsync: (typed) => find.mutateAsync(typed).then(choose) }}
       />
+    ),
+  };
+  return (
+    <Sheet visible title={t('tournaments.whoWon')} list={list} onClose={onClose}>
+      <Failure error={crowning.error} onRetry={crowning.retry} />
     </Sheet>
   );
 }

@@ -6,16 +6,12 @@ import { Callout } from '../../../components/Callout';
 import { EmptyState } from '../../../components/EmptyState';
 import { Failure } from '../../../components/Failure';
 import { Text } from '../../../components/Text';
-import { useFirstFew } from '../../../components/useFirstFew';
 import { sizes, space } from '../../../theme/tokens';
-import { useRequestList } from '../useRequestList';
-import { RequestCard } from './RequestCard';
 
-/** The requests that wait for a team's leaders. */
-export function Requests({ team }) {
+/** What goes above the cards of a `useRequestList`. */
+export function RequestsSummary({ team, requests }) {
   const { t } = useTranslation();
-  const { cards, waiting, approveAll, all, leftOutCount } = useRequestList(team);
-  const drawn = useFirstFew(cards);
+  const { cards, waiting, approveAll, all, leftOutCount } = requests;
   if (cards.length === 0) {
     return (
       <EmptyState
@@ -53,9 +49,6 @@ export function Requests({ team }) {
       {leftOutCount > 0 && (
         <Callout tone="warning" message={t('rosters.filledUp', { count: leftOutCount })} />
       )}
-      {drawn.map((card) => (
-        <RequestCard key={card.person.userId} {...card} />
-      ))}
     </>
   );
 }

@@ -1,0 +1,126 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import { MAX_MEMBERS, MAX_TEAM_REQUESTS } from '#rules/limits.js';
+import { MAX_TOURNAMENT_TEAMS } from '#rules/tournaments.js';
+import { startJourney } from './support/journey.js';
+import { control, field, fill, see, tap, text } from './support/steps.js';
+
+const SMALL_PHONE = { width: 320, height: 568 };
+// A full team takes no requests.
+const MEMBERS = MAX_MEMBERS - 1;
+const MATCHES = 20;
+
+const named = (kind, number) => `${kind} ${String(number).padStart(3, '0')}`;
+const anyOf = (kind) => new RegExp(`^(vs )?${kind} \\d{3}$`);
+
+let app, captain, team, match, cup;
+before(async () => {
+  app = await startJourney();
+  captain = await app.user({ role: 'owner' });
+  team = await app.team({ captain });
+  const person = (kind, number) =>
+    app.user({ displayName: named(kind, number), username: `${kind}${100 + number}` });
+  for (let n = 2; n <= MEMBERS; n++) await app.join(team, await person('Member', n));
+  for (let n = 1; n <= MAX_TEAM_REQUESTS; n++) {
+    await (await person('Asker', n)).post('/teams/join', { username: team.username });
+  }
+  cup = await app.tournament({ organiser: captain, from: -3 });
+  for (let n = 1; n <= MAX_TOURNAMENT_TEAMS; n++) {
+    const entrant = await app.team({ name: named('Side', n) });
+    await captain.post(`/tournaments/${cup.id}/teams`, { username: entrant.username });
+    if (n <= MATCHES) match = await app.match(team, entrant, { inHours: 24 * n });
+  }
+});
+after(() => app.close());
+
+async function open(t, path) {
+  const page = await app.open(captain, path, SMALL_PHONE);
+  t.after(() => page.context().close());
+  return page;
+}
+
+/** Scrolls a list of `total` rows to its last, and checks that it never holds them all. */
+async function reachEnd(scope, kind, total) {
+  const rows = text(scope, anyOf(kind));
+  const row = (number) => text(scope, new RegExp(`${named(kind, number)}$`));
+  const last = row(total);
+  await rows.first().waitFor();
+  assert.equal(await last.count(), 0, 'The last row is drawn before any scrolling');
+  while ((await last.count()) === 0) {
+    await rows.evaluateAll((drawn) => drawn.at(-1).scrollIntoView());
+  }
+  await last.scrollIntoViewIfNeeded();
+  // The very first rows always stay drawn.
+  await row(Math.floor(total / 4)).waitFor({ state: 'detached' });
+  return last;
+}
+
+const LIMIT = { timeout: 120_000 };
+
+test('a full roster draws a window, and its last member can be managed', LIMIT, async (t) => {
+  const page = await open(t, `teams/${team.id}`);
+  await (await reachEnd(page, 'Member', MEMBERS)).click();
+  await see(page.getByRole('dialog'), named('Member', MEMBERS));
+  await tap(page, 'Close');
+
+  await tap(page, 'Leave team');
+  await reachEnd(page.getByRole('dialog'), 'Member', MEMBERS);
+});
+
+test('a decision on a request outlasts its card’s leaving the window', LIMIT, async (t) => {
+  const page = await open(t, `teams/${team.id}`);
+  await tap(page, /^Requests/, 'tab');
+  const name = named('Asker', MAX_TEAM_REQUESTS);
+  await reachEnd(page, 'Asker', MAX_TEAM_REQUESTS);
+  await tap(page, `Decline ${name}`);
+  await see(page, `You declined ${name}’s request`);
+
+  await control(page, /^Requests/, 'tab').scrollIntoViewIfNeeded();
+  await text(page, name).waitFor({ state: 'detached' });
+  await reachEnd(page, 'Asker', MAX_TEAM_REQUESTS);
+  await see(page, `You declined ${name}’s request`);
+});
+
+test('a full squad draws a window', LIMIT, async (t) => {
+  const page = await open(t, `matches/${match.id}`);
+  await reachEnd(page, 'Member', MEMBERS);
+});
+
+test('Home draws a window of its matches', LIMIT, async (t) => {
+  await reachEnd(await open(t, ''), 'Side', MATCHES);
+});
+
+test('a tournament’s teams draw a window, which is still there after Back', LIMIT, async (t) => {
+  const page = await open(t, `tournaments/${cup.id}`);
+  const last = await reachEnd(page, 'Side', MAX_TOURNAMENT_TEAMS);
+  await fill(page, 'Team’s username', 'half_typed');
+  await last.click();
+  await control(page, 'Roster', 'tab').waitFor();
+  await tap(page, 'Back');
+  await control(page, 'Edit tournament').waitFor();
+  const { y } = await last.boundingBox();
+  assert.ok(y > 0 && y < SMALL_PHONE.height, `The row that was tapped is now at ${y}`);
+
+  await tap(page, 'Set winner');
+  await (await reachEnd(page.getByRole('dialog'), 'Side', MAX_TOURNAMENT_TEAMS)).click();
+  await control(page, 'Confirm winner').waitFor();
+  assert.equal(await field(page, 'Team’s username').inputValue(), 'half_typed');
+});
+
+test('rows stay under the finger when one far above them goes', LIMIT, async (t) => {
+  const page = await open(t, `tournaments/${cup.id}`);
+  // As on a phone, where nothing makes up for a change of height above the screen.
+  await page.evaluate(() => document.styleSheets[0].insertRule('* { overflow-anchor: none }'));
+  await reachEnd(page, 'Side', MAX_TOURNAMENT_TEAMS);
+  await app.untilListening(captain);
+  const row = text(page, named('Side', 110));
+  await row.evaluate((element) => element.scrollIntoView());
+  const before = await row.boundingBox();
+  const { teams } = await captain.get(`/tournaments/${cup.id}`);
+  await captain.delete(`/tournaments/${cup.id}/teams/${teams[40].id}`);
+  // Its sign on this screen, since the row itself is not drawn.
+  await captain.patch(`/tournaments/${cup.id}`, { name: 'One Short Cup' });
+  await see(page, 'One Short Cup');
+  const moved = (await row.boundingBox()).y - before.y;
+  assert.ok(Math.abs(moved) < 100, `The row moved by ${moved}`);
+});

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../profile/queries';
+import { MemberCard } from './MemberCard';
+
+/** Opens the `sheet` of a `useMemberSheet` if the user may manage them, and else their profile. */
+export function RosterMember({ member, sheet }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { userId, displayName: name } = member;
+  const isMe = useMe().id === userId;
+  const [icon, label, onPress] =
+    sheet.actionsFor(member).length > 0
+      ? ['dots-vertical', 'rosters.manage', () => sheet.open(member)]
+      : ['chevron-right', 'rosters.view', () => navigation.navigate('Player', { userId })];
+  return (
+    <MemberCard
+      member={member}
+      isMe={isMe}
+      busy={sheet.pending?.userId === userId}
+      icon={icon}
+      label={t(label, { name })}
+      onPress={onPress}
+    />
+  );
+}
