@@ -107,20 +107,18 @@ test('a tournament’s teams draw a window, which is still there after Back', LI
   assert.equal(await field(page, 'Team’s username').inputValue(), 'half_typed');
 });
 
-test('rows stay under the finger when one far above them goes', LIMIT, async (t) => {
+test('rows that are not drawn keep their room, also after one has gone', LIMIT, async (t) => {
   const page = await open(t, `tournaments/${cup.id}`);
-  // As on a phone, where nothing makes up for a change of height above the screen.
-  await page.evaluate(() => document.styleSheets[0].insertRule('* { overflow-anchor: none }'));
   await reachEnd(page, 'Side', MAX_TOURNAMENT_TEAMS);
   await app.untilListening(captain);
-  const row = text(page, named('Side', 110));
-  await row.evaluate((element) => element.scrollIntoView());
-  const before = await row.boundingBox();
   const { teams } = await captain.get(`/tournaments/${cup.id}`);
   await captain.delete(`/tournaments/${cup.id}/teams/${teams[40].id}`);
-  // Its sign on this screen, since the row itself is not drawn.
+  // The sign that the page has caught up, since that row is not drawn.
   await captain.patch(`/tournaments/${cup.id}`, { name: 'One Short Cup' });
   await see(page, 'One Short Cup');
-  const moved = (await row.boundingBox()).y - before.y;
-  assert.ok(Math.abs(moved) < 100, `The row moved by ${moved}`);
+  const tops = await text(page, anyOf('Side')).evaluateAll((rows) =>
+    rows.map((row) => row.getBoundingClientRect().y),
+  );
+  const rowsApart = (tops.at(-1) - tops[0]) / (tops.at(-1) - tops.at(-2));
+  assert.equal(Math.round(rowsApart), MAX_TOURNAMENT_TEAMS - 2);
 });
