@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { sizes, space } from '../theme/tokens';
+import { sizes, space, TIGHT_TEXT_SCALE } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -16,7 +16,13 @@ export function Header({ title, overline, back, actions }) {
             {overline}
           </Text>
         ) : null}
-        <Text variant={back ? 'title' : 'headline'} level={1} center={back} numberOfLines={1}>
+        <Text
+          variant={back ? 'title' : 'headline'}
+          level={1}
+          center={back}
+          numberOfLines={1}
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        >
           {title}
         </Text>
       </View>

@@ -35,6 +35,8 @@ export function Segments({ label, options, value, onChange, disabled }) {
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
+    // Large text moves a choice to the next line, and so breaks no word.
+    flexWrap: 'wrap',
     padding: space.xxs,
     borderRadius: radii.field,
     borderWidth: sizes.hairline,

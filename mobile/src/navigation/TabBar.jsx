@@ -5,7 +5,7 @@ import { Count } from '../components/Count';
 import { Icon } from '../components/Icon';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
-import { colors, radii, sizes, space } from '../theme/tokens';
+import { colors, radii, sizes, space, TIGHT_TEXT_SCALE } from '../theme/tokens';
 import { driver } from '../utils/motion';
 
 const useNoCount = () => 0;
@@ -53,7 +53,12 @@ function Tab({ title, icon, activeIcon, useCount = useNoCount, current, onPress 
       <Animated.View style={{ transform }}>
         <Icon name={current ? activeIcon : icon} size={sizes.icon.md} color={colors[ink]} />
       </Animated.View>
-      <Text variant="caption" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="caption"
+        color={ink}
+        numberOfLines={1}
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+      >
         {title}
       </Text>
       <Count value={count} style={styles.count} />

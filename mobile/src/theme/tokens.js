@@ -62,6 +62,9 @@ export const type = {
   overline: { ...face(fonts.bold, 12, 16), letterSpacing: 1.2, textTransform: 'uppercase' },
 };
 
+/** How far the phone's text size may enlarge words that share a narrow line. */
+export const TIGHT_TEXT_SCALE = 1.2;
+
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, huge: 32 };
 
 export const radii = { badge: 6, field: 12, button: 14, card: 16, form: 20, sheet: 22, pill: 999 };

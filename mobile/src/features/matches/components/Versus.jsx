@@ -4,7 +4,7 @@ import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
 import { TeamLogo } from '../../../components/TeamLogo';
 import { Text } from '../../../components/Text';
-import { colors, radii, sizes, space } from '../../../theme/tokens';
+import { colors, radii, sizes, space, TIGHT_TEXT_SCALE } from '../../../theme/tokens';
 
 /**
  * Two teams face to face. A side is `{team, placeholder?, badge?}`, where `badge` is a node. A
@@ -44,7 +44,13 @@ function Side({ team, placeholder, badge, size, onOpen }) {
             <Icon name="shield-outline" size={sizes.icon.lg} color={colors.muted} />
           </View>
         )}
-        <Text variant="strong" color={team ? 'text' : 'muted'} center numberOfLines={3}>
+        <Text
+          variant="strong"
+          color={team ? 'text' : 'muted'}
+          center
+          numberOfLines={3}
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        >
           {team?.name ?? placeholder}
         </Text>
       </Frame>
