@@ -24,17 +24,22 @@ export function LongList({ list, contentContainerStyle, children, ...props }) {
   const { above = space.lg, between = space.lg, below = space.lg } = gaps ?? {};
   const { height } = useWindowDimensions();
   const rowsIn = (room) => Math.max(1, Math.ceil(room / (rowHeight + between)));
+  const [layout] = useState(createRowLayout);
+  const first = rowsIn(height - top);
   // Left to itself, a FlatList draws as many of the new rows at once as it had of the old.
   const swapped = useDeferredValue(name) !== name;
-  const [layout] = useState(createRowLayout);
+  const inSight = () => rowsIn(Math.min(height, height - layout.topOnScreen(top)));
+  // A footer that the rows push off the screen need not hold up the first paint.
+  const footerWaits = useDeferredValue(false, true) && rows.length >= first;
   return (
     <FlatList
-      data={swapped ? rows.slice(0, rowsIn(height)) : rows}
+      data={swapped ? rows.slice(0, inSight()) : rows}
       keyExtractor={keyOf}
       renderItem={({ item }) => <View onLayout={layout.measureRow(item.key)}>{item}</View>}
       getItemLayout={(data, index) => layout.of(data, index, { top, rowHeight, between })}
-      initialNumToRender={rowsIn(height - top)}
+      initialNumToRender={first}
       maxToRenderPerBatch={rowsIn(height / 2)}
+      onScroll={layout.follow}
       windowSize={SCREENS_DRAWN}
       // Android would take the footer's field off the screen, and its focus with it.
       removeClippedSubviews={false}
@@ -45,7 +50,7 @@ export function LongList({ list, contentContainerStyle, children, ...props }) {
         </View>
       }
       ListHeaderComponentStyle={{ marginBottom: rows.length > 0 ? above - between : 0 }}
-      ListFooterComponent={footer ? <>{footer}</> : null}
+      ListFooterComponent={footer && !footerWaits ? <>{footer}</> : null}
       ListFooterComponentStyle={[styles.parts, { marginTop: below - between }]}
       {...props}
     />

@@ -8,6 +8,7 @@ const median = (numbers) => numbers.sort((a, b) => a - b)[Math.floor(numbers.len
 export function createRowLayout() {
   const heights = new Map();
   let head;
+  let scrolled = 0;
   let known = null;
 
   function place(rows, { top, rowHeight, between }) {
@@ -32,6 +33,9 @@ export function createRowLayout() {
   return {
     measureHead: onLayout((height) => (head = height)),
     measureRow: (key) => onLayout((height) => heights.set(key, height)),
+    follow: (event) => (scrolled = event.nativeEvent.contentOffset.y),
+    /** How far down the screen the rows start now. */
+    topOnScreen: (guess) => (head ?? guess) - scrolled,
     /** For `getItemLayout`. `guesses` stand in for what has not been measured. */
     of(rows, index, guesses) {
       if (known?.rows !== rows) known = { rows, places: place(rows, guesses) };

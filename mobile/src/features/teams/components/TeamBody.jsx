@@ -1,4 +1,4 @@
-import { Fragment, useState } from 'react';
+import { Fragment, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isLeader } from '#rules/roster.js';
 import { PageBody } from '../../../components/Page';
@@ -40,7 +40,11 @@ export function TeamBody({ query, initial }) {
   // A notice about a request opens that tab, which then comes first so that it needs no scrolling.
   const tabsFirst = initial === 'requests' && offers(initial);
   const top = tabsFirst ? LIST_TOP.tabsFirst : LIST_TOP.aboutFirst;
-  const about = <About team={team} />;
+  // The same elements as before, so that a change of tab leaves them undrawn.
+  const [header, about] = useMemo(
+    () => [<SavedHeader key="header" team={team} />, <About key="about" team={team} />],
+    [team],
+  );
   const ending = (
     <>
       {footer}
@@ -50,7 +54,7 @@ export function TeamBody({ query, initial }) {
   return (
     <PageBody onRefresh={query.refetch} list={{ ...list, name, top, footer: ending }}>
       <RefreshFailure query={query} />
-      <SavedHeader team={team} />
+      {header}
       {!tabsFirst && about}
       {tabs.length > 1 && <Tabs options={tabs} value={name} onChange={setChosen} />}
       <Fragment key={name}>{head}</Fragment>
