@@ -17,10 +17,9 @@ export function slotsOfDay(hours, date, zone) {
   const opens = Date.parse(whenClocksReach(date, hours.openTime, zone));
   const closes = Date.parse(closingOf(hours, date, zone));
   const length = hours.slotMinutes * MINUTE;
-  return Array.from({ length: Math.floor((closes - opens) / length) }, (_, index) => ({
-    startAt: toInstant(opens + index * length),
-    endAt: toInstant(opens + (index + 1) * length),
-  }));
+  const count = Math.floor((closes - opens) / length);
+  const edges = Array.from({ length: count + 1 }, (_, index) => toInstant(opens + index * length));
+  return edges.slice(1).map((endAt, index) => ({ startAt: edges[index], endAt }));
 }
 
 /** The grid of a day with no clock change, with its times of day in UTC. */

@@ -1,6 +1,6 @@
 import { whyNotOffer } from '#rules/bookings.js';
 import { remembering } from '#rules/remember.js';
-import { covers, gridDateOf, slotsOfDay } from '#rules/slots.js';
+import { closingOf, covers, gridDateOf, slotsOfDay } from '#rules/slots.js';
 import { prepared } from '../../db/prepared.js';
 
 // Thousands of grounds share a hundred or so patterns of hours, so grids are made per pattern.
@@ -11,9 +11,16 @@ const keyOf = ({ openTime, closeTime, slotMinutes }) => openTime + closeTime + s
 
 const allPatterns = prepared((db) => db('grounds').distinct(HOURS));
 
-const gridOf = remembering((date, zone, openTime, closeTime, slotMinutes) =>
-  slotsOfDay({ openTime, closeTime, slotMinutes }, date, zone),
+const wholeDay = remembering((date, openTime, slotMinutes, zone) =>
+  slotsOfDay({ openTime, closeTime: openTime, slotMinutes }, date, zone),
 );
+
+/** `slotsOfDay`, for many hours at once: grids that open alike differ only in where they stop. */
+function gridOf(hours, date, zone) {
+  const closes = closingOf(hours, date, zone);
+  const slots = wholeDay(date, hours.openTime, hours.slotMinutes, zone);
+  return slots.slice(0, slots.findLastIndex(({ endAt }) => endAt <= closes) + 1);
+}
 
 /** The slots on offer for a date, or under way at an `instant`. Null if no ground has any. */
 export async function wantedSlots(db, { date, instant }, { zone, now }) {
@@ -21,7 +28,7 @@ export async function wantedSlots(db, { date, instant }, { zone, now }) {
   const isOffered = (slot) => isOfferedAt(slot.startAt);
   function slotsFor(hours) {
     const day = instant ? gridDateOf(hours, instant, zone) : date;
-    const grid = gridOf(day, zone, ...HOURS.map((name) => hours[name]));
+    const grid = gridOf(hours, day, zone);
     const slots = instant ? grid.filter((slot) => covers(slot, instant)) : grid;
     return slots.slice(slots.findIndex(isOffered), slots.findLastIndex(isOffered) + 1);
   }
