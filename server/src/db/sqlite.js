@@ -5,6 +5,8 @@ import BaseClient from 'knex/lib/dialects/better-sqlite3/index.js';
 const MAX_STATEMENTS = 500;
 // Holds the pages that a search of a whole country's teams or grounds reads.
 const CACHE_KB = 48_000;
+// The write that fills the log waits while it is copied to the file, and so does everyone else.
+const LOG_PAGES = 250;
 
 /** The driver takes twice as long to give a row as an object as it takes us to make one of a list. */
 function withQuickRows(statement) {
@@ -41,6 +43,7 @@ class SqliteClient extends BaseClient {
     connection.pragma('foreign_keys = ON');
     connection.pragma('secure_delete = ON');
     connection.pragma(`cache_size = -${CACHE_KB}`);
+    connection.pragma(`wal_autocheckpoint = ${LOG_PAGES}`);
     reuseStatements(connection);
     return connection;
   }
