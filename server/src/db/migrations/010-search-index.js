@@ -11,8 +11,10 @@ const remove = `insert into match_terms_index (match_terms_index, rowid, terms)
   values ('delete', old.seq, old.terms);`;
 
 const onSqlite = [
+  // Starts of 2 to 8 bytes, twice that in hex, are indexed too, so a common one is never gathered.
   `create virtual table match_terms_index using fts5 (terms, content = match_terms,
-    content_rowid = seq, tokenize = ascii, detail = none, columnsize = 0)`,
+    content_rowid = seq, tokenize = ascii, detail = none, columnsize = 0,
+    prefix = '4 6 8 10 12 14 16')`,
   `create trigger match_terms_added after insert on match_terms begin ${add} end`,
   `create trigger match_terms_removed after delete on match_terms begin ${remove} end`,
   `create trigger match_terms_changed after update on match_terms begin ${remove} ${add} end`,

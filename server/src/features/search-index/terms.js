@@ -14,8 +14,9 @@ const wordTerm = (word) => Buffer.from(word).toString('hex', 0, MAX_WORD_BYTES);
 // One letter starts thousands of words, which an index is slow to gather.
 const initialTerm = ([initial]) => `i${wordTerm(initial)}`;
 
+// Short, since SQLite also indexes each term's starts.
 const filterTerms = (values) =>
-  FILTERS.filter((name) => values[name]).map((name) => `z${name}${values[name]}`.toLowerCase());
+  FILTERS.filter((name) => values[name]).map((name) => `z${name.slice(0, 2)}${values[name]}`);
 
 /** What a match must have for a search to find it: each `term` whole or, if `isStart`, begun. */
 export const wantedTerms = (words, filters) => [
