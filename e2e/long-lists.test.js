@@ -122,3 +122,10 @@ test('rows that are not drawn keep their room, also after one has gone', LIMIT, 
   const rowsApart = (tops.at(-1) - tops[0]) / (tops.at(-1) - tops.at(-2));
   assert.equal(Math.round(rowsApart), MAX_TOURNAMENT_TEAMS - 2);
 });
+
+test('a list draws its next rows in a browser that is never idle', LIMIT, async (t) => {
+  const page = await open(t, 'about:blank');
+  await page.addInitScript(() => (window.requestIdleCallback = () => 1));
+  await page.goto(`matches/${match.id}`);
+  await see(page, named('Member', 5));
+});

@@ -1,6 +1,11 @@
-import { AppRegistry } from 'react-native';
+import { AppRegistry, InteractionManager } from 'react-native';
 import { name } from '../app.json';
 import App from '../src/App';
+
+// Without a deadline a list draws its next rows when the browser is idle, which Chromium can put
+// off for two seconds after a scroll.
+const ONE_FRAME = 16;
+InteractionManager.setDeadline(ONE_FRAME);
 
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });

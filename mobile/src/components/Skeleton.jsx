@@ -9,8 +9,7 @@ export function Skeleton({ heights = [sizes.skeleton, sizes.skeleton, sizes.skel
   const { t } = useTranslation();
   const [opacity] = useState(() => new Animated.Value(1));
   useEffect(() => {
-    const fade = (toValue) =>
-      Animated.timing(opacity, { toValue, duration: 700, isInteraction: false, ...driver });
+    const fade = (toValue) => Animated.timing(opacity, { toValue, duration: 700, ...driver });
     const pulse = Animated.loop(Animated.sequence([fade(0.5), fade(1)]));
     pulse.start();
     return () => pulse.stop();
