@@ -75,7 +75,7 @@ test(
         '/places',
         '/grounds',
         '/conversations',
-        '/search?q=tigers',
+        '/search?q=kings',
       ];
       return [
         home,
