@@ -1,4 +1,5 @@
-import { REQUEST_HEIGHT, RequestCard } from './components/RequestCard';
+import { rowHeights } from '../../theme/tokens';
+import { RequestCard } from './components/RequestCard';
 import { RequestsSummary } from './components/RequestsSummary';
 import { useRequestList } from './useRequestList';
 
@@ -10,6 +11,6 @@ export function useRequestsPanel(team, isOpen) {
     rows: requests.cards.map((card) => (
       <RequestCard key={`request ${card.person.userId}`} {...card} />
     )),
-    rowHeight: REQUEST_HEIGHT,
+    rowHeight: rowHeights.request,
   };
 }

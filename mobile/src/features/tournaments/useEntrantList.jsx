@@ -6,12 +6,10 @@ import { useConfirm } from '../../components/Confirm';
 import { Failure } from '../../components/Failure';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
-import { space } from '../../theme/tokens';
+import { listTops, space } from '../../theme/tokens';
 import { Entrant } from './components/Entrant';
 import { UsernameForm } from './components/UsernameForm';
 import { useAddTeam, useRemoveTeam } from './queries';
-
-const LIST_TOP = 480;
 
 /** The participating teams as a page's `list`, which the organiser can add to and take from. */
 export function useEntrantList(id, tournament, isOrganiser) {
@@ -43,7 +41,7 @@ export function useEntrantList(id, tournament, isOrganiser) {
   );
   return {
     rows: cardRows(lines.length > 0 ? lines : [none], { variant: 'rows' }),
-    top: LIST_TOP,
+    top: listTops.entrants,
     gaps: { above: space.md, between: 0, below: space.md },
     footer: isOrganiser && (
       <>

@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { Page } from '../../../components/Page';
 import { hasData, QueryState } from '../../../components/QueryState';
 import { Section } from '../../../components/Section';
-import { space } from '../../../theme/tokens';
+import { listTops, rowHeights, space } from '../../../theme/tokens';
 import { useNow } from '../../../utils/clock';
 import { UpcomingBookings } from '../../bookings/components/UpcomingBookings';
 import { UploadStatus } from '../../images/components/UploadStatus';
-import { MATCH_HEIGHT } from '../../matches/components/MatchCard';
 import { PHASES } from '../../matches/fixture';
 import { AVATAR_URL } from '../../profile/queries';
 import { FeaturedTournaments } from '../../tournaments/components/FeaturedTournaments';
@@ -17,7 +16,6 @@ import { Shortcuts } from '../components/Shortcuts';
 import { useHome } from '../queries';
 import { useNextMatches } from '../useNextMatches';
 
-const LIST_TOP = 280;
 const UNRATED = { icon: 'star-outline', tone: 'accent' };
 
 export function Home() {
@@ -27,8 +25,8 @@ export function Home() {
   const home = hasData(query) ? query.data : null;
   const list = {
     rows: useNextMatches(home, now),
-    rowHeight: MATCH_HEIGHT,
-    top: LIST_TOP,
+    rowHeight: rowHeights.match,
+    top: listTops.home,
     gaps: { above: space.md, between: space.md },
     footer: home && <Sections home={home} now={now} />,
   };

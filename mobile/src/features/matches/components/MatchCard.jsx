@@ -21,8 +21,6 @@ import { Meter } from './Meter';
 import { MyAnswer } from './MyAnswer';
 import { ReadyBadge } from './ReadyBadge';
 
-export const MATCH_HEIGHT = 270;
-
 /** One of the matches that Home lists, seen from the user's side and answered in one tap. */
 export function MatchCard({ match: given, now }) {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import { Callout } from '../../../components/Callout';
 import { Header } from '../../../components/Header';
 import { Page } from '../../../components/Page';
 import { hasData, QueryState } from '../../../components/QueryState';
+import { listTops } from '../../../theme/tokens';
 import { useNow } from '../../../utils/clock';
 import { MatchBooking } from '../../bookings/components/MatchBooking';
 import { ChatButton } from '../../chat/components/ChatButton';
@@ -19,8 +20,6 @@ import { ScoreCapsule } from '../components/ScoreCapsule';
 import { ShareSummary } from '../components/ShareSummary';
 import { squadList, SquadTabs } from '../components/Squads';
 import { useMatch } from '../queries';
-
-const SQUADS_TOP = { open: 800, closed: 440 };
 
 /** Someone in both teams acts for the one whose squad is on screen. */
 const actingFor = (teamIds = [], squadId) => (teamIds.includes(squadId) ? squadId : teamIds[0]);
@@ -57,7 +56,7 @@ export function MatchDetail({ route }) {
       {ledId && !whyNotCancel(match) && <CallOff match={match} teamId={ledId} />}
     </>
   );
-  const top = isOpen ? SQUADS_TOP.open : SQUADS_TOP.closed;
+  const top = isOpen ? listTops.squads.open : listTops.squads.closed;
   const list = viewer ? { ...squadList(match, squadId, now), top, footer } : {};
 
   // Cancel is at the foot of the page and its result at the top, where a new page starts.

@@ -13,8 +13,6 @@ import { usePlaces } from '../../places/queries';
 import { AskedBadge } from './AskedBadge';
 import { PersonLine } from './PersonLine';
 
-export const REQUEST_HEIGHT = 180;
-
 const LOOKS = {
   approving: { tone: 'success', icon: 'timer-sand' },
   approved: { tone: 'success' },

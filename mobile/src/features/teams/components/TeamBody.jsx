@@ -5,6 +5,7 @@ import { PageBody } from '../../../components/Page';
 import { RefreshFailure } from '../../../components/QueryState';
 import { Tabs } from '../../../components/Tabs';
 import { Text } from '../../../components/Text';
+import { listTops } from '../../../theme/tokens';
 import { AnswerPrompt } from '../../rosters/components/AnswerPrompt';
 import { useRequestsPanel } from '../../rosters/useRequestsPanel';
 import { useRosterPanel } from '../../rosters/useRosterPanel';
@@ -12,8 +13,6 @@ import { SavedHeader } from './SavedHeader';
 import { TeamActions } from './TeamActions';
 import { TeamMatches } from './TeamMatches';
 import { TeamStats } from './TeamStats';
-
-const LIST_TOP = { tabsFirst: 440, aboutFirst: 540 };
 
 function tabsOf({ archivedAt, viewer, requestCount }) {
   if (archivedAt) return [{ value: 'matches' }];
@@ -39,7 +38,7 @@ export function TeamBody({ query, initial }) {
 
   // A notice about a request opens that tab, which then comes first so that it needs no scrolling.
   const tabsFirst = initial === 'requests' && offers(initial);
-  const top = tabsFirst ? LIST_TOP.tabsFirst : LIST_TOP.aboutFirst;
+  const top = tabsFirst ? listTops.team.tabsFirst : listTops.team.aboutFirst;
   // The same elements as before, so that a change of tab leaves them undrawn.
   const [header, about] = useMemo(
     () => [<SavedHeader key="header" team={team} />, <About key="about" team={team} />],
