@@ -9,7 +9,6 @@ import * as reminders from './migrations/006-reminders.js';
 import * as grounds from './migrations/007-grounds.js';
 import * as chatAndRatings from './migrations/008-chat-and-ratings.js';
 import * as operations from './migrations/009-operations.js';
-
 import * as searchIndex from './migrations/010-search-index.js';
 
 // A released migration never changes. Add the next one at the end.

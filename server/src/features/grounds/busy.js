@@ -54,7 +54,10 @@ const spansAtEach = prepared((db, params) =>
 function byGround(rows) {
   const busy = new Map();
   for (const row of rows) {
-    for (const id of row.ids.split(',')) busy.get(id)?.push(row) ?? busy.set(id, [row]);
+    for (const id of row.ids.split(',')) {
+      if (busy.has(id)) busy.get(id).push(row);
+      else busy.set(id, [row]);
+    }
   }
   return busy;
 }

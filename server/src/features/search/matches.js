@@ -8,10 +8,8 @@ import { patternFor, wantedTerms } from '../search-index/terms.js';
 const LATEST = 1000;
 const KEYS = { 'matches.startAt': 'instant', 'matches.id': 'id' };
 
-const indexed = (db) => db('match_terms as matches');
-
 function amongLatest(db, wanted, page) {
-  const latest = inPageOrder(indexed(db), page, KEYS)
+  const latest = inPageOrder(db('match_terms as matches'), page, KEYS)
     .select('id', 'startAt', 'terms')
     .limit(LATEST);
   const query = db.from(latest.as('matches'));

@@ -11,7 +11,6 @@ import { openChallengesOf } from '../challenges/queries.js';
 import { openConversation } from '../chat/actions.js';
 import { replaceImage } from '../images/store.js';
 import { cancelUpcomingMatches } from '../matches/lifecycle.js';
-
 import { placeIdsOf } from '../places/queries.js';
 import { followTeamEdit } from '../search-index/upkeep.js';
 import { claimUsername } from '../users/usernames.js';

@@ -6,7 +6,6 @@ import { prepared } from '../../db/prepared.js';
 import { found } from '../../services/refusal.js';
 import { matchesOf } from '../access/matches.js';
 import { fixturesOf, toFixture } from '../matches/fixtures.js';
-
 import { viewerOf } from './queries.js';
 
 // The most read page, so it takes three statements however large the team is.
