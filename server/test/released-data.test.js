@@ -54,6 +54,12 @@ for (const release of readdirSync(RELEASES)) {
     assert.equal((await captain.get(`/teams/${homeTeam.id}`)).fairPlayScore, 2.5);
     const found = await player.get(`/search?q=${homeTeam.name}`);
     assert.ok(found.matches.items.some((match) => match.id === id));
+    const ground = await player.get(`/grounds/${bookings[0].groundId}`);
+    const { items } = await player.get('/grounds');
+    assert.deepEqual(
+      items.find((each) => each.id === ground.id),
+      ground,
+    );
     await player.put(`/matches/${id}/availability`, { state: 'yes' });
     assert.equal((await captain.post(`/matches/${id}/ready`)).homeReady, true);
   });

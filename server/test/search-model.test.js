@@ -6,6 +6,7 @@ import { MAX_GROUNDS_LISTED } from '#rules/bookings.js';
 import { covers } from '#rules/slots.js';
 import { matchesWords } from '#rules/text.js';
 import { HOUR, plus } from '#rules/time.js';
+import { refreshCards } from '../src/features/grounds/cards.js';
 import { indexAllMatches } from '../src/features/search-index/upkeep.js';
 import { serverForFile, times } from './support/suite.js';
 
@@ -131,6 +132,7 @@ test('full grounds do not shorten the longest list', async () => {
   const { id, cityId } = await app.ground({ name: 'Last', cityId: cities[1] });
   const names = times(MAX_GROUNDS_LISTED + 150, (n) => ({ nameKey: `court ${1000 + n}` }));
   const grounds = await copy('grounds', id, names);
+  await refreshCards(db);
   const span = { startAt: app.at(2, '00:00'), endAt: app.at(3, '00:00') };
   const blocks = grounds
     .slice(0, 100)

@@ -10,6 +10,7 @@ import * as grounds from './migrations/007-grounds.js';
 import * as chatAndRatings from './migrations/008-chat-and-ratings.js';
 import * as operations from './migrations/009-operations.js';
 import * as searchIndex from './migrations/010-search-index.js';
+import * as groundCards from './migrations/011-ground-cards.js';
 
 // A released migration never changes. Add the next one at the end.
 const MIGRATIONS = {
@@ -23,6 +24,7 @@ const MIGRATIONS = {
   '008-chat-and-ratings': chatAndRatings,
   '009-operations': operations,
   '010-search-index': searchIndex,
+  '011-ground-cards': groundCards,
 };
 
 const migrationSource = {

@@ -9,6 +9,7 @@ import { replaceImage } from '../images/store.js';
 import { placeIdsOf } from '../places/queries.js';
 import { followGroundEdit } from '../search-index/upkeep.js';
 import { futureBookings, storeCancelled } from './bookings.js';
+import { refreshCards } from './cards.js';
 import { groundChanged, lockOwnGround, lockOwner } from './ground.js';
 
 const AS_THEY_ARE = [
@@ -39,6 +40,12 @@ async function toColumns(db, ground) {
   };
 }
 
+async function storeEdit(work, ground, columns) {
+  await work.db('grounds').where({ id: ground.id }).update(columns);
+  await refreshCards(work.db, { id: ground.id });
+  groundChanged(work, ground);
+}
+
 export async function createGround(work, fields) {
   const { db, userId: ownerId } = work;
   await lockOwner(work);
@@ -46,6 +53,7 @@ export async function createGround(work, fields) {
   if (owned.length >= MAX_OWNER_GROUNDS) refuse('too_many_grounds', { max: MAX_OWNER_GROUNDS });
   const ground = { id: randomUUID(), ownerId, photos: '[]', createdAt: work.now };
   await db('grounds').insert({ ...ground, ...(await toColumns(db, { ...fields, active: true })) });
+  await refreshCards(db, { id: ground.id });
   groundChanged(work, ground);
   return ground.id;
 }
@@ -55,10 +63,9 @@ export async function updateGround(work, id, changes) {
   if (changes.active) await lockOwner(work);
   const ground = await lockOwnGround(work, id);
   const columns = await toColumns(work.db, { ...ground, ...changes });
-  await work.db('grounds').where({ id }).update(columns);
+  await storeEdit(work, ground, columns);
   await followGroundEdit(work, ground, columns);
   if (changes.active === false) await cancelFutureBookings(work, ground);
-  groundChanged(work, ground);
 }
 
 export async function cancelFutureBookings(work, ground) {
@@ -72,13 +79,8 @@ const whyNoMorePhotos = ({ photos }) =>
     ? problem('too_many_photos', { max: MAX_GROUND_PHOTOS })
     : null;
 
-async function storePhotos(work, ground, photos) {
-  await work
-    .db('grounds')
-    .where({ id: ground.id })
-    .update({ photos: JSON.stringify(photos) });
-  groundChanged(work, ground);
-}
+const storePhotos = (work, ground, photos) =>
+  storeEdit(work, ground, { photos: JSON.stringify(photos) });
 
 export async function addPhoto(work, id, image) {
   const ground = await lockOwnGround(work, id);

@@ -42,7 +42,7 @@ export async function withFreeSlot(db, grounds, { date, time }, when) {
   const instant = time && whenClocksReach(date, time, when.zone);
   const wanted = await wantedSlots(db, { date, instant }, when);
   if (!wanted) return [];
-  const likely = wanted.narrow(grounds).select('nameKey');
+  const likely = wanted.narrow(grounds).select(BY_NAME);
   if (instant) likely.whereNotIn('id', bookedAt(db, instant));
 
   const [endAt] = [wanted.endAt, plus(wanted.startAt, FIRST_HOURS)].sort();

@@ -11,6 +11,7 @@ import { found } from '../../services/refusal.js';
 import { receiveImage, uploadSchema } from '../images/upload.js';
 import { addPhoto, createGround, removePhoto, updateGround } from './actions.js';
 import { futureBookings } from './bookings.js';
+import { listOfCards } from './cards.js';
 import { ownedBy, readGround } from './ground.js';
 import { listGrounds } from './listing.js';
 import { blockShape, groundShape, slotShape } from './shapes.js';
@@ -36,8 +37,11 @@ export function groundRoutes(app, { db, clock, config }) {
         response: { 200: listOf(groundShape) },
       },
     },
-    async (request) =>
-      wholeList(await listGrounds(db, request.userId, request.query, when(request))),
+    async (request, reply) => {
+      const rows = await listGrounds(db, request.userId, request.query, when(request));
+      reply.type('application/json');
+      return listOfCards(rows);
+    },
   );
 
   app.post(

@@ -5,7 +5,7 @@ import { prepared } from '../../db/prepared.js';
 
 // Thousands of grounds share a hundred or so patterns of hours, so grids are made per pattern.
 
-export const HOURS = ['openTime', 'closeTime', 'slotMinutes'];
+const HOURS = ['openTime', 'closeTime', 'slotMinutes'];
 const KEY_SQL = '"openTime" || "closeTime" || "slotMinutes"';
 const keyOf = ({ openTime, closeTime, slotMinutes }) => openTime + closeTime + slotMinutes;
 
@@ -44,9 +44,11 @@ export async function wantedSlots(db, { date, instant }, { zone, now }) {
       .sort()
       .at(-1),
     // A ground's hours may have changed since the patterns were read.
-    at: (ground) => byKey.get(keyOf(ground)) ?? [],
-    /** Narrows a query of grounds to those that have any. */
-    narrow: (grounds) =>
-      byKey.size < patterns.length ? grounds.whereIn(db.raw(KEY_SQL), [...byKey.keys()]) : grounds,
+    at: (ground) => byKey.get(ground.pattern) ?? [],
+    /** Narrows a query of grounds to those that have any, and selects what `at` needs. */
+    narrow(grounds) {
+      if (byKey.size < patterns.length) grounds.whereIn(db.raw(KEY_SQL), [...byKey.keys()]);
+      return grounds.select({ pattern: db.raw(KEY_SQL) });
+    },
   };
 }

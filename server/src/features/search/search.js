@@ -1,8 +1,7 @@
 import { SEARCH_KINDS } from '#rules/schemas/search.js';
 import { wordsOf } from '#rules/text.js';
 import { mapPage, pageOf, wholeList } from '../../db/paging.js';
-import { toGround } from '../grounds/ground.js';
-import { CARD_COLUMNS, openGrounds } from '../grounds/listing.js';
+import { openGrounds } from '../grounds/listing.js';
 import { withinPlace } from '../places/queries.js';
 import { matchingTeams, teamCards, toTeamCard } from '../teams/queries.js';
 import { searchMatches } from './matches.js';
@@ -20,10 +19,12 @@ const SEARCHES = {
   },
   async grounds(db, userId, words, filters) {
     const query = withWords(openGrounds(db, filters), 'grounds', words).select(
-      ...CARD_COLUMNS,
+      'id',
       'nameKey',
+      'card',
     );
-    return mapPage(await pageOf(query, filters, byName('grounds'), 'asc'), toGround);
+    const page = await pageOf(query, filters, byName('grounds'), 'asc');
+    return mapPage(page, ({ card }) => JSON.parse(card));
   },
   matches: searchMatches,
 };
