@@ -4,9 +4,13 @@ const MAX_REMEMBERED = 2000;
 export function remembering(work) {
   const known = new Map();
   return (...args) => {
-    const key = args.join();
-    if (known.size >= MAX_REMEMBERED) known.clear();
-    if (!known.has(key)) known.set(key, work(...args));
-    return known.get(key);
+    const key = args.length === 1 ? args[0] : args.join();
+    let answer = known.get(key);
+    if (answer === undefined) {
+      if (known.size >= MAX_REMEMBERED) known.clear();
+      answer = work(...args);
+      known.set(key, answer);
+    }
+    return answer;
   };
 }

@@ -12,13 +12,16 @@ export const closesNextDay = ({ openTime, closeTime }) => closeTime <= openTime;
 export const closingOf = (hours, date, zone) =>
   whenClocksReach(closesNextDay(hours) ? addDays(date, 1) : date, hours.closeTime, zone);
 
+// A day's grids have most of their edges in common.
+const edgeAt = remembering(toInstant);
+
 /** A day's grid of `{ startAt, endAt }`, from its opening. A last partial slot is dropped. */
 export function slotsOfDay(hours, date, zone) {
   const opens = Date.parse(whenClocksReach(date, hours.openTime, zone));
   const closes = Date.parse(closingOf(hours, date, zone));
   const length = hours.slotMinutes * MINUTE;
   const count = Math.floor((closes - opens) / length);
-  const edges = Array.from({ length: count + 1 }, (_, index) => toInstant(opens + index * length));
+  const edges = Array.from({ length: count + 1 }, (_, index) => edgeAt(opens + index * length));
   return edges.slice(1).map((endAt, index) => ({ startAt: edges[index], endAt }));
 }
 

@@ -34,8 +34,10 @@ export const addDays = (date, days) => plus(date, days * DAY).slice(0, 10);
 
 /** The first instant at which the zone's clocks show this time, or jump past it. */
 export const whenClocksReach = remembering((date, time, zone) => {
-  const local = moment.tz(`${date}T${time}`, moment.ISO_8601, zone);
-  if (local.format('YYYY-MM-DD HH:mm') === `${date} ${time}`) return local.toISOString();
-  const changes = moment.tz.zone(zone).untils.filter((change) => change <= local.valueOf());
-  return toInstant(changes.pop());
+  const clocks = moment.tz.zone(zone);
+  const shown = Date.parse(`${date}T${time}Z`);
+  const offset = clocks.parse(shown);
+  const instant = shown + offset * MINUTE;
+  const isSkipped = clocks.utcOffset(instant) !== offset;
+  return toInstant(isSkipped ? clocks.untils.filter((change) => change <= instant).pop() : instant);
 });

@@ -5,7 +5,7 @@ import moment from 'moment-timezone';
 import { distanceKm } from '../distance.js';
 import { formatMoney, fromMinor, toMinor } from '../money.js';
 import { slotAt, slotsOfDay } from '../slots.js';
-import { MINUTE, addDays, minus, msBetween, toWallClock } from '../time.js';
+import { MINUTE, addDays, minus, msBetween, toWallClock, whenClocksReach } from '../time.js';
 
 const ZONES = [
   'Asia/Kathmandu',
@@ -63,6 +63,17 @@ test('equal times mean 24 hours, or 23 and 25 when the clocks change', () => {
   const always = { openTime: '00:00', closeTime: '00:00', slotMinutes: 60 };
   const count = (date) => slotsOfDay(always, date, 'Europe/London').length;
   assert.deepEqual(['2028-07-01', '2028-03-26', '2028-10-29'].map(count), [24, 23, 25]);
+});
+
+test('a time that clocks skip is reached at the jump, and one that they repeat at its first', () => {
+  const inLondon = (date, time) => whenClocksReach(date, time, 'Europe/London');
+  assert.equal(inLondon('2028-03-26', '01:30'), '2028-03-26T01:00:00.000Z');
+  assert.equal(inLondon('2028-03-26', '02:30'), '2028-03-26T01:30:00.000Z');
+  assert.equal(inLondon('2028-10-29', '01:30'), '2028-10-29T00:30:00.000Z');
+  assert.equal(
+    whenClocksReach('2028-07-01', '00:00', 'Asia/Kathmandu'),
+    '2028-06-30T18:15:00.000Z',
+  );
 });
 
 test('money is exact in any currency', () => {
