@@ -51,20 +51,18 @@ const spansAtEach = prepared((db, params) =>
   groundsBySpan(db, params, (query) => query.where(amongList(db, 'groundId', params.ids, 'uuid'))),
 );
 
-function byGround(rows) {
-  const busy = new Map();
-  for (const row of rows) {
-    for (const id of row.ids.split(',')) {
-      if (busy.has(id)) busy.get(id).push(row);
-      else busy.set(id, [row]);
-    }
+/** What takes up any part of `span` at any ground, for `byGround` to sort out. */
+export const busyAnywhere = (db, span) => spansAnywhere(db, spanOf(span));
+
+/** As `busyAnywhere`, for some grounds. */
+export const busyAtEach = (db, grounds, span) =>
+  spansAtEach(db, { ids: JSON.stringify(grounds.map(({ id }) => id)), ...spanOf(span) });
+
+/** A Map from the id of each of these grounds to those of the `spans` that it is busy for. */
+export function byGround(grounds, spans) {
+  const busy = new Map(grounds.map(({ id }) => [id, []]));
+  for (const span of spans) {
+    for (const id of span.ids.split(',')) busy.get(id)?.push(span);
   }
   return busy;
 }
-
-/** A Map from each ground at which any part of `span` is taken up to what takes it. */
-export const busyAnywhere = async (db, span) => byGround(await spansAnywhere(db, spanOf(span)));
-
-/** As `busyAnywhere`, for some grounds. */
-export const busyAtEach = async (db, ids, span) =>
-  byGround(await spansAtEach(db, { ids: JSON.stringify(ids), ...spanOf(span) }));

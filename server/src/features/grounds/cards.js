@@ -21,8 +21,15 @@ export async function refreshCards(db, where = {}) {
   }
 }
 
-const withSlot = ({ card, freeSlot }) =>
-  freeSlot ? `${card.slice(0, -1)},"freeSlot":${JSON.stringify(freeSlot)}}` : card;
+const withSlot = (card, { startAt, endAt }) =>
+  `${card.slice(0, -1)},"freeSlot":{"startAt":"${startAt}","endAt":"${endAt}"}}`;
 
 /** The JSON of a `listOf(groundShape)`, from rows of `{ card, freeSlot? }`. */
-export const listOfCards = (rows) => `{"items":[${rows.map(withSlot).join()}],"nextCursor":null}`;
+export function listOfCards(rows) {
+  // Unlike `join`, appending copies nothing until the reply is sent.
+  let items = '';
+  for (const { card, freeSlot } of rows) {
+    items += (items && ',') + (freeSlot ? withSlot(card, freeSlot) : card);
+  }
+  return `{"items":[${items}],"nextCursor":null}`;
+}

@@ -1,7 +1,7 @@
 import { MAX_GROUNDS_LISTED, isTaken } from '#rules/bookings.js';
 import { SLOT_MINUTES } from '#rules/slots.js';
 import { MINUTE, plus, whenClocksReach } from '#rules/time.js';
-import { busyAnywhere, busyAtEach, overlapping, spanOf } from './busy.js';
+import { busyAnywhere, busyAtEach, byGround, overlapping, spanOf } from './busy.js';
 import { wantedSlots } from './wanted-slots.js';
 
 // A few hours of a whole country's bookings are quicker to read than to look up ground by ground.
@@ -20,21 +20,19 @@ function batchAfter(last, grounds) {
   return last ? batch.whereRaw('(??) > (?, ?)', [BY_NAME, last.nameKey, last.id]) : batch;
 }
 
+function markFirstFree(grounds, wanted, spans) {
+  const busy = byGround(grounds, spans);
+  for (const ground of grounds) {
+    const taken = busy.get(ground.id);
+    ground.freeSlot = wanted.at(ground).find((slot) => !isTaken(slot, taken));
+  }
+}
+
 /** Gives each ground its first `freeSlot`, if it has one. `early` is what is busy until `endAt`. */
 async function markFreeSlots(db, grounds, wanted, early) {
-  function mark(ground, busy) {
-    const spans = busy.get(ground.id) ?? [];
-    ground.freeSlot = wanted.at(ground).find((slot) => !isTaken(slot, spans));
-  }
-  for (const ground of grounds) mark(ground, early.busy);
+  markFirstFree(grounds, wanted, early.busy);
   const unsure = grounds.filter(({ freeSlot }) => freeSlot?.endAt > early.endAt);
-  if (unsure.length === 0) return;
-  const busy = await busyAtEach(
-    db,
-    unsure.map(({ id }) => id),
-    wanted,
-  );
-  for (const ground of unsure) mark(ground, busy);
+  if (unsure.length > 0) markFirstFree(unsure, wanted, await busyAtEach(db, unsure, wanted));
 }
 
 /** The first by name of the query `grounds` that have a wanted slot free, each with its `freeSlot`. */
