@@ -5,7 +5,7 @@ import BaseClient from 'knex/lib/dialects/better-sqlite3/index.js';
 const MAX_STATEMENTS = 500;
 // Holds the pages that a search of a whole country's teams or grounds reads.
 const CACHE_KB = 48_000;
-// The write that fills the log waits while it is copied to the file, and so does everyone else.
+// Everyone waits while the log is copied to the file, so it is copied while still short.
 const LOG_PAGES = 250;
 
 /** The driver takes twice as long to give a row as an object as it takes us to make one of a list. */
@@ -35,6 +35,18 @@ function reuseStatements(connection) {
   };
 }
 
+/** SQLite would do this inside the commit that fills the log, and keep that caller's reply waiting. */
+function copyLogIfLong(connection) {
+  if (!connection.open || connection.inTransaction) return;
+  try {
+    const [{ log }] = connection.pragma('wal_checkpoint(noop)');
+    if (log >= LOG_PAGES) connection.pragma('wal_checkpoint(passive)');
+  } catch (error) {
+    // The writes are safe in the log, and the next commit tries again.
+    if (error.name !== 'SqliteError') throw error;
+  }
+}
+
 class SqliteClient extends BaseClient {
   async acquireRawConnection() {
     const connection = await super.acquireRawConnection();
@@ -43,15 +55,15 @@ class SqliteClient extends BaseClient {
     connection.pragma('foreign_keys = ON');
     connection.pragma('secure_delete = ON');
     connection.pragma(`cache_size = -${CACHE_KB}`);
-    connection.pragma(`wal_autocheckpoint = ${LOG_PAGES}`);
     reuseStatements(connection);
     return connection;
   }
 
-  // Takes the write lock up front. A deferred transaction fails at its first write, without
-  // waiting, if a command-line job has written since its first read.
   _query(connection, query) {
+    // Takes the write lock up front. A deferred transaction fails at its first write, without
+    // waiting, if a command-line job has written since its first read.
     if (query.sql === 'BEGIN;') query.sql = 'BEGIN IMMEDIATE;';
+    if (query.sql === 'COMMIT;') setImmediate(copyLogIfLong, connection);
     return super._query(connection, query);
   }
 }
