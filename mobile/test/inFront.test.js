@@ -4,7 +4,7 @@ import { currentAccount } from '../src/api/session';
 import { Page } from '../src/components/Page';
 import { Home } from '../src/features/home/screens/Home';
 import { Teams } from '../src/features/teams/screens/Teams';
-import { openApp, see, tap } from './support/app';
+import { openApp, see, settled, tap } from './support/app';
 import { holdReply, sent } from './support/network';
 import { world } from './support/server';
 import { sockets } from './support/sockets';
@@ -13,7 +13,6 @@ const LIST = 'GET /teams';
 
 const client = () => currentAccount().queryClient;
 const timesSent = (route) => sent.filter((request) => request.route === route).length;
-const settled = () => waitFor(() => expect(client().isFetching()).toBe(0));
 const rename = (team, name) => team.captain.patch(`/teams/${team.id}`, { name });
 // A screen that is drawn again gives its page new props.
 const drawingOf = (Screen) => screen.UNSAFE_getByType(Screen).findByType(Page).props;

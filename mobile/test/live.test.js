@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { emit } from '../src/api/socket';
 import { currentAccount, replaceToken } from '../src/api/session';
-import { openApp, restartApp, see, tap } from './support/app';
+import { openApp, restartApp, see, settled, tap } from './support/app';
 import { everythingStored } from './support/device';
 import { goOffline, goOnline, holdReply, sent } from './support/network';
 import { tokenFor, world } from './support/server';
@@ -12,7 +12,6 @@ const rename = (team, name) => team.captain.patch(`/teams/${team.id}`, { name })
 const timesSent = (route) => sent.filter((request) => request.route === route).length;
 const connected = () => waitFor(() => expect(sockets.at(-1).connected).toBe(true));
 const nextEvent = (event) => new Promise((resolve) => sockets.at(-1).once(event, resolve));
-const settled = () => waitFor(() => expect(currentAccount().queryClient.isFetching()).toBe(0));
 
 async function watchTeam() {
   const team = await world.team({ size: 2 });

@@ -1,4 +1,6 @@
+import { notifyManager } from '@tanstack/react-query';
 import {
+  act,
   fireEvent,
   render,
   screen,
@@ -8,6 +10,7 @@ import {
 } from '@testing-library/react-native';
 import { Dimensions, FlatList, Linking } from 'react-native';
 import { URL_SCHEME } from '#rules/links.js';
+import { currentAccount } from '../../src/api/session';
 import App from '../../src/App';
 import { saveToken } from '../../src/services/tokenStore';
 
@@ -41,6 +44,13 @@ export async function tap(name, role = 'button') {
 
 export async function fill(label, text) {
   fireEvent.changeText(await waitFor(() => inFront().getByLabelText(label)), text);
+}
+
+/** Until nothing is being fetched, and the screens have drawn what came. */
+export async function settled() {
+  await waitFor(() => expect(currentAccount().queryClient.isFetching()).toBe(0));
+  // React Query tells the screens a tick after it has stored a reply.
+  await act(() => new Promise(notifyManager.schedule));
 }
 
 /** The list in front. */
