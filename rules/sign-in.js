@@ -2,11 +2,26 @@ import { SIGN_IN } from './limits.js';
 import { problem } from './problems.js';
 import { DAY, HOUR, MINUTE, SECOND, minus, msBetween, plus } from './time.js';
 
-/** Each cap allows `max` attempts that share its `by` field within any `window`. */
+/**
+ * The latest time that an attempt can truly carry, since servers' clocks differ a little. A later
+ * one was stamped by a clock that ran ahead, and counts for nothing.
+ */
+export const latestAttemptTime = (now) => plus(now, MINUTE);
+
+/**
+ * Each cap allows `max` attempts that share its `by` field within any `window`. An `unused` cap
+ * passes over a code that has signed someone in, so that they can sign out and ask for another.
+ */
 export const SIGN_IN_CAPS = {
   sent: [
     { by: 'contactHash', max: 10, window: DAY, code: 'too_many_codes' },
-    { by: 'contactHash', max: 1, window: SIGN_IN.resendWait, code: 'resend_too_soon' },
+    {
+      by: 'contactHash',
+      max: 1,
+      window: SIGN_IN.resendWait,
+      unused: true,
+      code: 'resend_too_soon',
+    },
     { by: 'addressHash', max: 240, window: HOUR, code: 'network_busy' },
     { by: 'channel', only: 'sms', max: 600, window: HOUR, code: 'sms_busy' },
   ],

@@ -20,20 +20,24 @@ const clip = (text, length) => text.slice(0, length).replace(/_+$/, '');
 const withEnding = (base, ending) =>
   `${clip(base, USERNAME_LENGTH.max - ending.length - 1)}_${ending}`;
 
-/**
- * A username for a team of this name. A name with no Latin letters borrows the captain's username
- * and the sport, and a very short one borrows the sport.
- */
-export function suggestUsername(name, { captain, sport }) {
+/** A name with no Latin letters borrows `stem` and `ending`, and a very short one `ending`. */
+function usernameFrom(name, stem, ending) {
   if (!name.trim()) return '';
   const words =
     withAsciiDigits(fold(name))
       .replace(/['’.]/g, '')
       .match(/[a-z0-9]+/g) ?? [];
   const suggestion = clip(words.join('_'), USERNAME_LENGTH.max);
-  if (!/[a-z]/.test(suggestion)) return withEnding(captain, sport);
-  return isUsername(suggestion) ? suggestion : withEnding(suggestion, sport);
+  if (!/[a-z]/.test(suggestion)) return withEnding(stem, ending);
+  return isUsername(suggestion) ? suggestion : withEnding(suggestion, ending);
 }
+
+/** A username for a team of this name. */
+export const suggestUsername = (name, { captain, sport }) => usernameFrom(name, captain, sport);
+
+/** A username for a person of this name. It gives away nothing of their contact. */
+export const suggestOwnUsername = (name, accountId) =>
+  usernameFrom(name, 'player', accountId.slice(0, 4));
 
 /** What to offer in place of a taken username, best first. */
 export function usernameVariants(username, sport) {

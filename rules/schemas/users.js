@@ -16,6 +16,8 @@ export const profileSchema = object({
   skill: choice(SKILLS).required(REQUIRED),
 });
 
+export const profileChangesSchema = profileSchema.partial();
+
 export const usernameSchema = object({ username: username().required(REQUIRED) });
 
 /** `ownerId` is the user or team being edited, and `sport` shapes the alternatives. */

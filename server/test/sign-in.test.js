@@ -10,8 +10,10 @@ const app = await serverForFile();
 
 const ask = (contact, server = app, headers) =>
   server.anonymous.call('POST', '/auth/request-code', { contact }, headers);
-const verify = (contact, code, server = app) =>
-  server.anonymous.call('POST', '/auth/verify', { contact, code });
+const verify = (contact, code, server = app, headers) =>
+  server.anonymous.call('POST', '/auth/verify', { contact, code }, headers);
+const verifyWithKey = (contact, code, key) =>
+  verify(contact, code, app, { 'idempotency-key': key });
 const wrong = (code) => String((Number(code) + 1) % 1e6).padStart(6, '0');
 
 async function newCode(contact, printedAs = contact) {
@@ -50,6 +52,8 @@ test('one number is one account however it is typed', async () => {
     '9841234567',
     '977 9841234567',
     '९८४१२३४५६७',
+    '(+977) 984–123–4567',
+    '(00977) 984−1234567',
     '\u202a+977 984‑1234567\u202c',
   ];
   for (const typed of spellings) {
@@ -57,10 +61,37 @@ test('one number is one account however it is typed', async () => {
   }
 });
 
+test('one mailbox is one account however a keyboard spells it', async () => {
+  const spellings = {
+    "o'neil@example.com": ['O’Neil@example.com', 'o‘neil@example.com'],
+    'sam@xn--kln-sna.example': ['sam@köln.example', 'Sam@KO\u0308LN.example'],
+    'mary-ann@example.com': ['mary–ann@example.com'],
+  };
+  for (const [stored, typings] of Object.entries(spellings)) {
+    const { id } = await app.user({ contact: stored });
+    for (const typed of [stored, ...typings]) {
+      assert.equal((await signIn(typed, stored)).user.id, id, typed);
+    }
+  }
+});
+
+test('a landline is told that it cannot receive a text, and none is sent', async (t) => {
+  const kannel = await startKannel();
+  t.after(kannel.close);
+  for (const server of [app, await serverForTest(t, kannel.env)]) {
+    const { fields } = await assertRefused(ask('01-4412345', server), 422, 'landline');
+    assert.match(fields.contact, /cannot receive a text/);
+  }
+  assert.deepEqual(kannel.received, []);
+  assert.equal(app.codeFor('+97714412345'), undefined);
+});
+
 test('what is no contact, or is abroad, is refused at its field', async () => {
   for (const contact of [
     'asha',
     'a@b',
+    'a@köln.example/x',
+    'a@köln.example:25',
     '12345',
     'a@example.com,b@example.com',
     'a@x.com\nBcc: b',
@@ -78,6 +109,64 @@ test('a code is as forgiving as a contact, works once, and is not stored as it i
   const typed = ` ${code.slice(0, 3)}-${code.slice(3)} `.replace(/\d/g, (d) => '०१२३४५६७८९'[d]);
   const replies = await Promise.all(times(3, () => verify('once@example.com', typed)));
   assert.deepEqual(tally(replies), { 200: 1, 422: 2 });
+});
+
+test('a repeated key gets the same session again, and the code works for nobody else', async () => {
+  const contact = 'lost@example.com';
+  const code = await newCode(contact);
+  const [first, retry] = await Promise.all(times(2, () => verifyWithKey(contact, code, 'mine')));
+  assert.deepEqual(tally([first, retry]), { 200: 2 });
+  await assertRefused(verify(contact, code), 422, 'wrong_code');
+  await assertRefused(verifyWithKey(contact, code, 'theirs'), 422, 'wrong_code');
+  await assertRefused(verifyWithKey(contact, wrong(code), 'mine'), 422, 'wrong_code');
+  await assertRefused(verifyWithKey('other@example.com', code, 'mine'), 422, 'wrong_code');
+
+  await createClient(app.url, retry.body.token).post('/auth/sign-out');
+  await assertRefused(
+    createClient(app.url, first.body.token).call('GET', '/me'),
+    401,
+    'signed_out',
+  );
+  await assertRefused(verifyWithKey(contact, code, 'mine'), 422, 'wrong_code');
+});
+
+test('a key can be repeated for 10 minutes only', async () => {
+  const contact = 'slow@example.com';
+  const code = await newCode(contact);
+  await verifyWithKey(contact, code, 'mine');
+  app.clock.advance(9 * MINUTE);
+  assert.equal((await verifyWithKey(contact, code, 'mine')).status, 200);
+  app.clock.advance(MINUTE);
+  await assertRefused(verifyWithKey(contact, code, 'mine'), 422, 'wrong_code');
+});
+
+test('a used code does not hold back the next, for known and unknown contacts alike', async () => {
+  for (const contact of [(await app.user()).contact, 'unknown@example.com']) {
+    for (let sent = 0; sent < 10; sent += 1) {
+      assert.equal((await ask(contact)).status, 204);
+      assert.equal((await ask(contact)).status, 429);
+      assert.equal((await verify(contact, app.codeFor(contact))).status, 200);
+    }
+    await assertRefused(ask(contact), 429, 'too_many_codes');
+  }
+});
+
+test('what a clock a week ahead stamped bars nobody, then or a week later', async (t) => {
+  const server = await serverForTest(t);
+  const contact = 'early@example.com';
+  server.clock.advance(7 * DAY);
+  await ask(contact, server);
+  const early = server.codeFor(contact);
+  await Promise.all(times(5, () => verify(contact, wrong(early), server)));
+
+  server.clock.advance(-7 * DAY);
+  await assertRefused(verify(contact, early, server), 422, 'wrong_code');
+  for (const wait of [0, 7 * DAY]) {
+    server.clock.advance(wait);
+    assert.equal((await ask(contact, server)).status, 204);
+    assert.equal((await verify(contact, server.codeFor(contact), server)).status, 200);
+    await server.runJobs();
+  }
 });
 
 test('a code lasts 10 minutes, and only the two latest work', async () => {

@@ -34,6 +34,7 @@ export const problems = {
   use_email: 'Codes cannot be sent by SMS here. Use your e-mail address.',
   use_phone: 'Codes cannot be sent by e-mail here. Use your phone number.',
   foreign_number: 'Codes go only to numbers that start with +{{callingCode}}',
+  landline: 'That number cannot receive a text. Use a mobile number.',
   suspended: 'This account has been suspended',
   send_failed: 'We could not send your code. Try again.',
   bad_code: 'Enter the {{digits}}-digit code',

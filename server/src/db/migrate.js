@@ -11,6 +11,7 @@ import * as chatAndRatings from './migrations/008-chat-and-ratings.js';
 import * as operations from './migrations/009-operations.js';
 import * as searchIndex from './migrations/010-search-index.js';
 import * as groundCards from './migrations/011-ground-cards.js';
+import * as signInRetries from './migrations/012-sign-in-retries.js';
 
 // A released migration never changes. Add the next one at the end.
 const MIGRATIONS = {
@@ -25,6 +26,7 @@ const MIGRATIONS = {
   '009-operations': operations,
   '010-search-index': searchIndex,
   '011-ground-cards': groundCards,
+  '012-sign-in-retries': signInRetries,
 };
 
 const migrationSource = {

@@ -16,7 +16,7 @@ export const PUBLIC_FILE = { ...PUBLIC, rateLimit: false };
 /** One IPv6 customer holds a whole /64, which counts as one address. */
 export const networkOf = (request) => normalizeIP(request.ip ?? '');
 
-function idempotencyKeyOf(request) {
+export function idempotencyKeyOf(request) {
   const key = request.headers['idempotency-key'];
   if (key !== undefined && !(key.length <= MAX_KEY_LENGTH && /^[ -~]+$/.test(key))) {
     refuse('bad_idempotency_key', { max: MAX_KEY_LENGTH });

@@ -31,6 +31,7 @@ export const accountRoutes = {
 
   ...mine('GET', '/me'),
   'PUT /me': [SIGNED_IN, (s) => ['/me', { ...s.teammate, username: `${s.teammate.username}x` }]],
+  'PATCH /me': [WITH_PROFILE, () => ['/me', { skill: 'advanced' }]],
   'PUT /me/avatar': [WITH_PROFILE, () => ['/me/avatar', asForm(picture)]],
   ...mine('DELETE', '/me/avatar'),
   'GET /usernames/:username': [SIGNED_IN, () => ['/usernames/anything']],

@@ -1,5 +1,5 @@
 import { asForm, quarters } from '../support/pictures.js';
-import { CALLERS, LEADERS, MEMBERS, WITH_PROFILE } from './scene.js';
+import { CALLERS, LEADERS, MEMBERS, SIGNED_IN, WITH_PROFILE } from './scene.js';
 
 const picture = await quarters(30, 30).png().toBuffer();
 const at = (scene, path = '') => `/teams/${scene.team.id}${path}`;
@@ -45,7 +45,7 @@ export const teamRoutes = {
   ...imageRoutes('logo'),
   ...imageRoutes('banner'),
 
-  'GET /teams/look-up': [WITH_PROFILE, (s) => [`/teams/look-up?username=${s.team.username}`]],
+  'GET /teams/look-up': [SIGNED_IN, (s) => [`/teams/look-up?username=${s.team.username}`]],
   'POST /teams/join': [WITH_PROFILE, (s) => ['/teams/join', { username: s.team.username }]],
   'GET /teams/suggestions': [WITH_PROFILE, () => ['/teams/suggestions?username=team']],
   'GET /t/:username': [CALLERS, (s) => [`/t/${s.team.username}`]],

@@ -3,10 +3,10 @@ import { getCountryCallingCode } from 'libphonenumber-js/max';
 import { parseContact } from '#rules/contacts.js';
 import { SIGN_IN } from '#rules/limits.js';
 import { problem } from '#rules/problems.js';
-import { SIGN_IN_CAPS, whyCapped } from '#rules/sign-in.js';
+import { SIGN_IN_CAPS, latestAttemptTime, whyCapped } from '#rules/sign-in.js';
 import { MINUTE, minus } from '#rules/time.js';
 import { enforce, refuse } from '../../services/refusal.js';
-import { openSession } from './sessions.js';
+import { findRetriedSession, openSession } from './sessions.js';
 
 /** The contact in its one spelling, and the hashes that its attempts are counted under. */
 function readAttempt({ config, keys }, typed, network) {
@@ -20,14 +20,16 @@ function readAttempt({ config, keys }, typed, network) {
   return { contact, attempt, hashCode: (code) => keys.hash(`code ${contact.address} ${code}`) };
 }
 
+const attempts = ({ db, now }, where) =>
+  db('sign_in_attempts').where(where).where('createdAt', '<=', latestAttemptTime(now));
+
 async function whyOverCap(work, kind, attempt) {
   // Caps span contacts and addresses, and a contact may have no row yet, so one lock covers all.
   await work.lock({ name: 'sign-in' });
   for (const cap of SIGN_IN_CAPS[kind]) {
     if (cap.only && cap.only !== attempt[cap.by]) continue;
-    const oldest = await work
-      .db('sign_in_attempts')
-      .where({ kind, [cap.by]: attempt[cap.by] })
+    const oldest = await attempts(work, { kind, [cap.by]: attempt[cap.by] })
+      .modify((rows) => cap.unused && rows.whereNotNull('codeHash'))
       .orderBy('createdAt', 'desc')
       .offset(cap.max - 1)
       .first('createdAt');
@@ -46,12 +48,12 @@ export const countSmsNotice = ({ transact }) =>
     return true;
   });
 
-function whyNotSend({ config, senders }, { channel, country }) {
+function whyNotSend({ config, senders }, { channel, country, voiceOnly }) {
   if (channel === 'sms' && country !== config.country) {
     return problem('foreign_number', { callingCode: getCountryCallingCode(config.country) });
   }
   const other = channel === 'sms' ? 'email' : 'sms';
-  if (senders[channel] || !senders[other]) return null;
+  if (senders[channel] || !senders[other]) return voiceOnly ? problem('landline') : null;
   return problem(other === 'email' ? 'use_email' : 'use_phone');
 }
 
@@ -94,14 +96,19 @@ async function accountOf({ db, now }, { address, channel }) {
   return id;
 }
 
-/** Trades a code for a session, making the account if the contact is new. */
-export async function verifyCode(context, { contact: typed, code }, network) {
+/**
+ * Trades a code for a session, making the account if the contact is new. A code works once, but a
+ * caller whose reply was lost gets the same session again by repeating its `retryKey`.
+ */
+export async function verifyCode(context, { contact: typed, code, retryKey }, network) {
   const { contact, attempt, hashCode } = readAttempt(context, typed, network);
+  const retryHash = retryKey && hashCode(`${code} ${retryKey}`);
   const session = await context.transact(null, async (work) => {
     enforce(await whyOverCap(work, 'wrong', attempt));
-    const sent = () =>
-      work.db('sign_in_attempts').where({ kind: 'sent', contactHash: attempt.contactHash });
-    const live = await sent()
+    const retried = retryHash && (await findRetriedSession(work, retryHash));
+    if (retried) return retried;
+    const sent = { kind: 'sent', contactHash: attempt.contactHash };
+    const live = await attempts(work, sent)
       .where('createdAt', '>', minus(work.now, SIGN_IN.codeLifetime))
       .orderBy('seq', 'desc')
       .limit(SIGN_IN.liveCodes)
@@ -111,8 +118,8 @@ export async function verifyCode(context, { contact: typed, code }, network) {
       await work.db('sign_in_attempts').insert({ ...attempt, kind: 'wrong', createdAt: work.now });
       return null;
     }
-    await sent().update({ codeHash: null });
-    return openSession(work, await accountOf(work, contact));
+    await work.db('sign_in_attempts').where(sent).update({ codeHash: null });
+    return openSession(work, await accountOf(work, contact), retryHash);
   });
   enforce(!session && problem('wrong_code'), 'code');
   return session;

@@ -1,5 +1,5 @@
 import { requestCodeSchema, verifyCodeSchema } from '#rules/schemas/auth.js';
-import { BEFORE_PROFILE, PUBLIC, networkOf } from '../../http/guards.js';
+import { BEFORE_PROFILE, PUBLIC, idempotencyKeyOf, networkOf } from '../../http/guards.js';
 import { noContent, nullable, shape, string } from '../../http/shapes.js';
 import { findUser } from '../users/profile.js';
 import { userShape } from '../users/shapes.js';
@@ -32,7 +32,8 @@ export function authRoutes(app, context) {
       },
     },
     async (request) => {
-      const session = await verifyCode(context, request.body, networkOf(request));
+      const entry = { ...request.body, retryKey: idempotencyKeyOf(request) };
+      const session = await verifyCode(context, entry, networkOf(request));
       const token = signToken(context, session, clock.now());
       return { token, user: await findUser(db, session.userId) };
     },

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { TokenError, createSigner, createVerifier } from 'fast-jwt';
 import { SIGN_IN } from '#rules/limits.js';
-import { SECOND, plus } from '#rules/time.js';
+import { SECOND, minus, plus } from '#rules/time.js';
 import { prepared } from '../../db/prepared.js';
 
 const ALGORITHM = 'HS256';
@@ -40,11 +40,24 @@ export function createIdentify({ db, clock, keys }) {
   };
 }
 
-export async function openSession({ db, now }, userId) {
+export async function openSession({ db, now }, userId, retryHash = null) {
   const id = randomUUID();
-  await db('sessions').insert({ id, accountId: userId, expiresAt: expiryFrom(now) });
+  await db('sessions').insert({
+    id,
+    accountId: userId,
+    openedAt: now,
+    expiresAt: expiryFrom(now),
+    retryHash,
+  });
   return { id, userId };
 }
+
+/** The session that this same try opened, for as long as a code lasts and unless it has ended. */
+export const findRetriedSession = ({ db, now }, retryHash) =>
+  db('sessions')
+    .where({ retryHash })
+    .where('openedAt', '>', minus(now, SIGN_IN.codeLifetime))
+    .first('id', 'accountId as userId');
 
 export const extendSession = ({ db, now }, id) =>
   db('sessions')

@@ -1,5 +1,6 @@
 import { approveAllSchema, joinSchema, lookUpSchema, roleSchema } from '#rules/schemas/teams.js';
 import { wholeList } from '../../db/paging.js';
+import { BEFORE_PROFILE } from '../../http/guards.js';
 import {
   anyObject,
   extend,
@@ -40,6 +41,8 @@ export function rosterRoutes(app, context) {
   app.get(
     '/teams/look-up',
     {
+      // An invited newcomer's profile starts from the team's city and sport.
+      config: BEFORE_PROFILE,
       schema: {
         summary: 'Preview the team that a username or link names',
         querystring: lookUpSchema,

@@ -1,3 +1,4 @@
+import { latestAttemptTime } from '#rules/sign-in.js';
 import { DAY, minus } from '#rules/time.js';
 import { engineOf } from '../../db/database.js';
 
@@ -33,7 +34,10 @@ export async function prune({ db, clock }) {
   const now = clock.now();
   const olderThan = (age) => (rows) => rows.where('createdAt', '<', minus(now, age));
   await deleteAll(db, 'sessions', ['id'], (rows) => rows.where('expiresAt', '<', now));
-  await deleteAll(db, 'sign_in_attempts', ['seq'], olderThan(KEEP_ATTEMPTS));
+  await deleteAll(db, 'sign_in_attempts', ['seq'], (rows) =>
+    // Those stamped by a clock that ran ahead would start to count when their time came.
+    rows.whereNotBetween('createdAt', [minus(now, KEEP_ATTEMPTS), latestAttemptTime(now)]),
+  );
   await deleteAll(db, 'idempotency_keys', ['userId', 'keyHash'], olderThan(KEEP_IDEMPOTENCY_KEYS));
   await pruneNotices(db, minus(now, KEEP_NOTICES));
   await engineOf(db).tidy(db);

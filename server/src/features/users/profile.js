@@ -1,5 +1,6 @@
 import { NOTICE_SWITCHES } from '#rules/notices.js';
 import { problem } from '#rules/problems.js';
+import { profileSchema } from '#rules/schemas/users.js';
 import { fold } from '#rules/text.js';
 import { enforce, found } from '../../services/refusal.js';
 import { replaceImage } from '../images/store.js';
@@ -38,6 +39,17 @@ export async function saveProfile(work, { cityId, sports, ...fields }) {
   // Unlike a team, a person lets go of the name that they had.
   await db('usernames').where({ ownerId: id }).whereNot('username', fields.username).delete();
   work.changed([id], 'me', id);
+}
+
+/** Changes the fields that were sent, and leaves the others. */
+export async function editProfile(work, changes) {
+  await work.lock({ users: [work.userId] });
+  const user = found(await findUser(work.db, work.userId));
+  const fields = Object.keys(profileSchema.fields).map((name) => [
+    name,
+    changes[name] ?? user[name],
+  ]);
+  await saveProfile(work, Object.fromEntries(fields));
 }
 
 /** Sets the avatar, or removes it if `image` is null. */

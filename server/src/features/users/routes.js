@@ -1,4 +1,5 @@
 import {
+  profileChangesSchema,
   profileSchema,
   switchesSchema,
   usernameQuery,
@@ -8,7 +9,7 @@ import { BEFORE_PROFILE } from '../../http/guards.js';
 import { arrayOf, boolean, shape, string } from '../../http/shapes.js';
 import { refuse } from '../../services/refusal.js';
 import { addImageRoutes } from '../images/upload.js';
-import { findUser, saveProfile, setAvatar, setSwitches } from './profile.js';
+import { editProfile, findUser, saveProfile, setAvatar, setSwitches } from './profile.js';
 import { userShape } from './shapes.js';
 import { checkUsername } from './usernames.js';
 
@@ -24,13 +25,28 @@ export function userRoutes(app, { db }) {
     {
       config: BEFORE_PROFILE,
       schema: {
-        summary: 'Set up or edit my profile',
+        summary: 'Set up or replace my profile',
         body: profileSchema,
         response: { 200: userShape },
       },
     },
     async (request) => {
       await request.transact((work) => saveProfile(work, request.body));
+      return findUser(db, request.userId);
+    },
+  );
+
+  app.patch(
+    '/me',
+    {
+      schema: {
+        summary: 'Change some of my profile',
+        body: profileChangesSchema,
+        response: { 200: userShape },
+      },
+    },
+    async (request) => {
+      await request.transact((work) => editProfile(work, request.body));
       return findUser(db, request.userId);
     },
   );
