@@ -1,5 +1,6 @@
 import { DAY, HOUR, MINUTE, SECOND } from './time.js';
 
+export const MAX_IDEMPOTENCY_KEY_LENGTH = 255;
 export const MAX_BODY_BYTES = 100 * 1024;
 export const PAGE_SIZE = 30;
 export const MAX_PAGE_SIZE = 100;

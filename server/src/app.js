@@ -9,6 +9,7 @@ import { attachSockets } from './features/delivery/sockets.js';
 import { bookingRoutes } from './features/grounds/booking-routes.js';
 import { groundRoutes } from './features/grounds/routes.js';
 import { homeRoutes } from './features/home/routes.js';
+import { idempotencyRoutes } from './features/idempotency/routes.js';
 import { imageRoutes } from './features/images/routes.js';
 import { matchRoutes } from './features/matches/routes.js';
 import { noticeRoutes } from './features/notices/routes.js';
@@ -29,6 +30,7 @@ import { addWebApp } from './http/web-app.js';
 
 const FEATURES = [
   statusRoutes,
+  idempotencyRoutes,
   placeRoutes,
   imageRoutes,
   noticeRoutes,

@@ -24,6 +24,7 @@ export const problems = {
   bad_request: 'The request could not be read. Send one JSON object.',
   bad_cursor: 'That page marker is not one of ours',
   bad_idempotency_key: 'An Idempotency-Key is 1 to {{max}} printable ASCII characters',
+  key_settled: 'That try was given up before it arrived. Send it again.',
   body_too_large: 'The request is larger than {{kilobytes}} KB',
   rate_limited: 'Too many requests: the limit is {{max}} a minute. Try again shortly.',
   server_error: 'Something went wrong on our side. Try again.',

@@ -40,6 +40,7 @@ const CODES_BY_STATUS = {
     'price_changed',
     'clashes_with_booking',
     'clashes_with_block',
+    'key_settled',
   ],
   413: ['body_too_large', 'image_too_large'],
   429: [

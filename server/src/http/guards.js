@@ -1,10 +1,9 @@
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
+import { MAX_IDEMPOTENCY_KEY_LENGTH } from '#rules/limits.js';
 import { problem } from '#rules/problems.js';
 import { MINUTE } from '#rules/time.js';
 import { once } from '../db/idempotency.js';
 import { Refusal, refuse } from '../services/refusal.js';
-
-const MAX_KEY_LENGTH = 255;
 
 /** Route options. A route that names neither needs a signed-in user with a profile. */
 export const PUBLIC = { access: 'public' };
@@ -18,8 +17,8 @@ export const networkOf = (request) => normalizeIP(request.ip ?? '');
 
 export function idempotencyKeyOf(request) {
   const key = request.headers['idempotency-key'];
-  if (key !== undefined && !(key.length <= MAX_KEY_LENGTH && /^[ -~]+$/.test(key))) {
-    refuse('bad_idempotency_key', { max: MAX_KEY_LENGTH });
+  if (key !== undefined && !(key.length <= MAX_IDEMPOTENCY_KEY_LENGTH && /^[ -~]+$/.test(key))) {
+    refuse('bad_idempotency_key', { max: MAX_IDEMPOTENCY_KEY_LENGTH });
   }
   return key;
 }

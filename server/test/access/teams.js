@@ -39,6 +39,10 @@ async function rating(s) {
 export const teamRoutes = {
   'GET /teams': [WITH_PROFILE, () => ['/teams']],
   'POST /teams': [WITH_PROFILE, async (s) => ['/teams', await s.app.teamFields()]],
+  'POST /idempotency-keys/settle': [
+    WITH_PROFILE,
+    () => ['/idempotency-keys/settle', { path: '/teams', key: 'k' }],
+  ],
   'GET /teams/:id': [WITH_PROFILE, (s) => [at(s)]],
   'PATCH /teams/:id': [LEADERS, (s) => [at(s), { name: 'Renamed' }]],
   'GET /teams/:id/matches': [WITH_PROFILE, (s) => [at(s, '/matches')]],
