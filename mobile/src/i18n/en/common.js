@@ -43,10 +43,31 @@ export const common = {
     unexpected: 'Something went wrong. Try again.',
   },
 
-  discard: {
-    title: 'Discard your changes?',
-    message: 'What you changed here has not been saved.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
+  leave: {
+    unsaved: {
+      title: 'Discard your changes?',
+      message: 'What you changed here has not been saved.',
+    },
+    saving: {
+      title: 'Leave while saving?',
+      message: 'Your changes are on their way. If you leave, you will not see whether they arrive.',
+    },
+    unanswered: {
+      title: 'Leave without knowing?',
+      message: 'The server did not confirm your last try, so it may or may not have been saved.',
+    },
+    partly: {
+      title: 'Leave the rest?',
+      message: 'Some of your changes were saved. The rest may not have been.',
+    },
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+    anyway: 'Leave',
+    stay: 'Stay',
+  },
+  unconfirmed: {
+    title: 'Checking whether {{name}} was created',
+    message:
+      'The server has not answered yet. If it was created, it will appear by itself. If not, your details come back here.',
   },
 };

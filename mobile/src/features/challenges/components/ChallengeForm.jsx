@@ -51,10 +51,13 @@ export function ChallengeForm({ ledTeams, preset, moving }) {
     prepare: (terms) => ({ ...terms, fromTeamId: from.id, toTeamId: to.id }),
     onSaved() {
       markSaved();
-      navigation.popTo('Challenges', { box: 'outgoing' });
+      if (navigation.isFocused()) navigation.popTo('Challenges', { box: 'outgoing' });
     },
   });
-  const markSaved = useDiscardGuard(form.formState.isDirty);
+  const markSaved = useDiscardGuard(form.formState.isDirty || write.halfway, {
+    ...form,
+    outcome: write.halfway ? 'partly' : null,
+  });
 
   // What is known about the pair may be out of date, so the server has the last word on it.
   function send() {

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
-import { useConfirm } from '../../../components/Confirm';
 import { Failure } from '../../../components/Failure';
-import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
+import { useCloseGuard, useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { Sheet } from '../../../components/Sheet';
 import { formatWhen } from '../../../utils/time';
 import { placeOf } from '../../grounds/placeOf';
@@ -14,7 +13,6 @@ import { WhenAndWhere } from './WhenAndWhere';
 /** Mount it to open it, so that it starts from the terms as they stand. */
 export function CounterSheet({ challenge, now, onClose }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const { id, version, proposedAt, groundId, locationText } = challenge;
   const form = useTermsForm({
     defaultValues: { proposedAt, groundId, locationText: locationText ?? '' },
@@ -23,18 +21,8 @@ export function CounterSheet({ challenge, now, onClose }) {
     onSaved: onClose,
   });
   const { isDirty } = form.formState;
-  useDiscardGuard(isDirty);
-
-  async function close() {
-    const discard = () =>
-      confirm({
-        title: t('common.discard.title'),
-        confirmTitle: t('common.discard.confirm'),
-        cancelTitle: t('common.discard.cancel'),
-        danger: true,
-      });
-    if (!isDirty || (await discard())) onClose();
-  }
+  useDiscardGuard(isDirty, form);
+  const close = useCloseGuard(isDirty, onClose, form);
 
   return (
     <Sheet visible title={t('challenges.counterTitle')} onClose={close}>

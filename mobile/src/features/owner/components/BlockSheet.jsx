@@ -21,7 +21,7 @@ export function BlockSheet({ groundId, slots, onClose }) {
     write: useBlock(groundId),
     onSaved: onClose,
   });
-  const close = useCloseGuard(Boolean(form.formState.dirtyFields.reason), onClose);
+  const close = useCloseGuard(Boolean(form.formState.dirtyFields.reason), onClose, form);
   return (
     <Sheet visible title={t('owner.block.from', { startAt })} onClose={close}>
       <FormChoice

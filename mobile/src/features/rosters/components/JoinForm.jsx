@@ -41,7 +41,7 @@ export function JoinForm({ header, query }) {
   const before = usePrevious(status);
   const canAsk = !status && !team.whyNotJoin;
   const { isDirty } = form.formState;
-  useDiscardGuard(canAsk && isDirty);
+  useDiscardGuard(canAsk && isDirty, form);
 
   const params = { teamId: team.id };
   const capsule = canAsk ? (
