@@ -1,4 +1,5 @@
 import { en } from './locales/en.js';
+import { contained } from './text.js';
 import { inZone } from './time.js';
 
 export const TIME_FORMATS = {
@@ -16,8 +17,8 @@ export function initI18n(i18n, { getZone, text = {}, ...options }) {
     lng: 'en',
     resources: { en: { translation: { ...en, ...text } } },
     initAsync: false,
-    // Nothing here makes HTML: whoever does escapes the whole string.
-    interpolation: { escapeValue: false },
+    // Keeps a name from disturbing its sentence. Whoever makes HTML escapes the whole string.
+    interpolation: { escape: (value) => contained(String(value)) },
     ...options,
   });
   for (const [name, format] of Object.entries(TIME_FORMATS)) {

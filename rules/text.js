@@ -10,6 +10,29 @@ export const charCount = (text) => Array.from(text).length;
 /** Drops the zero-width and direction marks that chat apps wrap around copied text. */
 export const withoutInvisibles = (text) => text.replace(INVISIBLE, '');
 
+// Spaces, what draws nothing (the empty Braille cell too), and marks with no letter to sit on.
+const UNSEEN = String.raw`[\s\p{Default_Ignorable_Code_Point}\p{M}\u2800]`;
+const BLANK = new RegExp(`^${UNSEEN}*$`, 'u');
+const BLANK_LINES = new RegExp(`\n${UNSEEN}*\n`, 'gu');
+
+export const isBlank = (text) => BLANK.test(text);
+
+/** Leaves one empty line between paragraphs, however many were typed. */
+export const withSingleBlankLines = (text) => text.replace(BLANK_LINES, '\n\n');
+
+// Each of these sets the direction of whatever follows, until another ends it.
+const BIDI_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
+const MARK_RUN = /[\p{Mn}\p{Me}\p{Default_Ignorable_Code_Point}]{6,}/gu;
+// The most that a real word puts on one letter, in Burmese.
+const MAX_MARKS = 5;
+
+/** Text that stays in its own place: it cannot reorder its neighbours, or pile marks over them. */
+export const contained = (text) =>
+  text.replace(BIDI_CONTROLS, '').replace(MARK_RUN, (run) => {
+    let marks = 0;
+    return run.replace(/\p{M}/gu, (mark) => (++marks > MAX_MARKS ? '' : mark));
+  });
+
 export const withoutAccents = (text) =>
   text
     .normalize('NFD')

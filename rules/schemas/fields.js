@@ -1,7 +1,7 @@
 import { array, boolean, number, string } from 'yup';
 import { USERNAME_LENGTH } from '../limits.js';
 import { problem } from '../problems.js';
-import { charCount, withAsciiDigits, withoutInvisibles } from '../text.js';
+import { charCount, contained, isBlank, withAsciiDigits, withSingleBlankLines } from '../text.js';
 import { toInstant } from '../time.js';
 import { cleanUsername, isUsername } from '../usernames.js';
 
@@ -12,6 +12,7 @@ const INVALID = problem('invalid');
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const ISO_INSTANT = /^(2\d{3}-\d\d-\d\d)T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+const LINE_BREAK = /\r\n|[\r\n\u2028\u2029]/g;
 // Control characters other than a tab or new line, and halves of a surrogate pair.
 const UNSTORABLE = /[^\P{Cc}\t\n]|\p{Cs}/u;
 
@@ -32,11 +33,11 @@ export const cleaned = (clean) =>
     .typeError(INVALID)
     .nonNullable(REQUIRED);
 
-/** Text in any script, kept as typed but for its outer spaces. Blank becomes null. */
+/** Text in any script, kept as typed but for what would disturb a page. Blank becomes null. */
 export function text(max, { multiline = false } = {}) {
   const clean = (typed) => {
-    const value = typed.replace(/\r\n?|\n/g, multiline ? '\n' : ' ').trim();
-    return withoutInvisibles(value).trim() ? value : null;
+    const value = contained(typed).replace(LINE_BREAK, multiline ? '\n' : ' ');
+    return isBlank(value) ? null : withSingleBlankLines(value).trim();
   };
   return cleaned(clean)
     .nullable()
