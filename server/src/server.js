@@ -2,6 +2,8 @@ import v8 from 'node:v8';
 import { buildApp } from './app.js';
 import { SetupError } from './config.js';
 import { createContext } from './context.js';
+import { engineOf } from './db/database.js';
+import { lockFolder } from './db/folder-lock.js';
 import { startJobs } from './jobs.js';
 
 // On a large machine V8 lets the heap grow to four times what is live before it collects.
@@ -20,13 +22,20 @@ function localUrl(host, port) {
 
 /** Starts listening. `close` lets requests in flight finish, then releases everything. */
 export async function startServer(config, { jobs = true, ...options } = {}) {
-  const context = await createContext(config, options);
+  const unlock = lockFolder(config);
+  const context = await createContext(config, options).catch((error) => {
+    unlock();
+    throw error;
+  });
+  // Only from here on, since a migration may rightly take minutes.
+  engineOf(context.db).limitWaits(context.db);
   const app = await buildApp(context);
   let stopJobs;
   const close = async () => {
     await stopJobs?.();
     await app.close();
     await context.db.destroy();
+    unlock();
   };
   try {
     await app.listen({ host: config.host, port: config.port });

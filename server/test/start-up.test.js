@@ -52,6 +52,21 @@ test('a busy port or an unusable folder gets one line', async (t) => {
   });
 });
 
+test('a second server on one SQLite folder is refused, until the first is gone', async (t) => {
+  const DATA_DIR = await scratch(t);
+  const first = await spawnServer({ DATA_DIR });
+  t.after(() => first.stop());
+  await assert.rejects(spawnServer({ DATA_DIR }), {
+    message: /^Another server is using [^\n]+\n$/,
+  });
+  const team = await first.team();
+  await first.stop('SIGKILL');
+
+  const next = await spawnServer({ DATA_DIR });
+  t.after(() => next.stop());
+  assert.equal((await createClient(next.url, team.captain.token).get('/me')).id, team.captain.id);
+});
+
 test('codes, tokens and data survive a clean stop and a restart', async (t) => {
   const DATA_DIR = await scratch(t);
   const first = await spawnServer({ DATA_DIR });

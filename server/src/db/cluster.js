@@ -1,5 +1,7 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import pg from 'pg';
+import { PATIENCE, connectionTo } from './postgres.js';
 
 /**
  * Lets the Socket.IO servers of several processes act as one, through PostgreSQL's LISTEN and
@@ -7,7 +9,7 @@ import pg from 'pg';
  */
 export function joinCluster(io, { config, log }, onGap) {
   const report = (error) => log.error({ err: error }, 'Live updates could not reach the database');
-  const connection = { connectionString: config.databaseUrl, connectionTimeoutMillis: 5000 };
+  const connection = { ...connectionTo(config.databaseUrl), query_timeout: PATIENCE };
   // One connection publishes, so that events leave in the order they were raised.
   const publisher = new pg.Pool({ ...connection, max: 1 }).on('error', report);
   let listener;
@@ -15,14 +17,31 @@ export function joinCluster(io, { config, log }, onGap) {
 
   // The adapter never gives a dropped listener back to its pool, so it gets a client of its own.
   async function connect() {
-    const isAgain = Boolean(listener);
     // Without a handler, a dropped connection would end the process.
     const client = new pg.Client(connection).on('error', report);
     await client.connect();
-    listener = Object.assign(client, { release: () => client.end() });
     if (closed) return client.end().then(() => new Promise(() => {}));
-    if (isAgain) onGap();
+    if (listener) {
+      // A break during LISTEN makes the adapter ask twice, and two listeners would repeat each event.
+      listener.removeAllListeners('end').end();
+      onGap();
+    }
+    listener = Object.assign(client, { release: () => client.end() });
+    endWhenSilent(client);
     return client;
+  }
+
+  // A listener sends nothing, so only asking shows that it is dead. The adapter then connects again.
+  async function endWhenSilent(client) {
+    try {
+      for (;;) {
+        await sleep(PATIENCE, null, { ref: false });
+        await client.query('select 1');
+      }
+    } catch (error) {
+      if (client === listener && !closed) report(error);
+      client.end();
+    }
   }
 
   const query = (...args) => publisher.query(...args);
@@ -33,7 +52,8 @@ export function joinCluster(io, { config, log }, onGap) {
     io.sockets.adapter.close();
     listener?.removeAllListeners('end');
     // Waits behind the adapter's goodbye, so that the others stop expecting our answers.
-    await Promise.allSettled([query('select 1'), listener?.end()]);
+    await query('select 1').catch(() => {});
+    listener?.end();
     await publisher.end();
   };
 }

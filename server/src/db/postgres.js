@@ -1,6 +1,6 @@
 import BaseClient from 'knex/lib/dialects/postgres/index.js';
 import pg from 'pg';
-import { MINUTE } from '#rules/time.js';
+import { MINUTE, SECOND } from '#rules/time.js';
 
 const { INT8, DATE, TIMESTAMPTZ } = pg.types.builtins;
 const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
@@ -39,6 +39,33 @@ class PostgresClient extends BaseClient {
   }
 }
 
+/** Twice this, for a connection and then a reply, is within the 15 seconds that the app waits. */
+export const PATIENCE = 5 * SECOND;
+
+/** How every connection is made. Keep-alive stops a router forgetting one that is idle. */
+export const connectionTo = (databaseUrl) => ({
+  connectionString: databaseUrl,
+  connectionTimeoutMillis: PATIENCE,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 30 * SECOND,
+});
+
+/**
+ * Drops a connection that falls silent while in use. The driver's `query_timeout` would only stop
+ * waiting, and Knex would lend the connection again with its transaction still open.
+ */
+function limitWaits({ client: { pool } }) {
+  function hangUp() {
+    this.destroy(Object.assign(new Error('PostgreSQL did not answer'), { code: 'ETIMEDOUT' }));
+  }
+  pool.on('acquireSuccess', (_, { connection }) => connection.stream.setTimeout(PATIENCE, hangUp));
+  pool.on('release', ({ connection }) => connection.stream.setTimeout(0).off('timeout', hangUp));
+}
+
+// PostgreSQL may never hear that we hung up, and would keep that transaction's locks.
+const endAbandonedTransactions = (connection, done) =>
+  connection.query("set idle_in_transaction_session_timeout = '30s'", done);
+
 const DEADLOCK = '40P01';
 // Connection faults, a full disk or too many clients, and a server that is stopping or starting.
 const UNAVAILABLE = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|ENOENT)/;
@@ -46,10 +73,17 @@ const UNAVAILABLE = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|ENOEN
 export const postgres = {
   options: ({ databaseUrl }) => ({
     client: PostgresClient,
-    connection: { connectionString: databaseUrl, types, connectionTimeoutMillis: 5000 },
-    // A new connection must sign in and plan everything afresh, which takes longer than a request.
-    pool: { min: 0, max: 10, idleTimeoutMillis: 4 * MINUTE },
+    connection: { ...connectionTo(databaseUrl), types },
+    pool: {
+      min: 0,
+      max: 10,
+      // A new connection must sign in and plan everything afresh, which takes longer than a request.
+      idleTimeoutMillis: 4 * MINUTE,
+      acquireTimeoutMillis: PATIENCE,
+      afterCreate: endAbandonedTransactions,
+    },
   }),
+  limitWaits,
   // NO KEY leaves foreign keys free to point at a locked row; a full lock deadlocks through them.
   lockRows: (db, table, ids) =>
     db(table).select('id').whereIn('id', ids).orderBy('id').forNoKeyUpdate(),
@@ -57,7 +91,8 @@ export const postgres = {
   tidy: async () => {},
   isRetryable: (error) => error.code === DEADLOCK,
   isUnavailable: (error) =>
-    UNAVAILABLE.test(error.code) || /connection (terminated|error)/i.test(error.message),
+    UNAVAILABLE.test(error.code) ||
+    /connection (terminated|error)|timeout expired/i.test(error.message),
   // Byte order, as on SQLite, whatever the database's locale.
   keyType: 'text collate "C"',
   instantType: 'timestamptz',

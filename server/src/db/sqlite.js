@@ -82,6 +82,7 @@ export const sqlite = {
       pool: { min: 1, max: 1 },
     };
   },
+  limitWaits: () => {},
   lockRows: async () => {},
   lockName: async () => {},
   // Empties the write-ahead log, where erased text would otherwise linger.
