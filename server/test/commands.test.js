@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readFile, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
+import Database from 'better-sqlite3';
 import { fillDemo } from '../demo/fill.js';
 import { readConfig } from '../src/config.js';
 import { runCommand, scratch } from './support/cli.js';
@@ -53,6 +54,34 @@ test('a backup taken while serving restores whole, and what it replaces is kept'
   t.after(after.close);
   assert.deepEqual(await createClient(after.url, captain.token).get(`/teams/${id}`), saved);
   assert.equal((await after.anonymous.call('GET', saved.logoUrl)).status, 200);
+});
+
+test('restore refuses a file that is cut, newer or another program’s, and changes nothing', async (t) => {
+  const env = { DATA_DIR: await scratch(t) };
+  await (await startTestServer(env)).close();
+  const [live, good, bad] = ['database.sqlite', 'good', 'bad'].map((name) =>
+    path.join(env.DATA_DIR, name),
+  );
+  await succeeds(env, 'backup', good);
+  const [stored, whole] = [await readFile(live), await readFile(good)];
+  async function refuses(why, bytes, sql) {
+    await writeFile(bad, bytes);
+    if (sql) new Database(bad).exec(sql).close();
+    await fails(why, env, 'restore', bad);
+    assert.ok(stored.equals(await readFile(live)));
+  }
+
+  for (const missing of [1, 100, 4096]) {
+    await refuses(/not a whole backup/, whole.subarray(0, -missing));
+  }
+  await refuses(/newer release/, whole, "insert into knex_migrations (name) values ('999-later')");
+  await refuses(/another program/, '', 'create table notes (text)');
+  await refuses(
+    /another program/,
+    '',
+    `create table accounts (id); create table knex_migrations (name);
+     insert into knex_migrations values ('20240101_accounts.js')`,
+  );
 });
 
 test(

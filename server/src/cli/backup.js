@@ -8,10 +8,12 @@ import {
   openSync,
   renameSync,
   rmSync,
+  statSync,
 } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { SetupError } from '../config.js';
+import { WRONG_ORIGINS, originOf } from '../db/migrate.js';
 import { requireSqliteFile, requireStopped } from './database.js';
 
 function requireSqlite({ databaseUrl }, tool) {
@@ -58,23 +60,32 @@ export function backup(config, target) {
   console.log(`Backed up to ${target}`);
 }
 
-function checkBackup(file) {
-  let verdict;
+/** Why this file cannot become the database, or null. */
+function whyNotRestore(file) {
+  const damaged = (sign) => `is not a whole backup (${sign}).`;
   try {
-    verdict = withFile(file, (database) => {
-      database.prepare('select 1 from knex_migrations, accounts');
-      return database.pragma('quick_check(1)', { simple: true });
+    return withFile(file, (database) => {
+      // SQLite reads the missing end of a last page as zeros, which its own check may not notice.
+      if (statSync(file).size % database.pragma('page_size', { simple: true }) !== 0) {
+        return damaged('its end is missing');
+      }
+      const verdict = database.pragma('integrity_check(1)', { simple: true });
+      if (verdict !== 'ok') return damaged(verdict);
+      const hasList = database.pragma('table_info(knex_migrations)').length > 0;
+      const applied = hasList
+        ? database.prepare('select name from knex_migrations').pluck().all()
+        : [];
+      return WRONG_ORIGINS[originOf(applied)] ?? null;
     });
   } catch (error) {
-    verdict = error.message;
+    return damaged(error.message);
   }
-  if (verdict !== 'ok')
-    throw new SetupError(`${file} is not a whole backup (${verdict}). Nothing was changed.`);
 }
 
 export function restore(config, source) {
   requireSqlite(config, 'pg_restore');
-  checkBackup(source);
+  const fault = whyNotRestore(source);
+  if (fault) throw new SetupError(`${source} ${fault} Nothing was changed.`);
   const { sqliteFile } = config;
   const hadOne = existsSync(sqliteFile);
   try {

@@ -29,6 +29,11 @@ const MIGRATIONS = {
   '012-sign-in-retries': signInRetries,
 };
 
+export const WRONG_ORIGINS = {
+  newer: 'was made by a newer release. Upgrade to open it.',
+  foreign: 'belongs to another program.',
+};
+
 const migrationSource = {
   getMigrations: async () => Object.keys(MIGRATIONS),
   getMigrationName: (name) => name,
@@ -38,15 +43,20 @@ const migrationSource = {
   }),
 };
 
+/** What a database's list of migrations says of it: `ours`, `newer` or `foreign`. */
+export function originOf(applied) {
+  if (!applied.includes(Object.keys(MIGRATIONS)[0])) return 'foreign';
+  return applied.every((name) => Object.hasOwn(MIGRATIONS, name)) ? 'ours' : 'newer';
+}
+
 /** One transaction covers it all, so a kill changes nothing and two servers can start at once. */
 export const migrate = (db) =>
   db.transaction(async (trx) => {
     await engineOf(db).lockName(trx, 'migrate');
     if (await trx.schema.hasTable('knex_migrations')) {
       const applied = await trx('knex_migrations').pluck('name');
-      if (applied.some((name) => !MIGRATIONS[name])) {
-        throw new SetupError('This database was made by a newer release. Upgrade to open it.');
-      }
+      const origin = originOf(applied);
+      if (origin !== 'ours') throw new SetupError(`This database ${WRONG_ORIGINS[origin]}`);
     }
     await trx.migrate.latest({ migrationSource, disableTransactions: true });
   });
