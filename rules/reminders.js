@@ -21,7 +21,11 @@ const STALE_RESULT_PROMPT = 48 * HOUR;
 /** Who a leader's reminder reaches: Maybe and No reply. */
 export const needsReminder = (state) => state !== 'yes' && state !== 'no';
 
-export const nextRemindAt = (remindedAt, now) => waitEndsAt(remindedAt, REMIND_WAIT, now);
+/** A later time was stamped by a clock that ran ahead. A smaller error only makes a notice early. */
+export const latestTrueTime = (now) => plus(now, HOUR);
+
+export const nextRemindAt = (remindedAt, now) =>
+  remindedAt > latestTrueTime(now) ? null : waitEndsAt(remindedAt, REMIND_WAIT, now);
 
 /** `undecidedCount` leaves out the leader who is asking. */
 export function whyNotRemind({ match, remindedAt, undecidedCount, now }) {
@@ -36,10 +40,14 @@ export function whyNotRemind({ match, remindedAt, undecidedCount, now }) {
 export const nextCheckAt = (startAt, now) =>
   CHECKS.map(({ offset }) => plus(startAt, offset)).find((at) => at > now) ?? null;
 
-/** The checks that have come due since `dueAt` and are still worth making at `now`. */
-export function dueChecks(startAt, dueAt, now) {
-  const isFresh = ({ offset }) =>
-    offset < 0 ? now < startAt : startAt > minus(now, STALE_RESULT_PROMPT);
-  const isDue = ({ offset }) => dueAt <= plus(startAt, offset) && plus(startAt, offset) <= now;
-  return CHECKS.filter((check) => isDue(check) && isFresh(check)).map(({ name }) => name);
+/** The checks that have come due since the match's last, and are still worth making at `now`. */
+export function dueChecks({ startAt, nextCheckAt: dueAt, checkedAt }, now) {
+  // A server whose clock is still ahead does not remind again after another has undone its check.
+  const wasSent = (at) => Boolean(checkedAt) && at <= checkedAt && checkedAt <= now;
+  const isWorthMaking = (at) =>
+    at < startAt ? now < startAt && !wasSent(at) : startAt > minus(now, STALE_RESULT_PROMPT);
+  return CHECKS.filter(({ offset }) => {
+    const at = plus(startAt, offset);
+    return dueAt <= at && at <= now && isWorthMaking(at);
+  }).map(({ name }) => name);
 }

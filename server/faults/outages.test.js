@@ -84,7 +84,7 @@ test('while the mail server is down people are told, and urgent mail waits for i
   await app.runJobs();
   assert.deepEqual((await health(app)).body, { status: 'degraded', email: 'failing', sms: 'off' });
 
-  const second = await startMailServer(new URL(first.env.SMTP_URL).port);
+  const second = await startMailServer({ port: new URL(first.env.SMTP_URL).port });
   t.after(second.close);
   app.clock.advance(MINUTE);
   await app.runJobs();

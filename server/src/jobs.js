@@ -1,30 +1,58 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR, SECOND } from '#rules/time.js';
 import { sendUrgentNotices } from './features/delivery/outbox.js';
 import { disconnectSuspended } from './features/delivery/sockets.js';
-import { sendTimedNotices } from './features/matches/reminders.js';
+import { rewindEarlyChecks, sendTimedNotices } from './features/matches/reminders.js';
 import { prune } from './features/status/prune.js';
 
 // Each job finds its work in the database, so a missed or repeated run changes nothing.
 const JOBS = [
+  { run: rewindEarlyChecks, every: 20 * SECOND },
   { run: sendTimedNotices, every: 20 * SECOND },
   { run: sendUrgentNotices, every: 2 * SECOND },
   { run: disconnectSuspended, every: 2 * SECOND },
   { run: prune, every: HOUR },
 ];
 
-/** Runs every job once, in order. */
-export async function runJobs(context, io) {
-  for (const { run } of JOBS) await run(context, io);
+const LONGEST_REST = 10;
+// Time for a message under way to finish, since one that is cut off may be sent again.
+const STOP_GRACE = 2 * SECOND;
+
+/**
+ * Runs a job with two more things in its context. It awaits `rest()` between small steps, which is
+ * also where it ends when the server stops. `signal` aborts if a step then takes too long to end.
+ */
+function runJob(run, context, io, { stopping, signal } = {}) {
+  let workingSince = performance.now();
+  // SQLite answers at once, so a job that only awaited its queries would let no request in. A
+  // request needs several turns of the event loop, so the rest is as long as the step was.
+  async function rest() {
+    const length = Math.min(performance.now() - workingSince, LONGEST_REST);
+    await sleep(length, null, { signal: stopping });
+    workingSince = performance.now();
+  }
+  return run({ ...context, rest, signal }, io);
 }
 
-/** Repeats each job until the returned function is called, which waits for those under way. */
+/** Runs every job once, in order. */
+export async function runJobs(context, io) {
+  for (const { run } of JOBS) await runJob(run, context, io);
+}
+
+/** Repeats each job until the returned function is called, which waits for the steps under way. */
 export function startJobs(context, io) {
+  const [stopping, overdue] = [new AbortController(), new AbortController()];
+  const signals = { stopping: stopping.signal, signal: overdue.signal };
   const running = new Map();
   const timers = JOBS.map(({ run, every }) => {
+    function report(error) {
+      if (stopping.signal.aborted && error.name === 'AbortError') return;
+      context.log.error({ err: error }, `The job ${run.name} failed`);
+    }
     function tick() {
       if (running.has(run)) return;
-      const finished = run(context, io)
-        .catch((error) => context.log.error({ err: error }, `The job ${run.name} failed`))
+      const finished = runJob(run, context, io, signals)
+        .catch(report)
         .finally(() => running.delete(run));
       running.set(run, finished);
     }
@@ -33,6 +61,9 @@ export function startJobs(context, io) {
   });
   return async () => {
     timers.forEach(clearInterval);
+    stopping.abort();
+    const cutOff = setTimeout(() => overdue.abort(), STOP_GRACE);
     await Promise.all(running.values());
+    clearTimeout(cutOff);
   };
 }

@@ -34,6 +34,7 @@ export async function startServer(config, { jobs = true, ...options } = {}) {
   const close = async () => {
     await stopJobs?.();
     await app.close();
+    context.senders.email?.close();
     await context.db.destroy();
     unlock();
   };

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR } from '#rules/time.js';
+import { LONGEST_STRIDE } from '../src/features/status/prune.js';
 import { serverForFile } from './support/suite.js';
 
 const app = await serverForFile();
@@ -17,8 +18,10 @@ test('what has expired is pruned, and nothing before its time', async () => {
   }
 
   async function leftAfter(time) {
-    app.clock.advance(time);
-    await app.runJobs();
+    for (let rest = time; rest > 0; rest -= LONGEST_STRIDE) {
+      app.clock.advance(Math.min(rest, LONGEST_STRIDE));
+      await app.runJobs();
+    }
     const left = [];
     for (const table of ['sign_in_attempts', 'sessions', 'idempotency_keys', 'notices']) {
       if (await app.db(table).first()) left.push(table);

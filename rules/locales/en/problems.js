@@ -37,6 +37,8 @@ export const problems = {
   foreign_number: 'Codes go only to numbers that start with +{{callingCode}}',
   landline: 'That number cannot receive a text. Use a mobile number.',
   suspended: 'This account has been suspended',
+  email_refused: 'That address does not take mail. Check its spelling, or use another.',
+  sms_refused: 'We cannot send a text to that number. Check it, or use another.',
   send_failed: 'We could not send your code. Try again.',
   bad_code: 'Enter the {{digits}}-digit code',
   wrong_code: 'That code is wrong or has expired',

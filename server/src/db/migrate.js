@@ -12,6 +12,7 @@ import * as operations from './migrations/009-operations.js';
 import * as searchIndex from './migrations/010-search-index.js';
 import * as groundCards from './migrations/011-ground-cards.js';
 import * as signInRetries from './migrations/012-sign-in-retries.js';
+import * as jobs from './migrations/013-jobs.js';
 
 // A released migration never changes. Add the next one at the end.
 const MIGRATIONS = {
@@ -27,6 +28,7 @@ const MIGRATIONS = {
   '010-search-index': searchIndex,
   '011-ground-cards': groundCards,
   '012-sign-in-retries': signInRetries,
+  '013-jobs': jobs,
 };
 
 export const WRONG_ORIGINS = {

@@ -3,24 +3,33 @@ import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
-/** A real SMTP server on loopback. Set `failWith` to a reply code to make it refuse recipients. */
-export async function startMailServer(port = 0) {
-  const mail = { received: [], failWith: null };
+/**
+ * A real SMTP server on loopback, which takes smtp-server's options. Set `failWith` to a reply, such
+ * as `550 No such user`, to refuse recipients. `beforeAccepting(message)` may hold a message up.
+ */
+export async function startMailServer({ port = 0, ...options } = {}) {
+  const mail = { received: [], failWith: null, beforeAccepting: () => {} };
   const server = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
     onRcptTo({ address }, session, done) {
-      const refusal = Object.assign(new Error(`No ${address}`), { responseCode: mail.failWith });
-      done(mail.failWith ? refusal : null);
+      if (!mail.failWith) return done();
+      const [, code, words] = /^(\d+) ?(.*)/.exec(mail.failWith);
+      done(Object.assign(new Error(words || `No ${address}`), { responseCode: Number(code) }));
     },
     async onData(stream, { envelope }, done) {
       const raw = (await text(stream)).replaceAll('=\r\n', '');
-      mail.received.push({ to: envelope.rcptTo.map(({ address }) => address), raw });
+      const message = { to: envelope.rcptTo.map(({ address }) => address), raw };
+      await mail.beforeAccepting(message);
+      mail.received.push(message);
       done();
     },
+    ...options,
   });
+  // A client may hang up at any point.
+  server.on('error', () => {});
   await once(server.listen(port, '127.0.0.1'), 'listening');
   return Object.assign(mail, {
     env: {
@@ -31,7 +40,7 @@ export async function startMailServer(port = 0) {
   });
 }
 
-/** A stand-in for Kannel's sendsms, after its user guide. It answers with `status`. */
+/** A stand-in for Kannel's sendsms, for machines without it. It answers with `status`. */
 export async function startKannel() {
   const kannel = { received: [], status: 202 };
   const server = createServer((request, response) => {

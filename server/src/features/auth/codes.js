@@ -80,9 +80,10 @@ export async function requestCode(context, typed, network) {
   try {
     await send(context, contact, code);
   } catch (error) {
-    context.log.error({ err: error }, 'A sign-in code was not sent');
+    if (!error.final) context.log.error({ err: error }, 'A sign-in code was not sent');
     // The contact may retry at once, with their earlier codes intact. The address still pays.
     await context.db('sign_in_attempts').where({ seq }).update({ contactHash: '', codeHash: null });
+    enforce(error.final && problem(`${contact.channel}_refused`), 'contact');
     refuse('send_failed');
   }
 }

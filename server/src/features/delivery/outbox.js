@@ -3,19 +3,21 @@ import { describeNotice, groupOf } from '#rules/notices.js';
 import { isReady } from '#rules/ready.js';
 import { needsReminder } from '#rules/reminders.js';
 import { MINUTE, plus } from '#rules/time.js';
-import { SendError } from '../../services/senders.js';
+import { SendError } from '../../services/send-error.js';
 import { countSmsNotice } from '../auth/codes.js';
 import { findNotices } from '../notices/queries.js';
 import { userRoom } from './sockets.js';
 
-const BATCH = 20;
+// Fewer than the mail pool's connections, which leaves the rest free for sign-in codes.
+const AT_ONCE = 3;
 // The wait doubles from a minute, so the last try comes about four hours after the first.
 const MAX_ATTEMPTS = 9;
+const waitAfter = (attempts) => MINUTE * 2 ** attempts;
 
 /** Whether the notice still says something true and useful, as a retry may come hours later. */
-async function stillHolds({ db, clock }, notice) {
-  const { type, params, matchId, teamId, userId } = notice;
-  if (notice.readAt || params.startAt <= clock.now()) return false;
+async function stillHolds({ db }, notice) {
+  const { type, matchId, teamId, userId } = notice;
+  if (notice.readAt) return false;
   if (type.endsWith('_cancelled')) return true;
   const match = await db('matches').where({ id: matchId }).first();
   const member = await db('memberships').where({ teamId, userId, status: 'active' }).first();
@@ -44,14 +46,18 @@ async function attempt(context, io, { noticeSeq, attempts }) {
   const [notice] = await findNotices(context.db, [noticeSeq]);
   const to = notice && (await recipientOf(context, notice));
   if (!to || !(await stillHolds(context, notice))) return true;
+  // Too late to send, but left to run out of tries, in case it is the clock that is wrong.
+  if (notice.params.startAt <= context.clock.now()) return false;
 
   // A phone that has lost its signal looks connected for up to a minute, so look once more.
   if ((await io.in(userRoom(notice.userId)).fetchSockets()).length > 0) return attempts > 0;
   if (to.channel === 'sms' && !(await countSmsNotice(context))) return false;
   try {
-    await context.senders[to.channel]({ to: to.contact, ...messageFor(context, notice) });
+    const message = { to: to.contact, ...messageFor(context, notice) };
+    await context.senders[to.channel](message, context.signal);
     return true;
   } catch (error) {
+    if (context.signal?.aborted) return false;
     if (!(error instanceof SendError)) throw error;
     context.log.error({ err: error }, 'An urgent notice was not sent');
     return error.final;
@@ -59,21 +65,39 @@ async function attempt(context, io, { noticeSeq, attempts }) {
 }
 
 async function claimAndSend(context, io, entry) {
-  const { db, clock } = context;
-  const { noticeSeq, attempts } = entry;
+  const { db, clock, signal } = context;
+  const { noticeSeq, attempts, dueAt } = entry;
+  const row = () => db('outbox').where({ noticeSeq });
   // Booking the retry first is the claim: another server's update then matches no row, and a
   // crash in mid-send is retried like any other failure.
-  const retry = { attempts: attempts + 1, dueAt: plus(clock.now(), MINUTE * 2 ** attempts) };
-  if ((await db('outbox').where({ noticeSeq, attempts }).update(retry)) === 0) return;
-  const finished = (await attempt(context, io, entry)) || retry.attempts >= MAX_ATTEMPTS;
-  if (finished) await db('outbox').where({ noticeSeq }).delete();
+  const retry = { attempts: attempts + 1, dueAt: plus(clock.now(), waitAfter(attempts)) };
+  if ((await row().where({ attempts }).update(retry)) === 0) return;
+  if (await attempt(context, io, entry)) await row().delete();
+  // Cut off by the server's stop, it goes as soon as a server runs, and has not used up a try.
+  else if (signal?.aborted) await row().update({ attempts, dueAt });
+  else if (retry.attempts >= MAX_ATTEMPTS) await row().delete();
+}
+
+async function nextEntries({ db, clock }) {
+  const now = clock.now();
+  const first = (...when) =>
+    db('outbox')
+      .where('dueAt', ...when)
+      .orderBy('dueAt')
+      .limit(AT_ONCE);
+  const due = await first('<=', now);
+  // No wait is this long, so such a try was booked by a clock that ran ahead.
+  return due.length > 0 ? due : first('>', plus(now, waitAfter(MAX_ATTEMPTS)));
 }
 
 /** The job that sends urgent notices by e-mail or SMS to people whose app is closed. */
 export async function sendUrgentNotices(context, io) {
-  const { db, clock } = context;
-  const due = () => db('outbox').where('dueAt', '<=', clock.now()).orderBy('dueAt').limit(BATCH);
-  for (let entries = await due(); entries.length > 0; entries = await due()) {
-    await Promise.all(entries.map((entry) => claimAndSend(context, io, entry)));
+  for (let entries; (entries = await nextEntries(context)).length > 0; await context.rest()) {
+    // One that fails must not leave the others running unseen, as the server stops.
+    const results = await Promise.allSettled(
+      entries.map((entry) => claimAndSend(context, io, entry)),
+    );
+    const failure = results.find(({ status }) => status === 'rejected');
+    if (failure) throw failure.reason;
   }
 }

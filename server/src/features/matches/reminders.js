@@ -1,8 +1,14 @@
 import { hasEnough, isReady } from '#rules/ready.js';
-import { dueChecks, needsReminder, nextCheckAt, whyNotRemind } from '#rules/reminders.js';
+import {
+  dueChecks,
+  latestTrueTime,
+  needsReminder,
+  nextCheckAt,
+  whyNotRemind,
+} from '#rules/reminders.js';
 import { enforce } from '../../services/refusal.js';
-import { notify } from '../notices/notify.js';
-import { announce, leadersOf } from './announce.js';
+import { everyoneIn } from '../access/members.js';
+import { notify, retract } from '../notices/notify.js';
 import { record } from './history.js';
 import { aboutMatch, lockMatch, pickSide } from './lock.js';
 import { countSide } from './ready.js';
@@ -57,16 +63,32 @@ async function warnLeaders(work, match, team) {
   });
 }
 
+const resultTopic = (matchId) => `result ${matchId}`;
+
+async function askForResult(work, match, teams) {
+  for (const team of teams) {
+    await notify(work, team.leaderIds, {
+      type: 'result_needed',
+      topic: resultTopic(match.id),
+      ...aboutMatch(match, team.id),
+    });
+  }
+  work.changed(everyoneIn(teams), 'match', match.id);
+}
+
 /** Moving `nextCheckAt` on under the teams' locks is what makes each check happen once. */
 async function checkMatch(work, matchId) {
   const { match, teams } = await lockMatch(work, matchId);
   if (!match.nextCheckAt || match.nextCheckAt > work.now) return;
   const isOn = match.status === 'scheduled';
-  const due = isOn ? dueChecks(match.startAt, match.nextCheckAt, work.now) : [];
+  const due = isOn ? dueChecks(match, work.now) : [];
   const next = isOn ? nextCheckAt(match.startAt, work.now) : null;
-  await work.db('matches').where({ id: matchId }).update({ nextCheckAt: next });
+  await work
+    .db('matches')
+    .where({ id: matchId })
+    .update({ nextCheckAt: next, checkedAt: work.now, checkedFrom: match.nextCheckAt });
 
-  if (due.includes('result')) return announce(work, match, teams, 'result_needed', leadersOf);
+  if (due.includes('result')) return askForResult(work, match, teams);
   if (due.length === 0) return;
   // The warnings go first, so a leader who has not answered gets one and not a reminder as well.
   for (const team of teams) await warnLeaders(work, match, team);
@@ -77,11 +99,36 @@ async function checkMatch(work, matchId) {
   }
 }
 
-/** The job behind the timed notices. Any number of servers may run it at once. */
-export async function sendTimedNotices({ db, clock, transact }) {
-  const due = () =>
-    db('matches').where('nextCheckAt', '<=', clock.now()).orderBy('nextCheckAt').limit(BATCH);
-  for (let ids = await due().pluck('id'); ids.length > 0; ids = await due().pluck('id')) {
-    for (const id of ids) await transact(null, (work) => checkMatch(work, id));
+/** Undoes a check made by a clock that ran ahead, so that it is made again in its time. */
+async function rewindMatch(work, matchId) {
+  const { match } = await lockMatch(work, matchId);
+  if (!match.checkedFrom || match.checkedAt <= latestTrueTime(work.now)) return;
+  // The wrong clock may have run for long enough to make more than one check.
+  const [next] = [match.checkedFrom, nextCheckAt(match.startAt, work.now)].filter(Boolean).sort();
+  await work.db('matches').where({ id: matchId }).update({ nextCheckAt: next, checkedFrom: null });
+  await retract(work, resultTopic(matchId));
+}
+
+/** Gives each match that `narrow` finds a transaction of its own, until it finds no more. */
+async function forEachMatch({ db, transact, rest }, narrow, action) {
+  const batch = () => narrow(db('matches')).limit(BATCH).pluck('id');
+  for (let ids = await batch(); ids.length > 0; ids = await batch()) {
+    for (const id of ids) {
+      await transact(null, (work) => action(work, id));
+      await rest();
+    }
   }
+}
+
+/** The job behind the timed notices. Any number of servers may run it at once. */
+export function sendTimedNotices(job) {
+  const due = (rows) => rows.where('nextCheckAt', '<=', job.clock.now()).orderBy('nextCheckAt');
+  return forEachMatch(job, due, checkMatch);
+}
+
+/** The job that gives matches their timed notices back, once a clock that ran ahead is put right. */
+export function rewindEarlyChecks(job) {
+  const early = (rows) =>
+    rows.where('checkedAt', '>', latestTrueTime(job.clock.now())).whereNotNull('checkedFrom');
+  return forEachMatch(job, early, rewindMatch);
 }
