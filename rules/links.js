@@ -4,7 +4,20 @@ export const URL_SCHEME = 'sportsteambooking';
 export const teamLink = (publicUrl, username) => `${publicUrl}/t/${username}`;
 export const webLink = (publicUrl, path) => `${publicUrl}/app/${path}`;
 
+/** Where the two kinds of link above begin. The phone app claims these paths, and no others. */
+export const APP_LINK_PATHS = ['/t/', '/app/'];
+
+/** A shared web link as the phone app's own link. Anything else comes back as it is. */
+export const appLink = (link) =>
+  link
+    // Chat apps often take the sentence's full stop into the link.
+    ?.replace(
+      /^https?:\/\/[^/]+\/t\/(?:@|%40)?(\w+).*/,
+      (whole, username) => `${URL_SCHEME}://${joinPath(username.toLowerCase())}`,
+    )
+    .replace(/^https?:\/\/[^/]+\/app\/(.*?)\.*$/, `${URL_SCHEME}://$1`);
+
 export const joinPath = (username) => `join/${username}`;
-export const usernameInJoinLink = (link) => link?.match(/\/join\/(\w+)/)?.[1] ?? null;
+export const usernameInJoinLink = (link) => appLink(link)?.match(/\/join\/(\w+)/)?.[1] ?? null;
 export const matchPath = (matchId) => `matches/${matchId}`;
 export const bookingPath = (bookingId) => `bookings/${bookingId}`;

@@ -21,6 +21,7 @@ import { ratingRoutes } from './features/teams/ratings.js';
 import { teamRoutes } from './features/teams/routes.js';
 import { tournamentRoutes } from './features/tournaments/routes.js';
 import { userRoutes } from './features/users/routes.js';
+import { addAppLinks } from './http/app-links.js';
 import { createErrorHandler, notFoundHandler } from './http/errors.js';
 import { addGuards } from './http/guards.js';
 import { addHeaders } from './http/headers.js';
@@ -76,6 +77,7 @@ export async function buildApp(context) {
   await addGuards(app, context, identify);
   await addOpenApi(app);
   await addWebApp(app, context);
+  addAppLinks(app, context);
   for (const addRoutes of FEATURES) await addRoutes(app, context);
   attachSockets(app, context, identify);
   return app;

@@ -8,6 +8,7 @@ export class SetupError extends Error {}
 const isUrl = (schemes) => (value) =>
   URL.canParse(value) && schemes.includes(new URL(value).protocol.slice(0, -1));
 const isWhole = (min, max) => (value) => /^\d+$/.test(value) && value >= min && value <= max;
+const listed = (value) => value.split(',').map((item) => item.trim());
 
 // What each setting must be. A bad value is never echoed, as a URL may hold a password.
 const CHECKS = {
@@ -24,6 +25,18 @@ const CHECKS = {
   SMS_URL: [isUrl(['http', 'https']), 'the http or https address of Kannel’s sendsms'],
   SMS_NOTICES: [(value) => ['true', 'false'].includes(value), 'true or false'],
   TRUST_PROXY: [isWhole(0, 10), 'the number of proxies in front, from 0 to 10'],
+  IOS_APP_ID: [
+    (value) => /^[A-Z\d]{10}(\.[A-Za-z\d-]+)+$/.test(value),
+    'the team id and bundle id, such as ABCDE12345.com.example.teams',
+  ],
+  ANDROID_APP_ID: [
+    (value) => /^[a-z]\w*(\.[a-z]\w*)+$/i.test(value),
+    'an application id such as com.example.teams',
+  ],
+  ANDROID_CERT_SHA256: [
+    (value) => listed(value).every((print) => /^[\dA-F]{2}(:[\dA-F]{2}){31}$/i.test(print)),
+    'SHA-256 fingerprints as keytool prints them (14:6D:…), with commas between',
+  ],
   RATE_LIMIT: [isWhole(1, 1e9), 'a number of requests a minute, at least 1'],
 };
 
@@ -53,6 +66,9 @@ export function readConfig(source) {
   if (env.SMS_NOTICES === 'true' && !env.SMS_URL) {
     throw new SetupError('SMS_NOTICES needs SMS_URL as well.');
   }
+  if (Boolean(env.ANDROID_APP_ID) !== Boolean(env.ANDROID_CERT_SHA256)) {
+    throw new SetupError('Set both ANDROID_APP_ID and ANDROID_CERT_SHA256, or neither.');
+  }
 
   const country = env.COUNTRY?.toUpperCase() ?? 'NP';
   return {
@@ -68,6 +84,11 @@ export function readConfig(source) {
     mailFrom: env.MAIL_FROM,
     smsUrl: env.SMS_URL,
     smsNotices: env.SMS_NOTICES === 'true',
+    iosAppId: env.IOS_APP_ID,
+    androidApp: env.ANDROID_APP_ID && {
+      id: env.ANDROID_APP_ID,
+      fingerprints: listed(env.ANDROID_CERT_SHA256.toUpperCase()),
+    },
     trustProxy: Number(env.TRUST_PROXY ?? 0),
     rateLimit: Number(env.RATE_LIMIT ?? 600),
   };

@@ -10,6 +10,8 @@ export const accountRoutes = {
   ...open('/config'),
   ...open('/places'),
   ...open('/openapi.json'),
+  ...open('/.well-known/apple-app-site-association'),
+  ...open('/.well-known/assetlinks.json'),
   'GET /images/:name': [
     CALLERS,
     async (s) => [(await s.teammate.put('/me/avatar', asForm(picture))).avatarUrl],
