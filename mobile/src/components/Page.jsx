@@ -5,9 +5,10 @@ import { colors, sizes, space } from '../theme/tokens';
 import { KeyboardScroll } from './KeyboardScroll';
 import { LongList } from './LongList';
 import { OfflineBanner } from './OfflineBanner';
+import { RevealingScroll } from './RevealingScroll';
 import { useRefreshControl } from './useRefreshControl';
 
-const scroller = (props) => <KeyboardScroll {...props} />;
+const scroller = (props) => <RevealingScroll as={KeyboardScroll} {...props} />;
 
 /**
  * The frame of every screen. Its children scroll inside the gutter, clear of the keyboard and the
@@ -43,8 +44,10 @@ export function Page({ header, capsule, scroll = true, contentStyle, children, .
 
 /** The part of a page that scrolls, for a child that makes the `list` itself. */
 export function PageBody({ list, onRefresh, covered = 0, contentStyle, children }) {
-  const paddingBottom = useSafeAreaInsets().bottom + space.huge + covered;
+  const foot = useSafeAreaInsets().bottom + covered;
+  const paddingBottom = foot + space.huge;
   const props = {
+    covered: foot + space.lg,
     style: styles.body,
     refreshControl: useRefreshControl(onRefresh),
     contentContainerStyle: [styles.content, { paddingBottom }, contentStyle],

@@ -6,7 +6,7 @@ export function Text({ variant = 'body', color = 'text', center, level, style, .
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      style={[faces[variant], inks[color], center && styles.center, style]}
+      style={[styles.text, faces[variant], inks[color], center && styles.center, style]}
       {...props}
     />
   );
@@ -17,4 +17,8 @@ const faces = StyleSheet.create(type);
 const inks = StyleSheet.create(
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
 );
-const styles = StyleSheet.create({ center: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  // A browser would otherwise make the text as wide as its longest word, whatever holds it.
+  text: { minWidth: 0, maxWidth: '100%' },
+  center: { textAlign: 'center' },
+});

@@ -26,3 +26,8 @@ jest.mock('../../src/services/buildSettings', () => ({
   HAS_MAPS_KEY: true,
 }));
 globalThis.FormData = require('./photos').FileFormData;
+
+// Nothing is laid out here, so every view is a point until a test says otherwise.
+jest.requireActual(
+  '@react-native/jest-preset/jest/MockNativeMethods',
+).default.getBoundingClientRect = () => ({ top: 0, bottom: 0 });

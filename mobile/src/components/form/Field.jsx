@@ -2,12 +2,17 @@ import { StyleSheet, View } from 'react-native';
 import { problemText } from '../../api/errors';
 import { colors, radii, sizes, space } from '../../theme/tokens';
 import { Icon } from '../Icon';
+import { useErrorRef } from '../RevealingScroll';
 import { Text } from '../Text';
 
-/** A control's label above, and its error or hint below. `error` is a sentence or a problem. */
-export function Field({ label, aside, hint, error, style, children }) {
+/**
+ * A control's label above, and its error or hint below. `error` is a sentence or a problem.
+ * `input` is the ref of what takes the focus when this is the form's first error.
+ */
+export function Field({ label, aside, hint, error, input, style, children }) {
+  const view = useErrorRef(Boolean(error), input);
   return (
-    <View style={[styles.field, style]}>
+    <View ref={view} style={[styles.field, style]}>
       {label ? (
         <View style={styles.line}>
           <Text variant="label" color="secondary" style={styles.grow}>

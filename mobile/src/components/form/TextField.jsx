@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { charCount } from '#rules/text.js';
@@ -14,6 +14,7 @@ export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, spellCheck
  * Other props go to the TextInput.
  */
 export function TextField({
+  ref,
   label,
   hideLabel,
   icon,
@@ -29,6 +30,8 @@ export function TextField({
   ...input
 }) {
   const { t } = useTranslation();
+  const box = useRef(null);
+  useImperativeHandle(ref, () => box.current, []);
   const [focused, setFocused] = useState(false);
   const text = String(value ?? '');
   const used = charCount(text);
@@ -39,9 +42,17 @@ export function TextField({
     </Text>
   );
   return (
-    <Field label={hideLabel ? null : label} aside={aside} hint={hint} error={error} style={style}>
+    <Field
+      label={hideLabel ? null : label}
+      aside={aside}
+      hint={hint}
+      error={error}
+      input={box}
+      style={style}
+    >
       <FieldBox icon={icon} focused={focused} invalid={Boolean(error)}>
         <TextInput
+          ref={box}
           aria-label={label}
           aria-invalid={Boolean(error)}
           value={text}

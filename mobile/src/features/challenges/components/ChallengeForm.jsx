@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
@@ -13,6 +13,7 @@ import { Field } from '../../../components/form/Field';
 import { FormText } from '../../../components/form/FormText';
 import { TextField, VERBATIM } from '../../../components/form/TextField';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
+import { revealFirstError } from '../../../components/RevealingScroll';
 import { colors } from '../../../theme/tokens';
 import { getZone, serverNow } from '../../../utils/clock';
 import { SPORT_ICONS } from '../../../utils/options';
@@ -36,7 +37,6 @@ export function ChallengeForm({ ledTeams, preset, moving }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { from, to, chooseFrom, opponent, objection, open } = usePairing(ledTeams, preset);
-  const opponentInput = useRef(null);
   const [tried, setTried] = useState(false);
   const write = useSendOrMove(moving);
   const form = useTermsForm({
@@ -63,9 +63,8 @@ export function ChallengeForm({ ledTeams, preset, moving }) {
   function send() {
     if (to) return form.submit();
     setTried(true);
-    form.trigger();
+    form.trigger().then(revealFirstError);
     if (opponent.error) opponent.retry();
-    opponentInput.current.focus();
   }
 
   const missing = tried && !to && !opponent.looking && t('challenges.form.opponentNeeded');
@@ -108,7 +107,6 @@ export function ChallengeForm({ ledTeams, preset, moving }) {
           </Field>
         )}
         <TextField
-          ref={opponentInput}
           label={t('challenges.form.opponentUsername')}
           hint={
             !moving && t('challenges.form.opponentHint', { sport: t(`terms.sport.${from.sport}`) })
