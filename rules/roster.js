@@ -26,6 +26,10 @@ export const whyNotAddTeam = (teamCount) =>
 export const whyNotAdmit = (memberCount) =>
   memberCount >= MAX_MEMBERS ? problem('team_full', { max: MAX_MEMBERS }) : null;
 
+/** `{reason, at}` if a leader ended this membership or request, as declined or removed. */
+export const refusalOf = ({ endReason, endedAt } = {}) =>
+  ['declined', 'removed'].includes(endReason) ? { reason: endReason, at: endedAt } : null;
+
 /** `refusedAt` is when a leader last declined or removed this user, if that is how they went. */
 export function whyNotJoin({ archived, memberCount, requestCount, teamCount, refusedAt, now }) {
   if (archived) return problem('team_archived');

@@ -7,7 +7,7 @@ import { notices as sentences } from '#rules/locales/en/notices.js';
 import { lookOf } from '../src/features/notices/looks';
 import { useAskForNotifications } from '../src/features/notices/permission';
 import { Notifier } from '../src/services/notifier';
-import { openApp, restartApp, see, tap } from './support/app';
+import { list, openApp, restartApp, see, tap } from './support/app';
 import { breakRoute } from './support/network';
 import { world } from './support/server';
 import { sockets } from './support/sockets';
@@ -59,15 +59,25 @@ test('a request pops up, counts on the bell, and opens the requests', async () =
   expect([tray.prompts, tray.shown()]).toEqual([0, []]);
 });
 
-test('nothing pops over the screen that it is about', async () => {
+test('a request pops up on its team’s page, and opens the requests each time', async () => {
   const team = await world.team();
-  await openLive(team.captain, `teams/${team.id}`);
-  await see(team.name);
-  const arrived = new Promise((resolve) => sockets[0].once('notice:new', resolve));
-  const sentence = await ask(team);
-  await arrived;
-  await screen.findByRole('tab', { name: 'Requests, 1' });
-  expect(screen.queryByText(sentence)).toBeNull();
+  await openLive(team.captain, `teams/${team.id}?tab=requests`);
+  await tap('Roster', 'tab');
+  await tap(await ask(team));
+  await button('Approve Dipak');
+});
+
+test('the inbox keeps a pop-up away only while its newest rows are in view', async () => {
+  const team = await world.team();
+  await openLive(team.captain, 'notifications');
+  await see('Nothing yet');
+  const first = await ask(team);
+  await button(new RegExp(`^New: ${first}`));
+  expect(screen.queryByRole('button', { name: 'Dismiss' })).toBeNull();
+
+  list().props.onScroll({ nativeEvent: { contentOffset: { y: 900 } } });
+  await ask(team, 'Hema');
+  expect(await button('Dismiss')).toBeOnTheScreen();
 });
 
 test('the inbox grows live, and a notice opens its subject and is then read', async () => {

@@ -11,7 +11,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { Keyboard, ScrollView } from 'react-native';
 import { space } from '../theme/tokens';
 
-const MARGIN = space.lg;
+const MARGIN = space.sm;
 
 const Scroller = createContext(null);
 const listeners = new Set();

@@ -1,14 +1,28 @@
 import { StyleSheet, Text as NativeText } from 'react-native';
+import { withSingleBlankLines } from '#rules/text.js';
 import { colors, type } from '../theme/tokens';
 
-/** `variant` names a `type` token and `color` a `colors` token. `level` makes it a heading. */
-export function Text({ variant = 'body', color = 'text', center, level, style, ...props }) {
+/**
+ * `variant` names a `type` token and `color` a `colors` token. `level` makes it a heading.
+ * A run of blank lines is drawn as one, since text that is already stored may hold hundreds.
+ */
+export function Text({
+  variant = 'body',
+  color = 'text',
+  center,
+  level,
+  style,
+  children,
+  ...props
+}) {
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       style={[styles.text, faces[variant], inks[color], center && styles.center, style]}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? withSingleBlankLines(children) : children}
+    </NativeText>
   );
 }
 

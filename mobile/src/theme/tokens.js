@@ -65,11 +65,10 @@ export const type = {
 /** Low guesses for a `LongList`: how far down the screen its rows start, and how tall each is. */
 export const listTops = {
   home: 280,
-  team: { tabsFirst: 440, aboutFirst: 540 },
   squads: { open: 800, closed: 440 },
   entrants: 480,
 };
-export const rowHeights = { match: 270, request: 180 };
+export const rowHeights = { match: 270 };
 
 /** How far the phone's text size may enlarge words that share a narrow line. */
 export const TIGHT_TEXT_SCALE = 1.2;
@@ -94,7 +93,6 @@ export const sizes = {
   capsule: 72,
   count: 18,
   tile: 38,
-  name: 150,
   emblem: 84,
   brand: 132,
   qrCode: 192,
@@ -108,7 +106,7 @@ export const sizes = {
   handle: { width: 38, height: 4 },
   dash: { width: 18, height: 3 },
   icon: { xs: 14, sm: 18, md: 22, lg: 28, xl: 40 },
-  avatar: { sm: 38, md: 48, lg: 54, xl: 80, xxl: 100 },
+  avatar: { xs: 28, sm: 38, md: 48, lg: 54, xl: 80, xxl: 100 },
 };
 
 export const shadows = {

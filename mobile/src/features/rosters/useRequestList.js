@@ -9,12 +9,8 @@ const idOf = (person) => `${person.userId} ${person.requestedAt}`;
 const has = (people, { userId }) => people.some((person) => person.userId === userId);
 
 /** Every request that this list has shown while open, so that no card moves under a finger. */
-function useSeen(requests, isOpen) {
+function useSeen(requests) {
   const [seen, setSeen] = useState([]);
-  if (!isOpen) {
-    if (seen.length > 0) setSeen([]);
-    return [];
-  }
   const known = new Set(seen.map(idOf));
   const fresh = requests.filter((request) => !known.has(idOf(request)));
   if (fresh.length > 0) setSeen([...seen.filter((old) => !has(fresh, old)), ...fresh]);
@@ -32,9 +28,8 @@ function outcomeOf(team, person, { decision, sending, error } = {}) {
 /**
  * A team's requests as `cards`, each `{person, outcome, error, decide, retry}`. One with no
  * `outcome` is `waiting`. Decisions go out side by side, so no tap waits for the one before.
- * There are no cards unless the list `isOpen`, which it can be only for a leader.
  */
-export function useRequestList(team, isOpen) {
+export function useRequestList(team) {
   const [steps, setSteps] = useState({});
   const one = useDecideRequest(team.id);
   const all = useApproveAll(team.id);
@@ -50,7 +45,7 @@ export function useRequestList(team, isOpen) {
     );
   }
 
-  const cards = useSeen(team.requests, isOpen).map((person) => {
+  const cards = useSeen(team.requests).map((person) => {
     const step = steps[idOf(person)];
     return {
       person,

@@ -70,6 +70,9 @@ export const rosters = {
     choose: 'Make {{name}} captain',
   },
 
+  refusal: { declined: 'Your request was declined', removed: 'You were removed from this team' },
+  wantToJoin_one: '{{name}} wants to join',
+  wantToJoin_other: '{{count}} players want to join',
   asked: 'Asked {{when}}',
   approve: 'Approve',
   approveName: 'Approve {{name}}',

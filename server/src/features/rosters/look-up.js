@@ -1,5 +1,5 @@
 import { problem } from '#rules/problems.js';
-import { whyNotJoin } from '#rules/roster.js';
+import { refusalOf, whyNotJoin } from '#rules/roster.js';
 import { fold } from '#rules/text.js';
 import { isUsername, usernameIn } from '#rules/usernames.js';
 import { prepared } from '../../db/prepared.js';
@@ -7,7 +7,6 @@ import { enforce } from '../../services/refusal.js';
 import { countTeamsOf, teamCards, toTeamCard } from '../teams/queries.js';
 import { holderOf } from '../users/usernames.js';
 
-const REFUSALS = ['declined', 'removed'];
 const SUGGESTIONS = 5;
 
 const standing = prepared((db, { teamId, userId }) =>
@@ -39,7 +38,7 @@ export async function previewTeam(db, teamId, userId, now) {
     memberCount: row.memberCount,
     requestCount: row.requestCount,
     teamCount: await countTeamsOf(db, userId),
-    refusedAt: REFUSALS.includes(row.endReason) ? row.endedAt : null,
+    refusedAt: refusalOf(row)?.at,
     now,
   });
   return { ...team, whyNotJoin: reason };

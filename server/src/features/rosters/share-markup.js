@@ -2,6 +2,7 @@ import escape from 'escape-html';
 import { URL_SCHEME, joinPath, teamLink, webLink } from '#rules/links.js';
 import { CANVAS, MOTIFS, STRIPES } from '#rules/motifs.js';
 import { colorsOf, initialsOf } from '#rules/team-look.js';
+import { withSingleBlankLines } from '#rules/text.js';
 
 class Markup {
   constructor(text) {
@@ -25,6 +26,7 @@ const STYLE = new Markup(`<style>
   section { padding: 20px; display: grid; gap: 12px }
   h1 { font-size: 24px; line-height: 1.25; font-weight: 800 }
   p { color: #a0aab5; white-space: pre-line }
+  .about { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 6; overflow: hidden }
   .brand { color: #fc0; font-size: 12px; font-weight: 700; letter-spacing: 1.2px;
     text-transform: uppercase; text-align: center; margin-bottom: 16px }
   .banner { display: block; width: 100%; aspect-ratio: 3; background: var(--deep) }
@@ -99,7 +101,7 @@ export function teamPage({ t, config: { publicUrl } }, team) {
       <ul>
         ${facts.map((fact) => html`<li>${fact}</li>`)}
       </ul>
-      ${team.description && html`<p dir="auto">${team.description}</p>`}
+      ${team.description && html`<p class="about" dir="auto">${withSingleBlankLines(team.description)}</p>`}
       <a class="main" href="${webLink('', joinPath(username))}">${t('share.openWeb')}</a>
       <a href="${URL_SCHEME}://${joinPath(username)}">${t('share.openApp')}</a>
     </section>

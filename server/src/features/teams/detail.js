@@ -1,6 +1,6 @@
 import { PAGE_SIZE } from '#rules/limits.js';
 import { fairPlayScore } from '#rules/matches.js';
-import { TEAM_ROLES, isLeader } from '#rules/roster.js';
+import { TEAM_ROLES, isLeader, refusalOf } from '#rules/roster.js';
 import { mapPage, pageOf } from '../../db/paging.js';
 import { prepared } from '../../db/prepared.js';
 import { found } from '../../services/refusal.js';
@@ -25,13 +25,15 @@ const teamWithRecord = prepared((db, { id }) => {
   return db('teams').crossJoin(record.as('record')).where({ id });
 });
 
-const people = prepared((db, { id }) =>
+// Of those who have gone, only the user's own row is read.
+const people = prepared((db, { id, userId }) =>
   db('memberships as member')
     .join('users', 'users.id', 'member.userId')
     .where('member.teamId', id)
-    .whereNot('member.status', 'removed')
+    .where((row) => row.whereNot('member.status', 'removed').orWhere('member.userId', userId))
     .select(
       ...['userId', 'role', 'status', 'note', 'joinedAt', 'requestedAt'].map((c) => `member.${c}`),
+      ...['member.endReason', 'member.endedAt'],
       ...['username', 'displayName', 'avatarUrl', 'cityId', 'skill'].map((c) => `users.${c}`),
     ),
 );
@@ -57,11 +59,12 @@ const byStart = (a, b) => compare(a.startAt, b.startAt);
 
 export async function teamDetail(db, id, userId) {
   const team = found((await teamWithRecord(db, { id }))[0]);
-  const rows = await people(db, { id });
+  const rows = await people(db, { id, userId });
   const matches = (await matchesOnPage(db, { id })).map(toFixture).sort(byStart);
   const mine = rows.find((row) => row.userId === userId);
 
   team.viewer = viewerOf(mine?.status, mine?.role);
+  team.refusal = refusalOf(mine);
   team.fairPlayScore = fairPlayScore(team);
   team.record = { won: team.won, drawn: team.drawn, lost: team.lost };
   team.members = rows.filter((row) => row.status === 'active').sort(byRank);

@@ -30,6 +30,8 @@ export const teamCardShape = extend(badgeShape, {
 
 export const teamShape = extend(teamCardShape, {
   record: shape({ won: integer, drawn: integer, lost: integer }),
+  // Set while the last that happened between this user and the team was a leader's no.
+  refusal: nullable(shape({ reason: string, at: string })),
   members: arrayOf(extend(personShape, { role: string, joinedAt: string })),
   upcomingMatches: arrayOf(fixtureShape),
   recentMatches: arrayOf(fixtureShape),

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
 import { useConversationId } from '../queries';
 
 /**
  * A leader's way into the conversation of one team or of two. With `ifOpened` it shows only if the
  * pair has one. When it cannot be looked up, as when offline, the button opens the list.
+ * `round` makes it an `IconButton`.
  */
-export function ChatButton({ teamIds, title, ifOpened = false, ...props }) {
+export function ChatButton({ teamIds, title, ifOpened = false, round, ...props }) {
   const navigation = useNavigation();
   const query = useConversationId(teamIds, { enabled: ifOpened });
   if (ifOpened && !query.data) return null;
@@ -18,6 +20,16 @@ export function ChatButton({ teamIds, title, ifOpened = false, ...props }) {
     else navigation.navigate('Conversations');
   }
 
+  if (round)
+    return (
+      <IconButton
+        icon="forum-outline"
+        label={title}
+        busy={query.isLoading}
+        onPress={open}
+        {...props}
+      />
+    );
   return (
     <Button
       variant="secondary"

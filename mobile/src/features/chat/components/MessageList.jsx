@@ -5,6 +5,7 @@ import { Text } from '../../../components/Text';
 import { sizes, space } from '../../../theme/tokens';
 import { useNow } from '../../../utils/clock';
 import { formatDay, formatTime } from '../../../utils/time';
+import { useNewsInView } from '../../notices/newsInView';
 import { useMe } from '../../profile/queries';
 import { senderOf } from '../wording';
 import { Bubble } from './Bubble';
@@ -18,6 +19,7 @@ export function MessageList({ ref, conversation, history, outbox }) {
   const { t } = useTranslation();
   const now = useNow();
   const me = useMe();
+  const news = useNewsInView((notice) => notice.conversationId === conversation.id);
   const rows = [...history.messages, ...outbox.unsent].reverse();
   const dayOf = (row) => row && formatDay(row.createdAt ?? now, now);
 
@@ -57,6 +59,7 @@ export function MessageList({ ref, conversation, history, outbox }) {
 
   return (
     <FlatList
+      {...news}
       ref={ref}
       inverted
       role="log"

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isLeader } from '#rules/roster.js';
+import { TeamLogo } from '../../../components/TeamLogo';
 import { useMyTeams } from '../../teams/queries';
 import { ChatButton } from './ChatButton';
 
@@ -8,17 +9,19 @@ export function TeamChat({ team }) {
   const { t } = useTranslation();
   const myTeams = useMyTeams().data ?? [];
   if (isLeader(team.viewer.role)) {
-    return <ChatButton teamIds={[team.id]} title={t('chat.leaders')} />;
+    return <ChatButton round teamIds={[team.id]} title={t('chat.leaders')} />;
   }
-  return myTeams
+  const rivals = myTeams
     .filter((mine) => mine.id !== team.id && mine.sport === team.sport)
-    .filter((mine) => isLeader(mine.viewer.role))
-    .map((mine) => (
-      <ChatButton
-        key={mine.id}
-        ifOpened
-        teamIds={[mine.id, team.id]}
-        title={t('chat.openAs', { name: mine.name })}
-      />
-    ));
+    .filter((mine) => isLeader(mine.viewer.role));
+  return rivals.map((mine) => (
+    <ChatButton
+      key={mine.id}
+      round
+      ifOpened
+      picture={rivals.length > 1 ? <TeamLogo team={mine} size="xs" /> : null}
+      teamIds={[mine.id, team.id]}
+      title={t('chat.openAs', { name: mine.name })}
+    />
+  ));
 }

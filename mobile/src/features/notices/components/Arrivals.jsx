@@ -1,5 +1,4 @@
-import { useContext, useEffect, useEffectEvent, useState } from 'react';
-import { NavigationContainerRefContext } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { focusManager } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { describeNotice } from '#rules/notices.js';
@@ -8,7 +7,8 @@ import { useSocketEvent } from '../../../api/socket';
 import { Notifier } from '../../../services/notifier';
 import { noticeOf } from '../../chat/notice';
 import { useMe } from '../../profile/queries';
-import { showsSubject, tagOf } from '../subjects';
+import { isNewsInView } from '../newsInView';
+import { tagOf } from '../subjects';
 import { useOpenNotice } from '../useOpenNotice';
 import { PopUp } from './PopUp';
 
@@ -18,7 +18,6 @@ import { PopUp } from './PopUp';
  */
 export function Arrivals() {
   const { t } = useTranslation();
-  const navigation = useContext(NavigationContainerRefContext);
   const accountId = useSession().account?.id;
   const me = useMe();
   const open = useOpenNotice();
@@ -26,10 +25,7 @@ export function Arrivals() {
 
   function announceInApp(notice) {
     Notifier.dismiss(tagOf(notice));
-    const route = navigation.getCurrentRoute();
-    const inView =
-      (route?.name === 'Inbox' && !notice.conversationId) || showsSubject(route, notice);
-    if (!notice.quiet && !inView) setPopped(notice);
+    if (!notice.quiet && !isNewsInView(notice)) setPopped(notice);
     else setPopped((shown) => (shown && tagOf(shown) === tagOf(notice) ? null : shown));
   }
 

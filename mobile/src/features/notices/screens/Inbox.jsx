@@ -9,6 +9,7 @@ import { Notifier } from '../../../services/notifier';
 import { useNow } from '../../../utils/clock';
 import { AlertsOffer } from '../components/AlertsOffer';
 import { NoticeCard } from '../components/NoticeCard';
+import { useNewsInView } from '../newsInView';
 import { useMarkRead, useNotices, useUnreadCount } from '../queries';
 import { useOpenNotice } from '../useOpenNotice';
 
@@ -17,6 +18,7 @@ export function Inbox() {
   const now = useNow();
   const query = useNotices();
   const open = useOpenNotice();
+  const news = useNewsInView((notice) => !notice.conversationId);
   const markRead = useMarkRead();
   const markAll = () => markRead.mutate(undefined, { onSuccess: () => Notifier.clear() });
   const actions = useUnreadCount() > 0 && (
@@ -25,6 +27,7 @@ export function Inbox() {
   return (
     <Page scroll={false} header={<Header back title={t('inbox.title')} actions={actions} />}>
       <PagedList
+        {...news}
         query={query}
         header={
           <>

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/Card';
-import { Row } from '../../../components/Row';
+import { Strip } from '../../../components/Strip';
 import { useMyMatchesWith } from '../joinQueries';
 
 /** Leads a member, above all a new one, to the next match that they have not answered for. */
@@ -11,13 +10,10 @@ export function AnswerPrompt({ team }) {
   const open = useMyMatchesWith(team.id).filter((match) => !match.myAnswer);
   if (open.length === 0) return null;
   return (
-    <Card highlighted variant="rows">
-      <Row
-        icon="hand-wave"
-        title={t('joining.canYouPlay')}
-        subtitle={t('joining.unanswered', { count: open.length })}
-        onPress={() => navigation.navigate('MatchDetail', { matchId: open[0].id })}
-      />
-    </Card>
+    <Strip
+      icon="hand-wave"
+      title={t('joining.unanswered', { count: open.length })}
+      onPress={() => navigation.navigate('MatchDetail', { matchId: open[0].id })}
+    />
   );
 }

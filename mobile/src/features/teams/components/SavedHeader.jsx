@@ -1,13 +1,14 @@
 import { UploadStatus } from '../../images/components/UploadStatus';
 import { PICTURE_KINDS, pictureUrl, useSendingPictures } from '../teamPictures';
 import { TeamHeader } from './TeamHeader';
+import { TeamStats } from './TeamStats';
 
-/** A saved team's header, with the pictures that this phone is still uploading. */
+/** A saved team's header, with its figures and the pictures that this phone is still uploading. */
 export function SavedHeader({ team }) {
   const pictures = useSendingPictures(team.id);
   return (
     <>
-      <TeamHeader team={team} pictures={pictures} />
+      <TeamHeader team={team} pictures={pictures} aside={<TeamStats team={team} />} />
       {PICTURE_KINDS.map((kind) => (
         <UploadStatus key={kind} url={pictureUrl(team.id, kind)} />
       ))}

@@ -1,55 +1,95 @@
+import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { REJOIN_WAIT } from '#rules/limits.js';
 import { isLeader } from '#rules/roster.js';
+import { MINIMUM_PLAYERS } from '#rules/sports.js';
+import { waitEndsAt } from '#rules/time.js';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
+import { IconButton } from '../../../components/IconButton';
+import { radii, space } from '../../../theme/tokens';
+import { useNow } from '../../../utils/clock';
 import { TeamChat } from '../../chat/components/TeamChat';
-import { JoinButton } from '../../rosters/components/JoinButton';
+import { InviteSheet } from '../../rosters/components/InviteSheet';
+import { Refusal } from '../../rosters/components/Refusal';
+import { Waiting } from '../../rosters/components/Waiting';
 import { useMyTeams } from '../queries';
-import { InvitePrompt } from './InvitePrompt';
 
-/** What this user can do with a team: visitors join, members invite, and leaders challenge. */
+/** The names of what this user can do with a team, the main one first. */
+function actionsOf(team, { leadsRival, mustWait }) {
+  const { role, status } = team.viewer;
+  if (isLeader(role)) {
+    const isShort = team.memberCount === 1 || team.memberCount < MINIMUM_PLAYERS[team.sport];
+    return isShort ? ['invite', 'challengeOther'] : ['challengeOther', 'invite'];
+  }
+  return [role && 'invite', leadsRival && 'challenge', !status && !mustWait && 'join'].filter(
+    Boolean,
+  );
+}
+
+/** Where a visitor's request stands, and then one main action with the rest as round buttons. */
 export function TeamActions({ team }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
   const myTeams = useMyTeams().data ?? [];
+  const [inviting, setInviting] = useState(false);
   if (team.archivedAt) return <Callout icon="archive-outline" message={t('teams.archived')} />;
-  if (isLeader(team.viewer.role)) {
-    return (
-      <>
-        <InvitePrompt team={team} />
-        <ChallengeButton
-          variant={team.memberCount === 1 ? 'secondary' : 'primary'}
-          title={t('teams.challengeOther')}
-          params={{ fromTeamId: team.id }}
-        />
-        <TeamChat team={team} />
-      </>
-    );
-  }
+
+  const opens = (screen, params) => ({
+    write: true,
+    onPress: () => navigation.navigate(screen, params),
+  });
+  const buttons = {
+    invite: {
+      icon: 'share-variant',
+      label: t('teams.invite.action'),
+      onPress: () => setInviting(true),
+    },
+    join: {
+      icon: 'account-plus',
+      label: t('joining.title'),
+      ...opens('JoinTeam', { username: team.username }),
+    },
+    challenge: {
+      icon: 'sword-cross',
+      label: t('teams.challenge'),
+      ...opens('ChallengeComposer', { toTeamId: team.id }),
+    },
+    challengeOther: {
+      icon: 'sword-cross',
+      label: t('teams.challengeOther'),
+      ...opens('ChallengeComposer', { fromTeamId: team.id }),
+    },
+  };
+  const { status } = team.viewer;
+  const refusal = status ? null : team.refusal;
+  const retryAt = waitEndsAt(refusal?.at, REJOIN_WAIT, now);
   const leadsRival = myTeams.some(
     (mine) => mine.id !== team.id && mine.sport === team.sport && isLeader(mine.viewer.role),
   );
+  const [main, ...rest] = actionsOf(team, { leadsRival, mustWait: Boolean(retryAt) });
   return (
     <>
-      {team.viewer.role ? <InvitePrompt team={team} /> : null}
-      {leadsRival && (
-        <ChallengeButton title={t('teams.challenge')} params={{ toTeamId: team.id }} />
+      {status === 'requested' && <Waiting team={team} title={t('joining.pending')} />}
+      {refusal && <Refusal reason={refusal.reason} retryAt={retryAt} />}
+      {main && (
+        <View style={styles.row}>
+          <Button compact title={buttons[main].label} style={styles.main} {...buttons[main]} />
+          {rest.map((name) => (
+            <IconButton key={name} {...buttons[name]} />
+          ))}
+          <TeamChat team={team} />
+        </View>
       )}
-      <JoinButton team={team} variant={leadsRival ? 'secondary' : 'primary'} />
-      <TeamChat team={team} />
+      {inviting && <InviteSheet team={team} onClose={() => setInviting(false)} />}
     </>
   );
 }
 
-function ChallengeButton({ title, variant, params }) {
-  const navigation = useNavigation();
-  return (
-    <Button
-      write
-      variant={variant}
-      icon="sword-cross"
-      title={title}
-      onPress={() => navigation.navigate('ChallengeComposer', params)}
-    />
-  );
-}
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  main: { flexGrow: 1, maxWidth: '100%', borderRadius: radii.pill },
+});

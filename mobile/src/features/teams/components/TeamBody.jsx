@@ -1,74 +1,37 @@
-import { Fragment, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { isLeader } from '#rules/roster.js';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { PageBody } from '../../../components/Page';
 import { RefreshFailure } from '../../../components/QueryState';
-import { Tabs } from '../../../components/Tabs';
-import { Text } from '../../../components/Text';
-import { listTops } from '../../../theme/tokens';
+import { ReadMore } from '../../../components/ReadMore';
+import { space } from '../../../theme/tokens';
 import { AnswerPrompt } from '../../rosters/components/AnswerPrompt';
-import { useRequestsPanel } from '../../rosters/useRequestsPanel';
-import { useRosterPanel } from '../../rosters/useRosterPanel';
+import { RequestStrip } from '../../rosters/components/RequestStrip';
 import { SavedHeader } from './SavedHeader';
 import { TeamActions } from './TeamActions';
-import { TeamMatches } from './TeamMatches';
-import { TeamStats } from './TeamStats';
+import { TeamTabs } from './TeamTabs';
 
-function tabsOf({ archivedAt, viewer, requestCount }) {
-  if (archivedAt) return [{ value: 'matches' }];
-  const tabs = [{ value: 'roster' }, { value: 'matches' }];
-  const requests = { value: 'requests', count: requestCount, urgent: true };
-  return isLeader(viewer.role) ? [...tabs, requests] : tabs;
-}
+const DESCRIPTION_LINES = 2;
 
-/** The page of a team that has loaded, with `initial` as its first tab. */
-export function TeamBody({ query, initial }) {
-  const { t } = useTranslation();
+/** The page of a team that has loaded. Each time that the route's `params` name a tab, it opens. */
+export function TeamBody({ query, params }) {
   const team = query.data;
-  const [chosen, setChosen] = useState(initial);
-  const tabs = tabsOf(team).map((tab) => ({ ...tab, label: t(`teams.tabs.${tab.value}`) }));
-  const offers = (wanted) => tabs.some(({ value }) => value === wanted);
-  // A leader can be demoted while Requests is open.
-  const name = offers(chosen) ? chosen : tabs[0].value;
-  const { head, footer, ...list } = {
-    roster: useRosterPanel(team),
-    matches: { head: <TeamMatches team={team} /> },
-    requests: useRequestsPanel(team, name === 'requests'),
-  }[name];
-
-  // A notice about a request opens that tab, which then comes first so that it needs no scrolling.
-  const tabsFirst = initial === 'requests' && offers(initial);
-  const top = tabsFirst ? listTops.team.tabsFirst : listTops.team.aboutFirst;
-  // The same elements as before, so that a change of tab leaves them undrawn.
-  const [header, about] = useMemo(
-    () => [<SavedHeader key="header" team={team} />, <About key="about" team={team} />],
-    [team],
-  );
-  const ending = (
-    <>
-      {footer}
-      {tabsFirst && about}
-    </>
-  );
+  const [choice, setChoice] = useState({ tab: params.tab, params });
+  if (choice.params !== params) setChoice({ tab: params.tab ?? choice.tab, params });
+  const choose = (tab) => setChoice({ tab, params });
   return (
-    <PageBody onRefresh={query.refetch} list={{ ...list, name, top, footer: ending }}>
+    <PageBody onRefresh={query.refetch} contentStyle={styles.content}>
       <RefreshFailure query={query} />
-      {header}
-      {!tabsFirst && about}
-      {tabs.length > 1 && <Tabs options={tabs} value={name} onChange={setChosen} />}
-      <Fragment key={name}>{head}</Fragment>
+      <SavedHeader team={team} />
+      {/* Above the open list, its coming and going would move the cards under a finger. */}
+      {choice.tab !== 'requests' && (
+        <RequestStrip requests={team.requests} onPress={() => choose('requests')} />
+      )}
+      {team.viewer.role ? <AnswerPrompt team={team} /> : null}
+      {team.description ? <ReadMore lines={DESCRIPTION_LINES}>{team.description}</ReadMore> : null}
+      <TeamActions team={team} />
+      <TeamTabs team={team} choice={choice} onChoose={choose} />
     </PageBody>
   );
 }
 
-/** A team of one has no figures worth leading with, so its captain is first asked to invite. */
-function About({ team }) {
-  const parts = [<TeamStats key="stats" team={team} />, <TeamActions key="actions" team={team} />];
-  return (
-    <>
-      {team.description ? <Text color="secondary">{team.description}</Text> : null}
-      {team.viewer.role ? <AnswerPrompt team={team} /> : null}
-      {team.viewer.role && team.memberCount === 1 ? parts.reverse() : parts}
-    </>
-  );
-}
+const styles = StyleSheet.create({ content: { gap: space.md, paddingTop: 0 } });

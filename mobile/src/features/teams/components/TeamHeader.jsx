@@ -12,13 +12,13 @@ import { TeamPictures } from './TeamPictures';
 const PREVIEW_LINES = 2;
 
 /** Who a team is. It reads only what the team form holds, so the team need not be saved yet. */
-export function TeamHeader({ team, pictures, pickers }) {
+export function TeamHeader({ team, pictures, pickers, aside }) {
   const { t } = useTranslation();
   const city = usePlaces().nameOf(team.cityId);
   return (
     <View style={styles.header}>
-      <TeamPictures team={team} pictures={pictures} pickers={pickers} />
-      <View>
+      <TeamPictures team={team} pictures={pictures} pickers={pickers} aside={aside} />
+      <View style={styles.names}>
         <Text variant="headline" level={2} numberOfLines={pickers ? PREVIEW_LINES : undefined}>
           {team.name}
         </Text>
@@ -40,6 +40,7 @@ export function TeamHeader({ team, pictures, pickers }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.sm },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  header: { gap: space.xs },
+  names: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
 import { FixtureRow } from '../../matches/components/FixtureRow';
 
 export function TeamMatches({ team }) {
@@ -15,7 +16,12 @@ export function TeamMatches({ team }) {
   };
   const groups = [
     { title: t('teams.upcoming'), matches: team.upcomingMatches },
-    { title: t('teams.results'), matches: team.recentMatches, action: seeAll },
+    {
+      title: t('teams.results'),
+      matches: team.recentMatches,
+      record: t('teams.stats.record', team.record),
+      action: seeAll,
+    },
   ].filter(({ matches }) => matches.length > 0);
   if (groups.length === 0) {
     return (
@@ -26,8 +32,13 @@ export function TeamMatches({ team }) {
       />
     );
   }
-  return groups.map(({ title, matches, action }) => (
+  return groups.map(({ title, matches, record, action }) => (
     <Section key={title} title={title} action={action}>
+      {record ? (
+        <Text variant="label" color="secondary">
+          {record}
+        </Text>
+      ) : null}
       <Card variant="rows">
         {matches.map((match) => (
           <FixtureRow key={match.id} match={match} teamId={team.id} />

@@ -12,20 +12,24 @@ const LOGO_RADIUS = sizes.avatar.xl * sizes.logoCorner;
 
 /**
  * The banner with the logo cut into its edge. `pictures` are ones that the server does not have
- * yet, and `pickers`, each `{open, label}`, make them buttons. Both go by kind.
+ * yet, and `pickers`, each `{open, label}`, make them buttons. Both go by kind. `aside` is a node
+ * for the room beside the logo.
  */
-export function TeamPictures({ team, pictures, pickers }) {
+export function TeamPictures({ team, pictures, pickers, aside }) {
   return (
     <View>
       <Slot picker={pickers?.banner} worded>
         <TeamBanner team={team} />
         <Unsaved picture={pictures.banner} borderRadius={radii.card} />
       </Slot>
-      <View style={styles.cutOut}>
-        <Slot picker={pickers?.logo}>
-          <TeamLogo team={team} size="xl" />
-          <Unsaved picture={pictures.logo} borderRadius={LOGO_RADIUS} />
-        </Slot>
+      <View style={styles.foot}>
+        <View style={styles.cutOut}>
+          <Slot picker={pickers?.logo}>
+            <TeamLogo team={team} size="xl" />
+            <Unsaved picture={pictures.logo} borderRadius={LOGO_RADIUS} />
+          </Slot>
+        </View>
+        <View style={styles.aside}>{aside}</View>
       </View>
     </View>
   );
@@ -61,6 +65,8 @@ function Unsaved({ picture, borderRadius }) {
 }
 
 const styles = StyleSheet.create({
+  foot: { flexDirection: 'row', gap: space.sm },
+  aside: { flex: 1, paddingTop: space.xs + space.xxs },
   cutOut: {
     alignSelf: 'flex-start',
     marginTop: -sizes.avatar.md,

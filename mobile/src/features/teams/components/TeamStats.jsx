@@ -1,25 +1,26 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
-import { space, type } from '../../../theme/tokens';
+import { space, TIGHT_TEXT_SCALE, type } from '../../../theme/tokens';
 import { fairPlayText } from '../fairPlayText';
 
+const TIGHT = { center: true, maxFontSizeMultiplier: TIGHT_TEXT_SCALE };
+
+/** A team's three figures, small enough to sit beside its logo. */
 export function TeamStats({ team }) {
   const { t } = useTranslation();
   const { record } = team;
   const played = record.won + record.drawn + record.lost;
   const rated = team.fairPlayScore !== null;
   return (
-    <View style={styles.tiles}>
-      <Tile label={t('teams.stats.members')} value={team.memberCount} />
-      <Tile
+    <View style={styles.figures}>
+      <Figure label={t('teams.stats.members')} value={team.memberCount} />
+      <Figure
         label={t('teams.stats.matches')}
         value={played}
-        detail={played > 0 && t('teams.stats.record', record)}
         spoken={t('teams.stats.recordSpoken', { played, ...record })}
       />
-      <Tile
+      <Figure
         label={t('teams.stats.fairPlay')}
         value={fairPlayText(t, team)}
         detail={rated && t('ratings.scale')}
@@ -30,37 +31,38 @@ export function TeamStats({ team }) {
   );
 }
 
-function Tile({ label, value, detail, quiet, spoken = value }) {
+function Figure({ label, value, detail, quiet, spoken = value }) {
   const { t } = useTranslation();
   return (
-    <Card
+    <View
       accessible
       role="group"
       aria-label={t('common.valued', { label, value: spoken })}
-      style={styles.tile}
+      style={[styles.figure, detail && styles.wraps]}
     >
-      <Text variant="caption" color="muted" center>
-        {label}
-      </Text>
       <Text
-        variant={quiet ? 'strong' : 'title'}
+        variant={quiet ? 'label' : 'heading'}
         color={quiet ? 'secondary' : 'text'}
-        center
-        style={styles.figure}
+        style={styles.value}
+        {...TIGHT}
       >
         {value}
       </Text>
+      <Text variant="caption" color="secondary" {...TIGHT}>
+        {label}
+      </Text>
       {detail ? (
-        <Text variant="caption" color="secondary" center>
+        <Text variant="caption" color="muted" {...TIGHT}>
           {detail}
         </Text>
       ) : null}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: space.sm },
-  tile: { flex: 1, gap: space.xxs, paddingHorizontal: space.xs, paddingVertical: space.md },
-  figure: { lineHeight: type.title.lineHeight },
+  figures: { flexDirection: 'row', gap: space.sm },
+  figure: { flexGrow: 1 },
+  wraps: { flexShrink: 1 },
+  value: { lineHeight: type.heading.lineHeight },
 });

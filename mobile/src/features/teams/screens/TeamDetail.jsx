@@ -9,7 +9,7 @@ import { useTeam } from '../queries';
 
 export function TeamDetail({ route, navigation }) {
   const { t } = useTranslation();
-  const { teamId, tab } = route.params;
+  const { teamId } = route.params;
   const query = useTeam(teamId);
   const edit = hasData(query) && isLeader(query.data.viewer.role) && (
     <IconButton
@@ -22,7 +22,7 @@ export function TeamDetail({ route, navigation }) {
   return (
     <Page scroll={false} header={<Header back title={t('teams.team')} actions={edit} />}>
       {hasData(query) ? (
-        <TeamBody key={`${teamId} ${tab}`} query={query} initial={tab} />
+        <TeamBody key={teamId} query={query} params={route.params} />
       ) : (
         <PageBody onRefresh={query.refetch}>
           <NoData query={query} />

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
+import { ReadMore } from '../../../components/ReadMore';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
-import { Text } from '../../../components/Text';
 import { useWording } from '../wording';
+
+const LINES = 6;
 
 export function TournamentFacts({ tournament }) {
   const { t } = useTranslation();
@@ -27,9 +29,7 @@ export function TournamentFacts({ tournament }) {
         .filter((name) => tournament[name])
         .map((name) => (
           <Section key={name} title={t(`tournaments.${name}`)}>
-            <Text selectable color="secondary">
-              {tournament[name]}
-            </Text>
+            <ReadMore lines={LINES}>{tournament[name]}</ReadMore>
           </Section>
         ))}
     </>
