@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { pairIn } from '../src/features/owner/coordinates';
 import { fill, openApp, restartApp, see, tap } from './support/app';
 import { whereabouts } from './support/maps';
-import { loseReply } from './support/network';
+import { breakRoute, loseReply } from './support/network';
 import { offerPhoto } from './support/photos';
 import { world } from './support/server';
 import { pickWallClock } from './support/wallClock';
@@ -142,4 +142,21 @@ test('a ninth photo is not offered', async () => {
   expect(screen.queryByText('Add photo')).toBeNull();
   await tap('Remove photo 8');
   await see('Add photo');
+});
+
+test('a ground whose reply was lost gets its photos, though its form was left', async () => {
+  const owner = await openNewForm();
+  await addPhoto('red');
+  await addPhoto('blue');
+  const mend = breakRoute('POST /idempotency-keys/settle');
+  loseReply('POST /grounds');
+  await tap('List ground');
+  await see('Checking whether Hilltop Futsal was created');
+  await tap('Back');
+  await see(/may or may not have been saved/);
+  await tap('Leave');
+  await restartApp();
+  mend();
+  await photosBecome(owner, 2);
+  expect(await mine(owner)).toHaveLength(1);
 });

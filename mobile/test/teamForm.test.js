@@ -18,12 +18,6 @@ async function openForm(name, profile) {
   return captain;
 }
 
-async function createUnanswered() {
-  loseReply('POST /teams');
-  await tap('Create team');
-  await see(NO_REPLY);
-}
-
 test('a name alone makes a team, whose page offers an invitation', async () => {
   const cityId = await world.cityId('Pokhara');
   const asha = await openForm('Lakeside Lions', { sports: ['cricket'], skill: 'advanced', cityId });
@@ -78,54 +72,6 @@ test('a draft survives leaving and a restart, until the user starts over', async
   expect(username()).toHaveDisplayValue('');
 });
 
-test('a retry after a lost reply makes one team', async () => {
-  const captain = await openForm('Retry Rovers');
-  await createUnanswered();
-  await tap('Retry');
-  await seeTeamPage();
-  expect(await teamsOf(captain)).toHaveLength(1);
-});
-
-test('edits after a lost reply reach the one team, and undo nobody else’s', async () => {
-  const captain = await openForm('First Try');
-  await createUnanswered();
-  const [{ id }] = await teamsOf(captain);
-  await captain.patch(`/teams/${id}`, { skill: 'beginner' });
-  await fill('Team name', 'Better Name');
-  await tap('Retry');
-  await seeTeamPage();
-  expect(await teamsOf(captain)).toMatchObject([
-    { id, name: 'Better Name', username: 'better_name', skill: 'beginner' },
-  ]);
-});
-
-test('after a lost reply and a restart, the form finishes the team that was made', async () => {
-  const captain = await openForm('Killed App');
-  await createUnanswered();
-  await restartApp({ at: 'teams/form' });
-  await see('Killed App was created');
-  await fill('Description', 'Fridays at six');
-  expect(screen.queryByText('Username taken')).toBeNull();
-  await tap('Save changes');
-  await seeTeamPage();
-  expect(await teamsOf(captain)).toMatchObject([{ description: 'Fridays at six' }]);
-});
-
-test('starting over after a team was made leaves that team alone', async () => {
-  const captain = await openForm('Made Already');
-  await createUnanswered();
-  const [{ id }] = await teamsOf(captain);
-  await captain.patch(`/teams/${id}`, { username: 'renamed_since' });
-  await restartApp({ at: 'teams/form' });
-  await see('Made Already was created');
-  await tap('Start over');
-  await tap('Start over');
-  await fill('Team name', 'Other Side');
-  await tap('Create team');
-  await seeTeamPage();
-  expect(await teamsOf(captain)).toMatchObject([{ name: 'Made Already' }, { name: 'Other Side' }]);
-});
-
 test('a try that never arrived is sent again with its edits', async () => {
   const captain = await openForm('Never Sent');
   const mend = breakRoute('POST /teams');
@@ -166,17 +112,6 @@ test('a field changed back after a save with no answer is saved as it now reads'
   await tap('Retry');
   await seeTeamPage();
   expect(await teamsOf(team.captain)).toMatchObject([{ name: team.name }]);
-});
-
-test('a draft whose team has since been archived makes a new one', async () => {
-  const captain = await openForm('Short Lived');
-  await createUnanswered();
-  const [{ id }] = await teamsOf(captain);
-  await captain.delete(`/teams/${id}/members/${captain.id}`);
-  await fill('Team name', 'Fresh Start');
-  await tap('Retry');
-  await seeTeamPage();
-  expect(await teamsOf(captain)).toMatchObject([{ name: 'Fresh Start' }]);
 });
 
 test('a draft that the phone cannot store says so, and leaving asks first', async () => {

@@ -1,20 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import sharp from 'sharp';
 import { fill, openApp, restartApp, see, tap } from './support/app';
 import { breakRoute } from './support/network';
-import { offerPhoto } from './support/photos';
 import { world } from './support/server';
+import { pickTeamPicture } from './support/teamPictures';
 
 const gone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
-
-async function pick(kind) {
-  const create = { width: 1500, height: 600, channels: 3, background: 'white' };
-  offerPhoto(await sharp({ create }).jpeg().toBuffer());
-  await tap(`Add ${kind}`);
-  await tap('Gallery');
-  await tap('Use photo');
-  await gone(`Crop ${kind}`);
-}
 
 async function storedPictures(person) {
   const [{ bannerUrl, logoUrl }] = (await person.get('/teams?mine=true')).items;
@@ -27,8 +17,8 @@ const comesToHold = (person, pictures) =>
 test('pictures survive in the draft, and upload once the team is made', async () => {
   const captain = await world.user();
   await openApp({ as: captain, at: 'teams/form' });
-  await pick('banner');
-  await pick('logo');
+  await pickTeamPicture('banner');
+  await pickTeamPicture('logo');
   await restartApp({ at: 'teams/form' });
   await see('Change banner');
   await fill('Team name', 'Picture Perfect');
@@ -42,8 +32,8 @@ test('one picture fails and is retried alone, and an edit removes it only on Sav
   const { id, captain } = await world.team();
   await openApp({ as: captain, at: `teams/${id}` });
   await tap('Edit team');
-  await pick('banner');
-  await pick('logo');
+  await pickTeamPicture('banner');
+  await pickTeamPicture('logo');
   const mend = breakRoute(`PUT /teams/${id}/banner`);
   await tap('Save changes');
   await see('Banner not uploaded');

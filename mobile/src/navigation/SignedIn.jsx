@@ -3,10 +3,14 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { URL_SCHEME } from '#rules/links.js';
+import { useSettleCreations } from '../api/creations';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Header } from '../components/Header';
 import { useLocalReminders } from '../features/matches/useLocalReminders';
 import { Arrivals } from '../features/notices/components/Arrivals';
+import { groundCreation } from '../features/owner/groundCreation';
+import { teamCreation } from '../features/teams/teamCreation';
+import { tournamentCreation } from '../features/tournaments/queries';
 import { i18n } from '../i18n/i18n';
 import { colors } from '../theme/tokens';
 import { routes } from './routes';
@@ -15,6 +19,8 @@ import { getWaitingLink, LINK_ROOT } from './waitingLink';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
+
+const CREATIONS = [teamCreation, groundCreation, tournamentCreation];
 
 const tabRoutes = routes.filter((route) => route.tab);
 const detailRoutes = routes.filter((route) => !route.tab);
@@ -69,6 +75,7 @@ function TabScreens() {
 export function SignedIn() {
   const [ready, setReady] = useState(false);
   useLocalReminders();
+  useSettleCreations(CREATIONS);
   return (
     <NavigationContainer
       linking={linking}

@@ -1,39 +1,107 @@
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { isRetryable } from '../../api/errors';
-import { useDiscardGuard } from './useDiscardGuard';
+import { useDiscardGuard, useSaveState } from './useDiscardGuard';
 import { useWriteForm } from './useWriteForm';
 
 const pick = (source, names) => Object.fromEntries(names.map((name) => [name, source[name]]));
+const isSame = (a, b) => String(a ?? '') === String(b ?? '');
 
 /**
- * A screen's `useWriteForm` that creates a record from `blank`, or edits `record` and sends only
- * what changed. It asks before unsaved work is left; `unsaved` adds whatever is not in a field.
+ * A screen's `useWriteForm` for one record, which asks before unsaved work is left.
+ * - With a `record`, `save(fields)` gets only what changed, so it cannot undo another's edit.
+ *   `afterSave(saved)` then does what is not in a field, and `unsaved` says that there is some.
+ * - With none, it starts from `blank` and sends through `creation`, a `useCreation`.
+ * It adds `saveState`, as `useSaveState` gives it, and the creation's `unconfirmed`.
  */
-export function useRecordForm({ schema, record, blank, save, unsaved, onSaved, ...options }) {
+export function useRecordForm({
+  schema,
+  record,
+  blank,
+  creation,
+  save,
+  afterSave,
+  unsaved,
+  onSaved,
+  ...options
+}) {
   // A save with no answer may have gone through, so its fields go again even if changed back.
-  const inDoubt = useRef([]);
-  const mutateAsync = (fields) =>
-    save(fields).catch((error) => {
-      if (isRetryable(error)) inDoubt.current = Object.keys(fields);
+  const [inDoubt, setInDoubt] = useState(null);
+  const [lastOutcome, setLastOutcome] = useState('unsaved');
+
+  /** The server has these fields, so those not typed in since are no longer changes. */
+  function takeAsSaved({ typed }, saved) {
+    for (const [name, value] of Object.entries(typed)) {
+      if (isSame(form.getValues(name), value)) form.resetField(name, { defaultValue: saved[name] });
+    }
+    setInDoubt(null);
+    setLastOutcome('partly');
+  }
+
+  async function edit(fields) {
+    const names = Object.keys(fields);
+    const sent = names.length > 0 && {
+      fields,
+      typed: pick(form.getValues(), names),
+      before: record,
+    };
+    const saved = await save(fields).catch((error) => {
+      if (sent && isRetryable(error)) setInDoubt(sent);
       throw error;
     });
+    try {
+      await afterSave?.(saved);
+    } catch (error) {
+      if (sent) takeAsSaved(sent, saved);
+      else if (lastOutcome === 'unsaved' && isRetryable(error)) setLastOutcome('unanswered');
+      throw error;
+    }
+    return saved;
+  }
 
+  function finish(saved) {
+    release();
+    onSaved(saved);
+  }
+
+  const changedNames = () => Object.keys({ ...dirtyFields, ...inDoubt?.fields });
   const form = useWriteForm({
     schema,
     defaultValues: blank,
     // The form may open on a kept copy. Fields not yet touched follow the fresh one.
     values: record && pick(record, Object.keys(schema.fields)),
-    resetOptions: { keepDirtyValues: true, keepErrors: true },
-    write: { mutateAsync },
-    prepare: (values) =>
-      record ? pick(values, [...Object.keys(dirtyFields), ...inDoubt.current]) : values,
-    onSaved(saved) {
-      release();
-      onSaved(saved);
-    },
+    resetOptions: { keepDirtyValues: true, keepErrors: true, keepSubmitCount: true },
+    ...(record
+      ? {
+          write: { mutateAsync: edit },
+          prepare: (all) => pick(all, changedNames()),
+          onSaved: finish,
+        }
+      : { write: creation }),
     ...options,
   });
   const { dirtyFields } = form.formState;
-  const release = useDiscardGuard(Boolean(unsaved) || Object.keys(dirtyFields).length > 0);
-  return form;
+
+  const { created, unconfirmed } = creation ?? {};
+  const onCreated = useEffectEvent(finish);
+  useEffect(() => {
+    if (created) onCreated(created);
+  }, [created]);
+
+  // Only the reply was lost: a later read shows that the server has the fields.
+  const arrived =
+    Boolean(inDoubt) &&
+    record !== inDoubt.before &&
+    Object.entries(inDoubt.fields).every(([name, value]) => isSame(record[name], value));
+  const onArrived = useEffectEvent(() => takeAsSaved(inDoubt, record));
+  useEffect(() => {
+    if (arrived) onArrived();
+  }, [arrived]);
+
+  const changed = Boolean(unsaved) || changedNames().length > 0;
+  const progress = {
+    busy: form.busy,
+    outcome: inDoubt || unconfirmed ? 'unanswered' : lastOutcome,
+  };
+  const release = useDiscardGuard(changed, progress);
+  return { ...form, unconfirmed, saveState: useSaveState(changed, progress) };
 }

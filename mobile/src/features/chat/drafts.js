@@ -1,12 +1,14 @@
 import { useState, useSyncExternalStore } from 'react';
-import { currentAccount } from '../../api/session';
+import { keys } from '../../api/keys';
+import { createOutbox } from '../../api/outbox';
+import { perAccount } from '../../api/perAccount';
+import { emit } from '../../api/socket';
 
 const EMPTY = { text: '', unsent: [] };
 
 // A store outlives its screen, since a message may be acknowledged after the user has left.
-const storesByAccount = new WeakMap();
-
-function createStore(storage, key) {
+function createStore({ storage, queryClient }, conversationId) {
+  const key = `chat:${conversationId}`;
   const listeners = new Set();
   let draft = null;
 
@@ -15,41 +17,59 @@ function createStore(storage, key) {
     listeners.forEach((listener) => listener());
   }
 
-  function restore(kept) {
-    const { text, unsent } = kept ?? EMPTY;
-    // Whatever was on its way when the app stopped has to be tried again.
-    if (!draft) show({ text, unsent: unsent.map((entry) => ({ ...entry, failed: true })) });
+  /** A full phone still holds the draft in memory. */
+  function update(fields) {
+    show({ ...EMPTY, ...draft, ...fields });
+    const isEmpty = draft.text === '' && draft.unsent.length === 0;
+    return Promise.allSettled([isEmpty ? storage.remove(key) : storage.write(key, draft)]);
   }
-  storage.read(key).then(restore, () => restore(null));
+
+  async function restore() {
+    const kept = await storage.read(key).catch(() => null);
+    if (!draft) show(kept ?? EMPTY);
+    return draft.unsent;
+  }
+
+  const outbox = createOutbox({
+    idOf: ({ clientId }) => clientId,
+    storage: { read: restore, write: (unsent) => update({ unsent }) },
+    keepsSent: true,
+    send: ({ clientId, text }) =>
+      emit('message:send', { conversationId, clientId, text }).catch((error) => {
+        // A refusal often means that the conversation has closed, or is no longer the user's.
+        queryClient.invalidateQueries({ queryKey: keys.conversation(conversationId) });
+        throw error;
+      }),
+  });
 
   return {
-    get: () => draft,
+    outbox,
+    getText: () => draft?.text,
+    setText: (text) => update({ text }),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    /** `change(draft)` gives the fields to replace. A full phone still holds them in memory. */
-    update(change) {
-      show({ ...draft, ...change(draft) });
-      Promise.allSettled([storage.write(key, draft)]);
-    },
     clear() {
-      show(EMPTY);
-      Promise.allSettled([storage.remove(key)]);
+      for (const { id } of outbox.entries()) outbox.discard(id);
+      update(EMPTY);
     },
   };
 }
 
-/** What the user has typed in a conversation: `{text, unsent}`, or null until it has been read. */
-export function draftStore(conversationId) {
-  const account = currentAccount();
-  if (!storesByAccount.has(account)) storesByAccount.set(account, {});
-  const stores = storesByAccount.get(account);
-  return (stores[conversationId] ??= createStore(account.storage, `chat:${conversationId}`));
-}
+const storeOpener = perAccount((account) => {
+  const stores = {};
+  return (conversationId) => (stores[conversationId] ??= createStore(account, conversationId));
+});
 
-/** `[value, update]` for the `text` or the `unsent`, so that typing does not redraw the messages. */
-export function useDraft(conversationId, part) {
+/** What the user has typed in a conversation, and the `outbox` of what they have sent there. */
+export const draftStore = (conversationId) => storeOpener()(conversationId);
+
+/** `[text, setText]`. The text is undefined until it has been read. */
+export function useDraft(conversationId) {
   const [store] = useState(() => draftStore(conversationId));
-  return [useSyncExternalStore(store.subscribe, () => store.get()?.[part]), store.update];
+  return [
+    useSyncExternalStore(store.subscribe, store.getText),
+    (change) => store.setText(change().text),
+  ];
 }

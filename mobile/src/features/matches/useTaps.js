@@ -1,9 +1,29 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
+import { MutationObserver } from '@tanstack/react-query';
 import { isRetryable } from '../../api/errors';
+import { keys } from '../../api/keys';
+import { createOutbox, useOutbox } from '../../api/outbox';
+import { perAccount } from '../../api/perAccount';
 import { currentAccount } from '../../api/session';
+import { newKey } from '../../api/write';
 import { serverNow } from '../../utils/clock';
-import { IDLE, tapQueueOf } from './tapQueue';
+import { sendTap } from './sendTap';
 import { holds, withTaps } from './taps';
+
+/** Sends each match's taps one at a time, in order, whichever screen is open by then. */
+const taps = perAccount((account) =>
+  createOutbox({
+    idOf: (tap) => tap.id,
+    laneOf: (tap) => tap.matchId,
+    chained: true,
+    keepsSent: true,
+    send: (tap) => sendTap(tap, account),
+  }),
+);
+
+const isSending = ({ status }) => status === 'sending';
+const ofMatch = (entries, id) => entries.filter(({ job }) => job.matchId === id);
+const ofKind = (entries, id, kind) => ofMatch(entries, id).filter(({ job }) => job.kind === kind);
 
 /**
  * `paint(match)` lays the taps that are still on their way over the server's copy. Call it in the
@@ -11,17 +31,19 @@ import { holds, withTaps } from './taps';
  */
 export function useTaps() {
   const [account] = useState(currentAccount);
-  const queue = tapQueueOf(account);
-  const queues = useSyncExternalStore(queue.subscribe, queue.read);
-  const paint = (match) =>
-    match?.viewer ? withTaps(match, queues[match.id]?.waiting ?? [], account.id) : match;
-  /** When the user last answered for a match since the app started, or ''. */
-  function answeredAt({ id }) {
-    const { waiting, outcomes } = queues[id] ?? IDLE;
-    const last = waiting.filter(({ kind }) => kind === 'answer').at(-1) ?? outcomes.answer?.tap;
-    return last?.at ?? '';
+  const [entries] = useOutbox(taps);
+  function paint(match) {
+    if (!match?.viewer) return match;
+    const waiting = ofMatch(entries, match.id).filter(isSending);
+    return withTaps(
+      match,
+      waiting.map(({ job }) => job),
+      account.id,
+    );
   }
-  return { queue, queues, paint, answeredAt, userId: account.id };
+  /** When the user last answered for a match since the app started, or ''. */
+  const answeredAt = ({ id }) => ofKind(entries, id, 'answer').at(-1)?.job.at ?? '';
+  return { paint, answeredAt };
 }
 
 /**
@@ -29,24 +51,45 @@ export function useTaps() {
  * sending, saved, failed or null, and a failure comes with its `tap`, `error` and `dismiss`.
  */
 export function useTap(match, kind) {
-  const { queue, queues, userId } = useTaps();
-  const { waiting, outcomes } = queues[match.id] ?? IDLE;
-  const sending = waiting.some((each) => each.kind === kind);
-  const { tap, error, untried } = (!sending && outcomes[kind]) || {};
+  const [{ id: userId, queryClient }] = useState(currentAccount);
+  const [entries, outbox] = useOutbox(taps);
+  const last = ofKind(entries, match.id, kind).at(-1);
+  const { id, job: tap, error, untried } = last ?? {};
   const held = Boolean(tap) && holds(match, tap, userId);
 
   // Only the reply was lost: a later read shows that the server has the tap.
   const arrived = Boolean(error) && isRetryable(error) && !untried && held;
   useEffect(() => {
-    if (arrived) queue.conclude(match.id, kind, { tap });
-  }, [arrived, queue, match.id, kind, tap]);
+    if (arrived) outbox.markSent(id);
+  }, [arrived, outbox, id]);
+
+  async function refreshAfter(ended) {
+    await ended;
+    if (ofMatch(outbox.entries(), match.id).some(isSending)) return;
+    for (const queryKey of [keys.match(match.id), keys.home, keys.anyTeam]) {
+      queryClient.invalidateQueries({ queryKey });
+    }
+  }
+
+  function dismiss() {
+    for (const entry of ofKind(outbox.entries(), match.id, kind)) {
+      if (!isSending(entry)) outbox.discard(entry.id);
+    }
+  }
+
+  function send(fields) {
+    const ended = outbox.add({ ...fields, id: newKey(), matchId: match.id, kind, at: serverNow() });
+    dismiss();
+    // As a mutation, it holds back live refreshes, which an older reply would otherwise undo.
+    new MutationObserver(queryClient, { mutationFn: refreshAfter }).mutate(ended);
+  }
 
   const failed = Boolean(error) && !arrived;
   return {
-    status: sending ? 'sending' : failed ? 'failed' : held ? 'saved' : null,
+    status: last?.status === 'sending' ? 'sending' : failed ? 'failed' : held ? 'saved' : null,
     tap: failed ? tap : null,
     error: failed ? error : null,
-    send: (fields) => queue.add(match.id, { ...fields, kind, at: serverNow() }),
-    dismiss: () => queue.conclude(match.id, kind, null),
+    send,
+    dismiss,
   };
 }

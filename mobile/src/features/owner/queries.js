@@ -1,6 +1,6 @@
 import { keys } from '../../api/keys';
 import { usePagedRead } from '../../api/read';
-import { useSave, useWrite } from '../../api/write';
+import { useWrite } from '../../api/write';
 
 export const photosUrl = (groundId) => `/grounds/${groundId}/photos`;
 
@@ -14,9 +14,13 @@ export const useOwnersDay = (date) =>
 
 const stores = (ground) => keys.ground(ground.id);
 
-/** Edits, closes or reopens the ground, or with no `id` lists a new one. */
+/** Edits, closes or reopens the ground. */
 export const useSaveGround = (id) =>
-  useSave('/grounds', id, { stores, refreshes: [keys.ground(id), keys.grounds, keys.bookings] });
+  useWrite({
+    send: (data) => ({ method: 'patch', url: `/grounds/${id}`, data }),
+    stores,
+    refreshes: [keys.ground(id), keys.grounds, keys.bookings],
+  });
 
 /** Takes the photo's path. */
 export const useRemovePhoto = (id) =>

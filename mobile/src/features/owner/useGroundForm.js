@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { groundSchema } from '#rules/schemas/grounds.js';
+import { useCreation } from '../../api/creations';
 import { useConfig } from '../../api/deployment';
 import { useRecordForm } from '../../components/form/useRecordForm';
 import { addToGallery } from '../images/uploads';
 import { useMe } from '../profile/queries';
+import { groundCreation } from './groundCreation';
 import { photosUrl, useRemovePhoto, useSaveGround } from './queries';
 
 const BLANK = {
@@ -22,23 +24,23 @@ const BLANK = {
 export function useGroundForm(ground, onSaved) {
   const [added, setAdded] = useState([]);
   const [dropped, setDropped] = useState([]);
-  const write = useSaveGround(ground?.id);
   const removal = useRemovePhoto(ground?.id);
 
-  async function save(fields) {
-    const saved = await write.mutateAsync(fields);
+  async function savePhotos(saved) {
     // The reply tells which are still there, should an earlier try have removed some.
     for (const path of saved.photos) if (dropped.includes(path)) await removal.mutateAsync(path);
     for (const picture of added) addToGallery({ kind: 'photo', url: photosUrl(saved.id), picture });
-    return saved;
+    setAdded([]);
   }
 
   const form = useRecordForm({
     schema: groundSchema,
     record: ground,
     blank: { ...BLANK, cityId: useMe().cityId, currency: useConfig().data.currency ?? '' },
-    save,
-    unsaved: added.length + dropped.length > 0,
+    creation: useCreation(groundCreation, { extras: added }),
+    save: useSaveGround(ground?.id).mutateAsync,
+    afterSave: savePhotos,
+    unsaved: added.length > 0 || ground?.photos.some((path) => dropped.includes(path)),
     onSaved,
   });
 

@@ -1,5 +1,4 @@
 import { MAX_USER_TEAMS } from '#rules/limits.js';
-import { isLeader } from '#rules/roster.js';
 import { isUsername, usernameIn } from '#rules/usernames.js';
 import { keys } from '../../api/keys';
 import { usePagedRead, useRead } from '../../api/read';
@@ -39,25 +38,9 @@ export const useUsernameCheck = (username, { ownerId, sport, enabled }) =>
     meta: { persist: false },
   });
 
-const edit = (id, changes) => ({ method: 'patch', url: `/teams/${id}`, data: changes });
-
-/** `attempt` and `keep` are the draft's, as `useWrite` describes under `resumes`. */
-export const useCreateTeam = ({ attempt, keep }) =>
-  useWrite({
-    send: (team) => ({ method: 'post', url: '/teams', data: team }),
-    resumes: {
-      attempt,
-      keep,
-      amend: (team, edits) => edit(team.id, edits),
-      isSpent: (team) => !isLeader(team.viewer.role),
-    },
-    stores: (team) => keys.team(team.id),
-    refreshes: [keys.teams, keys.home],
-  });
-
 export const useEditTeam = (id) =>
   useWrite({
-    send: (changes) => edit(id, changes),
+    send: (data) => ({ method: 'patch', url: `/teams/${id}`, data }),
     stores: () => keys.team(id),
     refreshes: [keys.teams, keys.home],
   });

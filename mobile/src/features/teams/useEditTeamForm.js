@@ -1,17 +1,16 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { teamSchema } from '#rules/schemas/teams.js';
-import { isRetryable } from '../../api/errors';
+import { useRecordForm } from '../../components/form/useRecordForm';
 import { useRemoveImage } from '../images/uploads';
 import { useEditTeam } from './queries';
-import { PICTURE_KINDS, pictureUrl, useSendingPictures } from './teamPictures';
-import { useTeamForm } from './useTeamForm';
+import { PICTURE_KINDS, pictureUrl, uploadPictures, useSendingPictures } from './teamPictures';
 
-const pick = (source, names) => Object.fromEntries(names.map((name) => [name, source[name]]));
-
-/** A `useTeamForm` over a saved team. Nothing changes before Save, pictures included. */
+/**
+ * The form over a saved team. Nothing changes before Save, pictures included. `pictures` holds, by
+ * kind, a picked picture or null for a removed one.
+ */
 export function useEditTeamForm(team, onSaved) {
   const [pictures, setPictures] = useState({});
-  const edit = useEditTeam(team.id);
   const removals = {
     banner: useRemoveImage(pictureUrl(team.id, 'banner')),
     logo: useRemoveImage(pictureUrl(team.id, 'logo')),
@@ -21,34 +20,24 @@ export function useEditTeamForm(team, onSaved) {
     (kind) => pictures[kind] === null && (team[`${kind}Url`] || sending[kind]),
   );
 
-  // A save with no answer may have gone through, so its fields go again even if changed back.
-  const inDoubt = useRef([]);
-
-  async function save(changes) {
-    const saved = await edit.mutateAsync(changes).catch((error) => {
-      if (isRetryable(error)) inDoubt.current = Object.keys(changes);
-      throw error;
-    });
+  async function savePictures() {
+    uploadPictures(team.id, pictures);
+    setPictures(Object.fromEntries(removed.map((kind) => [kind, null])));
     for (const kind of removed) await removals[kind].mutateAsync();
-    return saved;
   }
 
-  const form = useTeamForm({
-    // The form may open on a kept copy. Fields not yet touched follow the fresh one.
-    values: pick(team, Object.keys(teamSchema.fields)),
-    resetOptions: { keepDirtyValues: true, keepErrors: true },
-    write: { mutateAsync: save },
-    // Only what changed is sent, so it cannot undo another leader's edit.
-    prepare: (values) => pick(values, [...Object.keys(dirtyFields), ...inDoubt.current]),
-    pictures,
+  const form = useRecordForm({
+    schema: teamSchema,
+    fieldOf: { username_taken: 'username' },
+    record: team,
+    save: useEditTeam(team.id).mutateAsync,
+    afterSave: savePictures,
+    unsaved: removed.length > 0 || Object.values(pictures).some(Boolean),
     onSaved,
   });
-  const { dirtyFields } = form.formState;
-  const picturesChanged = removed.length > 0 || Object.values(pictures).some(Boolean);
 
   return {
     ...form,
-    unsaved: Object.keys(dirtyFields).length > 0 || picturesChanged,
     owner: team,
     pictures: { ...sending, ...pictures },
     setPicture: (kind, picture) => setPictures((held) => ({ ...held, [kind]: picture })),

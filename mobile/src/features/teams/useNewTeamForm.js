@@ -1,35 +1,43 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { isLeader } from '#rules/roster.js';
+import { teamSchema } from '#rules/schemas/teams.js';
 import { suggestUsername } from '#rules/usernames.js';
+import { useCreation } from '../../api/creations';
+import { useWriteForm } from '../../components/form/useWriteForm';
 import { useMe } from '../profile/queries';
-import { useCreateTeam, useMyTeams } from './queries';
-import { useTeamForm } from './useTeamForm';
+import { teamCreation } from './teamCreation';
 
-/** A `useTeamForm` that starts from the profile, and keeps all that it holds in `draft`. */
-export function useNewTeamForm(draft, onSaved) {
+/** The form for a new team, which starts from the profile and keeps all that it holds in `draft`. */
+export function useNewTeamForm(draft, onCreated) {
   const me = useMe();
   const { sports, skill, cityId } = me;
   const blank = { name: '', username: '', description: '', sport: sports[0], skill, cityId };
-  const { attempt, keep } = draft;
+  const { keep } = draft;
   const pictures = draft.pictures ?? {};
-  const [resumed, setResumed] = useState(Boolean(draft.fields) || hasAny(pictures));
+  const [resumed] = useState(Boolean(draft.fields) || hasAny(pictures));
   const ownUsername = useRef(draft.fields?.ownUsername ?? false);
 
-  const myTeams = useMyTeams().data;
-  // `olderIds` tell a team that this draft made from those that the user had already.
-  const olderIds = attempt ? attempt.olderIds : myTeams?.map((team) => team.id);
-  const keepAttempt = (next) =>
-    keep('attempt', next.tries.length > 0 ? { ...next, olderIds } : null);
+  const creation = useCreation(teamCreation, { formId: draft.id, extras: pictures });
+  async function mutateAsync(team) {
+    // The id ties the stored draft to this try, should the reply outlast the screen.
+    await keep('id', draft.id);
+    return creation.mutateAsync(team);
+  }
 
-  const form = useTeamForm({
+  const { created, unconfirmed } = creation;
+  const finish = useEffectEvent((team) => {
+    draft.end();
+    onCreated(team);
+  });
+  useEffect(() => {
+    if (created) finish(created);
+  }, [created]);
+
+  const form = useWriteForm({
+    schema: teamSchema,
+    fieldOf: { username_taken: 'username' },
     defaultValues: draft.fields?.values ?? blank,
-    write: useCreateTeam({ attempt, keep: keepAttempt }),
-    pictures,
-    onSaved(team) {
-      draft.end();
-      onSaved(team);
-    },
+    write: { mutateAsync },
   });
   const { control, setValue, getFieldState } = form;
   const values = useWatch({ control });
@@ -47,30 +55,11 @@ export function useNewTeamForm(draft, onSaved) {
     keep('fields', typed ? { values, ownUsername: ownUsername.current } : null);
   }, [keep, typed, values]);
 
-  // The team that an unanswered try turns out to have made.
-  const tries = attempt?.tries ?? [];
-  const triedUsernames = tries.map((tried) => tried.username);
-  const isNew = (team) =>
-    olderIds ? !olderIds.includes(team.id) : triedUsernames.includes(team.username);
-  const isOwn = (team) => team.createdBy === me.id && isLeader(team.viewer.role);
-  const landed = attempt ? myTeams?.find((team) => isNew(team) && isOwn(team)) : undefined;
-
-  function startOver() {
-    ownUsername.current = false;
-    form.reset(blank);
-    keep('pictures', null);
-    // A try whose fate is unknown is carried on, or starting over could make a second team.
-    if (landed) keep('attempt', null);
-    setResumed(false);
-  }
-
   return {
     ...form,
     started: typed || hasAny(pictures),
     resumed,
-    startOver,
-    owner: landed,
-    triedUsernames,
+    unconfirmed,
     pictures,
     setPicture: (kind, picture) => keep('pictures', { ...pictures, [kind]: picture }),
     // An emptied field goes back to following the name.

@@ -1,13 +1,23 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useAccountStorage } from '../../api/session';
+import { newKey } from '../../api/write';
 
 // Each part is stored by itself, so that a keystroke does not write the pictures again.
-const PARTS = ['fields', 'pictures', 'attempt'];
+const PARTS = ['id', 'fields', 'pictures'];
 const keyOf = (part) => `team-draft:${part}`;
 
+// Version 0.1.0 also stored an `attempt`, which nothing reads.
+const remove = (storage) =>
+  Promise.allSettled([...PARTS, 'attempt'].map((part) => storage.remove(keyOf(part))));
+
+/** Ends the stored draft, unless the user has since started another. */
+export async function endDraft(storage, id) {
+  if ((await storage.read(keyOf('id')).catch(() => null)) === id) await remove(storage);
+}
+
 /**
- * The new team that this phone holds: `{fields, pictures, attempt}`, each null if there is none.
- * It is null itself until it has been read. `unsafe` says that the phone refused to store a part.
+ * The new team that this phone holds: its `id`, with `fields` and `pictures` if it has any. It is
+ * null until it has been read. `unsafe` says that the phone refused to store a part.
  */
 export function useTeamDraft() {
   const storage = useAccountStorage();
@@ -17,8 +27,10 @@ export function useTeamDraft() {
 
   useEffect(() => {
     if (!storage) return;
-    const read = async (part) => [part, await storage.read(keyOf(part)).catch(() => null)];
-    Promise.all(PARTS.map(read)).then((entries) => setParts(Object.fromEntries(entries)));
+    const read = (part) => storage.read(keyOf(part)).catch(() => null);
+    Promise.all(PARTS.map(read)).then(([id, fields, pictures]) =>
+      setParts({ id: id ?? newKey(), fields, pictures }),
+    );
   }, [storage]);
 
   const keep = useCallback(
@@ -34,8 +46,16 @@ export function useTeamDraft() {
 
   function end() {
     ended.current = true;
-    Promise.allSettled(PARTS.map((part) => storage.remove(keyOf(part))));
+    remove(storage);
   }
 
-  return parts && { ...parts, unsafe: Object.values(refused).includes(true), keep, end };
+  /** Under a new id, so that a team which the old draft turns out to have made leaves it alone. */
+  function startOver() {
+    remove(storage);
+    setParts({ id: newKey() });
+    setRefused({});
+  }
+
+  const unsafe = Object.values(refused).includes(true);
+  return parts && { ...parts, unsafe, keep, end, startOver };
 }

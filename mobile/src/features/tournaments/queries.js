@@ -1,6 +1,7 @@
+import { defineCreation } from '../../api/creations';
 import { keys } from '../../api/keys';
 import { usePagedRead, useRead } from '../../api/read';
-import { useSave, useWrite } from '../../api/write';
+import { useWrite } from '../../api/write';
 
 /** `filter` is `{status}` or `{mine: true}`. */
 export const useTournaments = (filter) =>
@@ -17,8 +18,10 @@ const caching = {
 };
 const useChange = (send, options) => useWrite({ send, ...caching, ...options });
 
-/** Edits the tournament, or with no `id` creates one. */
-export const useSaveTournament = (id) => useSave('/tournaments', id, caching);
+export const tournamentCreation = defineCreation({ url: '/tournaments', ...caching });
+
+export const useEditTournament = (id) =>
+  useChange((data) => ({ method: 'patch', url: `/tournaments/${id}`, data }));
 
 export const useAddTeam = (id) =>
   useChange((data) => ({ method: 'post', url: `/tournaments/${id}/teams`, data }));

@@ -41,16 +41,21 @@ export const teams = {
     nameIsEnough: 'A name is enough',
     draftKept: 'Draft saved',
     draftNotKept: 'Draft not saved',
-    unsaved: 'Unsaved changes',
-    unchanged: 'No changes yet',
+    state: {
+      unchanged: 'No changes yet',
+      unsaved: 'Unsaved changes',
+      saving: 'Saving…',
+      unanswered: 'Not confirmed',
+      partly: 'Partly saved',
+      saved: 'Nothing to save',
+    },
 
     resumed: 'This is the draft that you left.',
-    landed: '{{name}} was created',
-    landedHint:
-      'Your last try did reach the server. Save to finish that team, or start over to make another.',
     startOver: 'Start over',
     startOverQuestion: 'Start over?',
     startOverConsequence: 'The text and pictures in this draft are cleared.',
+    startOverUnconfirmed:
+      'This form is cleared for another team. If {{name}} was created, it stays and gets its pictures.',
   },
 
   stats: {

@@ -8,8 +8,8 @@ import { hasData, NoData, RefreshFailure } from '../../../components/QueryState'
 import { sizes, space } from '../../../theme/tokens';
 import { lastSeqOf } from '../cache';
 import { useMessages } from '../useMessages';
-import { useOutbox } from '../useOutbox';
 import { useSeen } from '../useSeen';
+import { useUnsent } from '../useUnsent';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 
@@ -19,7 +19,7 @@ export function Thread({ conversation }) {
   const insets = useSafeAreaInsets();
   const list = useRef(null);
   const history = useMessages(conversation.id);
-  const outbox = useOutbox(conversation.id, history);
+  const outbox = useUnsent(conversation.id, history);
   const { query, messages } = history;
   const loaded = hasData(query);
   useSeen(conversation, loaded ? lastSeqOf(messages) : 0);

@@ -8,6 +8,7 @@ import { FormChoice } from '../../../components/form/FormChoice';
 import { FormSubmit } from '../../../components/form/FormSubmit';
 import { FormText } from '../../../components/form/FormText';
 import { VERBATIM } from '../../../components/form/TextField';
+import { UnconfirmedForm } from '../../../components/form/Unconfirmed';
 import { Text } from '../../../components/Text';
 import { sportOptions } from '../../../utils/options';
 import { FormPlace } from '../../places/components/FormPlace';
@@ -20,9 +21,12 @@ import { PinFields } from './PinFields';
 export function GroundEditor({ ground }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const form = useGroundForm(ground, ({ id }) =>
-    ground ? navigation.goBack() : navigation.replace('OwnerGround', { groundId: id }),
-  );
+  const form = useGroundForm(ground, ({ id }) => {
+    if (!navigation.isFocused()) return;
+    if (ground) navigation.goBack();
+    else navigation.replace('OwnerGround', { groundId: id });
+  });
+  if (form.unconfirmed) return <UnconfirmedForm form={form} />;
   const field = (name) => ({ form, name, label: t(`owner.form.${name}`) });
   return (
     <>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { whyNotLead } from '#rules/roster.js';
 import { problemText } from '../../../api/errors';
 import { EmptyState } from '../../../components/EmptyState';
-import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { Page } from '../../../components/Page';
 import { hasData, NoData } from '../../../components/QueryState';
 import { useTeam } from '../queries';
@@ -35,10 +34,9 @@ function Editor({ header, team }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useEditTeamForm(team, () => {
-    allowLeaving();
     if (navigation.isFocused()) navigation.popTo('TeamDetail', { teamId: team.id });
   });
-  const allowLeaving = useDiscardGuard(form.unsaved);
-  const summary = { title: t(form.unsaved ? 'teams.form.unsaved' : 'teams.form.unchanged') };
+  const atRest = form.formState.submitCount > 0 ? 'saved' : 'unchanged';
+  const summary = { title: t(`teams.form.state.${form.saveState ?? atRest}`) };
   return <TeamEditor header={header} form={form} summary={summary} />;
 }

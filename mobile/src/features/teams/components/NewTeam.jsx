@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components/Callout';
 import { useConfirm } from '../../../components/Confirm';
+import { Unconfirmed } from '../../../components/form/Unconfirmed';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { Page } from '../../../components/Page';
 import { useAskForNotifications } from '../../notices/permission';
@@ -11,7 +12,7 @@ import { TeamEditor } from './TeamEditor';
 
 export function NewTeam({ header }) {
   const draft = useTeamDraft();
-  return draft ? <Editor header={header} draft={draft} /> : <Page header={header} />;
+  return draft ? <Editor key={draft.id} header={header} draft={draft} /> : <Page header={header} />;
 }
 
 function Editor({ header, draft }) {
@@ -23,7 +24,10 @@ function Editor({ header, draft }) {
     askForNotifications();
     if (navigation.isFocused()) navigation.replace('TeamDetail', { teamId });
   });
-  const allowLeaving = useDiscardGuard(draft.unsafe);
+  const allowLeaving = useDiscardGuard(draft.unsafe && form.started, {
+    busy: form.busy,
+    outcome: form.unconfirmed && 'unanswered',
+  });
   const kept = draft.unsafe ? 'draftNotKept' : 'draftKept';
   const summary = {
     title: t('teams.form.captain'),
@@ -31,32 +35,30 @@ function Editor({ header, draft }) {
     captionColor: draft.unsafe ? 'warning' : 'secondary',
   };
   return (
-    <TeamEditor header={header} form={form} summary={summary} creates={!form.owner}>
-      {form.resumed || form.owner ? <DraftNotice form={form} /> : null}
+    <TeamEditor header={header} form={form} summary={summary} creates>
+      {form.resumed || form.unconfirmed ? (
+        <DraftNotice form={form} startOver={draft.startOver} />
+      ) : null}
     </TeamEditor>
   );
 }
 
-function DraftNotice({ form: { owner, busy, startOver } }) {
+function DraftNotice({ form, startOver }) {
+  const { unconfirmed, busy } = form;
   const { t } = useTranslation();
   const confirm = useConfirm();
   async function ask() {
     const agreed = await confirm({
       title: t('teams.form.startOverQuestion'),
-      message: t('teams.form.startOverConsequence'),
+      message: unconfirmed
+        ? t('teams.form.startOverUnconfirmed', { name: unconfirmed.name })
+        : t('teams.form.startOverConsequence'),
       confirmTitle: t('teams.form.startOver'),
       danger: true,
     });
     if (agreed) startOver();
   }
   const action = { title: t('teams.form.startOver'), disabled: busy, onPress: ask };
-  if (!owner) return <Callout icon="history" message={t('teams.form.resumed')} action={action} />;
-  return (
-    <Callout
-      tone="success"
-      title={t('teams.form.landed', { name: owner.name })}
-      message={t('teams.form.landedHint')}
-      action={action}
-    />
-  );
+  if (unconfirmed) return <Unconfirmed form={form} action={action} />;
+  return <Callout icon="history" message={t('teams.form.resumed')} action={action} />;
 }

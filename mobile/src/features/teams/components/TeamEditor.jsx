@@ -12,9 +12,10 @@ import { TeamPreview } from './TeamPreview';
 export function TeamEditor({ header, form, summary, creates, children }) {
   const { t } = useTranslation();
   const title = creates ? 'teams.create' : 'teams.save';
+  const canRetry = form.unconfirmed || (form.failure && isRetryable(form.failure));
   const action = {
     write: true,
-    title: t(form.failure && isRetryable(form.failure) ? 'common.retry' : title),
+    title: t(canRetry ? 'common.retry' : title),
     busy: form.busy,
     onPress: form.submit,
   };
@@ -38,7 +39,7 @@ export function TeamEditor({ header, form, summary, creates, children }) {
     <Page header={header} capsule={capsule}>
       {children}
       <TeamPreview form={form} />
-      <TeamFields form={form} />
+      {form.unconfirmed ? null : <TeamFields form={form} />}
     </Page>
   );
 }

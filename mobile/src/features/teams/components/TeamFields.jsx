@@ -7,7 +7,7 @@ import { skillOptions, sportOptions } from '../../../utils/options';
 import { FormPlace } from '../../places/components/FormPlace';
 import { UsernameField } from './UsernameField';
 
-/** The fields of a `useTeamForm`. */
+/** The fields of a team form. */
 export function TeamFields({ form }) {
   const { t } = useTranslation();
   const field = (name) => ({ form, name, label: t(`teams.form.${name}`) });

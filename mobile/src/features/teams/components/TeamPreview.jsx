@@ -19,7 +19,11 @@ export function TeamPreview({ form }) {
   };
   return (
     <>
-      <TeamHeader team={team} pictures={form.pictures} pickers={{ banner, logo }} />
+      <TeamHeader
+        team={team}
+        pictures={form.pictures}
+        pickers={form.unconfirmed ? undefined : { banner, logo }}
+      />
       {banner.element}
       {logo.element}
     </>

@@ -11,17 +11,16 @@ import { colors, sizes, space } from '../../../theme/tokens';
 import { useSettled } from '../../../utils/useSettled';
 import { useUsernameCheck } from '../queries';
 
-/** The username of a `useTeamForm`, checked at each pause. The check advises and never blocks. */
+/** The username of a team form, checked at each pause. The check advises and never blocks. */
 export function UsernameField({ form }) {
   const { t } = useTranslation();
-  const { control, owner, triedUsernames = [] } = form;
+  const { control, owner, busy } = form;
   const { field, fieldState } = useController({ control, name: 'username' });
   const sport = useWatch({ control, name: 'sport' });
   const username = cleanUsername(field.value);
   const paused = useSettled(username) === username;
-  // An unanswered try may hold the username, and that is no reason to call it taken.
-  const maybeOwn = triedUsernames.includes(username) && !fieldState.error;
-  const worthChecking = isUsername(username) && username !== owner?.username && !maybeOwn;
+  // The try that is on its way may hold the username, and that is no reason to call it taken.
+  const worthChecking = isUsername(username) && username !== owner?.username && !busy;
   const check = useUsernameCheck(username, {
     ownerId: owner?.id,
     sport,

@@ -3,16 +3,18 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MAX_LENGTH } from '#rules/limits.js';
 import { tournamentSchema } from '#rules/schemas/tournaments.js';
+import { useCreation } from '../../../api/creations';
 import { Card } from '../../../components/Card';
 import { FieldPair } from '../../../components/form/FieldPair';
 import { FormChoice } from '../../../components/form/FormChoice';
 import { FormSubmit } from '../../../components/form/FormSubmit';
 import { FormText } from '../../../components/form/FormText';
 import { FormWallClock } from '../../../components/form/FormWallClock';
+import { UnconfirmedForm } from '../../../components/form/Unconfirmed';
 import { useRecordForm } from '../../../components/form/useRecordForm';
 import { sportOptions } from '../../../utils/options';
 import { useMyGrounds } from '../../owner/queries';
-import { useSaveTournament } from '../queries';
+import { tournamentCreation, useEditTournament } from '../queries';
 
 const BLANK = {
   name: '',
@@ -33,12 +35,15 @@ export function TournamentEditor({ tournament }) {
     schema: tournamentSchema,
     record: tournament,
     blank: BLANK,
-    save: useSaveTournament(tournament?.id).mutateAsync,
-    onSaved: ({ id }) =>
-      tournament
-        ? navigation.goBack()
-        : navigation.replace('TournamentDetail', { tournamentId: id }),
+    creation: useCreation(tournamentCreation),
+    save: useEditTournament(tournament?.id).mutateAsync,
+    onSaved({ id }) {
+      if (!navigation.isFocused()) return;
+      if (tournament) navigation.goBack();
+      else navigation.replace('TournamentDetail', { tournamentId: id });
+    },
   });
+  if (form.unconfirmed) return <UnconfirmedForm form={form} />;
   const field = (name) => ({ form, name, label: t(`tournaments.${name}`) });
 
   // Most tournaments last a day, so the end follows the start until it is later.

@@ -1,0 +1,16 @@
+import { defineCreation } from '../../api/creations';
+import { keys } from '../../api/keys';
+import { addToGallery } from '../images/uploads';
+import { photosUrl } from './queries';
+
+/** Its `extras` are the ground's photos. */
+export const groundCreation = defineCreation({
+  url: '/grounds',
+  stores: (ground) => keys.ground(ground.id),
+  refreshes: [keys.grounds],
+  finish(ground, { formId, extras: pictures }) {
+    pictures.forEach((picture, index) =>
+      addToGallery({ kind: 'photo', url: photosUrl(ground.id), picture }, `${formId}-${index}`),
+    );
+  },
+});
