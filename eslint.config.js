@@ -118,6 +118,20 @@ export default [
     rules: { 'react/jsx-no-literals': 'error' },
   },
   {
+    files: ['mobile/src/**'],
+    ignores: ['mobile/src/components/layers/LayerFrame.web.jsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Modal'],
+          message: 'Two Modals at once can freeze iOS. Use Sheet, useConfirm or Layer.',
+        },
+      ],
+    },
+  },
+  {
     files: ['mobile/test/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useForm, useWatch } from 'react-hook-form';
 import { FlatList } from 'react-native';
@@ -6,13 +5,11 @@ import { keys } from '../src/api/keys';
 import { usePagedRead, useRead } from '../src/api/read';
 import { useWrite } from '../src/api/write';
 import { Button } from '../src/components/Button';
-import { useConfirm } from '../src/components/Confirm';
 import { DateTimeInput } from '../src/components/DateTimeInput';
 import { Failure } from '../src/components/Failure';
 import { FormDateTime } from '../src/components/form/FormDateTime';
 import { PagedList } from '../src/components/PagedList';
 import { QueryState } from '../src/components/QueryState';
-import { Sheet } from '../src/components/Sheet';
 import { Text } from '../src/components/Text';
 import { formatWhen } from '../src/utils/time';
 import { openApp, see, tap } from './support/app';
@@ -110,23 +107,6 @@ test('dates and times are entered and shown in the deployment’s zone', async (
   expect(formatWhen(kickOff, '2031-03-05T18:14:00.000Z')).toBe('Tomorrow, 06:00');
   expect(formatWhen(kickOff, '2031-03-05T18:15:00.000Z')).toBe('Today, 06:00');
   expect(formatWhen(kickOff, '2030-12-01T00:00:00.000Z')).toBe('Thu 6 Mar 2031, 06:00');
-});
-
-test('a question asked over a sheet opens inside it, as iOS requires', async () => {
-  await show(function Ask() {
-    const confirm = useConfirm();
-    const [agreed, setAgreed] = useState(false);
-    const ask = async () => setAgreed(await confirm({ title: 'Sure?', confirmTitle: 'Yes' }));
-    return (
-      <Sheet visible title={agreed ? 'Agreed' : 'Options'}>
-        <Button title="Ask" onPress={ask} />
-      </Sheet>
-    );
-  });
-  await tap('Ask');
-  expect(screen.getByLabelText('Options')).toContainElement(await see('Sure?'));
-  await tap('Yes');
-  await see('Agreed');
 });
 
 test('a screen that throws leaves the tabs standing, and can be tried again', async () => {

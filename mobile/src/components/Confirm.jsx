@@ -1,92 +1,64 @@
-import { createContext, useContext, useEffect, useId, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space } from '../theme/tokens';
+import { useLayers } from './layers/LayerHost';
 import { Tappable } from './Tappable';
-import { TapShield } from './TapShield';
 import { Text } from './Text';
 
-const AskContext = createContext(null);
-const QuestionContext = createContext(null);
+let questionsAsked = 0;
 
 /**
  * `await confirm({title, message?, confirmTitle, cancelTitle?, danger?})` is true or false. A
  * question goes away, as a no, with the component that asked it.
  */
 export function useConfirm() {
-  const setQuestion = useContext(AskContext);
-  const latest = useRef(null);
-  useEffect(() => () => latest.current?.answer(false), []);
+  const { show, hide } = useLayers();
+  const answerLatest = useRef(null);
+  useEffect(() => () => answerLatest.current?.(false), []);
   return (wording) =>
     new Promise((resolve) => {
-      const question = {
-        ...wording,
-        answer(agreed) {
-          setQuestion((shown) => (shown === question ? null : shown));
-          resolve(agreed);
-        },
-      };
-      latest.current = question;
-      setQuestion(question);
+      const id = `question ${++questionsAsked}`;
+      function answer(agreed) {
+        hide(id);
+        resolve(agreed);
+      }
+      answerLatest.current?.(false);
+      answerLatest.current = answer;
+      const children = <Dialog {...wording} answer={answer} />;
+      show({ id, label: wording.title, onClose: () => answer(false), children });
     });
-}
-
-export function ConfirmProvider({ children }) {
-  const [question, setQuestion] = useState(null);
-  const [outlets, setOutlets] = useState([]);
-  return (
-    <AskContext value={setQuestion}>
-      <QuestionContext value={{ question, topOutlet: outlets.at(-1), setOutlets }}>
-        <ConfirmOutlet />
-        {children}
-      </QuestionContext>
-    </AskContext>
-  );
-}
-
-/** iOS shows a modal over another only from inside it, so each open sheet holds an outlet. */
-export function ConfirmOutlet() {
-  const id = useId();
-  const { question, topOutlet, setOutlets } = useContext(QuestionContext);
-  useEffect(() => {
-    setOutlets((outlets) => [...outlets, id]);
-    return () => setOutlets((outlets) => outlets.filter((other) => other !== id));
-  }, [id, setOutlets]);
-  return question && topOutlet === id ? <Dialog {...question} /> : null;
 }
 
 function Dialog({ title, message, confirmTitle, cancelTitle, danger, answer }) {
   const { t } = useTranslation();
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => answer(false)}>
-      <View style={styles.scrim}>
-        <View style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.words}>
-            <Text variant="heading" level={2} center>
-              {title}
+    <View style={styles.scrim}>
+      <View style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.words}>
+          <Text variant="heading" level={2} center>
+            {title}
+          </Text>
+          {message ? (
+            <Text color="secondary" center>
+              {message}
             </Text>
-            {message ? (
-              <Text color="secondary" center>
-                {message}
-              </Text>
-            ) : null}
-          </ScrollView>
-          <View style={styles.choices}>
-            <Tappable style={styles.choice} onPress={() => answer(false)}>
-              <Text variant="strong" color="secondary" center>
-                {cancelTitle ?? t('common.cancel')}
-              </Text>
-            </Tappable>
-            <Tappable style={[styles.choice, styles.divided]} onPress={() => answer(true)}>
-              <Text variant="strong" color={danger ? 'error' : 'accent'} center>
-                {confirmTitle}
-              </Text>
-            </Tappable>
-          </View>
+          ) : null}
+        </ScrollView>
+        <View style={styles.choices}>
+          <Tappable style={styles.choice} onPress={() => answer(false)}>
+            <Text variant="strong" color="secondary" center>
+              {cancelTitle ?? t('common.cancel')}
+            </Text>
+          </Tappable>
+          <Tappable style={[styles.choice, styles.divided]} onPress={() => answer(true)}>
+            <Text variant="strong" color={danger ? 'error' : 'accent'} center>
+              {confirmTitle}
+            </Text>
+          </Tappable>
         </View>
       </View>
-      <TapShield />
-    </Modal>
+    </View>
   );
 }
 

@@ -1,15 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, space } from '../theme/tokens';
 import { driver } from '../utils/motion';
-import { ConfirmOutlet } from './Confirm';
 import { IconButton } from './IconButton';
 import { KeyboardAvoider } from './KeyboardScroll';
-import { ListBoundary } from './ListBoundary';
+import { Layer } from './layers/Layer';
 import { LongList } from './LongList';
-import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 /**
@@ -18,10 +16,15 @@ import { Text } from './Text';
  * full height for a list of their own.
  */
 export function Sheet({ visible, ...props }) {
-  return visible ? <OpenSheet {...props} /> : null;
+  if (!visible) return null;
+  return (
+    <Layer label={props.title} onClose={props.onClose}>
+      <Panel {...props} />
+    </Layer>
+  );
 }
 
-function OpenSheet({ title, onClose, fill, list, children }) {
+function Panel({ title, onClose, fill, list, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [drop] = useState(() => new Animated.Value(sizes.capsule));
@@ -33,37 +36,26 @@ function OpenSheet({ title, onClose, fill, list, children }) {
 
   const placing = { paddingBottom: insets.bottom, transform: [{ translateY: drop }] };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoider style={styles.scrim}>
-        <View
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-          style={[styles.outside, { minHeight: insets.top + space.huge }]}
-        />
-        <Animated.View style={[styles.panel, fill && styles.tall, placing]}>
-          <View style={styles.handle} />
-          <View style={styles.top}>
-            <Text variant="heading" level={2} style={styles.grow}>
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-          </View>
-          <ListBoundary>
-            <Content fill={fill} list={list}>
-              {children}
-            </Content>
-          </ListBoundary>
-        </Animated.View>
-      </KeyboardAvoider>
-      <TapShield />
-      <ConfirmOutlet />
-    </Modal>
+    <KeyboardAvoider style={styles.scrim}>
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+        style={[styles.outside, { minHeight: insets.top + space.huge }]}
+      />
+      <Animated.View style={[styles.panel, fill && styles.tall, placing]}>
+        <View style={styles.handle} />
+        <View style={styles.top}>
+          <Text variant="heading" level={2} style={styles.grow}>
+            {title}
+          </Text>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </View>
+
+        <Content fill={fill} list={list}>
+          {children}
+        </Content>
+      </Animated.View>
+    </KeyboardAvoider>
   );
 }
 

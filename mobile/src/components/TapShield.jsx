@@ -7,17 +7,22 @@ import { DOUBLE_TAP } from './useTapGuard';
 const OPENS_WITHIN = 1000;
 
 let lastPress = null;
+let lastControl = null;
+
+/** The control that was pressed last, to which a screen reader returns when a layer closes. */
+export const lastPressed = () => lastControl;
 
 /** A press from a keyboard or a screen reader has no place, and needs no shield. */
 export function notePress(event) {
   const y = event?.nativeEvent?.pageY;
+  lastControl = event?.currentTarget;
   lastPress = y ? { y, at: Date.now() } : null;
 }
 
 const fingerY = () => (Date.now() - lastPress?.at < OPENS_WITHIN ? lastPress.y : null);
 
 /**
- * Goes last in a modal. For a moment it covers the strip where the finger that opened the modal is,
+ * Goes last in a layer. For a moment it covers the strip where the finger that opened the layer is,
  * so that the second half of a double tap answers nothing unseen. The rest works at once.
  */
 export function TapShield() {

@@ -5,8 +5,8 @@ import { createQueryClient } from '../api/cache';
 import { useConfig } from '../api/deployment';
 import { startLiveUpdates } from '../api/live';
 import { useSession } from '../api/session';
-import { ConfirmProvider } from '../components/Confirm';
 import { Header } from '../components/Header';
+import { LayerHost } from '../components/layers/LayerHost';
 import { Page } from '../components/Page';
 import { NoData } from '../components/QueryState';
 import { SignIn } from '../features/auth/screens/SignIn';
@@ -37,7 +37,7 @@ export function SessionSwitch() {
 
   return (
     <QueryClientProvider key={account?.id} client={account?.queryClient ?? signedOutClient}>
-      <ConfirmProvider>{account ? <ProfileSwitch /> : <SignIn />}</ConfirmProvider>
+      <LayerHost>{account ? <ProfileSwitch /> : <SignIn />}</LayerHost>
     </QueryClientProvider>
   );
 }

@@ -12,6 +12,7 @@ import { Dimensions, FlatList, Linking } from 'react-native';
 import { URL_SCHEME } from '#rules/links.js';
 import { currentAccount } from '../../src/api/session';
 import App from '../../src/App';
+import { LayerFrame } from '../../src/components/layers/LayerFrame';
 import { saveToken } from '../../src/services/tokenStore';
 
 const user = userEvent.setup();
@@ -31,10 +32,12 @@ export async function restartApp({ at } = {}) {
   await openApp({ at });
 }
 
+export const topLayer = () => screen.UNSAFE_queryAllByType(LayerFrame).at(-1);
+
 /** What can be touched: the topmost sheet or dialog, if one is open. */
 function inFront() {
-  const modal = screen.UNSAFE_queryAllByType('Modal').at(-1);
-  return modal ? within(modal) : screen;
+  const layer = topLayer();
+  return layer ? within(layer) : screen;
 }
 
 /** Waits for the control to be there and enabled, then presses it. */

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking, Switch } from 'react-native';
 import { Tappable } from '../../src/components/Tappable';
+import { topLayer } from './app';
 
 const WAYS_OUT = ['navigate', 'push', 'replace', 'popTo', 'goBack', 'dispatch'];
 // These would shut a sheet or dialog before the rest of it was tried, or end the session.
@@ -23,19 +24,19 @@ export async function pressEverything(Screen) {
   for (;;) {
     const page = screen.UNSAFE_getByType(Screen);
     WAYS_OUT.forEach((way) => (page.props.navigation[way] = () => {}));
-    const modal = screen.UNSAFE_queryAllByType('Modal').at(-1);
-    const idOf = (control) => `${modal?.props['aria-label']}: ${nameOf(control)}`;
-    const next = (modal ?? page)
+    const layer = topLayer();
+    const idOf = (control) => `${layer?.props.label}: ${nameOf(control)}`;
+    const next = (layer ?? page)
       .findAll(({ type, props }) => [Tappable, Switch].includes(type) && !props.disabled)
       .filter((control) => !SKIPPED.includes(nameOf(control)) && !pressed.has(idOf(control)))
       .findLast((control) => (counts.get(groupOf(control)) ?? 0) < MOST_IN_A_GROUP);
-    if (!next && !modal) return;
+    if (!next && !layer) return;
     if (next) {
       pressed.add(idOf(next));
       counts.set(groupOf(next), (counts.get(groupOf(next)) ?? 0) + 1);
     }
     const { onPress, onValueChange, value } = next?.props ?? {
-      onPress: modal.props.onRequestClose,
+      onPress: layer.props.onClose,
     };
     await act(async () => void (onPress ? onPress() : onValueChange?.(!value)));
   }

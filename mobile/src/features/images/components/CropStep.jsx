@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { centredCrop } from '#rules/images.js';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { IconButton } from '../../../components/IconButton';
+import { Layer } from '../../../components/layers/Layer';
 import { Text } from '../../../components/Text';
 import { colors, sizes, space } from '../../../theme/tokens';
 import { isSameCrop } from '../crop';
@@ -31,12 +32,7 @@ export function CropStep({ kind, photo, onDone, onCancel }) {
   }
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => busy || onCancel()}
-    >
+    <Layer label={title} onClose={() => busy || onCancel()}>
       <View style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <View style={styles.top}>
           <IconButton icon="close" label={t('common.cancel')} disabled={busy} onPress={onCancel} />
@@ -58,7 +54,7 @@ export function CropStep({ kind, photo, onDone, onCancel }) {
           <Button icon="check" title={t('images.use')} busy={busy} onPress={finish} />
         </View>
       </View>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -10,8 +10,7 @@ import { CropStep } from './CropStep';
 
 const SOURCES = { gallery: 'image-multiple-outline', camera: 'camera-outline' };
 
-// The sheet stays open beneath the system's picker and the crop step, because iOS cannot present
-// anything over a modal that is closing.
+// The sheet stays open beneath the system's picker and the crop, so backing out returns to it.
 export function PickerSheet({ kind, hasImage, onPicked, onRemove, onClose }) {
   const { t } = useTranslation();
   const [{ waitingOn, photo, failure }, setPick] = useState({});
