@@ -1,20 +1,12 @@
 // Checks all that can be checked of the phone builds with no Android SDK and no Xcode.
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import {
-  existsSync,
-  mkdirSync,
-  mkdtempSync,
-  readdirSync,
-  readFileSync,
-  rmSync,
-  statSync,
-} from 'node:fs';
+import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { URL_SCHEME } from '../../rules/links.js';
+import { projectChecks } from './checkProjects.mjs';
 
 const MOBILE = path.join(import.meta.dirname, '..');
 const MODULES = path.join(MOBILE, '../node_modules');
@@ -94,33 +86,8 @@ async function checkCodegen(platform) {
   return `${specs.length} libraries`;
 }
 
-// Gradle and Xcode cannot import app.json or list a folder, so they hold copies that could drift.
-function checkProjects() {
-  const { name, displayName } = require('../app.json');
-  const fonts = readdirSync(path.join(MOBILE, 'assets/fonts')).map((font) => `>fonts/${font}<`);
-  const expected = {
-    'android/app/src/main/AndroidManifest.xml': [`android:scheme="${URL_SCHEME}"`],
-    'android/app/src/main/res/values/strings.xml': [`>${displayName}<`],
-    'android/app/src/main/java/com/sportsteambooking/MainActivity.kt': [`"${name}"`],
-    [`ios/${name}/Info.plist`]: [`>${URL_SCHEME}<`, `>${displayName}<`, ...fonts],
-    [`ios/${name}/AppDelegate.swift`]: [`"${name}"`],
-  };
-  for (const [file, texts] of Object.entries(expected)) {
-    for (const text of texts) assert(read(file).includes(text), `${file} lacks ${text}`);
-  }
-  for (const file of ['android/settings.gradle', 'android/build.gradle', 'ios/Podfile']) {
-    for (const [target] of read(file).matchAll(/(\.\.\/)+node_modules\/[^'"]+/g)) {
-      assert(
-        existsSync(path.join(MOBILE, file, '..', target)),
-        `${file} names a missing ${target}`,
-      );
-    }
-  }
-  return 'names, URL scheme, fonts and paths agree';
-}
-
 const checks = [
-  ['projects', checkProjects],
+  ...projectChecks,
   ['autolinking', checkAutolinking],
   ...PLATFORMS.map((platform) => [`${platform} codegen`, () => checkCodegen(platform)]),
   ...PLATFORMS.map((platform) => [`${platform} release bundle`, () => checkBundle(platform)]),

@@ -18,7 +18,11 @@ function readSettings({ release = false, env = process.env, file = ENV_FILE } = 
       `Set SERVER_URL in mobile/.env to an address that starts with ${schemes.join(' or ')} (it is "${address}").`,
     );
   }
-  return { SERVER_URL: address, GOOGLE_MAPS_API_KEY: given.GOOGLE_MAPS_API_KEY ?? '' };
+  return {
+    SERVER_URL: address,
+    LINK_HOST: new URL(address).hostname,
+    GOOGLE_MAPS_API_KEY: given.GOOGLE_MAPS_API_KEY ?? '',
+  };
 }
 
 module.exports = { readSettings };

@@ -15,6 +15,7 @@ afterAll(() => rmSync(folder, { recursive: true }));
 test('a debug build needs no settings', () => {
   expect(readSettings({ env: {}, file: noFile })).toEqual({
     SERVER_URL: 'http://localhost:3000',
+    LINK_HOST: 'localhost',
     GOOGLE_MAPS_API_KEY: '',
   });
 });
@@ -22,6 +23,7 @@ test('a debug build needs no settings', () => {
 test('the file gives the settings, and the environment wins over it', () => {
   expect(readSettings({ release: true, env: { GOOGLE_MAPS_API_KEY: 'xyz' }, file })).toEqual({
     SERVER_URL: 'https://teams.example',
+    LINK_HOST: 'teams.example',
     GOOGLE_MAPS_API_KEY: 'xyz',
   });
 });

@@ -7,6 +7,9 @@
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
     <!-- Notifee asks for this, but reminders use inexact alarms. -->
     <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
+    <!-- react-native-fs asks for shared storage, but the app touches only its own files. -->
+    <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
+    <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
 
     <!-- Location is optional: without it the profile's place is used. -->
     <uses-feature android:name="android.hardware.location" android:required="false" />
@@ -39,6 +42,17 @@
             <category android:name="android.intent.category.DEFAULT" />
             <category android:name="android.intent.category.BROWSABLE" />
             <data android:scheme="sportsteambooking" />
+        </intent-filter>
+        <!-- Shared links. Android asks the server's assetlinks.json whether the app may open them. -->
+        <intent-filter android:autoVerify="true">
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <category android:name="android.intent.category.BROWSABLE" />
+            <data android:scheme="http" />
+            <data android:scheme="https" />
+            <data android:host="${linkHost}" />
+            <data android:pathPrefix="/t/" />
+            <data android:pathPrefix="/app/" />
         </intent-filter>
       </activity>
     </application>
