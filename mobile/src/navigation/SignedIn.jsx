@@ -2,8 +2,13 @@ import { useState } from 'react';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+<<<<<<< ours
 import { URL_SCHEME } from '#rules/links.js';
 import { useSettleCreations } from '../api/creations';
+=======
+import { Linking } from 'react-native';
+import { appLink, URL_SCHEME } from '#rules/links.js';
+>>>>>>> theirs
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Header } from '../components/Header';
 import { useLocalReminders } from '../features/matches/useLocalReminders';
@@ -28,7 +33,12 @@ const detailRoutes = routes.filter((route) => !route.tab);
 const pathsOf = (some) => Object.fromEntries(some.map(({ name, path }) => [name, path]));
 const linking = {
   prefixes: [`${URL_SCHEME}://`],
-  getInitialURL: getWaitingLink,
+  // These two are the phone's. In a browser, React Navigation reads the address bar.
+  getInitialURL: async () => appLink(await getWaitingLink()),
+  subscribe(open) {
+    const links = Linking.addEventListener('url', ({ url }) => open(appLink(url)));
+    return () => links.remove();
+  },
   config: {
     path: LINK_ROOT,
     // Puts the tabs beneath a linked screen, so that Back has somewhere to go.
