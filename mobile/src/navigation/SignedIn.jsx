@@ -2,13 +2,9 @@ import { useState } from 'react';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-<<<<<<< ours
-import { URL_SCHEME } from '#rules/links.js';
-import { useSettleCreations } from '../api/creations';
-=======
 import { Linking } from 'react-native';
 import { appLink, URL_SCHEME } from '#rules/links.js';
->>>>>>> theirs
+import { useSettleCreations } from '../api/creations';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Header } from '../components/Header';
 import { useLocalReminders } from '../features/matches/useLocalReminders';
