@@ -9,14 +9,14 @@ import { Text } from './Text';
 let questionsAsked = 0;
 
 /**
- * `await confirm({title, message?, confirmTitle, cancelTitle?, danger?})` is true or false. A
- * question goes away, as a no, with the component that asked it.
+ * `await confirm({title, message?, confirmTitle, cancelTitle?, danger?, signal?})` is true or false.
+ * A question goes away, as a no, with the component that asked it or when its `signal` aborts.
  */
 export function useConfirm() {
   const { show, hide } = useLayers();
   const answerLatest = useRef(null);
   useEffect(() => () => answerLatest.current?.(false), []);
-  return (wording) =>
+  return ({ signal, ...wording }) =>
     new Promise((resolve) => {
       const id = `question ${++questionsAsked}`;
       function answer(agreed) {
@@ -25,6 +25,7 @@ export function useConfirm() {
       }
       answerLatest.current?.(false);
       answerLatest.current = answer;
+      signal?.addEventListener('abort', () => answer(false));
       const children = <Dialog {...wording} answer={answer} />;
       show({ id, label: wording.title, onClose: () => answer(false), children });
     });
