@@ -32,7 +32,7 @@ export async function setUpProfile(page, { displayName, username, city = 'Kathma
   await tap(page, /^City/);
   await fill(page, 'Search', city);
   await tap(page, new RegExp(`^${city},`));
-  await tap(page, 'Futsal', 'checkbox');
+  await control(page, 'Futsal', 'checkbox').check();
   await tap(page, 'Intermediate', 'radio');
   await tap(page, 'Save profile');
 }

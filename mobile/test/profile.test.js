@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { fill, openApp, see, tap } from './support/app';
 import { timeOut } from './support/network';
 import { tokenFor, world } from './support/server';
-import { choosePlace, fillProfile } from './support/steps';
+import { cutSocket } from './support/sockets';
+import { addPhoto, choosePlace, fillProfile } from './support/steps';
 
 const newcomer = async () => ({ token: await tokenFor(`${crypto.randomUUID()}@example.com`) });
 const picker = (name) => screen.findByRole('button', { name });
@@ -48,13 +49,39 @@ test('a save that times out offers Retry, which saves what was typed', async () 
   await openApp({ as: bina, at: 'settings' });
   await tap(/^Edit profile/);
   await fill('Display name', 'Bina Gurung');
-  timeOut('PUT /me');
+  timeOut('PATCH /me');
   await tap('Save profile');
   await see('The server took too long to answer.');
 
   await tap('Retry');
   await see('Bina Gurung');
   expect(await bina.get('/me')).toMatchObject({ displayName: 'Bina Gurung' });
+});
+
+test('an edit leaves alone what another device changed meanwhile', async () => {
+  const deepa = await world.user({ displayName: 'Deepa' });
+  cutSocket();
+  await openApp({ as: deepa, at: 'settings' });
+  await tap(/^Edit profile/);
+  await fill('Display name', 'Deepa Rai');
+  await deepa.patch('/me', { skill: 'advanced', sports: ['cricket'] });
+  await tap('Save profile');
+  await see('Deepa Rai');
+  expect(await deepa.get('/me')).toMatchObject({ skill: 'advanced', sports: ['cricket'] });
+});
+
+test('leaving an edit does not call a stored photo unsaved', async () => {
+  const esha = await world.user({ displayName: 'Esha' });
+  await openApp({ as: esha, at: 'settings' });
+  await tap(/^Edit profile/);
+  await addPhoto();
+  await waitFor(() => expect(screen.queryByText('Uploading photo')).toBeNull());
+  await fill('Display name', 'Someone else');
+  await tap('Back');
+  await see(/^Some of your changes were saved/);
+  await tap('Leave');
+  await see('Esha');
+  expect((await esha.get('/me')).avatarUrl).toMatch(/^\/images\//);
 });
 
 test('leaving an edit with unsaved changes asks first', async () => {

@@ -5,6 +5,7 @@ import { fill, openApp, restartApp, see, tap } from './support/app';
 import { everythingStored, netInfo, reportConnection } from './support/device';
 import { breakRoute, goOffline, goOnline, holdReply, sent, timeOut } from './support/network';
 import { advanceClock, world } from './support/server';
+import { cutSocket } from './support/sockets';
 import { signInAs, signOut } from './support/steps';
 
 const untilStored = (text) => waitFor(async () => expect(await everythingStored()).toContain(text));
@@ -17,15 +18,16 @@ async function openAndCache(person) {
   await untilStored('zoneData');
 }
 
-test('a 401 leads to Sign-in and leaves nothing of the account', async () => {
+test('a 401 leads to Sign-in and leaves no copy of the account’s data', async () => {
   const asha = await world.user({ displayName: 'Asha' });
+  cutSocket();
   await openAndCache(asha);
   await asha.post('/auth/sign-out');
   await tap(/^Edit profile/);
   await tap('Save profile');
 
   await see(/Your session has ended/);
-  await waitFor(async () => expect(await everythingStored()).not.toContain(asha.id));
+  await waitFor(async () => expect(await everythingStored()).not.toContain(asha.username));
   expect(await readToken()).toBeNull();
 });
 
@@ -43,7 +45,7 @@ test('a reply that comes after sign-out reaches neither the next user nor the di
   ];
   await openAndCache(first);
   await tap(/^Edit profile/);
-  const held = holdReply('PUT /me');
+  const held = holdReply('PATCH /me');
   await tap('Save profile');
   const letThrough = await held;
   await tap('Back');
@@ -86,7 +88,7 @@ test('offline, the banner shows and a write is neither sent nor queued', async (
 
   goOnline();
   await waitFor(() => expect(saveButton()).toBeEnabled());
-  expect(sent.map(({ route }) => route)).not.toContain('PUT /me');
+  expect(sent.map(({ route }) => route)).not.toContain('PATCH /me');
 });
 
 test('an unreachable server signs nobody out, and the cached copy outlives it', async () => {

@@ -3,7 +3,7 @@ import { MINUTE } from '#rules/time.js';
 import { fill, openApp, restartApp, see, tap } from './support/app';
 import { loseReply, sent } from './support/network';
 import { advanceClock, codeFor, world } from './support/server';
-import { askForCode, fillProfile, signInAs } from './support/steps';
+import { askForCode, fillProfile, signInAs, signOut } from './support/steps';
 
 test('a newcomer signs up, saves a profile and lands on the link that they opened', async () => {
   await openApp({ at: 'settings' });
@@ -55,8 +55,39 @@ test('when the reply to Send code is lost, Retry leads to the code that was sent
   await tap('Send code');
   await tap('Retry');
   await see(/Resend in \d+ s/);
+  await see(/no new one was made/);
   await fill('Code', await codeFor('esha@example.com'));
   expect(await see('Set up your profile')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Retry', () => tap('Retry')],
+  ['the same code after a restart', (code) => restartApp().then(() => fill('Code', code))],
+])('when the reply to the code is lost, %s signs in', async (_, tryAgain) => {
+  const contact = `${crypto.randomUUID()}@example.com`;
+  await openApp();
+  loseReply('POST /auth/verify');
+  await signInAs(contact);
+  await see('Retry');
+  await tryAgain(await codeFor(contact));
+  expect(await see('Set up your profile')).toBeOnTheScreen();
+});
+
+test('straight after a sign-out, a new code is sent and works', async () => {
+  const { contact } = await world.user();
+  await openApp({ at: 'settings' });
+  await signInAs(contact);
+  await signOut();
+  await signInAs(contact);
+  expect(await screen.findByRole('tab', { name: 'Teams' })).toBeOnTheScreen();
+});
+
+test('a landline is refused at its field', async () => {
+  await openApp();
+  await fill('E-mail or phone number', '01-4412345');
+  await tap('Send code');
+  await see(/cannot receive a text/);
+  expect(screen.getByLabelText('E-mail or phone number')).toHaveProp('aria-invalid', true);
 });
 
 test('another code can be asked for once the countdown ends', async () => {

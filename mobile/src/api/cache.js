@@ -10,6 +10,7 @@ import { isGone } from './errors';
 
 // Raise this when a reply changes shape, so that no screen meets an older build's copy.
 const CACHE_VERSION = '2';
+const CACHE_KEY = 'cache';
 const KEEP_FOR = 30 * DAY;
 
 export const createQueryClient = () =>
@@ -51,12 +52,14 @@ function halved({ persistedClient: { clientState, ...saved } }) {
 const changesCopy = ({ type, action }) =>
   type === 'removed' || (type === 'updated' && action.type !== 'fetch');
 
+export const removeCache = (storage) => storage.remove(CACHE_KEY);
+
 /** Fills the client from storage and keeps the two in step. Resolves to a function that stops. */
 export async function persistCache(queryClient, storage) {
   const options = {
     queryClient,
     persister: createAsyncStoragePersister({
-      key: 'cache',
+      key: CACHE_KEY,
       storage: { getItem: storage.read, setItem: storage.write, removeItem: storage.remove },
       serialize: asRestored,
       deserialize: (saved) => saved,

@@ -2,9 +2,14 @@ import { useSyncExternalStore } from 'react';
 import { jwtDecode } from 'jwt-decode';
 import { wipePhotoFiles } from '../services/compressor';
 import { clearToken, readToken, saveToken } from '../services/tokenStore';
-import { createQueryClient, persistCache } from './cache';
+import { createQueryClient, persistCache, removeCache } from './cache';
 import { keys } from './keys';
-import { openAccountStorage, wipeAccounts } from './storage';
+import {
+  noteExpiredAccount,
+  openAccountStorage,
+  readExpiredAccount,
+  wipeAccounts,
+} from './storage';
 
 // An `account` is one signed-in stretch, with a cache and storage of its own. A reply that comes
 // late can reach only the account that asked for it.
@@ -29,6 +34,12 @@ async function openAccount(token) {
   return { id, token, storage, queryClient, close: await persistCache(queryClient, storage) };
 }
 
+const wipeDevice = () => Promise.all([wipeAccounts(), wipePhotoFiles()]);
+
+/** Drafts and their pictures exist nowhere else, so they stay. The copy of the server's data goes. */
+const keepOnlyDrafts = (id) =>
+  Promise.all([removeCache(openAccountStorage(id)), noteExpiredAccount(id)]);
+
 export const currentAccount = () => session.account;
 
 /**
@@ -37,13 +48,14 @@ export const currentAccount = () => session.account;
  */
 export const useSession = () => useSyncExternalStore(subscribe, () => session);
 
-/** `{read, write, remove}` for drafts and the like. Sign-out wipes it. */
+/** `{read, write, remove}` for drafts and the like. Sign-out wipes it, as does anyone else's sign-in. */
 export const useAccountStorage = () => useSession().account?.storage;
 
 /** Carries on with the stored token, without the network. */
 export async function resumeSession() {
   const token = await readToken();
   if (token) publish({ account: await openAccount(token) });
+  else if (await readExpiredAccount()) publish({ expired: true });
   else await wipeAccounts();
 }
 
@@ -51,7 +63,8 @@ export async function resumeSession() {
 export const suspendSession = () => publish();
 
 export async function beginSession({ token, user }) {
-  await wipeAccounts();
+  const expiredId = await readExpiredAccount();
+  await (expiredId === jwtDecode(token).sub ? wipeAccounts(expiredId) : wipeDevice());
   await saveToken(token);
   const account = await openAccount(token);
   account.queryClient.setQueryData(keys.me, user);
@@ -65,6 +78,12 @@ export async function replaceToken(account, token) {
 }
 
 export async function endSession({ expired = false } = {}) {
-  publish(expired && session.account?.deleting ? { deleted: true } : { expired });
-  await Promise.all([clearToken(), wipeAccounts(), wipePhotoFiles()]);
+  const { account } = session;
+  if (!account) return;
+  const deleted = expired && account.deleting;
+  publish(deleted ? { deleted: true } : { expired });
+  await Promise.all([
+    clearToken(),
+    expired && !deleted ? keepOnlyDrafts(account.id) : wipeDevice(),
+  ]);
 }

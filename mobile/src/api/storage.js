@@ -24,10 +24,19 @@ export function openStorage(prefix) {
   };
 }
 
-export const openAccountStorage = (accountId) => openStorage(`${ACCOUNTS}${accountId}:`);
+const prefixOf = (accountId) => `${ACCOUNTS}${accountId}:`;
 
-export const wipeAccounts = () =>
+export const openAccountStorage = (accountId) => openStorage(prefixOf(accountId));
+
+/** Erases what every account has stored, but for `keptId`'s, if that is given. */
+export const wipeAccounts = (keptId) =>
   inTurn(async () => {
+    const isKept = (key) => keptId && key.startsWith(prefixOf(keptId));
     const stored = await AsyncStorage.getAllKeys();
-    await AsyncStorage.removeMany(stored.filter((key) => key.startsWith(ACCOUNTS)));
+    await AsyncStorage.removeMany(stored.filter((key) => key.startsWith(ACCOUNTS) && !isKept(key)));
   });
+
+// The account whose session the server ended, and whose drafts wait for it. Any wipe forgets it.
+const accounts = openStorage(ACCOUNTS);
+export const readExpiredAccount = () => accounts.read('expired').catch(() => null);
+export const noteExpiredAccount = (accountId) => accounts.write('expired', accountId);

@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { createQueryClient } from '../api/cache';
@@ -12,9 +12,10 @@ import { NoData } from '../components/QueryState';
 import { SignIn } from '../features/auth/screens/SignIn';
 import { useMeQuery } from '../features/profile/queries';
 import { ProfileSetup } from '../features/profile/screens/ProfileSetup';
+import { useProfileDraft } from '../features/profile/useProfileDraft';
 import { Notifier } from '../services/notifier';
 import { SignedIn } from './SignedIn';
-import { forgetWaitingLink } from './waitingLink';
+import { forgetWaitingLink, releaseWaitingLink } from './waitingLink';
 
 /** Sign-in and Profile Setup stand outside the navigator, so a link waits untouched behind them. */
 export function SessionSwitch() {
@@ -24,11 +25,18 @@ export function SessionSwitch() {
   // A layout effect, so that it comes before any screen's first read.
   useLayoutEffect(() => (account ? startLiveUpdates(account) : undefined), [account]);
 
-  // Whoever signs in after a sign-out starts at the beginning.
+  const hasEntered = useRef(false);
+  const onEnter = useCallback(() => {
+    hasEntered.current = true;
+    releaseWaitingLink();
+  }, []);
+
+  // Whoever signs in after a sign-out starts at the beginning, unless the link was never opened.
   const wasSignedIn = useRef(false);
   useEffect(() => {
-    if (wasSignedIn.current && !account && !expired) forgetWaitingLink();
     if (wasSignedIn.current && !account) {
+      if (hasEntered.current && !expired) forgetWaitingLink();
+      hasEntered.current = false;
       Notifier.schedule([]);
       Notifier.clear();
     }
@@ -37,16 +45,22 @@ export function SessionSwitch() {
 
   return (
     <QueryClientProvider key={account?.id} client={account?.queryClient ?? signedOutClient}>
-      <LayerHost>{account ? <ProfileSwitch /> : <SignIn />}</LayerHost>
+      <LayerHost>{account ? <ProfileSwitch onEnter={onEnter} /> : <SignIn />}</LayerHost>
     </QueryClientProvider>
   );
 }
 
-function ProfileSwitch() {
+function ProfileSwitch({ onEnter }) {
   const { t } = useTranslation();
   const config = useConfig();
   const me = useMeQuery();
   const awaited = [config, me].find((query) => query.data === undefined);
+  const draft = useProfileDraft(me.data);
+  const isIn = !awaited && me.data !== null;
+  useEffect(() => {
+    if (isIn) onEnter();
+  }, [isIn, onEnter]);
+
   if (awaited) {
     return (
       <Page header={<Header title={t('terms.appName')} />}>
@@ -54,5 +68,5 @@ function ProfileSwitch() {
       </Page>
     );
   }
-  return me.data ? <SignedIn /> : <ProfileSetup />;
+  return isIn ? <SignedIn /> : draft && <ProfileSetup draft={draft} />;
 }

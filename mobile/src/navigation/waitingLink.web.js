@@ -6,4 +6,8 @@ export const watchLinks = () => undefined;
 
 export const getWaitingLink = () => window.location.href;
 
+export const keepWaitingLink = () => undefined;
+
+export const releaseWaitingLink = () => undefined;
+
 export const forgetWaitingLink = () => window.history.replaceState(null, '', `/${LINK_ROOT}/`);

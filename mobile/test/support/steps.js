@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import sharp from 'sharp';
 import { fill, see, tap } from './app';
+import { offerPhoto } from './photos';
 import { codeFor } from './server';
 
 // What a person does on the screens that come before everything else.
@@ -26,6 +28,16 @@ export async function fillProfile({ displayName, username }) {
   await fill('Username', username);
   await choosePlace('City', 'Kathmandu');
   await tap('Futsal', 'checkbox');
+}
+
+/** Picks and crops a plain square, as the `photo` or the `logo`. */
+export async function addPhoto(noun = 'photo') {
+  const create = { width: 600, height: 600, channels: 3, background: 'red' };
+  offerPhoto(await sharp({ create }).jpeg().toBuffer());
+  await tap(`Add ${noun}`);
+  await tap('Gallery');
+  await tap('Use photo');
+  await screen.findByRole('button', { name: `Change ${noun}` });
 }
 
 /** From Settings. */

@@ -10,6 +10,7 @@ const isSame = (a, b) => String(a ?? '') === String(b ?? '');
  * A screen's `useWriteForm` for one record, which asks before unsaved work is left.
  * - With a `record`, `save(fields)` gets only what changed, so it cannot undo another's edit.
  *   `afterSave(saved)` then does what is not in a field, and `unsaved` says that there is some.
+ *   `savedApart` says that the screen has sent something else by itself, which leaving won't undo.
  * - With none, it starts from `blank` and sends through `creation`, a `useCreation`.
  * It adds `saveState`, as `useSaveState` gives it, and the creation's `unconfirmed`.
  */
@@ -21,6 +22,7 @@ export function useRecordForm({
   save,
   afterSave,
   unsaved,
+  savedApart,
   onSaved,
   ...options
 }) {
@@ -100,7 +102,7 @@ export function useRecordForm({
   const changed = Boolean(unsaved) || changedNames().length > 0;
   const progress = {
     busy: form.busy,
-    outcome: inDoubt || unconfirmed ? 'unanswered' : lastOutcome,
+    outcome: inDoubt || unconfirmed ? 'unanswered' : savedApart ? 'partly' : lastOutcome,
   };
   const release = useDiscardGuard(changed, progress);
   return { ...form, unconfirmed, saveState: useSaveState(changed, progress) };

@@ -1,25 +1,30 @@
 import { useMutation } from '@tanstack/react-query';
 import { SIGN_IN } from '#rules/limits.js';
-import { plus } from '#rules/time.js';
+import { SECOND, minus } from '#rules/time.js';
 import { publicRequest } from '../../api/client';
 import { beginSession } from '../../api/session';
 import { serverNow } from '../../utils/clock';
 
-const post = (url, data) => publicRequest({ method: 'post', url, data });
+const post = (url, data, headers) => publicRequest({ method: 'post', url, data, headers });
 
 async function requestCode({ contact }) {
   try {
     await post('/auth/request-code', { contact });
-    return { resendAt: plus(serverNow(), SIGN_IN.resendWait) };
+    return { sent: true, askedAt: serverNow() };
   } catch (error) {
-    // A code went out a moment ago, perhaps on a try whose reply was lost, and it still works.
-    if (error.code === 'resend_too_soon') return { resendAt: error.params.retryAt };
-    throw error;
+    if (error.code !== 'resend_too_soon') throw error;
+    // An unused code was asked for a moment ago, perhaps on a try whose reply was lost.
+    const age = SIGN_IN.resendWait - error.params.seconds * SECOND;
+    return { sent: false, askedAt: minus(serverNow(), Math.max(age, 0)) };
   }
 }
 
-/** Gives `{resendAt}`, the instant from which another code can be asked for. */
+/** Gives `{sent, askedAt}`: whether this try sent a code, and when the latest was asked for. */
 export const useRequestCode = () => useMutation({ mutationFn: requestCode });
 
-export const useVerifyCode = () =>
-  useMutation({ mutationFn: async (entry) => beginSession(await post('/auth/verify', entry)) });
+/** A code works once, so only `retryKey` lets a try whose reply was lost be made again. */
+export const useVerifyCode = (retryKey) =>
+  useMutation({
+    mutationFn: async (entry) =>
+      beginSession(await post('/auth/verify', entry, { 'Idempotency-Key': retryKey })),
+  });

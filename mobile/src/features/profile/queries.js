@@ -1,8 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { MINUTE } from '#rules/time.js';
+import { suggestOwnUsername } from '#rules/usernames.js';
 import { request } from '../../api/client';
 import { keys } from '../../api/keys';
+import { useSession } from '../../api/session';
 import { useWrite } from '../../api/write';
+import { useSettled } from '../../utils/useSettled';
 import { startUpload } from '../images/uploads';
 
 async function fetchMe({ signal }) {
@@ -21,11 +24,45 @@ export const useMeQuery = () =>
 /** The signed-in user. Every screen in the route table has one. */
 export const useMe = () => useMeQuery().data;
 
-export const useSaveProfile = () =>
+const USERNAME_CHECKS = ['username-check'];
+
+export const useCreateProfile = () =>
   useWrite({
     send: (profile) => ({ method: 'put', url: '/me', data: profile }),
     stores: () => keys.me,
+    refreshes: [USERNAME_CHECKS],
   });
+
+/** Takes the fields that changed. */
+export const useEditProfile = () =>
+  useWrite({
+    send: (changes) => ({ method: 'patch', url: '/me', data: changes }),
+    stores: () => keys.me,
+  });
+
+// Profile Setup stands outside the navigator, which `useRead` needs.
+const useSetupRead = (queryKey, url, params, enabled) =>
+  useQuery({
+    queryKey,
+    queryFn: ({ signal }) => request({ url, params, signal }),
+    enabled,
+    gcTime: 0,
+    meta: { persist: false },
+  });
+
+/** The team of an invitation's `username`, which may be null. */
+export const useInvitingTeam = (username) =>
+  useSetupRead(['invitation', username], '/teams/look-up', { username }, Boolean(username));
+
+/** A username for this name at once, and a free one as soon as the server has been asked. */
+export function useSuggestedUsername(name) {
+  const ownerId = useSession().account.id;
+  const plain = suggestOwnUsername(name, ownerId);
+  const paused = useSettled(plain) === plain;
+  const key = [...USERNAME_CHECKS, plain];
+  const check = useSetupRead(key, `/usernames/${plain}`, { ownerId }, paused && plain !== '');
+  return check.data?.alternatives?.[0] ?? plain;
+}
 
 /** Takes whether the switch is on. Quick taps go one after another, so the last one holds. */
 export const useSetSwitch = (name) =>

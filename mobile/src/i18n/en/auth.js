@@ -11,6 +11,8 @@ export const auth = {
   sendCode: 'Send code',
   codeTitle: 'Enter your code',
   sentTo: 'Sent to {{contact}}. It works for {{minutes}} minutes.',
+  alreadyAsked:
+    'A code for {{contact}} was asked for just before, so no new one was made. Use that one, or resend.',
   printedFor: 'The code for {{contact}} works for {{minutes}} minutes.',
   console: 'This server sends no e-mail or SMS yet. Codes are printed on its console.',
   code: 'Code',

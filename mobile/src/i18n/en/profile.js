@@ -1,6 +1,7 @@
 export const profile = {
   welcome: 'Welcome',
   setUp: 'Set up your profile',
+  startsFromTeam: 'Your city and sport start as the team’s. Change them if you like.',
   displayName: 'Display name',
   displayNameExample: 'What teammates call you',
   username: 'Username',

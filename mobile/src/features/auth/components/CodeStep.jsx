@@ -13,21 +13,25 @@ import { useVerifyCode } from '../queries';
 import { Resend } from './Resend';
 import { Step } from './Step';
 
-export function CodeStep({ contact, resendAt, onChangeContact }) {
+/** `request` is what `useCodeRequest` holds. */
+export function CodeStep({ request, onResent, onSignedIn, onChangeContact }) {
+  const { contact, askedAt, sent, retryKey } = request;
   const { t } = useTranslation();
   const onConsole = useConfig().data?.signIn.console;
   const form = useWriteForm({
     schema: verifyCodeSchema,
     defaultValues: { contact, code: '' },
-    write: useVerifyCode(),
+    write: useVerifyCode(retryKey),
     fieldOf: { wrong_code: 'code' },
+    onSaved: onSignedIn,
   });
-  const sent = { contact, minutes: SIGN_IN.codeLifetime / MINUTE };
+  const whereSent = onConsole ? 'auth.printedFor' : 'auth.sentTo';
+  const minutes = SIGN_IN.codeLifetime / MINUTE;
   return (
     <>
       <Step
         title={t('auth.codeTitle')}
-        intro={t(onConsole ? 'auth.printedFor' : 'auth.sentTo', sent)}
+        intro={t(sent ? whereSent : 'auth.alreadyAsked', { contact, minutes })}
       >
         <FormText
           form={form}
@@ -43,7 +47,7 @@ export function CodeStep({ contact, resendAt, onChangeContact }) {
         />
         <Failure error={form.failure} onRetry={form.submit} />
         <Button write title={t('auth.verify')} busy={form.busy} onPress={form.submit} />
-        <Resend contact={contact} resendAt={resendAt} />
+        <Resend contact={contact} askedAt={askedAt} onResent={onResent} />
       </Step>
       <Button
         variant="quiet"

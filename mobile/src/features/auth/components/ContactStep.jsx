@@ -21,7 +21,7 @@ function acceptedKind(signIn) {
   return signIn.email ? 'email' : 'sms';
 }
 
-export function ContactStep({ contact, onSent }) {
+export function ContactStep({ contact, onAsked }) {
   const { t } = useTranslation();
   const kind = acceptedKind(useConfig().data?.signIn);
   const form = useWriteForm({
@@ -33,8 +33,9 @@ export function ContactStep({ contact, onSent }) {
       use_email: 'contact',
       use_phone: 'contact',
       foreign_number: 'contact',
+      landline: 'contact',
     },
-    onSaved: ({ resendAt }, values) => onSent({ contact: values.contact, resendAt }),
+    onSaved: (asked, values) => onAsked({ ...asked, contact: values.contact }),
   });
   return (
     <Step title={t('auth.title')} intro={t('auth.intro', { digits: SIGN_IN.codeDigits })}>

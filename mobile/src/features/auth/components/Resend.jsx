@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { SIGN_IN } from '#rules/limits.js';
+import { latestAttemptTime } from '#rules/sign-in.js';
 import { SECOND, msBetween } from '#rules/time.js';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
@@ -7,15 +9,15 @@ import { Text } from '../../../components/Text';
 import { useNow } from '../../../utils/clock';
 import { useRequestCode } from '../queries';
 
-export function Resend({ contact, resendAt }) {
+export function Resend({ contact, askedAt, onResent }) {
   const { t } = useTranslation();
   const resend = useRequestCode();
   const now = useNow(SECOND);
-  const seconds = Math.ceil(msBetween(now, resend.data?.resendAt ?? resendAt) / SECOND);
-  if (seconds > 0) {
+  const seconds = Math.ceil((SIGN_IN.resendWait - msBetween(askedAt, now)) / SECOND);
+  if (seconds > 0 && askedAt <= latestAttemptTime(now)) {
     return (
       <>
-        {resend.isSuccess && <Callout tone="success" message={t('auth.resent')} />}
+        {resend.data?.sent && <Callout tone="success" message={t('auth.resent')} />}
         <Text variant="label" color="muted" center>
           {t('auth.resendIn', { seconds })}
         </Text>
@@ -30,7 +32,7 @@ export function Resend({ contact, resendAt }) {
         variant="secondary"
         title={t('auth.resend')}
         busy={resend.isPending}
-        onPress={() => resend.mutate({ contact })}
+        onPress={() => resend.mutate({ contact }, { onSuccess: onResent })}
       />
     </>
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSession } from '../../../api/session';
+import { newKey } from '../../../api/write';
 import { Callout } from '../../../components/Callout';
 import { Page } from '../../../components/Page';
 import { space } from '../../../theme/tokens';
@@ -9,26 +10,39 @@ import { InvitedTo } from '../../rosters/components/InvitedTo';
 import { Brand } from '../components/Brand';
 import { CodeStep } from '../components/CodeStep';
 import { ContactStep } from '../components/ContactStep';
+import { useCodeRequest } from '../useCodeRequest';
 
 export function SignIn() {
   const { t } = useTranslation();
   const { expired, deleted } = useSession();
-  const [{ contact, resendAt }, setSent] = useState({ contact: '' });
+  const [request, keepRequest] = useCodeRequest();
+  const [contact, setContact] = useState('');
+  if (request === undefined) return null;
+
+  function changeContact() {
+    setContact(request.contact);
+    keepRequest(null);
+  }
+
   return (
     <Page contentStyle={styles.centred}>
-      <Brand compact={Boolean(resendAt)} />
+      <Brand compact={Boolean(request)} />
       <InvitedTo />
-      {resendAt ? (
+      {request ? (
         <CodeStep
-          contact={contact}
-          resendAt={resendAt}
-          onChangeContact={() => setSent({ contact })}
+          request={request}
+          onResent={(asked) => keepRequest({ ...request, ...asked })}
+          onSignedIn={() => keepRequest(null)}
+          onChangeContact={changeContact}
         />
       ) : (
         <>
           {expired && <Callout tone="warning" message={t('auth.expired')} />}
           {deleted && <Callout tone="success" message={t('auth.deleted')} />}
-          <ContactStep contact={contact} onSent={setSent} />
+          <ContactStep
+            contact={contact}
+            onAsked={(asked) => keepRequest({ ...asked, retryKey: newKey() })}
+          />
         </>
       )}
     </Page>

@@ -2,10 +2,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { USERNAME_LENGTH } from '#rules/limits.js';
 import { USER_ROLES } from '#rules/schemas/users.js';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Failure } from '../../../components/Failure';
 import { FormChoice } from '../../../components/form/FormChoice';
+import { FormSubmit } from '../../../components/form/FormSubmit';
 import { FormText } from '../../../components/form/FormText';
 import { VERBATIM } from '../../../components/form/TextField';
 import { skillOptions, sportOptions } from '../../../utils/options';
@@ -13,7 +12,7 @@ import { FormPlace } from '../../places/components/FormPlace';
 
 const ROLE_ICONS = { player: 'run', owner: 'stadium-variant' };
 
-/** The fields of a `useProfileForm`, and its Save button. */
+/** A profile's fields, and the Save button. */
 export function ProfileForm({ form }) {
   const { t } = useTranslation();
   const role = useWatch({ control: form.control, name: 'role' });
@@ -44,6 +43,7 @@ export function ProfileForm({ form }) {
           placeholder={t('profile.usernameExample')}
           hint={t('profile.usernameHint', USERNAME_LENGTH)}
           autoComplete="off"
+          onChangeText={form.onUsernameTyped}
           {...VERBATIM}
         />
         <FormChoice
@@ -75,8 +75,7 @@ export function ProfileForm({ form }) {
           options={skillOptions(t)}
         />
       </Card>
-      <Failure error={form.failure} onRetry={form.submit} />
-      <Button write title={t('profile.save')} busy={form.busy} onPress={form.submit} />
+      <FormSubmit form={form} title={t('profile.save')} />
     </>
   );
 }

@@ -1,31 +1,38 @@
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { signOut } from '../../../api/client';
 import { Button } from '../../../components/Button';
-import { useUnloadGuard } from '../../../components/form/useUnloadGuard';
+import { Callout } from '../../../components/Callout';
 import { Header } from '../../../components/Header';
 import { Page } from '../../../components/Page';
+import { useInvitation } from '../../rosters/useInvitation';
 import { AvatarPicker } from '../components/AvatarPicker';
 import { ProfileForm } from '../components/ProfileForm';
-import { uploadAvatar } from '../queries';
-import { useProfileForm } from '../useProfileForm';
+import { useInvitingTeam } from '../queries';
+import { useProfileSetupForm } from '../useProfileSetupForm';
 
-export function ProfileSetup() {
+/** `draft` is a `useProfileDraft`, which outlives this screen. */
+export function ProfileSetup({ draft }) {
   const { t } = useTranslation();
-  // An avatar needs a profile to belong to, so it waits for the save.
-  const [picture, setPicture] = useState(null);
-  const form = useProfileForm(() => picture && uploadAvatar(picture));
-  useUnloadGuard(form.formState.isDirty || Boolean(picture));
+  const team = useInvitingTeam(useInvitation()).data;
+  const form = useProfileSetupForm(draft, team);
   const name = useWatch({ control: form.control, name: 'displayName' });
   return (
     <Page header={<Header overline={t('profile.welcome')} title={t('profile.setUp')} />}>
+      {team && (
+        <Callout
+          tone="accent"
+          icon="shield-account"
+          title={t('joining.invitedTo', { username: team.username })}
+          message={t('profile.startsFromTeam')}
+        />
+      )}
       <AvatarPicker
         name={name}
-        picture={picture}
+        picture={draft.picture}
         disabled={form.busy}
-        onPicked={setPicture}
-        onRemove={() => setPicture(null)}
+        onPicked={draft.keepPicture}
+        onRemove={() => draft.keepPicture(null)}
       />
       <ProfileForm form={form} />
       <Button variant="quiet" title={t('profile.otherAccount')} onPress={signOut} />

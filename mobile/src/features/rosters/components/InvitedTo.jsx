@@ -1,24 +1,11 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
-import { usernameInJoinLink } from '#rules/links.js';
 import { Callout } from '../../../components/Callout';
-import { getWaitingLink } from '../../../navigation/waitingLink';
+import { useInvitation } from '../useInvitation';
 
 /** Tells someone who came by a team's link that signing in leads back to that team. */
 export function InvitedTo() {
   const { t } = useTranslation();
-  const [username, setUsername] = useState(null);
-  useEffect(() => {
-    // A turn later, so that a sign-out has dropped the last user's link.
-    const read = () =>
-      Promise.resolve()
-        .then(getWaitingLink)
-        .then((link) => setUsername(usernameInJoinLink(link)));
-    read();
-    const links = Linking.addEventListener('url', read);
-    return () => links.remove();
-  }, []);
+  const username = useInvitation();
   if (!username) return null;
   return (
     <Callout
