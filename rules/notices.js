@@ -3,8 +3,50 @@ import { MINUTE } from './time.js';
 /** A notice that replaces one younger than this makes no sound: someone is changing their mind. */
 export const QUIET_FOR = 10 * MINUTE;
 
-/** These also go by e-mail or SMS to someone whose app is closed. */
-export const URGENT_NOTICES = ['ready_cleared', 'reminder', 'match_cancelled', 'booking_cancelled'];
+/**
+ * Every type of notice that the inbox holds.
+ * - `unreadWhile`: it counts as unread only while all of these hold. The conditions are in the
+ *   server's `notices/unread.js`, and those of a team are about the reader's own.
+ * - `urgent`: it also goes by e-mail or SMS to someone whose app is closed.
+ */
+export const NOTICE_TYPES = {
+  join_requested: { unreadWhile: ['leader'] },
+  join_approved: { unreadWhile: ['member'] },
+  join_declined: { unreadWhile: ['outsider'] },
+  member_left: { unreadWhile: ['leader'] },
+  member_removed: { unreadWhile: ['outsider'] },
+  role_changed_captain: { unreadWhile: ['member'] },
+  role_changed_vice_captain: { unreadWhile: ['member'] },
+  role_changed_player: { unreadWhile: ['member'] },
+  team_archived: { unreadWhile: [] },
+
+  challenge_received: { unreadWhile: ['leader', 'ourTurn'] },
+  challenge_countered: { unreadWhile: ['leader', 'ourTurn'] },
+  challenge_rejected: { unreadWhile: ['leader'] },
+  challenge_cancelled: { unreadWhile: ['leader'] },
+
+  match_scheduled: { unreadWhile: ['member', 'upcoming', 'unanswered'] },
+  reminder: { unreadWhile: ['member', 'upcoming', 'undecided'], urgent: true },
+  match_cancelled: { unreadWhile: ['member'], urgent: true },
+  ready_cleared: { unreadWhile: ['leader', 'upcoming', 'notReady'], urgent: true },
+  minimum_reached: { unreadWhile: ['leader', 'upcoming', 'notReady', 'enough'] },
+  not_ready_yet: { unreadWhile: ['leader', 'upcoming', 'notReady', 'enough'] },
+  still_short: { unreadWhile: ['leader', 'upcoming', 'notReady', 'short'] },
+  yes_dropped: { unreadWhile: ['leader', 'upcoming'] },
+  yes_restored: { unreadWhile: ['leader', 'upcoming'] },
+  opponent_ready: { unreadWhile: ['leader', 'upcoming'] },
+  opponent_not_ready: { unreadWhile: ['leader', 'upcoming'] },
+  result_needed: { unreadWhile: ['leader', 'unscored'] },
+  result_entered: { unreadWhile: ['leader'] },
+  result_corrected: { unreadWhile: ['leader'] },
+
+  booking_made: { unreadWhile: ['booked'] },
+  booking_given_up: { unreadWhile: [] },
+  booking_cancelled: { unreadWhile: [], urgent: true },
+
+  tournament_entered: { unreadWhile: ['member', 'entered'] },
+  tournament_won: { unreadWhile: ['member'] },
+};
 
 /** What a notice opens: `{ kind, id }`, the most particular thing that it is about. */
 export function subjectOf({

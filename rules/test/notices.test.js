@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import i18next from 'i18next';
 import 'moment-timezone';
 import { initI18n } from '../i18n.js';
-import { describeNotice } from '../notices.js';
+import { NOTICE_TYPES, describeNotice } from '../notices.js';
 
 const { t } = initI18n(i18next.createInstance(), { getZone: () => 'Asia/Kathmandu' });
 const params = { team: 'Kings', opponent: 'Bulls', cause: 'left', yesCount: 4, minimum: 5 };
@@ -53,5 +53,11 @@ test('a count above the minimum does not read as a fraction of it', () => {
       describeNotice(t, { type, params: plenty }),
       /has 12 to play Bulls, and the minimum is 5\.$/,
     );
+  }
+});
+
+test('every type of notice has a sentence', () => {
+  for (const type of Object.keys(NOTICE_TYPES)) {
+    assert.notEqual(describeNotice(t, { type, params }), t('notices.unknown'), type);
   }
 });

@@ -6,18 +6,21 @@ import { listen, openSocket } from './socket';
 // A change of roster can end access, or be a deletion that erased messages.
 const CHAT = [keys.conversations, keys.anyMessages];
 
+// Whatever settles a notice lowers Home's count, and changes the inbox.
+const UNREAD = [keys.home, keys.notices];
+
 /** The queries that each kind of `changed` event can leave out of date. */
 const AFFECTED = {
   me: () => [keys.me, keys.anyTeam, keys.anyMatch],
   // A team's name and roles also show in its matches and challenges.
-  team: (id) => [keys.team(id), keys.teams, keys.home, keys.anyMatch, keys.challenges, ...CHAT],
-  challenge: () => [keys.challenges, keys.home, keys.conversations, keys.anyConversationId],
-  match: (id) => [keys.match(id), keys.home, keys.anyTeam, keys.conversations],
+  team: (id) => [keys.team(id), keys.teams, keys.anyMatch, keys.challenges, ...UNREAD, ...CHAT],
+  challenge: () => [keys.challenges, keys.conversations, keys.anyConversationId, ...UNREAD],
+  match: (id) => [keys.match(id), keys.anyTeam, keys.conversations, ...UNREAD],
   conversation: () => [keys.conversations, keys.home],
-  notices: () => [keys.notices, keys.home],
+  notices: () => UNREAD,
   ground: (id) => [keys.ground(id), keys.grounds],
-  booking: () => [keys.bookings, keys.home],
-  tournament: (id) => [keys.tournament(id), keys.tournaments, keys.home],
+  booking: () => [keys.bookings, ...UNREAD],
+  tournament: (id) => [keys.tournament(id), keys.tournaments, ...UNREAD],
 };
 
 const EVERYTHING = [[]];

@@ -103,6 +103,14 @@ export const Notifier = {
     return presses.listen(listener);
   },
 
+  /** The `data` of each message in the tray. */
+  async shown() {
+    const displayed = await notifee.getDisplayedNotifications();
+    // Android also lists the summaries that it makes itself.
+    const texts = displayed.map(({ notification }) => notification.data?.json).filter(Boolean);
+    return texts.map((json) => JSON.parse(json));
+  },
+
   dismiss: (tag) => notifee.cancelDisplayedNotification(tag),
 
   /** Empties the tray, and leaves what is scheduled. */

@@ -12,12 +12,13 @@ navigator.serviceWorker?.addEventListener('message', ({ data }) => presses.repor
 
 const isOn = () => available && Notification.permission === 'granted';
 
-async function close(filter) {
-  if (!isOn()) return;
+async function displayed(filter) {
+  if (!isOn()) return [];
   const registration = await navigator.serviceWorker.getRegistration();
-  const shown = await registration?.getNotifications(filter);
-  shown?.forEach((notification) => notification.close());
+  return (await registration?.getNotifications(filter)) ?? [];
 }
+
+const close = async (filter) => (await displayed(filter)).forEach((each) => each.close());
 
 export const Notifier = {
   async permission() {
@@ -48,6 +49,8 @@ export const Notifier = {
   },
 
   onPress: presses.listen,
+
+  shown: async () => (await displayed()).map(({ data }) => data),
 
   dismiss: (tag) => close({ tag }),
 

@@ -55,6 +55,7 @@ export const notifee = {
     async displayNotification(notification) {
       if (tray.status === AuthorizationStatus.AUTHORIZED) shown.set(notification.id, notification);
     },
+    getDisplayedNotifications: async () => tray.shown().map((notification) => ({ notification })),
     cancelDisplayedNotification: async (id) => shown.delete(id),
     cancelDisplayedNotifications: async () => shown.clear(),
     createTriggerNotification: async (notification, trigger) =>

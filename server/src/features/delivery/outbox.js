@@ -1,11 +1,10 @@
 import { bookingPath, matchPath, webLink } from '#rules/links.js';
 import { describeNotice, groupOf } from '#rules/notices.js';
-import { isReady } from '#rules/ready.js';
-import { needsReminder } from '#rules/reminders.js';
 import { MINUTE, plus } from '#rules/time.js';
 import { SendError } from '../../services/send-error.js';
 import { countSmsNotice } from '../auth/codes.js';
 import { findNotices } from '../notices/queries.js';
+import { withLapsedRead } from '../notices/unread.js';
 import { userRoom } from './sockets.js';
 
 // Fewer than the mail pool's connections, which leaves the rest free for sign-in codes.
@@ -16,14 +15,9 @@ const waitAfter = (attempts) => MINUTE * 2 ** attempts;
 
 /** Whether the notice still says something true and useful, as a retry may come hours later. */
 async function stillHolds({ db }, notice) {
-  const { type, matchId, teamId, userId } = notice;
-  if (notice.readAt) return false;
-  if (type.endsWith('_cancelled')) return true;
-  const match = await db('matches').where({ id: matchId }).first();
-  const member = await db('memberships').where({ teamId, userId, status: 'active' }).first();
-  if (match.status !== 'scheduled' || !member) return false;
-  if (type === 'ready_cleared') return !isReady(match, teamId);
-  return needsReminder((await db('availability').where({ matchId, userId }).first())?.state);
+  // As of when it was stored, since `attempt` judges the time for itself.
+  const [{ readAt }] = await withLapsedRead(db, [notice], notice.createdAt);
+  return !readAt;
 }
 
 async function recipientOf({ db, config, senders }, notice) {

@@ -11,7 +11,7 @@ import { countUnreadConversations } from '../chat/queries.js';
 import { nextBookings } from '../grounds/booking-queries.js';
 import { fixtures, toFixture } from '../matches/fixtures.js';
 import { wasCleared } from '../matches/history.js';
-import { countUnread } from '../notices/queries.js';
+import { countUnread } from '../notices/unread.js';
 import { featuredTournaments } from '../tournaments/queries.js';
 
 const SIDES = ['homeTeamId', 'awayTeamId'];
@@ -83,7 +83,7 @@ const teamCounts = prepared((db, { userId }) => {
 
 /** All that Home and the tab badges show, so that it loads in one request. */
 export async function homeOf(db, userId, now, zone) {
-  const [rows, toRate, challenges, bookings, tournaments, unreadChatCount, unreadCount, [counts]] =
+  const [rows, toRate, challenges, bookings, tournaments, unreadChatCount, unread, [counts]] =
     await Promise.all([
       myMatches(db, { userId, since: minus(now, CORRECTION_WINDOW) }),
       unrated(db, { userId, since: minus(now, RATING_WINDOW) }),
@@ -91,7 +91,7 @@ export async function homeOf(db, userId, now, zone) {
       nextBookings(db, userId, now),
       featuredTournaments(db, userId, toWallClock(now, zone).date),
       countUnreadConversations(db, userId),
-      countUnread(db, userId),
+      countUnread(db, userId, now),
       teamCounts(db, { userId }),
     ]);
   const matches = rows.map(toMyMatch);
@@ -101,7 +101,8 @@ export async function homeOf(db, userId, now, zone) {
       (match) => match.startAt <= now && match.viewer.ledTeamIds.length > 0,
     ),
     awaitingRating: toRate.map(toFixture),
-    ...{ challenges, bookings, tournaments, unreadChatCount, unreadCount },
+    ...{ challenges, bookings, tournaments, unreadChatCount },
+    ...unread,
     ...counts,
   };
 }

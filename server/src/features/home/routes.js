@@ -35,6 +35,7 @@ const homeShape = shape({
   tournaments: arrayOf(tournamentCardShape),
   unreadChatCount: integer,
   unreadCount: integer,
+  unreadChangesAt: maybeString,
   requestCount: integer,
   teamCount: integer,
   ledTeamCount: integer,

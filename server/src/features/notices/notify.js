@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { QUIET_FOR, URGENT_NOTICES } from '#rules/notices.js';
+import { NOTICE_TYPES, QUIET_FOR } from '#rules/notices.js';
 import { minus } from '#rules/time.js';
 import { INSERT_BATCH } from '../../db/database.js';
 
@@ -44,7 +44,7 @@ async function store(work, rows) {
     .returning(['seq', 'id']);
   const seqOf = new Map(stored.map(({ id, seq }) => [id, seq]));
   for (const row of rows) row.seq = seqOf.get(row.id);
-  const urgent = rows.filter(({ type }) => URGENT_NOTICES.includes(type));
+  const urgent = rows.filter(({ type }) => NOTICE_TYPES[type].urgent);
   if (urgent.length > 0) {
     await db('outbox').insert(
       urgent.map(({ seq }) => ({ noticeSeq: seq, attempts: 0, dueAt: now })),

@@ -1,6 +1,7 @@
 import { amongList } from '../../db/among.js';
-import { mapPage, pageOf } from '../../db/paging.js';
+import { pageOf } from '../../db/paging.js';
 import { prepared } from '../../db/prepared.js';
+import { withLapsedRead } from './unread.js';
 
 const namedNotices = (db) =>
   db('notices')
@@ -24,9 +25,10 @@ const toNotice = ({ actor, player, team, opponent, ground, tournament, details, 
   params: { ...JSON.parse(details), actor, player, team, opponent, ground, tournament },
 });
 
-export async function listNotices(db, userId, page) {
+export async function listNotices(db, userId, page, now) {
   const query = namedNotices(db).where('notices.userId', userId);
-  return mapPage(await pageOf(query, page, { 'notices.seq': 'bigNumber' }), toNotice);
+  const { items, nextCursor } = await pageOf(query, page, { 'notices.seq': 'bigNumber' });
+  return { items: await withLapsedRead(db, items.map(toNotice), now), nextCursor };
 }
 
 const noticesBySeq = prepared((db, { seqs }) =>
@@ -42,8 +44,3 @@ export async function findNotices(db, seqs) {
   const rows = await noticesBySeq(db, { seqs: JSON.stringify(seqs) });
   return rows.map((row) => ({ ...toNotice(row), switchedOff: row.muted.split(',') }));
 }
-
-const unread = prepared((db, { userId }) =>
-  db('notices').where({ userId, readAt: null }).count({ count: '*' }),
-);
-export const countUnread = async (db, userId) => (await unread(db, { userId }))[0].count;

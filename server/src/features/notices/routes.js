@@ -5,7 +5,7 @@ import { markRead } from './notify.js';
 import { listNotices } from './queries.js';
 import { noticeShape } from './shapes.js';
 
-export function noticeRoutes(app, { db }) {
+export function noticeRoutes(app, { db, clock }) {
   app.get(
     '/notifications',
     {
@@ -15,7 +15,7 @@ export function noticeRoutes(app, { db }) {
         response: { 200: listOf(noticeShape) },
       },
     },
-    (request) => listNotices(db, request.userId, request.query),
+    (request) => listNotices(db, request.userId, request.query, clock.now()),
   );
 
   app.post(

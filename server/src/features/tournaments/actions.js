@@ -84,7 +84,8 @@ export async function addTeam(work, id, username) {
 export async function removeTeam(work, id, teamId) {
   const tournament = await lockOwnTournament(work, id);
   if (tournament.winnerTeamId === teamId) refuse('winner_stays');
-  await entries(work, id).where({ teamId }).delete();
+  if ((await entries(work, id).where({ teamId }).delete()) === 0) return;
+  work.changed((await readTeam(work.db, teamId)).memberIds, 'tournament', id);
 }
 
 export async function setWinner(work, id, teamId, today) {

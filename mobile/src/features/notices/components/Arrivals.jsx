@@ -9,6 +9,7 @@ import { noticeOf } from '../../chat/notice';
 import { useMe } from '../../profile/queries';
 import { isNewsInView } from '../newsInView';
 import { tagOf } from '../subjects';
+import { useLapsingNotices } from '../useLapsingNotices';
 import { useOpenNotice } from '../useOpenNotice';
 import { PopUp } from './PopUp';
 
@@ -22,6 +23,7 @@ export function Arrivals() {
   const me = useMe();
   const open = useOpenNotice();
   const [popped, setPopped] = useState(null);
+  useLapsingNotices();
 
   function announceInApp(notice) {
     Notifier.dismiss(tagOf(notice));

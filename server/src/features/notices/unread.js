@@ -1,0 +1,117 @@
+import { OPEN_STATUSES } from '#rules/challenges.js';
+import { NOTICE_TYPES } from '#rules/notices.js';
+import { LEADER_ROLES } from '#rules/roster.js';
+import { MINIMUM_PLAYERS } from '#rules/sports.js';
+import { anyInstant, prepared } from '../../db/prepared.js';
+
+// Whether a notice still matters is worked out when it is read, so no action has to remember to
+// settle it, and one that lapses by the clock needs no job.
+
+const sideYesCount = (db) =>
+  db('availability')
+    .where({ matchId: db.ref('notices.matchId'), teamId: db.ref('notices.teamId'), state: 'yes' })
+    .count();
+
+const sportMinimum = (db) => {
+  const minimums = Object.entries(MINIMUM_PLAYERS);
+  const cases = minimums.map(() => 'when ? then ?').join(' ');
+  return db.raw(`case matches.sport ${cases} end`, minimums.flat());
+};
+
+const markedReadySince = (db) =>
+  db('match_events')
+    .where({ matchId: db.ref('notices.matchId'), teamId: db.ref('notices.teamId') })
+    .where('match_events.type', 'ready_marked')
+    .where('match_events.createdAt', '>', db.ref('notices.createdAt'))
+    .count();
+
+/**
+ * The conditions that `NOTICE_TYPES` names. Some compare times with the notice's own, so that it
+ * does not come back to life when its reader rejoins, or when it is their turn again.
+ */
+const conditionsAt = (db, now) => {
+  const sent = db.ref('notices.createdAt');
+  const member = (query) => query.where('mine.status', 'active').where('mine.joinedAt', '<=', sent);
+  return {
+    member,
+    leader: (query) => member(query).whereIn('mine.role', LEADER_ROLES),
+    outsider: (query) => query.where('mine.status', 'removed').where('mine.endedAt', '<=', sent),
+    ourTurn: (query) =>
+      query
+        .whereIn('challenges.status', OPEN_STATUSES)
+        .where('challenges.proposedAt', '>', now)
+        .where('challenges.lastActorTeamId', db.ref('notices.opponentId'))
+        .where('challenges.updatedAt', '<=', sent),
+    upcoming: (query) =>
+      query.where('matches.status', 'scheduled').where('matches.startAt', '>', now),
+    unscored: (query) => query.where('matches.status', 'scheduled'),
+    unanswered: (query) => query.whereNull('answer.state'),
+    undecided: (query) =>
+      query
+        .whereNull('answer.state')
+        .orWhere((maybe) =>
+          maybe.where('answer.state', 'maybe').where('answer.updatedAt', '<=', sent),
+        ),
+    notReady: (query) =>
+      query
+        .whereRaw('not case when ?? = ?? then ?? else ?? end', [
+          ...['matches.homeTeamId', 'notices.teamId'],
+          ...['matches.homeReady', 'matches.awayReady'],
+        ])
+        .whereRaw('? = 0', [markedReadySince(db)]),
+    short: (query) => query.whereRaw('? < ?', [sideYesCount(db), sportMinimum(db)]),
+    enough: (query) => query.whereRaw('? >= ?', [sideYesCount(db), sportMinimum(db)]),
+    booked: (query) =>
+      query.where('bookings.status', 'confirmed').where('bookings.startAt', '>', now),
+    entered: (query) => query.whereNotNull('entry.teamId'),
+  };
+};
+
+const typesNeeding = (condition) =>
+  Object.keys(NOTICE_TYPES).filter((type) => NOTICE_TYPES[type].unreadWhile.includes(condition));
+
+function unreadNotices(db, { userId, now }) {
+  const on = (alias, ...columns) =>
+    Object.fromEntries(columns.map((column) => [`${alias}.${column}`, `notices.${column}`]));
+  const query = db('notices')
+    .leftJoin('memberships as mine', on('mine', 'teamId', 'userId'))
+    .leftJoin('availability as answer', on('answer', 'matchId', 'userId'))
+    .leftJoin('tournament_teams as entry', on('entry', 'tournamentId', 'teamId'))
+    .leftJoin('matches', 'matches.id', 'notices.matchId')
+    .leftJoin('challenges', 'challenges.id', 'notices.challengeId')
+    .leftJoin('bookings', 'bookings.id', 'notices.bookingId')
+    .where({ 'notices.userId': userId, 'notices.readAt': null });
+  for (const [name, holds] of Object.entries(conditionsAt(db, anyInstant(db, now)))) {
+    query.where((either) => either.whereNotIn('notices.type', typesNeeding(name)).orWhere(holds));
+  }
+  return query;
+}
+
+const summary = prepared((db, params) => {
+  const startAt = db.raw(
+    'coalesce(matches."startAt", challenges."proposedAt", bookings."startAt")',
+  );
+  const nextStart = [startAt, anyInstant(db, params.now), startAt];
+  return unreadNotices(db, params)
+    .count({ unreadCount: '*' })
+    .select({ unreadChangesAt: db.raw('min(case when ? > ? then ? end)', nextStart) });
+});
+
+/** `unreadCount`, and `unreadChangesAt`: when the clock alone may next lower it. */
+export const countUnread = async (db, userId, now) => (await summary(db, { userId, now }))[0];
+
+const between = prepared((db, { userId, now, from, to }) =>
+  unreadNotices(db, { userId, now }).whereBetween('notices.seq', [from, to]).select('notices.seq'),
+);
+
+/** A page of a user's notices, newest first. Those that no longer matter come as already read. */
+export async function withLapsedRead(db, notices, now) {
+  const unopened = notices.filter(({ readAt }) => !readAt);
+  if (unopened.length === 0) return notices;
+  const [{ userId, seq: to }] = unopened;
+  const rows = await between(db, { userId, now, from: unopened.at(-1).seq, to });
+  const unread = new Set(rows.map(({ seq }) => seq));
+  return notices.map((notice) =>
+    notice.readAt || unread.has(notice.seq) ? notice : { ...notice, readAt: notice.createdAt },
+  );
+}
