@@ -19,5 +19,10 @@ export const appLink = (link) =>
 
 export const joinPath = (username) => `join/${username}`;
 export const usernameInJoinLink = (link) => appLink(link)?.match(/\/join\/(\w+)/)?.[1] ?? null;
+/** The id in the address of a team's own screen, as a browser's address bar has it. */
+export const teamIdInLink = (link) =>
+  link
+    .toLowerCase()
+    .match(/(?:\/app|:\/)\/teams\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})/)?.[1] ?? null;
 export const matchPath = (matchId) => `matches/${matchId}`;
 export const bookingPath = (bookingId) => `bookings/${bookingId}`;

@@ -1,20 +1,39 @@
-import { USERNAME_LENGTH } from './limits.js';
+import { MAX_EARLIER_USERNAMES, USERNAME_LENGTH } from './limits.js';
+import { problem } from './problems.js';
 import { fold, withAsciiDigits, withoutInvisibles } from './text.js';
 
 const FORMAT = new RegExp(`^[a-z0-9_]{${USERNAME_LENGTH.min},${USERNAME_LENGTH.max}}$`);
-const TEAM_LINK = /\/t\/(?:@|%40)?(\w+)/gi;
+// The share page, the web app's join screen and the phone app's.
+const TEAM_LINK = /(?:\/t|\/app\/join|:\/\/join)\/(?:@|%40)?(\w+)/g;
+// Not the middle of an e-mail address, nor the start of something that cannot be a username.
+const MENTION = /(?<![\w.+-])@(\w+)(?![\w@\p{Script=Latin}]|[.-]\w)/gu;
+const IN_PUNCTUATION = /^["'“‘«(*]*(\w+)["'”’»)*.,!?।]*$/;
 
 export const isUsername = (text) => FORMAT.test(text);
 
-export const cleanUsername = (text) =>
-  withoutInvisibles(text).normalize('NFKC').trim().replace(/^@\s*/, '').toLowerCase();
+const plain = (text) => withoutInvisibles(text).normalize('NFKC').trim().toLowerCase();
 
-/** The username in whatever was pasted: a bare name, a share link, or a message that holds one. */
-export function usernameIn(pasted) {
-  const text = cleanUsername(pasted);
+export const cleanUsername = (text) => plain(text).replace(/^@\s*/, '');
+
+/**
+ * The usernames that pasted text may mean, likeliest first: that of a link, else each @name in a
+ * sentence, else the text itself.
+ */
+export function usernamesIn(pasted) {
+  const all = (pattern) => Array.from(plain(pasted).matchAll(pattern), ([, name]) => name);
   // The last link counts: an invitation starts with the team's name, which is anyone's text.
-  return Array.from(text.matchAll(TEAM_LINK)).pop()?.[1] ?? text;
+  const linked = all(TEAM_LINK).slice(-1);
+  const bare = cleanUsername(pasted).replace(IN_PUNCTUATION, '$1');
+  return [linked, all(MENTION).filter(isUsername)].find((names) => names.length > 0) ?? [bare];
 }
+
+export const usernameIn = (pasted) => usernamesIn(pasted)[0];
+
+/** `earlierCount` is how many usernames a team would hold besides its new one. */
+export const whyNotRename = (earlierCount) =>
+  earlierCount > MAX_EARLIER_USERNAMES
+    ? problem('too_many_usernames', { max: MAX_EARLIER_USERNAMES })
+    : null;
 
 const clip = (text, length) => text.slice(0, length).replace(/_+$/, '');
 const withEnding = (base, ending) =>

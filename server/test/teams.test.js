@@ -124,6 +124,7 @@ test('a taken username comes with free alternatives, and a team’s own is free 
   await app.team({ username: 'tigers_club' });
   assert.deepEqual(await captain.get('/usernames/Tigers?sport=futsal'), {
     available: false,
+    whyNot: { code: 'username_taken' },
     alternatives: ['tigers_futsal', 'tigers_2', 'tigers_3'],
   });
   assert.deepEqual(await captain.get(`/usernames/tigers?ownerId=${id}`), { available: true });

@@ -1,11 +1,11 @@
+import { teamIdInLink } from '#rules/links.js';
 import { problem } from '#rules/problems.js';
 import { refusalOf, whyNotJoin } from '#rules/roster.js';
 import { fold } from '#rules/text.js';
-import { isUsername, usernameIn } from '#rules/usernames.js';
+import { isUsername, usernameIn, usernamesIn } from '#rules/usernames.js';
 import { prepared } from '../../db/prepared.js';
 import { enforce } from '../../services/refusal.js';
 import { countTeamsOf, teamCards, toTeamCard } from '../teams/queries.js';
-import { holderOf } from '../users/usernames.js';
 
 const SUGGESTIONS = 5;
 
@@ -21,11 +21,17 @@ const standing = prepared((db, { teamId, userId }) =>
 
 /** The id of the team that pasted text names, by any username that the team has had. */
 export async function teamIdIn(db, pasted) {
-  const username = usernameIn(pasted);
-  const holder = isUsername(username) ? await holderOf(db, username) : undefined;
-  enforce(!holder && problem('team_not_found'), 'username');
-  enforce(holder.kind === 'user' && problem('username_is_player'), 'username');
-  return holder.ownerId;
+  const id = teamIdInLink(pasted);
+  if (id && (await db('teams').where({ id }).first('id'))) return id;
+  const usernames = usernamesIn(pasted).filter(isUsername);
+  const holders = await db('usernames').whereIn('username', usernames);
+  enforce(holders.length === 0 && problem('team_not_found'), 'username');
+  // A sentence may name its sender as well as the team.
+  const team = usernames
+    .map((username) => holders.find((holder) => holder.username === username))
+    .find((holder) => holder?.kind === 'team');
+  enforce(!team && problem('username_is_player'), 'username');
+  return team.ownerId;
 }
 
 /** A team as a would-be member sees it, with what stops them from asking, if anything does. */

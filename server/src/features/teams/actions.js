@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_EARLIER_USERNAMES } from '#rules/limits.js';
 import { problem } from '#rules/problems.js';
 import { whyNotAddTeam } from '#rules/roster.js';
 import { fold, searchKeyOf } from '#rules/text.js';
+import { whyNotRename } from '#rules/usernames.js';
 import { enforce } from '../../services/refusal.js';
 import { matchesOf } from '../access/matches.js';
 import { lockTeam, requireLeader } from '../access/members.js';
@@ -43,8 +43,7 @@ export async function createTeam(work, fields) {
 async function rename(work, team, username) {
   await claimUsername(work, username, 'team', team.id);
   const held = await work.db('usernames').where({ ownerId: team.id }).pluck('username');
-  const max = MAX_EARLIER_USERNAMES;
-  enforce(held.length - 1 > max && problem('too_many_usernames', { max }), 'username');
+  enforce(whyNotRename(held.length - 1), 'username');
 }
 
 async function checkSportIsFree(work, team) {

@@ -6,12 +6,18 @@ import {
   usernameSchema,
 } from '#rules/schemas/users.js';
 import { BEFORE_PROFILE } from '../../http/guards.js';
-import { arrayOf, boolean, shape, string } from '../../http/shapes.js';
+import { anyObject, arrayOf, boolean, shape, string } from '../../http/shapes.js';
 import { refuse } from '../../services/refusal.js';
 import { addImageRoutes } from '../images/upload.js';
 import { editProfile, findUser, saveProfile, setAvatar, setSwitches } from './profile.js';
 import { userShape } from './shapes.js';
 import { checkUsername } from './usernames.js';
+
+const availabilityShape = shape({
+  available: boolean,
+  whyNot: shape({ code: string, params: anyObject }),
+  alternatives: arrayOf(string),
+});
 
 export function userRoutes(app, { db }) {
   app.get(
@@ -82,9 +88,9 @@ export function userRoutes(app, { db }) {
         summary: 'Whether a username is free',
         params: usernameSchema,
         querystring: usernameQuery,
-        response: { 200: shape({ available: boolean, alternatives: arrayOf(string) }) },
+        response: { 200: availabilityShape },
       },
     },
-    (request) => checkUsername(db, request.params.username, request.query),
+    (request) => checkUsername(db, request.params.username, request.query, request.userId),
   );
 }

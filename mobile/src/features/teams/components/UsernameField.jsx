@@ -26,13 +26,13 @@ export function UsernameField({ form }) {
     sport,
     enabled: paused && worthChecking,
   });
-  const { available, alternatives = [] } = (worthChecking && check.data) || {};
+  const { available, whyNot, alternatives = [] } = (worthChecking && check.data) || {};
 
   const malformed = paused && username !== '' && !isUsername(username);
   const error =
     fieldState.error?.message ??
     (malformed ? problem('bad_username', USERNAME_LENGTH) : null) ??
-    (available === false ? problem('username_taken') : null);
+    whyNot;
   const free = available && !error;
 
   function choose(text) {
