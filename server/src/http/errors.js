@@ -36,6 +36,8 @@ const CODES_BY_STATUS = {
     'request_withdrawn',
     'request_approved',
     'request_declined',
+    'already_member',
+    'consequences_changed',
     'slot_taken',
     'price_changed',
     'clashes_with_booking',

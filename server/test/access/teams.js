@@ -51,6 +51,7 @@ export const teamRoutes = {
 
   'GET /teams/look-up': [SIGNED_IN, (s) => [`/teams/look-up?username=${s.team.username}`]],
   'POST /teams/join': [WITH_PROFILE, (s) => ['/teams/join', { username: s.team.username }]],
+  'DELETE /me/requests/:teamId': [WITH_PROFILE, (s) => [`/me/requests/${s.team.id}`]],
   'GET /teams/suggestions': [WITH_PROFILE, () => ['/teams/suggestions?username=team']],
   'GET /t/:username': [CALLERS, (s) => [`/t/${s.team.username}`]],
   'POST /teams/:id/requests/approve': [

@@ -14,10 +14,15 @@ export const useOwnersDay = (date) =>
 
 const stores = (ground) => keys.ground(ground.id);
 
-/** Edits, closes or reopens the ground. */
+/** Edits, closes or reopens the ground. Closing also takes `shown`. */
 export const useSaveGround = (id) =>
   useWrite({
-    send: (data) => ({ method: 'patch', url: `/grounds/${id}`, data }),
+    send: ({ shown, ...data }) => ({
+      method: 'patch',
+      url: `/grounds/${id}`,
+      params: { shown },
+      data,
+    }),
     stores,
     refreshes: [keys.ground(id), keys.grounds, keys.bookings],
   });

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { request } from '../../api/client';
 import { isRetryable } from '../../api/errors';
 import { keys } from '../../api/keys';
@@ -13,12 +13,13 @@ export const useDeletionPreview = () =>
 const validateStatus = (status) => status < 300 || status === 401;
 
 /** While `account.deleting`, a dead token is taken as the news that the deletion went through. */
-async function deleteAccount() {
+async function deleteAccount(shown) {
   const account = currentAccount();
   const wasInDoubt = Boolean(account.deleting);
   account.deleting = true;
   try {
-    const refusal = await request({ method: 'delete', url: '/me', validateStatus }, account);
+    const config = { method: 'delete', url: '/me', params: { shown }, validateStatus };
+    const refusal = await request(config, account);
     if (refusal) account.deleting = wasInDoubt;
     await endSession({ expired: true });
   } catch (error) {
@@ -29,4 +30,14 @@ async function deleteAccount() {
   }
 }
 
-export const useDeleteAccount = () => useMutation({ mutationFn: deleteAccount });
+/** Takes the `consequences` of the preview that the user read. */
+export function useDeleteAccount() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: deleteAccount,
+    onError({ code }) {
+      if (code === 'consequences_changed')
+        queryClient.invalidateQueries({ queryKey: keys.deletion });
+    },
+  });
+}

@@ -5,7 +5,6 @@ import { useRead } from '../../api/read';
 import { useWrite } from '../../api/write';
 import { useHome } from '../home/queries';
 import { useAskForNotifications } from '../notices/permission';
-import { useMe } from '../profile/queries';
 import { LOOK_UPS } from '../teams/queries';
 
 const MY_REQUESTS = [...keys.teams, 'requested'];
@@ -35,7 +34,7 @@ export const useMyMatchesWith = (teamId) =>
   useHome().data?.matches.filter((match) => match.viewer.teamIds.includes(teamId)) ?? [];
 
 // The replies hold no team, and on a weak signal a fresh one is a while away.
-function showStanding(queryClient, teamId, status) {
+export function showStanding(queryClient, teamId, status) {
   const update = (team) =>
     team?.id === teamId ? { ...team, viewer: { ...team.viewer, status } } : undefined;
   queryClient.setQueriesData({ queryKey: LOOK_UPS }, update);
@@ -56,12 +55,15 @@ export function useJoinTeam() {
   });
 }
 
-export function useWithdraw(teamId) {
+export const wasApprovedFirst = (error) => error?.code === 'already_member';
+
+/** `onApprovedFirst` is for a caller that goes away with the request. */
+export function useWithdraw(teamId, onApprovedFirst) {
   const queryClient = useQueryClient();
-  const me = useMe();
   return useWrite({
-    send: () => ({ method: 'delete', url: `/teams/${teamId}/members/${me.id}` }),
+    send: () => ({ method: 'delete', url: `/me/requests/${teamId}` }),
     refreshes: [keys.teams, keys.team(teamId), keys.home],
+    onError: (error) => void (wasApprovedFirst(error) && onApprovedFirst?.()),
     onSuccess() {
       showStanding(queryClient, teamId, null);
       queryClient.setQueryData(

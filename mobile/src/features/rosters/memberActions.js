@@ -1,3 +1,4 @@
+import { consequencesOf } from '#rules/consequences.js';
 import { REJOIN_WAIT } from '#rules/limits.js';
 import { whyNotRemove, whyNotSetRole } from '#rules/roster.js';
 import { HOUR } from '#rules/time.js';
@@ -23,14 +24,22 @@ export function memberActions(members, actorId, { userId, role: current }) {
     .filter(({ obstacle }) => !obstacle || obstacle.code === 'too_many_vice_captains');
 }
 
-/** What `useConfirm` asks before an action. */
-export function questionFor(t, action, member) {
-  const words = { name: member.displayName, context: member.role, hours: REJOIN_WAIT / HOUR };
+function questionFor(t, action, name, role) {
+  const words = { name, context: role, hours: REJOIN_WAIT / HOUR };
   const say = (part) => t(`rosters.actions.${action.name}.${part}`, words);
   return {
+    news: t('rosters.roleIsNow', words),
     title: say('question'),
     message: say('consequence'),
     confirmTitle: say('confirm'),
     danger: action.danger,
   };
 }
+
+/** An action on a member, as `useAskThenWrite` takes it. */
+export const stepFor = (t, action, member, write) => ({
+  write,
+  input: { userId: member.userId, role: action.role },
+  shown: consequencesOf.managing(member),
+  question: (role) => questionFor(t, action, member.displayName, role),
+});

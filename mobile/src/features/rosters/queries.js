@@ -1,8 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { consequencesOf } from '#rules/consequences.js';
 import { keys } from '../../api/keys';
 import { useWrite } from '../../api/write';
 import { useHomeCount } from '../home/queries';
 import { useMe } from '../profile/queries';
+import { showStanding } from './joinQueries';
 
 /** How many requests wait in all the teams that the user leads. */
 export const useRequestCount = () => useHomeCount('requestCount');
@@ -15,6 +17,7 @@ export const useDecideRequest = (teamId) =>
     send: ({ person, decision }) => ({
       method: 'post',
       url: `/teams/${teamId}/members/${person.userId}/${decision}`,
+      params: decision === 'decline' ? { shown: consequencesOf.declining(person) } : {},
     }),
     creates: true,
     stores: () => keys.team(teamId),
@@ -33,12 +36,13 @@ export const useApproveAll = (teamId) =>
     refreshes: rosterKeys(teamId),
   });
 
-/** Takes `{userId, role}`. */
+/** Takes `{userId, role, shown}`. */
 export const useSetRole = (teamId, onDone) =>
   useWrite({
-    send: ({ userId, role }) => ({
+    send: ({ userId, role, shown }) => ({
       method: 'patch',
       url: `/teams/${teamId}/members/${userId}`,
+      params: { shown },
       data: { role },
     }),
     creates: true,
@@ -47,12 +51,16 @@ export const useSetRole = (teamId, onDone) =>
     onSuccess: () => void onDone(),
   });
 
-/** Takes `{userId}`. With the user's own id it leaves the team. */
+/** Takes `{userId, shown}`. With the user's own id it leaves the team. */
 export function useEndMembership(teamId, onDone) {
   const queryClient = useQueryClient();
   const me = useMe();
   return useWrite({
-    send: ({ userId }) => ({ method: 'delete', url: `/teams/${teamId}/members/${userId}` }),
+    send: ({ userId, shown }) => ({
+      method: 'delete',
+      url: `/teams/${teamId}/members/${userId}`,
+      params: { shown },
+    }),
     refreshes: [...rosterKeys(teamId), keys.challenges],
     // The reply is empty, and on a weak signal the fresh roster is a while away.
     onSuccess(reply, { userId }) {
@@ -61,6 +69,7 @@ export function useEndMembership(teamId, onDone) {
         const viewer = userId === me.id ? { status: null, role: null } : team.viewer;
         return { ...team, members, memberCount: members.length, viewer };
       });
+      if (userId === me.id) showStanding(queryClient, teamId, null);
       onDone?.();
     },
   });

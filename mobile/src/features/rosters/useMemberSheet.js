@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../../components/Confirm';
+import { useAskThenWrite } from '../../components/useAskThenWrite';
 import { useMe } from '../profile/queries';
-import { memberActions, questionFor } from './memberActions';
+import { memberActions, stepFor } from './memberActions';
 import { useEndMembership, useSetRole } from './queries';
 
 /** Whose sheet is open, and its writes. They live here, so a failure outlasts a closed sheet. */
 export function useMemberSheet(team) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const ask = useAskThenWrite();
   const me = useMe();
   const [userId, setUserId] = useState(null);
   const close = () => setUserId(null);
@@ -23,10 +23,9 @@ export function useMemberSheet(team) {
   const actionsFor = (person) => memberActions(team.members, me.id, person);
   const actions = member ? actionsFor(member) : [];
 
-  async function take(action) {
-    if (!(await confirm(questionFor(t, action, member)))) return;
+  function take(action) {
     forgetFailure();
-    (action.role ? setRole : remove).mutate({ userId, role: action.role });
+    ask(stepFor(t, action, member, action.role ? setRole : remove));
   }
 
   function open(person) {

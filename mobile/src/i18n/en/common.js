@@ -40,6 +40,10 @@ export const common = {
   notFound: 'Not found',
   crashed: 'Something went wrong',
   crashedHint: 'This screen could not be shown. What you saved is safe.',
+  changed: {
+    news: 'This changed while you were deciding, so nothing was done.',
+    message: '{{news}}\n\n{{now}}',
+  },
   failure: {
     timeout: 'The server took too long to answer.',
     network: 'Could not reach the server. Check your connection.',

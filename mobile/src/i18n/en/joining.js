@@ -28,6 +28,9 @@ export const joining = {
   declined: 'Your request was declined',
   approved: 'You’re in!',
   approvedHint: 'You are now on the roster of {{team}}.',
+  approvedFirst: 'Not withdrawn',
+  approvedFirstHint:
+    'A leader had just approved your request, so you are in {{team}}. You can leave it from its roster.',
   alreadyMember: 'You are already a member of this team',
   openTeam: 'Open team',
   canYouPlay: 'Can you play?',

@@ -5,6 +5,9 @@ export const rosters = {
   view: 'View {{name}}',
   manage: 'Manage {{name}}',
   member: 'Team member',
+  roleIsNow_player: '{{name}} is now a player, so nothing was done.',
+  roleIsNow_vice_captain: '{{name}} is now a vice-captain, so nothing was done.',
+  roleIsNow: '{{name}} is now the captain, so nothing was done.',
   actions: {
     promote: {
       title: 'Make vice-captain',

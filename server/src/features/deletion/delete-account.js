@@ -1,4 +1,7 @@
+import { createHash } from 'node:crypto';
+import { whyNotAsShown } from '#rules/consequences.js';
 import { heirOf, roleOf } from '#rules/roster.js';
+import { enforce } from '../../services/refusal.js';
 import { readTeam, teamIdsOfUser } from '../access/members.js';
 import { endSessions } from '../auth/sessions.js';
 import { updateGround } from '../grounds/actions.js';
@@ -14,8 +17,7 @@ const openGroundsOf = (db, ownerId) => db('grounds').where({ ownerId, active: tr
 const heirIn = ({ members }, userId) =>
   roleOf(members, userId) === 'captain' ? heirOf(members) : null;
 
-/** What deleting the account would do, for the user to read first. */
-export async function previewDeletion(db, userId, now) {
+async function effectsOnTeams({ db, userId }) {
   const everyone = await db('memberships')
     .join('users', 'users.id', 'userId')
     .whereIn('teamId', teamIdsOfUser(db, userId))
@@ -25,32 +27,51 @@ export async function previewDeletion(db, userId, now) {
   const mine = await db('teams')
     .whereIn('id', teamIdsOfUser(db, userId))
     .orderBy(['nameKey', 'id']);
-  const teams = mine.map((team) => {
+  return mine.map((team) => {
     const members = everyone.filter(({ teamId }) => teamId === team.id);
     const heir = heirIn({ members }, userId);
     const outcome = heir ? 'handed_over' : members.length === 1 ? 'archived' : 'left';
-    return { ...team, outcome, heirName: heir?.displayName ?? null };
+    return { ...team, outcome, heirId: heir?.userId, heirName: heir?.displayName ?? null };
   });
+}
+
+async function effectsOnGrounds({ db, userId, now }) {
   const grounds = await openGroundsOf(db, userId).select('id', 'name');
   const count = async (query) => (await query.count({ count: '*' }).first()).count;
   const groundIds = grounds.map(({ id }) => id);
   return {
-    teams,
     grounds,
     bookingCount: await count(futureBookings({ db, now }).where({ userId })),
     groundBookingCount: await count(futureBookings({ db, now }).whereIn('groundId', groundIds)),
   };
 }
 
+/** Too much to send back whole, so it is hashed. A change of name changes no consequence. */
+function consequencesOfDeleting({ teams, grounds, bookingCount, groundBookingCount }) {
+  const outcomes = teams.map(({ id, outcome, heirId }) => [id, outcome, heirId].join()).sort();
+  const facts = [outcomes, grounds.map(({ id }) => id), bookingCount, groundBookingCount];
+  return createHash('sha256').update(JSON.stringify(facts)).digest('base64url');
+}
+
+/** What deleting the account would do, for the user to read first. */
+export async function previewDeletion(db, userId, now) {
+  const asker = { db, userId, now };
+  const effects = { teams: await effectsOnTeams(asker), ...(await effectsOnGrounds(asker)) };
+  return { ...effects, consequences: consequencesOfDeleting(effects) };
+}
+
+/** Gives what it did, as the preview puts it. So does `leaveGrounds`. */
 async function leaveTeams(work) {
   const { db, userId } = work;
   await work.lock({ teams: membershipsOf(db, userId).select('teamId') });
   // Read after the lock: a leader may have removed or declined them while we waited.
+  const effects = await effectsOnTeams(work);
   for (const { teamId, role } of await membershipsOf(db, userId).orderBy('teamId')) {
     const heir = role === 'captain' && heirIn(await readTeam(db, teamId), userId);
     if (heir) await setRole(work, teamId, heir.userId, 'captain');
     await removeMember(work, teamId, userId);
   }
+  return effects;
 }
 
 async function leaveGrounds(work) {
@@ -58,18 +79,21 @@ async function leaveGrounds(work) {
   const owned = await openGroundsOf(db, userId).pluck('id');
   const booked = await futureBookings(work).where({ userId }).pluck('groundId');
   await work.lock({ grounds: [...owned, ...booked] });
+  const effects = await effectsOnGrounds(work);
   for (const booking of await futureBookings(work).where({ userId })) {
     await storeCancelled(work, await readGround(db, booking.groundId), booking, { asOwner: false });
   }
   for (const id of owned) await updateGround(work, id, { active: false });
+  return effects;
 }
 
-/** Never refused. It goes through the same actions as the user would, so every rule still holds. */
-export async function deleteAccount(work) {
+/** No rule blocks it. It goes through the same actions as the user would, so they all still hold. */
+export async function deleteAccount(work, shown) {
   // The first lock keeps a sign-in from opening a session on the account as it goes.
   await work.lock({ name: 'sign-in', users: [work.userId] });
-  await leaveTeams(work);
-  await leaveGrounds(work);
+  const effects = { teams: await leaveTeams(work), ...(await leaveGrounds(work)) };
+  // Only now has each part been read under its own lock. A refusal rolls all of it back.
+  enforce(whyNotAsShown(shown, consequencesOfDeleting(effects)));
   await erase(work, work.userId);
   await endSessions(work, { accountId: work.userId });
 }

@@ -1,3 +1,4 @@
+import { shownQuery } from '#rules/schemas/consequences.js';
 import { BEFORE_PROFILE } from '../../http/guards.js';
 import {
   arrayOf,
@@ -17,6 +18,8 @@ const previewShape = shape({
   bookingCount: integer,
   grounds: arrayOf(shape({ id: string, name: string })),
   groundBookingCount: integer,
+  // To send back as `shown`.
+  consequences: string,
 });
 
 export function deletionRoutes(app, { db, clock }) {
@@ -28,9 +31,12 @@ export function deletionRoutes(app, { db, clock }) {
 
   app.delete(
     '/me',
-    { config: BEFORE_PROFILE, schema: { summary: 'Delete my account', response: noContent } },
+    {
+      config: BEFORE_PROFILE,
+      schema: { summary: 'Delete my account', querystring: shownQuery, response: noContent },
+    },
     async (request, reply) => {
-      await request.transact(deleteAccount);
+      await request.transact((work) => deleteAccount(work, request.query.shown));
       reply.code(204);
     },
   );

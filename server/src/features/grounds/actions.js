@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_GROUND_PHOTOS, MAX_OWNER_GROUNDS } from '#rules/bookings.js';
+import { consequencesOf, whyNotAsShown } from '#rules/consequences.js';
 import { decimalsOf, toMinor } from '#rules/money.js';
 import { problem } from '#rules/problems.js';
 import { slotsOfPlainDay } from '#rules/slots.js';
@@ -59,17 +60,20 @@ export async function createGround(work, fields) {
 }
 
 /** Bookings keep their time and price through any edit. Closing cancels those yet to start. */
-export async function updateGround(work, id, changes) {
+export async function updateGround(work, id, changes, shown) {
   if (changes.active) await lockOwner(work);
   const ground = await lockOwnGround(work, id);
   const columns = await toColumns(work.db, { ...ground, ...changes });
   await storeEdit(work, ground, columns);
   await followGroundEdit(work, ground, columns);
-  if (changes.active === false) await cancelFutureBookings(work, ground);
+  if (changes.active === false) await cancelFutureBookings(work, ground, shown);
 }
 
-export async function cancelFutureBookings(work, ground) {
-  for (const booking of await futureBookings(work).where({ groundId: ground.id })) {
+export async function cancelFutureBookings(work, ground, shown) {
+  const bookings = await futureBookings(work).where({ groundId: ground.id });
+  // A retry finds the ground closed, and nothing left to cancel.
+  if (ground.active) enforce(whyNotAsShown(shown, consequencesOf.closing(bookings.length)));
+  for (const booking of bookings) {
     await storeCancelled(work, ground, booking, { asOwner: true });
   }
 }

@@ -1,3 +1,4 @@
+import { shownQuery } from '#rules/schemas/consequences.js';
 import {
   blockSchema,
   dayQuery,
@@ -60,9 +61,17 @@ export function groundRoutes(app, { db, clock, config }) {
 
   app.patch(
     '/grounds/:id',
-    { schema: { summary: 'Edit, close or reopen a ground', body: groundChangesSchema, response } },
+    {
+      schema: {
+        summary: 'Edit, close or reopen a ground',
+        querystring: shownQuery,
+        body: groundChangesSchema,
+        response,
+      },
+    },
     async (request) => {
-      await request.transact((work) => updateGround(work, request.params.id, request.body));
+      const { params, body, query } = request;
+      await request.transact((work) => updateGround(work, params.id, body, query.shown));
       return view(request);
     },
   );

@@ -1,3 +1,4 @@
+import { consequencesOf, whyNotAsShown } from '#rules/consequences.js';
 import { roleChanges, whyNotLeave, whyNotRemove, whyNotSetRole } from '#rules/roster.js';
 import { enforce } from '../../services/refusal.js';
 import { lockTeam, readTeam } from '../access/members.js';
@@ -8,10 +9,17 @@ import { endRequest, requesterIdsOf } from './requests.js';
 
 const membership = (work, teamId, userId) => work.db('memberships').where({ teamId, userId });
 
-export async function setRole(work, teamId, userId, role) {
+function whyMemberDiffers(members, userId, shown) {
+  const member = members.find((each) => each.userId === userId);
+  return whyNotAsShown(shown, consequencesOf.managing(member));
+}
+
+export async function setRole(work, teamId, userId, role, shown) {
   const { members, memberIds } = await lockTeam(work, teamId);
   enforce(whyNotSetRole({ members, actorId: work.userId, userId, role }));
-  for (const change of roleChanges({ members, userId, role })) {
+  const changes = roleChanges({ members, userId, role });
+  if (changes.length > 0) enforce(whyMemberDiffers(members, userId, shown));
+  for (const change of changes) {
     await membership(work, teamId, change.userId).update({ role: change.role });
     await notify(work, [change.userId], {
       type: `role_changed_${change.role}`,
@@ -47,8 +55,11 @@ async function endMembership(work, teamId, userId, endReason) {
   work.changed([userId, ...team.memberIds], 'team', teamId);
 }
 
-/** Removes someone else or, for the user's own id, leaves the team or withdraws the request. */
-export async function removeMember(work, teamId, userId) {
+/**
+ * Removes someone else or, for the user's own id, leaves the team. With no `shown` it ends a
+ * request too, whichever of the two the user has.
+ */
+export async function removeMember(work, teamId, userId, shown) {
   const team = await lockTeam(work, teamId);
   const { members } = team;
   const current = await membership(work, teamId, userId).first('status', 'decidedBy');
@@ -57,11 +68,13 @@ export async function removeMember(work, teamId, userId) {
 
   if (userId !== work.userId) {
     enforce(whyNotRemove({ members, actorId: work.userId, userId }));
+    enforce(whyMemberDiffers(members, userId, shown));
     await endMembership(work, teamId, userId, 'removed');
-  } else if (current?.status === 'requested') {
+  } else if (current?.status === 'requested' && !shown) {
     await endRequest(work, team, userId, 'withdrawn');
   } else {
     enforce(whyNotLeave({ members, userId }));
+    enforce(whyNotAsShown(shown, consequencesOf.leaving(members)));
     await endMembership(work, teamId, userId, 'left');
   }
 }

@@ -1,3 +1,4 @@
+import { consequencesOf, whyNotAsShown } from '#rules/consequences.js';
 import { MAX_MEMBERS } from '#rules/limits.js';
 import { whyNotAdmit } from '#rules/roster.js';
 import { enforce, refuse } from '../../services/refusal.js';
@@ -41,6 +42,16 @@ export async function endRequest(work, team, userId, endReason) {
   work.changed([userId, ...team.leaderIds], 'team', team.id);
 }
 
+/** Only ever takes back a request. If none waits, the user already has what they wanted. */
+export async function withdrawRequest(work, teamId) {
+  const { db, userId } = work;
+  const team = await lockTeam(work, teamId);
+  if (team.memberIds.includes(userId)) refuse('already_member');
+  if (await waiting(db, teamId).where({ userId }).first()) {
+    await endRequest(work, team, userId, 'withdrawn');
+  }
+}
+
 export const requesterIdsOf = (db, teamId) =>
   waiting(db, teamId).orderBy(['requestedAt', 'userId']).pluck('userId');
 
@@ -67,7 +78,7 @@ function explainDecided(work, membership, decision) {
 }
 
 /** `decision` is approved or declined. */
-export async function decideRequest(work, teamId, userId, decision) {
+export async function decideRequest(work, teamId, userId, decision, shown) {
   const team = await lockTeam(work, teamId);
   requireLeader(team, work.userId);
   const membership = await work
@@ -78,6 +89,7 @@ export async function decideRequest(work, teamId, userId, decision) {
   if (membership?.status !== 'requested') return explainDecided(work, membership, decision);
 
   if (decision === 'declined') {
+    enforce(whyNotAsShown(shown, consequencesOf.declining(membership)));
     await endRequest(work, team, userId, 'declined');
     await notify(work, [userId], { type: 'join_declined', teamId });
   } else {

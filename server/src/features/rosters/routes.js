@@ -1,3 +1,4 @@
+import { shownQuery } from '#rules/schemas/consequences.js';
 import { approveAllSchema, joinSchema, lookUpSchema, roleSchema } from '#rules/schemas/teams.js';
 import { wholeList } from '../../db/paging.js';
 import { BEFORE_PROFILE } from '../../http/guards.js';
@@ -16,7 +17,7 @@ import { listRequestedTeams } from '../teams/queries.js';
 import { teamCardShape, teamShape } from '../teams/shapes.js';
 import { previewTeam, suggestTeams, teamIdIn } from './look-up.js';
 import { removeMember, setRole } from './members.js';
-import { approveRequests, decideRequest, requestToJoin } from './requests.js';
+import { approveRequests, decideRequest, requestToJoin, withdrawRequest } from './requests.js';
 import { addSharePage } from './share-page.js';
 
 const previewShape = extend(teamCardShape, {
@@ -32,7 +33,7 @@ export function rosterRoutes(app, context) {
   const changeRoster = (action) => async (request) => {
     const { id, userId } = request.params;
     await request.transactOnce(async (work) => {
-      await action(work, id, userId, request.body);
+      await action(work, id, userId, request);
       return id;
     });
     return teamDetail(db, id, request.userId);
@@ -96,6 +97,15 @@ export function rosterRoutes(app, context) {
     async (request) => wholeList(await listRequestedTeams(db, request.userId)),
   );
 
+  app.delete(
+    '/me/requests/:teamId',
+    { schema: { summary: 'Withdraw my request to join', response: noContent } },
+    async (request, reply) => {
+      await request.transact((work) => withdrawRequest(work, request.params.teamId));
+      reply.code(204);
+    },
+  );
+
   app.post(
     '/teams/:id/members/:userId/approve',
     { schema: { summary: 'Approve a request to join', response } },
@@ -104,28 +114,45 @@ export function rosterRoutes(app, context) {
 
   app.post(
     '/teams/:id/members/:userId/decline',
-    { schema: { summary: 'Decline a request to join', response } },
-    changeRoster((work, id, userId) => decideRequest(work, id, userId, 'declined')),
+    { schema: { summary: 'Decline a request to join', querystring: shownQuery, response } },
+    changeRoster((work, id, userId, { query }) =>
+      decideRequest(work, id, userId, 'declined', query.shown),
+    ),
   );
 
   app.post(
     '/teams/:id/requests/approve',
     { schema: { summary: 'Approve several requests', body: approveAllSchema, response } },
-    changeRoster((work, id, _, { userIds }) => approveRequests(work, id, userIds)),
+    changeRoster((work, id, _, { body }) => approveRequests(work, id, body.userIds)),
   );
 
   app.patch(
     '/teams/:id/members/:userId',
-    { schema: { summary: 'Change a member’s role', body: roleSchema, response } },
-    changeRoster((work, id, userId, { role }) => setRole(work, id, userId, role)),
+    {
+      schema: {
+        summary: 'Change a member’s role',
+        querystring: shownQuery,
+        body: roleSchema,
+        response,
+      },
+    },
+    changeRoster((work, id, userId, { body, query }) =>
+      setRole(work, id, userId, body.role, query.shown),
+    ),
   );
 
   app.delete(
     '/teams/:id/members/:userId',
-    { schema: { summary: 'Remove a member, leave, or withdraw my request', response: noContent } },
+    {
+      schema: {
+        summary: 'Remove a member, or leave',
+        querystring: shownQuery,
+        response: noContent,
+      },
+    },
     async (request, reply) => {
       const { id, userId } = request.params;
-      await request.transact((work) => removeMember(work, id, userId));
+      await request.transact((work) => removeMember(work, id, userId, request.query.shown));
       reply.code(204);
     },
   );

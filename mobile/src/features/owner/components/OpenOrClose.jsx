@@ -1,33 +1,27 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { consequencesOf } from '#rules/consequences.js';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
-import { useConfirm } from '../../../components/Confirm';
 import { Failure } from '../../../components/Failure';
+import { useAskThenWrite } from '../../../components/useAskThenWrite';
 import { useSaveGround } from '../queries';
 
 /** `query` is the ground's. */
 export function OpenOrClose({ query }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const { id, name, active } = query.data;
+  const ask = useAskThenWrite();
+  const { id, name, active, futureBookingCount } = query.data;
   const save = useSaveGround(id);
-  const [isCounting, setCounting] = useState(false);
 
-  async function close() {
-    // The question names how many bookings it cancels, so it must not go by a kept copy.
-    setCounting(true);
-    const { data } = await query.refetch();
-    setCounting(false);
-    const agreed = await confirm({
-      title: t('owner.close.question', { name }),
-      message: t('owner.close.consequence', { count: data.futureBookingCount }),
-      confirmTitle: t('owner.close.title'),
-      cancelTitle: t('owner.close.keep'),
-      danger: true,
-    });
-    if (agreed) save.mutate({ active: false });
-  }
+  const question = (count) => ({
+    title: t('owner.close.question', { name }),
+    message: t('owner.close.consequence', { count: Number(count) }),
+    confirmTitle: t('owner.close.title'),
+    cancelTitle: t('owner.close.keep'),
+    danger: true,
+  });
+  const shown = consequencesOf.closing(futureBookingCount);
+  const close = () => ask({ write: save, input: { active: false }, shown, question });
 
   const action = active
     ? { variant: 'danger', title: t('owner.close.title'), onPress: close }
@@ -42,7 +36,7 @@ export function OpenOrClose({ query }) {
         />
       )}
       <Failure error={save.error} onRetry={save.retry} />
-      <Button write busy={isCounting || save.isPending} {...action} />
+      <Button write busy={save.isPending} {...action} />
     </>
   );
 }

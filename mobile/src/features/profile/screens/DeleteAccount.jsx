@@ -16,14 +16,14 @@ export function DeleteAccount() {
   const preview = useDeletionPreview();
   const deletion = useDeleteAccount();
 
-  async function askToDelete() {
+  async function askToDelete(shown) {
     const agreed = await confirm({
       title: t('profile.deletion.question'),
       message: t('profile.deletion.final'),
       confirmTitle: t('profile.deletion.confirm'),
       danger: true,
     });
-    if (agreed) deletion.mutate();
+    if (agreed) deletion.mutate(shown);
   }
 
   return (
@@ -38,14 +38,14 @@ export function DeleteAccount() {
           <>
             <DeletionEffects {...effects} />
             <Text color="secondary">{t('profile.deletion.kept')}</Text>
-            <Failure error={deletion.error} onRetry={deletion.mutate} />
+            <Failure error={deletion.error} onRetry={() => deletion.mutate(deletion.variables)} />
             <Button
               write
               variant="danger"
               icon="delete-outline"
               title={t('profile.deletion.action')}
               busy={deletion.isPending}
-              onPress={askToDelete}
+              onPress={() => askToDelete(effects.consequences)}
             />
           </>
         )}

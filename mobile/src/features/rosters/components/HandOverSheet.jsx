@@ -1,28 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../../api/online';
-import { useConfirm } from '../../../components/Confirm';
 import { Failure } from '../../../components/Failure';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
+import { useAskThenWrite } from '../../../components/useAskThenWrite';
 import { space } from '../../../theme/tokens';
 import { useMe } from '../../profile/queries';
-import { PASS, questionFor } from '../memberActions';
+import { PASS, stepFor } from '../memberActions';
 import { useSetRole } from '../queries';
 import { MEMBER_HEIGHT, MemberCard } from './MemberCard';
 
 /** A leaving captain chooses the next one. `onDone` runs once the captaincy has passed. */
 export function HandOverSheet({ team, onDone, onClose }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const ask = useAskThenWrite();
   const online = useOnline();
   const me = useMe();
   const pass = useSetRole(team.id, onDone);
   const others = team.members.filter((member) => member.userId !== me.id);
-
-  async function choose(member) {
-    if (!(await confirm(questionFor(t, PASS, member)))) return;
-    pass.mutate({ userId: member.userId, role: PASS.role });
-  }
 
   const rows = others.map((member) => (
     <MemberCard
@@ -32,7 +27,7 @@ export function HandOverSheet({ team, onDone, onClose }) {
       label={t('rosters.handOver.choose', { name: member.displayName })}
       busy={pass.isPending && pass.variables.userId === member.userId}
       disabled={!online || pass.isPending}
-      onPress={() => choose(member)}
+      onPress={() => ask(stepFor(t, PASS, member, pass))}
     />
   ));
   const list = { rows, rowHeight: MEMBER_HEIGHT, gaps: { between: space.sm } };

@@ -10,6 +10,7 @@ import { FormText } from '../../../components/form/FormText';
 import { VERBATIM } from '../../../components/form/TextField';
 import { useWriteForm } from '../../../components/form/useWriteForm';
 import { space } from '../../../theme/tokens';
+import { useTeamLookUp } from '../../teams/queries';
 import { namesNoTeam } from '../namesNoTeam';
 import { useFindTeam } from '../joinQueries';
 import { NearMisses } from './NearMisses';
@@ -19,6 +20,8 @@ export function JoinByUsername() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const find = useFindTeam();
+  // The reply says only how things stood, and the user may leave the team after it.
+  const found = useTeamLookUp(find.data?.viewer.status === 'active' ? find.data.username : '').data;
   const form = useWriteForm({
     schema: lookUpSchema,
     defaultValues: { username: '' },
@@ -68,12 +71,12 @@ export function JoinByUsername() {
           onPick={({ username }) => leaveFor('JoinTeam', { username })}
         />
       )}
-      {find.data?.viewer.status === 'active' && (
+      {found?.viewer.status === 'active' && (
         <Callout
           message={t('joining.alreadyMember')}
           action={{
             title: t('joining.openTeam'),
-            onPress: () => leaveFor('TeamDetail', { teamId: find.data.id }),
+            onPress: () => leaveFor('TeamDetail', { teamId: found.id }),
           }}
         />
       )}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { MAX_LENGTH } from '#rules/limits.js';
@@ -38,6 +38,9 @@ export function JoinForm({ header, query }) {
     write: join,
     onSaved: () => form.reset(),
   });
+  // How the request went out is no longer news once it is withdrawn or decided.
+  const { reset } = join;
+  useEffect(() => (status ? reset : undefined), [status, reset]);
   const before = usePrevious(status);
   const canAsk = !status && !team.whyNotJoin;
   const { isDirty } = form.formState;
@@ -46,7 +49,7 @@ export function JoinForm({ header, query }) {
   const params = { teamId: team.id };
   const capsule = canAsk ? (
     <>
-      <Failure error={form.failure} onRetry={form.submit} />
+      <Failure error={join.isError ? form.failure : null} onRetry={form.submit} />
       <Capsule
         title={t('joining.asPlayer')}
         caption={t('joining.needsApproval')}
@@ -76,13 +79,7 @@ export function JoinForm({ header, query }) {
       ) : (
         <JoinPreview team={team} onOpen={() => navigation.navigate('TeamDetail', params)} />
       )}
-      {status === 'requested' && (
-        <Waiting
-          team={team}
-          sent={sent}
-          title={t(sent ? 'joining.sent' : 'joining.alreadyAsked')}
-        />
-      )}
+      <Waiting team={team} sent={sent} title={t(sent ? 'joining.sent' : 'joining.alreadyAsked')} />
       {!status && team.whyNotJoin && (
         <Callout
           tone="warning"

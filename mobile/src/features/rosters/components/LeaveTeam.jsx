@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { consequencesOf } from '#rules/consequences.js';
 import { whyNotLeave } from '#rules/roster.js';
 import { Button } from '../../../components/Button';
-import { useConfirm } from '../../../components/Confirm';
 import { Failure } from '../../../components/Failure';
+import { useAskThenWrite } from '../../../components/useAskThenWrite';
 import { useMe } from '../../profile/queries';
 import { useEndMembership } from '../queries';
 import { HandOverSheet } from './HandOverSheet';
@@ -13,24 +14,28 @@ import { HandOverSheet } from './HandOverSheet';
 export function LeaveTeam({ team }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const ask = useAskThenWrite();
   const userId = useMe().id;
   const [handingOver, setHandingOver] = useState(false);
   const leave = useEndMembership(team.id, () => {
     if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Teams' });
   });
 
-  async function askToLeave() {
-    const words = team.members.length === 1 ? 'rosters.archive' : 'rosters.leave';
-    const agreed = await confirm({
+  function question(outcome) {
+    const words = outcome === 'archived' ? 'rosters.archive' : 'rosters.leave';
+    return {
       title: t(`${words}.question`, { team: team.name }),
       message: t(`${words}.consequence`),
       confirmTitle: t(`${words}.confirm`),
       cancelTitle: t('rosters.leave.stay'),
       danger: true,
-    });
+    };
+  }
+
+  async function askToLeave() {
+    const shown = consequencesOf.leaving(team.members);
+    await ask({ write: leave, input: { userId }, shown, question });
     setHandingOver(false);
-    if (agreed) leave.mutate({ userId });
   }
 
   const mustHandOver = Boolean(whyNotLeave({ members: team.members, userId }));

@@ -11,10 +11,10 @@ import { AskedBadge } from './AskedBadge';
 import { TeamRow } from './TeamRow';
 
 /** A team that the user has asked to join. */
-export function PendingCard({ team, guard }) {
+export function PendingCard({ team, guard, onApprovedFirst }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const withdraw = useWithdraw(team.id);
+  const withdraw = useWithdraw(team.id, onApprovedFirst);
   return (
     <Card style={styles.card}>
       <TeamRow team={team} onPress={() => navigation.navigate('TeamDetail', { teamId: team.id })} />

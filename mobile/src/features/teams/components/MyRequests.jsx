@@ -1,7 +1,10 @@
+import { useCallback, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Failure } from '../../../components/Failure';
 import { Section } from '../../../components/Section';
 import { useTapGuard } from '../../../components/useTapGuard';
+import { ApprovedFirst } from '../../rosters/components/ApprovedFirst';
 import { PendingCard } from '../../rosters/components/PendingCard';
 
 /** The teams of a `useMyRequests`. Most people have none, so it takes no room until there are. */
@@ -9,13 +12,25 @@ export function MyRequests({ query }) {
   const { t } = useTranslation();
   // The next card takes the place of one that is withdrawn.
   const guard = useTapGuard(query.data?.length);
+  const [approved, setApproved] = useState(null);
+  useFocusEffect(useCallback(() => () => setApproved(null), []));
   if (!query.data) return <Failure error={query.error} onRetry={query.refetch} />;
-  if (query.data.length === 0) return null;
+  const teams = query.data.filter((team) => team.id !== approved?.id);
   return (
-    <Section title={t('joining.myRequests')} count={query.data.length}>
-      {query.data.map((team) => (
-        <PendingCard key={team.id} team={team} guard={guard} />
-      ))}
-    </Section>
+    <>
+      {approved && <ApprovedFirst team={approved} />}
+      {teams.length > 0 && (
+        <Section title={t('joining.myRequests')} count={teams.length}>
+          {teams.map((team) => (
+            <PendingCard
+              key={team.id}
+              team={team}
+              guard={guard}
+              onApprovedFirst={() => setApproved(team)}
+            />
+          ))}
+        </Section>
+      )}
+    </>
   );
 }

@@ -73,7 +73,7 @@ export function TeamActions({ team }) {
   const [main, ...rest] = actionsOf(team, { leadsRival, mustWait: Boolean(retryAt) });
   return (
     <>
-      {status === 'requested' && <Waiting team={team} title={t('joining.pending')} />}
+      <Waiting team={team} title={t('joining.pending')} />
       {refusal && <Refusal reason={refusal.reason} retryAt={retryAt} />}
       {main && (
         <View style={styles.row}>

@@ -1,0 +1,18 @@
+import { problem } from './problems.js';
+
+/**
+ * What each destructive step would do, as a short text. The app words its question from one of
+ * these and sends it as `shown`, and the server works it out again under its locks.
+ */
+export const consequencesOf = {
+  leaving: (members) => (members.length === 1 ? 'archived' : 'left'),
+  /** Removing a member or changing their role. */
+  managing: (member) => member.role,
+  /** One who withdraws and asks again has made another request, with another note. */
+  declining: (request) => request.requestedAt,
+  closing: (futureBookingCount) => String(futureBookingCount),
+};
+
+/** A caller that sends no `shown` accepts whatever follows. */
+export const whyNotAsShown = (shown, actual) =>
+  shown && shown !== actual ? problem('consequences_changed', { actual }) : null;
