@@ -61,10 +61,10 @@ test('an error below the view comes up clear of the floating button', async () =
 test('a form in a sheet scrolls too', async () => {
   const [from, to] = [await app.team(), await app.team()];
   const { id } = await app.challenge(from, to);
-  const page = await app.open(to.captain, `challenges/${id}`, { width: 360, height: 400 });
+  const page = await app.open(to.captain, `challenges/${id}`, { width: 360, height: 300 });
   await tap(page, /^Counter/);
   const sheet = page.getByRole('dialog');
   await fill(sheet, 'Date', '2020-01-01');
-  await sheet.getByRole('button').last().click();
+  await tap(sheet, /^Send/);
   await inView(firstError(sheet));
 });

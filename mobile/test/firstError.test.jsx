@@ -7,7 +7,7 @@ const FRAME = { top: 100, bottom: 600 };
 const SCROLLED = 1000;
 
 /** Lays out a field in error at each of `tops`, and gives where the scroller is then sent. */
-function scrollFor(tops) {
+async function scrollFor(tops) {
   const form = render(
     <RevealingScroll>
       {tops.map((top) => (
@@ -26,16 +26,17 @@ function scrollFor(tops) {
     field.findByType(View).instance.getBoundingClientRect = () => box;
   });
   act(revealFirstError);
+  await new Promise(requestAnimationFrame);
   form.unmount();
   return scrollTo.mock.lastCall?.[0].y;
 }
 
-test('the topmost error comes down to the top of the view', () => {
-  expect(scrollFor([300, -200])).toBe(SCROLLED - 308);
+test('the topmost error comes down to the top of the view', async () => {
+  expect(await scrollFor([300, -200])).toBe(SCROLLED - 308);
 });
 
-test('an error in view moves nothing, unless the keyboard covers it', () => {
-  expect(scrollFor([400])).toBeUndefined();
+test('an error in view moves nothing, unless the keyboard covers it', async () => {
+  expect(await scrollFor([400])).toBeUndefined();
   jest.spyOn(Keyboard, 'metrics').mockReturnValueOnce({ screenY: 350 });
-  expect(scrollFor([400])).toBe(SCROLLED + 138);
+  expect(await scrollFor([400])).toBe(SCROLLED + 138);
 });

@@ -50,6 +50,13 @@ function scrollIntoView(scroller, view, covered) {
 
 const topOf = (error) => error.view.current.getBoundingClientRect().top;
 
+function goToFirst({ errors, reveal }) {
+  const [first] = [...errors].sort((a, b) => topOf(a) - topOf(b));
+  if (!first) return;
+  reveal(first.view.current);
+  first.input?.current.focus();
+}
+
 /**
  * The ScrollView of a page or sheet, or the one given `as`, which can bring its children into sight.
  * `covered` is how much of its foot lies under something that floats.
@@ -73,10 +80,9 @@ export function RevealingScroll({ as: Scroll = ScrollView, covered = 0, ref, ...
   }, [navigation, context]);
   useEffect(() => {
     if (!request) return;
-    const [first] = [...request.errors].sort((a, b) => topOf(a) - topOf(b));
-    if (!first) return;
-    request.reveal(first.view.current);
-    first.input?.current.focus();
+    // A sheet gets its screen's props a commit late.
+    const frame = requestAnimationFrame(() => goToFirst(request));
+    return () => cancelAnimationFrame(frame);
   }, [request]);
 
   return (

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, space } from '../theme/tokens';
 import { driver } from '../utils/motion';
@@ -8,6 +8,7 @@ import { IconButton } from './IconButton';
 import { KeyboardAvoider } from './KeyboardScroll';
 import { Layer } from './layers/Layer';
 import { LongList } from './LongList';
+import { RevealingScroll } from './RevealingScroll';
 import { Text } from './Text';
 
 /**
@@ -66,7 +67,7 @@ function Content({ fill, list, children }) {
     contentContainerStyle: styles.content,
     children,
   };
-  return list ? <LongList list={list} {...props} /> : <ScrollView {...props} />;
+  return list ? <LongList list={list} {...props} /> : <RevealingScroll {...props} />;
 }
 
 const styles = StyleSheet.create({
