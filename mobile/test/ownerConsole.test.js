@@ -82,9 +82,8 @@ test('a block that a booking has just beaten names the clash', async () => {
 test('closing says how many bookings it cancels, and the ground can reopen', async () => {
   const ground = await world.ground();
   const player = await world.user();
-  await openApp({ as: ground.owner, at: `owner/grounds/${ground.id}` });
-  await see('Slots');
   for (const time of ['08:00', '09:00']) await world.book(player, ground, world.at(2, time));
+  await openApp({ as: ground.owner, at: `owner/grounds/${ground.id}` });
   await tap('Close ground');
   await see(/Its 2 future bookings are cancelled/);
   await tap('Close ground');
