@@ -1,27 +1,24 @@
-import { readFileSync, readdirSync } from 'node:fs';
-import path from 'node:path';
+import { Platform } from 'react-native';
+import { quarters } from '../../server/test/support/pictures.js';
+import { compressPhoto, wipePhotoFiles } from '../src/services/compressor';
+import { pickPhoto } from '../src/services/photoPicker';
+import { clearFiles, fileNames, keep, offerPhoto } from './support/photos';
 
-// Sign-out hands `clearCache` paths that are safe only while the library takes them as relative.
+const OTHERS = ['CFNetworkDownload_a1B2c3.tmp', 'map-tile.png'];
 
-const LIBRARY = path.dirname(require.resolve('react-native-compressor/package.json'));
+afterEach(() => jest.restoreAllMocks());
 
-function sourceOf(folder, marker) {
-  const root = path.join(LIBRARY, folder);
-  const source = readdirSync(root, { recursive: true })
-    .filter((name) => /\.(kt|swift)$/.test(name))
-    .map((name) => readFileSync(path.join(root, name), 'utf8'))
-    .find((text) => text.includes(marker));
-  return source.slice(source.indexOf(marker)).split(/resolve\("done"\)/)[0];
-}
+test.each(['android', 'ios'])('on %s the wipe takes every photo, and nothing else', async (os) => {
+  jest.replaceProperty(Platform, 'OS', os);
+  clearFiles();
+  for (const name of OTHERS) keep(Buffer.from('another library’s'), name);
+  for (const format of ['jpeg', 'png', 'webp']) {
+    offerPhoto(await quarters(400, 300).toFormat(format).toBuffer());
+    const { photo } = await pickPhoto('gallery');
+    await compressPhoto(photo, { scale: 0.1, quality: 0.85, transparent: photo.mayHaveAlpha });
+  }
+  expect(fileNames().length).toBeGreaterThan(OTHERS.length + 3);
 
-test('on Android the library clears only loose files, under the app’s cache folder', () => {
-  const body = sourceOf('android/src/main', 'fun clearCache(cacheDir: String?,promise');
-  expect(body).toContain('getCacheDir().getAbsolutePath() + cacheDirectory');
-  expect(body).toContain('if (file.isFile)');
-});
-
-test('on iOS the library starts from the app’s Library/Caches', () => {
-  const body = sourceOf('ios', 'func cleanCacheDir');
-  expect(body).toContain('(.cachesDirectory, .userDomainMask, true)');
-  expect(body).toContain('(cacheDirectoryPath as NSString).appendingPathComponent(cachePathDir)');
+  await wipePhotoFiles();
+  expect(fileNames()).toEqual(OTHERS);
 });

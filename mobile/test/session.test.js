@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { DAY } from '#rules/time.js';
 import { readToken } from '../src/services/tokenStore';
 import { fill, openApp, restartApp, see, tap } from './support/app';
-import { everythingStored, netInfo, reportConnection } from './support/device';
+import { everythingStored, reportConnection } from './support/device';
 import { breakRoute, goOffline, goOnline, holdReply, sent, timeOut } from './support/network';
 import { advanceClock, world } from './support/server';
 import { cutSocket } from './support/sockets';
@@ -67,15 +67,12 @@ test('a reply that comes after sign-out reaches neither the next user nor the di
   }
 });
 
-test('unknown reachability is not offline, and only our own server is probed', async () => {
-  reportConnection({ isConnected: true, isInternetReachable: null });
+test('Wi-Fi with no internet is not offline while the server answers', async () => {
+  reportConnection({ isConnected: true, isInternetReachable: false });
   await openApp({ as: await world.user({ displayName: 'Esha' }), at: 'settings/profile' });
   await see('Save profile');
   expect(screen.queryByText('Offline')).toBeNull();
   expect(saveButton()).toBeEnabled();
-  expect(netInfo.configure).toHaveBeenLastCalledWith(
-    expect.objectContaining({ reachabilityUrl: `${process.env.SERVER_URL}/health` }),
-  );
 });
 
 test('offline, the banner shows and a write is neither sent nor queued', async () => {

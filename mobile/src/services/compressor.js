@@ -1,5 +1,6 @@
+import { readdir, readFile, TemporaryDirectoryPath, unlink } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
-import { clearCache, getFileSize, Image } from 'react-native-compressor';
+import { getFileSize, Image } from 'react-native-compressor';
 
 /**
  * Scales a photo down, and gives `{uri, type, crop, bytes}`. The library cannot crop, so the crop
@@ -8,7 +9,12 @@ import { clearCache, getFileSize, Image } from 'react-native-compressor';
 export async function compressPhoto(photo, { crop, scale, quality, transparent }) {
   // A square bound means the same before and after the photo is turned upright.
   const side = Math.ceil(Math.max(photo.width, photo.height) * scale);
-  const uri = await Image.compress(photo.uri, {
+  // On iOS the library turns the pixels upright, then copies each tag that its result lacks from
+  // the original file. A PNG may so be told to turn again. Given no file, it copies none.
+  const input = Platform.OS === 'ios' && transparent ? 'base64' : 'uri';
+  const source = input === 'base64' ? await readFile(photo.uri, 'base64') : photo.uri;
+  const uri = await Image.compress(source, {
+    input,
     // On Android only 'auto' avoids decoding every pixel. On iOS it may hand a HEIC back unchanged.
     compressionMethod: Platform.OS === 'android' ? 'auto' : 'manual',
     maxWidth: side,
@@ -20,10 +26,12 @@ export async function compressPhoto(photo, { crop, scale, quality, transparent }
   return { uri, type, crop, bytes: Number(await getFileSize(uri)) };
 }
 
-// Where the picker and the compressor write. The library appends this to the app's cache folder,
-// so it stays inside the app's sandbox: on Android the loose files of that folder go, and on iOS
-// all of the app's own tmp. Both are places that the system may empty too.
-const PHOTO_FOLDER = Platform.select({ android: '/', ios: '../../tmp' });
+// How the picker and the compressor name their files. Other libraries share the folder.
+const PHOTO_FILE = /^(rn_image_picker_lib_temp_)?[\da-f-]{36}\.(jpe?g|png|webp|gif|hei[cf])$/i;
 
 /** Deletes the app's own copies of photos. What is left after a failure, the system clears. */
-export const wipePhotoFiles = () => Promise.allSettled([clearCache(PHOTO_FOLDER)]);
+export async function wipePhotoFiles() {
+  const names = await readdir(TemporaryDirectoryPath).catch(() => []);
+  const photos = names.filter((name) => PHOTO_FILE.test(name));
+  await Promise.allSettled(photos.map((name) => unlink(`${TemporaryDirectoryPath}/${name}`)));
+}

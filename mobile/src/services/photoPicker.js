@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { getImageMetaData } from 'react-native-compressor';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 
 // No size or quality is asked for: the picker would re-encode a clear WebP as JPEG. A HEIC is
 // converted by the picker on Android, and by the compressor on iOS.
@@ -12,11 +13,16 @@ const OPTIONS = {
 // The EXIF orientations that both mirror and turn, whose sides Android's picker leaves unswapped.
 const MIRRORED_TURNS = [5, 7];
 
+// Refused on iOS, the picker opens a black viewfinder. Android's camera app needs no permission.
+const cameraIsRefused = async () =>
+  Platform.OS === 'ios' && (await request(PERMISSIONS.IOS.CAMERA)) !== RESULTS.GRANTED;
+
 /**
  * Asks for a photo from the 'gallery' or 'camera'. Gives `{photo}`, `{failure}`, or `{}` when the
  * user backs out. A photo is `{uri, width, height, mayHaveAlpha}`, with its size when upright.
  */
 export async function pickPhoto(source) {
+  if (source === 'camera' && (await cameraIsRefused())) return { failure: 'cameraDenied' };
   const launch = source === 'camera' ? launchCamera : launchImageLibrary;
   const { didCancel, errorCode, assets } = await launch(OPTIONS);
   if (didCancel) return {};

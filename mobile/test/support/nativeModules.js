@@ -3,7 +3,11 @@
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
-jest.mock('@react-native-community/netinfo', () => require('./device').netInfo);
+jest.mock('@react-native-community/netinfo', () => {
+  require('react-native').NativeModules.RNCNetInfo = require('./device').netInfoModule;
+  return jest.requireActual('@react-native-community/netinfo');
+});
+jest.mock('react-native-permissions', () => require('./device').permissions);
 jest.mock('@notifee/react-native', () => require('./tray').notifee);
 jest.mock('socket.io-client', () => require('./sockets').socketClient);
 jest.mock('react-native-keychain', () => require('./device').keychain);
@@ -16,6 +20,7 @@ jest.mock(
 );
 jest.mock('react-native-image-picker', () => require('./photos').imagePicker);
 jest.mock('react-native-compressor', () => require('./photos').compressor);
+jest.mock('@dr.pogodin/react-native-fs', () => require('./photos').fileSystem);
 jest.mock('@react-native-clipboard/clipboard', () =>
   require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
 );

@@ -1,14 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 import sharp from 'sharp';
+import { allows } from './device';
 
 // The phone's picker, compressor and files. Each does what its native source does.
 
+const FOLDER = '/cache';
 const files = new Map();
 const answers = [];
 
-function keep(bytes) {
-  const uri = `file:///cache/${randomUUID()}`;
+/** Puts a file in the app's temporary folder. */
+export function keep(bytes, name) {
+  const uri = `file://${FOLDER}/${name}`;
   files.set(uri, bytes);
   return uri;
 }
@@ -19,37 +22,85 @@ export const offerPhoto = (answer) => answers.push(answer);
 /** The system frees space. */
 export const clearFiles = () => files.clear();
 
+export const fileNames = () => [...files.keys()].map((uri) => uri.split('/').at(-1));
+
+export const fileAt = (uri) => files.get(uri);
+
 /** The compressor's latest file. */
 export const lastFile = () => [...files.values()].at(-1);
+
+const onAndroid = () => Platform.OS === 'android';
+
+// Utils.java gives the stored sides, swapped only for ORIENTATION_ROTATE_90 and _270.
+function androidAsset(bytes, { format, orientation, width, height }) {
+  const name = () => `rn_image_picker_lib_temp_${randomUUID()}.${format.replace('jpeg', 'jpg')}`;
+  // getOriginalFilePath makes a second copy, whose name the app is never told.
+  keep(bytes, name());
+  const size = [6, 8].includes(orientation) ? { width: height, height: width } : { width, height };
+  return { uri: keep(bytes, name()), type: `image/${format}`, ...size };
+}
+
+// ImagePickerManager.mm gives UIImage's size, which is upright, and calls what it does not know a JPEG.
+function iosAsset(bytes, { format, autoOrient }) {
+  const extension = ['png', 'gif'].includes(format) ? format : 'jpg';
+  const uri = keep(bytes, `${randomUUID().toUpperCase()}.${extension}`);
+  return { uri, type: `image/${extension}`, ...autoOrient };
+}
 
 async function launch() {
   const answer = answers.shift() ?? { didCancel: true };
   if (!Buffer.isBuffer(answer)) return answer;
-  const { autoOrient, format, orientation, width, height } = await sharp(answer).metadata();
-  // As on iOS, whatever is not a PNG is called a JPEG.
-  const type = format === 'png' ? 'image/png' : 'image/jpg';
-  const asStored = Platform.OS === 'android' && ![6, 8].includes(orientation);
-  return { assets: [{ uri: keep(answer), type, ...(asStored ? { width, height } : autoOrient) }] };
+  // Neither half fails on a file that it cannot decode: it gives a size that is not positive.
+  const unread = { format: 'jpeg', width: -1, height: -1, autoOrient: { width: 0, height: 0 } };
+  const metadata = await sharp(answer)
+    .metadata()
+    .catch(() => unread);
+  return { assets: [(onAndroid() ? androidAsset : iosAsset)(answer, metadata)] };
 }
 
-export const imagePicker = { launchCamera: launch, launchImageLibrary: launch };
+export const imagePicker = {
+  // On iOS a refused camera is a black viewfinder that can only be cancelled, and never an error.
+  launchCamera: async () => (onAndroid() || allows.camera ? launch() : { didCancel: true }),
+  launchImageLibrary: launch,
+};
+
+// Both halves turn the pixels upright, then copy each tag that the result lacks from the original
+// file. Android's ExifInterface and iOS's JPEG encoder supply an orientation, so that one stays.
+// Nothing promises it of iOS's PNG encoder, so here the original's comes through.
+async function compress(value, { input, maxWidth, maxHeight, quality, output }) {
+  const original = input === 'base64' ? Buffer.from(value, 'base64') : files.get(value);
+  const upright = await sharp(original)
+    .autoOrient()
+    .resize(maxWidth, maxHeight, { fit: 'inside', withoutEnlargement: onAndroid() })
+    .png()
+    .toBuffer();
+  const image = sharp(upright);
+  const { orientation } = await sharp(original).metadata();
+  if (orientation && !onAndroid() && output === 'png' && input !== 'base64') {
+    image.withMetadata({ orientation });
+  }
+  const encoded = output === 'png' ? image.png() : image.jpeg({ quality: quality * 100 });
+  const bytes = await encoded.toBuffer();
+  // ImageCompressor.kt hands the original back, still unturned, if that is the smaller.
+  if (onAndroid() && bytes.length > original.length) return value;
+  return keep(bytes, `${randomUUID()}.${output}`);
+}
 
 export const compressor = {
-  clearCache: async () => clearFiles(),
   getFileSize: async (uri) => String(files.get(uri)?.length ?? 0),
   async getImageMetaData(uri) {
     const { orientation, hasAlpha } = await sharp(files.get(uri)).metadata();
+    if (onAndroid()) return { Orientation: orientation ?? 0, exif: {} };
     return { Orientation: orientation, exif: { HasAlpha: hasAlpha } };
   },
-  Image: {
-    async compress(uri, { maxWidth, maxHeight, quality, output }) {
-      const image = sharp(files.get(uri))
-        .autoOrient()
-        .resize(maxWidth, maxHeight, { fit: 'inside' });
-      const encoded = output === 'png' ? image.png() : image.jpeg({ quality: quality * 100 });
-      return keep(await encoded.toBuffer());
-    },
-  },
+  Image: { compress },
+};
+
+export const fileSystem = {
+  TemporaryDirectoryPath: FOLDER,
+  readdir: async () => fileNames(),
+  readFile: async (uri, encoding) => files.get(uri).toString(encoding),
+  unlink: async (path) => void files.delete(`file://${path}`),
 };
 
 /** React Native's `FormData` reads a `{uri}` part from its file. */

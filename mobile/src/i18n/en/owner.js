@@ -53,6 +53,8 @@ export const owner = {
     pinHint: 'Or paste a pair such as 27.7172, 85.3240 into either field.',
     locate: 'Use my current location',
     notLocated: 'Your location is not available. Allow it in settings, or type the coordinates.',
+    roughPin:
+      'This pin may be {{distance}} out. Correct it, or allow precise location and try again outdoors.',
     lat: 'Latitude',
     lng: 'Longitude',
     openTime: 'Opens',

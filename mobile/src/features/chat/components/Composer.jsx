@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { messageSchema } from '#rules/schemas/chat.js';
 import { parse } from '#rules/schemas/parse.js';
 import { problemText } from '../../../api/errors';
@@ -24,7 +24,12 @@ export function Composer({ conversationId, disabled, onSend }) {
   const { value, problems } = parse(messageSchema, { conversationId, text });
   const problem = problems?.text?.code !== 'required' && problems?.text;
   const heightOf = (lines) => lines * type.input.lineHeight * fontScale + 2 * space.md;
-  const height = Math.min(Math.max(text ? contentHeight : 0, heightOf(1)), heightOf(MOST_LINES));
+  const limits = { minHeight: heightOf(1), maxHeight: heightOf(MOST_LINES) };
+  // A phone's box grows by itself, and iOS stops measuring one that is given a height.
+  const measured = Platform.OS === 'web' && {
+    onContentSizeChange: ({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height),
+    inputStyle: [styles.input, limits, { height: text ? contentHeight : 0 }],
+  };
   return (
     <>
       {problem || !connected ? (
@@ -40,11 +45,9 @@ export function Composer({ conversationId, disabled, onSend }) {
           placeholder={t('chat.message')}
           value={text}
           onChangeText={(typed) => update(() => ({ text: typed }))}
-          onContentSizeChange={({ nativeEvent }) =>
-            setContentHeight(nativeEvent.contentSize.height)
-          }
           style={styles.field}
-          inputStyle={[styles.input, { height }]}
+          inputStyle={[styles.input, limits]}
+          {...measured}
         />
         <IconButton
           accent
@@ -62,6 +65,6 @@ export function Composer({ conversationId, disabled, onSend }) {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
   field: { flex: 1 },
-  input: { minHeight: 0, lineHeight: type.input.lineHeight },
+  input: { lineHeight: type.input.lineHeight },
   send: { marginBottom: (sizes.field - sizes.target) / 2 },
 });

@@ -14,12 +14,15 @@ import { MAP_AVAILABLE, PinMap } from '../../../components/PinMap';
 import { currentLocation } from '../../../services/location';
 import { sizes } from '../../../theme/tokens';
 import { usePlaces } from '../../places/queries';
+import { distanceText } from '../../places/useOrigin';
 import { pairIn } from '../coordinates';
 
 const AXES = ['lat', 'lng'];
 const pinSchema = groundSchema.pick(AXES);
 // About ten centimetres.
 const DECIMALS = 6;
+// A fix that is looser than this may point at another street.
+const CLOSE_ENOUGH_METRES = 100;
 
 /** The map pin: by a tap on the map, from where the phone is, or typed. */
 export function PinFields({ form }) {
@@ -28,6 +31,7 @@ export function PinFields({ form }) {
   const { city } = usePlaces().lineage(cityId);
   const [hasMap, setHasMap] = useState(MAP_AVAILABLE);
   const [search, setSearch] = useState(null);
+  const [doubt, setDoubt] = useState(null);
   const typed = { lat, lng };
   const pin = parse(pinSchema, typed).value;
 
@@ -37,6 +41,7 @@ export function PinFields({ form }) {
       form.setValue(axis, degrees, { shouldDirty: true, shouldValidate: true });
     }
     setSearch(null);
+    setDoubt(point.accuracy > CLOSE_ENOUGH_METRES ? distanceText(t, point.accuracy / 1000) : null);
   }
 
   async function locate() {
@@ -74,6 +79,7 @@ export function PinFields({ form }) {
         />
       </Field>
       {search === 'failed' && <Callout tone="warning" message={t('owner.form.notLocated')} />}
+      {doubt && <Callout tone="warning" message={t('owner.form.roughPin', { distance: doubt })} />}
       <FieldPair>
         {AXES.map((axis) => (
           <FormText
@@ -83,9 +89,10 @@ export function PinFields({ form }) {
             label={t(`owner.form.${axis}`)}
             keyboardType="numbers-and-punctuation"
             // A pair that is typed key by key looks whole too early, so it waits for the blur.
-            onChangeText={(text) =>
-              Math.abs(text.length - `${typed[axis]}`.length) > 1 && split(text)
-            }
+            onChangeText={(text) => {
+              setDoubt(null);
+              if (Math.abs(text.length - `${typed[axis]}`.length) > 1) split(text);
+            }}
             onBlur={() => split(typed[axis])}
             style={styles.half}
             {...VERBATIM}
