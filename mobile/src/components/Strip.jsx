@@ -7,7 +7,7 @@ import { Text } from './Text';
 /** One line about something that waits for the user. It starts with an `icon` or any `leading` node. */
 export function Strip({ icon, leading, title, onPress }) {
   return (
-    <Tappable label={title} onPress={onPress} style={styles.strip}>
+    <Tappable onPress={onPress} style={styles.strip}>
       {icon ? <Icon name={icon} size={sizes.icon.md} color={colors.accent} /> : leading}
       <Text variant="label" numberOfLines={2} style={styles.title}>
         {title}
