@@ -68,8 +68,5 @@ export const draftStore = (conversationId) => storeOpener()(conversationId);
 /** `[text, setText]`. The text is undefined until it has been read. */
 export function useDraft(conversationId) {
   const [store] = useState(() => draftStore(conversationId));
-  return [
-    useSyncExternalStore(store.subscribe, store.getText),
-    (change) => store.setText(change().text),
-  ];
+  return [useSyncExternalStore(store.subscribe, store.getText), store.setText];
 }

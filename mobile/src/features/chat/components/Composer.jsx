@@ -17,7 +17,7 @@ export function Composer({ conversationId, disabled, onSend }) {
   const { t } = useTranslation();
   const connected = useConnected();
   const { fontScale } = useWindowDimensions();
-  const [text, update] = useDraft(conversationId, 'text');
+  const [text, setText] = useDraft(conversationId);
   const [contentHeight, setContentHeight] = useState(0);
   if (text === undefined) return null;
 
@@ -44,7 +44,7 @@ export function Composer({ conversationId, disabled, onSend }) {
           label={t('chat.message')}
           placeholder={t('chat.message')}
           value={text}
-          onChangeText={(typed) => update(() => ({ text: typed }))}
+          onChangeText={setText}
           style={styles.field}
           inputStyle={[styles.input, limits]}
           {...measured}
