@@ -23,5 +23,6 @@ export async function pickTeamPicture(kind) {
   await tap(`Add ${kind}`);
   await tap('Gallery');
   await tap('Use photo');
-  await waitFor(() => expect(screen.queryByText(`Crop ${kind}`)).toBeNull());
+  // A count, since each failed look at an element would print its whole tree and hold up the crop.
+  await waitFor(() => expect(screen.queryAllByText(`Crop ${kind}`).length).toBe(0));
 }
