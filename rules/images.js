@@ -14,7 +14,8 @@ export const IMAGE_KINDS = {
 
 export const aspectOf = (kind) => IMAGE_KINDS[kind].width / IMAGE_KINDS[kind].height;
 
-// A crop is `{ x, y, width, height }`, in fractions of the upright picture.
+// A crop is `{ x, y, width, height }`, in fractions of the upright picture. One that is longer than
+// the picture holds all of it that way, with a margin.
 const CROP_PARTS = ['x', 'y', 'width', 'height'];
 // Thirds that were rounded for the query string may add up to a little over 1.
 const ROUNDING = 0.001;
@@ -29,17 +30,34 @@ export function centredCrop(size, kind) {
 export const hasCrop = (crop) => CROP_PARTS.some((part) => crop[part] !== undefined);
 
 export function whyNotCrop({ x, y, width, height }) {
-  const fits = (start, length) => start >= 0 && length > 0 && start + length <= 1 + ROUNDING;
+  const isInside = (start, length) => start >= 0 && length > 0 && start + length <= 1 + ROUNDING;
+  const isAround = (start, length) =>
+    start <= 0 && start + length >= 1 - ROUNDING && Number.isFinite(length);
+  const fits = (start, length) => isInside(start, length) || isAround(start, length);
   return fits(x, width) && fits(y, height) ? null : problem('bad_crop');
 }
 
-/** A crop in whole pixels: at least one each way, and never outside the picture. */
-export function cropInPixels(crop, size) {
+/** The part of the picture that a crop holds, and where that part lies in fractions of the crop. */
+export function partsOf(crop) {
+  function span(start, length) {
+    const from = Math.max(start, 0);
+    const held = Math.min(start + length, 1) - from;
+    return length > 1 + ROUNDING
+      ? [from, held, (from - start) / length, held / length]
+      : [from, length, 0, 1];
+  }
+  const [across, down] = [span(crop.x, crop.width), span(crop.y, crop.height)];
+  const box = (at) => ({ x: across[at], y: down[at], width: across[at + 1], height: down[at + 1] });
+  return { source: box(0), place: box(2) };
+}
+
+/** A box of fractions in whole pixels: at least one each way, and never outside `size`. */
+export function inPixels(box, size) {
   function span(start, length, total) {
     const from = Math.min(Math.round(start * total), total - 1);
     return [from, Math.max(1, Math.min(Math.round(length * total), total - from))];
   }
-  const [left, width] = span(crop.x, crop.width, size.width);
-  const [top, height] = span(crop.y, crop.height, size.height);
+  const [left, width] = span(box.x, box.width, size.width);
+  const [top, height] = span(box.y, box.height, size.height);
   return { left, top, width, height };
 }

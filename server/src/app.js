@@ -26,6 +26,7 @@ import { createErrorHandler, notFoundHandler } from './http/errors.js';
 import { addGuards } from './http/guards.js';
 import { addHeaders } from './http/headers.js';
 import { addInputChecks } from './http/input.js';
+import { withMissingPage } from './http/missing-page.js';
 import { addOpenApi } from './http/openapi.js';
 import { addWebApp } from './http/web-app.js';
 
@@ -53,7 +54,7 @@ const FEATURES = [
 
 /** Builds the API, the sockets and the web app on one Fastify instance, without listening. */
 export async function buildApp(context) {
-  const handleError = createErrorHandler(context);
+  const handleError = withMissingPage(createErrorHandler(context), context);
   const hops = context.config.trustProxy;
   const app = Fastify({
     loggerInstance: context.log,

@@ -13,6 +13,7 @@ import * as searchIndex from './migrations/010-search-index.js';
 import * as groundCards from './migrations/011-ground-cards.js';
 import * as signInRetries from './migrations/012-sign-in-retries.js';
 import * as jobs from './migrations/013-jobs.js';
+import * as logoBackings from './migrations/014-logo-backings.js';
 
 // A released migration never changes. Add the next one at the end.
 const MIGRATIONS = {
@@ -34,6 +35,7 @@ const MIGRATIONS = {
 export const WRONG_ORIGINS = {
   newer: 'was made by a newer release. Upgrade to open it.',
   foreign: 'belongs to another program.',
+  '014-logo-backings': logoBackings,
 };
 
 const migrationSource = {

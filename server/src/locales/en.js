@@ -6,6 +6,10 @@ export const serverText = {
     openApp: 'Open in the app',
     askAgain: 'Check the link, or ask the captain for a new one.',
   },
+  missingPage: {
+    title: 'There is no page at this address',
+    hint: 'Check the link, or go on to the app.',
+  },
   urgentNotice: '{{text}}\n\n{{link}}',
   signInCode: {
     subject: '{{code}} is your $t(terms.appName) code',

@@ -12,6 +12,10 @@ export const accountRoutes = {
   ...open('/openapi.json'),
   ...open('/.well-known/apple-app-site-association'),
   ...open('/.well-known/assetlinks.json'),
+  'GET /images/:name/preview': [
+    CALLERS,
+    async (s) => [`${(await s.teammate.put('/me/avatar', asForm(picture))).avatarUrl}/preview`],
+  ],
   'GET /images/:name': [
     CALLERS,
     async (s) => [(await s.teammate.put('/me/avatar', asForm(picture))).avatarUrl],

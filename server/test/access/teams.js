@@ -53,6 +53,7 @@ export const teamRoutes = {
   'POST /teams/join': [WITH_PROFILE, (s) => ['/teams/join', { username: s.team.username }]],
   'DELETE /me/requests/:teamId': [WITH_PROFILE, (s) => [`/me/requests/${s.team.id}`]],
   'GET /teams/suggestions': [WITH_PROFILE, () => ['/teams/suggestions?username=team']],
+  'GET /t/:username/*': [CALLERS, (s) => [`/t/${s.team.username}/`]],
   'GET /t/:username': [CALLERS, (s) => [`/t/${s.team.username}`]],
   'POST /teams/:id/requests/approve': [
     LEADERS,

@@ -52,3 +52,7 @@ export function asForm(bytes, field = 'file') {
   form.append(field, new Blob([bytes], { type: 'image/jpeg' }), 'logo.jpg');
   return form;
 }
+
+/** A disc whose colour is `paint(x, y)`, on a clear background. */
+export const crest = (paint) =>
+  draw(300, 300, (x, y) => [...paint(x, y), Math.hypot(x - 0.5, y - 0.5) < 0.4 ? 255 : 0]);
