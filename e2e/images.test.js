@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import sharp from 'sharp';
-import { cornerColours, draw, pixelsAt, quarters } from '../server/test/support/pictures.js';
+import { cornerColours, crest, draw, pixelsAt, quarters } from '../server/test/support/pictures.js';
 import { startJourney } from './support/journey.js';
 import { control, fill, see, seeNo, tap } from './support/steps.js';
 
@@ -79,7 +79,7 @@ test('an off-centre crop stores just what was in the frame', async () => {
   await control(page, 'Zoom out').click({ trial: true });
   await page.mouse.move(x, y);
   await page.mouse.down();
-  await page.mouse.move(x - 120, y + 150, { steps: 5 });
+  await page.mouse.move(x - 120, y + 150, { steps: 60 });
   await page.mouse.up();
   const framedBanner = await framedPixels(page, 3);
   await usePhoto(page);
@@ -96,8 +96,7 @@ test('an off-centre crop stores just what was in the frame', async () => {
     });
   await control(page, 'Zoom in').click({ trial: true });
   await fingers('touchStart', [-40, 40]);
-  await fingers('touchMove', [-60, 60]);
-  await fingers('touchMove', [-80, 80]);
+  for (let reach = 42; reach <= 110; reach += 2) await fingers('touchMove', [-reach, reach]);
   await fingers('touchEnd', []);
   await tap(page, 'Move photo up');
   const framedLogo = await framedPixels(page, 1);
@@ -109,6 +108,50 @@ test('an off-centre crop stores just what was in the frame', async () => {
   // Twice as near, and moved as far as the mouse and the fingers went.
   assertClose(await pixelsAt(banner, [[0.5, 0.5]]), [[170, 56]]);
   assertClose(await pixelsAt(logo, [[0.5, 0.5]]), [[92, 137]]);
+});
+
+test('a tall shield is fitted whole, and a black crest is stored as the frame showed it', async () => {
+  const form = await openForm();
+  const { page } = form;
+  await choose(page, 'Add logo', ruler(1600, 2200).jpeg().toBuffer());
+  await tap(page, 'Fit whole');
+  await usePhoto(page);
+  const [shield] = await storedAfter(form, 'Create team', ['logo']);
+  const ends = await pixelsAt(shield, [
+    [0.5, 0.09],
+    [0.5, 0.91],
+  ]);
+  assertClose(ends, [
+    [127, 2],
+    [127, 252],
+  ]);
+
+  await tap(page, 'Edit team');
+  await choose(
+    page,
+    'Change logo',
+    crest(() => [0, 0, 0])
+      .png()
+      .toBuffer(),
+  );
+  await control(page, 'Fill frame').waitFor();
+  const framed = await framedPixels(page, 1);
+  await usePhoto(page);
+  const [logo] = await storedAfter(form, 'Save changes', ['logo']);
+  assertClose(framed, [[255, 255, 255, 255]]);
+  assertClose(await pixelsAt(logo, POINTS), framed);
+});
+
+test('Escape closes only the topmost layer, and focus comes back to what opened it', async () => {
+  const { page } = await openForm();
+  await choose(page, 'Add logo', ruler(600, 600).jpeg().toBuffer());
+  for (const name of ['Crop logo', 'Team logo']) {
+    const layer = page.getByRole('dialog', { name });
+    await layer.locator(':focus').waitFor();
+    await page.keyboard.press('Escape');
+    await layer.waitFor({ state: 'hidden' });
+  }
+  await control(page, 'Add logo').and(page.locator(':focus')).waitFor();
 });
 
 test('a 12 MB photo goes up small, and a logo keeps its clear corners', async () => {

@@ -27,7 +27,12 @@ export default defineConfig({
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: 2000,
     reportCompressedSize: false,
-    // React Native libraries, such as the QR code's, publish JSX in .js files.
-    rolldownOptions: { moduleTypes: { '.js': 'jsx' }, checks: { bundlerTimings: false } },
+    rolldownOptions: {
+      // React Native libraries, such as the QR code's, publish JSX in .js files.
+      moduleTypes: { '.js': 'jsx' },
+      checks: { bundlerTimings: false },
+      // Gesture-handler tries to require these, and works without them.
+      external: ['react-native-reanimated', 'react-native-worklets'],
+    },
   },
 });

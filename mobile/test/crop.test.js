@@ -1,34 +1,29 @@
 import fc from 'fast-check';
-import { IMAGE_KINDS, aspectOf, centredCrop, whyNotCrop } from '#rules/images.js';
-import {
-  MAX_ZOOM,
-  dragged,
-  frameIn,
-  gripOf,
-  gripped,
-  zoomOf,
-  zoomed,
-} from '../src/features/images/crop';
+import { IMAGE_KINDS, aspectOf, whyNotCrop } from '#rules/images.js';
+import { MAX_ZOOM, dragged, frameIn, rangeOf, zoomOf, zoomed } from '../src/features/images/crop';
 import { KINDS } from '../src/features/images/kinds';
 import { isBlurry, scaleFor } from '../src/features/images/picture';
 
 const WHOLE = { x: 0, y: 0, width: 1, height: 1 };
 const between = (min, max) => fc.double({ min, max, noNaN: true });
 
-test('after any gestures the crop is inside the photo, in the shape of its kind', () => {
+test('after any gestures the crop is one that the server takes, in the shape of its kind', () => {
   const side = fc.integer({ min: 1, max: 9000 });
-  const grip = fc.record({ x: between(-2, 3), y: between(-2, 3), spread: fc.nat(900) });
+  const point = fc.record({ x: between(-2, 3), y: between(-2, 3) });
   const scene = [
     fc.record({ width: side, height: side }),
     fc.constantFrom(...Object.keys(IMAGE_KINDS)),
-    fc.array(fc.tuple(grip, grip)),
+    fc.array(fc.tuple(between(0.01, 20), point, point)),
   ];
   const holds = fc.property(...scene, (photo, kind, moves) => {
-    const widest = centredCrop(photo, kind);
-    const crop = moves.reduce((last, move) => gripped(last, widest, ...move), widest);
+    const range = rangeOf(photo, kind);
+    const crop = moves.reduce(
+      (last, [factor, focus, by]) => dragged(zoomed(last, range, factor, focus), by),
+      range.filling,
+    );
     expect(whyNotCrop(crop)).toBeNull();
     expect((crop.width * photo.width) / (crop.height * photo.height)).toBeCloseTo(aspectOf(kind));
-    expect(zoomOf(crop, widest)).toBeLessThanOrEqual(MAX_ZOOM + 1e-9);
+    expect(zoomOf(crop, range)).toBeLessThanOrEqual(MAX_ZOOM + 1e-9);
   });
   fc.assert(holds, { seed: 3 });
 });
@@ -39,15 +34,18 @@ test('the photo follows a drag, and stops at its edge', () => {
 });
 
 test('what is between the fingers stays there during a pinch', () => {
-  const frame = { left: 10, top: 100, width: 200, height: 200 };
-  const fingers = (reach) =>
-    gripOf(
-      [-reach, reach].map((dx) => ({ x: 160 + dx, y: 150 })),
-      frame,
-    );
-  const crop = gripped(WHOLE, WHOLE, fingers(10), fingers(20));
+  const range = { filling: WHOLE, widest: WHOLE };
+  const crop = zoomed(WHOLE, range, 2, { x: 0.75, y: 0.25 });
   expect(crop).toEqual({ x: 0.375, y: 0.125, width: 0.5, height: 0.5 });
-  expect(zoomed(crop, WHOLE, 0.01)).toEqual(WHOLE);
+  expect(zoomed(crop, range, 0.01)).toEqual(WHOLE);
+});
+
+test.each(['logo', 'avatar'])('a shield fitted whole clears the round corners of a %s', (kind) => {
+  const { x, y, width, height } = rangeOf({ width: 1600, height: 2200 }, kind).widest;
+  const radius = KINDS[kind].corner;
+  const intoCorner = [-x / width, -y / height].map((margin) => Math.max(0, radius - margin));
+  expect(Math.max(x, y)).toBeLessThan(0);
+  expect(Math.hypot(...intoCorner)).toBeLessThanOrEqual(radius);
 });
 
 test('the frame fits a tall stage and a short one', () => {

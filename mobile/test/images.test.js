@@ -1,8 +1,16 @@
 import { randomBytes } from 'node:crypto';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { StyleSheet, View } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import sharp from 'sharp';
 import { MAX_IMAGE_BYTES } from '#rules/images.js';
-import { cornerColours, draw, pixelsAt, quarters } from '../../server/test/support/pictures.js';
+import {
+  cornerColours,
+  crest,
+  draw,
+  pixelsAt,
+  quarters,
+} from '../../server/test/support/pictures.js';
 import { http } from '../src/api/client';
 import { makePicture } from '../src/features/images/picture';
 import { STALL_TIMEOUT, sendPicture } from '../src/features/images/sendPicture';
@@ -83,18 +91,34 @@ test('a pinch and a drag frame a part of a turned photo, and that part is stored
   );
   const frame = await screen.findByLabelText('Crop frame');
   fireEvent(frame, 'layout', { nativeEvent: { layout: { width: 332, height: 332 } } });
-  function touch(event, ...points) {
-    const touches = points.map(([pageX, pageY]) => ({ pageX, pageY }));
-    const [locationX, locationY] = points[0];
-    fireEvent(frame, event, { nativeEvent: { ...touches[0], locationX, locationY, touches } });
-  }
-  touch('responderGrant', [150, 166]);
-  touch('responderStart', [150, 166], [182, 166]);
-  touch('responderMove', [118, 166], [214, 166]);
-  touch('responderEnd', [214, 166]);
-  touch('responderMove', [0, 400]);
+  const perform = (gesture, change) =>
+    act(async () => fireGestureHandler(getByGestureTestId(gesture), [{}, {}, change]));
+  await perform('pinch', { scale: 3, focalX: 166, focalY: 166 });
+  await perform('pan', { translationX: -400, translationY: 400 });
   await tap('Use photo');
   await expectAvatar(me, all('green'));
+});
+
+test('a navy crest is on white in the crop, in the form and once stored', async () => {
+  const me = await editProfile();
+  const onWhite = () => screen.UNSAFE_queryAllByType(View).filter(isWhite);
+  const isWhite = ({ props }) => StyleSheet.flatten(props.style)?.backgroundColor === '#ffffff';
+  const release = holdReply(UPLOAD);
+  await choose(
+    crest(() => [10, 25, 80])
+      .png()
+      .toBuffer(),
+  );
+  await see('Fill frame');
+  expect(onWhite()).toHaveLength(1);
+  await tap('Use photo');
+  await see('Uploading photo');
+  expect(onWhite()).toHaveLength(1);
+  release();
+  await finished();
+  const { bytes } = await me.call('GET', (await me.get('/me')).avatarUrl);
+  // It started whole, so the disc no longer reaches this near the side.
+  expect(await pixelsAt(bytes, [[0.15, 0.5]])).toEqual([[255, 255, 255, 255]]);
 });
 
 test('the buttons do what fingers do', async () => {

@@ -22,7 +22,7 @@ export function TeamLogo({ team, size = 'md', style }) {
     width: side,
     height: side,
     borderRadius: side * sizes.logoCorner,
-    backgroundColor: shown ? colors.raised : colorsOf(team).deep,
+    backgroundColor: shown ? colors.card : colorsOf(team).deep,
   };
   return (
     <View aria-hidden style={[styles.frame, frame, style]}>

@@ -1,48 +1,50 @@
-// A crop is the rules' `{x, y, width, height}`, in fractions of the upright photo. `widest` is the
-// crop at zoom 1. Distances and points on the screen are in fractions of the frame.
+// A crop is the rules' `{x, y, width, height}`, in fractions of the upright photo. Distances and
+// points on the screen are in fractions of the frame.
+import { aspectOf, centredCrop } from '#rules/images.js';
+import { KINDS } from './kinds';
 
 export const MAX_ZOOM = 5;
 
 const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
 
+// Where the crop is longer than the photo, the photo lies in its middle.
+const placed = (start, length) => (length > 1 ? (1 - length) / 2 : clamp(start, 0, 1 - length));
+
 const keptInside = ({ x, y, width, height }) => ({
-  x: clamp(x, 0, 1 - width),
-  y: clamp(y, 0, 1 - height),
+  x: placed(x, width),
+  y: placed(y, height),
   width,
   height,
 });
 
-export const zoomOf = (crop, widest) => widest.width / crop.width;
+/** The crop that just fills the frame, which is zoom 1, and the `widest` that one may zoom out to. */
+export function rangeOf(photo, kind) {
+  const filling = centredCrop(photo, kind);
+  if (!KINDS[kind].fitsWhole) return { filling, widest: filling };
+  // The frame's round corners cut this far into it, along each side.
+  const inset = KINDS[kind].corner * (1 - Math.SQRT1_2);
+  const [across, down] = [1 - (2 * inset) / aspectOf(kind), 1 - 2 * inset];
+  const zoom = Math.min(filling.width * across, filling.height * down);
+  const size = { width: filling.width / zoom, height: filling.height / zoom };
+  return { filling, widest: keptInside({ x: 0, y: 0, ...size }) };
+}
+
+export const zoomOf = (crop, { filling }) => filling.width / crop.width;
 
 /** The photo follows the finger, so the crop goes the other way. */
 export const dragged = (crop, by) =>
   keptInside({ ...crop, x: crop.x - by.x * crop.width, y: crop.y - by.y * crop.height });
 
 /** Whatever is under `focus` stays there. */
-export function zoomed(crop, widest, factor, focus = { x: 0.5, y: 0.5 }) {
-  const zoom = clamp(zoomOf(crop, widest) * factor, 1, MAX_ZOOM);
-  const [width, height] = [widest.width / zoom, widest.height / zoom];
+export function zoomed(crop, range, factor, focus = { x: 0.5, y: 0.5 }) {
+  const zoom = clamp(zoomOf(crop, range) * factor, zoomOf(range.widest, range), MAX_ZOOM);
+  const [width, height] = [range.filling.width / zoom, range.filling.height / zoom];
   return keptInside({
     x: crop.x + focus.x * (crop.width - width),
     y: crop.y + focus.y * (crop.height - height),
     width,
     height,
   });
-}
-
-/** One or two touches as their middle, in the frame, and the distance between them. */
-export function gripOf([first, second = first], frame) {
-  return {
-    x: ((first.x + second.x) / 2 - frame.left) / frame.width,
-    y: ((first.y + second.y) / 2 - frame.top) / frame.height,
-    spread: Math.hypot(first.x - second.x, first.y - second.y),
-  };
-}
-
-/** The crop after the fingers went from one grip to the next. */
-export function gripped(crop, widest, from, to) {
-  const factor = from.spread && to.spread ? to.spread / from.spread : 1;
-  return dragged(zoomed(crop, widest, factor, from), { x: to.x - from.x, y: to.y - from.y });
 }
 
 /** The largest frame of this shape in the middle of a stage. */

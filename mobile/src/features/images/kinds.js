@@ -1,5 +1,5 @@
 import { keys } from '../../api/keys';
-import { colors, sizes } from '../../theme/tokens';
+import { sizes } from '../../theme/tokens';
 
 const WITH_TEAMS = [keys.teams, keys.home, keys.challenges, keys.anyMatch];
 const ofTeam = { keyOf: (team) => keys.team(team.id), refreshes: WITH_TEAMS };
@@ -7,8 +7,8 @@ const ofTeam = { keyOf: (team) => keys.team(team.id), refreshes: WITH_TEAMS };
 /**
  * What the app adds to each of the rules' `IMAGE_KINDS`. An upload to `route` answers with the
  * record that is cached under `keyOf(record)` and names the image in `field`, which for a gallery
- * is a list. `corner` is the frame's radius as a share of its height, and `backdrop` what shows
- * through clear pixels.
+ * is a list. `corner` is the frame's radius as a share of its height, and `fitsWhole` lets the
+ * picture shrink until all of it is in the frame.
  */
 export const KINDS = {
   avatar: {
@@ -17,21 +17,20 @@ export const KINDS = {
     keyOf: () => keys.me,
     refreshes: [keys.anyTeam, keys.anyMatch],
     corner: 0.5,
-    backdrop: colors.card,
+    fitsWhole: true,
   },
   logo: {
     ...ofTeam,
     route: /\/logo$/,
     field: 'logoUrl',
     corner: sizes.logoCorner,
-    backdrop: colors.raised,
+    fitsWhole: true,
   },
   banner: {
     ...ofTeam,
     route: /\/banner$/,
     field: 'bannerUrl',
     corner: 0.13,
-    backdrop: colors.card,
   },
   photo: {
     route: /\/photos$/,
@@ -39,7 +38,6 @@ export const KINDS = {
     keyOf: (ground) => keys.ground(ground.id),
     refreshes: [keys.grounds, keys.bookings],
     corner: 0.08,
-    backdrop: colors.card,
   },
 };
 

@@ -42,6 +42,8 @@ export const images = {
   up: 'Move photo up',
   down: 'Move photo down',
   reset: 'Reset crop',
+  fit: 'Fit whole',
+  fill: 'Fill frame',
   use: 'Use photo',
 
   percent: '{{percent}}%',

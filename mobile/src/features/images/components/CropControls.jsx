@@ -7,7 +7,7 @@ import { dragged, isSameCrop, zoomed } from '../crop';
 const ZOOM_STEP = 1.25;
 const MOVE_STEP = 0.1;
 
-const zoom = (factor) => (crop, widest) => zoomed(crop, widest, factor);
+const zoom = (factor) => (crop, range) => zoomed(crop, range, factor);
 const move = (x, y) => (crop) => dragged(crop, { x: x * MOVE_STEP, y: y * MOVE_STEP });
 
 const GROUPS = [
@@ -24,7 +24,7 @@ const GROUPS = [
 ];
 
 /** Buttons for all that fingers can do. One that would change nothing is disabled. */
-export function CropControls({ crop, widest, onChange }) {
+export function CropControls({ crop, range, onChange }) {
   const { t } = useTranslation();
   return (
     <View style={styles.controls}>
@@ -35,8 +35,8 @@ export function CropControls({ crop, widest, onChange }) {
               key={name}
               icon={icon}
               label={t(`images.${name}`)}
-              disabled={isSameCrop(crop, change(crop, widest))}
-              onPress={() => onChange((current) => change(current, widest))}
+              disabled={isSameCrop(crop, change(crop, range))}
+              onPress={() => onChange((current) => change(current, range))}
             />
           ))}
         </View>

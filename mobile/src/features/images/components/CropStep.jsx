@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { centredCrop } from '#rules/images.js';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { IconButton } from '../../../components/IconButton';
 import { Layer } from '../../../components/layers/Layer';
 import { Text } from '../../../components/Text';
 import { colors, sizes, space } from '../../../theme/tokens';
-import { isSameCrop } from '../crop';
+import { isSameCrop, rangeOf } from '../crop';
 import { imageErrorText } from '../imageErrorText';
+import { KINDS } from '../kinds';
 import { isBlurry, makePicture } from '../picture';
 import { CropControls } from './CropControls';
 import { CropStage } from './CropStage';
@@ -19,12 +19,14 @@ import { CropStage } from './CropStage';
 export function CropStep({ kind, photo, onDone, onCancel }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const widest = centredCrop(photo, kind);
-  const [crop, setCrop] = useState(widest);
+  const range = rangeOf(photo, kind);
+  // Artwork that someone has cut out is meant to be seen whole.
+  const start = photo.isCutOut ? range.widest : range.filling;
+  const [crop, setCrop] = useState(start);
   const [{ busy = false, error }, setWork] = useState({});
   const title = t(`images.${kind}.crop`);
   // The frame holds still while its content is being compressed.
-  const framing = { crop, widest, onChange: (change) => busy || setCrop(change) };
+  const framing = { crop, range, onChange: (change) => busy || setCrop(change) };
 
   function finish() {
     setWork({ busy: true });
@@ -42,8 +44,8 @@ export function CropStep({ kind, photo, onDone, onCancel }) {
           <IconButton
             icon="restore"
             label={t('images.reset')}
-            disabled={isSameCrop(crop, widest)}
-            onPress={() => framing.onChange(widest)}
+            disabled={isSameCrop(crop, start)}
+            onPress={() => framing.onChange(start)}
           />
         </View>
         <CropStage kind={kind} photo={photo} {...framing} />
@@ -51,10 +53,26 @@ export function CropStep({ kind, photo, onDone, onCancel }) {
           <Advice blurry={isBlurry(photo, crop, kind)} />
           <CropControls {...framing} />
           {error ? <Callout tone="error" message={imageErrorText(error)} /> : null}
-          <Button icon="check" title={t('images.use')} busy={busy} onPress={finish} />
+          <View style={styles.actions}>
+            {KINDS[kind].fitsWhole && <FitButton {...framing} />}
+            <Button title={t('images.use')} busy={busy} onPress={finish} style={styles.action} />
+          </View>
         </View>
       </View>
     </Layer>
+  );
+}
+
+function FitButton({ crop, range, onChange }) {
+  const { t } = useTranslation();
+  const isWhole = isSameCrop(crop, range.widest);
+  return (
+    <Button
+      variant="secondary"
+      title={t(isWhole ? 'images.fill' : 'images.fit')}
+      onPress={() => onChange(isWhole ? range.filling : range.widest)}
+      style={styles.action}
+    />
   );
 }
 
@@ -87,6 +105,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.gutter,
   },
   title: { flex: 1 },
+  actions: { flexDirection: 'row', gap: space.sm },
+  action: { flex: 1 },
   warning: { justifyContent: 'center', backgroundColor: colors.page },
   bottom: {
     width: '100%',

@@ -6,6 +6,7 @@ import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { pickPhoto } from '../../../services/photoPicker';
 import { colors } from '../../../theme/tokens';
+import { withBacking } from '../picture';
 import { CropStep } from './CropStep';
 
 const SOURCES = { gallery: 'image-multiple-outline', camera: 'camera-outline' };
@@ -18,7 +19,8 @@ export function PickerSheet({ kind, hasImage, onPicked, onRemove, onClose }) {
 
   async function pick(source) {
     setPick({ waitingOn: source });
-    setPick(await pickPhoto(source).catch(() => ({ failure: 'unreadable' })));
+    const picked = await pickPhoto(source).catch(() => ({ failure: 'unreadable' }));
+    setPick(picked.photo ? { photo: await withBacking(picked.photo) } : picked);
   }
 
   const closingThen = (action) => (picture) => {

@@ -1,6 +1,11 @@
 import { View } from 'react-native';
+import { Gestures } from './Gestures';
 
-/** A view that gets every touch. A phone has no wheel, so `onWheelZoom` is never called. */
-export function Touchpad({ onWheelZoom: _onWheelZoom, ...props }) {
-  return <View {...props} />;
+/** A view that reports drags and pinches, as `Gestures` describes. */
+export function Touchpad({ onDrag, onZoom, ...props }) {
+  return (
+    <View {...props}>
+      <Gestures onDrag={onDrag} onZoom={onZoom} />
+    </View>
+  );
 }
