@@ -103,7 +103,7 @@ test('a navy crest is on white in the crop, in the form and once stored', async 
   const me = await editProfile();
   const onWhite = () => screen.UNSAFE_queryAllByType(View).filter(isWhite);
   const isWhite = ({ props }) => StyleSheet.flatten(props.style)?.backgroundColor === '#ffffff';
-  const release = holdReply(UPLOAD);
+  const held = holdReply(UPLOAD);
   await choose(
     crest(() => [10, 25, 80])
       .png()
@@ -114,7 +114,7 @@ test('a navy crest is on white in the crop, in the form and once stored', async 
   await tap('Use photo');
   await see('Uploading photo');
   expect(onWhite()).toHaveLength(1);
-  release();
+  (await held)();
   await finished();
   const { bytes } = await me.call('GET', (await me.get('/me')).avatarUrl);
   // It started whole, so the disc no longer reaches this near the side.
