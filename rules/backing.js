@@ -29,10 +29,10 @@ export const hasClearPixels = ({ data }) =>
 
 /**
  * A colour, or null if the picture shows on the app's dark surfaces as it is. A picture with no clear
- * part gets the colour of its border, to go beside it when it is fitted whole.
+ * part gets the colour of its corners, to go beside it when it is fitted whole.
  */
 export function backingFor(sample) {
-  if (!hasClearPixels(sample)) return borderColour(sample);
+  if (!hasClearPixels(sample)) return cornerColour(sample);
   const outline = outlineOf(sample);
   const weigh = (pixels) => sum(pixels.map(({ weight }) => weight));
   const losses = BACKINGS.map(fromHex)
@@ -64,11 +64,10 @@ function outlineOf(sample) {
   });
 }
 
-/** The median, so that artwork which touches the border does not tint it. */
-function borderColour(sample) {
-  const border = pixelsOf(sample)
-    .filter(({ x, y }) => x === 0 || y === 0 || x === sample.width - 1 || y === sample.height - 1)
-    .map(({ rgba }) => [...rgba.subarray(0, 3)])
-    .sort((a, b) => sum(a) - sum(b));
-  return toHex(border[Math.floor(border.length / 2)]);
+/** The second lightest of the four, since artwork that is trimmed tight may cover two. */
+function cornerColour({ data, width, height }) {
+  const corners = [0, width - 1, (height - 1) * width, height * width - 1]
+    .map((index) => [...data.subarray(4 * index, 4 * index + 3)])
+    .sort((a, b) => sum(b) - sum(a));
+  return toHex(corners[1]);
 }

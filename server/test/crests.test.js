@@ -85,6 +85,8 @@ test('the margin continues an opaque picture’s own background, and a clear one
   const around = '?x=-0.5&y=-0.5&width=2&height=2';
   const onPaper = crest(() => NAVY).flatten({ background: 'white' });
   assert.equal(await backingAt(await putLogo(onPaper, around)), 10);
+  const tightShield = draw(90, 120, (x, y) => (y < 0.8 ? NAVY : WHITE));
+  assert.equal(await backingAt(await putLogo(tightShield, around)), 10);
   const gold = crest(() => GOLD);
   assert.equal(await backingAt(await putLogo(gold, around)), 'clear');
 });
