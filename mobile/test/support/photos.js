@@ -67,7 +67,7 @@ export const imagePicker = {
 // Both halves turn the pixels upright, then copy each tag that the result lacks from the original
 // file. Android's ExifInterface and iOS's JPEG encoder supply an orientation, so that one stays.
 // Nothing promises it of iOS's PNG encoder, so here the original's comes through.
-async function compress(value, { input, maxWidth, maxHeight, quality, output }) {
+async function compress(value, { input, maxWidth, maxHeight, quality, output, ...options }) {
   const original = input === 'base64' ? Buffer.from(value, 'base64') : files.get(value);
   const upright = await sharp(original)
     .autoOrient()
@@ -81,6 +81,7 @@ async function compress(value, { input, maxWidth, maxHeight, quality, output }) 
   }
   const encoded = output === 'png' ? image.png() : image.jpeg({ quality: quality * 100 });
   const bytes = await encoded.toBuffer();
+  if (options.returnableOutputType === 'base64') return bytes.toString('base64');
   // ImageCompressor.kt hands the original back, still unturned, if that is the smaller.
   if (onAndroid() && bytes.length > original.length) return value;
   return keep(bytes, `${randomUUID()}.${output}`);
