@@ -101,7 +101,7 @@ test('a pinch and a drag frame a part of a turned photo, and that part is stored
 
 test('a navy crest is on white in the crop, in the form and once stored', async () => {
   const me = await editProfile();
-  const onWhite = () => screen.UNSAFE_queryAllByType(View).filter(isWhite);
+  const onWhite = () => screen.UNSAFE_queryAllByType(View).filter(isWhite).length;
   const isWhite = ({ props }) => StyleSheet.flatten(props.style)?.backgroundColor === '#ffffff';
   const held = holdReply(UPLOAD);
   await choose(
@@ -110,10 +110,10 @@ test('a navy crest is on white in the crop, in the form and once stored', async 
       .toBuffer(),
   );
   await see('Fill frame');
-  expect(onWhite()).toHaveLength(1);
+  expect(onWhite()).toBe(1);
   await tap('Use photo');
   await see('Uploading photo');
-  expect(onWhite()).toHaveLength(1);
+  expect(onWhite()).toBe(1);
   (await held)();
   await finished();
   const { bytes } = await me.call('GET', (await me.get('/me')).avatarUrl);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { up as backStoredLogos } from '../src/db/migrations/014-logo-backings.js';
+import { migrate } from '../src/db/migrate.js';
 import { assertRefused } from './support/client.js';
 import { asForm, cornerColours, crest, draw, pixelsAt, quarters } from './support/pictures.js';
 import { serverForFile } from './support/suite.js';
@@ -121,7 +121,8 @@ test('an upgrade backs the dark logos already stored, and touches no other', asy
   const addresses = () => Promise.all([navy, ...others].map((logoUrl) => logoUrl()));
   const [oldNavy, ...before] = await addresses();
 
-  await app.db.transaction(backStoredLogos);
+  await app.db('knex_migrations').where({ name: '014-logo-backings' }).delete();
+  await migrate(app.db);
 
   const [newNavy, ...after] = await addresses();
   assert.deepEqual(after, before);

@@ -30,12 +30,12 @@ const MIGRATIONS = {
   '011-ground-cards': groundCards,
   '012-sign-in-retries': signInRetries,
   '013-jobs': jobs,
+  '014-logo-backings': logoBackings,
 };
 
 export const WRONG_ORIGINS = {
   newer: 'was made by a newer release. Upgrade to open it.',
   foreign: 'belongs to another program.',
-  '014-logo-backings': logoBackings,
 };
 
 const migrationSource = {
