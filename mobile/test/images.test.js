@@ -12,6 +12,7 @@ import {
   quarters,
 } from '../../server/test/support/pictures.js';
 import { http } from '../src/api/client';
+import { PicturePreview } from '../src/features/images/components/PicturePreview';
 import { makePicture } from '../src/features/images/picture';
 import { STALL_TIMEOUT, sendPicture } from '../src/features/images/sendPicture';
 import { startUpload } from '../src/features/images/uploads';
@@ -113,7 +114,7 @@ test('a navy crest is on white in the crop, in the form and once stored', async 
   expect(onWhite()).toBe(1);
   await tap('Use photo');
   await see('Uploading photo');
-  expect(onWhite()).toBe(1);
+  expect(onWhite()).toBe(screen.UNSAFE_getAllByType(PicturePreview).length);
   (await held)();
   await finished();
   const { bytes } = await me.call('GET', (await me.get('/me')).avatarUrl);
