@@ -6,10 +6,10 @@ import globals from 'globals';
 
 // A server feature may import only the features in earlier rows. See docs/architecture.md.
 const SERVER_LAYERS = [
-  ['places', 'images', 'notices'],
+  ['places', 'images', 'access'],
+  ['notices'],
   ['users'],
   ['auth'],
-  ['access'],
   ['search-index'],
   ['grounds'],
   ['matches'],

@@ -2,11 +2,6 @@ import { CORRECTION_WINDOW, MIN_RATINGS } from './limits.js';
 import { problem } from './problems.js';
 import { DAY, plus } from './time.js';
 
-export const teamIdsOf = (match) => [match.homeTeamId, match.awayTeamId];
-export const sideOf = (match, teamId) => (teamId === match.homeTeamId ? 'home' : 'away');
-export const opponentOf = (match, teamId) =>
-  teamId === match.homeTeamId ? match.awayTeamId : match.homeTeamId;
-
 /** Answers and ready can change only while this holds: they freeze at kick-off. */
 export const isUpcoming = (match, now) => match.status === 'scheduled' && now < match.startAt;
 

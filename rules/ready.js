@@ -1,16 +1,12 @@
-import { sideOf, whyFrozen } from './matches.js';
+import { whyFrozen } from './matches.js';
 import { problem } from './problems.js';
+import { sideOf } from './sides.js';
 import { MINIMUM_PLAYERS } from './sports.js';
 import { HOUR, msBetween } from './time.js';
 
 export const ANSWERS = ['yes', 'maybe', 'no'];
 
-export const readyField = (match, teamId) => `${sideOf(match, teamId)}Ready`;
-export const isReady = (match, teamId) => Boolean(match[readyField(match, teamId)]);
-
-/** `squad` is the availability of active members, each `{ teamId, state }`. */
-export const countYes = (squad, teamId) =>
-  squad.filter((member) => member.teamId === teamId && member.state === 'yes').length;
+export const isReady = (match, teamId) => sideOf(match, teamId).ready;
 
 export const hasEnough = (sport, yesCount) => yesCount >= MINIMUM_PLAYERS[sport];
 
@@ -33,9 +29,3 @@ export const CLASH_WINDOW = 2 * HOUR;
 
 export const clashes = (match, other) =>
   match.id !== other.id && Math.abs(msBetween(match.startAt, other.startAt)) <= CLASH_WINDOW;
-
-/** The event that cleared a side's ready, until a leader marks it again. `history` is latest first. */
-export function standingClear(history, teamId) {
-  const last = history.find((event) => event.teamId === teamId && event.type !== 'reminded');
-  return last?.type === 'ready_cleared' ? last : null;
-}

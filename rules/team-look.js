@@ -14,9 +14,9 @@ const TEAM_COLORS = [
 
 const HASH_PRIME = 65521;
 
-/** It follows from the username, which a team has even before it is saved. */
-export function colorsOf({ username }) {
-  const hash = Array.from(username).reduce(
+/** It follows from the username, which a team has even before it is saved, or else from the name. */
+export function colorsOf({ username, name }) {
+  const hash = Array.from(username ?? name).reduce(
     (sum, char) => (sum * 31 + char.codePointAt(0)) % HASH_PRIME,
     0,
   );

@@ -147,6 +147,7 @@ export const problems = {
   match_cancelled: 'This match has been cancelled',
   match_completed: 'This match has been completed',
   match_not_completed: 'You can rate the opponent once the score is in',
+  no_team_to_rate: 'Only a team on the app can be rated',
   already_rated: 'Your team has already rated this match',
   rating_closed: 'A match can be rated for {{days}} days only',
   chat_read_only:

@@ -14,6 +14,7 @@ import * as groundCards from './migrations/011-ground-cards.js';
 import * as signInRetries from './migrations/012-sign-in-retries.js';
 import * as jobs from './migrations/013-jobs.js';
 import * as logoBackings from './migrations/014-logo-backings.js';
+import * as sides from './migrations/015-sides.js';
 
 // A released migration never changes. Add the next one at the end.
 const MIGRATIONS = {
@@ -31,6 +32,7 @@ const MIGRATIONS = {
   '012-sign-in-retries': signInRetries,
   '013-jobs': jobs,
   '014-logo-backings': logoBackings,
+  '015-sides': sides,
 };
 
 export const WRONG_ORIGINS = {

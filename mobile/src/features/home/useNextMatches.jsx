@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { sideOf } from '#rules/sides.js';
 import { Button } from '../../components/Button';
 import { MatchCard } from '../matches/components/MatchCard';
-import { clearedTeamIds } from '../matches/taps';
 import { useTaps } from '../matches/useTaps';
 import { NoMatches } from './components/NoMatches';
 
@@ -19,7 +19,9 @@ export function useNextMatches(home, now) {
 
   // One that was answered just now stays, so that nothing moves under the finger.
   const needsAttention = (match) =>
-    !match.myAnswer || clearedTeamIds(match).length > 0 || answeredAt(match);
+    !match.myAnswer ||
+    match.viewer.teamIds.some((id) => sideOf(match, id).cleared) ||
+    answeredAt(match);
   const cards = matches
     .filter((match, index) => expanded || index < ALWAYS_SHOWN || needsAttention(match))
     .map((match) => <MatchCard key={match.id} match={match} now={now} />);

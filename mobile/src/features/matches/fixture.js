@@ -1,4 +1,5 @@
 import { isUpcoming } from '#rules/matches.js';
+import { sideOf, sidesOf } from '#rules/sides.js';
 
 export const PHASES = {
   scheduled: { icon: 'calendar-check', tone: 'info' },
@@ -18,14 +19,13 @@ export const ANSWER_LOOKS = {
 export const phaseOf = (match, now) =>
   match.status === 'scheduled' && !isUpcoming(match, now) ? 'awaitingScore' : match.status;
 
-/** Both sides as `{team, score}`, home first unless `firstTeamId` is the away team. */
-export function sidesOf(match, firstTeamId) {
-  const home = { team: match.homeTeam, score: match.homeScore };
-  const away = { team: match.awayTeam, score: match.awayScore };
-  return firstTeamId === match.awayTeamId ? [away, home] : [home, away];
-}
+export const teamOf = (match, teamId) => sideOf(match, teamId).team;
 
-export const teamOf = (match, teamId) => sidesOf(match, teamId)[0].team;
+/** "Kings vs Yaks", or the team's name alone when it has no opponent. */
+export function titleOf(t, match) {
+  const [first, second] = sidesOf(match).map(({ team }) => team.name);
+  return second ? t('matches.fixture', { first, second }) : first;
+}
 
 /** "4 of 5 available", or "6 available" once past the minimum. */
 export const countText = (t, { minimum }, yesCount) =>

@@ -1,7 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { request } from '../../api/client';
 import { keys } from '../../api/keys';
-import { asListed } from './taps';
 
 function requestFor({ matchId, kind, teamId, state, note, ready }) {
   const url = `/matches/${matchId}`;
@@ -14,14 +13,16 @@ function requestFor({ matchId, kind, teamId, state, note, ready }) {
   return { url: `${url}/ready`, ...side };
 }
 
-async function store(match, { id: userId, queryClient }) {
+async function store(match, { queryClient }) {
   // A read that began before the write would put the older state back.
   await Promise.all(
     [keys.match(match.id), keys.home].map((queryKey) => queryClient.cancelQueries({ queryKey })),
   );
   queryClient.setQueryData(keys.match(match.id), match);
   const refreshed = (listed) =>
-    listed.id === match.id && match.viewer ? asListed(listed, match, userId) : listed;
+    listed.id === match.id && match.viewer
+      ? Object.fromEntries(Object.keys(listed).map((field) => [field, match[field]]))
+      : listed;
   queryClient.setQueryData(
     keys.home,
     (home) => home && { ...home, matches: home.matches.map(refreshed) },

@@ -1,8 +1,8 @@
 import { matchPath, webLink } from '#rules/links.js';
 import { ANSWERS, hasEnough, isReady } from '#rules/ready.js';
+import { sideOf } from '#rules/sides.js';
 import { placeOf } from '../grounds/placeOf';
-import { countText, teamOf } from './fixture';
-import { yesCountOf } from './taps';
+import { countText, teamOf, titleOf } from './fixture';
 
 export const squadOf = (match, teamId) =>
   match.availability.filter((member) => member.teamId === teamId);
@@ -19,12 +19,12 @@ export const groupsOf = (match, teamId) =>
 /** The answer to "can we play?": ready, enough or short. */
 export function verdictOf(match, teamId) {
   if (isReady(match, teamId)) return 'ready';
-  return hasEnough(match.sport, yesCountOf(match, teamId)) ? 'enough' : 'short';
+  return hasEnough(match.sport, sideOf(match, teamId).yesCount) ? 'enough' : 'short';
 }
 
 /** Plain text for the team's group chat. Notes stay out, as they are for the team alone. */
 export function summaryText(t, match, teamId, publicUrl) {
-  const { homeTeam, awayTeam, startAt } = match;
+  const { startAt } = match;
   const groups = groupsOf(match, teamId).map(({ state, members }) =>
     t('matches.share.group', {
       state: t(`terms.answer.${state}`),
@@ -33,12 +33,12 @@ export function summaryText(t, match, teamId, publicUrl) {
     }),
   );
   return [
-    t('matches.fixture', { first: homeTeam.name, second: awayTeam.name }),
+    titleOf(t, match),
     t('matches.share.when', { startAt, place: placeOf(match) ?? t('matches.noLocation') }),
     '',
     t(`matches.share.${verdictOf(match, teamId)}`, {
       team: teamOf(match, teamId).name,
-      tally: countText(t, match, yesCountOf(match, teamId)),
+      tally: countText(t, match, sideOf(match, teamId).yesCount),
     }),
     ...groups,
     '',

@@ -8,12 +8,14 @@ import { Notifier } from '../../services/notifier';
 import { serverNow } from '../../utils/clock';
 import { useNotificationPermission } from '../notices/permission';
 import { useMe } from '../profile/queries';
+import { titleOf } from './fixture';
 
-function reminderFor({ id, homeTeam, awayTeam, startAt }, accountId) {
+function reminderFor(match, accountId) {
+  const { id, startAt } = match;
   const tag = `upcoming ${id}`;
   return {
     tag,
-    title: i18n.t('matches.fixture', { first: homeTeam.name, second: awayTeam.name }),
+    title: titleOf(i18n.t, match),
     body: i18n.t('matches.localReminder', { startAt }),
     // A press opens it as a notice that the inbox has no need to mark.
     data: { accountId, notice: { id: tag, matchId: id, readAt: startAt } },

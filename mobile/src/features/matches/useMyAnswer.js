@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { costsReady } from '#rules/ready.js';
+import { sideOf } from '#rules/sides.js';
 import { useOnline } from '../../api/online';
 import { useConfirm } from '../../components/Confirm';
 import { useAskForNotifications } from '../notices/permission';
-import { useMe } from '../profile/queries';
 import { teamOf } from './fixture';
-import { answerOf, yesCountOf } from './taps';
 import { useTap } from './useTaps';
 
 /**
@@ -19,7 +18,7 @@ export function useMyAnswer(match) {
   const confirm = useConfirm();
   const askForNotifications = useAskForNotifications();
   const sent = useTap(match, 'answer');
-  const answer = answerOf(match, useMe().id);
+  const answer = match.myAnswer;
   const [pickedId, setPickedId] = useState(null);
   const [needsSide, setNeedsSide] = useState(false);
   const { teamIds } = match.viewer;
@@ -28,13 +27,13 @@ export function useMyAnswer(match) {
   const isCostly = (next) =>
     answer?.state === 'yes' &&
     (next.state !== 'yes' || next.teamId !== teamId) &&
-    costsReady({ match, teamId, yesCount: yesCountOf(match, teamId) });
+    costsReady({ match, teamId, yesCount: sideOf(match, teamId).yesCount });
 
   const acceptsCost = () =>
     confirm({
       title: t('matches.cost.title', { team: teamOf(match, teamId).name }),
       message: t('matches.cost.message', {
-        left: yesCountOf(match, teamId) - 1,
+        left: sideOf(match, teamId).yesCount - 1,
         minimum: match.minimum,
       }),
       confirmTitle: t('matches.cost.confirm'),

@@ -51,11 +51,11 @@ export function useTaps() {
  * sending, saved, failed or null, and a failure comes with its `tap`, `error` and `dismiss`.
  */
 export function useTap(match, kind) {
-  const [{ id: userId, queryClient }] = useState(currentAccount);
+  const [{ queryClient }] = useState(currentAccount);
   const [entries, outbox] = useOutbox(taps);
   const last = ofKind(entries, match.id, kind).at(-1);
   const { id, job: tap, error, untried } = last ?? {};
-  const held = Boolean(tap) && holds(match, tap, userId);
+  const held = Boolean(tap) && holds(match, tap);
 
   // Only the reply was lost: a later read shows that the server has the tap.
   const arrived = Boolean(error) && isRetryable(error) && !untried && held;

@@ -21,7 +21,8 @@ export const matches = {
     side: 'You are in both teams. Which one are you answering for?',
     sideLabel: 'Your side',
     questionFor: 'Can you play against {{opponent}}, {{when}}?',
-    clash: 'You also said yes to {{first}} vs {{second}} at {{time}}. Can you make both?',
+    questionOn: 'Can you play, {{when}}?',
+    clash: 'You also said yes to {{match}} at {{time}}. Can you make both?',
   },
 
   tap: {

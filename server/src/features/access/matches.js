@@ -3,3 +3,7 @@ export const playedBy = (teamId) => (either) =>
   either.where({ homeTeamId: teamId }).orWhere({ awayTeamId: teamId });
 
 export const matchesOf = (db, teamId) => db('matches').where(playedBy(teamId));
+
+/** The one count of a side's yeses. Leaving erases future answers, so each is an active member's. */
+export const yesCountOf = (db, matchId, teamId) =>
+  db('availability').where({ matchId, teamId, state: 'yes' }).count({ count: '*' });

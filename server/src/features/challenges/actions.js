@@ -13,7 +13,7 @@ import { enforce, found, refuse } from '../../services/refusal.js';
 import { everyoneIn, keyOfTeams, lockTeams, readTeam, requireLeader } from '../access/members.js';
 import { openConversation } from '../chat/actions.js';
 import { findGround } from '../grounds/ground.js';
-import { scheduleMatch } from '../matches/lifecycle.js';
+import { createMatch } from '../matches/lifecycle.js';
 import { notify } from '../notices/notify.js';
 import { openChallengesOf } from './queries.js';
 
@@ -84,9 +84,22 @@ export async function sendChallenge(work, { fromTeamId, toTeamId, ...terms }) {
 }
 
 const STEPS = {
-  async accept(work, { challenge, teams }) {
+  async accept(work, { challenge, teams: [home, away] }) {
+    const {
+      id: challengeId,
+      proposedAt: startAt,
+      groundId,
+      locationText,
+      format,
+      note,
+      noteBy,
+    } = challenge;
     await store(work, challenge, { status: 'accepted' });
-    await scheduleMatch(work, challenge, teams);
+    await createMatch(
+      work,
+      { home, away },
+      { challengeId, startAt, groundId, locationText, format, note, noteBy },
+    );
   },
 
   async reject(work, { challenge, proposer }) {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { whyNotBook, whyNotCancelBooking } from '#rules/bookings.js';
 import { toMinor } from '#rules/money.js';
 import { problem } from '#rules/problems.js';
+import { teamIdsOf } from '#rules/sides.js';
 import { slotAt } from '#rules/slots.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
 import { matchesOf } from '../access/matches.js';
@@ -18,9 +19,9 @@ async function refreshMatches(work, { teamId, startAt, endAt }) {
     .where({ status: 'scheduled' })
     .where('startAt', '>=', startAt)
     .where('startAt', '<', endAt);
-  for (const { id, homeTeamId, awayTeamId } of matches) {
-    const squads = work.db('memberships').whereIn('teamId', [homeTeamId, awayTeamId]);
-    work.changed(await squads.where({ status: 'active' }).pluck('userId'), 'match', id);
+  for (const match of matches) {
+    const squads = work.db('memberships').whereIn('teamId', teamIdsOf(match));
+    work.changed(await squads.where({ status: 'active' }).pluck('userId'), 'match', match.id);
   }
 }
 

@@ -1,7 +1,6 @@
 import { CORRECTION_WINDOW, MAX_PAGE_SIZE } from '#rules/limits.js';
 import { RATING_WINDOW } from '#rules/ratings.js';
-import { LEADER_ROLES, isLeader } from '#rules/roster.js';
-import { MINIMUM_PLAYERS } from '#rules/sports.js';
+import { LEADER_ROLES } from '#rules/roster.js';
 import { minus, toWallClock } from '#rules/time.js';
 import { among, anyAmong } from '../../db/among.js';
 import { anyInstant, prepared } from '../../db/prepared.js';
@@ -10,52 +9,25 @@ import { listOpenChallenges } from '../challenges/queries.js';
 import { countUnreadConversations } from '../chat/queries.js';
 import { nextBookings } from '../grounds/booking-queries.js';
 import { fixtures, toFixture } from '../matches/fixtures.js';
-import { wasCleared } from '../matches/history.js';
+import { memberMatches, toMemberMatch } from '../matches/member-view.js';
 import { countUnread } from '../notices/unread.js';
 import { featuredTournaments } from '../tournaments/queries.js';
 
-const SIDES = ['homeTeamId', 'awayTeamId'];
+const TEAM_COLUMNS = ['homeTeamId', 'awayTeamId'];
 
-const myMatches = prepared((db, { userId, since }) => {
-  const query = fixtures(db)
-    .leftJoin('availability as mine', (on) =>
-      on.on('mine.matchId', 'matches.id').onVal('mine.userId', userId),
-    )
-    .where(anyAmong(db, SIDES, teamIdsOfUser(db, userId)))
+const myMatches = prepared((db, { userId, since }) =>
+  memberMatches(db, userId)
+    .where(anyAmong(db, TEAM_COLUMNS, teamIdsOfUser(db, userId)))
     .where('matches.status', 'scheduled')
     .where('startAt', '>', anyInstant(db, since))
     .orderBy(['startAt', 'matches.id'])
-    .limit(MAX_PAGE_SIZE)
-    .select('homeReady', 'awayReady')
-    .select({ myState: 'mine.state', myNote: 'mine.note', myTeamId: 'mine.teamId' });
-  for (const side of ['home', 'away']) {
-    const teamId = db.ref(`matches.${side}TeamId`);
-    const role = db('memberships').where({ teamId, userId, status: 'active' }).select('role');
-    const yes = db('availability').where({ matchId: db.ref('matches.id'), teamId, state: 'yes' });
-    query.select(
-      role.as(`${side}Role`),
-      yes.count().as(`${side}YesCount`),
-      wasCleared(db, db.ref('matches.id'), teamId).as(`${side}Cleared`),
-    );
-  }
-  return query;
-});
-
-function toMyMatch(row) {
-  const teamIdsWhere = (test) =>
-    ['home', 'away'].filter((side) => test(row[`${side}Role`])).map((side) => row[`${side}TeamId`]);
-  return {
-    ...toFixture(row),
-    minimum: MINIMUM_PLAYERS[row.sport],
-    viewer: { teamIds: teamIdsWhere(Boolean), ledTeamIds: teamIdsWhere(isLeader) },
-    myAnswer: row.myState && { teamId: row.myTeamId, state: row.myState, note: row.myNote },
-  };
-}
+    .limit(MAX_PAGE_SIZE),
+);
 
 const unrated = prepared((db, { userId, since }) =>
   fixtures(db)
     .where((either) => {
-      for (const column of SIDES) {
+      for (const column of TEAM_COLUMNS) {
         const rated = db('ratings').where({
           matchId: db.ref('matches.id'),
           raterTeamId: db.ref(column),
@@ -64,6 +36,8 @@ const unrated = prepared((db, { userId, since }) =>
         either.orWhere((side) => side.where(among(db, column, led)).whereNotExists(rated));
       }
     })
+    .whereNotNull('homeTeamId')
+    .whereNotNull('awayTeamId')
     .where('matches.status', 'completed')
     .where('completedAt', '>=', anyInstant(db, since))
     .orderBy('completedAt')
@@ -94,7 +68,7 @@ export async function homeOf(db, userId, now, zone) {
       countUnread(db, userId, now),
       teamCounts(db, { userId }),
     ]);
-  const matches = rows.map(toMyMatch);
+  const matches = rows.map(toMemberMatch);
   return {
     matches: matches.filter((match) => match.startAt > now),
     awaitingResult: matches.filter(

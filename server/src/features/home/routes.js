@@ -1,33 +1,12 @@
-import {
-  arrayOf,
-  boolean,
-  extend,
-  integer,
-  maybeString,
-  nullable,
-  shape,
-  string,
-} from '../../http/shapes.js';
+import { arrayOf, integer, maybeString, shape } from '../../http/shapes.js';
 import { challengeShape } from '../challenges/shapes.js';
 import { bookingShape } from '../grounds/shapes.js';
-import { fixtureShape, matchShape } from '../matches/shapes.js';
+import { fixtureShape, memberMatchShape } from '../matches/shapes.js';
 import { tournamentCardShape } from '../tournaments/shapes.js';
 import { homeOf } from './queries.js';
 
-const myMatchShape = extend(fixtureShape, {
-  minimum: integer,
-  homeReady: boolean,
-  awayReady: boolean,
-  homeCleared: boolean,
-  awayCleared: boolean,
-  homeYesCount: integer,
-  awayYesCount: integer,
-  viewer: matchShape.properties.viewer,
-  myAnswer: nullable(shape({ teamId: string, state: string, note: maybeString })),
-});
-
 const homeShape = shape({
-  matches: arrayOf(myMatchShape),
+  matches: arrayOf(memberMatchShape),
   awaitingResult: arrayOf(fixtureShape),
   awaitingRating: arrayOf(fixtureShape),
   challenges: arrayOf(challengeShape),

@@ -1,15 +1,15 @@
 import { CLASH_WINDOW } from '#rules/ready.js';
-import { isLeader } from '#rules/roster.js';
-import { MINIMUM_PLAYERS } from '#rules/sports.js';
 import { minus, plus } from '#rules/time.js';
 import { prepared } from '../../db/prepared.js';
 import { found } from '../../services/refusal.js';
 import { earliestStartFor } from '../grounds/busy.js';
 import { fixtures, toFixture } from './fixtures.js';
 import { historyOf } from './history.js';
+import { memberMatches, toMemberMatch } from './member-view.js';
+import { PUBLIC_MATCH_FIELDS } from './shapes.js';
 
-const matchRow = prepared((db, { id }) =>
-  fixtures(db)
+const matchRow = prepared((db, { id, userId }) =>
+  memberMatches(db, userId)
     .leftJoin('users as scorer', 'scorer.id', 'matches.scoredBy')
     .where('matches.id', id)
     .select('matches.*', 'scorer.displayName as scoredByName'),
@@ -28,7 +28,7 @@ const squadRows = prepared((db, { id, homeTeamId, awayTeamId }) =>
     )
     .orderBy(['member.joinedAt', 'member.userId'])
     .select(
-      ...['userId', 'teamId', 'role', 'status', 'joinedAt'].map((column) => `member.${column}`),
+      ...['userId', 'teamId', 'role', 'joinedAt'].map((column) => `member.${column}`),
       ...['username', 'displayName', 'avatarUrl'].map((column) => `users.${column}`),
       ...['state', 'note', 'updatedAt', 'teamId as sideId'].map((column) => `answer.${column}`),
     ),
@@ -74,18 +74,13 @@ const isInSquad = (row, match) =>
 
 /** The match as this user may see it. Outsiders get the fixture and score alone. */
 export async function matchDetail(db, id, userId) {
-  const match = toFixture(found((await matchRow(db, { id }))[0]));
-  match.minimum = MINIMUM_PLAYERS[match.sport];
-  const rows = await squadRows(db, match);
-  const mine = rows.filter((row) => row.userId === userId && row.status === 'active');
-  if (mine.length === 0) {
-    const { note, homeReady, awayReady, cancelReason, scoredByName, ...fixture } = match;
-    return fixture;
+  const match = toMemberMatch(found((await matchRow(db, { id, userId }))[0]));
+  const { teamIds } = match.viewer;
+  if (teamIds.length === 0) {
+    return Object.fromEntries(PUBLIC_MATCH_FIELDS.map((name) => [name, match[name]]));
   }
 
-  const teamIds = mine.map((row) => row.teamId);
-  const ledTeamIds = mine.filter((row) => isLeader(row.role)).map((row) => row.teamId);
-  const availability = rows
+  const availability = (await squadRows(db, match))
     .filter((row) => isInSquad(row, match))
     .map((row) => (teamIds.includes(row.teamId) ? row : { ...row, note: null }));
   const history = (await historyOf(db, match)).filter(
@@ -97,13 +92,5 @@ export async function matchDetail(db, id, userId) {
   const ratings = (await ratingsOf(db, { id })).filter((each) =>
     teamIds.includes(each.raterTeamId),
   );
-  return {
-    ...match,
-    ...booking,
-    ratings,
-    availability,
-    history,
-    clashes,
-    viewer: { teamIds, ledTeamIds },
-  };
+  return { ...match, ...booking, ratings, availability, history, clashes };
 }

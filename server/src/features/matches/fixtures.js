@@ -1,3 +1,4 @@
+import { SIDES } from '#rules/sides.js';
 import { joinBadge, readBadge } from '../access/badges.js';
 import { playedBy } from '../access/matches.js';
 
@@ -7,6 +8,8 @@ const COLUMNS = [
   'id',
   'homeTeamId',
   'awayTeamId',
+  'homeName',
+  'awayName',
   'sport',
   'startAt',
   'groundId',
@@ -21,14 +24,19 @@ export function fixtures(db) {
     .leftJoin('grounds', 'grounds.id', 'matches.groundId')
     .select(COLUMNS.map((column) => `matches.${column}`))
     .select('grounds.name as groundName');
-  joinBadge(query, 'home', 'matches.homeTeamId');
-  return joinBadge(query, 'away', 'matches.awayTeamId');
+  for (const side of SIDES) joinBadge(query, side, `matches.${side}TeamId`, 'leftJoin');
+  return query;
 }
 
 export const fixturesOf = (db, teamId) => fixtures(db).where(playedBy(teamId));
 
+function readSide(row, side, id, name) {
+  if (id) return readBadge(row, side, id);
+  return name ? { id: null, name } : null;
+}
+
 export function toFixture(row) {
-  row.homeTeam = readBadge(row, 'home', row.homeTeamId);
-  row.awayTeam = readBadge(row, 'away', row.awayTeamId);
+  row.homeTeam = readSide(row, 'home', row.homeTeamId, row.homeName);
+  row.awayTeam = readSide(row, 'away', row.awayTeamId, row.awayName);
   return row;
 }

@@ -1,39 +1,45 @@
 import { randomUUID } from 'node:crypto';
-import { teamIdsOf, whyNotCancel, whyNotScore } from '#rules/matches.js';
+import { whyNotCancel, whyNotScore } from '#rules/matches.js';
 import { nextCheckAt } from '#rules/reminders.js';
+import { teamIdsOf } from '#rules/sides.js';
 import { enforce } from '../../services/refusal.js';
 import { readTeam } from '../access/members.js';
 import { indexMatch, unindexMatch } from '../search-index/upkeep.js';
 import { announce, leadersOf } from './announce.js';
-import { lockMatch, sidesOf } from './lock.js';
+import { lockMatch, requireSide } from './lock.js';
 import { upcomingMatchesOf } from './squad-changes.js';
 
-/** Makes the match of an accepted challenge, and asks both squads. `teams` is home, then away. */
-export async function scheduleMatch(work, challenge, teams) {
-  const { groundId, locationText, format, note, noteBy } = challenge;
+/**
+ * Makes every match, whatever it comes from, and asks the squads. A side is a locked team or
+ * `{name}`, and `away` may be left out. `terms` are the match's own columns, such as `startAt`.
+ */
+export async function createMatch(work, { home, away }, terms) {
+  const teams = [home, away].filter((side) => side?.id);
+  const nameOnly = (side) => (side && !side.id ? side.name : null);
   const match = {
+    ...terms,
     id: randomUUID(),
-    challengeId: challenge.id,
-    homeTeamId: challenge.fromTeamId,
-    awayTeamId: challenge.toTeamId,
+    homeTeamId: home.id ?? null,
+    awayTeamId: away?.id ?? null,
+    homeName: nameOnly(home),
+    awayName: nameOnly(away),
     sport: teams[0].sport,
-    startAt: challenge.proposedAt,
-    ...{ groundId, locationText, format, note, noteBy },
     status: 'scheduled',
     homeReady: false,
     awayReady: false,
-    nextCheckAt: nextCheckAt(challenge.proposedAt, work.now),
+    nextCheckAt: nextCheckAt(terms.startAt, work.now),
     createdAt: work.now,
   };
   await work.db('matches').insert(match);
   await indexMatch(work, match);
   await announce(work, match, teams, 'match_scheduled');
+  return match;
 }
 
 /** The first score completes the match. A later one corrects it. */
 export async function enterResult(work, matchId, { homeScore, awayScore }) {
   const { match, teams } = await lockMatch(work, matchId);
-  sidesOf(work, teams, 'leader');
+  requireSide(work, teams, 'leader');
   enforce(whyNotScore(match, work.now));
   if (match.homeScore === homeScore && match.awayScore === awayScore) return;
 
@@ -66,7 +72,7 @@ async function storeCancelled(work, match, teams, cancelReason) {
 
 export async function cancelMatch(work, matchId, { reason }) {
   const { match, teams } = await lockMatch(work, matchId);
-  sidesOf(work, teams, 'leader');
+  requireSide(work, teams, 'leader');
   enforce(whyNotCancel(match));
   await storeCancelled(work, match, teams, reason);
   return matchId;

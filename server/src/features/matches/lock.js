@@ -1,5 +1,5 @@
-import { opponentOf, teamIdsOf } from '#rules/matches.js';
 import { problem } from '#rules/problems.js';
+import { opponentIdOf, teamIdsOf } from '#rules/sides.js';
 import { prepared } from '../../db/prepared.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
 import { lockTeams } from '../access/members.js';
@@ -7,14 +7,14 @@ import { lockTeams } from '../access/members.js';
 const matchById = prepared((db, { id }) => db('matches').where({ id }));
 const readMatch = async (db, id) => found((await matchById(db, { id }))[0]);
 
-/** Locks both teams of a match, then reads it afresh. `teams` is home, then away. */
+/** Locks a match's teams, then reads it afresh. `teams` holds those on the app, home first. */
 export async function lockMatch(work, matchId) {
   const teams = await lockTeams(work, teamIdsOf(await readMatch(work.db, matchId)));
   return { match: await readMatch(work.db, matchId), teams };
 }
 
 /** The sides that the user may act for, as a `member` or a `leader`. Refuses if there are none. */
-export function sidesOf({ userId }, teams, as) {
+export function requireSide({ userId }, teams, as) {
   const playing = teams.filter((team) => team.memberIds.includes(userId));
   if (playing.length === 0) refuse('not_in_squad');
   const sides = playing.filter((team) => as === 'member' || team.leaderIds.includes(userId));
@@ -24,7 +24,7 @@ export function sidesOf({ userId }, teams, as) {
 /** The one side that the user acts for. Someone who could act for either has to say which. */
 export function pickSide(work, teams, as, teamId) {
   const named = teamId ? teams.filter((team) => team.id === teamId) : teams;
-  const sides = sidesOf(work, named, as);
+  const sides = requireSide(work, named, as);
   enforce(sides.length > 1 && problem('pick_team'), 'teamId');
   return sides[0];
 }
@@ -33,6 +33,6 @@ export function pickSide(work, teams, as, teamId) {
 export const aboutMatch = (match, teamId, details) => ({
   matchId: match.id,
   teamId,
-  opponentId: opponentOf(match, teamId),
+  opponentId: opponentIdOf(match, teamId),
   details: { startAt: match.startAt, ...details },
 });

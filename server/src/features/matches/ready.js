@@ -1,17 +1,16 @@
-import { opponentOf, whyFrozen } from '#rules/matches.js';
-import { isReady, losesReady, readyField, whyNotReady } from '#rules/ready.js';
+import { whyFrozen } from '#rules/matches.js';
+import { isReady, losesReady, whyNotReady } from '#rules/ready.js';
+import { opponentIdOf, sideFields } from '#rules/sides.js';
 import { MINIMUM_PLAYERS } from '#rules/sports.js';
 import { prepared } from '../../db/prepared.js';
 import { enforce } from '../../services/refusal.js';
+import { yesCountOf } from '../access/matches.js';
 import { everyoneIn, readTeam } from '../access/members.js';
 import { holdersOf, notify } from '../notices/notify.js';
 import { record } from './history.js';
 import { aboutMatch, lockMatch, pickSide } from './lock.js';
 
-// Leaving erases future answers, so every yes for an upcoming match is an active member's.
-const yesAnswers = prepared((db, { matchId, teamId }) =>
-  db('availability').where({ matchId, teamId, state: 'yes' }).count({ count: '*' }),
-);
+const yesAnswers = prepared((db, { matchId, teamId }) => yesCountOf(db, matchId, teamId));
 
 /** Call with the team locked. In the statement that took the lock, the count would be stale. */
 export async function countSide(work, match, team) {
@@ -24,9 +23,11 @@ async function storeReady(work, match, team, ready, event) {
   await work
     .db('matches')
     .where({ id: match.id })
-    .update({ [readyField(match, team.id)]: ready });
+    .update(sideFields(match, team.id, { ready }));
   await record(work, match, team, event);
-  const opponent = await readTeam(work.db, opponentOf(match, team.id));
+  const opponentId = opponentIdOf(match, team.id);
+  if (!opponentId) return;
+  const opponent = await readTeam(work.db, opponentId);
   await notify(work, opponent.leaderIds, {
     type: ready ? 'opponent_ready' : 'opponent_not_ready',
     topic: `ready ${match.id} ${team.id}`,

@@ -5,18 +5,22 @@ import {
   integer,
   maybeInteger,
   maybeString,
+  nullable,
   shape,
   string,
 } from '../../http/shapes.js';
 import { badgeShape } from '../access/badges.js';
 import { personShape } from '../users/shapes.js';
 
+// A side that is only a name is `{id: null, name}`.
+const sideShape = extend(badgeShape, { id: maybeString });
+
 export const fixtureShape = shape({
   id: string,
-  homeTeamId: string,
-  awayTeamId: string,
-  homeTeam: badgeShape,
-  awayTeam: badgeShape,
+  homeTeamId: maybeString,
+  awayTeamId: maybeString,
+  homeTeam: sideShape,
+  awayTeam: nullable(sideShape),
   sport: string,
   startAt: string,
   groundId: maybeString,
@@ -25,6 +29,18 @@ export const fixtureShape = shape({
   status: string,
   homeScore: maybeInteger,
   awayScore: maybeInteger,
+});
+
+export const memberMatchShape = extend(fixtureShape, {
+  minimum: integer,
+  homeReady: boolean,
+  awayReady: boolean,
+  homeCleared: boolean,
+  awayCleared: boolean,
+  homeYesCount: integer,
+  awayYesCount: integer,
+  viewer: shape({ teamIds: arrayOf(string), ledTeamIds: arrayOf(string) }),
+  myAnswer: nullable(shape({ teamId: string, state: string, note: maybeString })),
 });
 
 const availabilityShape = extend(personShape, {
@@ -46,24 +62,26 @@ const eventShape = shape({
   createdAt: string,
 });
 
-export const matchShape = extend(fixtureShape, {
+// What a match has beyond its fixture that outsiders see too.
+const publicFields = {
   challengeId: maybeString,
   tournamentId: maybeString,
   format: maybeString,
   minimum: integer,
   completedAt: maybeString,
   correctedAt: maybeString,
-  // The rest is for the two squads only.
+};
+export const PUBLIC_MATCH_FIELDS = Object.keys(extend(fixtureShape, publicFields).properties);
+
+export const matchShape = extend(memberMatchShape, {
+  ...publicFields,
   note: maybeString,
   booked: boolean,
   bookedGroundName: maybeString,
-  homeReady: boolean,
-  awayReady: boolean,
   scoredByName: maybeString,
   cancelReason: maybeString,
   availability: arrayOf(availabilityShape),
   ratings: arrayOf(shape({ raterTeamId: string, level: string })),
   history: arrayOf(eventShape),
   clashes: arrayOf(fixtureShape),
-  viewer: shape({ teamIds: arrayOf(string), ledTeamIds: arrayOf(string) }),
 });

@@ -1,4 +1,5 @@
-import { isUpcoming, teamIdsOf } from '#rules/matches.js';
+import { isUpcoming } from '#rules/matches.js';
+import { teamIdsOf } from '#rules/sides.js';
 import { matchesOf } from '../access/matches.js';
 import { notifyEach } from '../notices/notify.js';
 import { aboutMatch } from './lock.js';

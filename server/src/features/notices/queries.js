@@ -9,13 +9,14 @@ const namedNotices = (db) =>
     .leftJoin('users as player', 'player.id', 'notices.playerId')
     .leftJoin('teams as team', 'team.id', 'notices.teamId')
     .leftJoin('teams as opponent', 'opponent.id', 'notices.opponentId')
+    .leftJoin('matches', 'matches.id', 'notices.matchId')
     .leftJoin('grounds', 'grounds.id', 'notices.groundId')
     .leftJoin('tournaments', 'tournaments.id', 'notices.tournamentId')
     .select('notices.*', {
       actor: 'actor.displayName',
       player: 'player.displayName',
       team: 'team.name',
-      opponent: 'opponent.name',
+      opponent: db.raw('coalesce(opponent.name, matches."awayName", matches."homeName")'),
       ground: 'grounds.name',
       tournament: 'tournaments.name',
     });

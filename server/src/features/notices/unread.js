@@ -3,14 +3,12 @@ import { NOTICE_TYPES } from '#rules/notices.js';
 import { LEADER_ROLES } from '#rules/roster.js';
 import { MINIMUM_PLAYERS } from '#rules/sports.js';
 import { anyInstant, prepared } from '../../db/prepared.js';
+import { yesCountOf } from '../access/matches.js';
 
 // Whether a notice still matters is worked out when it is read, so no action has to remember to
 // settle it, and one that lapses by the clock needs no job.
 
-const sideYesCount = (db) =>
-  db('availability')
-    .where({ matchId: db.ref('notices.matchId'), teamId: db.ref('notices.teamId'), state: 'yes' })
-    .count();
+const sideYesCount = (db) => yesCountOf(db, db.ref('notices.matchId'), db.ref('notices.teamId'));
 
 const sportMinimum = (db) => {
   const minimums = Object.entries(MINIMUM_PLAYERS);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { opponentOf } from '#rules/matches.js';
 import { RATING_SCORES, whyNotRate } from '#rules/ratings.js';
 import { ratingSchema } from '#rules/schemas/matches.js';
+import { opponentIdOf } from '#rules/sides.js';
 import { shape, string } from '../../http/shapes.js';
 import { enforce } from '../../services/refusal.js';
 import { lockMatch, pickSide } from '../matches/lock.js';
@@ -14,7 +14,7 @@ export async function rateOpponent(work, matchId, { level, teamId }) {
   const hasRated = Boolean(await db('ratings').where({ matchId, raterTeamId: rater.id }).first());
   enforce(whyNotRate({ match, hasRated, now }));
 
-  const rated = teams.find((team) => team.id === opponentOf(match, rater.id));
+  const rated = teams.find((team) => team.id === opponentIdOf(match, rater.id));
   const id = randomUUID();
   await db('ratings').insert({
     id,

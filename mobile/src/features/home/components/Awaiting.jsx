@@ -4,6 +4,7 @@ import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { formatWhen } from '../../../utils/time';
+import { titleOf } from '../../matches/fixture';
 
 /** Played matches that still need something from a leader. `look` is a row's icon and tone. */
 export function Awaiting({ title, look, matches, now }) {
@@ -13,13 +14,13 @@ export function Awaiting({ title, look, matches, now }) {
   return (
     <Section title={title} count={matches.length}>
       <Card variant="rows">
-        {matches.map(({ id, homeTeam, awayTeam, startAt }) => (
+        {matches.map((match) => (
           <Row
-            key={id}
+            key={match.id}
             {...look}
-            title={t('matches.fixture', { first: homeTeam.name, second: awayTeam.name })}
-            subtitle={formatWhen(startAt, now)}
-            onPress={() => navigation.navigate('MatchDetail', { matchId: id })}
+            title={titleOf(t, match)}
+            subtitle={formatWhen(match.startAt, now)}
+            onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
           />
         ))}
       </Card>

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { MAX_LENGTH } from '#rules/limits.js';
-import { opponentOf } from '#rules/matches.js';
 import { cancelMatchSchema } from '#rules/schemas/matches.js';
+import { opponentIdOf } from '#rules/sides.js';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Failure } from '../../../components/Failure';
@@ -23,7 +23,7 @@ export function CallOff({ match, teamId }) {
     defaultValues: { reason: '' },
     write: useCancelMatch(match.id),
   });
-  const move = { moveId: match.id, fromTeamId: teamId, toTeamId: opponentOf(match, teamId) };
+  const move = { moveId: match.id, fromTeamId: teamId, toTeamId: opponentIdOf(match, teamId) };
   return (
     <Card variant="rows">
       <Row

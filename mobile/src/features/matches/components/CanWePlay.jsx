@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeCause } from '#rules/notices.js';
-import { standingClear } from '#rules/ready.js';
+import { sideOf } from '#rules/sides.js';
 import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -23,7 +23,9 @@ const LOOKS = {
 export function CanWePlay({ match, teamId, now }) {
   const { t } = useTranslation();
   const verdict = verdictOf(match, teamId);
-  const cleared = verdict !== 'ready' && standingClear(match.history, teamId);
+  const cleared =
+    sideOf(match, teamId).cleared &&
+    match.history.find((event) => event.teamId === teamId && event.type === 'ready_cleared');
   const { icon, ink } = LOOKS[verdict];
   return (
     <Card>

@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { outcomeFor } from '#rules/matches.js';
+import { sidesOf } from '#rules/sides.js';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { colors, radii, sizes, tones } from '../../../theme/tokens';
 import { useNow } from '../../../utils/clock';
 import { formatWhen } from '../../../utils/time';
-import { PHASES, phaseOf, sidesOf } from '../fixture';
+import { PHASES, phaseOf, titleOf } from '../fixture';
 
 const OUTCOME_TONES = { won: 'success', drawn: 'neutral', lost: 'error' };
 
@@ -19,7 +20,7 @@ export function FixtureRow({ match, teamId }) {
   const now = useNow();
   const [own, opponent] = sidesOf(match, teamId);
   const phase = phaseOf(match, now);
-  const isPlayed = phase === 'completed';
+  const isPlayed = phase === 'completed' && own.score !== null;
   const outcome = isPlayed && teamId && outcomeFor(match, teamId);
   const { ink, tint } = tones[outcome ? OUTCOME_TONES[outcome] : PHASES[phase].tone];
   return (
@@ -35,11 +36,7 @@ export function FixtureRow({ match, teamId }) {
           )}
         </View>
       }
-      title={
-        teamId
-          ? t('matches.against', { name: opponent.team.name })
-          : t('matches.fixture', { first: own.team.name, second: opponent.team.name })
-      }
+      title={teamId && opponent ? t('matches.against', opponent.team) : titleOf(t, match)}
       subtitle={t('matches.pair', {
         first: t(outcome ? `matches.outcome.${outcome}` : `matches.phase.${phase}`),
         second: formatWhen(match.startAt, now),

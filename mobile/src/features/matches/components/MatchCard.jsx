@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { clashes, isReady } from '#rules/ready.js';
+import { clashes } from '#rules/ready.js';
+import { sidesOf } from '#rules/sides.js';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -11,9 +12,7 @@ import { Text } from '../../../components/Text';
 import { colors, sizes, space } from '../../../theme/tokens';
 import { formatWhen } from '../../../utils/time';
 import { placeOf } from '../../grounds/placeOf';
-import { sidesOf } from '../fixture';
 import { useListedMatches } from '../queries';
-import { clearedTeamIds } from '../taps';
 import { useMyAnswer } from '../useMyAnswer';
 import { useTaps } from '../useTaps';
 import { AnswerBadge } from './AnswerBadge';
@@ -28,8 +27,7 @@ export function MatchCard({ match: given, now }) {
   const listed = useListedMatches();
   const match = listed.find(({ id }) => id === given.id) ?? given;
   const mine = useMyAnswer(match);
-  const cleared = clearedTeamIds(match);
-  const [{ team }, { team: opponent }] = sidesOf(match, mine.teamId ?? match.viewer.teamIds[0]);
+  const [{ team, cleared }, opponent] = sidesOf(match, mine.teamId ?? match.viewer.teamIds[0]);
   const when = formatWhen(match.startAt, now);
   // Of two that clash, the one answered last warns, so no card above grows under the finger.
   const { answeredAt } = useTaps();
@@ -53,7 +51,7 @@ export function MatchCard({ match: given, now }) {
             <Text variant="strong" numberOfLines={1}>
               {team.name}
             </Text>
-            <Text numberOfLines={1}>{t('matches.against', opponent)}</Text>
+            {opponent && <Text numberOfLines={1}>{t('matches.against', opponent.team)}</Text>}
             <Text variant="caption" color="secondary" numberOfLines={1}>
               {placeOf(match) ?? t('matches.noLocation')}
             </Text>
@@ -66,17 +64,22 @@ export function MatchCard({ match: given, now }) {
         match={match}
         mine={mine}
         clashes={yeses.filter((other) => clashes(match, other))}
-        label={t('matches.answer.questionFor', { opponent: opponent.name, when })}
+        label={t(opponent ? 'matches.answer.questionFor' : 'matches.answer.questionOn', {
+          opponent: opponent?.team.name,
+          when,
+        })}
       />
       <View style={styles.states}>
-        {cleared.includes(team.id) ? (
+        {cleared ? (
           <Badge tone="warning" icon="alert" label={t('matches.cleared.title')} />
         ) : (
           <ReadyBadge match={match} teamId={team.id} />
         )}
-        <Text variant="caption" color="secondary">
-          {t(`matches.ready.${isReady(match, opponent.id) ? 'opponentYes' : 'opponentNo'}`)}
-        </Text>
+        {opponent?.teamId && (
+          <Text variant="caption" color="secondary">
+            {t(`matches.ready.${opponent.ready ? 'opponentYes' : 'opponentNo'}`)}
+          </Text>
+        )}
       </View>
     </Card>
   );

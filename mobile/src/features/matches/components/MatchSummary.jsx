@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { sidesOf } from '#rules/sides.js';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { colors, sizes, space } from '../../../theme/tokens';
 import { formatRelative } from '../../../utils/time';
-import { PHASES, phaseOf, sidesOf } from '../fixture';
+import { PHASES, phaseOf } from '../fixture';
 import { Facts } from './Facts';
 import { ReadyBadge } from './ReadyBadge';
 import { Versus } from './Versus';
@@ -19,7 +20,7 @@ export function MatchSummary({ match, now }) {
   const showsReady = Boolean(match.viewer) && phase === 'scheduled';
   const [home, away] = sidesOf(match).map((side) => ({
     ...side,
-    badge: showsReady && <ReadyBadge match={match} teamId={side.team.id} />,
+    badge: showsReady && side.teamId && <ReadyBadge match={match} teamId={side.teamId} />,
   }));
   const scoredBy = match.correctedAt ? 'matches.score.correctedBy' : 'matches.score.enteredBy';
   return (
@@ -37,7 +38,7 @@ export function MatchSummary({ match, now }) {
         away={away}
         size="lg"
         score={
-          phase === 'completed' && t('matches.scoreline', { first: home.score, second: away.score })
+          home.score !== null && t('matches.scoreline', { first: home.score, second: away.score })
         }
         onOpenTeam={(team) => navigation.navigate('TeamDetail', { teamId: team.id })}
       />

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasEnough } from '#rules/ready.js';
+import { sideOf } from '#rules/sides.js';
 import { Text } from '../../../components/Text';
 import { colors, radii, space } from '../../../theme/tokens';
 import { countText } from '../fixture';
-import { yesCountOf } from '../taps';
 
 /** A team's yeses against the sport's minimum, with one bar for each player needed. */
 export function Meter({ match, teamId }) {
   const { t } = useTranslation();
   const { minimum, sport } = match;
-  const yesCount = yesCountOf(match, teamId);
+  const yesCount = sideOf(match, teamId).yesCount;
   const enough = hasEnough(sport, yesCount);
   const ink = enough ? 'success' : 'accent';
   return (

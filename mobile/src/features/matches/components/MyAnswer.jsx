@@ -5,7 +5,7 @@ import { ChipGroup } from '../../../components/Chip';
 import { Field } from '../../../components/form/Field';
 import { Segments } from '../../../components/Segments';
 import { formatTime } from '../../../utils/time';
-import { ANSWER_LOOKS, teamOf } from '../fixture';
+import { ANSWER_LOOKS, teamOf, titleOf } from '../fixture';
 import { NotSent } from './NotSent';
 
 /** Yes, Maybe or No. `mine` is from `useMyAnswer`, and `clashes` are the user's yeses close by. */
@@ -46,15 +46,14 @@ export function MyAnswer({ match, mine, clashes, label }) {
         />
       )}
       {answer?.state === 'yes' &&
-        clashes.map(({ id, homeTeam, awayTeam, startAt }) => (
+        clashes.map((other) => (
           <Callout
-            key={id}
+            key={other.id}
             tone="warning"
             icon="calendar-alert"
             message={t('matches.answer.clash', {
-              first: homeTeam.name,
-              second: awayTeam.name,
-              time: formatTime(startAt),
+              match: titleOf(t, other),
+              time: formatTime(other.startAt),
             })}
           />
         ))}

@@ -2,13 +2,13 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isReady, whyNotReady } from '#rules/ready.js';
+import { sideOf } from '#rules/sides.js';
 import { problemText } from '../../../api/errors';
 import { Capsule } from '../../../components/Capsule';
 import { Sheet } from '../../../components/Sheet';
 import { useTapGuard } from '../../../components/useTapGuard';
 import { colors, radii } from '../../../theme/tokens';
 import { countText, teamOf } from '../fixture';
-import { yesCountOf } from '../taps';
 import { useTap } from '../useTaps';
 import { Meter } from './Meter';
 import { NextStep } from './NextStep';
@@ -20,7 +20,7 @@ export function ReadyCapsule({ match, teamId, now, onDoubt }) {
   const sent = useTap(match, 'ready');
   const [asked, setAsked] = useState(false);
   const ready = isReady(match, teamId);
-  const yesCount = yesCountOf(match, teamId);
+  const yesCount = sideOf(match, teamId).yesCount;
   const objection = whyNotReady({ match, yesCount, now });
   if (asked && !objection) setAsked(false);
   // Take back replaces Ready under the finger.

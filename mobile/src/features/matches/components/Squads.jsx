@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isLeader } from '#rules/roster.js';
+import { teamIdsOf } from '#rules/sides.js';
 import { Avatar } from '../../../components/Avatar';
 import { cardRows } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -10,7 +11,7 @@ import { Text } from '../../../components/Text';
 import { colors, sizes, space, tones } from '../../../theme/tokens';
 import { formatWhen } from '../../../utils/time';
 import { useMe } from '../../profile/queries';
-import { ANSWER_LOOKS, sidesOf } from '../fixture';
+import { ANSWER_LOOKS, teamOf } from '../fixture';
 import { groupsOf, squadOf } from '../squad';
 
 /** The heading and tabs above a `squadList`, which shows one squad at a time. */
@@ -20,7 +21,7 @@ export function SquadTabs({ match, teamId, onChangeTeam }) {
     <Section title={t('matches.squads.title')}>
       <Tabs
         even
-        options={sidesOf(match).map(({ team }) => ({ value: team.id, label: team.name }))}
+        options={teamIdsOf(match).map((id) => ({ value: id, label: teamOf(match, id).name }))}
         value={teamId}
         onChange={onChangeTeam}
       />

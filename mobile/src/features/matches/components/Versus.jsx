@@ -7,7 +7,7 @@ import { Text } from '../../../components/Text';
 import { colors, radii, sizes, space, TIGHT_TEXT_SCALE } from '../../../theme/tokens';
 
 /**
- * Two teams face to face. A side is `{team, placeholder?, badge?}`, where `badge` is a node. A
+ * One side, or two face to face. A side is `{team, placeholder?, badge?}`, where `badge` is a node. A
  * `score` takes the place of the "vs" disc, and `onOpenTeam(team)` makes each side a button.
  */
 export function Versus({ home, away, score, size = 'xl', onOpenTeam }) {
@@ -15,28 +15,33 @@ export function Versus({ home, away, score, size = 'xl', onOpenTeam }) {
   return (
     <View style={styles.versus}>
       <Side {...home} size={size} onOpen={onOpenTeam} />
-      <View style={[styles.middle, { minHeight: sizes.avatar[size] }]}>
-        {score ? (
-          <Text variant="headline">{score}</Text>
-        ) : (
-          <View style={styles.disc}>
-            <Text variant="overline" color="secondary">
-              {t('matches.versus')}
-            </Text>
+      {away && (
+        <>
+          <View style={[styles.middle, { minHeight: sizes.avatar[size] }]}>
+            {score ? (
+              <Text variant="headline">{score}</Text>
+            ) : (
+              <View style={styles.disc}>
+                <Text variant="overline" color="secondary">
+                  {t('matches.versus')}
+                </Text>
+              </View>
+            )}
           </View>
-        )}
-      </View>
-      <Side {...away} size={size} onOpen={onOpenTeam} />
+          <Side {...away} size={size} onOpen={onOpenTeam} />
+        </>
+      )}
     </View>
   );
 }
 
 function Side({ team, placeholder, badge, size, onOpen }) {
-  const Frame = onOpen ? Tappable : View;
+  const opens = onOpen && team.id;
+  const Frame = opens ? Tappable : View;
   const side = sizes.avatar[size];
   return (
     <View style={styles.side}>
-      <Frame style={styles.identity} {...(onOpen && { onPress: () => onOpen(team) })}>
+      <Frame style={styles.identity} {...(opens && { onPress: () => onOpen(team) })}>
         {team ? (
           <TeamLogo team={team} size={size} />
         ) : (

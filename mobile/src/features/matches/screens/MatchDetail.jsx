@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isUpcoming, teamIdsOf, whyNotCancel, whyNotScore } from '#rules/matches.js';
+import { isUpcoming, whyNotCancel, whyNotScore } from '#rules/matches.js';
+import { opponentIdOf, teamIdsOf } from '#rules/sides.js';
 import { Callout } from '../../../components/Callout';
 import { Header } from '../../../components/Header';
 import { Page } from '../../../components/Page';
@@ -83,7 +84,9 @@ export function MatchDetail({ route }) {
               ))}
             {isOpen && ledId && <CanYouPlay match={match} />}
             {isOpen && <MatchBooking match={match} teamId={ledId} />}
-            {ledId && <ChatButton teamIds={teamIdsOf(match)} title={t('chat.withOpponent')} />}
+            {ledId && opponentIdOf(match, ledId) && (
+              <ChatButton teamIds={teamIdsOf(match)} title={t('chat.withOpponent')} />
+            )}
             {viewer ? (
               <SquadTabs match={match} teamId={squadId} onChangeTeam={setSquadId} />
             ) : (

@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RATING_WINDOW, whyNotRate } from '#rules/ratings.js';
+import { sidesOf, teamIdsOf } from '#rules/sides.js';
 import { DAY } from '#rules/time.js';
 import { problemText } from '../../../api/errors';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
-import { sidesOf } from '../../matches/fixture';
 import { RatingSheet } from './RatingSheet';
 
 /** One part for each of the user's teams, so someone who leads both picks which is rating. */
 export function MatchRating({ match, now }) {
-  if (match.status !== 'completed' || !match.viewer) return null;
+  if (match.status !== 'completed' || !match.viewer || teamIdsOf(match).length < 2) return null;
   return match.viewer.teamIds.map((id) => <OwnSide key={id} match={match} teamId={id} now={now} />);
 }
 
