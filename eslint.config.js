@@ -6,35 +6,48 @@ import globals from 'globals';
 
 // A server feature may import only the features in earlier rows. See docs/architecture.md.
 const SERVER_LAYERS = [
-  ['places', 'images', 'access'],
+  ['places', 'images', 'access', 'idempotency', 'pruning', 'status'],
   ['notices'],
   ['users'],
-  ['auth'],
+  ['auth', 'discover'],
   ['search-index'],
   ['grounds'],
   ['matches'],
-  ['chat'],
+  ['chat', 'ratings'],
   ['challenges'],
   ['teams'],
   ['rosters'],
   ['tournaments'],
-  ['home', 'search', 'delivery', 'deletion', 'status'],
+  ['home', 'search', 'delivery', 'deletion'],
 ];
 
-const featureDir = (name) => `./server/src/features/${name}`;
-const serverZones = SERVER_LAYERS.flatMap((layer, row) =>
-  layer.map((name) => ({
-    target: featureDir(name),
-    from: SERVER_LAYERS.slice(row)
-      .flat()
-      .filter((other) => other !== name)
-      .map(featureDir),
-  })),
-);
+/**
+ * Holds the feature folders under `root` to `layers`. `zones` let each import only from earlier
+ * rows, and the config `unplaced` fails every file of a folder that no row names.
+ */
+function featureOrder(root, layers) {
+  const zones = layers.flatMap((layer, row) =>
+    layer.map((name) => ({
+      target: `${root}/${name}`,
+      from: root,
+      except: [name, ...layers.slice(0, row).flat()],
+      message: 'A feature imports only from earlier rows of its order, in eslint.config.js.',
+    })),
+  );
+  const message = 'Give this feature a place in the order, in eslint.config.js.';
+  const unplaced = {
+    files: [`${root}/**/*.{js,jsx}`],
+    ignores: layers.flat().map((name) => `${root}/${name}/**`),
+    rules: { 'no-restricted-syntax': ['error', { selector: 'Program', message }] },
+  };
+  return { zones, unplaced };
+}
+
+const serverOrder = featureOrder('server/src/features', SERVER_LAYERS);
 
 const inFolder = (root, names) => names.map((name) => `${root}/${name}`);
 const zones = [
-  ...serverZones,
+  ...serverOrder.zones,
   { target: './rules', from: ['./server', './mobile'] },
   { target: './server', from: './mobile' },
   { target: './mobile/src', from: './server' },
@@ -135,4 +148,5 @@ export default [
     files: ['mobile/test/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
+  serverOrder.unplaced,
 ];

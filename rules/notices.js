@@ -3,66 +3,76 @@ import { MINUTE } from './time.js';
 /** A notice that replaces one younger than this makes no sound: someone is changing their mind. */
 export const QUIET_FOR = 10 * MINUTE;
 
+/** The switches in Settings mute pop-ups and e-mail, never the inbox. `email` covers SMS as well. */
+export const NOTICE_SWITCHES = ['matches', 'challenges', 'teams', 'bookings', 'chat', 'email'];
+
+const TEAM = { switch: 'teams', subject: 'team' };
+const CHALLENGE = { switch: 'challenges', subject: 'challenge' };
+const MATCH = { switch: 'matches', subject: 'match' };
+const BOOKING = { switch: 'bookings', subject: 'booking' };
+const TOURNAMENT = { switch: 'teams', subject: 'tournament' };
+
 /**
  * Every type of notice that the inbox holds.
+ * - `switch`: the one that mutes it.
+ * - `subject`: the kind of record that it opens. A `match` is the one in its `matchId`, and so on.
  * - `unreadWhile`: it counts as unread only while all of these hold. The conditions are in the
  *   server's `notices/unread.js`, and those of a team are about the reader's own.
  * - `urgent`: it also goes by e-mail or SMS to someone whose app is closed.
  */
 export const NOTICE_TYPES = {
-  join_requested: { unreadWhile: ['leader'] },
-  join_approved: { unreadWhile: ['member'] },
-  join_declined: { unreadWhile: ['outsider'] },
-  member_left: { unreadWhile: ['leader'] },
-  member_removed: { unreadWhile: ['outsider'] },
-  role_changed_captain: { unreadWhile: ['member'] },
-  role_changed_vice_captain: { unreadWhile: ['member'] },
-  role_changed_player: { unreadWhile: ['member'] },
-  team_archived: { unreadWhile: [] },
+  join_requested: { ...TEAM, unreadWhile: ['leader'] },
+  join_approved: { ...TEAM, unreadWhile: ['member'] },
+  join_declined: { ...TEAM, unreadWhile: ['outsider'] },
+  member_left: { ...TEAM, unreadWhile: ['leader'] },
+  member_removed: { ...TEAM, unreadWhile: ['outsider'] },
+  role_changed_captain: { ...TEAM, unreadWhile: ['member'] },
+  role_changed_vice_captain: { ...TEAM, unreadWhile: ['member'] },
+  role_changed_player: { ...TEAM, unreadWhile: ['member'] },
+  team_archived: { ...TEAM, unreadWhile: [] },
 
-  challenge_received: { unreadWhile: ['leader', 'ourTurn'] },
-  challenge_countered: { unreadWhile: ['leader', 'ourTurn'] },
-  challenge_rejected: { unreadWhile: ['leader'] },
-  challenge_cancelled: { unreadWhile: ['leader'] },
+  challenge_received: { ...CHALLENGE, unreadWhile: ['leader', 'ourTurn'] },
+  challenge_countered: { ...CHALLENGE, unreadWhile: ['leader', 'ourTurn'] },
+  challenge_rejected: { ...CHALLENGE, unreadWhile: ['leader'] },
+  challenge_cancelled: { ...CHALLENGE, unreadWhile: ['leader'] },
 
-  match_scheduled: { unreadWhile: ['member', 'upcoming', 'unanswered'] },
-  reminder: { unreadWhile: ['member', 'upcoming', 'undecided'], urgent: true },
-  match_cancelled: { unreadWhile: ['member'], urgent: true },
-  ready_cleared: { unreadWhile: ['leader', 'upcoming', 'notReady'], urgent: true },
-  minimum_reached: { unreadWhile: ['leader', 'upcoming', 'notReady', 'enough'] },
-  not_ready_yet: { unreadWhile: ['leader', 'upcoming', 'notReady', 'enough'] },
-  still_short: { unreadWhile: ['leader', 'upcoming', 'notReady', 'short'] },
-  yes_dropped: { unreadWhile: ['leader', 'upcoming'] },
-  yes_restored: { unreadWhile: ['leader', 'upcoming'] },
-  opponent_ready: { unreadWhile: ['leader', 'upcoming'] },
-  opponent_not_ready: { unreadWhile: ['leader', 'upcoming'] },
-  result_needed: { unreadWhile: ['leader', 'unscored'] },
-  result_entered: { unreadWhile: ['leader'] },
-  result_corrected: { unreadWhile: ['leader'] },
+  match_scheduled: { ...MATCH, unreadWhile: ['member', 'upcoming', 'unanswered'] },
+  reminder: { ...MATCH, unreadWhile: ['member', 'upcoming', 'undecided'], urgent: true },
+  match_cancelled: { ...MATCH, unreadWhile: ['member'], urgent: true },
+  ready_cleared: { ...MATCH, unreadWhile: ['leader', 'upcoming', 'notReady'], urgent: true },
+  minimum_reached: { ...MATCH, unreadWhile: ['leader', 'upcoming', 'notReady', 'enough'] },
+  not_ready_yet: { ...MATCH, unreadWhile: ['leader', 'upcoming', 'notReady', 'enough'] },
+  still_short: { ...MATCH, unreadWhile: ['leader', 'upcoming', 'notReady', 'short'] },
+  yes_dropped: { ...MATCH, unreadWhile: ['leader', 'upcoming'] },
+  yes_restored: { ...MATCH, unreadWhile: ['leader', 'upcoming'] },
+  opponent_ready: { ...MATCH, unreadWhile: ['leader', 'upcoming'] },
+  opponent_not_ready: { ...MATCH, unreadWhile: ['leader', 'upcoming'] },
+  result_needed: { ...MATCH, unreadWhile: ['leader', 'unscored'] },
+  result_entered: { ...MATCH, unreadWhile: ['leader'] },
+  result_corrected: { ...MATCH, unreadWhile: ['leader'] },
 
-  booking_made: { unreadWhile: ['booked'] },
-  booking_given_up: { unreadWhile: [] },
-  booking_cancelled: { unreadWhile: [], urgent: true },
+  booking_made: { ...BOOKING, unreadWhile: ['booked'] },
+  booking_given_up: { ...BOOKING, unreadWhile: [] },
+  booking_cancelled: { ...BOOKING, unreadWhile: [], urgent: true },
 
-  tournament_entered: { unreadWhile: ['member', 'entered'] },
-  tournament_won: { unreadWhile: ['member'] },
+  tournament_entered: { ...TOURNAMENT, unreadWhile: ['member', 'entered'] },
+  tournament_won: { ...TOURNAMENT, unreadWhile: ['member'] },
 };
 
-/** What a notice opens: `{ kind, id }`, the most particular thing that it is about. */
-export function subjectOf({
-  bookingId,
-  tournamentId,
-  matchId,
-  challengeId,
-  teamId,
-  conversationId,
-}) {
-  if (conversationId) return { kind: 'conversation', id: conversationId };
-  if (bookingId) return { kind: 'booking', id: bookingId };
-  if (tournamentId) return { kind: 'tournament', id: tournamentId };
-  if (matchId) return { kind: 'match', id: matchId };
-  if (challengeId) return { kind: 'challenge', id: challengeId };
-  return { kind: 'team', id: teamId };
+/** The app raises these itself, and the inbox never holds them. */
+const DEVICE_NOTICE_TYPES = {
+  message_received: { switch: 'chat', subject: 'conversation' },
+  kick_off_soon: MATCH,
+};
+
+const entryOf = (type) => NOTICE_TYPES[type] ?? DEVICE_NOTICE_TYPES[type];
+
+export const switchOf = (type) => entryOf(type).switch;
+
+/** What a notice opens: `{ kind, id }`. Both are missing for a type that only a newer server knows. */
+export function subjectOf(notice) {
+  const kind = entryOf(notice.type)?.subject;
+  return kind ? { kind, id: notice[`${kind}Id`] } : {};
 }
 
 /** Why a yes stopped counting, as in "Hema left the team". */
@@ -79,17 +89,3 @@ export function describeNotice(t, { type, params }) {
     replace: { ...params, actor, player, cause },
   });
 }
-
-// Settings has one switch for each group. The first pattern that a notice's type fits decides.
-const GROUP_PATTERNS = {
-  teams: /^(join|member|role|team|tournament)_/,
-  challenges: /^challenge_/,
-  bookings: /^booking_/,
-  matches: /./,
-};
-
-/** The switches mute pop-ups and e-mail, never the inbox. `email` covers SMS as well. */
-export const NOTICE_SWITCHES = ['matches', 'challenges', 'teams', 'bookings', 'chat', 'email'];
-
-export const groupOf = (type) =>
-  Object.keys(GROUP_PATTERNS).find((group) => GROUP_PATTERNS[group].test(type));

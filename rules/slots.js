@@ -1,4 +1,4 @@
-import { remembering } from './remember.js';
+import { memoize } from './memoize.js';
 import { MINUTE, addDays, toInstant, toWallClock, whenClocksReach } from './time.js';
 
 // `hours` is a ground's `{ openTime, closeTime, slotMinutes }`. Opening hours are wall-clock times.
@@ -13,7 +13,7 @@ export const closingOf = (hours, date, zone) =>
   whenClocksReach(closesNextDay(hours) ? addDays(date, 1) : date, hours.closeTime, zone);
 
 // A day's grids have most of their edges in common.
-const edgeAt = remembering(toInstant);
+const edgeAt = memoize(toInstant);
 
 /** A day's grid of `{ startAt, endAt }`, from its opening. A last partial slot is dropped. */
 export function slotsOfDay(hours, date, zone) {
@@ -28,7 +28,7 @@ export function slotsOfDay(hours, date, zone) {
 /** The grid of a day with no clock change, with its times of day in UTC. */
 export const slotsOfPlainDay = (hours) => slotsOfDay(hours, '2030-01-01', 'UTC');
 
-const dateAt = remembering((instant, zone) => toWallClock(instant, zone).date);
+const dateAt = memoize((instant, zone) => toWallClock(instant, zone).date);
 
 /** The day whose grid an instant belongs to: the small hours are the evening before's. */
 export function gridDateOf(hours, instant, zone) {

@@ -1,6 +1,6 @@
 // The build without the zone table: the server loads the table, and the app gets its one zone.
 import moment from 'moment-timezone/moment-timezone.js';
-import { remembering } from './remember.js';
+import { memoize } from './memoize.js';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
@@ -33,7 +33,7 @@ export function waitEndsAt(since, wait, now) {
 export const addDays = (date, days) => plus(date, days * DAY).slice(0, 10);
 
 /** The first instant at which the zone's clocks show this time, or jump past it. */
-export const whenClocksReach = remembering((date, time, zone) => {
+export const whenClocksReach = memoize((date, time, zone) => {
   const clocks = moment.tz.zone(zone);
   const shown = Date.parse(`${date}T${time}Z`);
   const offset = clocks.parse(shown);

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import i18next from 'i18next';
 import 'moment-timezone';
 import { initI18n } from '../i18n.js';
-import { NOTICE_TYPES, describeNotice } from '../notices.js';
+import { NOTICE_SWITCHES, NOTICE_TYPES, describeNotice, subjectOf, switchOf } from '../notices.js';
 
 const { t } = initI18n(i18next.createInstance(), { getZone: () => 'Asia/Kathmandu' });
 const params = { team: 'Kings', opponent: 'Bulls', cause: 'left', yesCount: 4, minimum: 5 };
@@ -56,8 +56,16 @@ test('a count above the minimum does not read as a fraction of it', () => {
   }
 });
 
-test('every type of notice has a sentence', () => {
+test('every type of notice has a sentence and a switch', () => {
   for (const type of Object.keys(NOTICE_TYPES)) {
     assert.notEqual(describeNotice(t, { type, params }), t('notices.unknown'), type);
+    assert.ok(NOTICE_SWITCHES.includes(switchOf(type)), type);
   }
+});
+
+test('a notice opens the subject that its type declares, whatever other ids it holds', () => {
+  const ids = { teamId: 't', matchId: 'm', bookingId: 'b', tournamentId: 'c' };
+  assert.deepEqual(subjectOf({ type: 'reminder', ...ids }), { kind: 'match', id: 'm' });
+  assert.deepEqual(subjectOf({ type: 'member_left', ...ids }), { kind: 'team', id: 't' });
+  assert.deepEqual(subjectOf({ type: 'from_the_future', ...ids }), {});
 });

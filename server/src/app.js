@@ -6,6 +6,7 @@ import { challengeRoutes } from './features/challenges/routes.js';
 import { chatRoutes } from './features/chat/routes.js';
 import { deletionRoutes } from './features/deletion/routes.js';
 import { attachSockets } from './features/delivery/sockets.js';
+import { discoverRoutes } from './features/discover/routes.js';
 import { bookingRoutes } from './features/grounds/booking-routes.js';
 import { groundRoutes } from './features/grounds/routes.js';
 import { homeRoutes } from './features/home/routes.js';
@@ -14,10 +15,10 @@ import { imageRoutes } from './features/images/routes.js';
 import { matchRoutes } from './features/matches/routes.js';
 import { noticeRoutes } from './features/notices/routes.js';
 import { placeRoutes } from './features/places/routes.js';
+import { ratingRoutes } from './features/ratings/routes.js';
 import { rosterRoutes } from './features/rosters/routes.js';
 import { searchRoutes } from './features/search/routes.js';
 import { statusRoutes } from './features/status/routes.js';
-import { ratingRoutes } from './features/teams/ratings.js';
 import { teamRoutes } from './features/teams/routes.js';
 import { tournamentRoutes } from './features/tournaments/routes.js';
 import { userRoutes } from './features/users/routes.js';
@@ -38,6 +39,7 @@ const FEATURES = [
   noticeRoutes,
   userRoutes,
   authRoutes,
+  discoverRoutes,
   groundRoutes,
   bookingRoutes,
   matchRoutes,

@@ -3,7 +3,7 @@ import { HOUR, SECOND } from '#rules/time.js';
 import { sendUrgentNotices } from './features/delivery/outbox.js';
 import { disconnectSuspended } from './features/delivery/sockets.js';
 import { rewindEarlyChecks, sendTimedNotices } from './features/matches/reminders.js';
-import { prune } from './features/status/prune.js';
+import { prune } from './features/pruning/prune.js';
 
 // Each job finds its work in the database, so a missed or repeated run changes nothing.
 const JOBS = [

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR } from '#rules/time.js';
-import { LONGEST_STRIDE } from '../src/features/status/prune.js';
+import { LONGEST_STRIDE } from '../src/features/pruning/prune.js';
 import { serverForFile } from './support/suite.js';
 
 const app = await serverForFile();

@@ -18,7 +18,7 @@ function reminderFor(match, accountId) {
     title: titleOf(i18n.t, match),
     body: i18n.t('matches.localReminder', { startAt }),
     // A press opens it as a notice that the inbox has no need to mark.
-    data: { accountId, notice: { id: tag, matchId: id, readAt: startAt } },
+    data: { accountId, notice: { id: tag, type: 'kick_off_soon', matchId: id, readAt: startAt } },
   };
 }
 

@@ -1,5 +1,5 @@
 import { bookingPath, matchPath, webLink } from '#rules/links.js';
-import { describeNotice, groupOf } from '#rules/notices.js';
+import { describeNotice, switchOf } from '#rules/notices.js';
 import { MINUTE, plus } from '#rules/time.js';
 import { SendError } from '../../services/send-error.js';
 import { countSmsNotice } from '../auth/codes.js';
@@ -21,7 +21,7 @@ async function stillHolds({ db }, notice) {
 }
 
 async function recipientOf({ db, config, senders }, notice) {
-  if (['email', groupOf(notice.type)].some((name) => notice.switchedOff.includes(name)))
+  if (['email', switchOf(notice.type)].some((name) => notice.switchedOff.includes(name)))
     return null;
   const { contact, channel } = await db('accounts').where({ id: notice.userId }).first();
   const isOpen = channel === 'email' || config.smsNotices;

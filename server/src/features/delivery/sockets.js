@@ -1,6 +1,6 @@
 import { Server } from 'socket.io';
 import { MAX_BODY_BYTES } from '#rules/limits.js';
-import { groupOf } from '#rules/notices.js';
+import { switchOf } from '#rules/notices.js';
 import { problem } from '#rules/problems.js';
 import { joinCluster } from '../../db/cluster.js';
 import { describeError } from '../../http/errors.js';
@@ -89,7 +89,7 @@ export function attachSockets(app, context, identify) {
       const seqs = rows.map((row) => row.seq);
       for (const notice of await findNotices(db, seqs)) {
         const { quiet } = rows.find((row) => row.id === notice.id);
-        const muted = notice.switchedOff.includes(groupOf(notice.type));
+        const muted = notice.switchedOff.includes(switchOf(notice.type));
         io.to(userRoom(notice.userId)).emit('notice:new', { ...publicPart(notice), quiet, muted });
       }
     } catch (error) {

@@ -1,5 +1,5 @@
 import { whyNotOffer } from '#rules/bookings.js';
-import { remembering } from '#rules/remember.js';
+import { memoize } from '#rules/memoize.js';
 import { closingOf, covers, gridDateOf, slotsOfDay } from '#rules/slots.js';
 import { prepared } from '../../db/prepared.js';
 
@@ -11,7 +11,7 @@ const keyOf = ({ openTime, closeTime, slotMinutes }) => openTime + closeTime + s
 
 const allPatterns = prepared((db) => db('grounds').distinct(HOURS));
 
-const wholeDay = remembering((date, openTime, slotMinutes, zone) =>
+const wholeDay = memoize((date, openTime, slotMinutes, zone) =>
   slotsOfDay({ openTime, closeTime: openTime, slotMinutes }, date, zone),
 );
 
@@ -24,7 +24,7 @@ function gridOf(hours, date, zone) {
 
 /** The slots on offer for a date, or under way at an `instant`. Null if no ground has any. */
 export async function wantedSlots(db, { date, instant }, { zone, now }) {
-  const isOfferedAt = remembering((startAt) => !whyNotOffer({ startAt }, now));
+  const isOfferedAt = memoize((startAt) => !whyNotOffer({ startAt }, now));
   const isOffered = (slot) => isOfferedAt(slot.startAt);
   function slotsFor(hours) {
     const day = instant ? gridDateOf(hours, instant, zone) : date;

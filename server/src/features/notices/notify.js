@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { NOTICE_TYPES, QUIET_FOR } from '#rules/notices.js';
+import { NOTICE_TYPES, QUIET_FOR, subjectOf } from '#rules/notices.js';
 import { minus } from '#rules/time.js';
 import { INSERT_BATCH } from '../../db/database.js';
 
@@ -16,6 +16,7 @@ async function supersede({ db, now }, topic, userIds) {
 }
 
 async function rowsFor(work, userIds, { details = {}, toActor = false, ...notice }, before) {
+  if (!subjectOf(notice).id) throw new Error(`${notice.type} is undeclared, or lacks its subject`);
   const skipped = before
     .filter(({ matchId }) => matchId && matchId === notice.matchId)
     .map(({ userId }) => userId);

@@ -2,7 +2,7 @@ import { fairPlayScore } from '#rules/matches.js';
 import { isLeader } from '#rules/roster.js';
 import { mapPage, pageOf } from '../../db/paging.js';
 import { prepared } from '../../db/prepared.js';
-import { pageNearby } from '../places/nearby.js';
+import { pageNearby } from '../discover/nearby.js';
 
 const CURRENT = ['active', 'requested'];
 

@@ -1,7 +1,7 @@
 import { mapPage } from '../../db/paging.js';
 import { found } from '../../services/refusal.js';
-import { pageNearby } from '../places/nearby.js';
 import { toUser } from '../users/profile.js';
+import { pageNearby } from './nearby.js';
 
 /** Other people nearby. They are placed by their city and no closer. */
 export async function listPlayers(db, userId, filters) {

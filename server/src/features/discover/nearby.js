@@ -1,6 +1,6 @@
 import { SCOPES } from '#rules/schemas/search.js';
 import { pageOf, readCursor, rowsForPage, wholeList } from '../../db/paging.js';
-import { withinPlace } from './queries.js';
+import { withinPlace } from '../places/queries.js';
 
 const CITY_KEYS = { 'parts.rank': 'number', 'parts.nameKey': 'text', 'parts.id': 'id' };
 

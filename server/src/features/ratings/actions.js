@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { RATING_SCORES, whyNotRate } from '#rules/ratings.js';
-import { ratingSchema } from '#rules/schemas/matches.js';
 import { opponentIdOf } from '#rules/sides.js';
-import { shape, string } from '../../http/shapes.js';
 import { enforce } from '../../services/refusal.js';
 import { lockMatch, pickSide } from '../matches/lock.js';
 
@@ -30,29 +28,4 @@ export async function rateOpponent(work, matchId, { level, teamId }) {
   work.changed(rater.memberIds, 'match', matchId);
   work.changed(rated.memberIds, 'team', rated.id);
   return id;
-}
-
-const ratingShape = shape({
-  id: string,
-  matchId: string,
-  raterTeamId: string,
-  ratedTeamId: string,
-  level: string,
-  createdAt: string,
-});
-
-export function ratingRoutes(app, { db }) {
-  app.post(
-    '/matches/:id/rating',
-    {
-      schema: { summary: 'Rate the opponent', body: ratingSchema, response: { 201: ratingShape } },
-    },
-    async (request, reply) => {
-      const id = await request.transactOnce((work) =>
-        rateOpponent(work, request.params.id, request.body),
-      );
-      reply.code(201);
-      return db('ratings').where({ id }).first();
-    },
-  );
 }
