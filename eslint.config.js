@@ -10,7 +10,6 @@ const SERVER_LAYERS = [
   ['notices'],
   ['users'],
   ['auth', 'discover'],
-  ['search-index'],
   ['grounds'],
   ['matches'],
   ['chat', 'ratings'],

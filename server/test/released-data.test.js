@@ -34,6 +34,8 @@ for (const release of readdirSync(RELEASES)) {
 
     // A migration that reshapes a table on purpose must say here what its old rows became.
     const opened = readTables(file);
+    // It only repeated what the matches, teams and grounds hold.
+    delete stored.match_terms;
     for (const [table, rows] of Object.entries(stored)) {
       const asStored = (row) =>
         Object.fromEntries(Object.keys(rows[0] ?? row).map((key) => [key, row[key]]));

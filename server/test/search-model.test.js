@@ -7,7 +7,6 @@ import { covers } from '#rules/slots.js';
 import { matchesWords } from '#rules/text.js';
 import { HOUR, plus } from '#rules/time.js';
 import { refreshCards } from '../src/features/grounds/cards.js';
-import { indexAllMatches } from '../src/features/search-index/upkeep.js';
 import { serverForFile, times } from './support/suite.js';
 
 // Both searches take short cuts that depend on the data, so they are held to the plain answer.
@@ -49,8 +48,6 @@ test('matches are found alike whether a search is common or rare', async () => {
       startAt: plus(first.startAt, -(n + 1) * HOUR),
     })),
   );
-
-  await indexAllMatches(db);
 
   const fits =
     ({ q = '', cityId, skill, sport }) =>

@@ -13,8 +13,7 @@ const countRows = async (db, table) => (await db(table).count({ count: '*' }).fi
 /** In the order that they were made, so each comes after those that it points at. */
 const tablesOf = (source) =>
   source('sqlite_master')
-    // Leaves out the full-text index, which PostgreSQL builds for itself.
-    .whereIn('name', source('pragma_table_list').where({ type: 'table' }).select('name'))
+    .where({ type: 'table' })
     .whereNot('name', 'like', 'sqlite%')
     .whereNot('name', 'like', 'knex%')
     .orderBy('rowid')

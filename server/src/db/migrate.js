@@ -15,6 +15,7 @@ import * as signInRetries from './migrations/012-sign-in-retries.js';
 import * as jobs from './migrations/013-jobs.js';
 import * as logoBackings from './migrations/014-logo-backings.js';
 import * as sides from './migrations/015-sides.js';
+import * as noSearchIndex from './migrations/016-no-search-index.js';
 
 // A released migration never changes. Add the next one at the end.
 const MIGRATIONS = {
@@ -33,6 +34,7 @@ const MIGRATIONS = {
   '013-jobs': jobs,
   '014-logo-backings': logoBackings,
   '015-sides': sides,
+  '016-no-search-index': noSearchIndex,
 };
 
 export const WRONG_ORIGINS = {

@@ -99,8 +99,4 @@ export const postgres = {
   // Beside an OR, `in (select …)` is tried on every row of the table, whatever its indexes.
   among: '?? = any(array?)',
   itemsOf: (type) => `(select cast(json_array_elements_text(?) as ${type}))`,
-  withTerms: (query, wanted) =>
-    query.whereRaw('vector @@ cast(? as tsquery)', [
-      wanted.map(({ term, isStart }) => (isStart ? `${term}:*` : term)).join('&'),
-    ]),
 };

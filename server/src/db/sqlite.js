@@ -93,8 +93,4 @@ export const sqlite = {
   instantType: 'text',
   among: '?? in ?',
   itemsOf: () => '(select value from json_each(?))',
-  withTerms: (query, wanted) =>
-    query.whereRaw('seq in (select rowid from match_terms_index(?))', [
-      wanted.map(({ term, isStart }) => (isStart ? `${term}*` : term)).join(' '),
-    ]),
 };

@@ -4,7 +4,7 @@ import { engineOf, isUnavailable } from './database.js';
 const ATTEMPTS = 3;
 
 // Everyone locks in this order, so two actions can wait for each other only in one direction.
-const LOCK_ORDER = ['name', 'users', 'teams', 'grounds', 'match_terms'];
+const LOCK_ORDER = ['name', 'users', 'teams', 'grounds'];
 
 /** What an action works with: one transaction, who is acting, and the time. */
 class Work {

@@ -8,7 +8,6 @@ import { fold, searchKeyOf } from '#rules/text.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
 import { replaceImage } from '../images/store.js';
 import { placeIdsOf } from '../places/queries.js';
-import { followGroundEdit } from '../search-index/upkeep.js';
 import { futureBookings, storeCancelled } from './bookings.js';
 import { refreshCards } from './cards.js';
 import { groundChanged, lockOwnGround, lockOwner } from './ground.js';
@@ -65,7 +64,6 @@ export async function updateGround(work, id, changes, shown) {
   const ground = await lockOwnGround(work, id);
   const columns = await toColumns(work.db, { ...ground, ...changes });
   await storeEdit(work, ground, columns);
-  await followGroundEdit(work, ground, columns);
   if (changes.active === false) await cancelFutureBookings(work, ground, shown);
 }
 

@@ -4,7 +4,6 @@ import { nextCheckAt } from '#rules/reminders.js';
 import { teamIdsOf } from '#rules/sides.js';
 import { enforce } from '../../services/refusal.js';
 import { readTeam } from '../access/members.js';
-import { indexMatch, unindexMatch } from '../search-index/upkeep.js';
 import { announce, leadersOf } from './announce.js';
 import { lockMatch, requireSide } from './lock.js';
 import { upcomingMatchesOf } from './squad-changes.js';
@@ -31,7 +30,6 @@ export async function createMatch(work, { home, away }, terms) {
     createdAt: work.now,
   };
   await work.db('matches').insert(match);
-  await indexMatch(work, match);
   await announce(work, match, teams, 'match_scheduled');
   return match;
 }
@@ -66,7 +64,6 @@ async function storeCancelled(work, match, teams, cancelReason) {
     cancelledBy: work.userId,
     cancelReason,
   });
-  await unindexMatch(work, match.id);
   await announce(work, match, teams, 'match_cancelled');
 }
 

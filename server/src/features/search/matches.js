@@ -1,37 +1,42 @@
-import { engineOf } from '../../db/database.js';
-import { inPageOrder, mapPage, pageOf, rowsForPage } from '../../db/paging.js';
+import { PLACE_FILTERS } from '#rules/schemas/lists.js';
+import { mapPage, pageOf, rowsForPage } from '../../db/paging.js';
 import { fixtures, toFixture } from '../matches/fixtures.js';
-import { patternFor, wantedTerms } from '../search-index/terms.js';
+import { withinPlace } from '../places/queries.js';
+import { withWords } from './words.js';
 
-// The index gives every match that a search finds, in no order. That suits a rare search, and a
-// common one fills its page from the latest matches without it.
-const LATEST = 1000;
 const KEYS = { 'matches.startAt': 'instant', 'matches.id': 'id' };
 
-function amongLatest(db, wanted, page) {
-  const latest = inPageOrder(db('match_terms as matches'), page, KEYS)
-    .select('id', 'startAt', 'terms')
-    .limit(LATEST);
-  const query = db.from(latest.as('matches'));
-  for (const each of wanted) query.where('terms', 'like', patternFor(each));
-  return rowsForPage(query, { limit: page.limit }, KEYS).pluck('id');
+const playedByAny = (teams) => (either) =>
+  either.whereIn('homeTeamId', teams).orWhereIn('awayTeamId', teams);
+
+function matching(db, words, filters) {
+  const ids = (table) => db(table).select('id');
+  // A match with any other side is seen by its squad alone.
+  const query = db('matches').whereNotNull('homeTeamId').whereNotNull('awayTeamId');
+  query.whereNot('status', 'cancelled');
+  if (filters.sport) query.where('sport', filters.sport);
+  for (const word of words) {
+    const named = (table) => withWords(ids(table), table, [word]);
+    query.where((any) =>
+      any.where(playedByAny(named('teams'))).orWhereIn('groundId', named('grounds')),
+    );
+  }
+  if (PLACE_FILTERS.some((name) => filters[name])) {
+    const placed = (table) => withinPlace(ids(table), table, filters);
+    // A match is where its ground is, or at home if it has none.
+    query.where((either) =>
+      either
+        .whereIn('groundId', placed('grounds'))
+        .orWhere((home) => home.whereNull('groundId').whereIn('homeTeamId', placed('teams'))),
+    );
+  }
+  if (filters.skill) query.where(playedByAny(ids('teams').where('skill', filters.skill)));
+  return query;
 }
 
-function amongAll(db, wanted, page) {
-  const found = engineOf(db).withTerms(db('match_terms'), wanted).select('id', 'startAt');
-  // Materialized, or the planner may try every match in the page's order.
-  const query = db.withMaterialized('found', found).from('found as matches').select('id');
-  return rowsForPage(query, page, KEYS);
-}
-
-/** Matches that are not cancelled, latest first, in two statements. */
+/** Matches between two teams on the app that are not cancelled, latest first. */
 export async function searchMatches(db, userId, words, filters) {
-  const wanted = wantedTerms(words, filters);
-  const latest = await amongLatest(db, wanted, filters);
-  const isEnough = latest.length > filters.limit || wanted.length === 0;
-  const query = fixtures(db).whereIn(
-    'matches.id',
-    isEnough ? latest : amongAll(db, wanted, filters),
-  );
+  const found = rowsForPage(matching(db, words, filters).select('id'), filters, KEYS);
+  const query = fixtures(db).whereIn('matches.id', found);
   return mapPage(await pageOf(query, { limit: filters.limit }, KEYS), toFixture);
 }

@@ -12,7 +12,6 @@ import { openConversation } from '../chat/actions.js';
 import { replaceImage } from '../images/store.js';
 import { cancelUpcomingMatches } from '../matches/lifecycle.js';
 import { placeIdsOf } from '../places/queries.js';
-import { followTeamEdit } from '../search-index/upkeep.js';
 import { claimUsername } from '../users/usernames.js';
 import { countTeamsOf } from './queries.js';
 
@@ -61,7 +60,6 @@ export async function updateTeam(work, id, fields) {
   if (fields.username) await rename(work, team, fields.username);
   const columns = await toColumns(work.db, fields, team);
   await work.db('teams').where({ id }).update(columns);
-  await followTeamEdit(work, team, columns);
   work.changed(team.memberIds, 'team', id);
 }
 
