@@ -3,7 +3,7 @@ import { keys } from '../src/api/keys';
 import { currentAccount } from '../src/api/session';
 import { Page } from '../src/components/Page';
 import { Home } from '../src/features/home/screens/Home';
-import { Teams } from '../src/features/teams/screens/Teams';
+import { Teams } from '../src/features/team-pages/screens/Teams';
 import { openApp, see, settled, tap } from './support/app';
 import { holdReply, sent } from './support/network';
 import { world } from './support/server';

@@ -17,18 +17,18 @@ import { Inbox } from '../features/notices/screens/Inbox';
 import { GroundForm } from '../features/owner/screens/GroundForm';
 import { OwnerConsole } from '../features/owner/screens/OwnerConsole';
 import { OwnerGround } from '../features/owner/screens/OwnerGround';
+import { TournamentForm } from '../features/owner/screens/TournamentForm';
 import { DeleteAccount } from '../features/profile/screens/DeleteAccount';
 import { EditProfile } from '../features/profile/screens/EditProfile';
 import { Settings } from '../features/profile/screens/Settings';
 import { useRequestCount } from '../features/rosters/queries';
 import { JoinTeam } from '../features/rosters/screens/JoinTeam';
 import { Search } from '../features/search/screens/Search';
-import { MatchHistory } from '../features/teams/screens/MatchHistory';
-import { TeamDetail } from '../features/teams/screens/TeamDetail';
+import { MatchHistory } from '../features/team-pages/screens/MatchHistory';
+import { TeamDetail } from '../features/team-pages/screens/TeamDetail';
+import { Teams } from '../features/team-pages/screens/Teams';
 import { TeamForm } from '../features/teams/screens/TeamForm';
-import { Teams } from '../features/teams/screens/Teams';
 import { TournamentDetail } from '../features/tournaments/screens/TournamentDetail';
-import { TournamentForm } from '../features/tournaments/screens/TournamentForm';
 import { Tournaments } from '../features/tournaments/screens/Tournaments';
 
 /**

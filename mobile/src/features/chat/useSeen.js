@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useConnected } from '../../api/socket';
 import { Notifier } from '../../services/notifier';
-import { topicOf } from './notice';
+import { topicOf } from '../notices/chatNotice';
 import { useMarkSeen } from './queries';
 
 const watchApp = (listener) => focusManager.subscribe(listener);

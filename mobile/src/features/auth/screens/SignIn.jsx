@@ -6,10 +6,10 @@ import { newKey } from '../../../api/write';
 import { Callout } from '../../../components/Callout';
 import { Page } from '../../../components/Page';
 import { space } from '../../../theme/tokens';
-import { InvitedTo } from '../../rosters/components/InvitedTo';
 import { Brand } from '../components/Brand';
 import { CodeStep } from '../components/CodeStep';
 import { ContactStep } from '../components/ContactStep';
+import { InvitedTo } from '../components/InvitedTo';
 import { useCodeRequest } from '../useCodeRequest';
 
 export function SignIn() {

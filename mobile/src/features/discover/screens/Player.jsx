@@ -6,7 +6,7 @@ import { QueryState } from '../../../components/QueryState';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { ProfileCard } from '../../profile/components/ProfileCard';
-import { TeamRow } from '../../rosters/components/TeamRow';
+import { TeamRow } from '../../teams/components/TeamRow';
 import { usePlayer } from '../queries';
 
 export function Player({ navigation, route }) {

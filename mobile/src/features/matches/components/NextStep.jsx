@@ -9,7 +9,7 @@ import { Text } from '../../../components/Text';
 import { space } from '../../../theme/tokens';
 import { formatTime, formatWhen } from '../../../utils/time';
 import { useMe } from '../../profile/queries';
-import { InviteSheet } from '../../rosters/components/InviteSheet';
+import { InviteSheet } from '../../teams/components/InviteSheet';
 import { teamOf } from '../fixture';
 import { useRemind } from '../queries';
 import { squadOf } from '../squad';

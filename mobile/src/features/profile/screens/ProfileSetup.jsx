@@ -5,7 +5,7 @@ import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { Header } from '../../../components/Header';
 import { Page } from '../../../components/Page';
-import { useInvitation } from '../../rosters/useInvitation';
+import { useInvitation } from '../../auth/useInvitation';
 import { AvatarPicker } from '../components/AvatarPicker';
 import { ProfileForm } from '../components/ProfileForm';
 import { useInvitingTeam } from '../queries';

@@ -3,8 +3,8 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Spoken } from '../../../components/Spoken';
 import { colors, sizes, space } from '../../../theme/tokens';
+import { RoleBadge } from '../../teams/components/RoleBadge';
 import { PersonLine } from './PersonLine';
-import { RoleBadge } from './RoleBadge';
 
 export const MEMBER_HEIGHT = sizes.avatar.md + 2 * space.md;
 

@@ -7,8 +7,8 @@ import { Failure } from '../../../components/Failure';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { colors } from '../../../theme/tokens';
+import { RoleBadge } from '../../teams/components/RoleBadge';
 import { PersonLine } from './PersonLine';
-import { RoleBadge } from './RoleBadge';
 
 /** Draws a `useMemberSheet`. */
 export function MemberSheet({ sheet }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../../components/Text';
+import { TeamRow } from '../../teams/components/TeamRow';
 import { useSuggestions } from '../joinQueries';
-import { TeamRow } from './TeamRow';
 
 /** The teams that `text` may have meant. It takes no room when there are none. */
 export function NearMisses({ text, onPick }) {

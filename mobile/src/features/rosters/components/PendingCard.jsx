@@ -6,9 +6,9 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Failure } from '../../../components/Failure';
 import { space } from '../../../theme/tokens';
+import { TeamRow } from '../../teams/components/TeamRow';
 import { useWithdraw } from '../joinQueries';
 import { AskedBadge } from './AskedBadge';
-import { TeamRow } from './TeamRow';
 
 /** A team that the user has asked to join. */
 export function PendingCard({ team, guard, onApprovedFirst }) {

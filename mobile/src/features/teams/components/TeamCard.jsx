@@ -4,8 +4,8 @@ import { Badge } from '../../../components/Badge';
 import { NameCard } from '../../../components/NameCard';
 import { TeamLogo } from '../../../components/TeamLogo';
 import { usePlaces } from '../../places/queries';
-import { RoleBadge } from '../../rosters/components/RoleBadge';
 import { fairPlayText } from '../fairPlayText';
+import { RoleBadge } from './RoleBadge';
 
 /** A team in a list, with the user's own standing in it. `children` are more badges. */
 export function TeamCard({ team, children }) {

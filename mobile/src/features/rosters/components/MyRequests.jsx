@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Failure } from '../../../components/Failure';
 import { Section } from '../../../components/Section';
 import { useTapGuard } from '../../../components/useTapGuard';
-import { ApprovedFirst } from '../../rosters/components/ApprovedFirst';
-import { PendingCard } from '../../rosters/components/PendingCard';
+import { ApprovedFirst } from './ApprovedFirst';
+import { PendingCard } from './PendingCard';
 
 /** The teams of a `useMyRequests`. Most people have none, so it takes no room until there are. */
 export function MyRequests({ query }) {

@@ -6,10 +6,10 @@ import { Page } from '../../../components/Page';
 import { QueryState } from '../../../components/QueryState';
 import { Section } from '../../../components/Section';
 import { JoinByUsername } from '../../rosters/components/JoinByUsername';
+import { MyRequests } from '../../rosters/components/MyRequests';
 import { useMyRequests } from '../../rosters/joinQueries';
-import { MyRequests } from '../components/MyRequests';
-import { TeamCard } from '../components/TeamCard';
-import { useMyTeams } from '../queries';
+import { TeamCard } from '../../teams/components/TeamCard';
+import { useMyTeams } from '../../teams/queries';
 
 export function Teams({ navigation }) {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { space, TIGHT_TEXT_SCALE, type } from '../../../theme/tokens';
-import { fairPlayText } from '../fairPlayText';
+import { fairPlayText } from '../../teams/fairPlayText';
 
 const TIGHT = { center: true, maxFontSizeMultiplier: TIGHT_TEXT_SCALE };
 

@@ -12,10 +12,10 @@ import { IconButton } from '../../../components/IconButton';
 import { radii, space } from '../../../theme/tokens';
 import { useNow } from '../../../utils/clock';
 import { TeamChat } from '../../chat/components/TeamChat';
-import { InviteSheet } from '../../rosters/components/InviteSheet';
 import { Refusal } from '../../rosters/components/Refusal';
 import { Waiting } from '../../rosters/components/Waiting';
-import { useMyTeams } from '../queries';
+import { InviteSheet } from '../../teams/components/InviteSheet';
+import { useMyTeams } from '../../teams/queries';
 
 /** The names of what this user can do with a team, the main one first. */
 function actionsOf(team, { leadsRival, mustWait }) {

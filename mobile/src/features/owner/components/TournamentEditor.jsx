@@ -13,8 +13,8 @@ import { FormWallClock } from '../../../components/form/FormWallClock';
 import { UnconfirmedForm } from '../../../components/form/Unconfirmed';
 import { useRecordForm } from '../../../components/form/useRecordForm';
 import { sportOptions } from '../../../utils/options';
-import { useMyGrounds } from '../../owner/queries';
-import { tournamentCreation, useEditTournament } from '../queries';
+import { tournamentCreation, useEditTournament } from '../../tournaments/queries';
+import { useMyGrounds } from '../queries';
 
 const BLANK = {
   name: '',

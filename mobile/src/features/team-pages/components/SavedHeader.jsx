@@ -1,6 +1,6 @@
 import { UploadStatus } from '../../images/components/UploadStatus';
-import { PICTURE_KINDS, pictureUrl, useSendingPictures } from '../teamPictures';
-import { TeamHeader } from './TeamHeader';
+import { TeamHeader } from '../../teams/components/TeamHeader';
+import { PICTURE_KINDS, pictureUrl, useSendingPictures } from '../../teams/teamPictures';
 import { TeamStats } from './TeamStats';
 
 /** A saved team's header, with its figures and the pictures that this phone is still uploading. */

@@ -5,7 +5,7 @@ import { Header } from '../../../components/Header';
 import { Page } from '../../../components/Page';
 import { PagedList } from '../../../components/PagedList';
 import { FixtureRow } from '../../matches/components/FixtureRow';
-import { useMatchHistory, useTeam } from '../queries';
+import { useMatchHistory, useTeam } from '../../teams/queries';
 
 export function MatchHistory({ route }) {
   const { t } = useTranslation();

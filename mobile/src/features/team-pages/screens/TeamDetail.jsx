@@ -4,8 +4,8 @@ import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { Page, PageBody } from '../../../components/Page';
 import { hasData, NoData } from '../../../components/QueryState';
+import { useTeam } from '../../teams/queries';
 import { TeamBody } from '../components/TeamBody';
-import { useTeam } from '../queries';
 
 export function TeamDetail({ route, navigation }) {
   const { t } = useTranslation();

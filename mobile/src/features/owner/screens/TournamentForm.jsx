@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '../../../components/Header';
 import { Page } from '../../../components/Page';
 import { QueryState } from '../../../components/QueryState';
-import { OwnersOnly } from '../../owner/components/OwnersOnly';
+import { useTournament } from '../../tournaments/queries';
+import { OwnersOnly } from '../components/OwnersOnly';
 import { TournamentEditor } from '../components/TournamentEditor';
-import { useTournament } from '../queries';
 
 /** Edits the tournament that `tournamentId` names, or with none creates one. */
 export function TournamentForm({ route }) {
