@@ -20,6 +20,17 @@ const SERVER_LAYERS = [
   ['home', 'search', 'delivery', 'deletion'],
 ];
 
+// The same for the app. A feature opens a later one's screen by its route's name. See docs/app-code.md.
+const APP_LAYERS = [
+  ['auth', 'images', 'notices', 'places'],
+  ['profile', 'grounds', 'teams'],
+  ['bookings', 'chat', 'ratings'],
+  ['matches'],
+  ['challenges', 'rosters'],
+  ['tournaments', 'team-pages'],
+  ['home', 'discover', 'search', 'owner'],
+];
+
 /**
  * Holds the feature folders under `root` to `layers`. `zones` let each import only from earlier
  * rows, and the config `unplaced` fails every file of a folder that no row names.
@@ -43,10 +54,12 @@ function featureOrder(root, layers) {
 }
 
 const serverOrder = featureOrder('server/src/features', SERVER_LAYERS);
+const appOrder = featureOrder('mobile/src/features', APP_LAYERS);
 
 const inFolder = (root, names) => names.map((name) => `${root}/${name}`);
 const zones = [
   ...serverOrder.zones,
+  ...appOrder.zones,
   { target: './rules', from: ['./server', './mobile'] },
   { target: './server', from: './mobile' },
   { target: './mobile/src', from: './server' },
@@ -148,4 +161,5 @@ export default [
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   serverOrder.unplaced,
+  appOrder.unplaced,
 ];

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { isOpen, whyNotPair } from '#rules/challenges.js';
 import { errorText } from '../../api/errors';
+import { useHomeQuery } from '../../api/home';
 import { hasData } from '../../components/QueryState';
 import { serverNow } from '../../utils/clock';
-import { useHome } from '../home/queries';
 import { useTeam, useTeamLookUp } from '../teams/queries';
 
 const TYPING_PAUSE = 300;
@@ -46,7 +46,7 @@ export function usePairing(ledTeams, { fromTeamId, toTeamId }) {
 
   const isBetweenThem = (challenge) =>
     [from.id, to?.id].every((id) => id === challenge.fromTeamId || id === challenge.toTeamId);
-  const known = useHome().data?.challenges ?? [];
+  const known = useHomeQuery().data?.challenges ?? [];
   const open = known.find(
     (challenge) => isBetweenThem(challenge) && isOpen(challenge, serverNow()),
   );

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { SCOPES } from '#rules/schemas/search.js';
+import { useMe } from '../../api/me';
 import { usePlaces } from '../places/queries';
 import { useOrigin } from '../places/useOrigin';
-import { useMe } from '../profile/queries';
 import { rankCities } from './cities';
 
 /**

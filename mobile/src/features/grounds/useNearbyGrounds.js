@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 import { distanceKm } from '#rules/distance.js';
+import { useMe } from '../../api/me';
 import { withData } from '../../api/read';
 import { placeParams } from '../places/components/PlaceFilter';
 import { useOrigin } from '../places/useOrigin';
-import { useMe } from '../profile/queries';
 import { useGrounds } from './queries';
 
 /**

@@ -1,6 +1,6 @@
 import { isUpcoming } from '#rules/matches.js';
-import { keys } from '../../api/keys';
-import { useRead, withData } from '../../api/read';
+import { useHomeQuery } from '../../api/home';
+import { withData } from '../../api/read';
 import { useKickOff } from '../matches/useKickOff';
 
 /** Home with the matches that have kicked off since it was read, as the server would now list them. */
@@ -16,11 +16,7 @@ function asOf(home, now) {
 }
 
 export function useHome() {
-  const query = useRead(keys.home, '/home');
+  const query = useHomeQuery();
   const now = useKickOff(query.data?.matches);
   return withData(query, query.data && asOf(query.data, now));
 }
-
-/** One of Home's counts, for a badge. It stays live whichever screen is in front. */
-export const useHomeCount = (name) =>
-  useRead(keys.home, '/home', { subscribed: true, select: (home) => home[name] }).data ?? 0;

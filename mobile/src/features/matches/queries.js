@@ -1,3 +1,5 @@
+import { isUpcoming } from '#rules/matches.js';
+import { useHomeQuery } from '../../api/home';
 import { keys } from '../../api/keys';
 import { useRead, withData } from '../../api/read';
 import { useWrite } from '../../api/write';
@@ -13,9 +15,16 @@ export function useMatch(id) {
 
 /** The matches that Home has loaded, painted likewise. It makes no request of its own. */
 export function useListedMatches() {
-  const { data } = useRead(keys.home, '/home', { enabled: false, subscribed: true });
+  const { data } = useHomeQuery({ enabled: false, subscribed: true });
   const { paint } = useTaps();
   return data?.matches.map(paint) ?? [];
+}
+
+/** The user's upcoming matches with this team, as Home lists them. */
+export function useMyMatchesWith(teamId) {
+  const matches = useHomeQuery().data?.matches ?? [];
+  const now = useKickOff(matches);
+  return matches.filter((match) => isUpcoming(match, now) && match.viewer.teamIds.includes(teamId));
 }
 
 /** Every write to a match is answered with the match as it now stands. */

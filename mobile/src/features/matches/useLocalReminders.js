@@ -3,11 +3,11 @@ import { useQueryClient } from '@tanstack/react-query';
 import { LOCAL_REMINDER_LEAD, MAX_LOCAL_REMINDERS } from '#rules/reminders.js';
 import { msBetween } from '#rules/time.js';
 import { keys } from '../../api/keys';
+import { useMe } from '../../api/me';
 import { i18n } from '../../i18n/i18n';
 import { Notifier } from '../../services/notifier';
 import { serverNow } from '../../utils/clock';
 import { useNotificationPermission } from '../notices/permission';
-import { useMe } from '../profile/queries';
 import { titleOf } from './fixture';
 
 function reminderFor(match, accountId) {

@@ -1,9 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useHomeCount } from '../../api/home';
 import { keys } from '../../api/keys';
 import { usePagedRead } from '../../api/read';
 import { useWrite } from '../../api/write';
 import { serverNow } from '../../utils/clock';
-import { useHomeCount } from '../home/queries';
 
 export const useNotices = () => usePagedRead(keys.notices, '/notifications');
 

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { groundSchema } from '#rules/schemas/grounds.js';
 import { useCreation } from '../../api/creations';
 import { useConfig } from '../../api/deployment';
+import { useMe } from '../../api/me';
 import { useRecordForm } from '../../components/form/useRecordForm';
 import { addToGallery } from '../images/uploads';
-import { useMe } from '../profile/queries';
 import { groundCreation } from './groundCreation';
 import { photosUrl, useRemovePhoto, useSaveGround } from './queries';
 

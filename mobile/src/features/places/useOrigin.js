@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
+import { useMe } from '../../api/me';
 import { currentLocation } from '../../services/location';
-import { useMe } from '../profile/queries';
 import { usePlaces } from './queries';
 
 /**

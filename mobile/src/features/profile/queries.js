@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { MINUTE } from '#rules/time.js';
 import { suggestOwnUsername } from '#rules/usernames.js';
 import { request } from '../../api/client';
 import { keys } from '../../api/keys';
@@ -7,22 +6,6 @@ import { useSession } from '../../api/session';
 import { useWrite } from '../../api/write';
 import { useSettled } from '../../utils/useSettled';
 import { startUpload } from '../images/uploads';
-
-async function fetchMe({ signal }) {
-  try {
-    return await request({ url: '/me', signal });
-  } catch (error) {
-    if (error.code === 'no_profile') return null;
-    throw error;
-  }
-}
-
-/** Its data is null before Profile Setup. */
-export const useMeQuery = () =>
-  useQuery({ queryKey: keys.me, queryFn: fetchMe, staleTime: 5 * MINUTE });
-
-/** The signed-in user. Every screen in the route table has one. */
-export const useMe = () => useMeQuery().data;
 
 const USERNAME_CHECKS = ['username-check'];
 

@@ -3,7 +3,6 @@ import { usernameIn } from '#rules/usernames.js';
 import { keys } from '../../api/keys';
 import { useRead } from '../../api/read';
 import { useWrite } from '../../api/write';
-import { useHome } from '../home/queries';
 import { useAskForNotifications } from '../notices/permission';
 import { LOOK_UPS } from '../teams/queries';
 
@@ -13,13 +12,6 @@ const items = (page) => page.items;
 /** Its data is the list of teams that the user has asked to join. */
 export const useMyRequests = () => useRead(MY_REQUESTS, '/me/requests', { select: items });
 
-/** Takes `{username}` as it was pasted, and leaves the preview ready for the join screen. */
-export const useFindTeam = () =>
-  useWrite({
-    send: (params) => ({ method: 'get', url: '/teams/look-up', params }),
-    stores: (team) => [...LOOK_UPS, team.username],
-  });
-
 /** Its data is a few teams whose name or username starts with `text`. */
 export const useSuggestions = (text) =>
   useRead([...keys.teams, 'suggestions', text], '/teams/suggestions', {
@@ -28,10 +20,6 @@ export const useSuggestions = (text) =>
     select: items,
     meta: { persist: false },
   });
-
-/** The user's upcoming matches with this team, as Home lists them. */
-export const useMyMatchesWith = (teamId) =>
-  useHome().data?.matches.filter((match) => match.viewer.teamIds.includes(teamId)) ?? [];
 
 // The replies hold no team, and on a weak signal a fresh one is a while away.
 export function showStanding(queryClient, teamId, status) {

@@ -1,9 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { consequencesOf } from '#rules/consequences.js';
+import { useHomeCount } from '../../api/home';
 import { keys } from '../../api/keys';
+import { useMe } from '../../api/me';
 import { useWrite } from '../../api/write';
-import { useHomeCount } from '../home/queries';
-import { useMe } from '../profile/queries';
 import { showStanding } from './joinQueries';
 
 /** How many requests wait in all the teams that the user leads. */

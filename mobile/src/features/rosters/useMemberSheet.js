@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMe } from '../../api/me';
 import { useAskThenWrite } from '../../components/useAskThenWrite';
-import { useMe } from '../profile/queries';
 import { memberActions, stepFor } from './memberActions';
 import { useEndMembership, useSetRole } from './queries';
 

@@ -26,6 +26,13 @@ export function useTeamLookUp(text) {
   });
 }
 
+/** Takes `{username}` as it was pasted, and leaves the preview ready for the join screen. */
+export const useFindTeam = () =>
+  useWrite({
+    send: (params) => ({ method: 'get', url: '/teams/look-up', params }),
+    stores: (team) => [...LOOK_UPS, team.username],
+  });
+
 export const useMatchHistory = (id) =>
   usePagedRead([...keys.team(id), 'matches'], `/teams/${id}/matches`);
 

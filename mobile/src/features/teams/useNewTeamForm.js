@@ -3,8 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { teamSchema } from '#rules/schemas/teams.js';
 import { suggestUsername } from '#rules/usernames.js';
 import { useCreation } from '../../api/creations';
+import { useMe } from '../../api/me';
 import { useWriteForm } from '../../components/form/useWriteForm';
-import { useMe } from '../profile/queries';
 import { teamCreation } from './teamCreation';
 
 /** The form for a new team, which starts from the profile and keeps all that it holds in `draft`. */

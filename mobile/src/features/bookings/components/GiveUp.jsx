@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { whyNotCancelBooking } from '#rules/bookings.js';
 import { problemText } from '../../../api/errors';
+import { useMe } from '../../../api/me';
 import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/Confirm';
 import { Failure } from '../../../components/Failure';
 import { Text } from '../../../components/Text';
-import { useMe } from '../../profile/queries';
 import { useCancelBooking } from '../queries';
 import { slotText } from '../slotText';
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { respondingTeamId } from '#rules/challenges.js';
+import { useHomeQuery } from '../../../api/home';
 import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
@@ -7,7 +8,6 @@ import { Page } from '../../../components/Page';
 import { PagedList } from '../../../components/PagedList';
 import { Tabs } from '../../../components/Tabs';
 import { useNow } from '../../../utils/clock';
-import { useHome } from '../../home/queries';
 import { ChallengeCard } from '../components/ChallengeCard';
 import { useChallenges } from '../queries';
 import { isMyTurn } from '../turn';
@@ -22,7 +22,7 @@ export function Challenges({ navigation, route }) {
   const now = useNow();
   const box = BOXES.includes(route.params?.box) ? route.params.box : BOXES[0];
   const query = useChallenges(box);
-  const home = useHome().data;
+  const home = useHomeQuery().data;
   const leads = home?.ledTeamCount > 0;
   const toAnswer = home?.challenges.filter((open) => isMyTurn(open, now)) ?? [];
   const compose = () => navigation.navigate('ChallengeComposer');

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useMe } from '../../../api/me';
 import { Card } from '../../../components/Card';
 import { Count } from '../../../components/Count';
 import { Spoken } from '../../../components/Spoken';
@@ -7,7 +8,6 @@ import { TeamLogo } from '../../../components/TeamLogo';
 import { Text } from '../../../components/Text';
 import { space } from '../../../theme/tokens';
 import { formatDay, formatTime } from '../../../utils/time';
-import { useMe } from '../../profile/queries';
 import { headingOf, previewOf } from '../wording';
 
 export function ConversationCard({ conversation, now, onPress }) {

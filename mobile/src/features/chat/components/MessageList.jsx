@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useMe } from '../../../api/me';
 import { loadMore, NextPage } from '../../../components/PagedList';
 import { Text } from '../../../components/Text';
 import { sizes, space } from '../../../theme/tokens';
 import { useNow } from '../../../utils/clock';
 import { formatDay, formatTime } from '../../../utils/time';
 import { useNewsInView } from '../../notices/newsInView';
-import { useMe } from '../../profile/queries';
 import { senderOf } from '../wording';
 import { Bubble } from './Bubble';
 import { Unsent } from './Unsent';

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { inZone } from '#rules/time.js';
+import { useMe } from '../../../api/me';
 import { Avatar } from '../../../components/Avatar';
 import { Header } from '../../../components/Header';
 import { Tappable } from '../../../components/Tappable';
 import { getZone } from '../../../utils/clock';
 import { Bell } from '../../notices/components/Bell';
-import { useMe } from '../../profile/queries';
 
 const partOfDay = (hour) => (hour < 12 ? 'morning' : hour < 17 ? 'afternoon' : 'evening');
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useMe } from '../../../api/me';
 import { Card } from '../../../components/Card';
 import { Count } from '../../../components/Count';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { colors, sizes, space } from '../../../theme/tokens';
-import { useMe } from '../../profile/queries';
 import { shortcuts } from '../shortcuts';
 
 /** They work before `home` has loaded, and gain their counts when it has. */

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isLeader } from '#rules/roster.js';
 import { teamIdsOf } from '#rules/sides.js';
+import { useMe } from '../../../api/me';
 import { Avatar } from '../../../components/Avatar';
 import { cardRows } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -10,7 +11,6 @@ import { Tabs } from '../../../components/Tabs';
 import { Text } from '../../../components/Text';
 import { colors, sizes, space, tones } from '../../../theme/tokens';
 import { formatWhen } from '../../../utils/time';
-import { useMe } from '../../profile/queries';
 import { ANSWER_LOOKS, teamOf } from '../fixture';
 import { groupsOf, squadOf } from '../squad';
 

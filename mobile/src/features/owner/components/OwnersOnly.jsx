@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { useMe } from '../../../api/me';
 import { EmptyState } from '../../../components/EmptyState';
-import { useMe } from '../../profile/queries';
 
 /**
  * Shows its children to ground owners or, given `ownerId`, to that one user. Anyone else who

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { useMe } from '../../../api/me';
 import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { Page } from '../../../components/Page';
 import { QueryState } from '../../../components/QueryState';
 import { useGround } from '../../grounds/queries';
-import { useMe } from '../../profile/queries';
 import { GroundLine } from '../components/GroundLine';
 import { OpenOrClose } from '../components/OpenOrClose';
 import { OwnerSlots } from '../components/OwnerSlots';

@@ -1,8 +1,9 @@
+import { useMe } from '../../../api/me';
 import { useOnline } from '../../../api/online';
 import { Failure } from '../../../components/Failure';
 import { UploadStatus } from '../../images/components/UploadStatus';
 import { useRemoveImage, useUpload } from '../../images/uploads';
-import { AVATAR_URL, uploadAvatar, useMe } from '../queries';
+import { AVATAR_URL, uploadAvatar } from '../queries';
 import { AvatarPicker } from './AvatarPicker';
 
 /** The saved profile's avatar. A change is sent at once, apart from the form beneath it. */

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { NOTICE_SWITCHES } from '#rules/notices.js';
+import { useMe } from '../../../api/me';
 import { useOnline } from '../../../api/online';
 import { Card } from '../../../components/Card';
 import { Failure } from '../../../components/Failure';
@@ -7,7 +8,7 @@ import { Section } from '../../../components/Section';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { Text } from '../../../components/Text';
 import { AlertsOffer } from '../../notices/components/AlertsOffer';
-import { useMe, useSetSwitch } from '../queries';
+import { useSetSwitch } from '../queries';
 
 const ICONS = {
   matches: 'whistle-outline',

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { profileSchema } from '#rules/schemas/users.js';
+import { useMe } from '../../../api/me';
 import { useRecordForm } from '../../../components/form/useRecordForm';
 import { Header } from '../../../components/Header';
 import { Page } from '../../../components/Page';
 import { useUpload } from '../../images/uploads';
 import { MyAvatar } from '../components/MyAvatar';
 import { ProfileForm } from '../components/ProfileForm';
-import { AVATAR_URL, useEditProfile, useMe } from '../queries';
+import { AVATAR_URL, useEditProfile } from '../queries';
 
 export function EditProfile({ navigation }) {
   const { t } = useTranslation();

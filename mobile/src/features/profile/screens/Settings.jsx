@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { signOut } from '../../../api/client';
+import { useMe } from '../../../api/me';
 import { Card } from '../../../components/Card';
 import { useConfirm } from '../../../components/Confirm';
 import { Header } from '../../../components/Header';
@@ -11,7 +12,7 @@ import { colors, sizes } from '../../../theme/tokens';
 import { UploadStatus } from '../../images/components/UploadStatus';
 import { NoticeSwitches } from '../components/NoticeSwitches';
 import { ProfileCard } from '../components/ProfileCard';
-import { AVATAR_URL, useMe } from '../queries';
+import { AVATAR_URL } from '../queries';
 
 const GEONAMES_URL = 'https://www.geonames.org/';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Strip } from '../../../components/Strip';
-import { useMyMatchesWith } from '../joinQueries';
+import { useMyMatchesWith } from '../../matches/queries';
 
 /** Leads a member, above all a new one, to the next match that they have not answered for. */
 export function AnswerPrompt({ team }) {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { useMe } from '../../../api/me';
 import { useOnline } from '../../../api/online';
 import { Failure } from '../../../components/Failure';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useAskThenWrite } from '../../../components/useAskThenWrite';
 import { space } from '../../../theme/tokens';
-import { useMe } from '../../profile/queries';
 import { PASS, stepFor } from '../memberActions';
 import { useSetRole } from '../queries';
 import { MEMBER_HEIGHT, MemberCard } from './MemberCard';

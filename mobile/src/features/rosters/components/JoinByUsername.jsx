@@ -10,9 +10,8 @@ import { FormText } from '../../../components/form/FormText';
 import { VERBATIM } from '../../../components/form/TextField';
 import { useWriteForm } from '../../../components/form/useWriteForm';
 import { space } from '../../../theme/tokens';
-import { useTeamLookUp } from '../../teams/queries';
+import { useFindTeam, useTeamLookUp } from '../../teams/queries';
 import { namesNoTeam } from '../namesNoTeam';
-import { useFindTeam } from '../joinQueries';
 import { NearMisses } from './NearMisses';
 
 /** Finds the team that was typed or pasted, and opens its preview. */

@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { consequencesOf } from '#rules/consequences.js';
 import { whyNotLeave } from '#rules/roster.js';
+import { useMe } from '../../../api/me';
 import { Button } from '../../../components/Button';
 import { Failure } from '../../../components/Failure';
 import { useAskThenWrite } from '../../../components/useAskThenWrite';
-import { useMe } from '../../profile/queries';
 import { useEndMembership } from '../queries';
 import { HandOverSheet } from './HandOverSheet';
 

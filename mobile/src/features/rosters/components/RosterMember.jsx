@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useMe } from '../../profile/queries';
+import { useMe } from '../../../api/me';
 import { MemberCard } from './MemberCard';
 
 /** Opens the `sheet` of a `useMemberSheet` if the user may manage them, and else their profile. */

@@ -3,7 +3,7 @@ import { Callout } from '../../../components/Callout';
 import { Section } from '../../../components/Section';
 import { useNow } from '../../../utils/clock';
 import { MatchCard } from '../../matches/components/MatchCard';
-import { useMyMatchesWith } from '../joinQueries';
+import { useMyMatchesWith } from '../../matches/queries';
 
 /** What a member sees on the join screen: that they are in, and the matches to answer for. */
 export function Welcome({ team, justJoined }) {

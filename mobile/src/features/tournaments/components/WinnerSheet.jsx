@@ -4,7 +4,7 @@ import { useConfirm } from '../../../components/Confirm';
 import { Failure } from '../../../components/Failure';
 import { Sheet } from '../../../components/Sheet';
 import { space } from '../../../theme/tokens';
-import { useFindTeam } from '../../rosters/joinQueries';
+import { useFindTeam } from '../../teams/queries';
 import { useSetWinner } from '../queries';
 import { Entrant } from './Entrant';
 import { UsernameForm } from './UsernameForm';

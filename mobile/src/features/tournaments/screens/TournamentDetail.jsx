@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { useMe } from '../../../api/me';
 import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { Page } from '../../../components/Page';
 import { hasData, QueryState } from '../../../components/QueryState';
 import { Section } from '../../../components/Section';
-import { useMe } from '../../profile/queries';
 import { TournamentFacts } from '../components/TournamentFacts';
 import { TournamentHeading } from '../components/TournamentHeading';
 import { Winner } from '../components/Winner';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { TOURNAMENT_STATUSES } from '#rules/tournaments.js';
+import { useMe } from '../../../api/me';
 import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { Page } from '../../../components/Page';
 import { PagedList } from '../../../components/PagedList';
 import { Tabs } from '../../../components/Tabs';
-import { useMe } from '../../profile/queries';
 import { TournamentCard } from '../components/TournamentCard';
 import { useTournaments } from '../queries';
 
