@@ -16,8 +16,6 @@ module.exports = {
     // The phone's build of axios needs XMLHttpRequest, which Node lacks.
     '^axios$': require.resolve('axios'),
   },
-  // Each file leaves its copy of the app in memory, so one process running them all nears 3 GB.
-  workerIdleMemoryLimit: '1GB',
   // The first test of a run also waits for Babel.
   testTimeout: 60_000,
 };

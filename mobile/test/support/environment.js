@@ -15,17 +15,39 @@ module.exports = class extends NativeEnvironment {
       server.once('exit', () => reject(new Error('The test server did not start')));
     });
     this.server = server;
-    // The cache's last throttled save is still due when a file ends, and must not hold Jest open.
-    this.global.setTimeout = (...args) => setTimeout(...args).unref();
+    this.stopTimers = trackTimers(this.global);
     this.global.process.env.SERVER_URL = url;
     this.global.callServer = createCaller(server);
   }
 
   async teardown() {
     if (this.server?.kill()) await once(this.server, 'exit');
+    this.stopTimers?.();
     await super.teardown();
   }
 };
+
+/**
+ * Some timers outlast a file, such as React Query's for dropping what it has cached. Node would keep
+ * that file's whole copy of the app for them. Returns a function that stops them all.
+ */
+function trackTimers(global) {
+  const timers = new Set();
+  let stopped = false;
+  for (const [name, start] of Object.entries({ setTimeout, setInterval })) {
+    global[name] = (...args) => {
+      const timer = start(...args);
+      if (stopped) clearTimeout(timer);
+      else timers.add(timer);
+      return timer;
+    };
+  }
+  return () => {
+    stopped = true;
+    timers.forEach(clearTimeout);
+    timers.clear();
+  };
+}
 
 function createCaller(server) {
   const waiting = [];
