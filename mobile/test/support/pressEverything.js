@@ -2,13 +2,13 @@ import { act, screen } from '@testing-library/react-native';
 import { Linking, Switch } from 'react-native';
 import { Tappable } from '../../src/components/Tappable';
 import { topLayer } from './app';
+import { wordsOf } from './matchers';
 
 const WAYS_OUT = ['navigate', 'push', 'replace', 'popTo', 'goBack', 'dispatch'];
 // These would shut a sheet or dialog before the rest of it was tried, or end the session.
 const SKIPPED = ['Close', 'Cancel', 'Sign out'];
 const MOST_IN_A_GROUP = 3;
 
-const wordsOf = (node) => (typeof node === 'string' ? node : node.children.map(wordsOf).join(''));
 const nameOf = (control) => control.props.label ?? wordsOf(control);
 
 /**

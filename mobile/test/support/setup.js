@@ -2,11 +2,16 @@ import { format } from 'node:util';
 import { cleanup, configure } from '@testing-library/react-native';
 import { resetDevice } from './device';
 import { resetWhereabouts } from './maps';
+import { briefMatchers } from './matchers';
 import { resetNetwork } from './network';
 import { resetSockets } from './sockets';
 import { resetTray } from './tray';
 
 configure({ asyncUtilTimeout: 10_000 });
+expect.extend(briefMatchers);
+
+// React takes a stack trace for each element that it makes, and Jest's are 100 frames deep.
+Error.stackTraceLimit = 10;
 
 const complaints = [];
 
