@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { emit } from '../src/api/socket';
 import { currentAccount, replaceToken } from '../src/api/session';
-import { openApp, restartApp, see, settled, tap } from './support/app';
+import { openApp, quiet, restartApp, see, tap } from './support/app';
 import { everythingStored } from './support/device';
 import { goOffline, goOnline, holdReply, sent } from './support/network';
 import { tokenFor, world } from './support/server';
@@ -18,7 +18,7 @@ async function watchTeam() {
   await openApp({ as: team.people[1], at: `teams/${team.id}` });
   await see(team.name);
   await connected();
-  await settled();
+  await quiet();
   return team;
 }
 
@@ -27,6 +27,7 @@ test('a change by someone else shows, and refetches only what it touches', async
   sent.length = 0;
   await rename(team, 'Renamed Rovers');
   await see('Renamed Rovers');
+  await quiet();
   expect(timesSent('GET /me')).toBe(0);
   expect(sockets).toHaveLength(1);
 });
@@ -38,7 +39,7 @@ test('a cold start reads each thing once', async () => {
   await restartApp({ at: `teams/${team.id}` });
   await waitFor(() => expect(timesSent(`GET /teams/${team.id}`)).toBe(1));
   await connected();
-  await settled();
+  await quiet();
   expect([timesSent(`GET /teams/${team.id}`), timesSent('GET /home')]).toEqual([1, 1]);
 });
 
@@ -54,6 +55,7 @@ test('a burst during a slow fetch costs one more fetch, and ends in the latest s
   }
   release();
   await see('Fourth');
+  await quiet();
   expect(timesSent(route)).toBe(2);
 });
 
@@ -72,6 +74,7 @@ test('what was missed while the socket was down shows once it is back', async ()
   const team = await watchTeam();
   const mend = cutSocket();
   await rename(team, 'Missed It');
+  await quiet();
   expect(screen.queryByText('Missed It')).toBeNull();
   mend();
   expect(await see('Missed It')).toBeOnTheScreen();

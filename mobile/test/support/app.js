@@ -14,6 +14,10 @@ import { currentAccount } from '../../src/api/session';
 import App from '../../src/App';
 import { LayerFrame } from '../../src/components/layers/LayerFrame';
 import { saveToken } from '../../src/services/tokenStore';
+import { sent } from './network';
+
+// Twice the rest that api/refresher.js leaves between two refetches of a query.
+const QUIET_MS = 500;
 
 const user = userEvent.setup();
 
@@ -40,13 +44,23 @@ function inFront() {
   return layer ? within(layer) : screen;
 }
 
+/** Like `findBy…`, in whatever is in front by then. `getBy…` would print the screen at each miss. */
+function findInFront(by, ...args) {
+  const miss = new Error('Not there yet');
+  return waitFor(() => {
+    const found = inFront()[`queryBy${by}`](...args);
+    if (!found) throw miss;
+    return found;
+  }).catch(() => inFront()[`getBy${by}`](...args));
+}
+
 /** Waits for the control to be there and enabled, then presses it. */
 export async function tap(name, role = 'button') {
-  await user.press(await waitFor(() => inFront().getByRole(role, { name, disabled: false })));
+  await user.press(await findInFront('Role', role, { name, disabled: false }));
 }
 
 export async function fill(label, text) {
-  fireEvent.changeText(await waitFor(() => inFront().getByLabelText(label)), text);
+  fireEvent.changeText(await findInFront('LabelText', label), text);
 }
 
 /** Until nothing is being fetched, and the screens have drawn what came. */
@@ -54,6 +68,20 @@ export async function settled() {
   await waitFor(() => expect(currentAccount().queryClient.isFetching()).toBe(0));
   // React Query tells the screens a tick after it has stored a reply.
   await act(() => new Promise(notifyManager.schedule));
+}
+
+/**
+ * For a test that something does not happen: until the app has sent nothing for longer than it ever
+ * holds back a refetch, and has drawn every reply.
+ */
+export async function quiet() {
+  let before;
+  do {
+    before = sent.length;
+    await settled();
+    await new Promise((resolve) => setTimeout(resolve, QUIET_MS));
+  } while (sent.length !== before);
+  await settled();
 }
 
 /** The list in front. */
