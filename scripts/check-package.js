@@ -3,7 +3,16 @@
 import assert from 'node:assert/strict';
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
@@ -20,6 +29,27 @@ const env = Object.fromEntries(
 );
 const run = (cwd, command, ...args) =>
   execFileSync(command, args, { cwd, env, encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] });
+
+/**
+ * Where better-sqlite3's ready-made binary cannot be downloaded, each install would compile it for
+ * minutes, and the git way installs twice. Its installer looks in a local folder first.
+ */
+function offerSqliteBinary() {
+  const manifest = createRequire(import.meta.url).resolve('better-sqlite3/package.json');
+  const { version } = JSON.parse(readFileSync(manifest, 'utf8'));
+  const { platform, arch, versions } = process;
+  const archive = `better-sqlite3-v${version}-node-v${versions.modules}-${platform}-${arch}.tar.gz`;
+  run(
+    path.dirname(manifest),
+    'tar',
+    '-czf',
+    path.join(folder, archive),
+    'build/Release/better_sqlite3.node',
+  );
+  env.npm_config_better_sqlite3_local_prebuilds = folder;
+  // Or npm warns at each call that this setting is not its own.
+  env.npm_config_loglevel = 'error';
+}
 
 async function whileServing(cwd, use) {
   const bin = path.join(cwd, 'node_modules/.bin', NAME);
@@ -43,7 +73,7 @@ async function check(way, source) {
   const cwd = path.join(folder, way);
   mkdirSync(cwd);
   writeFileSync(path.join(cwd, 'package.json'), '{"private": true}');
-  run(cwd, 'npm', 'install', source, '--no-audit', '--no-fund', '--loglevel=error');
+  run(cwd, 'npm', 'install', source, '--no-audit', '--no-fund');
   const installed = readdirSync(path.join(cwd, 'node_modules'));
   assert.deepEqual(
     installed.filter((name) => /react|expo$|metro|vite/.test(name)),
@@ -77,7 +107,9 @@ async function check(way, source) {
 
 try {
   run(ROOT, 'npm', 'pack', '--pack-destination', folder, '--loglevel=error');
-  await check('tarball', path.join(folder, readdirSync(folder)[0]));
+  const [tarball] = readdirSync(folder);
+  offerSqliteBinary();
+  await check('tarball', path.join(folder, tarball));
   await check('git', `git+${pathToFileURL(path.resolve(ROOT))}`);
 } finally {
   rmSync(folder, { recursive: true, force: true });

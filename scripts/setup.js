@@ -74,7 +74,8 @@ export async function ensurePackages() {
   const install = isFirst ? 'ci' : 'install --no-save';
   // The build tools are dev dependencies, which NODE_ENV=production would leave out.
   const command = `${install} --include=dev --no-audit --no-fund --loglevel=error`;
-  if (!(await withProgress(npm(command)))) {
+  // JOBS lets node-gyp compile on every core.
+  if (!(await withProgress(npm(command, { JOBS: 'max' })))) {
     stop('The install failed. The lines above say why.');
   }
 }
