@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { after, before, describe, test } from 'node:test';
-import { refreshCards } from '../server/src/features/grounds/cards.js';
 import { audit } from './support/audit.js';
 import { startDemoJourney } from './support/demo.js';
 import { TOUR, visit } from './support/tour.js';
@@ -14,7 +13,6 @@ let app;
 before(async () => {
   app = await startDemoJourney();
   await app.db('grounds').where({ name: 'Boudha Sports Hall' }).update({ name: UNBROKEN });
-  await refreshCards(app.db);
   await app
     .db('teams')
     .whereIn('username', ['patan_panthers', 'sunrise_smash'])

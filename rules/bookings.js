@@ -6,7 +6,6 @@ export const BOOKING_DAYS = 60;
 export const MAX_FUTURE_BOOKINGS = 10;
 export const CANCEL_LEAD = 2 * HOUR;
 export const MAX_GROUND_PHOTOS = 8;
-export const MAX_GROUNDS_LISTED = 500;
 export const MAX_OWNER_GROUNDS = 50;
 
 /** Completion follows from the clock, so it is right even though nothing has stored it. */

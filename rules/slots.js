@@ -1,4 +1,3 @@
-import { memoize } from './memoize.js';
 import { MINUTE, addDays, toInstant, toWallClock, whenClocksReach } from './time.js';
 
 // `hours` is a ground's `{ openTime, closeTime, slotMinutes }`. Opening hours are wall-clock times.
@@ -9,11 +8,8 @@ export const SLOT_MINUTES = { min: 30, max: 180 };
 export const closesNextDay = ({ openTime, closeTime }) => closeTime <= openTime;
 
 /** When a ground that opens on `date` closes. */
-export const closingOf = (hours, date, zone) =>
+const closingOf = (hours, date, zone) =>
   whenClocksReach(closesNextDay(hours) ? addDays(date, 1) : date, hours.closeTime, zone);
-
-// A day's grids have most of their edges in common.
-const edgeAt = memoize(toInstant);
 
 /** A day's grid of `{ startAt, endAt }`, from its opening. A last partial slot is dropped. */
 export function slotsOfDay(hours, date, zone) {
@@ -21,18 +17,16 @@ export function slotsOfDay(hours, date, zone) {
   const closes = Date.parse(closingOf(hours, date, zone));
   const length = hours.slotMinutes * MINUTE;
   const count = Math.floor((closes - opens) / length);
-  const edges = Array.from({ length: count + 1 }, (_, index) => edgeAt(opens + index * length));
+  const edges = Array.from({ length: count + 1 }, (_, index) => toInstant(opens + index * length));
   return edges.slice(1).map((endAt, index) => ({ startAt: edges[index], endAt }));
 }
 
 /** The grid of a day with no clock change, with its times of day in UTC. */
 export const slotsOfPlainDay = (hours) => slotsOfDay(hours, '2030-01-01', 'UTC');
 
-const dateAt = memoize((instant, zone) => toWallClock(instant, zone).date);
-
 /** The day whose grid an instant belongs to: the small hours are the evening before's. */
 export function gridDateOf(hours, instant, zone) {
-  const date = dateAt(instant, zone);
+  const { date } = toWallClock(instant, zone);
   const isOvernight =
     closesNextDay(hours) && instant < whenClocksReach(date, hours.closeTime, zone);
   return isOvernight ? addDays(date, -1) : date;

@@ -1,5 +1,5 @@
 import { object } from 'yup';
-import { MAX_LENGTH } from '../limits.js';
+import { MAX_LENGTH, MAX_PAGE_SIZE } from '../limits.js';
 import { problem } from '../problems.js';
 import { SLOT_MINUTES } from '../slots.js';
 import { SPORTS } from '../sports.js';
@@ -16,6 +16,7 @@ import {
   flag,
   id,
   instant,
+  isId,
   onOff,
   text,
   time,
@@ -57,13 +58,24 @@ export const groundChangesSchema = groundSchema.partial().shape({
   active: onOff(),
 });
 
+export const splitIds = (list) => list.split(',').filter(Boolean);
+
+const idList = (max) =>
+  cleaned((list) => list.toLowerCase())
+    .test(check(problem('invalid'), (list) => splitIds(list).every(isId)))
+    .test(check(problem('too_many', { max }), (list) => splitIds(list).length <= max))
+    .meta({ description: `Up to ${max} ids, between commas` });
+
 /** With `date` alone, grounds with any free slot that day. With `time` too, free at that time. */
-export const groundListQuery = placeFilters.shape({
+export const groundFilters = placeFilters.shape({
   mine: flag(),
   sport: choice(SPORTS),
   date: date(),
   time: time(),
+  ids: idList(MAX_PAGE_SIZE),
 });
+
+export const groundListQuery = groundFilters.concat(pageQuery);
 
 export const dayQuery = object({ date: date().required(REQUIRED) });
 

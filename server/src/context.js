@@ -5,7 +5,6 @@ import { SetupError } from './config.js';
 import { openDatabase } from './db/database.js';
 import { migrate } from './db/migrate.js';
 import { createTransact } from './db/transact.js';
-import { refreshCards } from './features/grounds/cards.js';
 import { loadPlaces } from './features/places/load.js';
 import { serverText } from './locales/en.js';
 import { loadKeys } from './services/keys.js';
@@ -25,7 +24,6 @@ export async function createContext(config, options = {}) {
     const keys = await transact(null, async (work) => {
       await work.lock({ name: 'first-start' });
       await loadPlaces(work, config.country);
-      await refreshCards(work.db);
       return loadKeys(work);
     });
     const { t } = initI18n(i18next.createInstance(), {

@@ -33,6 +33,7 @@ for (const release of readdirSync(RELEASES)) {
     t.after(app.close);
 
     // A migration that reshapes a table on purpose must say here what its old rows became.
+    for (const ground of stored.grounds) delete ground.card;
     const opened = readTables(file);
     // It only repeated what the matches, teams and grounds hold.
     delete stored.match_terms;

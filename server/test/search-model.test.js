@@ -2,11 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { MAX_GROUNDS_LISTED } from '#rules/bookings.js';
 import { covers } from '#rules/slots.js';
 import { matchesWords } from '#rules/text.js';
 import { HOUR, plus } from '#rules/time.js';
-import { refreshCards } from '../src/features/grounds/cards.js';
 import { serverForFile, times } from './support/suite.js';
 
 // Both searches take short cuts that depend on the data, so they are held to the plain answer.
@@ -123,19 +121,4 @@ test('the grounds free on a date or at a time are those whose own grids say so',
       assert.deepEqual(found, expected, `day ${day} ${time}`);
     }
   }
-});
-
-test('full grounds do not shorten the longest list', async () => {
-  const { id, cityId } = await app.ground({ name: 'Last', cityId: cities[1] });
-  const names = times(MAX_GROUNDS_LISTED + 150, (n) => ({ nameKey: `court ${1000 + n}` }));
-  const grounds = await copy('grounds', id, names);
-  await refreshCards(db);
-  const span = { startAt: app.at(2, '00:00'), endAt: app.at(3, '00:00') };
-  const blocks = grounds
-    .slice(0, 100)
-    .map((ground) => ({ id: randomUUID(), groundId: ground.id, ...span }));
-  await db('slot_blocks').insert(blocks);
-
-  const { items } = await me.get(`/grounds?cityId=${cityId}&date=${app.day(2)}`);
-  assert.deepEqual(idsOf(items), idsOf(grounds.slice(100, 100 + MAX_GROUNDS_LISTED)));
 });

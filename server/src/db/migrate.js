@@ -16,6 +16,7 @@ import * as jobs from './migrations/013-jobs.js';
 import * as logoBackings from './migrations/014-logo-backings.js';
 import * as sides from './migrations/015-sides.js';
 import * as noSearchIndex from './migrations/016-no-search-index.js';
+import * as plainGrounds from './migrations/017-plain-grounds.js';
 
 // A released migration never changes. Add the next one at the end.
 const MIGRATIONS = {
@@ -35,6 +36,7 @@ const MIGRATIONS = {
   '014-logo-backings': logoBackings,
   '015-sides': sides,
   '016-no-search-index': noSearchIndex,
+  '017-plain-grounds': plainGrounds,
 };
 
 export const WRONG_ORIGINS = {

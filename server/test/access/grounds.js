@@ -25,6 +25,7 @@ const cupAt = async (s, path = '') => {
 
 export const groundRoutes = {
   'GET /grounds': [WITH_PROFILE, () => ['/grounds']],
+  'GET /grounds/pins': [WITH_PROFILE, () => ['/grounds/pins']],
   'POST /grounds': [OWNER, async (s) => ['/grounds', await s.app.groundFields()]],
   'GET /grounds/:id': [WITH_PROFILE, async (s) => [await groundAt(s)]],
   'PATCH /grounds/:id': [OWNER, async (s) => [await groundAt(s), { active: false }]],

@@ -1,14 +1,28 @@
-import { useMemo, useState } from 'react';
-import { distanceKm } from '#rules/distance.js';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
 import { useMe } from '../../api/me';
-import { withData } from '../../api/read';
 import { placeParams } from '../places/components/PlaceFilter';
 import { useOrigin } from '../places/useOrigin';
-import { useGrounds } from './queries';
+import { nearestFirst, nearestKey, useGroundPages } from './queries';
+
+/** The position stays out of the query's key, which is stored, so a move has to start it again. */
+function useRefetchOnMove(point, queryKey) {
+  const queryClient = useQueryClient();
+  const position = [point?.lat, point?.lng].join();
+  const sortedFor = useRef(position);
+  const refetch = useEffectEvent(async () => {
+    await queryClient.cancelQueries({ queryKey, exact: true });
+    await queryClient.invalidateQueries({ queryKey, exact: true });
+  });
+  useEffect(() => {
+    if (sortedFor.current !== position) refetch();
+    sortedFor.current = position;
+  }, [position]);
+}
 
 /**
  * A search that starts in the profile's city. `filters` are `{place, sport, date, time}`, `change`
- * takes some of them, and the `query`'s grounds come nearest first, each with its `km`.
+ * takes some of them, and the `query`'s grounds come nearest to `point` first, each with its `km`.
  */
 export function useNearbyGrounds(preset) {
   const { cityId } = useMe();
@@ -16,17 +30,17 @@ export function useNearbyGrounds(preset) {
   const [chosen, setChosen] = useState({});
   const filters = { place: { level: 'city', id: cityId }, ...preset, ...chosen };
   const { place, ...others } = filters;
-  const query = useGrounds({ ...placeParams(place), ...others });
-  const data = useMemo(
-    () =>
-      query.data
-        ?.map((ground) => ({ ...ground, km: distanceKm(point, ground) }))
-        .sort((a, b) => a.km - b.km),
-    [query.data, point],
+  const params = { ...placeParams(place), ...others };
+  const select = useCallback(
+    ({ pages }) =>
+      nearestFirst(
+        pages.flatMap((page) => page.items),
+        point,
+      ),
+    [point],
   );
-  return {
-    filters,
-    change: (changes) => setChosen((before) => ({ ...before, ...changes })),
-    query: withData(query, data),
-  };
+  const query = useGroundPages(params, point, { select });
+  useRefetchOnMove(point, nearestKey(params));
+  const change = (changes) => setChosen((before) => ({ ...before, ...changes }));
+  return { filters, change, params, point, query };
 }

@@ -1,12 +1,15 @@
+import { MAX_OWNER_GROUNDS } from '#rules/bookings.js';
 import { keys } from '../../api/keys';
 import { usePagedRead } from '../../api/read';
 import { useWrite } from '../../api/write';
 
 export const photosUrl = (groundId) => `/grounds/${groundId}/photos`;
 
-/** The user's own grounds, closed ones included. */
+/** The user's own grounds on one page, closed ones included. */
 export const useMyGrounds = () =>
-  usePagedRead([...keys.grounds, 'mine'], '/grounds', { params: { mine: true } });
+  usePagedRead([...keys.grounds, 'mine'], '/grounds', {
+    params: { mine: true, limit: MAX_OWNER_GROUNDS },
+  });
 
 /** A day's bookings across the user's grounds. */
 export const useOwnersDay = (date) =>

@@ -11,7 +11,7 @@ export const grounds = {
   noneHint: 'Try another place, sport or time.',
   widen: 'Search {{name}} district',
   everywhere: 'Search everywhere',
-  capped: 'These are the first {{max}} by name. Choose a smaller place to see the rest.',
+  pinGone: 'This ground no longer matches these filters.',
   pair: '{{first}} · {{second}}',
   perSlot: '{{price}} / {{minutes}} min',
   freeAt: 'Free {{span}}',

@@ -1,4 +1,3 @@
-import { refreshCards } from '../grounds/cards.js';
 import { replaceImage } from '../images/store.js';
 
 const NO_PROFILE = {
@@ -20,7 +19,6 @@ async function eraseFromGrounds(work, ownerId) {
     .update({ cancelReason: null });
   await db('slot_blocks').whereIn('groundId', ids).delete();
   await db('grounds').where({ ownerId }).update({ photos: '[]' });
-  await refreshCards(db, { ownerId });
 }
 
 /**

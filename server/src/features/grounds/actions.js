@@ -9,7 +9,6 @@ import { enforce, found, refuse } from '../../services/refusal.js';
 import { replaceImage } from '../images/store.js';
 import { placeIdsOf } from '../places/queries.js';
 import { futureBookings, storeCancelled } from './bookings.js';
-import { refreshCards } from './cards.js';
 import { groundChanged, lockOwnGround, lockOwner } from './ground.js';
 
 const AS_THEY_ARE = [
@@ -42,7 +41,6 @@ async function toColumns(db, ground) {
 
 async function storeEdit(work, ground, columns) {
   await work.db('grounds').where({ id: ground.id }).update(columns);
-  await refreshCards(work.db, { id: ground.id });
   groundChanged(work, ground);
 }
 
@@ -53,7 +51,6 @@ export async function createGround(work, fields) {
   if (owned.length >= MAX_OWNER_GROUNDS) refuse('too_many_grounds', { max: MAX_OWNER_GROUNDS });
   const ground = { id: randomUUID(), ownerId, photos: '[]', createdAt: work.now };
   await db('grounds').insert({ ...ground, ...(await toColumns(db, { ...fields, active: true })) });
-  await refreshCards(db, { id: ground.id });
   groundChanged(work, ground);
   return ground.id;
 }

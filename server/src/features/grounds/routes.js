@@ -3,6 +3,7 @@ import {
   blockSchema,
   dayQuery,
   groundChangesSchema,
+  groundFilters,
   groundListQuery,
   groundSchema,
 } from '#rules/schemas/grounds.js';
@@ -12,10 +13,9 @@ import { found } from '../../services/refusal.js';
 import { receiveImage, uploadSchema } from '../images/upload.js';
 import { addPhoto, createGround, removePhoto, updateGround } from './actions.js';
 import { futureBookings } from './bookings.js';
-import { listOfCards } from './cards.js';
 import { ownedBy, readGround } from './ground.js';
-import { listGrounds } from './listing.js';
-import { blockShape, groundShape, slotShape } from './shapes.js';
+import { listGrounds, listPins } from './listing.js';
+import { blockShape, groundShape, pinShape, slotShape } from './shapes.js';
 import { blockSlots, liftBlock, slotGrid } from './slots.js';
 
 export function groundRoutes(app, { db, clock, config }) {
@@ -38,11 +38,19 @@ export function groundRoutes(app, { db, clock, config }) {
         response: { 200: listOf(groundShape) },
       },
     },
-    async (request, reply) => {
-      const rows = await listGrounds(db, request.userId, request.query, when(request));
-      reply.type('application/json');
-      return listOfCards(rows);
+    (request) => listGrounds(db, request.query, when(request)),
+  );
+
+  app.get(
+    '/grounds/pins',
+    {
+      schema: {
+        summary: 'Where all the grounds that match are',
+        querystring: groundFilters,
+        response: { 200: listOf(pinShape) },
+      },
     },
+    (request) => listPins(db, request.query, when(request)),
   );
 
   app.post(

@@ -34,6 +34,8 @@ export const groundShape = shape({
   futureBookingCount: integer,
 });
 
+export const pinShape = shape({ id: string, lat: number, lng: number });
+
 export const blockShape = shape({ id: string, groundId: string, ...span, reason: maybeString });
 
 export const slotShape = shape({

@@ -1,6 +1,7 @@
 import { SEARCH_KINDS } from '#rules/schemas/search.js';
 import { wordsOf } from '#rules/text.js';
 import { mapPage, pageOf, wholeList } from '../../db/paging.js';
+import { toGround } from '../grounds/ground.js';
 import { openGrounds } from '../grounds/listing.js';
 import { withinPlace } from '../places/queries.js';
 import { matchingTeams, teamCards, toTeamCard } from '../teams/queries.js';
@@ -18,13 +19,9 @@ const SEARCHES = {
     );
   },
   async grounds(db, userId, words, filters) {
-    const query = withWords(openGrounds(db, filters), 'grounds', words).select(
-      'id',
-      'nameKey',
-      'card',
-    );
+    const query = withWords(openGrounds(db, filters), 'grounds', words);
     const page = await pageOf(query, filters, byName('grounds'), 'asc');
-    return mapPage(page, ({ card }) => JSON.parse(card));
+    return mapPage(page, toGround);
   },
   matches: searchMatches,
 };

@@ -1,6 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { MAX_GROUNDS_LISTED } from '#rules/bookings.js';
-import { Callout } from '../../../components/Callout';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
 import { usePlaces } from '../../places/queries';
@@ -8,16 +6,11 @@ import { GroundCard } from './GroundCard';
 
 /** The results of a `useNearbyGrounds`. Other props are `PagedList`'s. */
 export function GroundList({ search, onPress, ...props }) {
-  const { t } = useTranslation();
-  const isCapped = search.query.data?.length >= MAX_GROUNDS_LISTED;
   return (
     <PagedList
       query={search.query}
       renderItem={(ground) => <GroundCard ground={ground} onPress={() => onPress(ground)} />}
       empty={<NoGrounds {...search} />}
-      ListFooterComponent={
-        isCapped ? <Callout message={t('grounds.capped', { max: MAX_GROUNDS_LISTED })} /> : null
-      }
       {...props}
     />
   );

@@ -4,13 +4,12 @@ import { FilterBar } from '../../../components/Filter';
 import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { Page } from '../../../components/Page';
-import { ResultsMap } from '../../../components/ResultsMap';
 import { SportFilter } from '../../../components/SportFilter';
 import { useMapView } from '../../../components/useMapView';
 import { OriginLine } from '../../places/components/OriginLine';
 import { PlaceFilter } from '../../places/components/PlaceFilter';
-import { GroundCard } from '../components/GroundCard';
 import { GroundList } from '../components/GroundList';
+import { GroundMap } from '../components/GroundMap';
 import { WhenFilter } from '../components/WhenFilter';
 import { useNearbyGrounds } from '../useNearbyGrounds';
 
@@ -48,14 +47,7 @@ export function Grounds({ navigation }) {
   return (
     <Page scroll={false} header={<Header title={t('grounds.title')} actions={actions} />}>
       {map.wanted && query.data?.length > 0 ? (
-        <ResultsMap
-          label={t('grounds.map')}
-          hint={t('grounds.mapHint')}
-          items={query.data}
-          renderItem={(ground) => <GroundCard ground={ground} onPress={() => open(ground)} />}
-          header={controls}
-          onFail={map.onFail}
-        />
+        <GroundMap search={search} header={controls} onPress={open} onFail={map.onFail} />
       ) : (
         <GroundList search={search} header={controls} onPress={open} />
       )}
