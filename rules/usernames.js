@@ -1,6 +1,6 @@
 import { MAX_EARLIER_USERNAMES, USERNAME_LENGTH } from './limits.js';
 import { problem } from './problems.js';
-import { fold, withAsciiDigits, withoutInvisibles } from './text.js';
+import { fold, withoutInvisibles } from './text.js';
 
 const FORMAT = new RegExp(`^[a-z0-9_]{${USERNAME_LENGTH.min},${USERNAME_LENGTH.max}}$`);
 // The share page, the web app's join screen and the phone app's.
@@ -43,8 +43,8 @@ const withEnding = (base, ending) =>
 function usernameFrom(name, stem, ending) {
   if (!name.trim()) return '';
   const words =
-    withAsciiDigits(fold(name))
-      .replace(/['’.]/g, '')
+    fold(name)
+      .replace(/['.]/g, '')
       .match(/[a-z0-9]+/g) ?? [];
   const suggestion = clip(words.join('_'), USERNAME_LENGTH.max);
   if (!/[a-z]/.test(suggestion)) return withEnding(stem, ending);

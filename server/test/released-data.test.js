@@ -4,6 +4,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
 import Database from 'better-sqlite3';
+import { searchKeyOf } from '#rules/text.js';
 import { scratch } from './support/cli.js';
 import { createClient } from './support/client.js';
 import { assertRosterRules } from './support/invariants.js';
@@ -37,6 +38,9 @@ for (const release of readdirSync(RELEASES)) {
     const opened = readTables(file);
     // It only repeated what the matches, teams and grounds hold.
     delete stored.match_terms;
+    for (const team of stored.teams) team.searchKey = searchKeyOf(team.name, team.username);
+    for (const ground of stored.grounds)
+      ground.searchKey = searchKeyOf(ground.name, ground.address);
     for (const [table, rows] of Object.entries(stored)) {
       const asStored = (row) =>
         Object.fromEntries(Object.keys(rows[0] ?? row).map((key) => [key, row[key]]));

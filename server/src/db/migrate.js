@@ -17,6 +17,7 @@ import * as logoBackings from './migrations/014-logo-backings.js';
 import * as sides from './migrations/015-sides.js';
 import * as noSearchIndex from './migrations/016-no-search-index.js';
 import * as plainGrounds from './migrations/017-plain-grounds.js';
+import * as searchKeys from './migrations/018-search-keys.js';
 
 // A released migration never changes. Add the next one at the end.
 const MIGRATIONS = {
@@ -37,6 +38,7 @@ const MIGRATIONS = {
   '015-sides': sides,
   '016-no-search-index': noSearchIndex,
   '017-plain-grounds': plainGrounds,
+  '018-search-keys': searchKeys,
 };
 
 export const WRONG_ORIGINS = {

@@ -1,42 +1,67 @@
 import { PLACE_FILTERS } from '#rules/schemas/lists.js';
+import { among } from '../../db/among.js';
 import { mapPage, pageOf, rowsForPage } from '../../db/paging.js';
 import { fixtures, toFixture } from '../matches/fixtures.js';
 import { withinPlace } from '../places/queries.js';
-import { withWords } from './words.js';
+import { distinctWordsOf, hasWord } from './words.js';
 
 const KEYS = { 'matches.startAt': 'instant', 'matches.id': 'id' };
+const SIDE_IDS = ['homeTeamId', 'awayTeamId'];
+// A shorter start is shared by too many teams to narrow a search.
+const MIN_TELLING_LENGTH = 4;
 
-const playedByAny = (teams) => (either) =>
-  either.whereIn('homeTeamId', teams).orWhereIn('awayTeamId', teams);
+// As in "Yak vs Himal". A "v" at the end may be the start of a word.
+const VERSUS = /(?<=[\p{L}\p{N}].*)\s(?:(?:vs|v\/s|versus|विरुद्ध)(?:\.|(?=\s|$))|v\.?(?=\s))/giu;
 
-function matching(db, words, filters) {
-  const ids = (table) => db(table).select('id');
-  // A match with any other side is seen by its squad alone.
-  const query = db('matches').whereNotNull('homeTeamId').whereNotNull('awayTeamId');
-  query.whereNot('status', 'cancelled');
-  if (filters.sport) query.where('sport', filters.sport);
-  for (const word of words) {
-    const named = (table) => withWords(ids(table), table, [word]);
-    query.where((any) =>
-      any.where(playedByAny(named('teams'))).orWhereIn('groundId', named('grounds')),
-    );
+/** `[column, ids]` pairs, of which one must hold. Each match is tested, and no index is used. */
+function scanFor(db, pairs) {
+  const tests = pairs.map(() => '?? in ?').join(' or ');
+  return db.raw(`(${tests}) is true`, pairs.flat());
+}
+
+/** The same condition, met by looking up the matches of each id. */
+const lookUp = (db, pairs) => (any) => {
+  for (const [column, ids] of pairs) any.orWhere(among(db, column, ids));
+};
+
+const idsIn = (db, table) => db(table).select('id');
+const eitherSide = (teamIds) => SIDE_IDS.map((column) => [column, teamIds]);
+
+/**
+ * One word soon fills a page from the latest matches. Several seldom meet in one match, so the
+ * longest is looked up, and the rest are tested on its matches alone.
+ */
+function withWords(db, query, words) {
+  for (const [index, word] of words.toSorted((a, b) => b.length - a.length).entries()) {
+    const named = (table) => idsIn(db, table).where(hasWord(db, table, word));
+    const teams = `teams_${index}`;
+    const pairs = [...eitherSide(idsIn(db, teams)), ['groundId', named('grounds')]];
+    const isTelling = index === 0 && words.length > 1 && word.length >= MIN_TELLING_LENGTH;
+    query.withMaterialized(teams, named('teams')).where((isTelling ? lookUp : scanFor)(db, pairs));
   }
-  if (PLACE_FILTERS.some((name) => filters[name])) {
-    const placed = (table) => withinPlace(ids(table), table, filters);
-    // A match is where its ground is, or at home if it has none.
-    query.where((either) =>
-      either
-        .whereIn('groundId', placed('grounds'))
-        .orWhere((home) => home.whereNull('groundId').whereIn('homeTeamId', placed('teams'))),
-    );
-  }
-  if (filters.skill) query.where(playedByAny(ids('teams').where('skill', filters.skill)));
   return query;
 }
 
-/** Matches between two teams on the app that are not cancelled, latest first. */
-export async function searchMatches(db, userId, words, filters) {
-  const found = rowsForPage(matching(db, words, filters).select('id'), filters, KEYS);
-  const query = fixtures(db).whereIn('matches.id', found);
+function withFilters(db, query, filters) {
+  const { sport, skill } = filters;
+  if (sport) query.where({ sport });
+  if (PLACE_FILTERS.some((name) => filters[name])) {
+    const placed = (table) => withinPlace(idsIn(db, table), table, filters);
+    // A match is where its ground is, or at home if it has none.
+    query.whereRaw('case when ?? is null then ?? in ? else ?? in ? end', [
+      ...['groundId', 'homeTeamId', placed('teams')],
+      ...['groundId', placed('grounds')],
+    ]);
+  }
+  return skill ? query.where(scanFor(db, eitherSide(idsIn(db, 'teams').where({ skill })))) : query;
+}
+
+/** Matches that are not cancelled, latest first. */
+export async function searchMatches(db, userId, { q, ...filters }) {
+  const found = idsIn(db, 'matches').whereNot('status', 'cancelled');
+  // A match with a side that is not a team on the app is seen by its squad alone.
+  for (const column of SIDE_IDS) found.whereNotNull(column);
+  withFilters(db, withWords(db, found, distinctWordsOf(q?.replace(VERSUS, ' '))), filters);
+  const query = fixtures(db).whereIn('matches.id', rowsForPage(found, filters, KEYS));
   return mapPage(await pageOf(query, { limit: filters.limit }, KEYS), toFixture);
 }

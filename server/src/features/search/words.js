@@ -1,8 +1,7 @@
-/** Narrows a query to the rows in which each word starts one of the words of the search key. */
-export function withWords(query, table, words) {
-  for (const word of words) {
-    const pattern = `% ${word.replace(/[%_!]/g, '!$&')}%`;
-    query.whereRaw("?? like ? escape '!'", [`${table}.searchKey`, pattern]);
-  }
-  return query;
-}
+import { wordsOf } from '#rules/text.js';
+
+export const distinctWordsOf = (q) => [...new Set(wordsOf(q ?? ''))];
+
+/** The condition that a word, which holds no sign and so no wildcard, starts one of a row's words. */
+export const hasWord = (db, table, word) =>
+  db.raw('?? like ?', [`${table}.searchKey`, `% ${word}%`]);
