@@ -3,7 +3,7 @@ import { after, before, test } from 'node:test';
 import { MAX_MEMBERS, MAX_TEAM_REQUESTS } from '#rules/limits.js';
 import { MAX_TOURNAMENT_TEAMS } from '#rules/tournaments.js';
 import { startJourney } from './support/journey.js';
-import { control, field, fill, see, tap, text } from './support/steps.js';
+import { control, field, fill, see, seeNo, tap, text } from './support/steps.js';
 
 const SMALL_PHONE = { width: 320, height: 568 };
 // A full team takes no requests.
@@ -11,7 +11,7 @@ const MEMBERS = MAX_MEMBERS - 1;
 const MATCHES = 20;
 
 const named = (kind, number) => `${kind} ${String(number).padStart(3, '0')}`;
-const anyOf = (kind) => new RegExp(`^(vs )?${kind} \\d{3}$`);
+const anyOf = (kind) => new RegExp(`${kind} \\d{3}`);
 
 let app, captain, team, match, cup;
 before(async () => {
@@ -39,19 +39,16 @@ async function open(t, path) {
   return page;
 }
 
-/** Scrolls a list of `total` rows to its last, and checks that it never holds them all. */
+const rowsOf = (scope, kind) => scope.getByRole('listitem').filter({ hasText: anyOf(kind) });
+
+/** Checks that a list of `total` starts with 20 rows at most, and gives its last after "See all". */
 async function reachEnd(scope, kind, total) {
-  const rows = text(scope, anyOf(kind));
-  const row = (number) => text(scope, new RegExp(`${named(kind, number)}$`));
-  const last = row(total);
-  await rows.first().waitFor();
-  assert.equal(await last.count(), 0, 'The last row is drawn before any scrolling');
-  while ((await last.count()) === 0) {
-    await rows.evaluateAll((drawn) => drawn.at(-1).scrollIntoView());
-  }
+  const last = text(scope, named(kind, total));
+  await rowsOf(scope, kind).first().waitFor();
+  assert.ok((await rowsOf(scope, kind).count()) <= 20);
+  assert.equal(await last.count(), 0);
+  await tap(scope, /^See all \d+$/);
   await last.scrollIntoViewIfNeeded();
-  // The very first rows always stay drawn.
-  await row(Math.floor(total / 4)).waitFor({ state: 'detached' });
   return last;
 }
 
@@ -59,10 +56,7 @@ const LIMIT = { timeout: 120_000 };
 
 test('a full roster shows 20, and its last member can be managed', LIMIT, async (t) => {
   const page = await open(t, `teams/${team.id}`);
-  await see(page, named('Member', 20));
-  assert.equal(await text(page, named('Member', 21)).count(), 0);
-  await tap(page, `See all ${MEMBERS}`);
-  await text(page, named('Member', MEMBERS)).click();
+  await (await reachEnd(page, 'Member', MEMBERS)).click();
   await see(page.getByRole('dialog'), named('Member', MEMBERS));
   await tap(page, 'Close');
 
@@ -79,16 +73,18 @@ test('the last of a full queue of requests can be decided', LIMIT, async (t) => 
   await see(page, `You declined ${name}’s request`);
 });
 
-test('a full squad draws a window', LIMIT, async (t) => {
+test('the last of a full squad can be reached', LIMIT, async (t) => {
   const page = await open(t, `matches/${match.id}`);
   await reachEnd(page, 'Member', MEMBERS);
 });
 
-test('Home draws a window of its matches', LIMIT, async (t) => {
-  await reachEnd(await open(t, ''), 'Side', MATCHES);
+test('Home lists every match that needs an answer', LIMIT, async (t) => {
+  const page = await open(t, '');
+  await see(page, `vs ${named('Side', MATCHES)}`);
+  assert.equal(await rowsOf(page, 'Side').count(), MATCHES);
 });
 
-test('a tournament’s teams draw a window, which is still there after Back', LIMIT, async (t) => {
+test('a tournament’s last team can be opened, and is still there after Back', LIMIT, async (t) => {
   const page = await open(t, `tournaments/${cup.id}`);
   const last = await reachEnd(page, 'Side', MAX_TOURNAMENT_TEAMS);
   await fill(page, 'Team’s username', 'half_typed');
@@ -105,25 +101,21 @@ test('a tournament’s teams draw a window, which is still there after Back', LI
   assert.equal(await field(page, 'Team’s username').inputValue(), 'half_typed');
 });
 
-test('rows that are not drawn keep their room, also after one has gone', LIMIT, async (t) => {
+test('a list that was opened stays open when a row goes', LIMIT, async (t) => {
   const page = await open(t, `tournaments/${cup.id}`);
   await reachEnd(page, 'Side', MAX_TOURNAMENT_TEAMS);
   await app.untilListening(captain);
-  const { teams } = await captain.get(`/tournaments/${cup.id}`);
-  await captain.delete(`/tournaments/${cup.id}/teams/${teams[40].id}`);
-  // The sign that the page has caught up, since that row is not drawn.
-  await captain.patch(`/tournaments/${cup.id}`, { name: 'One Short Cup' });
-  await see(page, 'One Short Cup');
-  const tops = await text(page, anyOf('Side')).evaluateAll((rows) =>
-    rows.map((row) => row.getBoundingClientRect().y),
-  );
-  const rowsApart = (tops.at(-1) - tops[0]) / (tops.at(-1) - tops.at(-2));
-  assert.equal(Math.round(rowsApart), MAX_TOURNAMENT_TEAMS - 2);
+  const gone = (await captain.get(`/tournaments/${cup.id}`)).teams[40];
+  await captain.delete(`/tournaments/${cup.id}/teams/${gone.id}`);
+  await seeNo(page, gone.name);
+  assert.equal(await rowsOf(page, 'Side').count(), MAX_TOURNAMENT_TEAMS - 1);
 });
 
-test('a list draws its next rows in a browser that is never idle', LIMIT, async (t) => {
+test('a paged list draws its next rows in a browser that is never idle', LIMIT, async (t) => {
   const page = await open(t, 'about:blank');
   await page.addInitScript(() => (window.requestIdleCallback = () => 1));
-  await page.goto(`matches/${match.id}`);
-  await see(page, named('Member', 5));
+  await page.goto('notifications');
+  await text(page, /Asker \d{3}|Side \d{3}/)
+    .nth(15)
+    .waitFor();
 });

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { drawAllRows, fill, openApp, see, tap } from './support/app';
+import { fill, openApp, see, tap } from './support/app';
 import { breakRoute, goOffline, goOnline, holdReply, loseReply, sent } from './support/network';
 import { fixture, readyFixture } from './support/scenes';
 import { world } from './support/server';
@@ -142,7 +142,6 @@ test('Home folds away later matches that need nothing', async () => {
   }
   await openApp({ as: home.captain });
   await see('Answer needed');
-  drawAllRows();
   expect(screen.getAllByRole('radio', { name: 'Yes' })).toHaveLength(4);
   await tap('Show 2 later matches');
   await waitFor(() => expect(screen.getAllByRole('radio', { name: 'Yes' })).toHaveLength(6));

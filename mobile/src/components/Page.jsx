@@ -3,17 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../theme/tokens';
 import { KeyboardScroll } from './KeyboardScroll';
-import { LongList } from './LongList';
 import { OfflineBanner } from './OfflineBanner';
 import { RevealingScroll } from './RevealingScroll';
 import { useRefreshControl } from './useRefreshControl';
 
-const scroller = (props) => <RevealingScroll as={KeyboardScroll} {...props} />;
-
 /**
  * The frame of every screen. Its children scroll inside the gutter, clear of the keyboard and the
- * `capsule`, and are followed by the `list` that `LongList` describes. A page with a list has one
- * from the start: `{}` until there is data. Pass `scroll={false}` when the child scrolls itself.
+ * `capsule`. Pass `scroll={false}` when the child scrolls itself.
  */
 export function Page({ header, capsule, scroll = true, contentStyle, children, ...body }) {
   const insets = useSafeAreaInsets();
@@ -42,19 +38,22 @@ export function Page({ header, capsule, scroll = true, contentStyle, children, .
   );
 }
 
-/** The part of a page that scrolls, for a child that makes the `list` itself. */
-export function PageBody({ list, onRefresh, covered = 0, contentStyle, children }) {
+/** The part of a page that scrolls, for a child of a `Page` with `scroll={false}`. */
+export function PageBody({ onRefresh, covered = 0, contentStyle, children }) {
   const foot = useSafeAreaInsets().bottom + covered;
   const paddingBottom = foot + space.huge;
-  const props = {
-    covered: foot + space.lg,
-    style: styles.body,
-    refreshControl: useRefreshControl(onRefresh),
-    contentContainerStyle: [styles.content, { paddingBottom }, contentStyle],
-    children,
-  };
-  if (!list) return scroller(props);
-  return <LongList list={list} renderScrollComponent={scroller} {...props} />;
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <RevealingScroll
+      as={KeyboardScroll}
+      covered={foot + space.lg}
+      style={styles.body}
+      refreshControl={refreshControl}
+      contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
+    >
+      {children}
+    </RevealingScroll>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -2,11 +2,13 @@ import { memo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, space } from '../theme/tokens';
-import { SCREENS_DRAWN } from './LongList';
 import { hasData, NoData, RefreshFailure } from './QueryState';
 import { Skeleton } from './Skeleton';
 import { useRefreshControl } from './useRefreshControl';
 import { Failure } from './Failure';
+
+// The default, 21, keeps three times the rows to draw again whenever their data changes.
+const SCREENS_DRAWN = 7;
 
 // A FlatList draws every row again whenever it adds some, unless the row declines.
 const Item = memo(function Item({ item, draw }) {

@@ -1,12 +1,4 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useImperativeHandle,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { createContext, useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { NavigationContext } from '@react-navigation/native';
 import { Keyboard, ScrollView } from 'react-native';
 import { space } from '../theme/tokens';
@@ -61,10 +53,9 @@ function goToFirst({ errors, reveal }) {
  * The ScrollView of a page or sheet, or the one given `as`, which can bring its children into sight.
  * `covered` is how much of its foot lies under something that floats.
  */
-export function RevealingScroll({ as: Scroll = ScrollView, covered = 0, ref, ...props }) {
+export function RevealingScroll({ as: Scroll = ScrollView, covered = 0, ...props }) {
   const navigation = useContext(NavigationContext);
   const scroller = useRef(null);
-  useImperativeHandle(ref, () => scroller.current);
   const [errors] = useState(() => new Set());
   const context = useMemo(
     () => ({ errors, reveal: (view) => scrollIntoView(scroller.current, view, covered) }),

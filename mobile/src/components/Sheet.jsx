@@ -7,14 +7,12 @@ import { driver } from '../utils/motion';
 import { IconButton } from './IconButton';
 import { KeyboardAvoider } from './KeyboardScroll';
 import { Layer } from './layers/Layer';
-import { LongList } from './LongList';
 import { RevealingScroll } from './RevealingScroll';
 import { Text } from './Text';
 
 /**
  * A panel over the bottom of the screen, whose children exist only while it is `visible`. It
- * scrolls them, and after them the `list` that `LongList` describes, unless `fill` gives them the
- * full height for a list of their own.
+ * scrolls them, unless `fill` gives them the full height for a list of their own.
  */
 export function Sheet({ visible, ...props }) {
   if (!visible) return null;
@@ -25,7 +23,7 @@ export function Sheet({ visible, ...props }) {
   );
 }
 
-function Panel({ title, onClose, fill, list, children }) {
+function Panel({ title, onClose, fill, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [drop] = useState(() => new Animated.Value(sizes.capsule));
@@ -52,22 +50,19 @@ function Panel({ title, onClose, fill, list, children }) {
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </View>
 
-        <Content fill={fill} list={list}>
-          {children}
-        </Content>
+        {fill ? (
+          <View style={[styles.content, styles.list]}>{children}</View>
+        ) : (
+          <RevealingScroll
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </RevealingScroll>
+        )}
       </Animated.View>
     </KeyboardAvoider>
   );
-}
-
-function Content({ fill, list, children }) {
-  if (fill) return <View style={[styles.content, styles.list]}>{children}</View>;
-  const props = {
-    keyboardShouldPersistTaps: 'handled',
-    contentContainerStyle: styles.content,
-    children,
-  };
-  return list ? <LongList list={list} {...props} /> : <RevealingScroll {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -62,14 +62,6 @@ export const type = {
   overline: { ...face(fonts.bold, 12, 16), letterSpacing: 1.2, textTransform: 'uppercase' },
 };
 
-/** Low guesses for a `LongList`: how far down the screen its rows start, and how tall each is. */
-export const listTops = {
-  home: 280,
-  squads: { open: 800, closed: 440 },
-  entrants: 480,
-};
-export const rowHeights = { match: 270 };
-
 /** How far the phone's text size may enlarge words that share a narrow line. */
 export const TIGHT_TEXT_SCALE = 1.2;
 

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../../components/Page';
-import { hasData, QueryState } from '../../../components/QueryState';
+import { QueryState } from '../../../components/QueryState';
 import { Section } from '../../../components/Section';
-import { listTops, rowHeights, space } from '../../../theme/tokens';
 import { useNow } from '../../../utils/clock';
 import { UpcomingBookings } from '../../bookings/components/UpcomingBookings';
 import { UploadStatus } from '../../images/components/UploadStatus';
@@ -11,32 +10,21 @@ import { AVATAR_URL } from '../../profile/queries';
 import { FeaturedTournaments } from '../../tournaments/components/FeaturedTournaments';
 import { Awaiting } from '../components/Awaiting';
 import { HomeHeader } from '../components/HomeHeader';
+import { NextMatches } from '../components/NextMatches';
 import { PendingChallenges } from '../components/PendingChallenges';
 import { Shortcuts } from '../components/Shortcuts';
 import { useHome } from '../queries';
-import { useNextMatches } from '../useNextMatches';
 
 const UNRATED = { icon: 'star-outline', tone: 'accent' };
 
 export function Home() {
-  const { t } = useTranslation();
   const now = useNow();
   const query = useHome();
-  const home = hasData(query) ? query.data : null;
-  const list = {
-    rows: useNextMatches(home, now),
-    rowHeight: rowHeights.match,
-    top: listTops.home,
-    gaps: { above: space.md, between: space.md },
-    footer: home && <Sections home={home} now={now} />,
-  };
   return (
-    <Page header={<HomeHeader now={now} />} list={list} onRefresh={query.refetch}>
+    <Page header={<HomeHeader now={now} />} onRefresh={query.refetch}>
       <UploadStatus url={AVATAR_URL} />
       <Shortcuts home={query.data} now={now} />
-      <QueryState query={query}>
-        {() => <Section title={t('home.nextMatches')} count={home.matches.length} />}
-      </QueryState>
+      <QueryState query={query}>{(home) => <Sections home={home} now={now} />}</QueryState>
     </Page>
   );
 }
@@ -45,6 +33,9 @@ function Sections({ home, now }) {
   const { t } = useTranslation();
   return (
     <>
+      <Section title={t('home.nextMatches')} count={home.matches.length}>
+        <NextMatches home={home} now={now} />
+      </Section>
       <Awaiting
         title={t('home.awaitingScore')}
         look={PHASES.awaitingScore}

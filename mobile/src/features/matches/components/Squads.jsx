@@ -4,7 +4,8 @@ import { isLeader } from '#rules/roster.js';
 import { teamIdsOf } from '#rules/sides.js';
 import { useMe } from '../../../api/me';
 import { Avatar } from '../../../components/Avatar';
-import { cardRows } from '../../../components/Card';
+import { CappedList } from '../../../components/CappedList';
+import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Section } from '../../../components/Section';
 import { Tabs } from '../../../components/Tabs';
@@ -14,8 +15,8 @@ import { formatWhen } from '../../../utils/time';
 import { ANSWER_LOOKS, teamOf } from '../fixture';
 import { groupsOf, squadOf } from '../squad';
 
-/** The heading and tabs above a `squadList`, which shows one squad at a time. */
-export function SquadTabs({ match, teamId, onChangeTeam }) {
+/** One squad at a time, with a card for each answer. */
+export function Squads({ match, teamId, now, onChangeTeam }) {
   const { t } = useTranslation();
   return (
     <Section title={t('matches.squads.title')}>
@@ -30,23 +31,18 @@ export function SquadTabs({ match, teamId, onChangeTeam }) {
           {t('matches.squads.empty')}
         </Text>
       )}
+      {groupsOf(match, teamId).map(({ state, members }) => (
+        <Card key={`${teamId} ${state}`}>
+          <GroupTitle state={state} number={members.length} />
+          <CappedList
+            items={members}
+            gap={space.md}
+            renderItem={(member) => <SquadMember key={member.userId} member={member} now={now} />}
+          />
+        </Card>
+      ))}
     </Section>
   );
-}
-
-/** A squad as a page's `list`, with a card for each answer. */
-export function squadList(match, teamId, now) {
-  const rows = groupsOf(match, teamId).flatMap(({ state, members }, index) =>
-    cardRows(
-      [
-        <GroupTitle key={state} state={state} number={members.length} />,
-        ...members.map((member) => <SquadMember key={member.userId} member={member} now={now} />),
-      ],
-      { spaceAbove: index > 0 ? space.md : 0 },
-    ),
-  );
-  const rowHeight = sizes.avatar.sm + space.md;
-  return { name: teamId, rows, rowHeight, gaps: { above: space.md, between: 0 } };
 }
 
 function GroupTitle({ state, number }) {

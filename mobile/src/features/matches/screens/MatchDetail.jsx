@@ -6,7 +6,6 @@ import { Callout } from '../../../components/Callout';
 import { Header } from '../../../components/Header';
 import { Page } from '../../../components/Page';
 import { hasData, QueryState } from '../../../components/QueryState';
-import { listTops } from '../../../theme/tokens';
 import { useNow } from '../../../utils/clock';
 import { MatchBooking } from '../../bookings/components/MatchBooking';
 import { ChatButton } from '../../chat/components/ChatButton';
@@ -19,7 +18,7 @@ import { MatchSummary } from '../components/MatchSummary';
 import { ReadyCapsule } from '../components/ReadyCapsule';
 import { ScoreCapsule } from '../components/ScoreCapsule';
 import { ShareSummary } from '../components/ShareSummary';
-import { squadList, SquadTabs } from '../components/Squads';
+import { Squads } from '../components/Squads';
 import { useMatch } from '../queries';
 
 /** Someone in both teams acts for the one whose squad is on screen. */
@@ -51,19 +50,10 @@ export function MatchDetail({ route }) {
     return <ReadyCapsule match={match} teamId={ledId} now={now} onDoubt={query.refetch} />;
   }
 
-  const footer = viewer && (
-    <>
-      <History match={match} now={now} />
-      {ledId && !whyNotCancel(match) && <CallOff match={match} teamId={ledId} />}
-    </>
-  );
-  const top = isOpen ? listTops.squads.open : listTops.squads.closed;
-  const list = viewer ? { ...squadList(match, squadId, now), top, footer } : {};
-
   // Cancel is at the foot of the page and its result at the top, where a new page starts.
   const key = match?.status === 'cancelled' ? 'cancelled' : 'on';
   return (
-    <Page key={key} header={header} list={list} capsule={capsule()} onRefresh={query.refetch}>
+    <Page key={key} header={header} capsule={capsule()} onRefresh={query.refetch}>
       <QueryState query={query}>
         {() => (
           <>
@@ -88,7 +78,11 @@ export function MatchDetail({ route }) {
               <ChatButton teamIds={teamIdsOf(match)} title={t('chat.withOpponent')} />
             )}
             {viewer ? (
-              <SquadTabs match={match} teamId={squadId} onChangeTeam={setSquadId} />
+              <>
+                <Squads match={match} teamId={squadId} now={now} onChangeTeam={setSquadId} />
+                <History match={match} now={now} />
+                {ledId && !whyNotCancel(match) && <CallOff match={match} teamId={ledId} />}
+              </>
             ) : (
               <Callout tone="neutral" icon="lock-outline" message={t('matches.outsider')} />
             )}

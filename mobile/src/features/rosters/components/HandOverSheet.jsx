@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../../api/me';
 import { useOnline } from '../../../api/online';
+import { CappedList } from '../../../components/CappedList';
 import { Failure } from '../../../components/Failure';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useAskThenWrite } from '../../../components/useAskThenWrite';
-import { space } from '../../../theme/tokens';
 import { PASS, stepFor } from '../memberActions';
 import { useSetRole } from '../queries';
-import { MEMBER_HEIGHT, MemberCard } from './MemberCard';
+import { MemberCard } from './MemberCard';
 
 /** A leaving captain chooses the next one. `onDone` runs once the captaincy has passed. */
 export function HandOverSheet({ team, onDone, onClose }) {
@@ -19,7 +19,7 @@ export function HandOverSheet({ team, onDone, onClose }) {
   const pass = useSetRole(team.id, onDone);
   const others = team.members.filter((member) => member.userId !== me.id);
 
-  const rows = others.map((member) => (
+  const renderMember = (member) => (
     <MemberCard
       key={member.userId}
       member={member}
@@ -29,12 +29,12 @@ export function HandOverSheet({ team, onDone, onClose }) {
       disabled={!online || pass.isPending}
       onPress={() => ask(stepFor(t, PASS, member, pass))}
     />
-  ));
-  const list = { rows, rowHeight: MEMBER_HEIGHT, gaps: { between: space.sm } };
+  );
   return (
-    <Sheet visible title={t('rosters.handOver.title')} list={list} onClose={onClose}>
+    <Sheet visible title={t('rosters.handOver.title')} onClose={onClose}>
       <Text color="secondary">{t(online ? 'rosters.handOver.hint' : 'common.offlineHint')}</Text>
       <Failure error={pass.error} onRetry={pass.retry} />
+      <CappedList items={others} renderItem={renderMember} />
     </Sheet>
   );
 }

@@ -6,8 +6,6 @@ import { colors, sizes, space } from '../../../theme/tokens';
 import { RoleBadge } from '../../teams/components/RoleBadge';
 import { PersonLine } from './PersonLine';
 
-export const MEMBER_HEIGHT = sizes.avatar.md + 2 * space.md;
-
 /** A member and their role. With `onPress` it is a button, whose `icon` says `label`. */
 export function MemberCard({ member, isMe, icon, busy, label, onPress, disabled }) {
   const control = onPress ? { onPress, disabled } : { accessible: true };

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../../api/online';
+import { CappedList } from '../../../components/CappedList';
 import { useConfirm } from '../../../components/Confirm';
 import { Failure } from '../../../components/Failure';
 import { Sheet } from '../../../components/Sheet';
-import { space } from '../../../theme/tokens';
 import { useFindTeam } from '../../teams/queries';
 import { useSetWinner } from '../queries';
 import { Entrant } from './Entrant';
@@ -26,27 +26,26 @@ export function WinnerSheet({ tournament, onClose }) {
     if (agreed) crowning.mutate(team.id);
   }
 
-  const list = {
-    rows: tournament.teams.map((team) => (
-      <Entrant
-        key={team.id}
-        team={team}
-        disabled={!online || crowning.isPending}
-        onPress={() => choose(team)}
+  return (
+    <Sheet visible title={t('tournaments.whoWon')} onClose={onClose}>
+      <Failure error={crowning.error} onRetry={crowning.retry} />
+      <CappedList
+        items={tournament.teams}
+        gap={0}
+        renderItem={(team) => (
+          <Entrant
+            key={team.id}
+            team={team}
+            disabled={!online || crowning.isPending}
+            onPress={() => choose(team)}
+          />
+        )}
       />
-    )),
-    gaps: { above: crowning.error ? space.lg : 0, between: 0 },
-    footer: (
       <UsernameForm
         label={t('tournaments.winnerUsername')}
         title={t('tournaments.chooseTeam')}
         write={{ mutateAsync: (typed) => find.mutateAsync(typed).then(choose) }}
       />
-    ),
-  };
-  return (
-    <Sheet visible title={t('tournaments.whoWon')} list={list} onClose={onClose}>
-      <Failure error={crowning.error} onRetry={crowning.retry} />
     </Sheet>
   );
 }

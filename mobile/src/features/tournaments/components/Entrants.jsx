@@ -1,22 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, cardRows } from '../../components/Card';
-import { useConfirm } from '../../components/Confirm';
-import { Failure } from '../../components/Failure';
-import { IconButton } from '../../components/IconButton';
-import { Row } from '../../components/Row';
-import { listTops, space } from '../../theme/tokens';
-import { Entrant } from './components/Entrant';
-import { UsernameForm } from './components/UsernameForm';
-import { useAddTeam, useRemoveTeam } from './queries';
+import { CappedList } from '../../../components/CappedList';
+import { Card } from '../../../components/Card';
+import { useConfirm } from '../../../components/Confirm';
+import { Failure } from '../../../components/Failure';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Row';
+import { Section } from '../../../components/Section';
+import { space } from '../../../theme/tokens';
+import { Entrant } from './Entrant';
+import { UsernameForm } from './UsernameForm';
+import { useAddTeam, useRemoveTeam } from '../queries';
 
-/** The participating teams as a page's `list`, which the organiser can add to and take from. */
-export function useEntrantList(id, tournament, isOrganiser) {
+/** The participating teams, which the organiser can add to and take from. */
+export function Entrants({ tournament, isOrganiser }) {
+  const { id, teams } = tournament;
   const { t } = useTranslation();
   const confirm = useConfirm();
   const removal = useRemoveTeam(id);
-  if (!tournament) return {};
 
   async function remove(team) {
     const agreed = await confirm({
@@ -27,7 +29,7 @@ export function useEntrantList(id, tournament, isOrganiser) {
     if (agreed) removal.mutate(team.id);
   }
 
-  const lines = tournament.teams.map((team) => (
+  const renderTeam = (team) => (
     <Line
       key={team.id}
       team={team}
@@ -35,21 +37,19 @@ export function useEntrantList(id, tournament, isOrganiser) {
       busy={removal.isPending}
       onRemove={isOrganiser && team.id !== tournament.winnerTeamId && remove}
     />
-  ));
-  const none = (
-    <Row key="none" icon="shield-outline" tone="neutral" title={t('tournaments.noTeams')} />
   );
-  return {
-    rows: cardRows(lines.length > 0 ? lines : [none], { variant: 'rows' }),
-    top: listTops.entrants,
-    gaps: { above: space.md, between: 0, below: space.md },
-    footer: isOrganiser && (
-      <>
-        <Failure error={removal.error} onRetry={removal.retry} />
-        <AddTeam id={id} />
-      </>
-    ),
-  };
+  return (
+    <Section title={t('tournaments.teams')} count={teams.length}>
+      <Card variant="rows">
+        <CappedList items={teams} gap={0} renderItem={renderTeam} />
+        {teams.length === 0 && (
+          <Row icon="shield-outline" tone="neutral" title={t('tournaments.noTeams')} />
+        )}
+      </Card>
+      <Failure error={removal.error} onRetry={removal.retry} />
+      {isOrganiser && <AddTeam id={id} />}
+    </Section>
+  );
 }
 
 function Line({ team, isOrganiser, busy, onRemove }) {
