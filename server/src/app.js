@@ -76,7 +76,7 @@ export async function buildApp(context) {
 
   const identify = createIdentify(context);
   addInputChecks(app);
-  await addHeaders(app);
+  await addHeaders(app, context);
   await addGuards(app, context, identify);
   await addOpenApi(app);
   await addWebApp(app, context);

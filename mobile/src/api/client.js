@@ -3,7 +3,7 @@ import { jwtDecode } from 'jwt-decode';
 import { REQUEST_TIMEOUT, SIGN_IN } from '#rules/limits.js';
 import { SECOND, plus, toInstant } from '#rules/time.js';
 import { SERVER_URL } from '../services/buildSettings';
-import { serverNow } from '../utils/clock';
+import { serverNow, syncClock } from '../utils/clock';
 import { ApiError, toApiError } from './errors';
 import { currentAccount, endSession, replaceToken } from './session';
 
@@ -15,9 +15,14 @@ export const http = axios.create({
 
 async function send(config, account) {
   const headers = { ...config.headers, Authorization: account ? `Bearer ${account.token}` : null };
+  const sentAt = Date.now();
+  const readTime = (reply) => syncClock(reply?.headers?.['server-time'], sentAt);
   try {
-    return (await http.request({ ...config, headers })).data;
+    const reply = await http.request({ ...config, headers });
+    readTime(reply);
+    return reply.data;
   } catch (failure) {
+    readTime(failure.response);
     const error = toApiError(failure);
     if (error.status === 401 && account && account === currentAccount()) {
       await endSession({ expired: true });

@@ -11,7 +11,7 @@ export const tokenFor = (contact) => callServer('tokenFor', contact);
 
 export const now = () => toInstant(Date.now() + skipped);
 
-/** Moves the server's clock for the rest of the file. The app learns the time when it starts. */
+/** Moves the server's clock for the rest of the file. The app learns the time from its next reply. */
 export async function advanceClock(ms) {
   skipped += ms;
   await callServer('advance', ms);

@@ -1,6 +1,6 @@
 import helmet from '@fastify/helmet';
 
-export async function addHeaders(app) {
+export async function addHeaders(app, { clock }) {
   await app.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,
@@ -18,9 +18,11 @@ export async function addHeaders(app) {
     strictTransportSecurity: { includeSubDomains: false },
   });
 
-  // A reply is one person's, so no cache keeps it unless its route says otherwise.
   app.addHook('onRequest', (request, reply, done) => {
+    // A reply is one person's, so no cache keeps it unless its route says otherwise.
     reply.header('cache-control', 'no-store');
+    // The app keeps time by this. `Date` has only whole seconds, and a proxy may write its own.
+    reply.header('server-time', clock.now());
     done();
   });
 }
