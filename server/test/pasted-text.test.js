@@ -26,6 +26,15 @@ test('a name cannot reorder or cover the text around it', async () => {
   assert.equal(sentence, `K${ACUTE.repeat(5)} & Co won`);
 });
 
+test('the share page contains a name and description stored before these rules', async () => {
+  const { id, username } = await app.team();
+  const old = `\u202eK${ACUTE.repeat(48)}s`;
+  await app.db('teams').where({ id }).update({ name: old, description: old });
+  const page = await (await fetch(`${app.url}/t/${username}`)).text();
+  assert.ok(page.includes(`>K${ACUTE.repeat(5)}s</h1>`));
+  assert.doesNotMatch(page, /\u202e|\u0301{6}/);
+});
+
 test('real words and emoji are kept as typed', async () => {
   const scotland = '🏴\u{e0067}\u{e0062}\u{e0073}\u{e0063}\u{e0074}\u{e007f}';
   for (const name of ['काठमाडौँ', 'လွှို့', 'نادي الأهلي', '⠓⠊', scotland, '👨‍👩‍👧 1️⃣']) {

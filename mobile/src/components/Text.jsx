@@ -1,11 +1,13 @@
+import { Children } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
-import { withSingleBlankLines } from '#rules/text.js';
+import { contained, withSingleBlankLines } from '#rules/text.js';
 import { colors, type } from '../theme/tokens';
 
-/**
- * `variant` names a `type` token and `color` a `colors` token. `level` makes it a heading.
- * A run of blank lines is drawn as one, since text that is already stored may hold hundreds.
- */
+// Text that was stored before the input rules may hold hundreds of blank lines, or of marks.
+const tidy = (child) =>
+  typeof child === 'string' ? withSingleBlankLines(contained(child)) : child;
+
+/** `variant` names a `type` token and `color` a `colors` token. `level` makes it a heading. */
 export function Text({
   variant = 'body',
   color = 'text',
@@ -21,7 +23,7 @@ export function Text({
       style={[styles.text, faces[variant], inks[color], center && styles.center, style]}
       {...props}
     >
-      {typeof children === 'string' ? withSingleBlankLines(children) : children}
+      {Array.isArray(children) ? Children.map(children, tidy) : tidy(children)}
     </NativeText>
   );
 }

@@ -1,4 +1,5 @@
 import escape from 'escape-html';
+import { contained } from '#rules/text.js';
 
 class Markup {
   constructor(text) {
@@ -6,9 +7,10 @@ class Markup {
   }
 }
 
-/** A template in which every value is escaped, unless it is another such template. */
+/** A template in which every value is escaped and `contained`, unless it is another such template. */
 export function html(strings, ...values) {
-  const one = (value) => (value instanceof Markup ? value.text : escape(value || ''));
+  const one = (value) =>
+    value instanceof Markup ? value.text : escape(contained(String(value || '')));
   const show = (value) => [value].flat().map(one).join('');
   return new Markup(String.raw({ raw: strings }, ...values.map(show)));
 }
