@@ -43,7 +43,9 @@ function Monogram({ team, side }) {
   const color = colorsOf(team).bright;
   const initials = initialsOf(team);
   if (!initials) {
-    return <Icon name={SPORT_ICONS[team.sport]} size={side * SCALE.icon} color={color} />;
+    // A side that is only a name has no sport.
+    const icon = SPORT_ICONS[team.sport] ?? 'shield-outline';
+    return <Icon name={icon} size={side * SCALE.icon} color={color} />;
   }
   const fitted = { color, fontSize: side * SCALE.initials, lineHeight: side * SCALE.line };
   return (
