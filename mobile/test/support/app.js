@@ -8,7 +8,7 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
-import { Dimensions, FlatList, Linking } from 'react-native';
+import { FlatList, Linking } from 'react-native';
 import { URL_SCHEME } from '#rules/links.js';
 import { currentAccount } from '../../src/api/session';
 import App from '../../src/App';
@@ -86,13 +86,5 @@ export async function quiet() {
 
 /** The list in front. */
 export const list = () => screen.UNSAFE_getAllByType(FlatList).at(-1);
-
-/** Nothing is laid out here, so a list keeps to its first rows until it is told that it has room. */
-export function drawAllRows() {
-  const { width, height } = Dimensions.get('window');
-  const { onLayout, onContentSizeChange } = list().findByType('RCTScrollView').props;
-  onLayout({ nativeEvent: { layout: { x: 0, y: 0, width, height } } });
-  onContentSizeChange(width, height);
-}
 
 export const see = (text) => screen.findByText(text);
