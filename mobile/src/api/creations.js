@@ -3,7 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { SECOND } from '#rules/time.js';
 import { request } from './client';
 import { isGone, isRetryable } from './errors';
-import { createOutbox, storedAs, useOutbox } from './outbox';
+import { createOutbox, storedAs, useOutboxEntry } from './outbox';
 import { perAccount } from './perAccount';
 import { newKey, storeReply, withKey } from './write';
 
@@ -68,7 +68,7 @@ export const defineCreation = ({ url, stores, refreshes, finish }) =>
 export function useCreation(kind, { formId: draftId, extras } = {}) {
   const [ownId] = useState(newKey);
   const formId = draftId ?? ownId;
-  const [entry, outbox] = useOutbox(kind, (creations) => creations.get(formId));
+  const [entry, outbox] = useOutboxEntry(kind, formId);
   const [sentBeforeOpening] = useState(entry?.job);
 
   async function outcomeOf(ending) {

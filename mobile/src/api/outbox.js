@@ -1,5 +1,9 @@
-import { useState, useSyncExternalStore } from 'react';
+import { useState } from 'react';
+import { createStore, useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { ApiError, isRetryable } from './errors';
+
+const entryIn = (entries, id) => entries.find((entry) => entry.id === id) ?? null;
 
 /**
  * Writes that outlive their screen. Each job is sent now or fails now, and waits as failed until
@@ -14,22 +18,20 @@ import { ApiError, isRetryable } from './errors';
  * - `keepsSent` leaves a sent entry in place until it is discarded.
  */
 export function createOutbox({ send, idOf, laneOf = idOf, chained, storage, keepsSent }) {
-  let entries = [];
+  const store = createStore(() => []);
+  const entries = store.getState;
+  const setEntries = (next) => store.setState(next, true);
   let idsBeforeRestoring = new Set();
   const lanes = new Map();
-  const listeners = new Set();
 
-  const get = (id) => entries.find((entry) => entry.id === id) ?? null;
-
-  function publish(next) {
-    entries = next;
-    listeners.forEach((listener) => listener());
-  }
+  const get = (id) => entryIn(entries(), id);
 
   function put(id, entry) {
     idsBeforeRestoring?.add(id);
     const kept = entry && (keepsSent || entry.status !== 'sent') ? [entry] : [];
-    publish(get(id) ? entries.flatMap((e) => (e.id === id ? kept : e)) : [...entries, ...kept]);
+    setEntries(
+      get(id) ? entries().flatMap((e) => (e.id === id ? kept : e)) : [...entries(), ...kept],
+    );
   }
 
   function restore(jobs) {
@@ -38,12 +40,15 @@ export function createOutbox({ send, idOf, laneOf = idOf, chained, storage, keep
       .map((job) => ({ id: idOf(job), job, status: 'failed', error }))
       .filter(({ id }) => !idsBeforeRestoring.has(id));
     idsBeforeRestoring = null;
-    if (cutOff.length > 0) publish([...cutOff, ...entries]);
+    if (cutOff.length > 0) setEntries([...cutOff, ...entries()]);
   }
   const restored = Promise.allSettled([storage?.read().then(restore)]);
 
   // A full disk costs only the Retry after a restart, so it must not stop the job.
-  const unsentJobs = () => entries.filter((e) => e.status !== 'sent').map((e) => e.job);
+  const unsentJobs = () =>
+    entries()
+      .filter((e) => e.status !== 'sent')
+      .map((e) => e.job);
   const save = () => Promise.allSettled([restored.then(() => storage?.write(unsentJobs()))]);
 
   /** Runs `work` after all that the lane holds. */
@@ -57,8 +62,8 @@ export function createOutbox({ send, idOf, laneOf = idOf, chained, storage, keep
 
   function failBehind({ job }, error) {
     const isBehind = (entry) => entry.status === 'sending' && laneOf(entry.job) === laneOf(job);
-    publish(
-      entries.map((e) => (isBehind(e) ? { ...e, status: 'failed', error, untried: true } : e)),
+    setEntries(
+      entries().map((e) => (isBehind(e) ? { ...e, status: 'failed', error, untried: true } : e)),
     );
   }
 
@@ -99,7 +104,8 @@ export function createOutbox({ send, idOf, laneOf = idOf, chained, storage, keep
     get,
     inTurn,
     restored,
-    entries: () => entries,
+    entries,
+    store,
     /** Resolves to `{reply}` or `{error}`, or to neither if the job was dropped before its turn. */
     add: (job) => start(job, false),
     /** As `add`. A job that has not failed is not sent again, and gives what its last try does. */
@@ -107,10 +113,6 @@ export function createOutbox({ send, idOf, laneOf = idOf, chained, storage, keep
     discard: (id) => replace(id, null),
     /** For a job that turns out to have arrived, though its reply did not. */
     markSent: (id) => replace(id, get(id) && { ...get(id), status: 'sent', error: undefined }),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
   };
 }
 
@@ -120,8 +122,11 @@ export const storedAs = ({ storage }, key) => ({
   write: (jobs) => storage.write(key, jobs),
 });
 
-/** `[read(outbox), outbox]`, kept up to date. `open()` gives the outbox, once for each screen. */
-export function useOutbox(open, read = (outbox) => outbox.entries()) {
+/** `[select(entries), outbox]`, kept up to date. `open()` gives the outbox, once for each screen. */
+export function useOutbox(open, select = (entries) => entries) {
   const [outbox] = useState(open);
-  return [useSyncExternalStore(outbox.subscribe, () => read(outbox)), outbox];
+  return [useStore(outbox.store, useShallow(select)), outbox];
 }
+
+/** `[entry, outbox]` for one job. The entry is null while there is none. */
+export const useOutboxEntry = (open, id) => useOutbox(open, (entries) => entryIn(entries, id));

@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { jwtDecode } from 'jwt-decode';
+import { create } from 'zustand';
 import { wipePhotoFiles } from '../services/compressor';
 import { clearToken, readToken, saveToken } from '../services/tokenStore';
 import { createQueryClient, persistCache, removeCache } from './cache';
@@ -11,20 +11,20 @@ import {
   wipeAccounts,
 } from './storage';
 
-// An `account` is one signed-in stretch, with a cache and storage of its own. A reply that comes
-// late can reach only the account that asked for it.
-let session = { account: null, expired: false };
-const listeners = new Set();
+const SIGNED_OUT = { account: null, expired: false, deleted: false };
 
-function publish(next) {
-  session.account?.close();
-  session = { account: null, expired: false, ...next };
-  listeners.forEach((listener) => listener());
-}
+/**
+ * An `account` is one signed-in stretch, with a cache and storage of its own. A reply that comes
+ * late can reach only the account that asked for it. `expired` says that the server ended the last
+ * session, not the user, and `deleted` that it did so because they deleted the account.
+ */
+export const useSession = create(() => SIGNED_OUT);
 
-function subscribe(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+export const currentAccount = () => useSession.getState().account;
+
+function setSession(next) {
+  currentAccount()?.close();
+  useSession.setState({ ...SIGNED_OUT, ...next });
 }
 
 async function openAccount(token) {
@@ -40,27 +40,19 @@ const wipeDevice = () => Promise.all([wipeAccounts(), wipePhotoFiles()]);
 const keepOnlyDrafts = (id) =>
   Promise.all([removeCache(openAccountStorage(id)), noteExpiredAccount(id)]);
 
-export const currentAccount = () => session.account;
-
-/**
- * `{account, expired, deleted}`. `expired` says that the server ended the last session, not the
- * user, and `deleted` that it did so because they deleted the account.
- */
-export const useSession = () => useSyncExternalStore(subscribe, () => session);
-
 /** `{read, write, remove}` for drafts and the like. Sign-out wipes it, as does anyone else's sign-in. */
 export const useAccountStorage = () => useSession().account?.storage;
 
 /** Carries on with the stored token, without the network. */
 export async function resumeSession() {
   const token = await readToken();
-  if (token) publish({ account: await openAccount(token) });
-  else if (await readExpiredAccount()) publish({ expired: true });
+  if (token) setSession({ account: await openAccount(token) });
+  else if (await readExpiredAccount()) setSession({ expired: true });
   else await wipeAccounts();
 }
 
 /** Lets go of the session in memory, and leaves what is stored for the next start. */
-export const suspendSession = () => publish();
+export const suspendSession = () => setSession();
 
 export async function beginSession({ token, user }) {
   const expiredId = await readExpiredAccount();
@@ -68,20 +60,20 @@ export async function beginSession({ token, user }) {
   await saveToken(token);
   const account = await openAccount(token);
   account.queryClient.setQueryData(keys.me, user);
-  publish({ account });
+  setSession({ account });
 }
 
 export async function replaceToken(account, token) {
-  if (account !== session.account) return;
+  if (account !== currentAccount()) return;
   account.token = token;
   await saveToken(token);
 }
 
 export async function endSession({ expired = false } = {}) {
-  const { account } = session;
+  const account = currentAccount();
   if (!account) return;
   const deleted = expired && account.deleting;
-  publish(deleted ? { deleted: true } : { expired });
+  setSession(deleted ? { deleted: true } : { expired });
   await Promise.all([
     clearToken(),
     expired && !deleted ? keepOnlyDrafts(account.id) : wipeDevice(),

@@ -1,6 +1,7 @@
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { io } from 'socket.io-client';
+import { create } from 'zustand';
 import { REQUEST_TIMEOUT } from '#rules/limits.js';
 import { SECOND } from '#rules/time.js';
 import { SERVER_URL } from '../services/buildSettings';
@@ -10,11 +11,14 @@ import { endSession } from './session';
 const FIRST_RETRY = SECOND / 2;
 const LONGEST_RETRY = 20 * SECOND;
 
+/** The server forgets a socket's rooms, so an effect that joins one should depend on this. */
+export const useConnected = create(() => false);
+
 let current = null;
 // Listeners belong to the app rather than to one socket, so they may come before it.
 const listeners = new Set();
 
-function tell(event, payload) {
+function dispatch(event, payload) {
   for (const listener of [...listeners]) if (listener.event === event) listener.handle(payload);
 }
 
@@ -61,9 +65,12 @@ export function openSocket(account) {
     data?.code === 'signed_out' ? endSession({ expired: true }) : retryLater(),
   );
   for (const event of ['connect', 'disconnect', 'connect_error']) {
-    socket.on(event, () => tell(event));
+    socket.on(event, () => {
+      useConnected.setState(Boolean(current?.connected));
+      dispatch(event);
+    });
   }
-  socket.onAny(tell);
+  socket.onAny(dispatch);
 
   const stops = [
     // A socket that lost its network looks connected until its next ping is missed.
@@ -79,16 +86,6 @@ export function openSocket(account) {
     socket.disconnect();
   };
 }
-
-const isConnected = () => Boolean(current?.connected);
-
-function watchConnected(onChange) {
-  const stops = [listen('connect', onChange), listen('disconnect', onChange)];
-  return () => stops.forEach((stop) => stop());
-}
-
-/** The server forgets a socket's rooms, so an effect that joins one should depend on this. */
-export const useConnected = () => useSyncExternalStore(watchConnected, isConnected);
 
 /** Calls the latest `handle` for each such event while the component is mounted. */
 export function useSocketEvent(event, handle) {

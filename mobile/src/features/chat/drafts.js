@@ -1,4 +1,5 @@
-import { useState, useSyncExternalStore } from 'react';
+import { useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import { keys } from '../../api/keys';
 import { createOutbox } from '../../api/outbox';
 import { perAccount } from '../../api/perAccount';
@@ -7,27 +8,22 @@ import { emit } from '../../api/socket';
 const EMPTY = { text: '', unsent: [] };
 
 // A store outlives its screen, since a message may be acknowledged after the user has left.
-function createStore({ storage, queryClient }, conversationId) {
+function createDraft({ storage, queryClient }, conversationId) {
   const key = `chat:${conversationId}`;
-  const listeners = new Set();
-  let draft = null;
-
-  function show(next) {
-    draft = next;
-    listeners.forEach((listener) => listener());
-  }
+  const store = createStore(() => null);
 
   /** A full phone still holds the draft in memory. */
   function update(fields) {
-    show({ ...EMPTY, ...draft, ...fields });
+    const draft = { ...EMPTY, ...store.getState(), ...fields };
+    store.setState(draft);
     const isEmpty = draft.text === '' && draft.unsent.length === 0;
     return Promise.allSettled([isEmpty ? storage.remove(key) : storage.write(key, draft)]);
   }
 
   async function restore() {
     const kept = await storage.read(key).catch(() => null);
-    if (!draft) show(kept ?? EMPTY);
-    return draft.unsent;
+    store.setState((draft) => draft ?? kept ?? EMPTY);
+    return store.getState().unsent;
   }
 
   const outbox = createOutbox({
@@ -44,12 +40,8 @@ function createStore({ storage, queryClient }, conversationId) {
 
   return {
     outbox,
-    getText: () => draft?.text,
+    store,
     setText: (text) => update({ text }),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
     clear() {
       for (const { id } of outbox.entries()) outbox.discard(id);
       update(EMPTY);
@@ -59,7 +51,7 @@ function createStore({ storage, queryClient }, conversationId) {
 
 const storeOpener = perAccount((account) => {
   const stores = {};
-  return (conversationId) => (stores[conversationId] ??= createStore(account, conversationId));
+  return (conversationId) => (stores[conversationId] ??= createDraft(account, conversationId));
 });
 
 /** What the user has typed in a conversation, and the `outbox` of what they have sent there. */
@@ -67,6 +59,6 @@ export const draftStore = (conversationId) => storeOpener()(conversationId);
 
 /** `[text, setText]`. The text is undefined until it has been read. */
 export function useDraft(conversationId) {
-  const [store] = useState(() => draftStore(conversationId));
-  return [useSyncExternalStore(store.subscribe, store.getText), store.setText];
+  const [{ store, setText }] = useState(() => draftStore(conversationId));
+  return [useStore(store, (draft) => draft?.text), setText];
 }

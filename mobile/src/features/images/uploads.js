@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { Image } from 'react-native';
 import { SECOND } from '#rules/time.js';
 import { request } from '../../api/client';
-import { createOutbox, storedAs, useOutbox } from '../../api/outbox';
+import { createOutbox, storedAs, useOutbox, useOutboxEntry } from '../../api/outbox';
 import { perAccount } from '../../api/perAccount';
 import { currentAccount } from '../../api/session';
 import { imageUri } from '../../utils/imageUri';
@@ -45,7 +45,7 @@ export const addToGallery = (job, key) => startUpload({ ...job, url: newAddressI
 
 /** Null, or `{kind, picture, status: 'sending' | 'failed', progress, error, retry, discard}`. */
 export function useUpload(url) {
-  const [entry, outbox] = useOutbox(uploads, ({ get }) => get(url));
+  const [entry, outbox] = useOutboxEntry(uploads, url);
   if (!entry) return null;
   const { job, status, progress, error } = entry;
   const actions = { retry: () => outbox.retry(url), discard: () => outbox.discard(url) };
@@ -54,14 +54,10 @@ export function useUpload(url) {
 
 /** The addresses of a gallery's unfinished uploads, each for `useUpload` or `UploadStatus`. */
 export function useGalleryUploads(url) {
-  // A snapshot has to stay equal while nothing changes, which a fresh array would not.
-  const [listed] = useOutbox(uploads, ({ entries }) =>
-    entries()
-      .filter(({ job }) => laneOf(job) === url)
-      .map(({ id }) => id)
-      .join(' '),
+  const [addresses] = useOutbox(uploads, (entries) =>
+    entries.filter(({ job }) => laneOf(job) === url).map(({ id }) => id),
   );
-  return listed ? listed.split(' ') : [];
+  return addresses;
 }
 
 /** Like a `useWrite`. It also drops an unfinished upload to the same address. */
