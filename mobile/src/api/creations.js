@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { onlineManager } from '@tanstack/react-query';
 import { SECOND } from '#rules/time.js';
+import { invalidate } from './changes';
 import { request } from './client';
 import { isGone, isRetryable } from './errors';
 import { createOutbox, storedAs, useOutboxEntry } from './outbox';
@@ -36,11 +37,11 @@ async function post(url, { key, data }, account) {
 }
 
 /**
- * A kind of record that a form creates by a POST to `url`. `stores(record)` and `refreshes` are as
+ * A kind of record that a form creates by a POST to `url`. `stores(record)` and `changes` are as
  * for `useWrite`. `finish(record, {formId, extras}, account)` runs once the record is known to
  * exist, even if its form has closed or the app has restarted. List the kind in `SignedIn.jsx`.
  */
-export const defineCreation = ({ url, stores, refreshes, finish }) =>
+export const defineCreation = ({ url, stores, changes, finish }) =>
   perAccount((account) =>
     createOutbox({
       idOf: (job) => job.formId,
@@ -53,7 +54,7 @@ export const defineCreation = ({ url, stores, refreshes, finish }) =>
           await storeReply(queryClient, stores(outcome.record), outcome.record);
           await finish?.(outcome.record, job, account);
         }
-        for (const queryKey of refreshes) queryClient.invalidateQueries({ queryKey });
+        invalidate(queryClient, changes);
         return outcome;
       },
     }),

@@ -4,6 +4,7 @@
  */
 export const keys = {
   me: ['me'],
+  usernameChecks: ['username-check'],
   deletion: ['deletion'],
   home: ['home'],
   teams: ['teams'],

@@ -1,27 +1,7 @@
 import { SECOND } from '#rules/time.js';
-import { keys } from './keys';
+import { INVALIDATES } from './changes';
 import { createRefresher } from './refresher';
 import { listen, openSocket } from './socket';
-
-// A change of roster can end access, or be a deletion that erased messages.
-const CHAT = [keys.conversations, keys.anyMessages];
-
-// Whatever settles a notice lowers Home's count, and changes the inbox.
-const UNREAD = [keys.home, keys.notices];
-
-/** The queries that each kind of `changed` event can leave out of date. */
-const AFFECTED = {
-  me: () => [keys.me, keys.anyTeam, keys.anyMatch],
-  // A team's name and roles also show in its matches and challenges.
-  team: (id) => [keys.team(id), keys.teams, keys.anyMatch, keys.challenges, ...UNREAD, ...CHAT],
-  challenge: () => [keys.challenges, keys.conversations, keys.anyConversationId, ...UNREAD],
-  match: (id) => [keys.match(id), keys.anyTeam, keys.conversations, ...UNREAD],
-  conversation: () => [keys.conversations, keys.home],
-  notices: () => UNREAD,
-  ground: (id) => [keys.ground(id), keys.grounds],
-  booking: () => [keys.bookings, ...UNREAD],
-  tournament: (id) => [keys.tournament(id), keys.tournaments, ...UNREAD],
-};
 
 const EVERYTHING = [[]];
 const HEAD_START = SECOND;
@@ -52,9 +32,9 @@ export function startLiveUpdates(account) {
     listen('connect', () => (reading ? refresh(EVERYTHING) : startReading())),
     listen('connect_error', startReading),
     // A newer server may send a kind that this build does not know.
-    listen('changed', ({ kind, id }) => refresh(AFFECTED[kind]?.(id) ?? [])),
-    listen('notice:new', () => refresh(AFFECTED.notices())),
-    listen('message:new', () => refresh(AFFECTED.conversation())),
+    listen('changed', ({ kind, id }) => refresh(INVALIDATES[kind]?.(id) ?? [])),
+    listen('notice:new', () => refresh(INVALIDATES.notices())),
+    listen('message:new', () => refresh(INVALIDATES.conversation())),
     openSocket(account),
     startReading,
     stop,

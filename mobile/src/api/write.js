@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { invalidate } from './changes';
 import { request } from './client';
 import { isRetryable } from './errors';
 import { currentAccount } from './session';
@@ -21,10 +22,10 @@ export async function storeReply(queryClient, queryKey, reply) {
  * - `send(input)` gives the axios request: `{method, url, data?, params?}`.
  * - `creates` adds an Idempotency-Key, which a retry of the same content repeats.
  * - `stores(reply, input)` gives the query key that the reply belongs under.
- * - `refreshes` lists the query keys to invalidate, or is a function of `input` that does.
+ * - `changes` names the records that it changes, such as `{team: id}`. See `changes.js`.
  * Other options are React Query's.
  */
-export function useWrite({ send, creates, stores, refreshes = [], ...options }) {
+export function useWrite({ send, creates, stores, changes = {}, ...options }) {
   const queryClient = useQueryClient();
   const [account] = useState(currentAccount);
   const unsettledKeys = useRef(new Map());
@@ -39,22 +40,16 @@ export function useWrite({ send, creates, stores, refreshes = [], ...options }) 
     return reply;
   }
 
-  function refresh(input) {
-    for (const queryKey of Array.isArray(refreshes) ? refreshes : refreshes(input)) {
-      queryClient.invalidateQueries({ queryKey });
-    }
-  }
-
   async function mutationFn(input) {
     try {
       const config = send(input);
       const reply = await (creates ? sendWithKey(config) : request(config, account));
       if (stores) await storeReply(queryClient, stores(reply, input), reply);
-      refresh(input);
+      invalidate(queryClient, changes);
       return reply;
     } catch (error) {
       // A refusal often means that the screen was out of date.
-      if (!isRetryable(error)) refresh(input);
+      if (!isRetryable(error)) invalidate(queryClient, changes);
       throw error;
     }
   }

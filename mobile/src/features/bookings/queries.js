@@ -1,3 +1,4 @@
+import { ANY } from '../../api/changes';
 import { keys } from '../../api/keys';
 import { usePagedRead, useRead } from '../../api/read';
 import { useWrite } from '../../api/write';
@@ -7,7 +8,7 @@ const bookingKey = (id) => [...keys.bookings, 'one', id];
 const bookingWrite = (groundId) => ({
   creates: true,
   stores: (booking) => bookingKey(booking.id),
-  refreshes: [keys.bookings, keys.home, keys.grounds, keys.ground(groundId), keys.anyMatch],
+  changes: { booking: ANY, ground: groundId, match: ANY },
 });
 
 export const useBookings = (tab) =>

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { ANY } from '../../api/changes';
 import { keys } from '../../api/keys';
 import { usePagedRead, useRead } from '../../api/read';
 import { useWrite } from '../../api/write';
@@ -9,7 +10,7 @@ const challengeKey = (id) => [...keys.challenges, 'one', id];
 const challengeWrite = {
   creates: true,
   stores: (challenge) => challengeKey(challenge.id),
-  refreshes: [keys.challenges, keys.home, keys.anyTeam],
+  changes: { challenge: ANY },
 };
 
 export const useChallenges = (box) =>

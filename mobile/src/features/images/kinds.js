@@ -1,21 +1,21 @@
+import { invalidate } from '../../api/changes';
 import { keys } from '../../api/keys';
 import { sizes } from '../../theme/tokens';
 
-const WITH_TEAMS = [keys.teams, keys.home, keys.challenges, keys.anyMatch];
-const ofTeam = { keyOf: (team) => keys.team(team.id), refreshes: WITH_TEAMS };
+const ofTeam = { keyOf: (team) => keys.team(team.id), recordKind: 'team' };
 
 /**
  * What the app adds to each of the rules' `IMAGE_KINDS`. An upload to `route` answers with the
- * record that is cached under `keyOf(record)` and names the image in `field`, which for a gallery
- * is a list. `corner` is the frame's radius as a share of its height, and `fitsWhole` lets the
- * picture shrink until all of it is in the frame.
+ * record, of `recordKind`, that is cached under `keyOf(record)` and names the image in `field`,
+ * which for a gallery is a list. `corner` is the frame's radius as a share of its height, and
+ * `fitsWhole` lets the picture shrink until all of it is in the frame.
  */
 export const KINDS = {
   avatar: {
     route: /\/avatar$/,
     field: 'avatarUrl',
     keyOf: () => keys.me,
-    refreshes: [keys.anyTeam, keys.anyMatch],
+    recordKind: 'me',
     corner: 0.5,
     fitsWhole: true,
   },
@@ -36,7 +36,7 @@ export const KINDS = {
     route: /\/photos$/,
     field: 'photos',
     keyOf: (ground) => keys.ground(ground.id),
-    refreshes: [keys.grounds, keys.bookings],
+    recordKind: 'ground',
     corner: 0.08,
   },
 };
@@ -45,10 +45,10 @@ export const kindAt = (url) => Object.keys(KINDS).find((kind) => KINDS[kind].rou
 
 /** Takes only the image from a reply: a logo and a banner may answer in either order. */
 export async function storeImage(queryClient, kind, record) {
-  const { field, keyOf, refreshes } = KINDS[kind];
+  const { field, keyOf, recordKind } = KINDS[kind];
   const queryKey = keyOf(record);
   // A read that began before the upload would put the older image back.
   await queryClient.cancelQueries({ queryKey, exact: true });
   queryClient.setQueryData(queryKey, (known) => ({ ...(known ?? record), [field]: record[field] }));
-  for (const key of [queryKey, ...refreshes]) queryClient.invalidateQueries({ queryKey: key });
+  invalidate(queryClient, { [recordKind]: record.id });
 }

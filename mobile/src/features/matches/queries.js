@@ -32,7 +32,7 @@ const useMatchWrite = (id, action, options) =>
   useWrite({
     send: (data) => ({ method: 'post', url: `/matches/${id}/${action}`, data }),
     stores: () => keys.match(id),
-    refreshes: [keys.match(id), keys.home, keys.anyTeam],
+    changes: { match: id },
     ...options,
   });
 

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { MutationObserver } from '@tanstack/react-query';
+import { invalidate } from '../../api/changes';
 import { isRetryable } from '../../api/errors';
-import { keys } from '../../api/keys';
 import { createOutbox, useOutbox } from '../../api/outbox';
 import { perAccount } from '../../api/perAccount';
 import { currentAccount } from '../../api/session';
@@ -66,9 +66,7 @@ export function useTap(match, kind) {
   async function refreshAfter(ended) {
     await ended;
     if (ofMatch(outbox.entries(), match.id).some(isSending)) return;
-    for (const queryKey of [keys.match(match.id), keys.home, keys.anyTeam]) {
-      queryClient.invalidateQueries({ queryKey });
-    }
+    invalidate(queryClient, { match: match.id });
   }
 
   function dismiss() {

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { ANY } from '../../api/changes';
 import { useHomeCount } from '../../api/home';
 import { keys } from '../../api/keys';
 import { usePagedRead } from '../../api/read';
@@ -24,7 +25,7 @@ export function useMarkRead() {
       method: 'post',
       url: id ? `/notifications/${id}/read` : '/notifications/read',
     }),
-    refreshes: [keys.notices, keys.home],
+    changes: { notices: ANY },
     onMutate(id) {
       const inbox = queryClient.getQueryData(keys.notices);
       const home = queryClient.getQueryData(keys.home);

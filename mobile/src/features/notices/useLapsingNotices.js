@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { MAX_PAGE_SIZE } from '#rules/limits.js';
 import { NOTICE_TYPES } from '#rules/notices.js';
 import { DAY, SECOND, msBetween } from '#rules/time.js';
+import { ANY, invalidate } from '../../api/changes';
 import { request } from '../../api/client';
 import { keys } from '../../api/keys';
 import { Notifier } from '../../services/notifier';
@@ -26,9 +27,7 @@ export function useLapsingNotices() {
   const queryClient = useQueryClient();
   useEffect(() => {
     let timer;
-    function refreshUnread() {
-      for (const queryKey of [keys.home, keys.notices]) queryClient.invalidateQueries({ queryKey });
-    }
+    const refreshUnread = () => invalidate(queryClient, { notices: ANY });
     const stop = queryClient.getQueryCache().subscribe(({ query, action }) => {
       if (action?.type !== 'success' || action.manual || query.queryKey[0] !== keys.home[0]) return;
       // A failure leaves it to the next sync.

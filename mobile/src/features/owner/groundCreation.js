@@ -1,3 +1,4 @@
+import { ANY } from '../../api/changes';
 import { defineCreation } from '../../api/creations';
 import { keys } from '../../api/keys';
 import { addToGallery } from '../images/uploads';
@@ -7,7 +8,7 @@ import { photosUrl } from './queries';
 export const groundCreation = defineCreation({
   url: '/grounds',
   stores: (ground) => keys.ground(ground.id),
-  refreshes: [keys.grounds],
+  changes: { ground: ANY },
   finish(ground, { formId, extras: pictures }) {
     pictures.forEach((picture, index) =>
       addToGallery({ kind: 'photo', url: photosUrl(ground.id), picture }, `${formId}-${index}`),

@@ -27,7 +27,7 @@ export const useSaveGround = (id) =>
       data,
     }),
     stores,
-    refreshes: [keys.ground(id), keys.grounds, keys.bookings],
+    changes: { ground: id },
   });
 
 /** Takes the photo's path. */
@@ -35,7 +35,7 @@ export const useRemovePhoto = (id) =>
   useWrite({
     send: (path) => ({ method: 'delete', url: `${photosUrl(id)}/${path.split('/').at(-1)}` }),
     stores,
-    refreshes: [keys.grounds],
+    changes: { ground: id },
   });
 
 /** Takes `{startAt, endAt, reason}`. */
@@ -43,12 +43,12 @@ export const useBlock = (id) =>
   useWrite({
     send: (data) => ({ method: 'post', url: `/grounds/${id}/blocks`, data }),
     creates: true,
-    refreshes: [keys.ground(id), keys.grounds],
+    changes: { ground: id },
   });
 
 export const useLiftBlock = (id, options) =>
   useWrite({
     send: (blockId) => ({ method: 'delete', url: `/grounds/${id}/blocks/${blockId}` }),
-    refreshes: [keys.ground(id), keys.grounds],
+    changes: { ground: id },
     ...options,
   });

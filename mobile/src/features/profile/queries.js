@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { suggestOwnUsername } from '#rules/usernames.js';
+import { ANY } from '../../api/changes';
 import { request } from '../../api/client';
 import { keys } from '../../api/keys';
 import { useSession } from '../../api/session';
@@ -7,20 +8,19 @@ import { useWrite } from '../../api/write';
 import { useSettled } from '../../utils/useSettled';
 import { startUpload } from '../images/uploads';
 
-const USERNAME_CHECKS = ['username-check'];
-
 export const useCreateProfile = () =>
   useWrite({
     send: (profile) => ({ method: 'put', url: '/me', data: profile }),
     stores: () => keys.me,
-    refreshes: [USERNAME_CHECKS],
+    changes: { me: ANY },
   });
 
 /** Takes the fields that changed. */
 export const useEditProfile = () =>
   useWrite({
-    send: (changes) => ({ method: 'patch', url: '/me', data: changes }),
+    send: (data) => ({ method: 'patch', url: '/me', data }),
     stores: () => keys.me,
+    changes: { me: ANY },
   });
 
 // Profile Setup stands outside the navigator, which `useRead` needs.
@@ -42,7 +42,7 @@ export function useSuggestedUsername(name) {
   const ownerId = useSession().account.id;
   const plain = suggestOwnUsername(name, ownerId);
   const paused = useSettled(plain) === plain;
-  const key = [...USERNAME_CHECKS, plain];
+  const key = [...keys.usernameChecks, plain];
   const check = useSetupRead(key, `/usernames/${plain}`, { ownerId }, paused && plain !== '');
   return check.data?.alternatives?.[0] ?? plain;
 }

@@ -1,4 +1,4 @@
-import { keys } from '../../api/keys';
+import { ANY } from '../../api/changes';
 import { useWrite } from '../../api/write';
 
 /** Takes `{teamId, level}`, where `teamId` is the team that gives the rating. */
@@ -6,5 +6,5 @@ export const useRate = (matchId) =>
   useWrite({
     send: (data) => ({ method: 'post', url: `/matches/${matchId}/rating`, data }),
     creates: true,
-    refreshes: [keys.match(matchId), keys.home, keys.anyTeam, keys.teams],
+    changes: { match: matchId, team: ANY },
   });

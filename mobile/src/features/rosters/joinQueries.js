@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { usernameIn } from '#rules/usernames.js';
+import { ANY } from '../../api/changes';
 import { keys } from '../../api/keys';
 import { useRead } from '../../api/read';
 import { useWrite } from '../../api/write';
@@ -35,7 +36,7 @@ export function useJoinTeam() {
   const askForNotifications = useAskForNotifications();
   return useWrite({
     send: (request) => ({ method: 'post', url: '/teams/join', data: request }),
-    refreshes: [keys.teams, keys.anyTeam],
+    changes: { team: ANY },
     onSuccess({ teamId, status }) {
       showStanding(queryClient, teamId, status);
       askForNotifications();
@@ -50,7 +51,7 @@ export function useWithdraw(teamId, onApprovedFirst) {
   const queryClient = useQueryClient();
   return useWrite({
     send: () => ({ method: 'delete', url: `/me/requests/${teamId}` }),
-    refreshes: [keys.teams, keys.team(teamId), keys.home],
+    changes: { team: teamId },
     onError: (error) => void (wasApprovedFirst(error) && onApprovedFirst?.()),
     onSuccess() {
       showStanding(queryClient, teamId, null);

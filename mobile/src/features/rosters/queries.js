@@ -9,8 +9,6 @@ import { showStanding } from './joinQueries';
 /** How many requests wait in all the teams that the user leads. */
 export const useRequestCount = () => useHomeCount('requestCount');
 
-const rosterKeys = (teamId) => [keys.team(teamId), keys.teams, keys.home, keys.anyMatch];
-
 /** Takes `{person, decision}`, where the decision is approve or decline. */
 export const useDecideRequest = (teamId) =>
   useWrite({
@@ -21,7 +19,7 @@ export const useDecideRequest = (teamId) =>
     }),
     creates: true,
     stores: () => keys.team(teamId),
-    refreshes: rosterKeys(teamId),
+    changes: { team: teamId },
   });
 
 /** Takes the ids of the users whose requests the leader has seen. */
@@ -33,7 +31,7 @@ export const useApproveAll = (teamId) =>
       data: { userIds },
     }),
     stores: () => keys.team(teamId),
-    refreshes: rosterKeys(teamId),
+    changes: { team: teamId },
   });
 
 /** Takes `{userId, role, shown}`. */
@@ -47,7 +45,7 @@ export const useSetRole = (teamId, onDone) =>
     }),
     creates: true,
     stores: () => keys.team(teamId),
-    refreshes: [...rosterKeys(teamId), keys.challenges],
+    changes: { team: teamId },
     onSuccess: () => void onDone(),
   });
 
@@ -61,7 +59,7 @@ export function useEndMembership(teamId, onDone) {
       url: `/teams/${teamId}/members/${userId}`,
       params: { shown },
     }),
-    refreshes: [...rosterKeys(teamId), keys.challenges],
+    changes: { team: teamId },
     // The reply is empty, and on a weak signal the fresh roster is a while away.
     onSuccess(reply, { userId }) {
       queryClient.setQueryData(keys.team(teamId), (team) => {

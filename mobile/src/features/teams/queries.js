@@ -49,5 +49,5 @@ export const useEditTeam = (id) =>
   useWrite({
     send: (data) => ({ method: 'patch', url: `/teams/${id}`, data }),
     stores: () => keys.team(id),
-    refreshes: [keys.teams, keys.home],
+    changes: { team: id },
   });

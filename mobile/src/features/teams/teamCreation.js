@@ -1,4 +1,5 @@
 import { isLeader } from '#rules/roster.js';
+import { ANY } from '../../api/changes';
 import { defineCreation } from '../../api/creations';
 import { keys } from '../../api/keys';
 import { PICTURE_KINDS, uploadPictures } from './teamPictures';
@@ -8,7 +9,7 @@ import { endDraft } from './useTeamDraft';
 export const teamCreation = defineCreation({
   url: '/teams',
   stores: (team) => keys.team(team.id),
-  refreshes: [keys.teams, keys.home],
+  changes: { team: ANY },
   async finish(team, { formId, extras: pictures }, { storage }) {
     // The news can come days late, when the team has other pictures or other leaders.
     const lacking = PICTURE_KINDS.filter((kind) => !team[`${kind}Url`]);

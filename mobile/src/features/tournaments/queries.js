@@ -1,3 +1,4 @@
+import { ANY } from '../../api/changes';
 import { defineCreation } from '../../api/creations';
 import { keys } from '../../api/keys';
 import { usePagedRead, useRead } from '../../api/read';
@@ -14,7 +15,7 @@ export const useTournament = (id) =>
 // Every change answers with the tournament as it now stands.
 const caching = {
   stores: (tournament) => keys.tournament(tournament.id),
-  refreshes: [keys.tournaments, keys.home],
+  changes: { tournament: ANY },
 };
 const useChange = (send, options) => useWrite({ send, ...caching, ...options });
 
