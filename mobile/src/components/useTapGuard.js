@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDebounced } from '../utils/useDebounced';
 
 export const DOUBLE_TAP = 400;
 const RESTING = { disabled: true, dimmed: false };
@@ -8,10 +8,5 @@ const RESTING = { disabled: true, dimmed: false };
  * was aimed at whatever was there before.
  */
 export function useTapGuard(meaning) {
-  const [settled, setSettled] = useState(meaning);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(meaning), DOUBLE_TAP);
-    return () => clearTimeout(timer);
-  }, [meaning]);
-  return settled === meaning ? null : RESTING;
+  return useDebounced(meaning, DOUBLE_TAP) === meaning ? null : RESTING;
 }

@@ -1,26 +1,20 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { isOpen, whyNotPair } from '#rules/challenges.js';
 import { errorText } from '../../api/errors';
 import { useHomeQuery } from '../../api/home';
 import { hasData } from '../../components/QueryState';
 import { serverNow } from '../../utils/clock';
+import { useDebounced } from '../../utils/useDebounced';
 import { useTeam, useTeamLookUp } from '../teams/queries';
-
-const TYPING_PAUSE = 300;
 
 function useOpponent(presetId) {
   // Null until the user types over the preset.
   const [typed, setTyped] = useState(null);
-  const [settled, setSettled] = useState(null);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(typed), TYPING_PAUSE);
-    return () => clearTimeout(timer);
-  }, [typed]);
-
+  const debounced = useDebounced(typed);
   const preset = useTeam(presetId);
-  const lookUp = useTeamLookUp(settled);
+  const lookUp = useTeamLookUp(debounced);
   const query = typed === null ? preset : lookUp;
-  const current = typed === settled;
+  const current = typed === debounced;
   return {
     text: typed ?? preset.data?.username ?? '',
     setText: setTyped,

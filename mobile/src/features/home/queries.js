@@ -1,6 +1,6 @@
 import { isUpcoming } from '#rules/matches.js';
 import { useHomeQuery } from '../../api/home';
-import { withData } from '../../api/read';
+import { serverNow } from '../../utils/clock';
 import { useKickOff } from '../matches/useKickOff';
 
 /** Home with the matches that have kicked off since it was read, as the server would now list them. */
@@ -16,7 +16,8 @@ function asOf(home, now) {
 }
 
 export function useHome() {
-  const query = useHomeQuery();
-  const now = useKickOff(query.data?.matches);
-  return withData(query, query.data && asOf(query.data, now));
+  const now = serverNow();
+  const query = useHomeQuery({ select: (home) => asOf(home, now) });
+  useKickOff(query.data?.matches, now);
+  return query;
 }

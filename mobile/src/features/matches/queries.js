@@ -1,23 +1,27 @@
 import { isUpcoming } from '#rules/matches.js';
 import { useHomeQuery } from '../../api/home';
 import { keys } from '../../api/keys';
-import { useRead, withData } from '../../api/read';
+import { useRead } from '../../api/read';
 import { useWrite } from '../../api/write';
 import { useKickOff } from './useKickOff';
 import { useTaps } from './useTaps';
 
-/** With the user's unsaved taps painted on. Waits while there is no `id`. */
+/** Optimistic: it shows the user's unsaved taps. Waits while there is no `id`. */
 export function useMatch(id) {
-  const query = useRead(keys.match(id), `/matches/${id}`, { enabled: Boolean(id) });
+  const { optimistic } = useTaps();
+  const query = useRead(keys.match(id), `/matches/${id}`, {
+    enabled: Boolean(id),
+    select: optimistic,
+  });
   useKickOff(query.data && [query.data]);
-  return withData(query, useTaps().paint(query.data));
+  return query;
 }
 
-/** The matches that Home has loaded, painted likewise. It makes no request of its own. */
+/** The matches that Home has loaded, optimistic too. It makes no request of its own. */
 export function useListedMatches() {
   const { data } = useHomeQuery({ enabled: false, subscribed: true });
-  const { paint } = useTaps();
-  return data?.matches.map(paint) ?? [];
+  const { optimistic } = useTaps();
+  return data?.matches.map(optimistic) ?? [];
 }
 
 /** The user's upcoming matches with this team, as Home lists them. */

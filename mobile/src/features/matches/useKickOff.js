@@ -4,9 +4,8 @@ import { DAY, msBetween } from '#rules/time.js';
 import { serverNow } from '../../utils/clock';
 
 /** Renders again when the next of `matches` kicks off, of which the server sends no word. */
-export function useKickOff(matches = []) {
+export function useKickOff(matches = [], now = serverNow()) {
   const [, render] = useReducer((renders) => renders + 1, 0);
-  const now = serverNow();
   const next = matches.find((match) => isUpcoming(match, now));
   useEffect(() => {
     if (!next) return;

@@ -9,7 +9,7 @@ import { teamOf } from './fixture';
 import { useTap } from './useTaps';
 
 /**
- * The user's `answer` to a painted match, the side (`teamId`) that it is for, and
+ * The user's `answer` to an optimistic match, the side (`teamId`) that it is for, and
  * `change({state?, note?, teamId?})`, which asks first if it would cost the team its ready.
  */
 export function useMyAnswer(match) {

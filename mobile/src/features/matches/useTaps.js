@@ -26,13 +26,13 @@ const ofMatch = (entries, id) => entries.filter(({ job }) => job.matchId === id)
 const ofKind = (entries, id, kind) => ofMatch(entries, id).filter(({ job }) => job.kind === kind);
 
 /**
- * `paint(match)` lays the taps that are still on their way over the server's copy. Call it in the
- * component that reads the query, so that the two change in the same render.
+ * `optimistic(match)` lays the taps that are still on their way over the server's copy. Call it in
+ * the component that reads the query, so that the two change in the same render.
  */
 export function useTaps() {
   const [account] = useState(currentAccount);
   const [entries] = useOutbox(taps);
-  function paint(match) {
+  function optimistic(match) {
     if (!match?.viewer) return match;
     const waiting = ofMatch(entries, match.id).filter(isSending);
     return withTaps(
@@ -43,11 +43,11 @@ export function useTaps() {
   }
   /** When the user last answered for a match since the app started, or ''. */
   const answeredAt = ({ id }) => ofKind(entries, id, 'answer').at(-1)?.job.at ?? '';
-  return { paint, answeredAt };
+  return { optimistic, answeredAt };
 }
 
 /**
- * One `kind` of tap on a painted match: `send(fields)`, and how the last one stands. `status` is
+ * One `kind` of tap on an optimistic match: `send(fields)`, and how the last one stands. `status` is
  * sending, saved, failed or null, and a failure comes with its `tap`, `error` and `dismiss`.
  */
 export function useTap(match, kind) {

@@ -5,7 +5,7 @@ import { request } from '../../api/client';
 import { keys } from '../../api/keys';
 import { useSession } from '../../api/session';
 import { useWrite } from '../../api/write';
-import { useSettled } from '../../utils/useSettled';
+import { useDebounced } from '../../utils/useDebounced';
 import { startUpload } from '../images/uploads';
 
 export const useCreateProfile = () =>
@@ -41,7 +41,7 @@ export const useInvitingTeam = (username) =>
 export function useSuggestedUsername(name) {
   const ownerId = useSession().account.id;
   const plain = suggestOwnUsername(name, ownerId);
-  const paused = useSettled(plain) === plain;
+  const paused = useDebounced(plain) === plain;
   const key = [...keys.usernameChecks, plain];
   const check = useSetupRead(key, `/usernames/${plain}`, { ownerId }, paused && plain !== '');
   return check.data?.alternatives?.[0] ?? plain;

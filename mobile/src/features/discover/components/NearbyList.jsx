@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { withData } from '../../../api/read';
 import { Badge } from '../../../components/Badge';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
@@ -30,10 +29,10 @@ export function NearbyList({ discovery, header }) {
   }
 
   // With no city to look in, either the places have not loaded or this one has none.
-  const query = cities.length > 0 ? nearby : withData(places, places.data && []);
+  const nowhere = places.data ? { data: [], refetch: places.refetch } : places;
   return (
     <PagedList
-      query={query}
+      query={cities.length > 0 ? nearby : nowhere}
       header={header}
       renderItem={renderItem}
       empty={<NobodyNearby {...discovery} />}

@@ -13,7 +13,7 @@ import { Page } from '../../../components/Page';
 import { PagedList } from '../../../components/PagedList';
 import { Tabs } from '../../../components/Tabs';
 import { sizes, space } from '../../../theme/tokens';
-import { useSettled } from '../../../utils/useSettled';
+import { useDebounced } from '../../../utils/useDebounced';
 import { Result, ResultGroup } from '../components/Result';
 import { SearchFilters } from '../components/SearchFilters';
 import { useSearch } from '../queries';
@@ -26,7 +26,7 @@ export function Search() {
   const [typed, setTyped] = useState('');
   const [filters, setFilters] = useState({});
   const [kind, setKind] = useState(null);
-  const q = useSettled(typed.trim());
+  const q = useDebounced(typed.trim());
   const isTooLong = charCount(q) > MAX_LENGTH.name;
   const isFiltered = Object.values(filters).some(Boolean);
   const isAsking = !isTooLong && (isFiltered || q !== '');

@@ -8,7 +8,7 @@ import { Button } from '../../../components/Button';
 import { TextField, VERBATIM } from '../../../components/form/TextField';
 import { Icon } from '../../../components/Icon';
 import { colors, sizes, space } from '../../../theme/tokens';
-import { useSettled } from '../../../utils/useSettled';
+import { useDebounced } from '../../../utils/useDebounced';
 import { useUsernameCheck } from '../queries';
 
 /** The username of a team form, checked at each pause. The check advises and never blocks. */
@@ -18,7 +18,7 @@ export function UsernameField({ form }) {
   const { field, fieldState } = useController({ control, name: 'username' });
   const sport = useWatch({ control, name: 'sport' });
   const username = cleanUsername(field.value);
-  const paused = useSettled(username) === username;
+  const paused = useDebounced(username) === username;
   // The try that is on its way may hold the username, and that is no reason to call it taken.
   const worthChecking = isUsername(username) && username !== owner?.username && !busy;
   const check = useUsernameCheck(username, {
