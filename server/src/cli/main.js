@@ -8,7 +8,7 @@ import { importPlaces } from './places.js';
 
 // Each command's usage, which also says how it is matched: capitals stand for an argument.
 const COMMANDS = [
-  ['serve', 'Serve the API and the web app. This is the default.', serve],
+  ['serve', 'Serve the API and the web app. This is the default.', (config) => serve(config)],
   ['backup FILE', 'Copy the SQLite database to a new file, even while it is served.', backup],
   ['restore FILE', 'Put a backup in the SQLite database’s place.', restore],
   ['copy', 'Copy the SQLite database into the empty one at DATABASE_URL.', copyToPostgres],

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import pg from 'pg';
-import { PATIENCE, connectionTo } from './postgres.js';
+import { DATABASE_TIMEOUT, connectionTo } from './postgres.js';
 
 /**
  * Lets the Socket.IO servers of several processes act as one, through PostgreSQL's LISTEN and
@@ -9,7 +9,7 @@ import { PATIENCE, connectionTo } from './postgres.js';
  */
 export function joinCluster(io, { config, log }, onGap) {
   const report = (error) => log.error({ err: error }, 'Live updates could not reach the database');
-  const connection = { ...connectionTo(config.databaseUrl), query_timeout: PATIENCE };
+  const connection = { ...connectionTo(config.databaseUrl), query_timeout: DATABASE_TIMEOUT };
   // One connection publishes, so that events leave in the order they were raised.
   const publisher = new pg.Pool({ ...connection, max: 1 }).on('error', report);
   let listener;
@@ -35,7 +35,7 @@ export function joinCluster(io, { config, log }, onGap) {
   async function endWhenSilent(client) {
     try {
       for (;;) {
-        await sleep(PATIENCE, null, { ref: false });
+        await sleep(DATABASE_TIMEOUT, null, { ref: false });
         await client.query('select 1');
       }
     } catch (error) {

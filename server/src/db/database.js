@@ -13,6 +13,13 @@ export const engineOf = (db) => (db.client.dialect === 'postgresql' ? postgres :
 export const isUnavailable = (db, error) =>
   error.name === 'KnexTimeoutError' || engineOf(db).isUnavailable(error);
 
+/** A transaction that may write. On SQLite it first waits for any other process's to end. */
+export const writeTransaction = (db, run) =>
+  db.transaction(async (trx) => {
+    await engineOf(db).takeWriteLock(trx);
+    return run(trx);
+  });
+
 export async function openDatabase(config, log) {
   const engine = config.databaseUrl ? postgres : sqlite;
   const report = (message) => log.debug(String(message));

@@ -1,5 +1,5 @@
 import { SetupError } from '../config.js';
-import { engineOf } from './database.js';
+import { engineOf, writeTransaction } from './database.js';
 import * as accounts from './migrations/001-accounts.js';
 import * as teams from './migrations/002-teams.js';
 import * as matches from './migrations/003-matches.js';
@@ -63,7 +63,7 @@ export function originOf(applied) {
 
 /** One transaction covers it all, so a kill changes nothing and two servers can start at once. */
 export const migrate = (db) =>
-  db.transaction(async (trx) => {
+  writeTransaction(db, async (trx) => {
     await engineOf(db).lockName(trx, 'migrate');
     if (await trx.schema.hasTable('knex_migrations')) {
       const applied = await trx('knex_migrations').pluck('name');

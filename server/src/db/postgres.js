@@ -1,4 +1,3 @@
-import BaseClient from 'knex/lib/dialects/postgres/index.js';
 import pg from 'pg';
 import { MINUTE, SECOND } from '#rules/time.js';
 
@@ -20,32 +19,13 @@ types.setTypeParser(INT8, Number);
 types.setTypeParser(DATE, (date) => date);
 types.setTypeParser(TIMESTAMPTZ, readInstant);
 
-const MAX_STATEMENTS = 500;
-// More than this is a long list, whose statement seldom comes again.
-const MAX_BINDINGS = 24;
-const statementNames = new Map();
-
-/** An action runs dozens of small statements, and parsing one costs about as much as running it. */
-class PostgresClient extends BaseClient {
-  _query(connection, query) {
-    const { sql, bindings = [] } = query;
-    if (this.transacting && bindings.length > 0 && bindings.length <= MAX_BINDINGS) {
-      if (!statementNames.has(sql) && statementNames.size < MAX_STATEMENTS) {
-        statementNames.set(sql, `reused_${statementNames.size}`);
-      }
-      query.options = { name: statementNames.get(sql), ...query.options };
-    }
-    return super._query(connection, query);
-  }
-}
-
 /** Twice this, for a connection and then a reply, is within the 15 seconds that the app waits. */
-export const PATIENCE = 5 * SECOND;
+export const DATABASE_TIMEOUT = 5 * SECOND;
 
 /** How every connection is made. Keep-alive stops a router forgetting one that is idle. */
 export const connectionTo = (databaseUrl) => ({
   connectionString: databaseUrl,
-  connectionTimeoutMillis: PATIENCE,
+  connectionTimeoutMillis: DATABASE_TIMEOUT,
   keepAlive: true,
   keepAliveInitialDelayMillis: 30 * SECOND,
 });
@@ -54,12 +34,18 @@ export const connectionTo = (databaseUrl) => ({
  * Drops a connection that falls silent while in use. The driver's `query_timeout` would only stop
  * waiting, and Knex would lend the connection again with its transaction still open.
  */
-function limitWaits({ client: { pool } }) {
-  function hangUp() {
-    this.destroy(Object.assign(new Error('PostgreSQL did not answer'), { code: 'ETIMEDOUT' }));
-  }
-  pool.on('acquireSuccess', (_, { connection }) => connection.stream.setTimeout(PATIENCE, hangUp));
-  pool.on('release', ({ connection }) => connection.stream.setTimeout(0).off('timeout', hangUp));
+function enforceTimeouts({ client: { pool } }) {
+  const stopWatching = new WeakMap();
+  pool.on('acquireSuccess', (_, connection) => {
+    const timer = setTimeout(() => connection.end(), DATABASE_TIMEOUT);
+    const restart = () => timer.refresh();
+    connection.on('drain', restart);
+    stopWatching.set(connection, () => {
+      clearTimeout(timer);
+      connection.off('drain', restart);
+    });
+  });
+  pool.on('release', (connection) => stopWatching.get(connection)?.());
 }
 
 // PostgreSQL may never hear that we hung up, and would keep that transaction's locks.
@@ -71,24 +57,28 @@ const DEADLOCK = '40P01';
 const UNAVAILABLE = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|ENOENT)/;
 
 export const postgres = {
+  name: 'postgres',
   options: ({ databaseUrl }) => ({
-    client: PostgresClient,
+    client: 'pg',
     connection: { ...connectionTo(databaseUrl), types },
     pool: {
       min: 0,
       max: 10,
       // A new connection must sign in and plan everything afresh, which takes longer than a request.
       idleTimeoutMillis: 4 * MINUTE,
-      acquireTimeoutMillis: PATIENCE,
+      acquireTimeoutMillis: DATABASE_TIMEOUT,
       afterCreate: endAbandonedTransactions,
     },
   }),
-  limitWaits,
+  runPrepared: async (db, { name, sql }, bindings) =>
+    (await db.raw(sql, bindings).options({ name })).rows,
+  takeWriteLock: async () => {},
+  enforceTimeouts,
   // NO KEY leaves foreign keys free to point at a locked row; a full lock deadlocks through them.
   lockRows: (db, table, ids) =>
     db(table).select('id').whereIn('id', ids).orderBy('id').forNoKeyUpdate(),
   lockName: (db, name) => db.raw('select pg_advisory_xact_lock(hashtext(?))', [name]),
-  tidy: async () => {},
+  truncateLog: async () => {},
   isRetryable: (error) => error.code === DEADLOCK,
   isUnavailable: (error) =>
     UNAVAILABLE.test(error.code) ||

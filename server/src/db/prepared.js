@@ -1,19 +1,10 @@
+import { memoize } from '#rules/memoize.js';
 import { engineOf } from './database.js';
 
-const PARAM = /'@@(\w+)'/g;
-const placeholders = new Proxy({}, { get: (_, name) => `@@${name}` });
+const PLACEHOLDER = /'@@(\w+)'/g;
+// Ids, instants and JSON lists are this long. A word that code might test for is not.
+const OPAQUE_LENGTH = 20;
 let statementCount = 0;
-
-function compile(db, build) {
-  const names = [];
-  const sql = build(db, placeholders)
-    .toQuery()
-    .replace(PARAM, (_, name) => {
-      names.push(name);
-      return '?';
-    });
-  return { sql, names, options: { name: `statement_${statementCount++}` } };
-}
 
 /**
  * An instant that is unknown when planning. Shown the value, PostgreSQL finds a plan for it a little
@@ -22,26 +13,47 @@ function compile(db, build) {
 export const anyInstant = (db, instant) =>
   db.raw(`(select cast(? as ${engineOf(db).instantType}))`, [instant]);
 
+function compile(db, build) {
+  const names = [];
+  const placeholders = new Proxy({}, { get: (_, name) => `@@${name}` });
+  const text = build(db, placeholders).toQuery();
+  const sql = text.replace(PLACEHOLDER, (_, name) => {
+    names.push(name);
+    return '?';
+  });
+  return { name: `statement_${statementCount++}`, sql, names };
+}
+
+/** What a branch could tell apart in these values: words, flags, nulls, signs, which ids are equal. */
+function kindOf(values) {
+  const kinds = values.map((value) => {
+    if (typeof value === 'number') return Math.sign(value);
+    return value?.length >= OPAQUE_LENGTH ? [values.indexOf(value)] : value;
+  });
+  return JSON.stringify(kinds);
+}
+
+const textOf = (query) => query.toQuery().replaceAll(' is null', ' = NULL');
+
 /**
  * A select for a hot path: Knex builds its SQL once, and the engine plans it once.
  *
  *     const findTeam = prepared((db, { id }) => db('teams').where({ id }));
  *     const [team] = await findTeam(db, { id });
  *
- * `build` sees placeholders and not values, so its shape cannot depend on them. Values are bound.
+ * `build` is given placeholders, which it may only hand to Knex. A null equals nothing, as in SQL.
+ * Each new kind of values is also built the plain way, and the call throws if the two differ.
  */
 export function prepared(build) {
   const statements = {};
-  return async (db, params) => {
-    const { client } = db;
-    const { sql, names, options } = (statements[client.dialect] ??= compile(db, build));
-    const bindings = names.map((name) => params[name]);
-    const connection = await client.acquireConnection();
-    try {
-      const query = { method: 'select', sql, bindings, options };
-      return client.processResponse(await client.query(connection, query));
-    } finally {
-      await client.releaseConnection(connection);
-    }
+  const checkOf = memoize(() => ({ passed: false }));
+  return async (db, params = {}) => {
+    const engine = engineOf(db);
+    const statement = (statements[engine.name] ??= compile(db, build));
+    const bindings = statement.names.map((name) => params[name] ?? null);
+    const check = checkOf(kindOf(Object.values(params)));
+    check.passed ||= textOf(build(db, params)) === textOf(db.raw(statement.sql, bindings));
+    if (!check.passed) throw new Error(`A prepared query depends on its values: ${statement.sql}`);
+    return engine.runPrepared(db, statement, bindings);
   };
 }

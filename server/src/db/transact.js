@@ -1,5 +1,5 @@
 import { refuse } from '../services/refusal.js';
-import { engineOf, isUnavailable } from './database.js';
+import { engineOf, isUnavailable, writeTransaction } from './database.js';
 
 const ATTEMPTS = 3;
 
@@ -62,7 +62,7 @@ export const createTransact = ({ db, clock, events }) =>
     let work;
     let result;
     try {
-      result = await db.transaction((trx) => action((work = new Work(trx, userId, clock))));
+      result = await writeTransaction(db, (trx) => action((work = new Work(trx, userId, clock))));
     } catch (error) {
       if (attempt < ATTEMPTS && engineOf(db).isRetryable(error)) {
         return transact(userId, action, attempt + 1);

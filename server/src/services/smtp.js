@@ -5,7 +5,7 @@ import { SendError } from './send-error.js';
 
 // More than the outbox sends at once, so that a sign-in code never queues behind notices.
 const MAX_CONNECTIONS = 5;
-const PATIENCE = 5 * SECOND;
+const TIMEOUT = 5 * SECOND;
 
 // RFC 3463: no such mailbox or domain, a bad address, a disabled mailbox, or letters it cannot take.
 const BAD_MAILBOX_STATUSES = ['5.1.1', '5.1.2', '5.1.3', '5.1.6', '5.1.10', '5.2.1', '5.6.7'];
@@ -36,9 +36,9 @@ export function smtpOptions(url) {
     url,
     pool: true,
     maxConnections: MAX_CONNECTIONS,
-    connectionTimeout: PATIENCE,
-    greetingTimeout: PATIENCE,
-    idleTimeout: PATIENCE,
+    connectionTimeout: TIMEOUT,
+    greetingTimeout: TIMEOUT,
+    idleTimeout: TIMEOUT,
     // Otherwise whoever is in between can hide the offer of STARTTLS, and read the password.
     requireTLS: Boolean(username || password) && !staysHere,
   };

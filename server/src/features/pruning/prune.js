@@ -58,5 +58,5 @@ export async function prune(job) {
   await deleteAll(job, 'sign_in_attempts', ['seq'], fromTheFuture);
   await deleteAll(job, 'idempotency_keys', ['userId', 'keyHash'], olderThan(KEEP_IDEMPOTENCY_KEYS));
   await pruneNotices(job, minus(time, KEEP_NOTICES));
-  await engineOf(db).tidy(db);
+  await engineOf(db).truncateLog(db);
 }
