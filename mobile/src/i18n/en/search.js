@@ -6,7 +6,7 @@ export const search = {
   more: 'More',
   moreOf: { teams: 'More teams', grounds: 'More grounds', matches: 'More matches' },
   start: 'Find a team, ground or match',
-  startHint: 'Type the start of a name or city, or choose a filter.',
+  startHint: 'Type the start of a name, or choose a filter.',
   none: {
     all: 'Nothing found',
     teams: 'No teams found',

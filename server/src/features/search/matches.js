@@ -13,19 +13,25 @@ const MIN_TELLING_LENGTH = 4;
 // As in "Yak vs Himal". A "v" at the end may be the start of a word.
 const VERSUS = /(?<=[\p{L}\p{N}].*)\s(?:(?:vs|v\/s|versus|विरुद्ध)(?:\.|(?=\s|$))|v\.?(?=\s))/giu;
 
-/** `[column, ids]` pairs, of which one must hold. Each match is tested, and no index is used. */
-function scanFor(db, pairs) {
+const idsIn = (db, table) => db(table).select('id');
+const eitherSide = (teamIds) => SIDE_IDS.map((column) => [column, teamIds]);
+
+/**
+ * The condition that one of these `[column, ids]` pairs holds. `is true` has it tested match by
+ * match: SQLite would otherwise gather and sort all the matches of thousands of teams.
+ */
+function anyOf(db, pairs) {
   const tests = pairs.map(() => '?? in ?').join(' or ');
   return db.raw(`(${tests}) is true`, pairs.flat());
 }
 
-/** The same condition, met by looking up the matches of each id. */
-const lookUp = (db, pairs) => (any) => {
-  for (const [column, ids] of pairs) any.orWhere(among(db, column, ids));
-};
-
-const idsIn = (db, table) => db(table).select('id');
-const eitherSide = (teamIds) => SIDE_IDS.map((column) => [column, teamIds]);
+/** Starts a query from only the matches for which one of the pairs holds, found by their indexes. */
+function lookUp(db, query, pairs) {
+  const matches = db('matches').select('id', 'startAt', 'status', 'sport', 'groundId', ...SIDE_IDS);
+  for (const [column, ids] of pairs) matches.orWhere(among(db, column, ids));
+  // Materialized, or PostgreSQL may still try every match in the page's order.
+  query.withMaterialized('candidates', matches).from('candidates as matches');
+}
 
 /**
  * One word soon fills a page from the latest matches. Several seldom meet in one match, so the
@@ -35,9 +41,11 @@ function withWords(db, query, words) {
   for (const [index, word] of words.toSorted((a, b) => b.length - a.length).entries()) {
     const named = (table) => idsIn(db, table).where(hasWord(db, table, word));
     const teams = `teams_${index}`;
+    query.withMaterialized(teams, named('teams'));
     const pairs = [...eitherSide(idsIn(db, teams)), ['groundId', named('grounds')]];
     const isTelling = index === 0 && words.length > 1 && word.length >= MIN_TELLING_LENGTH;
-    query.withMaterialized(teams, named('teams')).where((isTelling ? lookUp : scanFor)(db, pairs));
+    if (isTelling) lookUp(db, query, pairs);
+    else query.where(anyOf(db, pairs));
   }
   return query;
 }
@@ -53,7 +61,7 @@ function withFilters(db, query, filters) {
       ...['groundId', placed('grounds')],
     ]);
   }
-  return skill ? query.where(scanFor(db, eitherSide(idsIn(db, 'teams').where({ skill })))) : query;
+  return skill ? query.where(anyOf(db, eitherSide(idsIn(db, 'teams').where({ skill })))) : query;
 }
 
 /** Matches that are not cancelled, latest first. */
