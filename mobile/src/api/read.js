@@ -59,9 +59,3 @@ export function usePagedRead(queryKey, url, { params, ...options } = {}) {
     ...options,
   });
 }
-
-/**
- * The query with other `data`. Spreading it would read every field, and React Query then draws the
- * screen again at each start and end of a fetch.
- */
-export const withData = (query, data) => Object.create(query, { data: { value: data } });
