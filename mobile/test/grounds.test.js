@@ -15,7 +15,7 @@ beforeAll(async () => {
   const { lat, lng } = (await world.anonymous.get('/places')).items.find(({ id }) => id === cityId);
   await world.ground({ name: 'Near Court', lat: lat + 0.005, lng });
   far = await world.ground({ name: 'Far Court', lat: 27.9, lng, sports: ['futsal', 'cricket'] });
-  await world.ground({ name: 'Patan Court', cityId: await world.cityId('Patan'), lat: 27, lng });
+  await world.ground({ name: 'Patan Court', cityId: await world.cityId('Lalitpur'), lat: 27, lng });
   player = await world.user();
 });
 
@@ -42,8 +42,8 @@ test('filters narrow the list by sport and place', async () => {
   await expectList(['Far Court']);
 
   await tap('Place: Kathmandu');
-  await fill('Search', 'Patan');
-  await tap(/^Patan,/);
+  await fill('Search', 'Lalitpur');
+  await tap(/^Lalitpur \(Patan\),/);
   await see(NONE);
   await tap('Sport: Cricket');
   await tap('Any sport', 'radio');

@@ -17,7 +17,7 @@ let me;
 beforeAll(async () => {
   const aces = await world.team({ name: 'Lakeside Aces', skill: 'advanced' });
   await world.team({ name: 'Lakeside Bats', sport: 'cricket' });
-  await world.team({ name: 'Lakeside Cats', cityId: await world.cityId('Patan') });
+  await world.team({ name: 'Lakeside Cats', cityId: await world.cityId('Lalitpur') });
   await world.team({ name: 'Lakeside Dons', cityId: await world.cityId('Pokhara') });
   await world.match(aces, await world.team({ name: 'Hill Rovers' }));
   await world.ground({ name: 'The Lakeside Arena' });
@@ -45,7 +45,7 @@ test('one query finds all three kinds, and each opens', async () => {
 test('the four chips narrow it, and a province drops a city outside it', async () => {
   await openApp({ as: me, at: 'search' });
   await search('lake');
-  await choosePlace('City', 'Patan');
+  await choosePlace('City', 'Lalitpur');
   await expectTeams(['Cats']);
   await choosePlace('Province', 'Gandaki Pradesh');
   await expectTeams(['Dons']);

@@ -8,7 +8,7 @@ export const SCOPES = ['city', 'district', 'province'];
 export const SEARCH_KINDS = ['teams', 'grounds', 'matches'];
 
 /** A scope with more cities than this is asked for a batch at a time, nearest first. */
-export const MAX_RANKED_CITIES = 200;
+export const MAX_RANKED_CITIES = 1000;
 const CITY_LIST = new RegExp(`^\\d{1,9}(,\\d{1,9}){0,${MAX_RANKED_CITIES - 1}}$`);
 
 const filters = pageQuery

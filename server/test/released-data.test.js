@@ -41,6 +41,9 @@ for (const release of readdirSync(RELEASES)) {
     for (const team of stored.teams) team.searchKey = searchKeyOf(team.name, team.username);
     for (const ground of stored.grounds)
       ground.searchKey = searchKeyOf(ground.name, ground.address);
+    // The list gains Nepal's local levels, as local-levels.test.js checks row by row.
+    delete stored.places;
+    opened.settings = opened.settings.filter(({ name }) => name !== 'localLevels');
     for (const [table, rows] of Object.entries(stored)) {
       const asStored = (row) =>
         Object.fromEntries(Object.keys(rows[0] ?? row).map((key) => [key, row[key]]));

@@ -4,7 +4,7 @@ import { serverForFile, times } from './support/suite.js';
 
 const app = await serverForFile();
 const [kathmandu, kirtipur, patan, pokhara] = await Promise.all(
-  ['Kathmandu', 'Kirtipur', 'Patan', 'Pokhara'].map(app.cityId),
+  ['Kathmandu', 'Kirtipur', 'Lalitpur', 'Pokhara'].map(app.cityId),
 );
 const me = await app.user({ displayName: 'Me' });
 

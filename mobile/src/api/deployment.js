@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { DAY, MINUTE } from '#rules/time.js';
+import { HOUR, MINUTE } from '#rules/time.js';
 import { setClock } from '../utils/clock';
 import { createQueryClient, persistCache } from './cache';
 import { publicRequest } from './client';
@@ -19,7 +19,7 @@ const configQuery = {
 
 const placesQuery = {
   queryKey: ['places'],
-  staleTime: DAY,
+  staleTime: HOUR,
   structuralSharing: false,
   queryFn: async () => (await publicRequest({ url: '/places' })).items,
 };

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import sharp from 'sharp';
 import { fill, see, tap } from './app';
 import { offerPhoto } from './photos';
@@ -20,7 +20,9 @@ export async function signInAs(contact) {
 export async function choosePlace(level, name) {
   await tap(new RegExp(`^${level}:`));
   await fill('Search', name);
-  await tap(new RegExp(`^${name}(,|$)`));
+  // The other towns of its district follow it, and show the same name under their own.
+  const rows = await screen.findAllByRole('button', { name: new RegExp(`^${name}(,| \\(|$)`) });
+  await userEvent.press(rows[0]);
 }
 
 export async function fillProfile({ displayName, username }) {

@@ -6,13 +6,43 @@ import { MAX_RANKED_CITIES } from '#rules/schemas/search.js';
 
 const ASKS_PER_SWEEP = 8;
 
-/** Nearest first, each with its `km`. Those with no coordinates come last, `homeId` at their head. */
-export const rankCities = (cities, origin, homeId) =>
-  cities
-    .map((city) => ({ ...city, km: distanceKm(origin, city) }))
+/**
+ * Nearest to `origin` first, each with its `km` if both have coordinates. One with none follows the
+ * furthest town of its district, or else of its province. With no coordinates to start from, the
+ * order is `homeId`, its district, its province and the rest, as seen from the home's landmark.
+ */
+export function rankCities(cities, origin, homeId, { lineage, landmarkOf }) {
+  const areasOf = (id) =>
+    Object.values(lineage(id))
+      .map((place) => place.id)
+      .reverse();
+  const isLocated = origin?.lat != null;
+  const from = isLocated ? origin : landmarkOf(homeId);
+  const homeAreas = isLocated ? [] : areasOf(homeId);
+
+  const furthest = new Map();
+  for (const city of cities) {
+    const km = distanceKm(from, city);
+    if (km === null) continue;
+    for (const id of areasOf(city.id)) furthest.set(id, Math.max(km, furthest.get(id) ?? 0));
+  }
+
+  return cities
+    .map((city) => {
+      const areas = areasOf(city.id);
+      const shared = areas.filter((id) => homeAreas.includes(id)).length;
+      const roughKm = furthest.get(areas.find((id) => furthest.has(id))) ?? Infinity;
+      return { city, shared, roughKm, unlocated: city.lat == null };
+    })
     .sort(
-      (a, b) => (a.km ?? Infinity) - (b.km ?? Infinity) || (b.id === homeId) - (a.id === homeId),
-    );
+      (a, b) =>
+        b.shared - a.shared ||
+        a.roughKm - b.roughKm ||
+        a.unlocated - b.unlocated ||
+        (b.city.id === homeId) - (a.city.id === homeId),
+    )
+    .map(({ city }) => ({ ...city, km: distanceKm(origin, city) }));
+}
 
 const batchAt = (order, from) => order.slice(from, from + MAX_RANKED_CITIES).join();
 

@@ -11,7 +11,7 @@ import { rankCities } from './cities';
  */
 export function useDiscovery() {
   const { cityId } = useMe();
-  const { lineage, search } = usePlaces();
+  const { lineage, search, landmarkOf } = usePlaces();
   const { point } = useOrigin();
   const [chosen, setChosen] = useState({ kind: 'teams', scope: 'city' });
   const change = (changes) => setChosen((before) => ({ ...before, ...changes }));
@@ -19,8 +19,8 @@ export function useDiscovery() {
   const around = lineage(chosen.aroundId ?? cityId);
   const place = around[chosen.scope] ?? null;
   const cities = useMemo(
-    () => rankCities(search('city', '', place?.id), point, cityId),
-    [search, place, point, cityId],
+    () => rankCities(search('city', '', place?.id), point, cityId, { lineage, landmarkOf }),
+    [search, lineage, landmarkOf, place, point, cityId],
   );
 
   function choosePlace(picked) {

@@ -6,7 +6,7 @@ const NO_PLACES = [];
 // Every card in a list asks for names, and they share one index.
 const indexes = new WeakMap();
 
-/** `{nameOf(id), lineage(id), search(level, text, withinId), query}`. Names are '' until loaded. */
+/** The look-ups of `indexPlaces`, and the list's `query`. Names are '' until loaded. */
 export function usePlaces() {
   const query = usePlaceList();
   const places = query.data ?? NO_PLACES;

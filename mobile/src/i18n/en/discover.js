@@ -23,6 +23,8 @@ export const discover = {
   widen: 'Look in {{place}}',
   everywhere: 'Look everywhere',
   unmapped: 'The map has no position for these places, so here is the list.',
+  unpinned: '{{city}} has no map position. See it in the list.',
+  unpinnedMany: '{{city}} and {{others}} more have no map position. See them in the list.',
   further: 'Show cities further away',
   player: 'Player',
   noTeams: 'Not in a team yet',

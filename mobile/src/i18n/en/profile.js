@@ -54,5 +54,5 @@ export const profile = {
     confirm: 'Delete',
   },
   placesCredit: 'Place names from GeoNames',
-  placesLicence: 'Adapted under CC BY 4.0',
+  placesLicence: 'Adapted under CC BY 4.0. Nepal’s local levels are from info-nepal (MIT).',
 };

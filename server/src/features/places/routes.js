@@ -1,5 +1,5 @@
 import { wholeList } from '../../db/paging.js';
-import { prepared } from '../../db/prepared.js';
+import { gzipReply } from '../../http/gzip.js';
 import { PUBLIC } from '../../http/guards.js';
 import {
   integer,
@@ -10,28 +10,35 @@ import {
   shape,
   string,
 } from '../../http/shapes.js';
+import { otherNameOf } from './nepal.js';
+import { allPlaces } from './store.js';
 
 const placeShape = shape({
   id: integer,
   name: string,
+  alsoCalled: string,
   level: string,
   parentId: maybeInteger,
   lat: nullable(number),
   lng: nullable(number),
 });
 
-const allPlaces = prepared((db) => db('places').orderBy('id'));
+export function placeRoutes(app, { db, config }) {
+  const withOtherName = (place) => ({
+    ...place,
+    alsoCalled: config.country === 'NP' ? otherNameOf(place) : undefined,
+  });
 
-export function placeRoutes(app, { db }) {
   app.get(
     '/places',
     {
       config: PUBLIC,
+      onSend: gzipReply,
       schema: {
         summary: 'Every province, district and city',
         response: { 200: listOf(placeShape) },
       },
     },
-    async () => wholeList(await allPlaces(db)),
+    async () => wholeList((await allPlaces(db)).map(withOtherName)),
   );
 }

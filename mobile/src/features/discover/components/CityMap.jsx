@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
 import { Failure } from '../../../components/Failure';
 import { ResultsMap } from '../../../components/ResultsMap';
 import { Row } from '../../../components/Row';
 import { distanceText } from '../../places/useOrigin';
 
-/** A pin for each of `cities`, found by the `occupied` query. Other props are `ResultsMap`'s. */
-export function CityMap({ kind, cities, occupied, header, onChoose, ...map }) {
+/**
+ * A pin for each of `cities`, found by the `occupied` query, and a word on the `unpinned` ones,
+ * which have no coordinates. Other props are `ResultsMap`'s.
+ */
+export function CityMap({ kind, cities, unpinned, occupied, header, onChoose, ...map }) {
   const { t } = useTranslation();
   const renderCity = (city) => (
     <Card variant="rows">
@@ -28,6 +32,14 @@ export function CityMap({ kind, cities, occupied, header, onChoose, ...map }) {
       header={
         <>
           {header}
+          {unpinned.length > 0 && (
+            <Callout
+              message={t(unpinned.length > 1 ? 'discover.unpinnedMany' : 'discover.unpinned', {
+                city: unpinned[0].name,
+                others: unpinned.length - 1,
+              })}
+            />
+          )}
           {occupied.isFetchNextPageError && <Failure error={occupied.error} />}
           {occupied.hasNextPage && (
             <Button

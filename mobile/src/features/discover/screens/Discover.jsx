@@ -15,9 +15,8 @@ export function Discover({ navigation }) {
   const discovery = useDiscovery();
   const map = useMapView();
   const occupied = useOccupiedCities(discovery, map.wanted);
-  const pinned = discovery.cities.filter(
-    ({ id, lat }) => lat != null && occupied.data?.includes(id),
-  );
+  const withResults = discovery.cities.filter(({ id }) => occupied.data?.includes(id));
+  const pinned = withResults.filter(({ lat }) => lat != null);
   const showsMap = map.wanted && (occupied.isLoading || pinned.length > 0);
   // With no results at all, the list says why.
   const cannotPin = map.wanted && !showsMap && occupied.data?.length !== 0;
@@ -50,7 +49,8 @@ export function Discover({ navigation }) {
         <CityMap
           kind={discovery.kind}
           cities={pinned}
-          centre={discovery.cities[0]}
+          unpinned={withResults.filter(({ lat }) => lat == null)}
+          centre={discovery.cities.find(({ lat }) => lat != null)}
           occupied={occupied}
           header={filters}
           onChoose={listCity}

@@ -28,7 +28,7 @@ const CLOSE_ENOUGH_METRES = 100;
 export function PinFields({ form }) {
   const { t } = useTranslation();
   const [lat, lng, cityId] = useWatch({ control: form.control, name: [...AXES, 'cityId'] });
-  const { city } = usePlaces().lineage(cityId);
+  const { landmarkOf } = usePlaces();
   const [hasMap, setHasMap] = useState(MAP_AVAILABLE);
   const [search, setSearch] = useState(null);
   const [doubt, setDoubt] = useState(null);
@@ -63,7 +63,7 @@ export function PinFields({ form }) {
           <PinMap
             label={t('owner.form.pin')}
             pins={pin ? [{ id: 'pin', title: t('owner.form.pin'), ...pin }] : []}
-            centre={city}
+            centre={landmarkOf(cityId)}
             onPick={place}
             onFail={() => setHasMap(false)}
             style={styles.map}

@@ -9,7 +9,9 @@ import { useOrigin } from '../useOrigin';
 export function OriginLine() {
   const { t } = useTranslation();
   const { city, located, refused, locating, locate } = useOrigin();
-  const from = located ? 'device' : refused ? 'refused' : 'city';
+  const fromCity = refused ? 'refused' : 'city';
+  const fromNowhere = refused ? 'refusedAndUnlocated' : 'unlocated';
+  const from = located ? 'device' : city?.lat === null ? fromNowhere : fromCity;
   return (
     <View style={styles.line}>
       <Text variant="caption" color="secondary" aria-live="polite" style={styles.words}>

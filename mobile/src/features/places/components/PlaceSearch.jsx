@@ -22,12 +22,15 @@ export function PlaceSearch({ level, withinId, chosenId, onChoose }) {
     const above = district
       ? t('places.inside', { name: district.name, parent: province.name })
       : province?.name;
+    const name = place.alsoCalled
+      ? t('places.alsoCalled', { name: place.name, other: place.alsoCalled })
+      : place.name;
     const tick = <Icon name="check" size={sizes.icon.md} color={colors.accent} />;
     return (
       <Row
-        title={place.name}
+        title={name}
         subtitle={above}
-        label={above && t('places.inside', { name: place.name, parent: above })}
+        label={above && t('places.inside', { name, parent: above })}
         trailing={place.id === chosenId ? tick : null}
         onPress={() => onChoose(place)}
       />
@@ -43,7 +46,7 @@ export function PlaceSearch({ level, withinId, chosenId, onChoose }) {
         label={t('places.search')}
         hideLabel
         icon="magnify"
-        placeholder={t('places.searchHint')}
+        placeholder={t(level === 'city' ? 'places.searchCityHint' : 'places.searchHint')}
         value={typed}
         onChangeText={setTyped}
         enterKeyHint="search"
