@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import path from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createClient } from '../test/support/client.js';
@@ -8,6 +9,9 @@ import { times } from '../test/support/suite.js';
 import { ENGINES, inspect, lastingDatabase } from './support.js';
 
 const KILLS = 20;
+const KILLED_START = path.join(import.meta.dirname, 'killed-start.js');
+
+const statementsIn = (output) => output.match(/(?<=^SQL ).*/gm);
 
 /** Writers that each touch one rule. They note what the server acknowledged. */
 async function createWriters(app) {
@@ -103,20 +107,32 @@ for (const engine of ENGINES) {
   });
 
   test(`a kill at any point of the first start leaves a database that starts, on ${engine}`, async (t) => {
-    const began = performance.now();
-    await (await spawnServer(await lastingDatabase(t, engine))).stop();
-    const firstStart = performance.now() - began;
+    const whole = await spawnServer(await lastingDatabase(t, engine), KILLED_START);
+    await whole.stop();
+    const statements = statementsIn(whole.output());
+    const firstTable = statements.findIndex((sql) => /^create table .accounts/.test(sql));
+    const lastMigration = statements.findLastIndex((sql) =>
+      /^insert into .knex_migrations\W/.test(sql),
+    );
+    const lastPlaces = statements.findLastIndex((sql) => /^insert into .places\W/.test(sql));
+    assert.ok(firstTable > 0 && lastMigration > firstTable && lastPlaces > lastMigration);
 
-    // The first part goes on loading code. The migrations and the places come after it.
-    for (const share of [0.35, 0.42, 0.5, 0.57, 0.65, 0.75, 0.85]) {
+    const inMigrations = times(
+      5,
+      (n) => firstTable + 1 + Math.floor(((lastMigration - firstTable) * n) / 4),
+    );
+    for (const point of [...inMigrations, lastPlaces, lastPlaces + 1]) {
       const settings = await lastingDatabase(t, engine);
-      let kill;
-      const starting = spawnServer(
-        settings,
-        undefined,
-        (child) => (kill = () => child.kill('SIGKILL')),
-      );
-      await Promise.allSettled([starting, sleep(firstStart * share).then(() => kill())]);
+      await assert.rejects(spawnServer({ ...settings, KILL_AT: point }, KILLED_START), (death) => {
+        assert.deepEqual(statementsIn(death.message), statements.slice(0, point));
+        return true;
+      });
+      // What it had begun is undone: the tables that it made, or else the places that it added.
+      await inspect(settings, async (db) => {
+        assert.equal(await db.schema.hasTable('accounts'), !inMigrations.includes(point));
+        if (!inMigrations.includes(point)) assert.deepEqual(await db('places'), []);
+      });
+
       const server = await spawnServer(settings);
       const { items } = await server.anonymous.get('/places');
       const team = await server.team();
