@@ -4,7 +4,7 @@ import { currentAccount } from '../src/api/session';
 import { Page } from '../src/components/Page';
 import { Home } from '../src/features/home/screens/Home';
 import { Teams } from '../src/features/team-pages/screens/Teams';
-import { openApp, see, settled, tap } from './support/app';
+import { openApp, quiet, see, settled, tap } from './support/app';
 import { holdReply, sent } from './support/network';
 import { world } from './support/server';
 import { sockets } from './support/sockets';
@@ -48,6 +48,7 @@ test('a screen out of sight asks for nothing, and catches up on return', async (
   await tap('Home', 'tab');
   await rename(team, 'Renamed Rovers');
   await client().invalidateQueries({ queryKey: keys.teams });
+  await quiet();
   expect(timesSent(LIST)).toBe(0);
   await tap(/^Teams/, 'tab');
   await see('Renamed Rovers');

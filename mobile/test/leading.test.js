@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { fill, openApp, see, tap } from './support/app';
+import { fill, openApp, quiet, see, tap } from './support/app';
 import { breakRoute, holdReply, sent } from './support/network';
 import { fixture, readyFixture } from './support/scenes';
 import { world } from './support/server';
@@ -15,6 +15,7 @@ test('Ready shows at once, and waits behind the yes that it needs', async () => 
   await tap('Yes', 'radio');
   await tap('Ready');
   expect(screen.getByText(`${home.name} is ready`)).toBeOnTheScreen();
+  await quiet();
   expect(sent.filter(({ route }) => route.endsWith('/ready'))).toHaveLength(0);
   (await held)();
   await see(`${home.captain.displayName} marked ready`);
@@ -90,6 +91,7 @@ test('cancelling needs a reason, which the match then shows', async () => {
   await openApp({ as: home.captain, at });
   await tap(/^Cancel match/);
   await tap('Cancel match');
+  await quiet();
   expect(sent.filter(({ route }) => route.endsWith('/cancel'))).toHaveLength(0);
   await fill('Reason', 'The pitch is flooded');
   await tap('Cancel match');

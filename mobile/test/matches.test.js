@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { HOUR } from '#rules/time.js';
-import { fill, openApp, see, tap } from './support/app';
+import { fill, openApp, quiet, see, tap } from './support/app';
 import { breakRoute, sent } from './support/network';
 import { fixture } from './support/scenes';
 import { advanceClock, world } from './support/server';
@@ -16,6 +16,7 @@ test('Home loads in one request, and shows an answer on the way back from the ma
   const { home } = await fixture();
   await openApp({ as: home.captain });
   await see('0 of 5 available');
+  await quiet();
   expect(sent.filter(({ route }) => /home|matches|challenges/.test(route))).toHaveLength(1);
   await tap(/0 of 5 available/);
   await tap('Yes', 'radio');

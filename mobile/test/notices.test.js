@@ -7,7 +7,7 @@ import { notices as sentences } from '#rules/locales/en/notices.js';
 import { lookOf } from '../src/features/notices/looks';
 import { useAskForNotifications } from '../src/features/notices/permission';
 import { Notifier } from '../src/services/notifier';
-import { list, openApp, restartApp, see, tap } from './support/app';
+import { list, openApp, quiet, restartApp, see, tap } from './support/app';
 import { breakRoute } from './support/network';
 import { world } from './support/server';
 import { sockets } from './support/sockets';
@@ -203,6 +203,7 @@ test('a muted kind of notice reaches the inbox, with no pop-up and no alert', as
   await leaveInBackground(team.captain);
   await ask(team, 'Hema');
   await button('Notifications, 1');
+  await quiet();
   expect(tray.shown()).toEqual([]);
 
   focusManager.setFocused(true);

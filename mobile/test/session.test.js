@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { DAY } from '#rules/time.js';
 import { readToken } from '../src/services/tokenStore';
-import { fill, openApp, restartApp, see, tap } from './support/app';
+import { fill, openApp, quiet, restartApp, see, tap } from './support/app';
 import { everythingStored, reportConnection } from './support/device';
 import { breakRoute, goOffline, goOnline, holdReply, sent, timeOut } from './support/network';
 import { advanceClock, world } from './support/server';
@@ -85,6 +85,7 @@ test('offline, the banner shows and a write is neither sent nor queued', async (
 
   goOnline();
   await waitFor(() => expect(saveButton()).toBeEnabled());
+  await quiet();
   expect(sent.map(({ route }) => route)).not.toContain('PATCH /me');
 });
 
