@@ -2,13 +2,14 @@ import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { SetupError } from '../config.js';
+import { isInMemory } from './sqlite.js';
 
 /**
  * Keeps a second server off a SQLite folder, where the two would miss each other's live events.
  * Gives the function that lets go. The lock is the system's, so even a killed process frees it.
  */
 export function lockFolder({ databaseUrl, sqliteFile }) {
-  if (databaseUrl || sqliteFile === ':memory:') return () => {};
+  if (databaseUrl || isInMemory(sqliteFile)) return () => {};
   const folder = path.dirname(sqliteFile);
   let lock;
   try {

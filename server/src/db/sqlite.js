@@ -27,12 +27,15 @@ function runPrepared(db, { sql }, bindings) {
     .all(bindings.map((each) => (typeof each === 'boolean' ? Number(each) : each)));
 }
 
+/** The driver also takes a database's bytes in place of its path, and opens a copy in memory. */
+export const isInMemory = (file) => file === ':memory:' || Buffer.isBuffer(file);
+
 /** One connection serves the process, so transactions run one at a time and need no row locks. */
 export const sqlite = {
   name: 'sqlite',
   options({ sqliteFile }) {
     // The file holds the signing keys and everyone's contacts.
-    if (sqliteFile !== ':memory:') {
+    if (!isInMemory(sqliteFile)) {
       mkdirSync(path.dirname(sqliteFile), { recursive: true, mode: 0o700 });
     }
     const driver = {};

@@ -5,19 +5,23 @@ const { TEST_DATABASE_URL } = process.env;
 
 export const onPostgres = Boolean(TEST_DATABASE_URL);
 
-async function administer(sql) {
+export async function administer(use) {
   const client = new pg.Client(TEST_DATABASE_URL);
   await client.connect();
-  await client.query(sql);
-  await client.end();
+  try {
+    return await use(client);
+  } finally {
+    await client.end();
+  }
 }
 
-/** An empty database of the test's own: on PostgreSQL if there is one, else in memory. */
-export async function createDatabase() {
+export const urlOf = (name) => Object.assign(new URL(TEST_DATABASE_URL), { pathname: name }).href;
+
+/** A database of the test's own, empty by default: on PostgreSQL if there is one, else in memory. */
+export async function createDatabase(template = 'template1') {
   if (!onPostgres) return { url: undefined, drop: async () => {} };
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await administer(`create database ${name}`);
-  const url = new URL(TEST_DATABASE_URL);
-  url.pathname = name;
-  return { url: url.href, drop: () => administer(`drop database ${name} with (force)`) };
+  const run = (sql) => administer(async (client) => void (await client.query(sql)));
+  await run(`create database ${name} template ${template}`);
+  return { url: urlOf(name), drop: () => run(`drop database ${name} with (force)`) };
 }

@@ -4,7 +4,8 @@ import { openSession, signToken } from '../../src/features/auth/sessions.js';
 import { runJobs } from '../../src/jobs.js';
 import { startServer } from '../../src/server.js';
 import { createLog } from '../../src/services/log.js';
-import { createDatabase } from './database.js';
+import { createDatabase, onPostgres } from './database.js';
+import { copyPostgresTemplate, copySqliteTemplate } from './template.js';
 import { createWorld } from './world.js';
 
 /** Real time plus whatever a test has skipped, or stopped dead by `freeze`. */
@@ -31,11 +32,18 @@ const shortcutToken = (context, contact) =>
     return signToken(context, await openSession(work, id), work.now);
   });
 
+async function databaseFor({ DATA_DIR, DATABASE_URL, COUNTRY }) {
+  if (DATA_DIR || DATABASE_URL) return {};
+  // The template holds the default country's places.
+  if (COUNTRY) return { ...(await createDatabase()), sqliteFile: ':memory:' };
+  return onPostgres ? copyPostgresTemplate() : { sqliteFile: await copySqliteTemplate() };
+}
+
 /** The real server on a free port and a database of its own, with a world to set scenes in. */
 export async function startTestServer(env = {}) {
-  const database = env.DATA_DIR || env.DATABASE_URL ? null : await createDatabase();
-  const config = readConfig({ PORT: 0, RATE_LIMIT: 1e6, DATABASE_URL: database?.url, ...env });
-  if (!env.DATA_DIR) config.sqliteFile = ':memory:';
+  const database = await databaseFor(env);
+  const config = readConfig({ PORT: 0, RATE_LIMIT: 1e6, DATABASE_URL: database.url, ...env });
+  config.sqliteFile = database.sqliteFile ?? config.sqliteFile;
   const clock = createTestClock();
   const printed = [];
   const logged = [];
@@ -63,7 +71,7 @@ export async function startTestServer(env = {}) {
       printed.findLast((line) => line.startsWith(`Sign-in code for ${contact}: `))?.slice(-6),
     async close() {
       await server.close();
-      await database?.drop();
+      await database.drop?.();
     },
   };
 }
