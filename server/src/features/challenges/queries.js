@@ -47,12 +47,8 @@ const toChallenge = (row, now) => ({
   ].filter(Boolean),
 });
 
-const oneChallenge = prepared((db, { id, userId }) =>
-  seenBy(db, db('challenges'), userId).where('challenges.id', id),
-);
-
 export async function challengeDetail(db, id, userId, now) {
-  const row = found((await oneChallenge(db, { id, userId }))[0]);
+  const row = found(await seenBy(db, db('challenges'), userId).where('challenges.id', id).first());
   return row.fromRole || row.toRole ? toChallenge(row, now) : refuse('not_in_squad');
 }
 

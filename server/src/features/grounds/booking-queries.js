@@ -37,10 +37,8 @@ function toOwnersBooking(row, now) {
   return { ...booking, booker: { userId, displayName, username, avatarUrl, contact } };
 }
 
-const oneBooking = prepared((db, { id }) => withBooker(db).where('bookings.id', id));
-
 export async function bookingDetail(db, id, userId, now) {
-  const row = found((await oneBooking(db, { id }))[0]);
+  const row = found(await withBooker(db).where('bookings.id', id).first());
   if (row.ownerId === userId) return toOwnersBooking(row, now);
   return row.userId === userId ? toBooking(row, now) : refuse('not_your_booking');
 }

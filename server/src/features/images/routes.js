@@ -1,7 +1,6 @@
 import multipart from '@fastify/multipart';
 import { MAX_IMAGE_BYTES } from '#rules/images.js';
 import { MAX_BODY_BYTES } from '#rules/limits.js';
-import { prepared } from '../../db/prepared.js';
 import { PUBLIC, PUBLIC_FILE } from '../../http/guards.js';
 import { IMMUTABLE } from '../../http/web-app.js';
 import { found } from '../../services/refusal.js';
@@ -10,10 +9,6 @@ import { previewOf } from './convert.js';
 const TYPES = { jpg: 'image/jpeg', webp: 'image/webp' };
 const NAME = /^[0-9a-f]{32}\.(jpg|webp)$/;
 
-const bySize = (size) =>
-  prepared((db, { name }) => db('images').where({ name }).select({ bytes: size }));
-const [full, small] = [bySize('full'), bySize('small')];
-
 export async function imageRoutes(app, { db }) {
   await app.register(multipart, {
     limits: { fileSize: MAX_IMAGE_BYTES, files: 1, fields: 8, fieldSize: MAX_BODY_BYTES / 8 },
@@ -21,7 +16,7 @@ export async function imageRoutes(app, { db }) {
 
   async function read(request, size) {
     const [name, extension] = found(NAME.exec(request.params.name));
-    const [image] = await size(db, { name });
+    const image = await db('images').where({ name }).first({ bytes: size });
     return { bytes: found(image).bytes, type: TYPES[extension] };
   }
 
@@ -29,7 +24,7 @@ export async function imageRoutes(app, { db }) {
     '/images/:name',
     { config: PUBLIC_FILE, schema: { summary: 'An image; add ?size=small for the small version' } },
     async (request, reply) =>
-      send(reply, await read(request, request.query.size === 'small' ? small : full)),
+      send(reply, await read(request, request.query.size === 'small' ? 'small' : 'full')),
   );
 
   // It is converted when asked for, so unlike a file it counts against the rate limit.
@@ -37,7 +32,7 @@ export async function imageRoutes(app, { db }) {
     '/images/:name/preview',
     { config: PUBLIC, schema: { summary: 'An image as an opaque JPEG, for a link’s preview' } },
     async (request, reply) => {
-      const { bytes } = await read(request, full);
+      const { bytes } = await read(request, 'full');
       return send(reply, { bytes: await previewOf(bytes), type: TYPES.jpg });
     },
   );

@@ -1,11 +1,9 @@
 import { problem } from '#rules/problems.js';
 import { opponentIdOf, teamIdsOf } from '#rules/sides.js';
-import { prepared } from '../../db/prepared.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
 import { lockTeams } from '../access/members.js';
 
-const matchById = prepared((db, { id }) => db('matches').where({ id }));
-const readMatch = async (db, id) => found((await matchById(db, { id }))[0]);
+const readMatch = async (db, id) => found(await db('matches').where({ id }).first());
 
 /** Locks a match's teams, then reads it afresh. `teams` holds those on the app, home first. */
 export async function lockMatch(work, matchId) {

@@ -6,12 +6,11 @@ import { pageNearby } from '../discover/nearby.js';
 
 const CURRENT = ['active', 'requested'];
 
-const teamCount = prepared((db, { userId }) =>
-  db('memberships').where({ userId }).whereIn('status', CURRENT).count({ count: '*' }),
-);
-
 /** A user's teams and pending requests together. */
-export const countTeamsOf = async (db, userId) => (await teamCount(db, { userId }))[0].count;
+export async function countTeamsOf(db, userId) {
+  const current = db('memberships').where({ userId }).whereIn('status', CURRENT);
+  return (await current.count({ count: '*' }).first()).count;
+}
 
 /** Teams with their size, their waiting requests and this user's place in each. */
 export function teamCards(db, userId) {

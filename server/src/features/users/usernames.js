@@ -1,15 +1,12 @@
 import { problem } from '#rules/problems.js';
 import { LEADER_ROLES } from '#rules/roster.js';
 import { usernameVariants, whyNotRename } from '#rules/usernames.js';
-import { prepared } from '../../db/prepared.js';
 import { enforce } from '../../services/refusal.js';
 
 const ALTERNATIVES = 3;
 
-const byUsername = prepared((db, { username }) => db('usernames').where({ username }));
-
 /** Who holds a username: `{ kind: 'user' | 'team', ownerId }`, or undefined. */
-export const holderOf = async (db, username) => (await byUsername(db, { username }))[0];
+export const holderOf = (db, username) => db('usernames').where({ username }).first();
 
 /** The primary key settles a race: the second insert waits for the first, then does nothing. */
 export async function claimUsername({ db }, username, kind, ownerId) {
