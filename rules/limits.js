@@ -41,6 +41,10 @@ export const REJOIN_WAIT = DAY;
 export const CHALLENGE_LEAD = 2 * HOUR;
 export const RECHALLENGE_WAIT = DAY;
 
+export const MAX_SERIES = 5;
+export const MAX_MATCHES_AHEAD = 60;
+export const SCHEDULING_HORIZON = 366 * DAY;
+
 export const MAX_SCORE = 999;
 export const CORRECTION_WINDOW = 7 * DAY;
 export const MIN_RATINGS = 3;

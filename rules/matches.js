@@ -1,6 +1,31 @@
-import { CORRECTION_WINDOW, MIN_RATINGS } from './limits.js';
+import { CORRECTION_WINDOW, MIN_RATINGS, SCHEDULING_HORIZON } from './limits.js';
 import { problem } from './problems.js';
-import { DAY, plus } from './time.js';
+import { hasOpponent, isOwnMatch } from './sides.js';
+import { DAY, HOUR, plus } from './time.js';
+
+/** How long after kick-off a match counts as over. */
+export const MATCH_LENGTH = 2 * HOUR;
+const SCORE_WAIT = 30 * DAY;
+
+/** Which weeks of a series a change is for. */
+export const SCOPES = ['this', 'following'];
+
+export const isOver = (match, now) => now >= plus(match.startAt, MATCH_LENGTH);
+
+/** When a team's own match completes with no score: once it is over, or later if it could have one. */
+export const completesAt = (match) =>
+  isOwnMatch(match) ? plus(match.startAt, hasOpponent(match) ? SCORE_WAIT : MATCH_LENGTH) : null;
+
+/** The match as the clock has left it, whether or not a job has stored that yet. */
+export function asOf(match, now) {
+  const completedAt = match.status === 'scheduled' && completesAt(match);
+  return completedAt && completedAt <= now ? { ...match, status: 'completed', completedAt } : match;
+}
+
+export function whyNotStartAt(startAt, now) {
+  if (startAt <= now) return problem('time_passed');
+  return startAt > plus(now, SCHEDULING_HORIZON) ? problem('too_far_ahead_for_match') : null;
+}
 
 /** Answers and ready can change only while this holds: they freeze at kick-off. */
 export const isUpcoming = (match, now) => match.status === 'scheduled' && now < match.startAt;
@@ -12,6 +37,7 @@ export function whyFrozen(match, now) {
 
 export function whyNotScore(match, now) {
   if (match.status === 'cancelled') return problem('match_cancelled');
+  if (!hasOpponent(match)) return problem('no_score_needed');
   if (now < match.startAt) return problem('match_not_started');
   if (match.completedAt && now > plus(match.completedAt, CORRECTION_WINDOW)) {
     return problem('score_final', { days: CORRECTION_WINDOW / DAY });
@@ -21,6 +47,10 @@ export function whyNotScore(match, now) {
 
 export const whyNotCancel = (match) =>
   match.status === 'scheduled' ? null : problem(`match_${match.status}`);
+
+/** The time, place and opponent of a match between two teams are agreed between them. */
+export const whyNotEdit = (match, now) =>
+  isOwnMatch(match) ? whyFrozen(match, now) : problem('agreed_with_opponent');
 
 /** 'won', 'drawn' or 'lost', for one team of a completed match. */
 export function outcomeFor(match, teamId) {

@@ -1,3 +1,5 @@
+import { problem } from './problems.js';
+
 // Money is a decimal string in the API and whole minor units in the database: never a float.
 
 // ISO 4217's exceptions to two decimal places.
@@ -15,6 +17,11 @@ export function toMinor(amount, currency) {
   if (fraction.length > decimals && !/^0{1,2}$/.test(fraction)) return null;
   return Number(whole + fraction.slice(0, decimals).padEnd(decimals, '0'));
 }
+
+export const whyTooFine = (amount, currency) =>
+  amount && toMinor(amount, currency) === null
+    ? problem('price_too_fine', { currency, decimals: decimalsOf(currency) })
+    : null;
 
 export function fromMinor(minor, currency) {
   const decimals = decimalsOf(currency);

@@ -39,6 +39,11 @@ export const NOTICE_TYPES = {
   match_scheduled: { ...MATCH, unreadWhile: ['member', 'upcoming', 'unanswered'] },
   reminder: { ...MATCH, unreadWhile: ['member', 'upcoming', 'undecided'], urgent: true },
   match_cancelled: { ...MATCH, unreadWhile: ['member'], urgent: true },
+  match_moved: { ...MATCH, unreadWhile: ['member', 'upcoming'], urgent: true },
+  series_stopped: { ...MATCH, subject: 'team', unreadWhile: ['leader'] },
+  answer_set: { ...MATCH, unreadWhile: ['member', 'upcoming', 'setByOther'] },
+  place_won: { ...MATCH, unreadWhile: ['member', 'upcoming', 'saidYes'], urgent: true },
+  place_lost: { ...MATCH, unreadWhile: ['member', 'upcoming', 'saidYes'], urgent: true },
   ready_cleared: { ...MATCH, unreadWhile: ['leader', 'upcoming', 'notReady'], urgent: true },
   minimum_reached: { ...MATCH, unreadWhile: ['leader', 'upcoming', 'notReady', 'enough'] },
   not_ready_yet: { ...MATCH, unreadWhile: ['leader', 'upcoming', 'notReady', 'enough'] },
@@ -84,8 +89,12 @@ export function describeNotice(t, { type, params }) {
   const actor = params.actor ?? t('terms.deletedUser');
   const player = params.player ?? t('terms.deletedUser');
   const cause = params.cause && describeCause(t, params.cause, player);
+  const state = params.state && t(`terms.answer.${params.state}`);
+  // A sentence may have a wording for several weeks at once, or for a match with no opponent.
+  const context = params.following ? 'following' : params.opponent ? undefined : 'alone';
   // A newer server may send a type that this build does not know.
   return t([`notices.${type}`, 'notices.unknown'], {
-    replace: { ...params, actor, player, cause },
+    context,
+    replace: { ...params, actor, player, cause, state },
   });
 }

@@ -1,5 +1,6 @@
-import { whyFrozen } from './matches.js';
+import { MATCH_LENGTH, completesAt, whyFrozen } from './matches.js';
 import { problem } from './problems.js';
+import { ASK_AHEAD } from './series.js';
 import { HOUR, minus, plus, waitEndsAt } from './time.js';
 
 export const REMIND_WAIT = 3 * HOUR;
@@ -10,12 +11,19 @@ export const LOCAL_REMINDER_LEAD = 3 * HOUR;
 /** Android keeps at most this many for an app, and iOS only a few more. */
 export const MAX_LOCAL_REMINDERS = 50;
 
-// When the server looks at a match unasked, from its kick-off.
-const CHECKS = [
-  { name: 'day_before', offset: -24 * HOUR },
-  { name: 'last_call', offset: -3 * HOUR },
-  { name: 'result', offset: 2 * HOUR },
-];
+/** When the server looks at a match unasked, earliest first. */
+function checksOf(match) {
+  const { startAt } = match;
+  const checks = {
+    ask: match.seriesId && minus(startAt, ASK_AHEAD),
+    day_before: minus(startAt, 24 * HOUR),
+    last_call: minus(startAt, 3 * HOUR),
+    result: plus(startAt, MATCH_LENGTH),
+    complete: completesAt(match),
+  };
+  return Object.entries(checks).filter(([, at]) => at);
+}
+
 const STALE_RESULT_PROMPT = 48 * HOUR;
 
 /** Who a leader's reminder reaches: Maybe and No reply. */
@@ -37,17 +45,16 @@ export function whyNotRemind({ match, remindedAt, undecidedCount, now }) {
   );
 }
 
-export const nextCheckAt = (startAt, now) =>
-  CHECKS.map(({ offset }) => plus(startAt, offset)).find((at) => at > now) ?? null;
+export const nextCheckAt = (match, now) => checksOf(match).find(([, at]) => at > now)?.[1] ?? null;
 
 /** The checks that have come due since the match's last, and are still worth making at `now`. */
-export function dueChecks({ startAt, nextCheckAt: dueAt, checkedAt }, now) {
+export function dueChecks(match, now) {
+  const { startAt, nextCheckAt: dueAt, checkedAt } = match;
   // A server whose clock is still ahead does not remind again after another has undone its check.
   const wasSent = (at) => Boolean(checkedAt) && at <= checkedAt && checkedAt <= now;
   const isWorthMaking = (at) =>
     at < startAt ? now < startAt && !wasSent(at) : startAt > minus(now, STALE_RESULT_PROMPT);
-  return CHECKS.filter(({ offset }) => {
-    const at = plus(startAt, offset);
-    return dueAt <= at && at <= now && isWorthMaking(at);
-  }).map(({ name }) => name);
+  return checksOf(match)
+    .filter(([, at]) => dueAt <= at && at <= now && isWorthMaking(at))
+    .map(([name]) => name);
 }

@@ -6,6 +6,11 @@ export const SIDES = ['home', 'away'];
 /** The teams on the app that play in a match, home first. */
 export const teamIdsOf = (match) => [match.homeTeamId, match.awayTeamId].filter(Boolean);
 
+/** A team's own match has no other team on the app in it, and only its squad can see it. */
+export const isOwnMatch = (match) => teamIdsOf(match).length < 2;
+
+export const hasOpponent = (match) => Boolean(match.awayTeamId ?? match.awayName ?? match.awayTeam);
+
 export const opponentIdOf = (match, teamId) => teamIdsOf(match).find((id) => id !== teamId) ?? null;
 
 const isAway = (match, teamId) => Boolean(teamId) && teamId === match.awayTeamId;

@@ -145,3 +145,18 @@ export function degrees(max) {
     .min(-max, message)
     .max(max, message);
 }
+
+const BAD_PRICE = problem('bad_price');
+// Groups of three, or lakhs. Any other comma might be a decimal one, so it is refused.
+const GROUPED = /^[1-9]\d{0,2}(,\d{2,3})*,\d{3}(\.\d+)?$/;
+
+function cleanAmount(typed) {
+  const amount = withAsciiDigits(typed).replace(/\s/g, '');
+  return (GROUPED.test(amount) ? amount.replace(/,/g, '') : amount) || null;
+}
+
+/** Money, as a decimal string. */
+export const amount = () =>
+  cleaned(cleanAmount)
+    .transform((value) => (typeof value === 'number' ? String(value) : value))
+    .test(check(BAD_PRICE, (value) => /^\d{1,9}(\.\d{1,3})?$/.test(value)));

@@ -3,9 +3,9 @@ import { MAX_LENGTH, MAX_PAGE_SIZE } from '../limits.js';
 import { problem } from '../problems.js';
 import { SLOT_MINUTES } from '../slots.js';
 import { SPORTS } from '../sports.js';
-import { withAsciiDigits } from '../text.js';
 import {
   REQUIRED,
+  amount,
   check,
   choice,
   choices,
@@ -23,20 +23,6 @@ import {
   whole,
 } from './fields.js';
 import { pageQuery, placeFilters } from './lists.js';
-
-const BAD_PRICE = problem('bad_price');
-// Groups of three, or lakhs. Any other comma might be a decimal one, so it is refused.
-const GROUPED = /^[1-9]\d{0,2}(,\d{2,3})*,\d{3}(\.\d+)?$/;
-
-function cleanAmount(typed) {
-  const amount = withAsciiDigits(typed).replace(/\s/g, '');
-  return (GROUPED.test(amount) ? amount.replace(/,/g, '') : amount) || null;
-}
-
-const amount = () =>
-  cleaned(cleanAmount)
-    .transform((value) => (typeof value === 'number' ? String(value) : value))
-    .test(check(BAD_PRICE, (value) => /^\d{1,9}(\.\d{1,3})?$/.test(value)));
 
 export const groundSchema = object({
   name: text(MAX_LENGTH.name).required(REQUIRED),

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import currencies from 'country-to-currency';
 import { isSupportedCountry } from 'libphonenumber-js/max';
 import moment from 'moment-timezone';
 
@@ -79,6 +80,7 @@ export function readConfig(source) {
     databaseUrl: env.DATABASE_URL,
     webDir: path.resolve(env.WEB_DIR ?? path.join(import.meta.dirname, '../../mobile/dist')),
     country,
+    currency: currencies[country],
     timeZone: env.TIME_ZONE ? moment.tz.zone(env.TIME_ZONE).name : onlyZoneOf(country),
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,

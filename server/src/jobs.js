@@ -3,11 +3,13 @@ import { HOUR, SECOND } from '#rules/time.js';
 import { sendUrgentNotices } from './features/delivery/outbox.js';
 import { disconnectSuspended } from './features/delivery/sockets.js';
 import { rewindEarlyChecks, sendTimedNotices } from './features/matches/reminders.js';
+import { extendSeries } from './features/matches/series.js';
 import { prune } from './features/pruning/prune.js';
 
 // Each job finds its work in the database, so a missed or repeated run changes nothing.
 const JOBS = [
   { run: rewindEarlyChecks, every: 20 * SECOND },
+  { run: extendSeries, every: 20 * SECOND },
   { run: sendTimedNotices, every: 20 * SECOND },
   { run: sendUrgentNotices, every: 2 * SECOND },
   { run: disconnectSuspended, every: 2 * SECOND },

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, plus } from '#rules/time.js';
 import { lockTeam } from '../src/features/access/members.js';
-import { createMatch } from '../src/features/matches/lifecycle.js';
+import { createMatch } from '../src/features/matches/create.js';
 import { assertRefused } from './support/client.js';
 import { serverForFile } from './support/suite.js';
 

@@ -33,6 +33,36 @@ export const notices = {
   result_needed: 'How did it go? Enter the score of {{team}} vs {{opponent}}',
   result_entered: 'The score is in for {{team}} vs {{opponent}}',
   result_corrected: '{{actor}} corrected the score of {{team}} vs {{opponent}}',
+  match_moved: '{{team}} vs {{opponent}} has moved. It is on {{startAt, dateTime}}.',
+  answer_set:
+    '{{actor}} answered {{state}} for you: {{team}}, {{startAt, dateTime}}. You can change it.',
+  place_won: 'You have a place! You are playing for {{team}} on {{startAt, dateTime}}',
+  place_lost: 'You are now on the waiting list of {{team}} for {{startAt, dateTime}}',
+
+  // With no opponent.
+  match_scheduled_alone: 'Can you play? {{team}}, {{startAt, dateTime}}',
+  match_cancelled_alone: '{{team}} on {{startAt, dateTime}} is cancelled',
+  match_moved_alone: '{{team}} has moved its match. It is on {{startAt, dateTime}}.',
+  ready_cleared_alone:
+    '{{team}} is no longer ready for {{startAt, dateTime}}: {{cause}}. Now {{yesCount}} of {{minimum}}.',
+  minimum_reached_alone:
+    '{{team}} has the {{minimum}} it needs for {{startAt, dateTime}}. You can mark it ready.',
+  yes_dropped_alone:
+    '{{cause}}. {{team}} has {{yesCount}} for {{startAt, dateTime}}, and the minimum is {{minimum}}.',
+  yes_restored_alone:
+    '{{player}} can play again. {{team}} has {{yesCount}} for {{startAt, dateTime}}, and the minimum is {{minimum}}.',
+  reminder_alone: '{{team}} needs your answer. Can you play on {{startAt, dateTime}}?',
+  still_short_alone:
+    '{{team}} is still short, with {{yesCount}} of {{minimum}} for {{startAt, dateTime}}',
+  not_ready_yet_alone:
+    '{{team}} has enough players for {{startAt, dateTime}}, but is not marked ready',
+
+  // For a week and all that follow it.
+  match_cancelled_following:
+    'The weekly match of {{team}} is cancelled from {{startAt, dateTime}} on',
+  match_moved_following:
+    'The weekly match of {{team}} has moved, starting with {{startAt, dateTime}}',
+  series_stopped: 'The weekly match of {{team}} has stopped, as nobody answered {{weeks}} in a row',
 
   message_received: '{{actor}}: {{text}}',
   booking_made: '{{actor}} booked {{ground}} for {{startAt, dateTime}}',

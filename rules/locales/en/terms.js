@@ -1,6 +1,7 @@
 export const terms = {
   appName: 'Sports Team Booking',
   deletedUser: 'A former player',
+  unnamedPlayer: 'A player',
   sport: {
     football: 'Football',
     cricket: 'Cricket',

@@ -18,6 +18,7 @@ import * as sides from './migrations/015-sides.js';
 import * as noSearchIndex from './migrations/016-no-search-index.js';
 import * as plainGrounds from './migrations/017-plain-grounds.js';
 import * as searchKeys from './migrations/018-search-keys.js';
+import * as weeklyMatches from './migrations/019-weekly-matches.js';
 
 // A released migration never changes. Add the next one at the end.
 const MIGRATIONS = {
@@ -39,6 +40,7 @@ const MIGRATIONS = {
   '016-no-search-index': noSearchIndex,
   '017-plain-grounds': plainGrounds,
   '018-search-keys': searchKeys,
+  '019-weekly-matches': weeklyMatches,
 };
 
 export const WRONG_ORIGINS = {

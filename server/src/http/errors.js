@@ -39,6 +39,8 @@ const CODES_BY_STATUS = {
     'already_member',
     'consequences_changed',
     'slot_taken',
+    'booking_has_match',
+    'plays_for_other_side',
     'price_changed',
     'clashes_with_booking',
     'clashes_with_block',

@@ -36,6 +36,8 @@ async function rating(s) {
   return [`${match}/rating`, { level: 'hard', teamId: s.team.id }];
 }
 
+const ownMatchAt = async (s, path = '') => `/matches/${(await s.app.ownMatch(s.team)).id}${path}`;
+
 export const teamRoutes = {
   'GET /teams': [WITH_PROFILE, () => ['/teams']],
   'POST /teams': [WITH_PROFILE, async (s) => ['/teams', await s.app.teamFields()]],
@@ -92,6 +94,27 @@ export const teamRoutes = {
     async (s) => [await chatAt(s, '/read'), { seq: 0 }],
   ],
 
+  'POST /matches': [
+    LEADERS,
+    (s) => ['/matches', { teamId: s.team.id, startAt: s.app.at(2, '07:00') }],
+  ],
+  'GET /teams/:id/upcoming': [MEMBERS, (s) => [at(s, '/upcoming')]],
+  'PATCH /matches/:id': [LEADERS, async (s) => [await ownMatchAt(s), { opponentName: 'Bank XI' }]],
+  'POST /matches/:id/move': [
+    LEADERS,
+    async (s) => [await ownMatchAt(s, '/move'), { locationText: 'Ours' }],
+  ],
+  'PATCH /matches/:id/squad': [
+    LEADERS,
+    async (s) => [`${await s.match()}/squad`, { teamId: s.team.id, fee: '900' }],
+  ],
+  'PUT /matches/:id/payments/:userId': [
+    LEADERS,
+    async (s) => {
+      const { id } = await s.app.answer(await s.app.ownMatch(s.team), [s.teammate], 'yes');
+      return [`/matches/${id}/payments/${s.teammate.id}`, { paid: true }];
+    },
+  ],
   'POST /matches/:id/rating': [LEADERS, rating],
   'GET /matches/:id': [WITH_PROFILE, async (s) => [await s.match()]],
   'PUT /matches/:id/availability': [

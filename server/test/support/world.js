@@ -84,6 +84,10 @@ export function createWorld({ url, tokenFor, now }) {
     return home.captain.get(`/matches/${matchId}`);
   }
 
+  /** The team's own match, by default at 07:00 in two days. */
+  const ownMatch = (team, fields) =>
+    team.captain.post('/matches', { teamId: team.id, startAt: at(2, '07:00'), ...fields });
+
   /** Each of `people` gives the same answer. Gives the match as the last of them sees it. */
   async function answer(match, people, state, more) {
     let seen;
@@ -141,7 +145,18 @@ export function createWorld({ url, tokenFor, now }) {
     return items.filter((notice) => !type || notice.type === type);
   }
 
-  const scenes = { user, teamFields, team, join, setRole, challenge, match, answer, notices };
+  const scenes = {
+    user,
+    teamFields,
+    team,
+    join,
+    setRole,
+    challenge,
+    match,
+    ownMatch,
+    answer,
+    notices,
+  };
   const venues = { groundFields, ground, day, at, book, tournament };
   return { anonymous, account, cityId, ...scenes, ...venues };
 }

@@ -7,3 +7,6 @@ export const matchesOf = (db, teamId) => db('matches').where(playedBy(teamId));
 /** The one count of a side's yeses. Leaving erases future answers, so each is an active member's. */
 export const yesCountOf = (db, matchId, teamId) =>
   db('availability').where({ matchId, teamId, state: 'yes' }).count({ count: '*' });
+
+/** The condition that both sides are teams on the app, which makes a match anyone's to see. */
+export const betweenTeams = (query) => query.whereNotNull('homeTeamId').whereNotNull('awayTeamId');

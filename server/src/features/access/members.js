@@ -5,18 +5,31 @@ import { enforce, found } from '../../services/refusal.js';
 const teamById = prepared((db, { id }) => db('teams').where({ id }));
 const activeMembers = prepared((db, { teamId }) =>
   db('memberships')
+    .join('users', 'users.id', 'userId')
     .where({ teamId, status: 'active' })
     .orderBy(['joinedAt', 'userId'])
-    .select('userId', 'role'),
+    .select('userId', 'memberships.role', 'nameOnly'),
 );
 
-/** A team with its active `members`, longest-serving first, and their ids by kind. */
+/**
+ * A team with its active `members`, longest-serving first. `memberIds` and `leaderIds` are those who
+ * can act and be told things, so they leave out players who are only a name.
+ */
 export async function readTeam(db, teamId) {
   const team = found((await teamById(db, { id: teamId }))[0]);
-  const members = await activeMembers(db, { teamId });
-  const idsOf = (people) => people.map((member) => member.userId);
-  const leaders = members.filter((member) => isLeader(member.role));
-  return { ...team, members, memberIds: idsOf(members), leaderIds: idsOf(leaders) };
+  const rows = await activeMembers(db, { teamId });
+  const members = rows.map(({ userId, role, nameOnly }) => ({
+    userId,
+    role,
+    hasAccount: !nameOnly,
+  }));
+  const idsWhere = (test) => members.filter(test).map((member) => member.userId);
+  return {
+    ...team,
+    members,
+    memberIds: idsWhere(({ hasAccount }) => hasAccount),
+    leaderIds: idsWhere(({ role }) => isLeader(role)),
+  };
 }
 
 /** Locks teams and reads them. Whatever touches a roster, answer, ready or challenge starts here. */

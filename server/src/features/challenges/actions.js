@@ -8,12 +8,11 @@ import {
   whyNotPropose,
   whyNotStep,
 } from '#rules/challenges.js';
-import { problem } from '#rules/problems.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
 import { everyoneIn, keyOfTeams, lockTeams, readTeam, requireLeader } from '../access/members.js';
 import { openConversation } from '../chat/actions.js';
-import { findGround } from '../grounds/ground.js';
-import { createMatch } from '../matches/lifecycle.js';
+import { whyNotPlayAt } from '../grounds/ground.js';
+import { createMatch, requireRoom } from '../matches/create.js';
 import { notify } from '../notices/notify.js';
 import { openChallengesOf } from './queries.js';
 
@@ -36,18 +35,12 @@ async function tell(work, challenge, team, type) {
   });
 }
 
-async function checkGround(work, groundId, sport) {
-  if (!groundId) return;
-  const ground = await findGround(work.db, groundId);
-  enforce(!ground?.active && problem('unknown_ground'), 'groundId');
-  enforce(!ground.sports.includes(sport) && problem('ground_wrong_sport'), 'groundId');
-}
-
 export async function sendChallenge(work, { fromTeamId, toTeamId, ...terms }) {
   const { db } = work;
   const [from, to] = await lockTeams(work, [fromTeamId, toTeamId]);
   requireLeader(from, work.userId);
-  await checkGround(work, terms.groundId, from.sport);
+  enforce(await whyNotPlayAt(db, terms.groundId, from.sport), 'groundId');
+  await requireRoom(work, from);
 
   const pairKey = keyOfTeams([fromTeamId, toTeamId]);
   const open = () => db('challenges').where({ pairKey }).whereIn('status', OPEN_STATUSES);
@@ -94,6 +87,7 @@ const STEPS = {
       note,
       noteBy,
     } = challenge;
+    for (const team of [home, away]) await requireRoom(work, team);
     await store(work, challenge, { status: 'accepted' });
     await createMatch(
       work,
@@ -120,7 +114,7 @@ const STEPS = {
     if (terms.locationText) terms.groundId ??= input.groundId ?? null;
     if (terms.groundId) terms.locationText ??= input.locationText ?? null;
     if (terms.note) terms.noteBy = work.userId;
-    await checkGround(work, terms.groundId, responder.sport);
+    enforce(await whyNotPlayAt(work.db, terms.groundId, responder.sport), 'groundId');
     const countered = { ...challenge, ...terms };
     enforce(whyNotPropose(countered.proposedAt, work.now), 'proposedAt');
     await store(work, challenge, {

@@ -44,6 +44,8 @@ export async function erase(work, id) {
     db('availability').where({ userId: id }).update({ note: null }),
     db('challenges').where({ noteBy: id }).update({ note: null }),
     db('matches').where({ noteBy: id }).update({ note: null }),
+    db('squads').where({ messageBy: id }).update({ message: null }),
+    db('series').where({ messageBy: id }).update({ message: null }),
     db('matches').where({ cancelledBy: id }).update({ cancelReason: null }),
     db('bookings')
       .where({ userId: id })

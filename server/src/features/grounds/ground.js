@@ -1,4 +1,5 @@
 import { fromMinor } from '#rules/money.js';
+import { problem } from '#rules/problems.js';
 import { prepared } from '../../db/prepared.js';
 import { found, refuse } from '../../services/refusal.js';
 
@@ -17,6 +18,13 @@ export async function findGround(db, id) {
 }
 
 export const readGround = async (db, id) => found(await findGround(db, id));
+
+export async function whyNotPlayAt(db, groundId, sport) {
+  if (!groundId) return null;
+  const ground = await findGround(db, groundId);
+  if (!ground?.active) return problem('unknown_ground');
+  return ground.sports.includes(sport) ? null : problem('ground_wrong_sport');
+}
 
 /** Whatever touches a slot starts here. */
 export async function lockGround(work, id) {

@@ -1,4 +1,4 @@
-import { arrayOf, integer, maybeString, shape } from '../../http/shapes.js';
+import { arrayOf, integer, maybeString, nullable, shape } from '../../http/shapes.js';
 import { challengeShape } from '../challenges/shapes.js';
 import { bookingShape } from '../grounds/shapes.js';
 import { fixtureShape, memberMatchShape } from '../matches/shapes.js';
@@ -7,6 +7,7 @@ import { homeOf } from './queries.js';
 
 const homeShape = shape({
   matches: arrayOf(memberMatchShape),
+  lastResult: nullable(memberMatchShape),
   awaitingResult: arrayOf(fixtureShape),
   awaitingRating: arrayOf(fixtureShape),
   challenges: arrayOf(challengeShape),

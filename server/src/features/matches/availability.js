@@ -1,30 +1,75 @@
 import { whyFrozen } from '#rules/matches.js';
-import { enforce } from '../../services/refusal.js';
+import { problem } from '#rules/problems.js';
+import { roleOf } from '#rules/roster.js';
+import { keepsTurn } from '#rules/squads.js';
+import { enforce, refuse } from '../../services/refusal.js';
 import { everyoneIn } from '../access/members.js';
-import { lockMatch, pickSide } from './lock.js';
+import { notify } from '../notices/notify.js';
+import { aboutMatch, lockMatch, pickSide, requireSide } from './lock.js';
+import { tellingPlaces } from './queue.js';
 import { recount, welcomeYes } from './ready.js';
 
-/** A player answers for themselves. A member of both teams stays on the side that they picked. */
-export async function answer(work, matchId, { state, note = null, teamId }) {
-  const { db, userId } = work;
-  const { match, teams } = await lockMatch(work, matchId);
-  const before = await db('availability').where({ matchId, userId }).first();
-  const team = pickSide(work, teams, 'member', teamId ?? before?.teamId);
-  enforce(whyFrozen(match, work.now));
+/** A member of both teams stays on the side that they picked. */
+const ownAnswer = (work, teams, before, { note = null, teamId }) => ({
+  team: pickSide(work, teams, 'member', teamId ?? before?.teamId),
+  note,
+  setBy: null,
+});
 
-  const switched = before && before.teamId !== team.id;
-  if (before?.state === state && before.note === note && !switched) return;
+/** A leader answers for someone on their own side. The note stays that player's. */
+function leadersAnswer(work, teams, before, { userId, note, teamId }) {
+  const theirs = requireSide(work, teams, 'leader').filter(({ members }) =>
+    roleOf(members, userId),
+  );
+  if (theirs.length === 0) refuse('not_on_roster');
+  const held = theirs.find(({ id }) => id === before?.teamId);
+  const team = pickSide(work, theirs, 'leader', teamId ?? held?.id);
+  if (before && before.teamId !== team.id) refuse('plays_for_other_side');
+  enforce(note && problem('note_is_own'), 'note');
+  return { team, note: before?.note ?? null, setBy: work.userId };
+}
+
+async function store({ db, now }, match, before, after) {
+  const last = db('availability').where({ matchId: match.id }).max('turn');
+  const turn = keepsTurn(before, after, match, now)
+    ? before.turn
+    : db.raw('coalesce(?, 0) + 1', [last]);
+  const paid = before?.teamId === after.teamId && Boolean(before.paid);
   await db('availability')
-    .insert({ matchId, userId, teamId: team.id, state, note, updatedAt: work.now })
+    .insert({ ...after, matchId: match.id, turn, paid, earlierState: null, updatedAt: now })
     .onConflict(['matchId', 'userId'])
     .merge();
+}
 
-  if (before?.state === 'yes' && (switched || state !== 'yes')) {
-    const formerSide = teams.find(({ id }) => id === before.teamId);
-    const cause = switched ? 'switched' : state;
-    await recount(work, match, formerSide, { playerId: userId, cause });
+/** A player answers for themselves, or a leader for the `userId` that they give. */
+export async function answer(work, matchId, input) {
+  const { state } = input;
+  const userId = input.userId ?? work.userId;
+  const { match, teams } = await lockMatch(work, matchId);
+  const before = await work.db('availability').where({ matchId, userId }).first();
+  const settle = userId === work.userId ? ownAnswer : leadersAnswer;
+  const { team, note, setBy } = settle(work, teams, before, input);
+  enforce(whyFrozen(match, work.now));
+
+  const isSame = before?.state === state && before.teamId === team.id;
+  // Repeating what a leader set makes it the player's own, but not the other way round.
+  if (isSame && (setBy || (before.note === note && !before.setBy))) return;
+  const losing = !isSame && before?.state === 'yes' && teams.find(({ id }) => id === before.teamId);
+  const gaining = !isSame && state === 'yes' && team;
+  // A new yes goes last, and moves nobody, unless it confirms one from before a new time.
+  const reordered = [losing, before?.earlierState && gaining].filter(Boolean);
+  await tellingPlaces(work, match, reordered, () =>
+    store(work, match, before, { userId, teamId: team.id, state, note, setBy }),
+  );
+
+  if (losing) {
+    const cause = losing === team ? state : 'switched';
+    await recount(work, match, losing, { playerId: userId, cause });
   }
-  if (state === 'yes' && (switched || before?.state !== 'yes'))
-    await welcomeYes(work, match, team, userId);
+  if (setBy && team.memberIds.includes(userId)) {
+    const about = aboutMatch(match, team.id, { state });
+    await notify(work, [userId], { type: 'answer_set', topic: `answer ${matchId}`, ...about });
+  }
+  if (gaining) await welcomeYes(work, match, team, userId);
   work.changed(everyoneIn(teams), 'match', matchId);
 }

@@ -1,7 +1,10 @@
+import { fromMinor } from '#rules/money.js';
 import { CLASH_WINDOW } from '#rules/ready.js';
+import { isOwnMatch } from '#rules/sides.js';
+import { queueOf } from '#rules/squads.js';
 import { minus, plus } from '#rules/time.js';
 import { prepared } from '../../db/prepared.js';
-import { found } from '../../services/refusal.js';
+import { found, refuse } from '../../services/refusal.js';
 import { earliestStartFor } from '../grounds/busy.js';
 import { fixtures, toFixture } from './fixtures.js';
 import { historyOf } from './history.js';
@@ -15,6 +18,8 @@ const matchRow = prepared((db, { id, userId }) =>
     .select('matches.*', 'scorer.displayName as scoredByName'),
 );
 
+const ANSWER_COLUMNS = ['state', 'note', 'updatedAt', 'turn', 'setBy', 'paid', 'earlierState'];
+
 // Today's members of either team, and former ones whose answer stands because the match was played.
 const squadRows = prepared((db, { id, homeTeamId, awayTeamId }) =>
   db('memberships as member')
@@ -22,6 +27,7 @@ const squadRows = prepared((db, { id, homeTeamId, awayTeamId }) =>
     .leftJoin('availability as answer', (on) =>
       on.onVal('answer.matchId', id).on('answer.userId', 'member.userId'),
     )
+    .leftJoin('users as setter', 'setter.id', 'answer.setBy')
     .whereIn('member.teamId', [homeTeamId, awayTeamId])
     .where((either) =>
       either.where('member.status', 'active').orWhere('answer.teamId', db.ref('member.teamId')),
@@ -29,8 +35,10 @@ const squadRows = prepared((db, { id, homeTeamId, awayTeamId }) =>
     .orderBy(['member.joinedAt', 'member.userId'])
     .select(
       ...['userId', 'teamId', 'role', 'joinedAt'].map((column) => `member.${column}`),
-      ...['username', 'displayName', 'avatarUrl'].map((column) => `users.${column}`),
-      ...['state', 'note', 'updatedAt', 'teamId as sideId'].map((column) => `answer.${column}`),
+      ...['username', 'displayName', 'avatarUrl', 'nameOnly'].map((column) => `users.${column}`),
+      ...ANSWER_COLUMNS.map((column) => `answer.${column}`),
+      'answer.teamId as sideId',
+      'setter.displayName as setByName',
     ),
 );
 
@@ -56,14 +64,19 @@ const teamBookings = prepared((db, { homeTeamId, awayTeamId, startAt, earliest }
     .where({ status: 'confirmed' })
     .whereBetween('startAt', [earliest, startAt])
     .where('endAt', '>', startAt)
-    .select('groundId', 'grounds.name'),
+    .select('groundId', 'teamId', 'grounds.name', 'bookings.priceMinor', 'bookings.currency'),
 );
 
 /** Whether either team's booking covers the start: at the match's ground, if it names one. */
 async function bookingOf(db, match) {
   const rows = await teamBookings(db, { ...match, earliest: earliestStartFor(match.startAt) });
   const booking = rows.find(({ groundId }) => !match.groundId || groundId === match.groundId);
-  return { booked: Boolean(booking), bookedGroundName: booking?.name ?? null };
+  const isOurs = match.viewer.teamIds.includes(booking?.teamId);
+  return {
+    booked: Boolean(booking),
+    bookedGroundName: booking?.name ?? null,
+    bookedPrice: isOurs ? fromMinor(booking.priceMinor, booking.currency) : null,
+  };
 }
 
 const ratingsOf = prepared((db, { id }) => db('ratings').where({ matchId: id }));
@@ -72,20 +85,44 @@ const ratingsOf = prepared((db, { id }) => db('ratings').where({ matchId: id }))
 const isInSquad = (row, match) =>
   row.sideId ? row.sideId === row.teamId : row.joinedAt < match.startAt;
 
-/** The match as this user may see it. Outsiders get the fixture and score alone. */
-export async function matchDetail(db, id, userId) {
-  const match = toMemberMatch(found((await matchRow(db, { id, userId }))[0]));
+/** Of the other side a player sees each state, and no name that its owner did not give themselves. */
+function squadsSeen(match, rows) {
+  const waiting = match.squads.flatMap(
+    ({ teamId, maxPlayers }) =>
+      queueOf(
+        rows.filter((row) => row.teamId === teamId),
+        maxPlayers,
+      ).waiting,
+  );
+  return rows.map((row) => {
+    const hasAccount = !row.nameOnly;
+    if (match.viewer.teamIds.includes(row.teamId)) {
+      return { ...row, hasAccount, waiting: waiting.includes(row), paid: Boolean(row.paid) };
+    }
+    const displayName = hasAccount ? row.displayName : null;
+    const hidden = { note: null, setBy: null, setByName: null, waiting: null, paid: null };
+    return { ...row, hasAccount, displayName, ...hidden };
+  });
+}
+
+/** The match as this user may see it. Outsiders get the fixture and score alone, or nothing. */
+export async function matchDetail(db, id, userId, now) {
+  const match = toMemberMatch(found((await matchRow(db, { id, userId }))[0]), now);
   const { teamIds } = match.viewer;
   if (teamIds.length === 0) {
+    if (isOwnMatch(match)) refuse('not_found');
     return Object.fromEntries(PUBLIC_MATCH_FIELDS.map((name) => [name, match[name]]));
   }
 
-  const availability = (await squadRows(db, match))
-    .filter((row) => isInSquad(row, match))
-    .map((row) => (teamIds.includes(row.teamId) ? row : { ...row, note: null }));
-  const history = (await historyOf(db, match)).filter(
-    (event) => event.type !== 'reminded' || teamIds.includes(event.teamId),
-  );
+  const rows = (await squadRows(db, match)).filter((row) => isInSquad(row, match));
+  const availability = squadsSeen(match, rows);
+  const history = (await historyOf(db, match))
+    .filter((event) => event.type !== 'reminded' || teamIds.includes(event.teamId))
+    .map((event) => ({
+      ...event,
+      hasAccount: !event.nameOnly,
+      displayName: event.nameOnly && !teamIds.includes(event.teamId) ? null : event.displayName,
+    }));
   const clashes = await clashesOf(db, match, userId);
   const booking = await bookingOf(db, match);
   // What the opponent thought of us is seen only in the mean.

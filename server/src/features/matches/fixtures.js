@@ -10,6 +10,7 @@ const COLUMNS = [
   'awayTeamId',
   'homeName',
   'awayName',
+  'seriesId',
   'sport',
   'startAt',
   'groundId',

@@ -29,7 +29,7 @@ const latestEvents = prepared((db, { id, homeTeamId, awayTeamId }) => {
     .join('users', 'users.id', 'match_events.userId')
     .whereIn('seq', first.unionAll(rest))
     .orderBy('seq', 'desc')
-    .select('match_events.*', 'users.displayName');
+    .select('match_events.*', 'users.displayName', 'users.nameOnly');
 });
 
 /** A match's short history, latest first. */

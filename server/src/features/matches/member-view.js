@@ -1,11 +1,19 @@
+import { asOf } from '#rules/matches.js';
+import { fromMinor } from '#rules/money.js';
 import { isLeader } from '#rules/roster.js';
 import { SIDES } from '#rules/sides.js';
 import { MINIMUM_PLAYERS } from '#rules/sports.js';
-import { yesCountOf } from '../access/matches.js';
+import { shareOf, waitsBehind } from '#rules/squads.js';
+import { prepared } from '../../db/prepared.js';
+import { refuse } from '../../services/refusal.js';
+import { playedBy, yesCountOf } from '../access/matches.js';
+import { readTeam } from '../access/members.js';
 import { fixtures, toFixture } from './fixtures.js';
 import { wasCleared } from './history.js';
 
 // A match as its players see it. Home lists these, and Match Detail adds the squads to one.
+
+const SQUAD_COLUMNS = ['maxPlayers', 'feeMinor', 'currency', 'message'];
 
 export function memberMatches(db, userId) {
   const matchId = db.ref('matches.id');
@@ -13,11 +21,25 @@ export function memberMatches(db, userId) {
     .leftJoin('availability as mine', (on) =>
       on.on('mine.matchId', 'matches.id').onVal('mine.userId', userId),
     )
-    .select({ myState: 'mine.state', myNote: 'mine.note', myTeamId: 'mine.teamId' });
+    .leftJoin('users as setter', 'setter.id', 'mine.setBy')
+    .select({ myState: 'mine.state', myNote: 'mine.note', myTeamId: 'mine.teamId' })
+    .select({ myPaid: 'mine.paid', mySetBy: 'mine.setBy', mySetByName: 'setter.displayName' })
+    .select({ myEarlierState: 'mine.earlierState' })
+    .select(
+      yesCountOf(db, matchId, db.ref('mine.teamId'))
+        .where('turn', '<', db.ref('mine.turn'))
+        .as('yesesBeforeMe'),
+    );
   for (const side of SIDES) {
     const teamId = db.ref(`matches.${side}TeamId`);
     const role = db('memberships').where({ teamId, userId, status: 'active' }).select('role');
+    const squad = `${side}_squad`;
+    query.leftJoin(`squads as ${squad}`, {
+      [`${squad}.matchId`]: 'matches.id',
+      [`${squad}.teamId`]: `matches.${side}TeamId`,
+    });
     query.select(
+      ...SQUAD_COLUMNS.map((column) => `${squad}.${column} as ${squad}_${column}`),
       `matches.${side}Ready`,
       role.as(`${side}Role`),
       yesCountOf(db, matchId, teamId).as(`${side}YesCount`),
@@ -27,13 +49,48 @@ export function memberMatches(db, userId) {
   return query;
 }
 
-export function toMemberMatch(row) {
-  const teamIdsWhere = (test) =>
-    SIDES.filter((side) => test(row[`${side}Role`])).map((side) => row[`${side}TeamId`]);
+function readSquad(row, side) {
+  const [maxPlayers, feeMinor, currency, message] = SQUAD_COLUMNS.map(
+    (column) => row[`${side}_squad_${column}`],
+  );
+  const fee = feeMinor === null ? null : fromMinor(feeMinor, currency);
+  const squad = { teamId: row[`${side}TeamId`], maxPlayers, fee, currency, message };
+  return { ...squad, share: shareOf(squad, row[`${side}YesCount`]) };
+}
+
+function readMyAnswer(row, squads) {
+  const { myTeamId: teamId, myState: state } = row;
+  const { maxPlayers } = squads.find((squad) => squad.teamId === teamId) ?? {};
+  const waiting = state === 'yes' && waitsBehind(row.yesesBeforeMe, maxPlayers);
+  const { myNote: note, myPaid: paid, mySetBy: setBy, mySetByName: setByName } = row;
+  return { teamId, state, note, waiting, paid, setBy, setByName };
+}
+
+export function toMemberMatch(row, now) {
+  const mine = SIDES.filter((side) => row[`${side}Role`]);
+  const idsOf = (sides) => sides.map((side) => row[`${side}TeamId`]);
+  const led = mine.filter((side) => isLeader(row[`${side}Role`]));
+  const squads = mine.map((side) => readSquad(row, side));
   return {
-    ...toFixture(row),
+    ...asOf(toFixture(row), now),
     minimum: MINIMUM_PLAYERS[row.sport],
-    viewer: { teamIds: teamIdsWhere(Boolean), ledTeamIds: teamIdsWhere(isLeader) },
-    myAnswer: row.myState && { teamId: row.myTeamId, state: row.myState, note: row.myNote },
+    viewer: { teamIds: idsOf(mine), ledTeamIds: idsOf(led) },
+    myAnswer: row.myState && readMyAnswer(row, squads),
+    squads,
   };
+}
+
+const upcomingOfTeam = prepared((db, { teamId, userId, now }) =>
+  memberMatches(db, userId)
+    .where(playedBy(teamId))
+    .where('matches.status', 'scheduled')
+    .where('startAt', '>', now)
+    .orderBy(['startAt', 'matches.id']),
+);
+
+/** All of a team's matches ahead, for a member to answer. */
+export async function listUpcoming(db, teamId, userId, now) {
+  if (!(await readTeam(db, teamId)).memberIds.includes(userId)) refuse('not_your_team');
+  const rows = await upcomingOfTeam(db, { teamId, userId, now });
+  return rows.map((row) => toMemberMatch(row, now));
 }

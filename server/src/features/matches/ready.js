@@ -35,8 +35,7 @@ async function storeReady(work, match, team, ready, event) {
   });
 }
 
-/** A leader marks their side ready, or takes that back. */
-export async function setReady(work, matchId, { teamId, ready }) {
+async function setReady(work, matchId, teamId, ready) {
   const { match, teams } = await lockMatch(work, matchId);
   const team = pickSide(work, teams, 'leader', teamId);
   const { yesCount } = await countSide(work, match, team);
@@ -46,6 +45,9 @@ export async function setReady(work, matchId, { teamId, ready }) {
   await storeReady(work, match, team, ready, { type, yesCount });
   work.changed(everyoneIn(teams), 'match', match.id);
 }
+
+export const markReady = (work, id, { teamId }) => setReady(work, id, teamId, true);
+export const takeReadyBack = (work, id, { teamId }) => setReady(work, id, teamId, false);
 
 // Each leader holds one notice about each player's yes, the latest, however often it flips.
 const yesTopic = (match, team, playerId) => `yes ${match.id} ${team.id} ${playerId}`;

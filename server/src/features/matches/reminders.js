@@ -1,3 +1,4 @@
+import { asOf } from '#rules/matches.js';
 import { hasEnough, isReady } from '#rules/ready.js';
 import {
   dueChecks,
@@ -28,6 +29,13 @@ const sendReminder = (work, match, team, userIds) =>
   notify(work, userIds, {
     type: 'reminder',
     topic: `reminder ${match.id}`,
+    ...aboutMatch(match, team.id),
+  });
+
+const ask = (work, match, team, userIds) =>
+  notify(work, userIds, {
+    type: 'match_scheduled',
+    topic: `ask ${match.id}`,
     ...aboutMatch(match, team.id),
   });
 
@@ -80,22 +88,32 @@ async function askForResult(work, match, teams) {
 async function checkMatch(work, matchId) {
   const { match, teams } = await lockMatch(work, matchId);
   if (!match.nextCheckAt || match.nextCheckAt > work.now) return;
-  const isOn = match.status === 'scheduled';
+  const { status, completedAt } = asOf(match, work.now);
+  const isOn = status === 'scheduled';
   const due = isOn ? dueChecks(match, work.now) : [];
-  const next = isOn ? nextCheckAt(match.startAt, work.now) : null;
+  const next = isOn ? nextCheckAt(match, work.now) : null;
   await work
     .db('matches')
     .where({ id: matchId })
-    .update({ nextCheckAt: next, checkedAt: work.now, checkedFrom: match.nextCheckAt });
+    .update({
+      status,
+      completedAt,
+      nextCheckAt: next,
+      checkedAt: work.now,
+      checkedFrom: match.nextCheckAt,
+    });
+  if (status !== match.status) work.changed(everyoneIn(teams), 'match', matchId);
 
   if (due.includes('result')) return askForResult(work, match, teams);
-  if (due.length === 0) return;
   // The warnings go first, so a leader who has not answered gets one and not a reminder as well.
-  for (const team of teams) await warnLeaders(work, match, team);
-  if (!due.includes('day_before')) return;
+  for (const team of due.some((name) => name !== 'ask') ? teams : []) {
+    await warnLeaders(work, match, team);
+  }
+  if (!due.includes('day_before') && !due.includes('ask')) return;
   for (const team of teams) {
     const silent = await membersWhose(work, match, team, (state) => state === null);
-    await sendReminder(work, match, team, silent);
+    if (due.includes('day_before')) await sendReminder(work, match, team, silent);
+    else await ask(work, match, team, silent);
   }
 }
 
@@ -104,8 +122,13 @@ async function rewindMatch(work, matchId) {
   const { match } = await lockMatch(work, matchId);
   if (!match.checkedFrom || match.checkedAt <= latestTrueTime(work.now)) return;
   // The wrong clock may have run for long enough to make more than one check.
-  const [next] = [match.checkedFrom, nextCheckAt(match.startAt, work.now)].filter(Boolean).sort();
-  await work.db('matches').where({ id: matchId }).update({ nextCheckAt: next, checkedFrom: null });
+  const [next] = [match.checkedFrom, nextCheckAt(match, work.now)].filter(Boolean).sort();
+  const completedItself = match.status === 'completed' && match.homeScore === null;
+  const reopened = completedItself && { status: 'scheduled', completedAt: null };
+  await work
+    .db('matches')
+    .where({ id: matchId })
+    .update({ nextCheckAt: next, checkedFrom: null, ...reopened });
   await retract(work, resultTopic(matchId));
 }
 

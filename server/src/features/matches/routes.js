@@ -1,63 +1,95 @@
 import {
   availabilitySchema,
   cancelMatchSchema,
+  moveSchema,
+  newMatchSchema,
+  opponentSchema,
+  paymentSchema,
   resultSchema,
   sideSchema,
+  squadSchema,
 } from '#rules/schemas/matches.js';
+import { wholeList } from '../../db/paging.js';
+import { listOf } from '../../http/shapes.js';
 import { answer } from './availability.js';
+import { cancelMatch } from './cancel.js';
 import { matchDetail } from './detail.js';
-import { cancelMatch, enterResult } from './lifecycle.js';
-import { setReady } from './ready.js';
+import { moveMatch, nameOpponent } from './edit.js';
+import { listUpcoming } from './member-view.js';
+import { markReady, takeReadyBack } from './ready.js';
 import { remind } from './reminders.js';
-import { matchShape } from './shapes.js';
+import { enterResult } from './result.js';
+import { scheduleMatch } from './schedule.js';
+import { matchShape, memberMatchShape } from './shapes.js';
+import { setPaid, updateSquad } from './squad.js';
 
-export function matchRoutes(app, { db }) {
+export function matchRoutes(app, { db, clock, config }) {
   const response = { 200: matchShape };
-  const view = (request) => matchDetail(db, request.params.id, request.userId);
+  const view = (request, id = request.params.id) =>
+    matchDetail(db, id, request.userId, clock.now());
 
   /** Every write to a match answers with the match as it now stands. */
   const write = (method, path, schema, action, transact = 'transact') =>
     app.route({
       method,
-      url: `/matches/:id/${path}`,
+      url: `/matches/:id${path}`,
       schema: { ...schema, response },
       handler: async (request) => {
-        const input = schema.body ? request.body : request.query;
-        await request[transact]((work) => action(work, request.params.id, input));
+        const { id, ...params } = request.params;
+        const input = { ...(schema.body ? request.body : request.query), ...params };
+        await request[transact]((work) => action(work, id, input, config));
         return view(request);
       },
     });
+  const postOnce = (path, schema, action) => write('POST', path, schema, action, 'transactOnce');
 
-  app.get('/matches/:id', { schema: { summary: 'A match', response } }, view);
-
-  write('PUT', 'availability', { summary: 'Say if I can play', body: availabilitySchema }, answer);
-  write('POST', 'ready', { summary: 'Mark my team ready', body: sideSchema }, (work, id, side) =>
-    setReady(work, id, { ...side, ready: true }),
+  app.post(
+    '/matches',
+    {
+      schema: {
+        summary: 'Schedule my team’s own match',
+        body: newMatchSchema,
+        response: { 201: matchShape },
+      },
+    },
+    async (request, reply) => {
+      const id = await request.transactOnce((work) => scheduleMatch(work, request.body, config));
+      reply.code(201);
+      return view(request, id);
+    },
   );
+
+  app.get('/matches/:id', { schema: { summary: 'A match', response } }, (request) => view(request));
+
+  app.get(
+    '/teams/:id/upcoming',
+    {
+      schema: {
+        summary: 'My team’s matches ahead, with my answers',
+        response: { 200: listOf(memberMatchShape) },
+      },
+    },
+    async ({ params, userId }) => wholeList(await listUpcoming(db, params.id, userId, clock.now())),
+  );
+
+  write('PUT', '/availability', { summary: 'Say who can play', body: availabilitySchema }, answer);
+  write('POST', '/ready', { summary: 'Mark my team ready', body: sideSchema }, markReady);
+  write('DELETE', '/ready', { summary: 'Take ready back', querystring: sideSchema }, takeReadyBack);
   write(
-    'DELETE',
-    'ready',
-    { summary: 'Take ready back', querystring: sideSchema },
-    (work, id, side) => setReady(work, id, { ...side, ready: false }),
+    'PATCH',
+    '/squad',
+    { summary: 'Set places, fee or message', body: squadSchema },
+    updateSquad,
   );
+  write('PUT', '/payments/:userId', { summary: 'Tick who has paid', body: paymentSchema }, setPaid);
+  write('PATCH', '', { summary: 'Name the opponent', body: opponentSchema }, nameOpponent);
   write(
     'POST',
-    'remind',
-    { summary: 'Remind Maybe and No reply', body: sideSchema },
-    remind,
-    'transactOnce',
-  );
-  write(
-    'POST',
-    'result',
+    '/result',
     { summary: 'Enter or correct the score', body: resultSchema },
     enterResult,
   );
-  write(
-    'POST',
-    'cancel',
-    { summary: 'Cancel a match', body: cancelMatchSchema },
-    cancelMatch,
-    'transactOnce',
-  );
+  postOnce('/remind', { summary: 'Remind Maybe and No reply', body: sideSchema }, remind);
+  postOnce('/move', { summary: 'Move my team’s own match', body: moveSchema }, moveMatch);
+  postOnce('/cancel', { summary: 'Cancel a match', body: cancelMatchSchema }, cancelMatch);
 }

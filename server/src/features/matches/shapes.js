@@ -21,6 +21,7 @@ export const fixtureShape = shape({
   awayTeamId: maybeString,
   homeTeam: sideShape,
   awayTeam: nullable(sideShape),
+  seriesId: maybeString,
   sport: string,
   startAt: string,
   groundId: maybeString,
@@ -29,6 +30,26 @@ export const fixtureShape = shape({
   status: string,
   homeScore: maybeInteger,
   awayScore: maybeInteger,
+});
+
+const answerFields = {
+  teamId: string,
+  state: maybeString,
+  note: maybeString,
+  // These four are null for the other side's players. `setBy` is the leader who answered for them.
+  waiting: nullable(boolean),
+  paid: nullable(boolean),
+  setBy: maybeString,
+  setByName: maybeString,
+};
+
+const squadShape = shape({
+  teamId: string,
+  maxPlayers: maybeInteger,
+  fee: maybeString,
+  currency: maybeString,
+  share: maybeString,
+  message: maybeString,
 });
 
 export const memberMatchShape = extend(fixtureShape, {
@@ -40,23 +61,30 @@ export const memberMatchShape = extend(fixtureShape, {
   homeYesCount: integer,
   awayYesCount: integer,
   viewer: shape({ teamIds: arrayOf(string), ledTeamIds: arrayOf(string) }),
-  myAnswer: nullable(shape({ teamId: string, state: string, note: maybeString })),
+  myAnswer: nullable(shape(answerFields)),
+  // What the user had answered before the match got a new time, until they answer again.
+  myEarlierState: maybeString,
+  // For the viewer's own sides only.
+  squads: arrayOf(squadShape),
 });
 
 const availabilityShape = extend(personShape, {
-  teamId: string,
+  ...answerFields,
   role: string,
-  state: maybeString,
-  note: maybeString,
+  hasAccount: boolean,
+  // Rises with each new answer to the match.
+  turn: maybeInteger,
+  earlierState: maybeString,
   updatedAt: maybeString,
 });
 
-// `type` is ready_marked, ready_taken_back, ready_cleared or reminded.
+// `type` is ready_marked, ready_taken_back, ready_cleared, reminded or moved.
 const eventShape = shape({
   type: string,
   teamId: string,
   userId: string,
   displayName: maybeString,
+  hasAccount: boolean,
   cause: maybeString,
   yesCount: integer,
   createdAt: string,
@@ -78,6 +106,8 @@ export const matchShape = extend(memberMatchShape, {
   note: maybeString,
   booked: boolean,
   bookedGroundName: maybeString,
+  // Where the booking is the viewer's own team's.
+  bookedPrice: maybeString,
   scoredByName: maybeString,
   cancelReason: maybeString,
   availability: arrayOf(availabilityShape),

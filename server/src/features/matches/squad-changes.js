@@ -1,8 +1,10 @@
 import { isUpcoming } from '#rules/matches.js';
+import { isAsked } from '#rules/series.js';
 import { teamIdsOf } from '#rules/sides.js';
 import { matchesOf } from '../access/matches.js';
 import { notifyEach } from '../notices/notify.js';
 import { aboutMatch } from './lock.js';
+import { tellingPlaces } from './queue.js';
 import { recount } from './ready.js';
 
 // What a change of roster means for a team's matches. The caller holds the team's lock, and
@@ -33,7 +35,7 @@ async function refreshSquads(work, matches) {
   }
 }
 
-/** Newcomers are asked about each upcoming match straight away. */
+/** Newcomers are asked straight away about each match that the others have been asked about. */
 export async function addToSquads(work, team, userIds) {
   const matches = await upcomingMatchesOf(work, team.id);
   const answers = await work
@@ -41,13 +43,17 @@ export async function addToSquads(work, team, userIds) {
     .whereIn('matchId', idsOf(matches))
     .whereIn('userId', userIds);
   const hasAnswered = (match, userId) =>
-    answers.some((answer) => answer.matchId === match.id && answer.userId === userId);
+    answers.some(
+      (answer) => answer.matchId === match.id && answer.userId === userId && answer.state,
+    );
   await notifyEach(
     work,
-    matches.map((match) => [
-      userIds.filter((userId) => !hasAnswered(match, userId)),
-      { type: 'match_scheduled', ...aboutMatch(match, team.id) },
-    ]),
+    matches
+      .filter((match) => isAsked(match, work.now))
+      .map((match) => [
+        userIds.filter((userId) => team.memberIds.includes(userId) && !hasAnswered(match, userId)),
+        { type: 'match_scheduled', ...aboutMatch(match, team.id) },
+      ]),
   );
   await refreshSquads(work, matches);
 }
@@ -63,10 +69,23 @@ export async function dropFromSquads(work, team, playerId, cause) {
       .where({ userId: playerId, teamId: team.id })
       .whereIn('matchId', idsOf(future));
   const saidYesTo = await theirs().where({ state: 'yes' }).pluck('matchId');
-  await theirs().delete();
   const upcoming = future.filter((match) => isUpcoming(match, work.now));
-  for (const match of upcoming) {
-    if (saidYesTo.includes(match.id)) await recount(work, match, team, { playerId, cause });
+  for (const match of upcoming.filter(({ id }) => saidYesTo.includes(id))) {
+    await tellingPlaces(work, match, [team], () => theirs().where({ matchId: match.id }).delete());
+    await recount(work, match, team, { playerId, cause });
   }
+  await theirs().delete();
   await refreshSquads(work, upcoming);
+}
+
+/**
+ * Gives a name's answers, with their places and payments, to the person who replaces it. Where that
+ * person has one of their own, as the other team's player, the name's stays for `dropFromSquads`.
+ */
+export async function carryOverAnswers({ db }, nameId, userId) {
+  const answered = db('availability').where({ userId }).select('matchId');
+  await db('availability')
+    .where({ userId: nameId })
+    .whereNotIn('matchId', answered)
+    .update({ userId });
 }

@@ -78,13 +78,19 @@ export const notify = (work, userIds, notice) => notifyEach(work, [[userIds, not
 /** Who holds a notice of this topic. */
 export const holdersOf = ({ db }, topic) => db('notices').where({ topic }).pluck('userId');
 
-/** Takes back the notices of topics that no longer hold, such as a request that was withdrawn. */
-export async function retract(work, ...topics) {
-  const notices = () => work.db('notices').whereIn('topic', topics);
+async function takeBack(work, narrow) {
+  const notices = () => narrow(work.db('notices'));
   const userIds = await notices().distinct().pluck('userId');
   await notices().delete();
   work.changed(userIds, 'notices', null);
 }
+
+/** Takes back the notices of topics that no longer hold, such as a request that was withdrawn. */
+export const retract = (work, ...topics) => takeBack(work, (rows) => rows.whereIn('topic', topics));
+
+/** Takes back all that these users were told about a match, as it names a time that has changed. */
+export const retractAbout = (work, matchId, userIds) =>
+  takeBack(work, (rows) => rows.whereIn('userId', userIds).where({ matchId }));
 
 /** Marks one of the user's notices as read, or all of them. */
 export async function markRead(work, id) {

@@ -44,6 +44,8 @@ const conditionsAt = (db, now) => {
       query.where('matches.status', 'scheduled').where('matches.startAt', '>', now),
     unscored: (query) => query.where('matches.status', 'scheduled'),
     unanswered: (query) => query.whereNull('answer.state'),
+    saidYes: (query) => query.where('answer.state', 'yes'),
+    setByOther: (query) => query.whereNotNull('answer.setBy'),
     undecided: (query) =>
       query
         .whereNull('answer.state')

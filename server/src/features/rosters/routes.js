@@ -36,7 +36,7 @@ export function rosterRoutes(app, context) {
       await action(work, id, userId, request);
       return id;
     });
-    return teamDetail(db, id, request.userId);
+    return teamDetail(db, id, request.userId, clock.now());
   };
 
   app.get(

@@ -1,4 +1,3 @@
-import currencies from 'country-to-currency';
 import moment from 'moment-timezone';
 import 'moment-timezone/moment-timezone-utils.js';
 import { PUBLIC, PUBLIC_FILE } from '../../http/guards.js';
@@ -49,8 +48,7 @@ export function statusRoutes(app, context) {
       schema: { summary: 'What the app must know of this server', response: { 200: configShape } },
     },
     async () => {
-      const { country, timeZone, publicUrl } = config;
-      const currency = currencies[country];
+      const { country, currency, timeZone, publicUrl } = config;
       return { country, currency, timeZone, zoneData, publicUrl, signIn, now: clock.now() };
     },
   );

@@ -10,7 +10,8 @@ import { cancelOpenChallenges } from '../challenges/actions.js';
 import { openChallengesOf } from '../challenges/queries.js';
 import { openConversation } from '../chat/actions.js';
 import { replaceImage } from '../images/store.js';
-import { cancelUpcomingMatches } from '../matches/lifecycle.js';
+import { cancelUpcomingMatches } from '../matches/cancel.js';
+import { runningSeriesOf } from '../matches/create.js';
 import { placeIdsOf } from '../places/queries.js';
 import { claimUsername } from '../users/usernames.js';
 import { countTeamsOf } from './queries.js';
@@ -48,6 +49,7 @@ async function rename(work, team, username) {
 async function checkSportIsFree(work, team) {
   const inUse =
     (await openChallengesOf(work, team.id).first('id')) ??
+    (await runningSeriesOf(work.db, team.id).first('id')) ??
     (await matchesOf(work.db, team.id).where({ status: 'scheduled' }).first('id'));
   enforce(inUse && problem('sport_in_use'), 'sport');
 }

@@ -1,10 +1,11 @@
-import { PAGE_SIZE } from '#rules/limits.js';
-import { fairPlayScore } from '#rules/matches.js';
+import { MAX_PAGE_SIZE } from '#rules/limits.js';
+import { asOf, fairPlayScore } from '#rules/matches.js';
 import { TEAM_ROLES, isLeader, refusalOf } from '#rules/roster.js';
 import { mapPage, pageOf } from '../../db/paging.js';
 import { prepared } from '../../db/prepared.js';
 import { found } from '../../services/refusal.js';
-import { matchesOf } from '../access/matches.js';
+import { betweenTeams, matchesOf } from '../access/matches.js';
+import { readTeam } from '../access/members.js';
 import { fixturesOf, toFixture } from '../matches/fixtures.js';
 import { viewerOf } from './queries.js';
 
@@ -16,11 +17,16 @@ const RECENT_MATCHES = 5;
 // query. Behind a subquery the id is unknown when planning, so one plan serves all teams.
 const anyTeam = (db, id) => db('teams as wanted').where('wanted.id', id).select('wanted.id');
 
-const teamWithRecord = prepared((db, { id }) => {
+/** The condition that a match may be shown. `isMember` is 1 for someone in the team, else 0. */
+const shownIf = (isMember) => (either) =>
+  either.where(betweenTeams).orWhereRaw('? = 1', [isMember]);
+
+const teamWithRecord = prepared((db, { id, isMember }) => {
   const margin = `("homeScore" - "awayScore") * (case when "homeTeamId" = ? then 1 else -1 end)`;
   const countWhere = (test) => db.raw(`count(case when ${margin} ${test} then 1 end)`, [id]);
   const record = matchesOf(db, anyTeam(db, id))
     .where({ status: 'completed' })
+    .where(shownIf(isMember))
     .select({ won: countWhere('> 0'), drawn: countWhere('= 0'), lost: countWhere('< 0') });
   return db('teams').crossJoin(record.as('record')).where({ id });
 });
@@ -38,14 +44,15 @@ const people = prepared((db, { id, userId }) =>
     ),
 );
 
-const history = (db, id) => fixturesOf(db, id).where('matches.status', 'completed');
+const withStatus = (db, id, isMember, status) =>
+  fixturesOf(db, id).where('matches.status', status).where(shownIf(isMember));
 
-const matchesOnPage = prepared((db, { id }) => {
-  const scheduled = fixturesOf(db, anyTeam(db, id)).where('matches.status', 'scheduled');
+const matchesOnPage = prepared((db, { id, isMember }) => {
+  const those = (status) => withStatus(db, anyTeam(db, id), isMember, status);
   const first = (query, order, limit) =>
     db.from(query.orderBy('startAt', order).orderBy('matches.id', order).limit(limit).as('part'));
-  return first(scheduled, 'asc', PAGE_SIZE).unionAll(
-    first(history(db, anyTeam(db, id)), 'desc', RECENT_MATCHES),
+  return first(those('scheduled'), 'asc', MAX_PAGE_SIZE).unionAll(
+    first(those('completed'), 'desc', RECENT_MATCHES),
   );
 });
 
@@ -57,11 +64,14 @@ const byRank = (a, b) =>
 const byAge = (a, b) => compare(a.requestedAt, b.requestedAt) || compare(a.username, b.username);
 const byStart = (a, b) => compare(a.startAt, b.startAt);
 
-export async function teamDetail(db, id, userId) {
-  const team = found((await teamWithRecord(db, { id }))[0]);
+export async function teamDetail(db, id, userId, now) {
   const rows = await people(db, { id, userId });
-  const matches = (await matchesOnPage(db, { id })).map(toFixture).sort(byStart);
   const mine = rows.find((row) => row.userId === userId);
+  const isMember = Number(mine?.status === 'active');
+  const team = found((await teamWithRecord(db, { id, isMember }))[0]);
+  const matches = (await matchesOnPage(db, { id, isMember }))
+    .map((row) => asOf(toFixture(row), now))
+    .sort(byStart);
 
   team.viewer = viewerOf(mine?.status, mine?.role);
   team.refusal = refusalOf(mine);
@@ -78,8 +88,8 @@ export async function teamDetail(db, id, userId) {
   return team;
 }
 
-export async function matchHistory(db, id, page) {
-  found(await db('teams').where({ id }).first('id'));
+export async function matchHistory(db, id, userId, page) {
+  const isMember = Number((await readTeam(db, id)).memberIds.includes(userId));
   const keys = { 'matches.startAt': 'instant', 'matches.id': 'id' };
-  return mapPage(await pageOf(history(db, id), page, keys), toFixture);
+  return mapPage(await pageOf(withStatus(db, id, isMember, 'completed'), page, keys), toFixture);
 }

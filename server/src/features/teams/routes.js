@@ -9,7 +9,8 @@ import { matchHistory, teamDetail } from './detail.js';
 import { listTeams } from './queries.js';
 import { teamCardShape, teamShape } from './shapes.js';
 
-export function teamRoutes(app, { db }) {
+export function teamRoutes(app, { db, clock }) {
+  const view = (request, id = request.params.id) => teamDetail(db, id, request.userId, clock.now());
   app.get(
     '/teams',
     {
@@ -28,14 +29,14 @@ export function teamRoutes(app, { db }) {
     async (request, reply) => {
       const id = await request.transactOnce((work) => createTeam(work, request.body));
       reply.code(201);
-      return teamDetail(db, id, request.userId);
+      return view(request, id);
     },
   );
 
   app.get(
     '/teams/:id',
     { schema: { summary: 'A team with its roster and matches', response: { 200: teamShape } } },
-    (request) => teamDetail(db, request.params.id, request.userId),
+    (request) => view(request),
   );
 
   app.patch(
@@ -43,7 +44,7 @@ export function teamRoutes(app, { db }) {
     { schema: { summary: 'Edit a team', body: teamChangesSchema, response: { 200: teamShape } } },
     async (request) => {
       await request.transact((work) => updateTeam(work, request.params.id, request.body));
-      return teamDetail(db, request.params.id, request.userId);
+      return view(request);
     },
   );
 
@@ -54,7 +55,7 @@ export function teamRoutes(app, { db }) {
       shape: teamShape,
       authorize: async ({ params, userId }) => requireLeader(await readTeam(db, params.id), userId),
       save: (work, { params }, image) => setTeamImage(work, params.id, kind, image),
-      view: ({ params, userId }) => teamDetail(db, params.id, userId),
+      view,
     });
   }
 
@@ -67,6 +68,6 @@ export function teamRoutes(app, { db }) {
         response: { 200: listOf(fixtureShape) },
       },
     },
-    (request) => matchHistory(db, request.params.id, request.query),
+    (request) => matchHistory(db, request.params.id, request.userId, request.query),
   );
 }
