@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_GROUND_PHOTOS, MAX_OWNER_GROUNDS } from '#rules/bookings.js';
 import { consequencesOf, whyNotAsShown } from '#rules/consequences.js';
-import { decimalsOf, toMinor } from '#rules/money.js';
+import { toMinor, whyTooFine } from '#rules/money.js';
 import { problem } from '#rules/problems.js';
 import { slotsOfPlainDay } from '#rules/slots.js';
 import { fold, searchKeyOf } from '#rules/text.js';
@@ -26,8 +26,7 @@ const AS_THEY_ARE = [
 async function toColumns(db, ground) {
   const { name, address, currency } = ground;
   const priceMinor = toMinor(ground.pricePerSlot, currency);
-  const tooFine = problem('price_too_fine', { currency, decimals: decimalsOf(currency) });
-  enforce(priceMinor === null && tooFine, 'pricePerSlot');
+  enforce(whyTooFine(ground.pricePerSlot, currency), 'pricePerSlot');
   enforce(slotsOfPlainDay(ground).length === 0 && problem('no_slots'), 'slotMinutes');
   return {
     ...Object.fromEntries(AS_THEY_ARE.map((field) => [field, ground[field]])),

@@ -1,6 +1,7 @@
 import { PLACE_FILTERS } from '#rules/schemas/lists.js';
 import { among } from '../../db/among.js';
 import { mapPage, pageOf, rowsForPage } from '../../db/paging.js';
+import { betweenTeams } from '../access/matches.js';
 import { fixtures, toFixture } from '../matches/fixtures.js';
 import { withinPlace } from '../places/queries.js';
 import { distinctWordsOf, hasWord } from './words.js';
@@ -66,9 +67,7 @@ function withFilters(db, query, filters) {
 
 /** Matches that are not cancelled, latest first. */
 export async function searchMatches(db, userId, { q, ...filters }) {
-  const found = idsIn(db, 'matches').whereNot('status', 'cancelled');
-  // A match with a side that is not a team on the app is seen by its squad alone.
-  for (const column of SIDE_IDS) found.whereNotNull(column);
+  const found = betweenTeams(idsIn(db, 'matches')).whereNot('status', 'cancelled');
   withFilters(db, withWords(db, found, distinctWordsOf(q?.replace(VERSUS, ' '))), filters);
   const query = fixtures(db).whereIn('matches.id', rowsForPage(found, filters, KEYS));
   return mapPage(await pageOf(query, { limit: filters.limit }, KEYS), toFixture);
