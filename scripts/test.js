@@ -35,7 +35,8 @@ if (unknown.length > 0) {
 const withBrowser = names.includes('e2e');
 const atOnce = Math.min(CORES, withBrowser && CORES > 3 ? 3 : 2);
 const lanes = commands({
-  appWorkers: shareOf(withBrowser ? 1 / 2 : 1),
+  // With one, Jest starts no worker that it could end, so a stray handle would hang the lane.
+  appWorkers: Math.max(2, shareOf(withBrowser ? 1 / 2 : 1)),
   serverWorkers: shareOf(1 / 2),
 });
 
