@@ -39,7 +39,7 @@ test('a city fills the levels above it, and another province clears it', async (
   await tap(/^Lumbini/);
   await picker('District: Choose');
   await tap('City: Choose a city');
-  await see('Butwal');
+  await see('Babai');
   await fill('Search', 'zzz');
   expect(await see('No place matches that')).toBeOnTheScreen();
 });
