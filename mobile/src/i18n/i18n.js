@@ -14,6 +14,7 @@ import { home } from './en/home';
 import { images } from './en/images';
 import { inbox } from './en/inbox';
 import { joining } from './en/joining';
+import { matchEdits } from './en/matchEdits';
 import { matches } from './en/matches';
 import { owner } from './en/owner';
 import { places } from './en/places';
@@ -37,6 +38,7 @@ const text = {
   images,
   inbox,
   joining,
+  matchEdits,
   matches,
   owner,
   places,
