@@ -67,7 +67,7 @@ export const TOUR = {
     ['TeamDetail', 'teams/:rival'],
     ['TeamForm', 'teams/form/:team', sheet(/logo/), pickPhoto],
     ['Challenges', 'challenges'],
-    ['ChallengeComposer', 'challenges/new', sheet(/^Listed ground/)],
+    ['ChallengeComposer', 'challenges/new', sheet('Browse listed grounds')],
     ['ChallengeDetail', 'challenges/:challenge', sheet(/^Counter/)],
     [
       'MatchDetail',

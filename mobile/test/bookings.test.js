@@ -102,7 +102,7 @@ test('the composer and the counter pick a listed ground of the sport', async () 
   const [mine, theirs] = [await world.team({ sport }), await world.team({ sport })];
   await openApp({ as: mine.captain, at: `challenges/new?toTeamId=${theirs.id}` });
   await see(theirs.name);
-  await tap(/^Listed ground/);
+  await tap('Browse listed grounds');
   await tap(/^First Hall/);
   await fill('Location', 'Court 2');
   await tap('Send challenge');
@@ -113,7 +113,7 @@ test('the composer and the counter pick a listed ground of the sport', async () 
   screen.unmount();
   await openApp({ as: theirs.captain, at: `challenges/${id}` });
   await tap('Counter');
-  await tap(/^Listed ground/);
+  await tap('Browse listed grounds');
   await see('Second Hall');
   expect(screen.queryByText(/^Ground \d/)).toBeNull();
   await tap(/^Second Hall/);

@@ -40,9 +40,18 @@ export function Field({ label, aside, hint, error, input, style, children }) {
 }
 
 /** The outlined box that an input sits in. */
-export function FieldBox({ icon, focused, invalid, style, children }) {
+export function FieldBox({ icon, top, focused, invalid, style, children }) {
   return (
-    <View style={[styles.box, focused && styles.focused, invalid && styles.invalid, style]}>
+    <View
+      style={[
+        styles.box,
+        top && styles.stacked,
+        focused && styles.focused,
+        invalid && styles.invalid,
+        style,
+      ]}
+    >
+      {top || null}
       {icon && (
         <Icon name={icon} size={sizes.icon.sm} color={focused ? colors.accent : colors.muted} />
       )}
@@ -67,6 +76,7 @@ const styles = StyleSheet.create({
     borderColor: colors.fieldLine,
     backgroundColor: colors.page,
   },
+  stacked: { flexWrap: 'wrap', rowGap: 0 },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.error },
 });

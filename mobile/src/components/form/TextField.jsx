@@ -10,8 +10,8 @@ import { Field, FieldBox } from './Field';
 export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false };
 
 /**
- * `max` shows a counter, and never cuts the text short. `trailing` is a node inside the box.
- * Other props go to the TextInput.
+ * `max` shows a counter, and never cuts the text short. `trailing` is a node inside the box, and
+ * `top` a full-width one above the text. Other props go to the TextInput.
  */
 export function TextField({
   ref,
@@ -22,6 +22,7 @@ export function TextField({
   error,
   max,
   optional,
+  top,
   trailing,
   value,
   onBlur,
@@ -50,7 +51,7 @@ export function TextField({
       input={box}
       style={style}
     >
-      <FieldBox icon={icon} focused={focused} invalid={Boolean(error)}>
+      <FieldBox icon={icon} top={top} focused={focused} invalid={Boolean(error)}>
         <TextInput
           ref={box}
           aria-label={label}

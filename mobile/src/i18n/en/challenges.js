@@ -63,8 +63,6 @@ export const challenges = {
     opponentNeeded: 'Enter the username of the team to challenge',
     when: 'Date and time',
     whenHint: '{{city}} time, at least {{hours}} hours from now',
-    location: 'Location',
-    locationPlaceholder: 'Ground or address',
     format: 'Format',
     formatPlaceholder: 'Type one, or pick below',
     usualFormats: 'Usual formats',

@@ -35,10 +35,13 @@ export const grounds = {
     too_far_ahead: 'Not open yet',
   },
   field: {
-    label: 'Listed ground',
+    label: 'Location',
+    placeholder: 'Type any place',
+    detail: 'Court or gate',
+    browse: 'Browse',
+    browseLabel: 'Browse listed grounds',
     choose: 'Choose a ground',
     remove: 'Remove the ground',
-    hint: 'Optional. You can type any place below instead.',
     notBooked: 'Naming a ground does not book it.',
   },
 };
