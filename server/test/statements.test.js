@@ -33,6 +33,7 @@ test('a prepared read sees its own transaction, and nobody else’s', async (t) 
   const seenInside = await inside;
   await trx.rollback();
   assert.deepEqual([seenInside, await outside], [[{ value: 'unsaved' }], []]);
+  await assert.rejects(setting(trx, { name: 'draft' }), /has ended/);
 });
 
 test('a prepared read that branches or computes on a placeholder throws', async (t) => {

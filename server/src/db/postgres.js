@@ -52,6 +52,20 @@ function enforceTimeouts({ client: { pool } }) {
 const endAbandonedTransactions = (connection, done) =>
   connection.query("set idle_in_transaction_session_timeout = '30s'", done);
 
+/**
+ * A named query of pg's, on a connection borrowed from Knex. Borrowing is in Knex's published types
+ * but not its guide. `db.raw(sql, values).options({ name })` would cost Team Detail a sixth more.
+ */
+async function runPrepared(db, statement, values) {
+  statement.text ??= db.raw(statement.sql, values).toSQL().toNative().sql;
+  const connection = await db.client.acquireConnection();
+  try {
+    return (await connection.query({ name: statement.name, text: statement.text, values })).rows;
+  } finally {
+    await db.client.releaseConnection(connection);
+  }
+}
+
 const DEADLOCK = '40P01';
 // Connection faults, a full disk or too many clients, and a server that is stopping or starting.
 const UNAVAILABLE = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|ENOENT)/;
@@ -70,8 +84,7 @@ export const postgres = {
       afterCreate: endAbandonedTransactions,
     },
   }),
-  runPrepared: async (db, { name, sql }, bindings) =>
-    (await db.raw(sql, bindings).options({ name })).rows,
+  runPrepared,
   takeWriteLock: async () => {},
   enforceTimeouts,
   // NO KEY leaves foreign keys free to point at a locked row; a full lock deadlocks through them.

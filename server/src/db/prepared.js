@@ -48,6 +48,7 @@ export function prepared(build) {
   const statements = {};
   const checkOf = memoize(() => ({ passed: false }));
   return async (db, params = {}) => {
+    if (db.isTransaction && db.isCompleted()) throw new Error('This transaction has ended');
     const engine = engineOf(db);
     const statement = (statements[engine.name] ??= compile(db, build));
     const bindings = statement.names.map((name) => params[name] ?? null);
