@@ -10,6 +10,7 @@ export const keys = {
   teams: ['teams'],
   anyTeam: ['team'],
   team: (id) => ['team', id],
+  upcoming: (teamId) => ['team', teamId, 'upcoming'],
   challenges: ['challenges'],
   anyMatch: ['match'],
   match: (id) => ['match', id],

@@ -1,8 +1,9 @@
 import { isUpcoming } from '#rules/matches.js';
-import { useHomeQuery } from '../../api/home';
+import { homeAsOf, matchesIn, useHomeQuery } from '../../api/home';
 import { keys } from '../../api/keys';
 import { useRead } from '../../api/read';
 import { useWrite } from '../../api/write';
+import { serverNow } from '../../utils/clock';
 import { useKickOff } from './useKickOff';
 import { useTaps } from './useTaps';
 
@@ -21,13 +22,14 @@ export function useMatch(id) {
 export function useListedMatches() {
   const { data } = useHomeQuery({ enabled: false, subscribed: true });
   const { optimistic } = useTaps();
-  return data?.matches.map(optimistic) ?? [];
+  return data ? matchesIn(data).map(optimistic) : [];
 }
 
 /** The user's upcoming matches with this team, as Home lists them. */
 export function useMyMatchesWith(teamId) {
-  const matches = useHomeQuery().data?.matches ?? [];
-  const now = useKickOff(matches);
+  const now = serverNow();
+  const matches = useHomeQuery({ select: (home) => homeAsOf(home, now).matches }).data ?? [];
+  useKickOff(matches, now);
   return matches.filter((match) => isUpcoming(match, now) && match.viewer.teamIds.includes(teamId));
 }
 

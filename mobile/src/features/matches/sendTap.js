@@ -1,4 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
+import { teamIdsOf } from '#rules/sides.js';
 import { request } from '../../api/client';
 import { keys } from '../../api/keys';
 
@@ -14,19 +15,25 @@ function requestFor({ matchId, kind, teamId, state, note, ready }) {
 }
 
 async function store(match, { queryClient }) {
+  const lists = [
+    [keys.home, 'matches'],
+    [keys.home, 'laterWeeks'],
+    ...teamIdsOf(match).map((teamId) => [keys.upcoming(teamId), 'items']),
+  ];
   // A read that began before the write would put the older state back.
-  await Promise.all(
-    [keys.match(match.id), keys.home].map((queryKey) => queryClient.cancelQueries({ queryKey })),
-  );
+  const queryKeys = [keys.match(match.id), ...lists.map(([queryKey]) => queryKey)];
+  await Promise.all(queryKeys.map((queryKey) => queryClient.cancelQueries({ queryKey })));
   queryClient.setQueryData(keys.match(match.id), match);
   const refreshed = (listed) =>
     listed.id === match.id && match.viewer
       ? Object.fromEntries(Object.keys(listed).map((field) => [field, match[field]]))
       : listed;
-  queryClient.setQueryData(
-    keys.home,
-    (home) => home && { ...home, matches: home.matches.map(refreshed) },
-  );
+  for (const [queryKey, list] of lists) {
+    queryClient.setQueryData(
+      queryKey,
+      (data) => data && { ...data, [list]: data[list].map(refreshed) },
+    );
+  }
 }
 
 /** Sends one tap, and stores the match that it answers with. */

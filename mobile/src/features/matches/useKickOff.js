@@ -1,16 +1,20 @@
 import { useEffect, useReducer } from 'react';
-import { isUpcoming } from '#rules/matches.js';
-import { DAY, msBetween } from '#rules/time.js';
+import { MATCH_LENGTH } from '#rules/matches.js';
+import { DAY, msBetween, plus } from '#rules/time.js';
 import { serverNow } from '../../utils/clock';
 
-/** Renders again when the next of `matches` kicks off, of which the server sends no word. */
+/** Renders again when one of `matches` kicks off or is over, of which the server sends no word. */
 export function useKickOff(matches = [], now = serverNow()) {
   const [, render] = useReducer((renders) => renders + 1, 0);
-  const next = matches.find((match) => isUpcoming(match, now));
+  const [next] = matches
+    .filter(({ status }) => status === 'scheduled')
+    .flatMap(({ startAt }) => [startAt, plus(startAt, MATCH_LENGTH)])
+    .filter((moment) => moment > now)
+    .sort();
   useEffect(() => {
     if (!next) return;
     // A timer of several weeks overflows, and fires at once.
-    const timer = setTimeout(render, Math.min(msBetween(serverNow(), next.startAt), DAY));
+    const timer = setTimeout(render, Math.min(msBetween(serverNow(), next), DAY));
     return () => clearTimeout(timer);
   });
   return now;

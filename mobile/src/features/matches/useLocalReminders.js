@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useQueryClient } from '@tanstack/react-query';
 import { LOCAL_REMINDER_LEAD, MAX_LOCAL_REMINDERS } from '#rules/reminders.js';
 import { msBetween } from '#rules/time.js';
+import { matchesIn } from '../../api/home';
 import { keys } from '../../api/keys';
 import { useMe } from '../../api/me';
 import { i18n } from '../../i18n/i18n';
@@ -24,7 +25,9 @@ function reminderFor(match, accountId) {
 
 const delayOf = ({ startAt }) => msBetween(serverNow(), startAt) - LOCAL_REMINDER_LEAD;
 
-/** Keeps one reminder on the phone for each match that Home lists, since a closed app hears nothing. */
+const isDue = (match) => match.status === 'scheduled' && delayOf(match) > 0;
+
+/** Keeps one reminder on the phone for each match ahead, since a closed app hears nothing. */
 export function useLocalReminders() {
   const queryClient = useQueryClient();
   const { id: accountId, muted } = useMe();
@@ -35,9 +38,10 @@ export function useLocalReminders() {
   useEffect(() => {
     let scheduled;
     function reconcile() {
-      const matches = isMuted ? [] : queryClient.getQueryData(keys.home)?.matches;
+      const home = queryClient.getQueryData(keys.home);
+      const matches = isMuted ? [] : home && matchesIn(home);
       if (!matches) return;
-      const due = matches.filter((match) => delayOf(match) > 0).slice(0, MAX_LOCAL_REMINDERS);
+      const due = matches.filter(isDue).slice(0, MAX_LOCAL_REMINDERS);
       const reminders = due.map((match) => reminderFor(match, accountId));
       // Home syncs at every answer of every teammate, which changes no reminder.
       const wanted = JSON.stringify(reminders);

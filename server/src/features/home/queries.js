@@ -1,5 +1,5 @@
+import { agendaOf } from '#rules/agenda.js';
 import { CORRECTION_WINDOW, MAX_PAGE_SIZE } from '#rules/limits.js';
-import { MATCH_LENGTH, isOver } from '#rules/matches.js';
 import { RATING_WINDOW } from '#rules/ratings.js';
 import { LEADER_ROLES } from '#rules/roster.js';
 import { minus, toWallClock } from '#rules/time.js';
@@ -20,27 +20,21 @@ const TEAM_COLUMNS = ['homeTeamId', 'awayTeamId'];
 const mine = (db, userId) =>
   memberMatches(db, userId).where(anyAmong(db, TEAM_COLUMNS, teamIdsOfUser(db, userId)));
 
-/** Those that are not over. Of a series' weeks ahead, only the next. */
-const nextMatches = prepared((db, { userId, now, overBefore }) => {
-  const sooner = db('matches as sooner')
-    .where({ 'sooner.seriesId': db.ref('matches.seriesId'), 'sooner.status': 'scheduled' })
-    .where('sooner.startAt', '>', anyInstant(db, now))
-    .where('sooner.startAt', '<', db.ref('matches.startAt'));
-  return mine(db, userId)
+const nextMatches = prepared((db, { userId, now }) =>
+  mine(db, userId)
     .where('matches.status', 'scheduled')
-    .where('startAt', '>', anyInstant(db, overBefore))
-    .whereNotExists(sooner)
+    .where('startAt', '>', anyInstant(db, now))
     .orderBy(['startAt', 'matches.id'])
-    .limit(MAX_PAGE_SIZE);
-});
+    .limit(MAX_PAGE_SIZE),
+);
 
-/** Those of the last week that have an opponent, latest first. */
+/** Those that have kicked off since `since`, latest first. */
 const recentMatches = prepared((db, { userId, now, since }) =>
   mine(db, userId)
     .whereIn('matches.status', ['scheduled', 'completed'])
     .whereBetween('startAt', [anyInstant(db, since), anyInstant(db, now)])
-    .where((either) => either.whereNotNull('awayTeamId').orWhereNotNull('awayName'))
     .orderBy('startAt', 'desc')
+    .orderBy('matches.id', 'desc')
     .limit(MAX_PAGE_SIZE),
 );
 
@@ -87,7 +81,7 @@ export async function homeOf(db, userId, now, zone) {
     unread,
     [counts],
   ] = await Promise.all([
-    nextMatches(db, { userId, now, overBefore: minus(now, MATCH_LENGTH) }),
+    nextMatches(db, { userId, now }),
     recentMatches(db, { userId, now, since: minus(now, CORRECTION_WINDOW) }),
     unrated(db, { userId, since: minus(now, RATING_WINDOW) }),
     listOpenChallenges(db, userId, now),
@@ -97,14 +91,9 @@ export async function homeOf(db, userId, now, zone) {
     countUnread(db, userId, now),
     teamCounts(db, { userId }),
   ]);
-  const toMatch = (row) => toMemberMatch(row, now);
-  const played = recent.map(toMatch);
-  const awaitsMyScore = (match) =>
-    match.status === 'scheduled' && isOver(match, now) && match.viewer.ledTeamIds.length > 0;
+  const matches = [...recent.reverse(), ...next].map((row) => toMemberMatch(row, now));
   return {
-    matches: next.map(toMatch),
-    lastResult: played.find(({ homeScore }) => homeScore !== null) ?? null,
-    awaitingResult: played.filter(awaitsMyScore).reverse(),
+    ...agendaOf(matches, now),
     awaitingRating: toRate.map(toFixture),
     ...{ challenges, bookings, tournaments, unreadChatCount },
     ...unread,

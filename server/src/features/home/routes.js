@@ -7,8 +7,10 @@ import { homeOf } from './queries.js';
 
 const homeShape = shape({
   matches: arrayOf(memberMatchShape),
+  // A series' weeks after its next. Home hides them, but reminders and clashes need them.
+  laterWeeks: arrayOf(memberMatchShape),
   lastResult: nullable(memberMatchShape),
-  awaitingResult: arrayOf(fixtureShape),
+  awaitingResult: arrayOf(memberMatchShape),
   awaitingRating: arrayOf(fixtureShape),
   challenges: arrayOf(challengeShape),
   bookings: arrayOf(bookingShape),

@@ -24,7 +24,7 @@ export function memberMatches(db, userId) {
     .leftJoin('users as setter', 'setter.id', 'mine.setBy')
     .select({ myState: 'mine.state', myNote: 'mine.note', myTeamId: 'mine.teamId' })
     .select({ myPaid: 'mine.paid', mySetBy: 'mine.setBy', mySetByName: 'setter.displayName' })
-    .select({ myEarlierState: 'mine.earlierState' })
+    .select({ myEarlierState: 'mine.earlierState', groundAddress: 'grounds.address' })
     .select(
       yesCountOf(db, matchId, db.ref('mine.teamId'))
         .where('turn', '<', db.ref('mine.turn'))

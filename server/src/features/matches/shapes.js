@@ -53,6 +53,7 @@ const squadShape = shape({
 });
 
 export const memberMatchShape = extend(fixtureShape, {
+  groundAddress: maybeString,
   minimum: integer,
   homeReady: boolean,
   awayReady: boolean,

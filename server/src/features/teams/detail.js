@@ -27,7 +27,8 @@ const teamWithRecord = prepared((db, { id, isMember }) => {
   const record = matchesOf(db, anyTeam(db, id))
     .where({ status: 'completed' })
     .where(shownIf(isMember))
-    .select({ won: countWhere('> 0'), drawn: countWhere('= 0'), lost: countWhere('< 0') });
+    .select({ won: countWhere('> 0'), drawn: countWhere('= 0'), lost: countWhere('< 0') })
+    .count({ playedCount: '*' });
   return db('teams').crossJoin(record.as('record')).where({ id });
 });
 

@@ -29,6 +29,8 @@ export const teamCardShape = extend(badgeShape, {
 });
 
 export const teamShape = extend(teamCardShape, {
+  // Those with no score too, which `record` leaves out.
+  playedCount: integer,
   record: shape({ won: integer, drawn: integer, lost: integer }),
   // Set while the last that happened between this user and the team was a leader's no.
   refusal: nullable(shape({ reason: string, at: string })),
