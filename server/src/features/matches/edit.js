@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { whyNotEdit, whyNotStartAt } from '#rules/matches.js';
 import { nextCheckAt } from '#rules/reminders.js';
 import { isAsked, rhythmOf, startOfWeek } from '#rules/series.js';
@@ -69,6 +70,7 @@ export async function moveMatch(work, matchId, { teamId, scope, ...terms }, { ti
   }
 
   const following = isOnward(match, scope);
+  const planBefore = following && (await seriesOf(work, match).first());
   if (following && place) await seriesOf(work, match).update(place);
   const startOf =
     following && startAt ? await shiftSeries(work, match, startAt, timeZone) : () => startAt;
@@ -81,7 +83,13 @@ export async function moveMatch(work, matchId, { teamId, scope, ...terms }, { ti
     if (hasNewTime) await retractAbout(work, week.id, team.memberIds);
     if (hasNewPlace || hasNewTime) movedCount += 1;
   }
-  if (movedCount === 0) refuse('nothing_moved');
+  if (movedCount === 0) {
+    // Only the weeks not yet made may differ, and nobody has seen those.
+    if (following && !isDeepStrictEqual(planBefore, await seriesOf(work, match).first())) {
+      return matchId;
+    }
+    refuse('nothing_moved');
+  }
 
   const moved = { ...match, startAt: startAt ?? match.startAt };
   await notify(work, following ? team.memberIds : await audienceOf(work, team, match, moved), {
