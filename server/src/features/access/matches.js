@@ -4,6 +4,13 @@ export const playedBy = (teamId) => (either) =>
 
 export const matchesOf = (db, teamId) => db('matches').where(playedBy(teamId));
 
+/** Furthest first, so that the notice about the nearest is the newest: it pops up, and tops the inbox. */
+export const upcomingMatchesOf = ({ db, now }, teamId) =>
+  matchesOf(db, teamId)
+    .where({ status: 'scheduled' })
+    .where('startAt', '>', now)
+    .orderBy('startAt', 'desc');
+
 /** The one count of a side's yeses. Leaving erases future answers, so each is an active member's. */
 export const yesCountOf = (db, matchId, teamId) =>
   db('availability').where({ matchId, teamId, state: 'yes' }).count({ count: '*' });

@@ -1,46 +1,87 @@
 import { bookingStatus } from '#rules/bookings.js';
+import { whyNotStartAt } from '#rules/matches.js';
 import { fromMinor } from '#rules/money.js';
+import { isLeader } from '#rules/roster.js';
 import { closesNextDay, gridDateOf } from '#rules/slots.js';
 import { addDays, whenClocksReach } from '#rules/time.js';
-import { mapPage, pageOf } from '../../db/paging.js';
+import { pageOf } from '../../db/paging.js';
 import { prepared } from '../../db/prepared.js';
 import { found, refuse } from '../../services/refusal.js';
+import { liesWithinBooking } from '../access/booked.js';
+import { teamIdsOfUser } from '../access/members.js';
+import { whyTeamIsFull } from '../access/room.js';
 import { earliestStartFor } from './busy.js';
+import { whyNotPlayAt } from './ground.js';
 
 const ON_HOME = 5;
 
 const bookings = (db) =>
   db('bookings')
     .join('grounds', 'grounds.id', 'bookings.groundId')
+    .join('users', 'users.id', 'bookings.userId')
     .leftJoin('teams', 'teams.id', 'bookings.teamId')
     .select('bookings.*', 'grounds.ownerId', 'grounds.photos', 'grounds.address')
-    .select({ groundName: 'grounds.name', teamName: 'teams.name' });
+    .select({ groundName: 'grounds.name', bookedByName: 'users.displayName' })
+    .select({ teamName: 'teams.name', teamSport: 'teams.sport' });
 
 const withBooker = (db) =>
   bookings(db)
-    .join('users', 'users.id', 'bookings.userId')
     .join('accounts', 'accounts.id', 'bookings.userId')
-    .select('users.displayName', 'users.username', 'users.avatarUrl', 'accounts.contact');
+    .select('users.username', 'users.avatarUrl', 'accounts.contact');
 
-const toBooking = (row, now) => ({
-  ...row,
-  status: bookingStatus(row, now),
-  price: fromMinor(row.priceMinor, row.currency),
-  photoUrl: JSON.parse(row.photos)[0] ?? null,
-});
+/** The columns for the user's role in the booking's team, and for that team's match within it. */
+const squadColumns = (db, userId) => [
+  db('memberships')
+    .where({ teamId: db.ref('bookings.teamId'), userId, status: 'active' })
+    .select('role')
+    .as('myRole'),
+  db('matches')
+    .where(liesWithinBooking(db))
+    .orderBy(['matches.startAt', 'matches.id'])
+    .first('matches.id')
+    .as('matchId'),
+];
+
+/** A reason for cancelling is between the booker and the owner, and a match is its squad's. */
+function toBooking(row, userId, now) {
+  const isParty = [row.userId, row.ownerId].includes(userId);
+  return {
+    ...row,
+    status: bookingStatus(row, now),
+    price: fromMinor(row.priceMinor, row.currency),
+    photoUrl: JSON.parse(row.photos)[0] ?? null,
+    cancelReason: isParty ? row.cancelReason : null,
+    matchId: row.myRole && row.status === 'confirmed' ? row.matchId : null,
+  };
+}
 
 /** The owner sees who booked, and how to reach them only while the booking is confirmed. */
 function toOwnersBooking(row, now) {
-  const booking = toBooking(row, now);
-  const { userId, displayName, username, avatarUrl } = row;
+  const booking = toBooking(row, row.ownerId, now);
+  const { userId, bookedByName: displayName, username, avatarUrl } = row;
   const contact = booking.status === 'confirmed' ? row.contact : null;
   return { ...booking, booker: { userId, displayName, username, avatarUrl, contact } };
 }
 
+/** Adds `canAskSquad`, which holds where `scheduleMatch` would take the booking. */
+async function withAskSquad(db, booking, now) {
+  const { myRole, status, matchId, startAt, groundId, teamId, teamSport } = booking;
+  const canAskSquad =
+    isLeader(myRole) &&
+    status === 'confirmed' &&
+    !matchId &&
+    !whyNotStartAt(startAt, now) &&
+    !(await whyNotPlayAt(db, groundId, teamSport)) &&
+    !(await whyTeamIsFull({ db, now }, teamId));
+  return { ...booking, canAskSquad };
+}
+
 export async function bookingDetail(db, id, userId, now) {
-  const row = found(await withBooker(db).where('bookings.id', id).first());
-  if (row.ownerId === userId) return toOwnersBooking(row, now);
-  return row.userId === userId ? toBooking(row, now) : refuse('not_your_booking');
+  const query = withBooker(db).select(squadColumns(db, userId));
+  const row = found(await query.where('bookings.id', id).first());
+  if (row.ownerId === userId) return withAskSquad(db, toOwnersBooking(row, now), now);
+  if (row.userId !== userId && !row.myRole) refuse('not_your_booking');
+  return withAskSquad(db, toBooking(row, userId, now), now);
 }
 
 const TABS = {
@@ -50,23 +91,37 @@ const TABS = {
   cancelled: (query) => query.whereNot({ status: 'confirmed' }),
 };
 
-export async function listBookings(db, userId, { tab, ...page }, now) {
-  const query = bookings(db).where({ userId });
-  TABS[tab]?.(query, { now, earliest: earliestStartFor(now) });
-  const keys = { 'bookings.startAt': 'instant', 'bookings.id': 'id' };
-  const rows = await pageOf(query, page, keys, tab === 'upcoming' ? 'asc' : 'desc');
-  return mapPage(rows, (row) => toBooking(row, now));
+/** The user's own bookings and their teams'. A union reads each by its index, as an `or` would not. */
+function visibleBookings(db, tab, { userId, ...times }) {
+  const ids = [
+    db('bookings').where({ userId }),
+    db('bookings').whereIn('teamId', teamIdsOfUser(db, userId)),
+  ].map((query) => (TABS[tab]?.(query, times) ?? query).select('id'));
+  return bookings(db).select(squadColumns(db, userId)).whereIn('bookings.id', db.unionAll(ids));
 }
 
-const soonest = prepared((db, params) =>
-  TABS.upcoming(bookings(db).where({ userId: params.userId }), params)
-    .orderBy('startAt')
+export async function listBookings(db, userId, { tab, ...page }, now) {
+  const query = visibleBookings(db, tab, { userId, now, earliest: earliestStartFor(now) });
+  const keys = { 'bookings.startAt': 'instant', 'bookings.id': 'id' };
+  const { items, nextCursor } = await pageOf(
+    query,
+    page,
+    keys,
+    tab === 'upcoming' ? 'asc' : 'desc',
+  );
+  const toItem = (row) => withAskSquad(db, toBooking(row, userId, now), now);
+  return { items: await Promise.all(items.map(toItem)), nextCursor };
+}
+
+const soonest = prepared((db, { userId, now, earliest }) =>
+  visibleBookings(db, 'upcoming', { userId, now, earliest })
+    .orderBy(['bookings.startAt', 'bookings.id'])
     .limit(ON_HOME),
 );
 
 export const nextBookings = async (db, userId, now) =>
   (await soonest(db, { userId, now, earliest: earliestStartFor(now) })).map((row) =>
-    toBooking(row, now),
+    toBooking(row, userId, now),
   );
 
 const ownersBetween = prepared((db, { ownerId, from, to }) =>

@@ -16,7 +16,13 @@ export function bookingRoutes(app, { db, clock, config: { timeZone: zone } }) {
 
   app.get(
     '/bookings',
-    { schema: { summary: 'My bookings', querystring: bookingListQuery, response: many } },
+    {
+      schema: {
+        summary: 'My bookings, and my teams’',
+        querystring: bookingListQuery,
+        response: many,
+      },
+    },
     (request) => listBookings(db, request.userId, request.query, clock.now()),
   );
 

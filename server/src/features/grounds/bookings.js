@@ -5,7 +5,7 @@ import { problem } from '#rules/problems.js';
 import { teamIdsOf } from '#rules/sides.js';
 import { slotAt } from '#rules/slots.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
-import { matchesOf } from '../access/matches.js';
+import { matchesWithin } from '../access/booked.js';
 import { notify } from '../notices/notify.js';
 import { busyDuring } from './busy.js';
 import { groundChanged, lockGround } from './ground.js';
@@ -13,15 +13,14 @@ import { groundChanged, lockGround } from './ground.js';
 export const futureBookings = ({ db, now }) =>
   db('bookings').where({ status: 'confirmed' }).where('startAt', '>', now);
 
-/** A team's booking turns the matches that it covers from "Not booked" to "Booked", and back. */
-async function refreshMatches(work, { teamId, startAt, endAt }) {
-  const matches = await matchesOf(work.db, teamId)
-    .where({ status: 'scheduled' })
-    .where('startAt', '>=', startAt)
-    .where('startAt', '<', endAt);
-  for (const match of matches) {
-    const squads = work.db('memberships').whereIn('teamId', teamIdsOf(match));
-    work.changed(await squads.where({ status: 'active' }).pluck('userId'), 'match', match.id);
+const squadsOf = ({ db }, teamIds) =>
+  db('memberships').whereIn('teamId', teamIds).where({ status: 'active' }).pluck('userId');
+
+/** A team's booking shows to its squad, and turns the matches within it to "Booked" and back. */
+async function refreshSquads(work, { id, teamId }) {
+  work.changed(await squadsOf(work, [teamId]), 'booking', id);
+  for (const match of await matchesWithin(work.db, id)) {
+    work.changed(await squadsOf(work, teamIdsOf(match)), 'match', match.id);
   }
 }
 
@@ -34,7 +33,7 @@ async function announce(work, ground, booking, userId, type) {
   await notify(work, [userId], { type, ...about });
   groundChanged(work, ground);
   work.changed([booking.userId, ground.ownerId], 'booking', booking.id);
-  if (booking.teamId) await refreshMatches(work, booking);
+  if (booking.teamId) await refreshSquads(work, booking);
 }
 
 function whyPriceDiffers({ priceMinor, pricePerSlot, currency }, shown) {

@@ -65,6 +65,11 @@ export const bookingShape = shape({
   status: string,
   cancelReason: maybeString,
   createdAt: string,
+  bookedByName: maybeString,
+  // For the team's members: its match that lies within the booking.
+  matchId: maybeString,
+  // Whether the viewer could schedule the team's match from it now. Home leaves this out.
+  canAskSquad: boolean,
   // For the owner only.
   booker: extend(personShape, { contact: maybeString }),
 });

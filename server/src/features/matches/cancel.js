@@ -1,11 +1,11 @@
 import { asOf, whyNotCancel } from '#rules/matches.js';
 import { teamIdsOf } from '#rules/sides.js';
 import { enforce } from '../../services/refusal.js';
+import { upcomingMatchesOf } from '../access/matches.js';
 import { everyoneIn, readTeam } from '../access/members.js';
+import { runningSeriesOf } from '../access/room.js';
 import { announce, membersOf } from './announce.js';
-import { runningSeriesOf } from './create.js';
 import { lockMatch, requireSide } from './lock.js';
-import { upcomingMatchesOf } from './squad-changes.js';
 import { isOnward, seriesOf, weeksInScope } from './weeks.js';
 
 /** Tells nobody, but for their open screens. */

@@ -1,20 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { nextCheckAt } from '#rules/reminders.js';
-import { isAsked, whyNoRoom } from '#rules/series.js';
+import { isAsked } from '#rules/series.js';
 import { enforce } from '../../services/refusal.js';
 import { everyoneIn } from '../access/members.js';
+import { whyTeamIsFull } from '../access/room.js';
 import { announce } from './announce.js';
-import { upcomingMatchesOf } from './squad-changes.js';
-
-export const runningSeriesOf = (db, teamId) => db('series').where({ teamId }).whereNotNull('dueAt');
 
 /** Refuses one more match, or one more series if `weekly`, to a locked team that has its fill. */
-export async function requireRoom(work, team, options) {
-  const running = await runningSeriesOf(work.db, team.id).pluck('id');
-  const ahead = await upcomingMatchesOf(work, team.id).pluck('seriesId');
-  const singleCount = ahead.filter((seriesId) => !running.includes(seriesId)).length;
-  enforce(whyNoRoom({ singleCount, seriesCount: running.length }, options));
-}
+export const requireRoom = async (work, team, options) =>
+  enforce(await whyTeamIsFull(work, team.id, options));
 
 /**
  * Makes every match, whatever it comes from, and asks the squads. A side is a locked team or

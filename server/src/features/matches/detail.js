@@ -5,6 +5,7 @@ import { queueOf } from '#rules/squads.js';
 import { minus, plus } from '#rules/time.js';
 import { prepared } from '../../db/prepared.js';
 import { found, refuse } from '../../services/refusal.js';
+import { liesWithinBooking } from '../access/booked.js';
 import { earliestStartFor } from '../grounds/busy.js';
 import { fixtures, toFixture } from './fixtures.js';
 import { historyOf } from './history.js';
@@ -57,25 +58,26 @@ async function clashesOf(db, { id, startAt }, userId) {
   return (await otherYeses(db, { id, userId, from, to })).map(toFixture);
 }
 
-const teamBookings = prepared((db, { homeTeamId, awayTeamId, startAt, earliest }) =>
-  db('bookings')
-    .join('grounds', 'grounds.id', 'groundId')
-    .whereIn('teamId', [homeTeamId, awayTeamId])
-    .where({ status: 'confirmed' })
-    .whereBetween('startAt', [earliest, startAt])
-    .where('endAt', '>', startAt)
-    .select('groundId', 'teamId', 'grounds.name', 'bookings.priceMinor', 'bookings.currency'),
+const teamBookings = prepared((db, { id, earliest }) =>
+  db('matches')
+    .crossJoin('bookings')
+    .join('grounds', 'grounds.id', 'bookings.groundId')
+    .where({ 'matches.id': id, 'bookings.status': 'confirmed' })
+    .where('bookings.startAt', '>=', earliest)
+    .where(liesWithinBooking(db))
+    .orderBy(['bookings.createdAt', 'bookings.id'])
+    .select('teamId', 'grounds.name', 'bookings.priceMinor', 'bookings.currency'),
 );
 
-/** Whether either team's booking covers the start: at the match's ground, if it names one. */
-async function bookingOf(db, match) {
-  const rows = await teamBookings(db, { ...match, earliest: earliestStartFor(match.startAt) });
-  const booking = rows.find(({ groundId }) => !match.groundId || groundId === match.groundId);
-  const isOurs = match.viewer.teamIds.includes(booking?.teamId);
+/** Whether either team has booked the match's ground. The price is for the team that did. */
+async function bookingOf(db, { id, startAt, viewer }) {
+  const rows = await teamBookings(db, { id, earliest: earliestStartFor(startAt) });
+  const ours = rows.find(({ teamId }) => viewer.teamIds.includes(teamId));
   return {
-    booked: Boolean(booking),
-    bookedGroundName: booking?.name ?? null,
-    bookedPrice: isOurs ? fromMinor(booking.priceMinor, booking.currency) : null,
+    booked: rows.length > 0,
+    bookedGroundName: (ours ?? rows[0])?.name ?? null,
+    bookedPrice: ours ? fromMinor(ours.priceMinor, ours.currency) : null,
+    bookedCurrency: ours?.currency ?? null,
   };
 }
 

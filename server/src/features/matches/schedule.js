@@ -2,7 +2,7 @@ import { whyNotStartAt } from '#rules/matches.js';
 import { fromMinor } from '#rules/money.js';
 import { problem } from '#rules/problems.js';
 import { enforce } from '../../services/refusal.js';
-import { matchesOf } from '../access/matches.js';
+import { matchesWithin } from '../access/booked.js';
 import { lockTeam, requireLeader } from '../access/members.js';
 import { whyNotPlayAt } from '../grounds/ground.js';
 import { requireRoom } from './create.js';
@@ -17,11 +17,7 @@ async function fromBooking({ db }, team, { bookingId, startAt, groundId, fee }) 
     .where('endAt', '>', startAt)
     .first();
   enforce(!booking && problem('booking_not_for_match'), 'bookingId');
-  const asked = await matchesOf(db, team.id)
-    .where({ status: 'scheduled', groundId: booking.groundId })
-    .where('startAt', '>=', booking.startAt)
-    .where('startAt', '<', booking.endAt)
-    .first('id');
+  const [asked] = await matchesWithin(db, booking.id);
   enforce(asked && problem('booking_has_match', { matchId: asked.id }));
   const { currency } = booking;
   const price = fromMinor(booking.priceMinor, currency);

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_MATCHES_AHEAD } from '#rules/limits.js';
 import { SILENT_WEEKS, WEEKS_AHEAD, rhythmOf, startOfWeek } from '#rules/series.js';
+import { upcomingMatchesOf } from '../access/matches.js';
 import { lockTeam } from '../access/members.js';
 import { whyNotPlayAt } from '../grounds/ground.js';
 import { notify } from '../notices/notify.js';
 import { storeCancelled } from './cancel.js';
 import { createMatch } from './create.js';
-import { upcomingMatchesOf } from './squad-changes.js';
 import { storeSquad } from './squad.js';
 
 const BATCH = 200;

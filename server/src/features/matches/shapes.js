@@ -109,6 +109,7 @@ export const matchShape = extend(memberMatchShape, {
   bookedGroundName: maybeString,
   // Where the booking is the viewer's own team's.
   bookedPrice: maybeString,
+  bookedCurrency: maybeString,
   scoredByName: maybeString,
   cancelReason: maybeString,
   availability: arrayOf(availabilityShape),

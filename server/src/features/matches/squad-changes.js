@@ -1,7 +1,7 @@
 import { isUpcoming } from '#rules/matches.js';
 import { isAsked } from '#rules/series.js';
 import { teamIdsOf } from '#rules/sides.js';
-import { matchesOf } from '../access/matches.js';
+import { matchesOf, upcomingMatchesOf } from '../access/matches.js';
 import { notifyEach } from '../notices/notify.js';
 import { aboutMatch } from './lock.js';
 import { tellingPlaces } from './queue.js';
@@ -9,13 +9,6 @@ import { recount } from './ready.js';
 
 // What a change of roster means for a team's matches. The caller holds the team's lock, and
 // passes the team as it is after the change.
-
-/** Furthest first, so that the notice about the nearest is the newest: it pops up, and tops the inbox. */
-export const upcomingMatchesOf = ({ db, now }, teamId) =>
-  matchesOf(db, teamId)
-    .where({ status: 'scheduled' })
-    .where('startAt', '>', now)
-    .orderBy('startAt', 'desc');
 
 const idsOf = (matches) => matches.map(({ id }) => id);
 

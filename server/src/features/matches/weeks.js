@@ -1,4 +1,4 @@
-import { upcomingMatchesOf } from './squad-changes.js';
+import { upcomingMatchesOf } from '../access/matches.js';
 
 /** Whether a change reaches past this one match, to the later weeks and the series itself. */
 export const isOnward = (match, scope) => scope === 'following' && Boolean(match.seriesId);
