@@ -40,7 +40,7 @@ test('signing out ends the token on the server', async () => {
 
 test('a reply that comes after sign-out reaches neither the next user nor the disk', async () => {
   const [first, second] = [
-    await world.user({ displayName: 'Chandra' }),
+    await world.user({ displayName: 'Chandrakala' }),
     await world.user({ displayName: 'Deepa' }),
   ];
   await openAndCache(first);
@@ -54,15 +54,15 @@ test('a reply that comes after sign-out reaches neither the next user nor the di
   await signInAs(second.contact);
   await untilStored(second.username);
   await act(async () => letThrough());
-  expect(screen.queryByText(/Chandra/)).toBeNull();
+  expect(screen.queryByText(/Chandrakala/)).toBeNull();
   goOffline();
   await restartApp({ at: 'settings' });
 
   await see(`@${second.username}`);
   expect(screen.getByText('Offline')).toBeOnTheScreen();
-  expect(screen.queryByText(/Chandra/)).toBeNull();
+  expect(screen.queryByText(/Chandrakala/)).toBeNull();
   const stored = await everythingStored();
-  for (const trace of [first.id, first.username, first.token, 'Chandra']) {
+  for (const trace of [first.id, first.username, first.token, 'Chandrakala']) {
     expect(stored).not.toContain(trace);
   }
 });
