@@ -25,6 +25,12 @@ export function queueOf(answers, maxPlayers) {
   return { placed: yeses.slice(0, taken), waiting: yeses.slice(taken) };
 }
 
+/** Who loses a place, and who gains one, when a side's cap goes `from` one number `to` another. */
+export function movedByCap(answers, from, to) {
+  const [before, after] = [queueOf(answers, from).placed, queueOf(answers, to).placed];
+  return { losing: before.slice(after.length), gaining: after.slice(before.length) };
+}
+
 /** Whether answering `state` again leaves someone where they were in their side's order. */
 export function keepsTurn(before, { teamId, state }, { movedAt }, now) {
   if (before?.teamId !== teamId) return false;

@@ -109,15 +109,6 @@ export const matches = {
     finish: 'Cancel the old match',
   },
 
-  cancel: {
-    action: 'Cancel match',
-    hint: 'Both squads are told why',
-    title: 'Cancel this match?',
-    reason: 'Reason',
-    placeholder: 'The pitch is flooded…',
-    warning: 'Both squads will see this. A cancelled match cannot be brought back.',
-  },
-
   meter: {
     count: '{{yesCount}} of {{minimum}} available',
     over: '{{yesCount}} available',

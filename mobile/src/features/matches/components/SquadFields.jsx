@@ -8,53 +8,72 @@ import { MINIMUM_PLAYERS } from '#rules/sports.js';
 import { shareOf, whyNotCap } from '#rules/squads.js';
 import { FormText } from '../../../components/form/FormText';
 
-/** Each player's share once every place is taken. Null while what is typed does not give one. */
-function fullShare(typed, sport, currency) {
-  const { maxPlayers, fee } = parse(squadSchema, typed).value ?? {};
-  if (!maxPlayers || whyNotCap(maxPlayers, sport) || whyTooFine(fee, currency)) return null;
-  return shareOf({ fee, currency, maxPlayers }, maxPlayers);
+/** What each of so many would pay of a fee as it is typed. Null while that is no amount. */
+export function typedShare(typed, currency, payers) {
+  const fee = parse(squadSchema, { fee: typed }).value?.fee;
+  return whyTooFine(fee, currency) ? null : shareOf({ fee, currency }, payers);
 }
 
 /** A side's own terms, bound to a form's `maxPlayers`, `fee` and `message`. Each may stay blank. */
 export function SquadFields({ form, sport, currency }) {
   const { t } = useTranslation();
-  const [maxPlayers, fee] = useWatch({ control: form.control, name: ['maxPlayers', 'fee'] });
-  const share = fullShare({ maxPlayers, fee }, sport, currency);
+  const [typedCap, fee] = useWatch({ control: form.control, name: ['maxPlayers', 'fee'] });
+  const cap = parse(squadSchema, { maxPlayers: typedCap }).value?.maxPlayers;
+  const share = cap && !whyNotCap(cap, sport) && typedShare(fee, currency, cap);
+  const hint = share
+    ? t('matchEdits.fields.feeShare', { share: formatMoney(share, currency) })
+    : t('matchEdits.fields.feeHint');
   return (
     <>
-      <FormText
-        form={form}
-        name="maxPlayers"
-        icon="account-group-outline"
-        label={t('matchEdits.fields.places')}
-        placeholder={t('matchEdits.fields.placesPlaceholder')}
-        hint={t('matchEdits.fields.placesHint', { minimum: MINIMUM_PLAYERS[sport] })}
-        inputMode="numeric"
-        optional
-      />
-      <FormText
-        form={form}
-        name="fee"
-        icon="cash"
-        label={t('matchEdits.fields.fee', { currency })}
-        placeholder={t('matchEdits.fields.feePlaceholder')}
-        hint={
-          share
-            ? t('matchEdits.fields.feeShare', { share: formatMoney(share, currency) })
-            : t('matchEdits.fields.feeHint')
-        }
-        inputMode="decimal"
-        optional
-      />
-      <FormText
-        form={form}
-        name="message"
-        label={t('matchEdits.fields.message')}
-        placeholder={t('matchEdits.fields.messagePlaceholder')}
-        max={MAX_LENGTH.description}
-        optional
-        multiline
-      />
+      <PlacesField form={form} sport={sport} />
+      <FeeField form={form} currency={currency} hint={hint} />
+      <MessageField form={form} />
     </>
+  );
+}
+
+export function PlacesField({ sport, ...props }) {
+  const { t } = useTranslation();
+  return (
+    <FormText
+      name="maxPlayers"
+      icon="account-group-outline"
+      label={t('matchEdits.fields.places')}
+      placeholder={t('matchEdits.places.none')}
+      hint={t('matchEdits.fields.placesHint', { minimum: MINIMUM_PLAYERS[sport] })}
+      inputMode="numeric"
+      optional
+      {...props}
+    />
+  );
+}
+
+export function FeeField({ currency, ...props }) {
+  const { t } = useTranslation();
+  return (
+    <FormText
+      name="fee"
+      icon="cash"
+      label={t('matchEdits.fields.fee', { currency })}
+      placeholder={t('matchEdits.fields.feePlaceholder')}
+      inputMode="decimal"
+      optional
+      {...props}
+    />
+  );
+}
+
+export function MessageField(props) {
+  const { t } = useTranslation();
+  return (
+    <FormText
+      name="message"
+      label={t('matchEdits.fields.message')}
+      placeholder={t('matchEdits.fields.messagePlaceholder')}
+      max={MAX_LENGTH.description}
+      optional
+      multiline
+      {...props}
+    />
   );
 }

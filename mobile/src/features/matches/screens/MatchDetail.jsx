@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isUpcoming, whyNotCancel, whyNotScore } from '#rules/matches.js';
+import { isUpcoming, whyNotScore } from '#rules/matches.js';
 import { opponentIdOf, teamIdsOf } from '#rules/sides.js';
 import { Callout } from '../../../components/Callout';
 import { Header } from '../../../components/Header';
@@ -10,7 +10,6 @@ import { useNow } from '../../../utils/clock';
 import { MatchBooking } from '../../bookings/components/MatchBooking';
 import { ChatButton } from '../../chat/components/ChatButton';
 import { MatchRating } from '../../ratings/components/MatchRating';
-import { CallOff } from '../components/CallOff';
 import { CanWePlay } from '../components/CanWePlay';
 import { CanYouPlay } from '../components/CanYouPlay';
 import { History } from '../components/History';
@@ -19,6 +18,7 @@ import { ReadyCapsule } from '../components/ReadyCapsule';
 import { ScoreCapsule } from '../components/ScoreCapsule';
 import { ShareSummary } from '../components/ShareSummary';
 import { Squads } from '../components/Squads';
+import { ManageMatch } from '../edit/ManageMatch';
 import { useMatch } from '../queries';
 
 /** Someone in both teams acts for the one whose squad is on screen. */
@@ -81,7 +81,7 @@ export function MatchDetail({ route }) {
               <>
                 <Squads match={match} teamId={squadId} now={now} onChangeTeam={setSquadId} />
                 <History match={match} now={now} />
-                {ledId && !whyNotCancel(match) && <CallOff match={match} teamId={ledId} />}
+                {ledId && <ManageMatch match={match} teamId={ledId} now={now} />}
               </>
             ) : (
               <Callout tone="neutral" icon="lock-outline" message={t('matches.outsider')} />

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { asOf, isUpcoming, whyNotCancel, whyNotEdit } from '#rules/matches.js';
+import { formatMoney } from '#rules/money.js';
+import { isOwnMatch, opponentIdOf } from '#rules/sides.js';
+import { Card } from '../../../components/Card';
+import { Row } from '../../../components/Row';
+import { Section } from '../../../components/Section';
+import { CancelSheet } from './CancelSheet';
+import { MoveSheet } from './MoveSheet';
+import { OpponentSheet } from './OpponentSheet';
+import { FeeSheet, MessageSheet, PlacesSheet } from './SquadSheets';
+
+/** What a leader of `teamId` can change about a match: a row for each, which opens its sheet. */
+export function ManageMatch({ match, teamId, now }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [open, setOpen] = useState(null);
+  if (match.status === 'cancelled') return null;
+
+  // A copy that an earlier release kept on the phone has no `squads`.
+  const squad = match.squads?.find((each) => each.teamId === teamId) ?? { teamId };
+  const { maxPlayers, fee, currency, message } = squad;
+  const canEdit = !whyNotEdit(match, now);
+  const canCancel = !whyNotCancel(asOf(match, now));
+  const opens = (Sheet) => () => setOpen({ Sheet });
+  // A late reply closes the sheet that sent it, and never one opened since.
+  const close = () => setOpen((current) => (current === open ? null : current));
+  // This only opens the composer, which cancels the match when it sends.
+  const proposeMove = () =>
+    navigation.navigate('ChallengeComposer', {
+      moveId: match.id,
+      fromTeamId: teamId,
+      toTeamId: opponentIdOf(match, teamId),
+    });
+
+  return (
+    <Section title={t('matchEdits.title')}>
+      <Card variant="rows">
+        {isUpcoming(match, now) && (
+          <Row
+            icon="account-group-outline"
+            title={t('matchEdits.places.action')}
+            subtitle={t(maxPlayers ? 'matchEdits.places.some' : 'matchEdits.places.none', {
+              maxPlayers,
+            })}
+            onPress={opens(PlacesSheet)}
+          />
+        )}
+        <Row
+          icon="cash"
+          title={t('matchEdits.fee.action')}
+          subtitle={
+            fee
+              ? t('matchEdits.fee.some', { fee: formatMoney(fee, currency) })
+              : t('matchEdits.fee.none')
+          }
+          onPress={opens(FeeSheet)}
+        />
+        {(canCancel || Boolean(message)) && (
+          <Row
+            icon="message-text-outline"
+            title={t('matchEdits.message.action')}
+            subtitle={t(message ? 'matchEdits.message.some' : 'matchEdits.message.none')}
+            onPress={opens(MessageSheet)}
+          />
+        )}
+        {canEdit && (
+          <Row
+            icon="shield-outline"
+            title={t('matchEdits.opponent.action')}
+            subtitle={match.awayTeam?.name ?? t('matchEdits.opponent.none')}
+            onPress={opens(OpponentSheet)}
+          />
+        )}
+        {(isOwnMatch(match) ? canEdit : canCancel) && (
+          <Row
+            icon="calendar-arrow-right"
+            title={t('matches.move.action')}
+            subtitle={t(canEdit ? 'matchEdits.move.hint' : 'matches.move.hint')}
+            onPress={canEdit ? opens(MoveSheet) : proposeMove}
+          />
+        )}
+        {canCancel && (
+          <Row
+            icon="cancel"
+            tone="error"
+            title={t('matchEdits.cancel.action')}
+            subtitle={t('matchEdits.cancel.hint', { context: isOwnMatch(match) ? 'own' : '' })}
+            onPress={opens(CancelSheet)}
+          />
+        )}
+      </Card>
+      {/* It outlasts its row, so that kick-off takes nothing from under the user's fingers. */}
+      {open && <open.Sheet match={match} squad={squad} onClose={close} />}
+    </Section>
+  );
+}
