@@ -19,12 +19,13 @@ const record = (kind, id) => (id ? keys[kind](id) : [kind]);
  */
 export const INVALIDATES = {
   me: () => [keys.me, keys.usernameChecks, keys.anyTeam, keys.anyMatch],
-  // A team's name and roles also show in its matches and challenges.
+  // A team's name and roles also show in its matches and challenges, and its squad sees its bookings.
   team: (id) => [
     record('team', id),
     keys.teams,
     keys.anyMatch,
     keys.challenges,
+    keys.bookings,
     ...UNREAD,
     ...CHAT,
   ],
@@ -35,7 +36,8 @@ export const INVALIDATES = {
     keys.anyConversationId,
     ...UNREAD,
   ],
-  match: (id) => [record('match', id), keys.anyTeam, keys.conversations, ...UNREAD],
+  // A team's booking leads to the match within it.
+  match: (id) => [record('match', id), keys.anyTeam, keys.bookings, keys.conversations, ...UNREAD],
   conversation: () => [keys.conversations, keys.home],
   notices: () => UNREAD,
   // A ground's name and photo also show in its bookings.

@@ -8,6 +8,8 @@ export const bookings = {
   payAtVenue: 'Pay at venue',
   forTeam: 'Team',
   bookedBy: 'Booked by',
+  bookedFor: '{{team}} · booked by {{name}}',
+  squad: { ask: 'Ask the squad', open: 'Open the match' },
   reach: { tel: 'Call', mailto: 'Send an e-mail' },
   tab: { upcoming: 'Upcoming', past: 'Past', cancelled: 'Cancelled' },
   none: {
@@ -26,6 +28,7 @@ export const bookings = {
     book: 'Book',
     bookFor: 'Book for',
     justMe: 'Just me',
+    squadSees: 'The squad sees this booking, and that you made it.',
     contact:
       'While the booking is confirmed, the ground’s owner sees the e-mail address or phone number that you sign in with.',
     canCancel: 'You can cancel up to {{hours}} hours before it starts.',

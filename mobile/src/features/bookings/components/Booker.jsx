@@ -5,7 +5,7 @@ import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { ContactRow } from './ContactRow';
 
-/** Who booked, for the ground's owner, with a `contact` only while the booking is confirmed. */
+/** Who booked, for the squad or the owner. Only the owner gets a `contact`, while it is confirmed. */
 export function Booker({ booker: { displayName, username, avatarUrl, contact } }) {
   const { t } = useTranslation();
   return (

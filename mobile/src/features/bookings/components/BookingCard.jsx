@@ -6,6 +6,7 @@ import { Text } from '../../../components/Text';
 import { space } from '../../../theme/tokens';
 import { BookingRow } from './BookingRow';
 import { GiveUp } from './GiveUp';
+import { SquadAction } from './SquadAction';
 import { StatusBadge } from './StatusBadge';
 
 export function BookingCard({ booking, now, highlighted }) {
@@ -24,6 +25,7 @@ export function BookingCard({ booking, now, highlighted }) {
         </Text>
       </View>
       {cancelReason ? <Text color="secondary">{cancelReason}</Text> : null}
+      <SquadAction compact booking={booking} now={now} />
       <GiveUp compact booking={booking} now={now} />
     </Card>
   );

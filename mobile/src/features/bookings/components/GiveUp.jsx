@@ -9,12 +9,14 @@ import { Text } from '../../../components/Text';
 import { useCancelBooking } from '../queries';
 import { slotText } from '../slotText';
 
-/** The booker's Cancel, or why it is too late for it. */
+/** The booker's Cancel, or why it is too late for it. The rest of the squad gets neither. */
 export function GiveUp({ booking, now, compact }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const write = useCancelBooking(booking);
-  const asOwner = useMe().id === booking.ownerId;
+  const myId = useMe().id;
+  const asOwner = myId === booking.ownerId;
+  if (myId !== booking.userId) return null;
   const objection = whyNotCancelBooking({ booking, asOwner, now });
   if (objection) {
     return objection.code === 'too_late_to_cancel' ? (

@@ -76,7 +76,10 @@ export function Offer({ header, ground, slot, preset }) {
       <BookingFacts booking={facts} now={now} />
       <Text color="secondary">{t('bookings.confirm.contact')}</Text>
       {teams?.length > 0 && (
-        <Field label={t('bookings.confirm.bookFor')}>
+        <Field
+          label={t('bookings.confirm.bookFor')}
+          hint={teamId && t('bookings.confirm.squadSees')}
+        >
           <ChipGroup
             label={t('bookings.confirm.bookFor')}
             options={[

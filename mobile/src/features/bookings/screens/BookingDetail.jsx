@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useMe } from '../../../api/me';
 import { Callout } from '../../../components/Callout';
 import { Header } from '../../../components/Header';
 import { Page } from '../../../components/Page';
@@ -8,13 +9,15 @@ import { Booker } from '../components/Booker';
 import { BookingFacts } from '../components/BookingFacts';
 import { CancelAsOwner } from '../components/CancelAsOwner';
 import { GiveUp } from '../components/GiveUp';
+import { SquadAction } from '../components/SquadAction';
 import { StatusBadge } from '../components/StatusBadge';
 import { useBooking } from '../queries';
 
-/** For the booker, and for the ground's owner, whose copy has a `booker`. */
+/** For the booker, the squad that it is for, and the ground's owner, whose copy has a `booker`. */
 export function BookingDetail({ navigation, route }) {
   const { t } = useTranslation();
   const now = useNow();
+  const me = useMe();
   const query = useBooking(route.params.bookingId);
   return (
     <Page header={<Header back title={t('bookings.one')} />} onRefresh={query.refetch}>
@@ -39,13 +42,16 @@ export function BookingDetail({ navigation, route }) {
                 })
               }
             />
+            <SquadAction booking={booking} now={now} />
             {booking.booker ? (
               <>
                 <Booker booker={booking.booker} />
                 <CancelAsOwner key={booking.id} booking={booking} now={now} />
               </>
-            ) : (
+            ) : booking.userId === me.id ? (
               <GiveUp booking={booking} now={now} />
+            ) : (
+              <Booker booker={{ displayName: booking.bookedByName }} />
             )}
           </>
         )}
