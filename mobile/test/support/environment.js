@@ -1,7 +1,12 @@
 const { fork } = require('node:child_process');
 const { once } = require('node:events');
 const path = require('node:path');
+const v8 = require('node:v8');
 const NativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+
+// V8 would let over a gigabyte of finished files pile up, and a worker that large takes longer to
+// exit than the half second that Jest gives it.
+v8.setFlagsFromString('--heap-growing-percent=50');
 
 const SERVER = path.join(__dirname, '../../../server/test/support/remote.js');
 
