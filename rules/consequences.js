@@ -1,3 +1,4 @@
+import { accountsIn } from './names.js';
 import { problem } from './problems.js';
 
 /**
@@ -5,7 +6,8 @@ import { problem } from './problems.js';
  * these and sends it as `shown`, and the server works it out again under its locks.
  */
 export const consequencesOf = {
-  leaving: (members) => (members.length === 1 ? 'archived' : 'left'),
+  /** Names cannot keep a team going. */
+  leaving: (members) => (accountsIn(members).length === 1 ? 'archived' : 'left'),
   /** Removing a member or changing their role. */
   managing: (member) => member.role,
   /** One who withdraws and asks again has made another request, with another note. */

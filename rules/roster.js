@@ -5,10 +5,11 @@ import {
   MAX_VICE_CAPTAINS,
   REJOIN_WAIT,
 } from './limits.js';
+import { accountsIn, isName } from './names.js';
 import { problem } from './problems.js';
 import { waitEndsAt } from './time.js';
 
-// `members` is always a team's active members, each `{ userId, role }`.
+// `members` is always a team's active members, each `{ userId, role, hasAccount }`.
 
 export const TEAM_ROLES = ['captain', 'vice_captain', 'player'];
 export const LEADER_ROLES = ['captain', 'vice_captain'];
@@ -26,12 +27,21 @@ export const whyNotAddTeam = (teamCount) =>
 export const whyNotAdmit = (memberCount) =>
   memberCount >= MAX_MEMBERS ? problem('team_full', { max: MAX_MEMBERS }) : null;
 
+export function whyNoRoom(memberCount, adding) {
+  const room = MAX_MEMBERS - memberCount;
+  const tooMany = adding > room ? problem('too_many_names', { room, max: MAX_MEMBERS }) : null;
+  return whyNotAdmit(memberCount) ?? tooMany;
+}
+
 /** `{reason, at}` if a leader ended this membership or request, as declined or removed. */
 export const refusalOf = ({ endReason, endedAt } = {}) =>
   ['declined', 'removed'].includes(endReason) ? { reason: endReason, at: endedAt } : null;
 
-/** `refusedAt` is when a leader last declined or removed this user, if that is how they went. */
-export function whyNotJoin({ archived, memberCount, requestCount, teamCount, refusedAt, now }) {
+/**
+ * `refusedAt` is when a leader last declined or removed this user, if that is how they went. Only
+ * members with accounts fill a team here, as whoever asks may be one of its names.
+ */
+export function whyNotJoin({ archived, accountCount, requestCount, teamCount, refusedAt, now }) {
   if (archived) return problem('team_archived');
   const retryAt = waitEndsAt(refusedAt, REJOIN_WAIT, now);
   if (retryAt) return problem('join_too_soon', { retryAt });
@@ -39,7 +49,7 @@ export function whyNotJoin({ archived, memberCount, requestCount, teamCount, ref
     requestCount >= MAX_TEAM_REQUESTS
       ? problem('too_many_requests', { max: MAX_TEAM_REQUESTS })
       : null;
-  return whyNotAdmit(memberCount) ?? queueFull ?? whyNotAddTeam(teamCount);
+  return whyNotAdmit(accountCount) ?? queueFull ?? whyNotAddTeam(teamCount);
 }
 
 export function whyNotSetRole({ members, actorId, userId, role }) {
@@ -51,6 +61,8 @@ export function whyNotSetRole({ members, actorId, userId, role }) {
   if ((role === 'captain' || current === 'captain') && actorRole !== 'captain') {
     return problem('not_captain');
   }
+  if (isName(members.find((member) => member.userId === userId)))
+    return problem('name_cannot_lead');
   if (current === 'captain') return problem('pass_captaincy_first');
   const viceCount = members.filter((member) => member.role === 'vice_captain').length;
   if (role === 'vice_captain' && viceCount >= MAX_VICE_CAPTAINS) {
@@ -82,11 +94,13 @@ export function whyNotRemove({ members, actorId, userId }) {
 export function whyNotLeave({ members, userId }) {
   const role = roleOf(members, userId);
   if (!role) return problem('not_on_roster');
-  return role === 'captain' && members.length > 1 ? problem('pass_captaincy_first') : null;
+  return role === 'captain' && accountsIn(members).length > 1
+    ? problem('pass_captaincy_first')
+    : null;
 }
 
 /** Who captains a team whose captain's account is deleted. `members` is longest-serving first. */
 export function heirOf(members) {
-  const others = members.filter((member) => member.role !== 'captain');
+  const others = accountsIn(members).filter((member) => member.role !== 'captain');
   return others.find((member) => member.role === 'vice_captain') ?? others[0] ?? null;
 }

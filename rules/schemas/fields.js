@@ -52,15 +52,15 @@ export const choice = (choices) =>
     problem('not_a_choice', { choices: choices.join(', ') }),
   );
 
-const setOf = (item, max) =>
+export const list = (item, max, read = (sent) => sent) =>
   array(item.required(REQUIRED))
     // Cut just past the limit, so that a huge list is refused without each item being checked.
-    .transform((_, sent) =>
-      Array.isArray(sent) ? Array.from(new Set(sent)).slice(0, max + 1) : sent,
-    )
+    .transform((_, sent) => (Array.isArray(sent) ? read(sent).slice(0, max + 1) : sent))
     .typeError(INVALID)
     .min(1, problem('pick_one'))
     .max(max, problem('too_many', { max }));
+
+const setOf = (item, max) => list(item, max, (sent) => Array.from(new Set(sent)));
 
 export const choices = (options) => setOf(choice(options), options.length);
 export const ids = (max) => setOf(id(), max);

@@ -37,6 +37,7 @@ const CODES_BY_STATUS = {
     'request_approved',
     'request_declined',
     'already_member',
+    'name_gone',
     'consequences_changed',
     'slot_taken',
     'booking_has_match',

@@ -63,6 +63,12 @@ export const teamRoutes = {
   ],
   ...decision('approve'),
   ...decision('decline'),
+  'POST /teams/:id/members': [LEADERS, (s) => [at(s, '/members'), { displayName: 'Hari' }]],
+  'POST /teams/:id/names': [LEADERS, (s) => [at(s, '/names'), { displayNames: ['Hari'] }]],
+  'PATCH /teams/:id/names/:userId': [
+    LEADERS,
+    async (s) => [at(s, `/names/${(await s.app.name(s.team)).id}`), { displayName: 'Hari' }],
+  ],
   'PATCH /teams/:id/members/:userId': [
     LEADERS,
     (s) => [at(s, `/members/${s.teammate.id}`), { role: 'vice_captain' }],

@@ -66,6 +66,12 @@ export function createWorld({ url, tokenFor, now }) {
     return { ...made, people };
   }
 
+  /** A player who is only a name, with an `id` like anyone's. */
+  async function name({ id, captain }, displayName = `Guest ${++serial}`) {
+    const added = await captain.post(`/teams/${id}/members`, { displayName });
+    return { ...added, id: added.userId };
+  }
+
   const setRole = (team, person, role) =>
     team.captain.patch(`/teams/${team.id}/members/${person.id}`, { role });
 
@@ -150,6 +156,7 @@ export function createWorld({ url, tokenFor, now }) {
     teamFields,
     team,
     join,
+    name,
     setRole,
     challenge,
     match,

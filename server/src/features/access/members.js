@@ -8,7 +8,7 @@ const activeMembers = prepared((db, { teamId }) =>
     .join('users', 'users.id', 'userId')
     .where({ teamId, status: 'active' })
     .orderBy(['joinedAt', 'userId'])
-    .select('userId', 'memberships.role', 'nameOnly'),
+    .select('userId', 'memberships.role', 'nameOnly', 'displayName'),
 );
 
 /**
@@ -18,11 +18,7 @@ const activeMembers = prepared((db, { teamId }) =>
 export async function readTeam(db, teamId) {
   const team = found((await teamById(db, { id: teamId }))[0]);
   const rows = await activeMembers(db, { teamId });
-  const members = rows.map(({ userId, role, nameOnly }) => ({
-    userId,
-    role,
-    hasAccount: !nameOnly,
-  }));
+  const members = rows.map(({ nameOnly, ...member }) => ({ ...member, hasAccount: !nameOnly }));
   const idsWhere = (test) => members.filter(test).map((member) => member.userId);
   return {
     ...team,

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import { whyNotAsShown } from '#rules/consequences.js';
+import { consequencesOf, whyNotAsShown } from '#rules/consequences.js';
+import { namesIn } from '#rules/names.js';
 import { heirOf, roleOf } from '#rules/roster.js';
 import { enforce } from '../../services/refusal.js';
 import { readTeam, teamIdsOfUser } from '../access/members.js';
@@ -23,15 +24,24 @@ async function effectsOnTeams({ db, userId }) {
     .whereIn('teamId', teamIdsOfUser(db, userId))
     .where({ status: 'active' })
     .orderBy(['joinedAt', 'userId'])
-    .select('teamId', 'userId', 'memberships.role', 'displayName');
+    .select('teamId', 'userId', 'memberships.role', 'displayName', 'nameOnly');
   const mine = await db('teams')
     .whereIn('id', teamIdsOfUser(db, userId))
     .orderBy(['nameKey', 'id']);
   return mine.map((team) => {
-    const members = everyone.filter(({ teamId }) => teamId === team.id);
+    const members = everyone
+      .filter(({ teamId }) => teamId === team.id)
+      .map((member) => ({ ...member, hasAccount: !member.nameOnly }));
     const heir = heirIn({ members }, userId);
-    const outcome = heir ? 'handed_over' : members.length === 1 ? 'archived' : 'left';
-    return { ...team, outcome, heirId: heir?.userId, heirName: heir?.displayName ?? null };
+    const outcome = heir ? 'handed_over' : consequencesOf.leaving(members);
+    const nameCount = namesIn(members).length;
+    return {
+      ...team,
+      outcome,
+      nameCount,
+      heirId: heir?.userId,
+      heirName: heir?.displayName ?? null,
+    };
   });
 }
 

@@ -14,7 +14,9 @@ import { deleteAccount, previewDeletion } from './delete-account.js';
 
 const previewShape = shape({
   // `outcome` is left, handed_over or archived.
-  teams: arrayOf(extend(badgeShape, { outcome: string, heirName: maybeString })),
+  teams: arrayOf(
+    extend(badgeShape, { outcome: string, nameCount: integer, heirName: maybeString }),
+  ),
   bookingCount: integer,
   grounds: arrayOf(shape({ id: string, name: string })),
   groundBookingCount: integer,

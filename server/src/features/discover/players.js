@@ -16,7 +16,9 @@ export async function listPlayers(db, userId, filters) {
 }
 
 export async function playerDetail(db, id) {
-  const player = toUser(found(await db('users').where({ id, deletedAt: null }).first()));
+  const player = toUser(
+    found(await db('users').where({ id, deletedAt: null, nameOnly: false }).first()),
+  );
   const teams = await db('memberships')
     .join('teams', 'teams.id', 'teamId')
     .where({ userId: id, status: 'active' })

@@ -28,6 +28,9 @@ async function refreshSquads(work, matches) {
   }
 }
 
+export const refreshSquadsOf = async (work, team) =>
+  refreshSquads(work, await upcomingMatchesOf(work, team.id));
+
 /** Newcomers are asked straight away about each match that the others have been asked about. */
 export async function addToSquads(work, team, userIds) {
   const matches = await upcomingMatchesOf(work, team.id);

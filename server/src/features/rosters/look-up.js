@@ -16,7 +16,15 @@ const standing = prepared((db, { teamId, userId }) =>
     )
     .leftJoin('users as captain', 'captain.id', 'lead.userId')
     .where('teams.id', teamId)
-    .select('mine.endReason', 'mine.endedAt', 'captain.displayName as captainName'),
+    .select('mine.endReason', 'mine.endedAt', 'captain.displayName as captainName')
+    .select(
+      db('memberships as each')
+        .join('users', 'users.id', 'each.userId')
+        .where({ 'each.teamId': db.ref('teams.id'), 'each.status': 'active' })
+        .whereNot('users.nameOnly', true)
+        .count()
+        .as('accountCount'),
+    ),
 );
 
 /** The id of the team that pasted text names, by any username that the team has had. */
@@ -41,7 +49,7 @@ export async function previewTeam(db, teamId, userId, now) {
   if (team.viewer.status) return { ...team, whyNotJoin: null };
   const reason = whyNotJoin({
     archived: Boolean(row.archivedAt),
-    memberCount: row.memberCount,
+    accountCount: row.accountCount,
     requestCount: row.requestCount,
     teamCount: await countTeamsOf(db, userId),
     refusedAt: refusalOf(row)?.at,

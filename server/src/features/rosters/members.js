@@ -5,6 +5,7 @@ import { lockTeam, readTeam } from '../access/members.js';
 import { dropFromSquads } from '../matches/squad-changes.js';
 import { noticesOf, notify } from '../notices/notify.js';
 import { archiveTeam } from '../teams/actions.js';
+import { eraseNames } from './names.js';
 import { endRequest, requesterIdsOf } from './requests.js';
 
 const membership = (work, teamId, userId) => work.db('memberships').where({ teamId, userId });
@@ -35,24 +36,27 @@ async function closeTeam(work, team) {
   for (const userId of requesterIds) await endRequest(work, team, userId, 'archived');
   await notify(work, requesterIds, { type: 'team_archived', teamId: team.id });
   await archiveTeam(work, team.id);
+  await eraseNames(work, team);
 }
 
 /** Takes a member off the roster, with all that follows. `endReason` is left or removed. */
-async function endMembership(work, teamId, userId, endReason) {
+async function endMembership(work, { id: teamId, memberIds }, userId, endReason) {
   const ended = { status: 'removed', role: 'player', endedAt: work.now, endReason };
   await membership(work, teamId, userId).update({ ...ended, decidedBy: work.userId });
   const team = await readTeam(work.db, teamId);
+  // First, so that an opponent hears that the match is off, and not just that ready was lost.
+  if (team.memberIds.length === 0) await closeTeam(work, team);
   await dropFromSquads(work, team, userId, endReason);
   if (endReason === 'removed') {
-    await notify(work, [userId], { type: 'member_removed', teamId });
+    if (memberIds.includes(userId))
+      await notify(work, [userId], { type: 'member_removed', teamId });
   } else {
     // A leader who has just heard that this cost a yes has heard that they left.
     const told = noticesOf(work).filter((each) => each.teamId === teamId);
     const untold = team.leaderIds.filter((id) => !told.some((each) => each.userId === id));
     await notify(work, untold, { type: 'member_left', teamId });
   }
-  if (team.members.length === 0) await closeTeam(work, team);
-  work.changed([userId, ...team.memberIds], 'team', teamId);
+  work.changed(memberIds, 'team', teamId);
 }
 
 /**
@@ -69,12 +73,12 @@ export async function removeMember(work, teamId, userId, shown) {
   if (userId !== work.userId) {
     enforce(whyNotRemove({ members, actorId: work.userId, userId }));
     enforce(whyMemberDiffers(members, userId, shown));
-    await endMembership(work, teamId, userId, 'removed');
+    await endMembership(work, team, userId, 'removed');
   } else if (current?.status === 'requested' && !shown) {
     await endRequest(work, team, userId, 'withdrawn');
   } else {
     enforce(whyNotLeave({ members, userId }));
     enforce(whyNotAsShown(shown, consequencesOf.leaving(members)));
-    await endMembership(work, teamId, userId, 'left');
+    await endMembership(work, team, userId, 'left');
   }
 }

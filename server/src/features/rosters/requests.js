@@ -1,11 +1,13 @@
 import { consequencesOf, whyNotAsShown } from '#rules/consequences.js';
 import { MAX_MEMBERS } from '#rules/limits.js';
-import { whyNotAdmit } from '#rules/roster.js';
+import { resemblesName, whyNotName } from '#rules/names.js';
+import { roleOf, whyNotAdmit } from '#rules/roster.js';
 import { enforce, refuse } from '../../services/refusal.js';
 import { lockTeam, readTeam, requireLeader } from '../access/members.js';
 import { addToSquads } from '../matches/squad-changes.js';
 import { notify, retract } from '../notices/notify.js';
 import { previewTeam, teamIdIn } from './look-up.js';
+import { replaceName } from './names.js';
 
 const requestTopic = (teamId, userId) => `request ${teamId} ${userId}`;
 const waiting = (db, teamId) => db('memberships').where({ teamId, status: 'requested' });
@@ -55,30 +57,31 @@ export async function withdrawRequest(work, teamId) {
 export const requesterIdsOf = (db, teamId) =>
   waiting(db, teamId).orderBy(['requestedAt', 'userId']).pluck('userId');
 
-async function admit(work, team, userIds) {
+async function admit(work, team, userIds, replaces) {
   const { id: teamId } = team;
   await waiting(work.db, teamId)
     .whereIn('userId', userIds)
     .update({ status: 'active', note: null, joinedAt: work.now, decidedBy: work.userId });
   await retract(work, ...userIds.map((userId) => requestTopic(teamId, userId)));
   await notify(work, userIds, { type: 'join_approved', teamId });
+  if (replaces) await replaceName(work, teamId, replaces, userIds[0]);
   const grown = await readTeam(work.db, teamId);
   await addToSquads(work, grown, userIds);
   work.changed(grown.memberIds, 'team', teamId);
 }
 
 /** A leader who comes second hears what happened. A retry of their own decision just succeeds. */
-function explainDecided(work, membership, decision) {
+function explainDecided(work, membership, decision, isRepeat) {
   if (!membership?.requestedAt) refuse('no_request');
   if (membership.endReason === 'withdrawn') refuse('request_withdrawn');
   if (membership.status === 'removed' && membership.joinedAt) refuse('no_request');
   const outcome = membership.status === 'active' ? 'approved' : 'declined';
-  if (outcome === decision && membership.decidedBy === work.userId) return;
+  if (isRepeat && outcome === decision && membership.decidedBy === work.userId) return;
   refuse(`request_${outcome}`, { name: membership.decidedByName });
 }
 
-/** `decision` is approved or declined. */
-export async function decideRequest(work, teamId, userId, decision, shown) {
+/** `decision` is approved or declined. An approval may name who on the roster it `replaces`. */
+export async function decideRequest(work, teamId, userId, decision, { shown, replaces }) {
   const team = await lockTeam(work, teamId);
   requireLeader(team, work.userId);
   const membership = await work
@@ -86,23 +89,36 @@ export async function decideRequest(work, teamId, userId, decision, shown) {
     .leftJoin('users', 'users.id', 'decidedBy')
     .where({ teamId, userId })
     .first('memberships.*', 'users.displayName as decidedByName');
-  if (membership?.status !== 'requested') return explainDecided(work, membership, decision);
+  if (membership?.status !== 'requested') {
+    // If the name is still there, the earlier approval was not this one.
+    return explainDecided(work, membership, decision, !roleOf(team.members, replaces));
+  }
 
   if (decision === 'declined') {
     enforce(whyNotAsShown(shown, consequencesOf.declining(membership)));
     await endRequest(work, team, userId, 'declined');
     await notify(work, [userId], { type: 'join_declined', teamId });
   } else {
-    enforce(whyNotAdmit(team.members.length));
-    await admit(work, team, [userId]);
+    enforce(replaces ? whyNotName(team.members, replaces) : whyNotAdmit(team.members.length));
+    await admit(work, team, [userId], replaces);
   }
 }
 
-/** Approves those of `userIds` who still wait, oldest first, for as long as there is room. */
+/**
+ * Approves those of `userIds` who still wait, oldest first, for as long as there is room. Anyone
+ * who looks like a name on the roster is left for the leader to approve alone.
+ */
 export async function approveRequests(work, teamId, userIds) {
   const team = await lockTeam(work, teamId);
   requireLeader(team, work.userId);
-  const stillWaiting = (await requesterIdsOf(work.db, teamId)).filter((id) => userIds.includes(id));
+  const people = await waiting(work.db, teamId)
+    .join('users', 'users.id', 'userId')
+    .whereIn('userId', userIds)
+    .orderBy(['requestedAt', 'userId'])
+    .select('userId', 'displayName', 'username');
+  const stillWaiting = people
+    .filter((person) => !resemblesName(team.members, person))
+    .map(({ userId }) => userId);
   if (stillWaiting.length === 0) return;
   enforce(whyNotAdmit(team.members.length));
   await admit(work, team, stillWaiting.slice(0, MAX_MEMBERS - team.members.length));

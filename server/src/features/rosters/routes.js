@@ -1,5 +1,11 @@
 import { shownQuery } from '#rules/schemas/consequences.js';
-import { approveAllSchema, joinSchema, lookUpSchema, roleSchema } from '#rules/schemas/teams.js';
+import {
+  approveAllSchema,
+  approveSchema,
+  joinSchema,
+  lookUpSchema,
+  roleSchema,
+} from '#rules/schemas/teams.js';
 import { wholeList } from '../../db/paging.js';
 import { BEFORE_PROFILE } from '../../http/guards.js';
 import {
@@ -17,6 +23,7 @@ import { listRequestedTeams } from '../teams/queries.js';
 import { teamCardShape, teamShape } from '../teams/shapes.js';
 import { previewTeam, suggestTeams, teamIdIn } from './look-up.js';
 import { removeMember, setRole } from './members.js';
+import { addNameRoutes } from './name-routes.js';
 import { approveRequests, decideRequest, requestToJoin, withdrawRequest } from './requests.js';
 import { addSharePage } from './share-page.js';
 
@@ -69,6 +76,7 @@ export function rosterRoutes(app, context) {
   );
 
   addSharePage(app, context);
+  addNameRoutes(app, context);
 
   app.post(
     '/teams/join',
@@ -108,15 +116,15 @@ export function rosterRoutes(app, context) {
 
   app.post(
     '/teams/:id/members/:userId/approve',
-    { schema: { summary: 'Approve a request to join', response } },
-    changeRoster((work, id, userId) => decideRequest(work, id, userId, 'approved')),
+    { schema: { summary: 'Approve a request to join', body: approveSchema, response } },
+    changeRoster((work, id, userId, { body }) => decideRequest(work, id, userId, 'approved', body)),
   );
 
   app.post(
     '/teams/:id/members/:userId/decline',
     { schema: { summary: 'Decline a request to join', querystring: shownQuery, response } },
     changeRoster((work, id, userId, { query }) =>
-      decideRequest(work, id, userId, 'declined', query.shown),
+      decideRequest(work, id, userId, 'declined', query),
     ),
   );
 

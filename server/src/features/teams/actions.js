@@ -82,7 +82,7 @@ export async function setTeamImage(work, id, kind, image) {
   await storeTeamImage(work, team, kind, image);
 }
 
-/** Hides a team whose last member has left. Its history and usernames stay. */
+/** Hides a team whose last member with an account has left. Its history and usernames stay. */
 export async function archiveTeam(work, id) {
   await work.db('teams').where({ id }).update({ archivedAt: work.now });
   await cancelOpenChallenges(work, id);

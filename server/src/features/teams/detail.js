@@ -41,7 +41,9 @@ const people = prepared((db, { id, userId }) =>
     .select(
       ...['userId', 'role', 'status', 'note', 'joinedAt', 'requestedAt'].map((c) => `member.${c}`),
       ...['member.endReason', 'member.endedAt'],
-      ...['username', 'displayName', 'avatarUrl', 'cityId', 'skill'].map((c) => `users.${c}`),
+      ...['username', 'displayName', 'avatarUrl', 'cityId', 'skill', 'nameOnly'].map(
+        (c) => `users.${c}`,
+      ),
     ),
 );
 
@@ -65,6 +67,13 @@ const byRank = (a, b) =>
 const byAge = (a, b) => compare(a.requestedAt, b.requestedAt) || compare(a.username, b.username);
 const byStart = (a, b) => compare(a.startAt, b.startAt);
 
+/** A name that its owner did not give themselves stays within the team. */
+const toMember = (row, isMember) => ({
+  ...row,
+  hasAccount: !row.nameOnly,
+  displayName: row.nameOnly && !isMember ? null : row.displayName,
+});
+
 export async function teamDetail(db, id, userId, now) {
   const rows = await people(db, { id, userId });
   const mine = rows.find((row) => row.userId === userId);
@@ -78,7 +87,10 @@ export async function teamDetail(db, id, userId, now) {
   team.refusal = refusalOf(mine);
   team.fairPlayScore = fairPlayScore(team);
   team.record = { won: team.won, drawn: team.drawn, lost: team.lost };
-  team.members = rows.filter((row) => row.status === 'active').sort(byRank);
+  team.members = rows
+    .filter((row) => row.status === 'active')
+    .sort(byRank)
+    .map((row) => toMember(row, isMember));
   team.memberCount = team.members.length;
   team.upcomingMatches = matches.filter((match) => match.status === 'scheduled');
   team.recentMatches = matches.filter((match) => match.status === 'completed').reverse();

@@ -1,5 +1,6 @@
 import {
   arrayOf,
+  boolean,
   extend,
   integer,
   maybeString,
@@ -34,7 +35,7 @@ export const teamShape = extend(teamCardShape, {
   record: shape({ won: integer, drawn: integer, lost: integer }),
   // Set while the last that happened between this user and the team was a leader's no.
   refusal: nullable(shape({ reason: string, at: string })),
-  members: arrayOf(extend(personShape, { role: string, joinedAt: string })),
+  members: arrayOf(extend(personShape, { role: string, joinedAt: string, hasAccount: boolean })),
   upcomingMatches: arrayOf(fixtureShape),
   recentMatches: arrayOf(fixtureShape),
   // For the team's leaders only.
