@@ -20,6 +20,16 @@ export function rhythmOf(startAt, week, zone) {
   return { firstDate: addDays(date, -7 * week), time };
 }
 
+/**
+ * When a series needs its next week: four weeks before that week, or sooner if a kick-off will leave
+ * fewer than four of `starts`, the times of its weeks ahead. Moves are what make the two differ.
+ */
+export function nextWeekDueAt(series, starts, zone) {
+  const byRhythm = startOfWeek(series, series.weeksMade - WEEKS_AHEAD, zone);
+  const byCount = [...starts].sort()[starts.length - WEEKS_AHEAD];
+  return byCount && byCount < byRhythm ? byCount : byRhythm;
+}
+
 /** Whether the squad has been asked yet. For a week of a series, that happens a week ahead. */
 export const isAsked = (match, now) => !match.seriesId || minus(match.startAt, ASK_AHEAD) <= now;
 

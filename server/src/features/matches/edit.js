@@ -7,7 +7,7 @@ import { whyNotPlayAt } from '../grounds/ground.js';
 import { notify, retractAbout } from '../notices/notify.js';
 import { record } from './history.js';
 import { aboutMatch, lockMatch, pickSide } from './lock.js';
-import { dueAtOf } from './series.js';
+import { keepAhead } from './series.js';
 import { isOnward, seriesOf, weeksInScope } from './weeks.js';
 
 // Changes to a team's own match, which need nobody else's agreement.
@@ -45,10 +45,8 @@ async function retime(work, match, team, startAt) {
 
 /** The start of each week, once the series has been set to this one's new day and time. */
 async function shiftSeries(work, match, startAt, zone) {
-  const series = await seriesOf(work, match).first();
   const rhythm = rhythmOf(startAt, match.week, zone);
-  const dueAt = series.dueAt && dueAtOf({ ...series, ...rhythm }, zone);
-  await seriesOf(work, match).update({ ...rhythm, dueAt });
+  await seriesOf(work, match).update(rhythm);
   return ({ week }) => (week === match.week ? startAt : startOfWeek(rhythm, week, zone));
 }
 
@@ -83,13 +81,12 @@ export async function moveMatch(work, matchId, { teamId, scope, ...terms }, { ti
     if (hasNewTime) await retractAbout(work, week.id, team.memberIds);
     if (hasNewPlace || hasNewTime) movedCount += 1;
   }
-  if (movedCount === 0) {
-    // Only the weeks not yet made may differ, and nobody has seen those.
-    if (following && !isDeepStrictEqual(planBefore, await seriesOf(work, match).first())) {
-      return matchId;
-    }
-    refuse('nothing_moved');
-  }
+  const hasNewPlan =
+    following && !isDeepStrictEqual(planBefore, await seriesOf(work, match).first());
+  if (movedCount === 0 && !hasNewPlan) refuse('nothing_moved');
+  if (startAt && match.seriesId) await keepAhead(work, team, match.seriesId, timeZone);
+  // Only the weeks not yet made differ, and nobody has seen those.
+  if (movedCount === 0) return matchId;
 
   const moved = { ...match, startAt: startAt ?? match.startAt };
   await notify(work, following ? team.memberIds : await audienceOf(work, team, match, moved), {

@@ -66,7 +66,9 @@ export async function recount(work, match, team, { playerId, cause }) {
     await storeReady(work, match, team, false, event);
   } else {
     const topic = yesTopic(match, team, playerId);
-    await notify(work, team.leaderIds, { ...notice, type: 'yes_dropped', topic });
+    // A leader whose own yes it was hears instead who answered for them.
+    const others = team.leaderIds.filter((id) => id !== playerId);
+    await notify(work, others, { ...notice, type: 'yes_dropped', topic });
   }
 }
 

@@ -92,16 +92,13 @@ async function checkMatch(work, matchId) {
   const isOn = status === 'scheduled';
   const due = isOn ? dueChecks(match, work.now) : [];
   const next = isOn ? nextCheckAt(match, work.now) : null;
-  await work
-    .db('matches')
-    .where({ id: matchId })
-    .update({
-      status,
-      completedAt,
-      nextCheckAt: next,
-      checkedAt: work.now,
-      checkedFrom: match.nextCheckAt,
-    });
+  await work.db('matches').where({ id: matchId }).update({
+    status,
+    completedAt,
+    nextCheckAt: next,
+    checkedAt: work.now,
+    checkedFrom: match.nextCheckAt,
+  });
   if (status !== match.status) work.changed(everyoneIn(teams), 'match', matchId);
 
   if (due.includes('result')) return askForResult(work, match, teams);

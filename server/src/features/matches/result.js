@@ -1,4 +1,4 @@
-import { whyNotScore } from '#rules/matches.js';
+import { asOf, whyNotScore } from '#rules/matches.js';
 import { enforce } from '../../services/refusal.js';
 import { announce, leadersOf } from './announce.js';
 import { lockMatch, requireSide } from './lock.js';
@@ -7,7 +7,7 @@ import { lockMatch, requireSide } from './lock.js';
 export async function enterResult(work, matchId, { homeScore, awayScore }) {
   const { match, teams } = await lockMatch(work, matchId);
   requireSide(work, teams, 'leader');
-  enforce(whyNotScore(match, work.now));
+  enforce(whyNotScore(asOf(match, work.now), work.now));
   if (match.homeScore === homeScore && match.awayScore === awayScore) return;
 
   const correcting = match.homeScore !== null;

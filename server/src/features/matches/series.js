@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_MATCHES_AHEAD } from '#rules/limits.js';
-import { SILENT_WEEKS, WEEKS_AHEAD, rhythmOf, startOfWeek } from '#rules/series.js';
+import { SILENT_WEEKS, WEEKS_AHEAD, nextWeekDueAt, rhythmOf, startOfWeek } from '#rules/series.js';
 import { upcomingMatchesOf } from '../access/matches.js';
 import { lockTeam } from '../access/members.js';
+import { runningSeriesOf } from '../access/room.js';
 import { whyNotPlayAt } from '../grounds/ground.js';
-import { notify } from '../notices/notify.js';
+import { notify, retractAbout } from '../notices/notify.js';
 import { storeCancelled } from './cancel.js';
 import { createMatch } from './create.js';
 import { storeSquad } from './squad.js';
@@ -20,25 +21,33 @@ export async function createOwnMatch(work, team, plan, when) {
   return match;
 }
 
-/** A week is made when the one four before it starts. */
-export const dueAtOf = (series, zone) => startOfWeek(series, series.weeksMade - WEEKS_AHEAD, zone);
-
-/** Makes weeks until the series is four ahead. Those that have passed meanwhile are left out. */
-async function makeWeeks(work, team, series, zone) {
+/**
+ * Makes weeks until a running series is four ahead, cancelled ones included, and stores when the
+ * next is due. Weeks that have passed meanwhile are left out. The caller holds the team's lock.
+ */
+export async function keepAhead(work, team, seriesId, zone) {
+  const { db, now } = work;
+  const series = await runningSeriesOf(db, team.id).where({ id: seriesId }).first();
+  if (!series) return;
   // The ground may have closed, or dropped the sport, since the series began.
-  const isLost = await whyNotPlayAt(work.db, series.groundId, team.sport);
+  const isLost = await whyNotPlayAt(db, series.groundId, team.sport);
   const plan = { ...series, groundId: isLost ? null : series.groundId };
+  const starts = await db('matches')
+    .where({ seriesId })
+    .where('startAt', '>', now)
+    .pluck('startAt');
   // Only weeks that were moved far from their place can have used up the team's room.
   let room = MAX_MATCHES_AHEAD - (await upcomingMatchesOf(work, team.id).pluck('id')).length;
-  for (; plan.weeksMade < WEEKS_AHEAD || dueAtOf(plan, zone) <= work.now; plan.weeksMade += 1) {
+  const dueAt = () => nextWeekDueAt(plan, starts, zone);
+  for (; dueAt() <= now || (starts.length < WEEKS_AHEAD && room > 0); plan.weeksMade += 1) {
     const week = plan.weeksMade;
     const startAt = startOfWeek(plan, week, zone);
-    if (startAt <= work.now || room <= 0) continue;
-    await createOwnMatch(work, team, plan, { seriesId: series.id, week, startAt });
+    if (startAt <= now || room <= 0) continue;
+    await createOwnMatch(work, team, plan, { seriesId, week, startAt });
+    starts.push(startAt);
     room -= 1;
   }
-  const progress = { weeksMade: plan.weeksMade, dueAt: dueAtOf(plan, zone) };
-  await work.db('series').where({ id: series.id }).update(progress);
+  await db('series').where({ id: seriesId }).update({ weeksMade: plan.weeksMade, dueAt: dueAt() });
 }
 
 /** Starts a weekly series for a locked team, and gives its first match. */
@@ -46,8 +55,8 @@ export async function startSeries(work, team, plan, startAt, zone) {
   const series = { ...plan, ...rhythmOf(startAt, 0, zone), id: randomUUID(), teamId: team.id };
   // The first keeps its very instant, which a wall clock cannot always name.
   const first = await createOwnMatch(work, team, plan, { seriesId: series.id, week: 0, startAt });
-  await work.db('series').insert({ ...series, weeksMade: 1 });
-  await makeWeeks(work, team, { ...series, weeksMade: 1 }, zone);
+  await work.db('series').insert({ ...series, weeksMade: 1, dueAt: work.now });
+  await keepAhead(work, team, series.id, zone);
   return first;
 }
 
@@ -66,7 +75,10 @@ async function hasGoneSilent({ db, now }, seriesId) {
 
 async function stop(work, team, seriesId) {
   await work.db('series').where({ id: seriesId }).update({ dueAt: null });
-  await storeCancelled(work, await upcomingMatchesOf(work, team.id).where({ seriesId }), [team]);
+  const weeks = await upcomingMatchesOf(work, team.id).where({ seriesId });
+  await storeCancelled(work, weeks, [team]);
+  // The next week falls to be asked about at this same moment, and that job may have run first.
+  for (const week of weeks) await retractAbout(work, week.id, team.memberIds);
   const details = { weeks: SILENT_WEEKS };
   await notify(work, team.leaderIds, { type: 'series_stopped', teamId: team.id, details });
 }
@@ -74,10 +86,9 @@ async function stop(work, team, seriesId) {
 /** Moving `dueAt` on under the team's lock is what makes each week once. */
 async function extend(work, { id, teamId }, zone) {
   const team = await lockTeam(work, teamId);
-  const series = await work.db('series').where({ id }).where('dueAt', '<=', work.now).first();
-  if (!series) return;
+  if (!(await work.db('series').where({ id }).where('dueAt', '<=', work.now).first('id'))) return;
   if (await hasGoneSilent(work, id)) await stop(work, team, id);
-  else await makeWeeks(work, team, series, zone);
+  else await keepAhead(work, team, id, zone);
 }
 
 /** The job that keeps each series four weeks ahead. Any number of servers may run it at once. */
