@@ -59,7 +59,7 @@ test('a countered time, once accepted, is the time of the match', async () => {
 
   await see(challenger, 'Patan Rhinos proposed new terms');
   await tap(challenger, 'Accept');
-  await see(challenger, 'Scheduled');
+  await see(challenger, 'Can you play?');
   await see(challenger, /, 19:30$/);
   await see(challenger, '5-a-side');
 

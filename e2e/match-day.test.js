@@ -48,7 +48,7 @@ test('eleven people answer, lose their fifth yes on match day, and recover', asy
   await Promise.all([deepa, gopal].map(({ page }) => say(page, 'No')));
   await say(ishan.page, 'Maybe');
   await see(captain, 'No reply · 4');
-  await see(captain, 'Thamel Tigers can’t play yet');
+  await see(captain, 'Can’t play yet');
 
   // The day before, the server asks the silent ones itself.
   app.clock.advance(7 * HOUR);
@@ -56,7 +56,7 @@ test('eleven people answer, lose their fifth yes on match day, and recover', asy
   assert.deepEqual(await reminded(), ['Hema', 'Jaya', 'Kiran', 'Laxmi']);
   await see(hema.page, /^Thamel Tigers needs your answer/);
   await say(hema.page, 'Yes');
-  await see(captain, 'Thamel Tigers can play');
+  await see(captain, 'The team can play');
   await tap(captain, 'Ready');
   await see(rival, 'Opponent is ready');
 
@@ -74,7 +74,7 @@ test('eleven people answer, lose their fifth yes on match day, and recover', asy
   await tap(captain, 'Remind 4 undecided');
   await control(captain, 'Reminded').last().waitFor();
   await tap(ishan.page, /^Thamel Tigers needs your answer/);
-  await see(ishan.page, 'Squads');
+  await see(ishan.page, 'Can you play?');
   await say(ishan.page, 'Yes');
   await tap(ishan.page, 'Add a note');
   await fill(ishan.page, 'Note', 'Coming straight from work');
@@ -83,7 +83,7 @@ test('eleven people answer, lose their fifth yes on match day, and recover', asy
   await seeNo(captain, 'Need 5 available');
   await see(captain, '“Coming straight from work”');
   await tap(captain, 'Ready');
-  await see(captain, 'Thamel Tigers is ready');
+  await see(captain, 'Marked ready');
   await seeNo(captain, 'Ready was cleared');
   await see(rival, 'Opponent is ready');
   for (const { page } of [asha, jaya, kiran, laxmi]) await see(page, 'Ready');

@@ -36,12 +36,13 @@ test('a futsal team can be marked ready only once five have said yes', async () 
   const fifth = await app.open(team.people[4]);
   await say(fifth, 'Yes');
   await openMatch(fifth);
-  await see(fifth, `${team.name} can play`);
+  await see(fifth, 'Who is in');
+  await see(fifth, 'Enough to play');
   assert.equal(await control(fifth, 'Ready').count(), 0);
 
   await seeNo(captain, 'Need 5 available');
   await tap(captain, 'Ready');
-  await see(fifth, `${team.name} is ready`);
+  await see(fifth, 'Ready');
   assert.equal(await isReady(), true);
 });
 
@@ -90,5 +91,5 @@ test('after kick-off a captain enters the score, and an outsider sees it', async
 
   const outsider = await app.open(await app.user(), `matches/${match.id}`);
   await see(outsider, '0–3');
-  await seeNo(outsider, 'Squads');
+  await seeNo(outsider, /^No reply/);
 });

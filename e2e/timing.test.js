@@ -139,5 +139,5 @@ test('open screens stop asking at kick-off, even offline', async () => {
     await seeNo(page, 'Answer needed');
   }
   await see(home, /score/);
-  await see(detail, 'Awaiting score');
+  await see(detail, 'In play');
 });

@@ -18,7 +18,7 @@ test('yes, no, yes on a slow link go one at a time, and each shows at once', asy
   for (const name of ['Yes', 'No', 'Yes']) {
     await tap(name, 'radio');
     expect(radio(name)).toBeChecked();
-    expect(screen.getByText(`${name} · 1`)).toBeOnTheScreen();
+    expect(screen.getByText(name === 'Yes' ? 'Who is in' : 'No · 1')).toBeOnTheScreen();
   }
 
   for (const [index, state] of ['yes', 'no', 'yes'].entries()) {
@@ -43,12 +43,12 @@ test('a tap on Home follows the user into the match, and is counted once', async
   expect(screen.getByText('1 of 5 available')).toBeOnTheScreen();
   const release = await held;
   await tap(/1 of 5 available/);
-  await see('Yes · 1');
+  await see('Who is in');
   expect(screen.getByText('Sending…')).toBeOnTheScreen();
 
   await world.answer(match, [home.captain], 'yes');
   release();
-  await see('Yes · 2');
+  await see('2 of 5 available');
   await tap('Back');
   await see('2 of 5 available');
 });

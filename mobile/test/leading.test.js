@@ -14,7 +14,7 @@ test('Ready shows at once, and waits behind the yes that it needs', async () => 
   const held = holdReply(`PUT /${at}/availability`);
   await tap('Yes', 'radio');
   await tap('Ready');
-  expect(screen.getByText(`${home.name} is ready`)).toBeOnTheScreen();
+  expect(screen.getByText('Marked ready')).toBeOnTheScreen();
   await quiet();
   expect(sent.filter(({ route }) => route.endsWith('/ready'))).toHaveLength(0);
   (await held)();
@@ -31,7 +31,7 @@ test('a Ready that the server refuses is taken off the screen, with the reason',
   await tap('Ready');
   await screen.findByRole('heading', { name: 'Need 5 available' });
   await tap('Close');
-  await see(`${home.name} can’t play yet`);
+  await see('Can’t play yet');
 });
 
 test('a roster that is too small leads from Ready to the invitation', async () => {
@@ -65,7 +65,7 @@ test('a cleared ready stays, with its cause, until a leader marks it again', asy
   await world.answer(match, [fifth], 'maybe');
   await see(cause);
   await world.answer(match, [fifth], 'yes');
-  await see(`${home.name} can play`);
+  await see('The team can play');
   expect(screen.getByText('Ready was cleared')).toBeOnTheScreen();
   await tap('Ready');
   expect(screen.queryByText('Ready was cleared')).toBeNull();
@@ -81,7 +81,7 @@ test('Share gives the count, the names and a link, and no notes', async () => {
   await tap('Share…');
   const [{ message }] = share.mock.lastCall;
   expect(message).toContain('1 of 5 available');
-  expect(message).toContain(`Yes (1): ${home.people[1].displayName}`);
+  expect(message).toContain(`In (1):\n1. ${home.people[1].displayName}`);
   expect(message).toMatch(new RegExp(`/app/${at}$`));
   expect(message).not.toContain('Sore knee');
 });

@@ -20,7 +20,7 @@ test('each match gets one inexact reminder, which opens it and goes with it', as
   expect(notification.body).toMatch(/^This match was set for .*Open the app for the latest/);
 
   tray.press(notification, 'background');
-  await see('Squads');
+  await see('Can you play?');
   await home.captain.post(`/${at}/cancel`, { reason: 'Rain' });
   await scheduled(0);
 });

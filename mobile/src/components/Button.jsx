@@ -5,11 +5,17 @@ import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-const INK = { primary: 'onAccent', secondary: 'accent', danger: 'error', quiet: 'secondary' };
+const INK = {
+  primary: 'onAccent',
+  secondary: 'accent',
+  neutral: 'text',
+  danger: 'error',
+  quiet: 'secondary',
+};
 
 /**
- * `variant` is primary, secondary, danger or quiet. `write` marks a button that changes something
- * on the server, which is disabled while offline. `compact` is for rows, cards and the capsule.
+ * `variant` is primary, secondary, neutral, danger or quiet. `write` marks a button that changes
+ * something on the server, which is disabled while offline. `compact` is for rows and cards.
  */
 export function Button({
   title,
@@ -78,6 +84,7 @@ const styles = StyleSheet.create({
   compact: { minHeight: sizes.target, paddingHorizontal: space.md, borderRadius: radii.field },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.accentTint, borderColor: colors.accentLine },
+  neutral: { backgroundColor: tones.neutral.tint, borderColor: colors.fieldLine },
   danger: { backgroundColor: tones.error.tint, borderColor: tones.error.tint },
   quiet: { backgroundColor: colors.clear },
   title: { flexShrink: 1, minWidth: 0 },

@@ -22,6 +22,7 @@ import { profile } from './en/profile';
 import { ratings } from './en/ratings';
 import { rosters } from './en/rosters';
 import { search } from './en/search';
+import { squad } from './en/squad';
 import { teams } from './en/teams';
 import { tournaments } from './en/tournaments';
 
@@ -46,6 +47,7 @@ const text = {
   ratings,
   rosters,
   search,
+  squad,
   teams,
   tournaments,
 };

@@ -1,8 +1,9 @@
-import { isUpcoming } from '#rules/matches.js';
+import { asOf, isOver, isUpcoming } from '#rules/matches.js';
 import { sideOf, sidesOf } from '#rules/sides.js';
 
 export const PHASES = {
   scheduled: { icon: 'calendar-check', tone: 'info' },
+  playing: { icon: 'whistle', tone: 'success' },
   awaitingScore: { icon: 'scoreboard-outline', tone: 'warning' },
   completed: { icon: 'flag-checkered', tone: 'success' },
   cancelled: { icon: 'cancel', tone: 'error' },
@@ -15,9 +16,12 @@ export const ANSWER_LOOKS = {
   none: { icon: 'clock-outline', tone: 'neutral' },
 };
 
-/** The status as people read it: a scheduled match that has kicked off awaits its score. */
-export const phaseOf = (match, now) =>
-  match.status === 'scheduled' && !isUpcoming(match, now) ? 'awaitingScore' : match.status;
+/** The status as people read it: a scheduled match is in play from kick-off, then awaits its score. */
+export function phaseOf(match, now) {
+  const { status } = asOf(match, now);
+  if (status !== 'scheduled' || isUpcoming(match, now)) return status;
+  return isOver(match, now) ? 'awaitingScore' : 'playing';
+}
 
 export const teamOf = (match, teamId) => sideOf(match, teamId).team;
 

@@ -3,10 +3,11 @@ import { teamIdsOf } from '#rules/sides.js';
 import { request } from '../../api/client';
 import { keys } from '../../api/keys';
 
-function requestFor({ matchId, kind, teamId, state, note, ready }) {
+function requestFor({ matchId, kind, teamId, state, note, ready, userId, paid }) {
   const url = `/matches/${matchId}`;
+  if (kind === 'paid') return { method: 'put', url: `${url}/payments/${userId}`, data: { paid } };
   if (kind === 'answer') {
-    return { method: 'put', url: `${url}/availability`, data: { teamId, state, note } };
+    return { method: 'put', url: `${url}/availability`, data: { teamId, state, note, userId } };
   }
   const side = ready
     ? { method: 'post', data: { teamId } }

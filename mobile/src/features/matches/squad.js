@@ -1,20 +1,46 @@
 import { matchPath, webLink } from '#rules/links.js';
-import { ANSWERS, hasEnough, isReady } from '#rules/ready.js';
+import { formatMoney } from '#rules/money.js';
+import { hasEnough, isReady } from '#rules/ready.js';
 import { sideOf } from '#rules/sides.js';
 import { placeOf } from '../grounds/placeOf';
 import { countText, teamOf, titleOf } from './fixture';
 
+const GROUPS = ['placed', 'waiting', 'maybe', 'none', 'no'];
+
 export const squadOf = (match, teamId) =>
   match.availability.filter((member) => member.teamId === teamId);
 
-/** Yes, Maybe, No and No reply as `{state, members}`, without the empty ones. */
-export const groupsOf = (match, teamId) =>
-  [...ANSWERS, 'none']
-    .map((state) => ({
-      state,
-      members: squadOf(match, teamId).filter((member) => (member.state ?? 'none') === state),
-    }))
-    .filter(({ members }) => members.length > 0);
+/** A side's places, fee, share and message. Empty for a side that is not the user's. */
+export const termsOf = (match, teamId) => match.squads.find((each) => each.teamId === teamId) ?? {};
+
+/** Someone who is only a name is nameless to the other side, but is no former player. */
+export const nameOf = (t, { displayName, hasAccount }) =>
+  displayName ?? t(hasAccount ? 'terms.deletedUser' : 'terms.unnamedPlayer');
+
+export const nth = (t, count) => t('squad.nth', { count, ordinal: true });
+
+function groupOf({ state, waiting }) {
+  if (state !== 'yes') return state ?? 'none';
+  return waiting ? 'waiting' : 'placed';
+}
+
+/** A squad in answer order. Each member gains their `group`, and their `position` in it from 1. */
+export function lineUpOf(match, teamId) {
+  const turnOf = ({ state, turn }) => (state ? turn : 0);
+  const inOrder = squadOf(match, teamId).sort((a, b) => turnOf(a) - turnOf(b));
+  return GROUPS.flatMap((group) =>
+    inOrder
+      .filter((member) => groupOf(member) === group)
+      .map((member, index) => ({ ...member, group, position: index + 1 })),
+  );
+}
+
+/** A line-up as `{group, members}`, without the empty groups. `listedIn` can put a member elsewhere. */
+export const groupsOf = (lineUp, listedIn = ({ group }) => group) =>
+  GROUPS.map((group) => ({
+    group,
+    members: lineUp.filter((member) => listedIn(member) === group),
+  })).filter(({ members }) => members.length > 0);
 
 /** The answer to "can we play?": ready, enough or short. */
 export function verdictOf(match, teamId) {
@@ -22,26 +48,41 @@ export function verdictOf(match, teamId) {
   return hasEnough(match.sport, sideOf(match, teamId).yesCount) ? 'enough' : 'short';
 }
 
-/** Plain text for the team's group chat. Notes stay out, as they are for the team alone. */
+/** "NPR 150 each", or the whole fee while nobody has a place. Null with no fee. */
+export function feeText(t, { fee, share, currency }) {
+  if (share) return t('squad.fee.each', { share: formatMoney(share, currency) });
+  return Number(fee) ? t('squad.fee.whole', { fee: formatMoney(fee, currency) }) : null;
+}
+
+/** Those in and those waiting get a numbered line each, as a group chat keeps its list. */
+function groupLines(t, { group, members }) {
+  const title = { title: t(`matches.share.groups.${group}`), number: members.length };
+  if (members[0].state !== 'yes') {
+    const names = members.map((member) => nameOf(t, member)).join(', ');
+    return [t('matches.share.group', { ...title, names })];
+  }
+  const line = (member) =>
+    t('matches.share.line', { position: member.position, name: nameOf(t, member) });
+  return [t('matches.share.list', title), ...members.map(line)];
+}
+
+/** Plain text for the team's group chat. Notes and payments stay out, as a chat may be wider. */
 export function summaryText(t, match, teamId, publicUrl) {
   const { startAt } = match;
-  const groups = groupsOf(match, teamId).map(({ state, members }) =>
-    t('matches.share.group', {
-      state: t(`terms.answer.${state}`),
-      number: members.length,
-      names: members.map(({ displayName }) => displayName ?? t('terms.deletedUser')).join(', '),
-    }),
-  );
+  const place = placeOf(match);
   return [
     titleOf(t, match),
-    t('matches.share.when', { startAt, place: placeOf(match) ?? t('matches.noLocation') }),
+    t(place ? 'matches.share.when' : 'matches.share.whenOnly', { startAt, place }),
+    feeText(t, termsOf(match, teamId)),
     '',
     t(`matches.share.${verdictOf(match, teamId)}`, {
       team: teamOf(match, teamId).name,
       tally: countText(t, match, sideOf(match, teamId).yesCount),
     }),
-    ...groups,
+    ...groupsOf(lineUpOf(match, teamId)).flatMap((group) => groupLines(t, group)),
     '',
     t('matches.share.link', { link: webLink(publicUrl, matchPath(match.id)) }),
-  ].join('\n');
+  ]
+    .filter((line) => line !== null)
+    .join('\n');
 }

@@ -1,13 +1,24 @@
 import { isReady, losesReady } from '#rules/ready.js';
 import { sideFields, sideOf, teamIdsOf } from '#rules/sides.js';
+import { keepsTurn, queueOf, shareOf, waitsBehind } from '#rules/squads.js';
 
-// A tap is `{kind: 'answer', teamId, state, note}` or `{kind: 'ready', teamId, ready}`.
+// A tap is one of these. An answer with a `userId` is a leader's, for that player.
+//   {kind: 'answer', teamId, state, note}    {kind: 'answer', teamId, state, userId}
+//   {kind: 'ready', teamId, ready}           {kind: 'paid', teamId, paid, userId}
+
+const rowOf = (match, { userId, teamId }) =>
+  match.availability?.find((row) => row.userId === userId && row.teamId === teamId);
 
 /** Whether the match already is as the tap would leave it. */
-export const holds = (match, tap) =>
-  tap.kind === 'ready'
-    ? isReady(match, tap.teamId) === tap.ready
-    : ['teamId', 'state', 'note'].every((field) => match.myAnswer?.[field] === tap[field]);
+export function holds(match, tap) {
+  if (tap.kind === 'ready') return isReady(match, tap.teamId) === tap.ready;
+  if (tap.kind === 'paid') return rowOf(match, tap)?.paid === tap.paid;
+  if (tap.userId) return rowOf(match, tap)?.state === tap.state;
+  const { myAnswer } = match;
+  return (
+    !myAnswer?.setBy && ['teamId', 'state', 'note'].every((name) => myAnswer?.[name] === tap[name])
+  );
+}
 
 const withSide = (match, teamId, values) => ({ ...match, ...sideFields(match, teamId, values) });
 
@@ -16,20 +27,78 @@ function recounted(match, teamId, before, after) {
   const yeses = (answer) => Number(answer?.teamId === teamId && answer.state === 'yes');
   const yesCount = sideOf(match, teamId).yesCount - yeses(before) + yeses(after);
   const lost = losesReady({ match, teamId, yesCount }) && { ready: false };
-  return withSide(match, teamId, { yesCount, ...lost });
+  const squads = match.squads.map((squad) =>
+    squad.teamId === teamId ? { ...squad, share: shareOf(squad, yesCount) } : squad,
+  );
+  return { ...withSide(match, teamId, { yesCount, ...lost }), squads };
 }
 
-function withAnswer(match, { teamId, state, note, at }, userId) {
-  const myAnswer = { teamId, state, note };
-  // A member of both teams has a row in each squad, until their answer picks one.
-  const mine = match.availability?.find((member) => member.userId === userId);
-  const availability = match.availability
-    ?.filter((member) => member === mine || member.userId !== userId)
-    .map((member) => (member === mine ? { ...mine, ...myAnswer, updatedAt: at } : member));
-  return teamIdsOf(match).reduce(
-    (sofar, side) => recounted(sofar, side, match.myAnswer, myAnswer),
-    { ...match, myAnswer, availability },
+const recountedAll = (match, before, after) =>
+  teamIdsOf(match).reduce((sofar, teamId) => recounted(sofar, teamId, before, after), match);
+
+/** The match with these rows, and what follows from them: who waits, and the user's own answer. */
+function withRows(match, rows, myId) {
+  const waiting = match.squads.flatMap(({ teamId, maxPlayers }) => {
+    const side = rows.filter((row) => row.teamId === teamId);
+    return queueOf(side, maxPlayers).waiting;
+  });
+  const availability = rows.map((row) =>
+    match.viewer.teamIds.includes(row.teamId) ? { ...row, waiting: waiting.includes(row) } : row,
   );
+  const mine = availability.find((row) => row.userId === myId && row.state);
+  return { ...match, availability, ...(mine && { myAnswer: mine, myEarlierState: null }) };
+}
+
+/** A list's copy of a match has no rows, so it can preview only the user's own answer. */
+function withListedAnswer(match, { teamId, state, note, userId }) {
+  if (userId) return match;
+  const before = match.myAnswer;
+  const stays = before?.teamId === teamId;
+  const { maxPlayers } = match.squads.find((squad) => squad.teamId === teamId) ?? {};
+  const waitsNow =
+    stays && before.state === 'yes'
+      ? before.waiting
+      : waitsBehind(sideOf(match, teamId).yesCount, maxPlayers);
+  const waiting = state === 'yes' && waitsNow;
+  const paid = stays && before.paid;
+  const myAnswer = { teamId, state, note, waiting, paid, setBy: null, setByName: null };
+  return recountedAll({ ...match, myAnswer, myEarlierState: null }, before, myAnswer);
+}
+
+function withAnswer(match, tap, myId) {
+  if (!match.availability) return withListedAnswer(match, tap);
+  const { teamId, state, at } = tap;
+  const userId = tap.userId ?? myId;
+  const rows = match.availability;
+  // A member of both teams has a row in each squad, until their answer picks one.
+  const before = rowOf(match, { userId, teamId }) ?? rows.find((row) => row.userId === userId);
+  // A leader cannot take someone from the other side, and changes nothing by repeating an answer.
+  if (!before || (tap.userId && (before.teamId !== teamId || before.state === state))) return match;
+
+  const lastTurn = Math.max(0, ...rows.map(({ turn }) => turn));
+  const after = {
+    ...before,
+    teamId,
+    state,
+    note: tap.userId ? before.note : tap.note,
+    turn: keepsTurn(before, tap, match, at) ? before.turn : lastTurn + 1,
+    paid: before.teamId === teamId && before.paid,
+    setBy: tap.userId ? myId : null,
+    setByName: null,
+    earlierState: null,
+    updatedAt: at,
+  };
+  const answered = rows
+    .filter((row) => row === before || row.userId !== userId)
+    .map((row) => (row === before ? after : row));
+  return withRows(recountedAll(match, before, after), answered, myId);
+}
+
+function withPaid(match, tap, myId) {
+  const payer = rowOf(match, tap);
+  if (!payer) return match;
+  const rows = match.availability.map((row) => (row === payer ? { ...row, paid: tap.paid } : row));
+  return withRows(match, rows, myId);
 }
 
 function withReady(match, { teamId, ready }) {
@@ -37,9 +106,8 @@ function withReady(match, { teamId, ready }) {
   return recounted(marked, teamId);
 }
 
+const PREVIEWS = { answer: withAnswer, paid: withPaid, ready: withReady };
+
 /** The optimistic update: the match as these taps will leave it. One already counted adds nothing. */
-export const withTaps = (match, taps, userId) =>
-  taps.reduce(
-    (sofar, tap) => (tap.kind === 'ready' ? withReady : withAnswer)(sofar, tap, userId),
-    match,
-  );
+export const withTaps = (match, taps, myId) =>
+  taps.reduce((sofar, tap) => PREVIEWS[tap.kind](sofar, tap, myId), match);

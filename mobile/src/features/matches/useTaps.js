@@ -23,7 +23,8 @@ const taps = perAccount((account) =>
 
 const isSending = ({ status }) => status === 'sending';
 const ofMatch = (entries, id) => entries.filter(({ job }) => job.matchId === id);
-const ofKind = (entries, id, kind) => ofMatch(entries, id).filter(({ job }) => job.kind === kind);
+const ofKind = (entries, id, kind, userId) =>
+  ofMatch(entries, id).filter(({ job }) => job.kind === kind && job.userId === userId);
 
 /**
  * `optimistic(match)` lays the taps that are still on their way over the server's copy. Call it in
@@ -49,11 +50,12 @@ export function useTaps() {
 /**
  * One `kind` of tap on an optimistic match: `send(fields)`, and how the last one stands. `status` is
  * sending, saved, failed or null, and a failure comes with its `tap`, `error` and `dismiss`.
+ * With a `userId`, they are a leader's taps on that player's row.
  */
-export function useTap(match, kind) {
+export function useTap(match, kind, userId) {
   const [{ queryClient }] = useState(currentAccount);
-  const [entries, outbox] = useOutbox(taps);
-  const last = ofKind(entries, match.id, kind).at(-1);
+  const own = (entries) => ofKind(entries, match.id, kind, userId);
+  const [last, outbox] = useOutbox(taps, (entries) => own(entries).at(-1));
   const { id, job: tap, error, untried } = last ?? {};
   const held = Boolean(tap) && holds(match, tap);
 
@@ -70,13 +72,14 @@ export function useTap(match, kind) {
   }
 
   function dismiss() {
-    for (const entry of ofKind(outbox.entries(), match.id, kind)) {
+    for (const entry of own(outbox.entries())) {
       if (!isSending(entry)) outbox.discard(entry.id);
     }
   }
 
   function send(fields) {
-    const ended = outbox.add({ ...fields, id: newKey(), matchId: match.id, kind, at: serverNow() });
+    const about = { matchId: match.id, kind, userId };
+    const ended = outbox.add({ ...fields, ...about, id: newKey(), at: serverNow() });
     dismiss();
     // As a mutation, it holds back live refreshes, which an older reply would otherwise undo.
     new MutationObserver(queryClient, { mutationFn: refreshAfter }).mutate(ended);

@@ -6,8 +6,13 @@ export const matches = {
   pair: '{{first}} · {{second}}',
   scoreline: '{{first}}–{{second}}',
   noLocation: 'Location to be agreed',
+  noPlace: 'No place set',
+  ourselves: 'Among ourselves',
+  weekly: '{{sport}} · Weekly',
+  playAgain: 'Play again',
   phase: {
     scheduled: 'Scheduled',
+    playing: 'In play',
     awaitingScore: 'Awaiting score',
     completed: 'Full time',
     cancelled: 'Cancelled',
@@ -22,6 +27,9 @@ export const matches = {
     sideLabel: 'Your side',
     questionFor: 'Can you play against {{opponent}}, {{when}}?',
     questionOn: 'Can you play, {{when}}?',
+    setBy: '{{name}} answered for you. You can change it.',
+    moved: 'The time has changed. You had said {{state}}.',
+    still: { yes: 'Still yes', maybe: 'Still maybe', no: 'Still no' },
     clash: 'You also said yes to {{match}} at {{time}}. Can you make both?',
   },
 
@@ -46,15 +54,13 @@ export const matches = {
   cost: {
     title: '{{team}} will lose its ready',
     message: 'Without your yes it has {{left}} of {{minimum}}. Its leaders will be told.',
+    message_player: 'Without {{name}} it has {{left}} of {{minimum}}.',
     confirm: 'Change anyway',
     cancel: 'Keep my yes',
+    cancel_player: 'Keep their yes',
   },
 
-  verdict: {
-    ready: '{{team}} is ready',
-    enough: '{{team}} can play',
-    short: '{{team}} can’t play yet',
-  },
+  verdict: { ready: 'Marked ready', enough: 'The team can play', short: 'Can’t play yet' },
 
   cleared: { title: 'Ready was cleared' },
 
@@ -72,10 +78,14 @@ export const matches = {
     action: 'Share',
     title: 'Share with the team',
     when: '{{startAt, dateTime}} · {{place}}',
+    whenOnly: '{{startAt, dateTime}}',
     ready: '{{team}} is ready: {{tally}}',
     enough: '{{team}} can play: {{tally}}',
     short: '{{team}} needs more players: {{tally}}',
-    group: '{{state}} ({{number}}): {{names}}',
+    groups: { placed: 'In', waiting: 'Waiting', maybe: 'Maybe', none: 'No reply', no: 'No' },
+    group: '{{title}} ({{number}}): {{names}}',
+    list: '{{title}} ({{number}}):',
+    line: '{{position}}. {{name}}',
     link: 'Answer here: {{link}}',
     copy: 'Copy text',
     share: 'Share…',
@@ -93,6 +103,7 @@ export const matches = {
     ready_taken_back: '{{name}} took ready back',
     ready_cleared: 'Ready cleared: {{cause}}',
     reminded: '{{name}} sent a reminder',
+    moved: '{{name}} changed the time',
     showAll: 'Show all',
     showAllLabel: 'Show all history',
   },
@@ -122,17 +133,8 @@ export const matches = {
     mark: 'Ready',
     takeBack: 'Take back',
     takeBackLabel: 'Take back ready',
-    marked: 'Marked ready',
     opponentYes: 'Opponent is ready',
     opponentNo: 'Opponent not ready',
-  },
-
-  squads: {
-    title: 'Squads',
-    you: '{{name}} (you)',
-    note: '“{{note}}”',
-    group: '{{state}} · {{number}}',
-    empty: 'Nobody is in this squad.',
   },
 
   score: {

@@ -105,6 +105,8 @@ export const PUBLIC_MATCH_FIELDS = Object.keys(extend(fixtureShape, publicFields
 export const matchShape = extend(memberMatchShape, {
   ...publicFields,
   note: maybeString,
+  // When it last got a new time.
+  movedAt: maybeString,
   booked: boolean,
   bookedGroundName: maybeString,
   // Where the booking is the viewer's own team's.

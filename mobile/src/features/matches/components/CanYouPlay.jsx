@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { Tappable } from '../../../components/Tappable';
+import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
-import { colors, sizes, space } from '../../../theme/tokens';
+import { space } from '../../../theme/tokens';
 import { useMyAnswer } from '../useMyAnswer';
 import { AnswerBadge } from './AnswerBadge';
 import { MyAnswer } from './MyAnswer';
+import { MyPlace } from './MyPlace';
 import { NoteSheet } from './NoteSheet';
 
 /** The user's own answer and note, in Match Detail. */
@@ -18,28 +17,35 @@ export function CanYouPlay({ match }) {
   const [writing, setWriting] = useState(false);
   const { answer, sent } = mine;
   const question = t('matches.answer.question');
+  const noteButton = answer && (
+    <IconButton
+      write
+      icon={answer.note ? 'message-text' : 'message-plus-outline'}
+      label={answer.note ? t('matches.note.edit', answer) : t('matches.note.add')}
+      onPress={() => setWriting(true)}
+    />
+  );
   return (
-    <Card highlighted={!answer}>
+    <View style={styles.answer}>
       <View style={styles.top}>
         <Text variant="heading" level={2}>
           {question}
         </Text>
         <AnswerBadge mine={mine} />
       </View>
-      <MyAnswer match={match} mine={mine} clashes={match.clashes} label={question} />
-      {answer && (
-        <Tappable
-          label={answer.note ? t('matches.note.edit', answer) : t('matches.note.add')}
-          disabled={mine.locked}
-          style={styles.note}
-          onPress={() => setWriting(true)}
-        >
-          <Icon name="pencil-outline" size={sizes.icon.sm} color={colors.accent} />
-          <Text color={answer.note ? 'text' : 'accent'} numberOfLines={2} style={styles.words}>
-            {answer.note ?? t('matches.note.add')}
-          </Text>
-        </Tappable>
-      )}
+      <MyAnswer
+        match={match}
+        mine={mine}
+        clashes={match.clashes}
+        label={question}
+        beside={noteButton}
+      />
+      <MyPlace match={match} />
+      {answer?.setBy ? (
+        <Text variant="caption" color="secondary">
+          {t('matches.answer.setBy', { name: answer.setByName ?? t('terms.deletedUser') })}
+        </Text>
+      ) : null}
       {writing && answer && (
         <NoteSheet
           note={(sent.tap ?? answer).note}
@@ -47,12 +53,16 @@ export function CanYouPlay({ match }) {
           onClose={() => setWriting(false)}
         />
       )}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  top: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.xs },
-  note: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginVertical: -space.sm },
-  words: { flex: 1 },
+  answer: { gap: space.sm },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
 });

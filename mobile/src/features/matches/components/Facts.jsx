@@ -25,7 +25,7 @@ export function Facts({ at, now, terms }) {
   );
 }
 
-function Fact({ icon, text, ...look }) {
+export function Fact({ icon, text, ...look }) {
   return (
     <View style={styles.fact}>
       <Icon name={icon} size={sizes.icon.sm} color={colors.muted} style={styles.icon} />

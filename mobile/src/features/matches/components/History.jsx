@@ -1,21 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeCause } from '#rules/notices.js';
+import { isOwnMatch } from '#rules/sides.js';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { formatWhen } from '../../../utils/time';
 import { teamOf } from '../fixture';
+import { nameOf } from '../squad';
 
 const SHOWN_AT_FIRST = 4;
 const LOOKS = {
   ready_marked: { icon: 'check-decagram', tone: 'success' },
   ready_taken_back: { icon: 'undo', tone: 'neutral' },
   ready_cleared: { icon: 'alert-outline', tone: 'warning' },
+  moved: { icon: 'calendar-arrow-right', tone: 'info' },
   reminded: { icon: 'bell-ring-outline', tone: 'info' },
 };
 
-/** Who marked ready, what cleared it and who sent reminders, latest first. */
+/** Who marked ready, what cleared it, and who moved the match or sent reminders, latest first. */
 export function History({ match, now }) {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(SHOWN_AT_FIRST);
@@ -29,20 +32,25 @@ export function History({ match, now }) {
   return (
     <Section title={t('matches.history.title')} action={history.length > limit && showAll}>
       <Card variant="rows">
-        {history.slice(0, limit).map(({ type, teamId, displayName, cause, createdAt }, index) => (
-          <Row
-            key={index}
-            {...LOOKS[type]}
-            title={t(`matches.history.${type}`, {
-              name: displayName ?? t('terms.deletedUser'),
-              cause: cause && describeCause(t, cause, displayName),
-            })}
-            subtitle={t('matches.pair', {
-              first: teamOf(match, teamId).name,
-              second: formatWhen(createdAt, now),
-            })}
-          />
-        ))}
+        {history.slice(0, limit).map(({ type, teamId, cause, createdAt, ...person }, index) => {
+          const name = nameOf(t, person);
+          const when = formatWhen(createdAt, now);
+          return (
+            <Row
+              key={index}
+              {...LOOKS[type]}
+              title={t(`matches.history.${type}`, {
+                name,
+                cause: cause && describeCause(t, cause, name),
+              })}
+              subtitle={
+                isOwnMatch(match)
+                  ? when
+                  : t('matches.pair', { first: teamOf(match, teamId).name, second: when })
+              }
+            />
+          );
+        })}
       </Card>
     </Section>
   );

@@ -1,18 +1,24 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ANSWERS } from '#rules/ready.js';
 import { Callout } from '../../../components/Callout';
 import { ChipGroup } from '../../../components/Chip';
 import { Field } from '../../../components/form/Field';
 import { Segments } from '../../../components/Segments';
+import { space } from '../../../theme/tokens';
 import { formatTime } from '../../../utils/time';
 import { ANSWER_LOOKS, teamOf, titleOf } from '../fixture';
 import { NotSent } from './NotSent';
 
-/** Yes, Maybe or No. `mine` is from `useMyAnswer`, and `clashes` are the user's yeses close by. */
-export function MyAnswer({ match, mine, clashes, label }) {
+/**
+ * Yes, Maybe or No. `mine` is from `useMyAnswer`, `clashes` are the user's yeses close by, and
+ * `beside` is a node to go next to the three.
+ */
+export function MyAnswer({ match, mine, clashes, label, beside }) {
   const { t } = useTranslation();
   const { answer, sent, locked, change } = mine;
   const { teamIds } = match.viewer;
+  const earlier = !answer && match.myEarlierState;
   return (
     <>
       {teamIds.length > 1 && (
@@ -26,18 +32,34 @@ export function MyAnswer({ match, mine, clashes, label }) {
           />
         </Field>
       )}
-      <Segments
-        label={label}
-        options={ANSWERS.map((value) => ({
-          value,
-          label: t(`terms.answer.${value}`),
-          icon: ANSWER_LOOKS[value].icon,
-          color: ANSWER_LOOKS[value].tone,
-        }))}
-        value={answer?.state}
-        disabled={locked}
-        onChange={(state) => change({ state })}
-      />
+      <View style={styles.line}>
+        <View style={styles.choices}>
+          <Segments
+            label={label}
+            options={ANSWERS.map((value) => ({
+              value,
+              label: t(`terms.answer.${value}`),
+              icon: ANSWER_LOOKS[value].icon,
+              color: ANSWER_LOOKS[value].tone,
+            }))}
+            value={answer?.state}
+            disabled={locked}
+            onChange={(state) => change({ state })}
+          />
+        </View>
+        {beside}
+      </View>
+      {earlier && (
+        <Callout
+          icon="calendar-arrow-right"
+          message={t('matches.answer.moved', { state: t(`terms.answer.${earlier}`) })}
+          action={{
+            title: t(`matches.answer.still.${earlier}`),
+            write: true,
+            onPress: () => change({ state: earlier }),
+          }}
+        />
+      )}
       {sent.error && (
         <NotSent
           what={t(`terms.answer.${sent.tap.state}`)}
@@ -60,3 +82,8 @@ export function MyAnswer({ match, mine, clashes, label }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  choices: { flex: 1 },
+});

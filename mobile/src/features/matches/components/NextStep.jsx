@@ -14,7 +14,7 @@ import { teamOf } from '../fixture';
 import { useRemind } from '../queries';
 import { squadOf } from '../squad';
 
-/** Remind the undecided and, if even all of them would not be enough, invite more players. */
+/** Remind the undecided who are on the app and, if all the undecided would not be enough, invite more players. */
 export function NextStep({ match, teamId, now }) {
   const { t } = useTranslation();
   const me = useMe();
@@ -22,7 +22,7 @@ export function NextStep({ match, teamId, now }) {
   const [inviting, setInviting] = useState(false);
   const squad = squadOf(match, teamId);
   const undecidedCount = squad.filter(
-    ({ userId, state }) => userId !== me.id && needsReminder(state),
+    ({ userId, state, hasAccount }) => hasAccount && userId !== me.id && needsReminder(state),
   ).length;
   const remindedAt = match.history.find(
     (event) => event.type === 'reminded' && event.teamId === teamId,

@@ -8,7 +8,8 @@ import { Capsule } from '../../../components/Capsule';
 import { Sheet } from '../../../components/Sheet';
 import { useTapGuard } from '../../../components/useTapGuard';
 import { colors, radii } from '../../../theme/tokens';
-import { countText, teamOf } from '../fixture';
+import { teamOf } from '../fixture';
+import { verdictOf } from '../squad';
 import { useTap } from '../useTaps';
 import { Meter } from './Meter';
 import { NextStep } from './NextStep';
@@ -54,11 +55,11 @@ export function ReadyCapsule({ match, teamId, now, onDoubt }) {
         </View>
       )}
       <Capsule
-        title={ready ? t('matches.ready.marked') : countText(t, match, yesCount)}
+        title={t(`matches.verdict.${verdictOf(match, teamId)}`)}
         caption={sent.status === 'sending' ? t('matches.tap.sending') : teamOf(match, teamId).name}
         action={{
           ...(ready ? takeBack : mark),
-          variant: ready ? 'secondary' : 'primary',
+          variant: ready || objection ? 'neutral' : 'primary',
           write: true,
           onPress: press,
           ...guard,

@@ -16,7 +16,7 @@ import { useEnterScore } from '../queries';
 export function ScoreCapsule({ match }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const scored = match.status === 'completed';
+  const scored = match.homeScore !== null;
   const title = t(scored ? 'matches.score.correct' : 'matches.score.enter');
   const form = useWriteForm({
     schema: resultSchema,

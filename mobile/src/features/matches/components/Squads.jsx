@@ -1,89 +1,115 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isLeader } from '#rules/roster.js';
-import { teamIdsOf } from '#rules/sides.js';
+import { isUpcoming } from '#rules/matches.js';
+import { isOwnMatch, teamIdsOf } from '#rules/sides.js';
 import { useMe } from '../../../api/me';
-import { Avatar } from '../../../components/Avatar';
 import { CappedList } from '../../../components/CappedList';
 import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { Section } from '../../../components/Section';
 import { Tabs } from '../../../components/Tabs';
+import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
-import { colors, sizes, space, tones } from '../../../theme/tokens';
-import { formatWhen } from '../../../utils/time';
-import { ANSWER_LOOKS, teamOf } from '../fixture';
-import { groupsOf, squadOf } from '../squad';
+import { sizes, space } from '../../../theme/tokens';
+import { teamOf } from '../fixture';
+import { lineUpOf, termsOf } from '../squad';
+import { useHeldGroups } from '../useHeldGroups';
+import { AnswerRow, PaymentRow } from './LeaderRows';
+import { SquadRow } from './SquadRow';
 
-/** One squad at a time, with a card for each answer. */
+const INKS = { placed: 'success', waiting: 'warning' };
+
+/** One squad at a time, in answer order. */
 export function Squads({ match, teamId, now, onChangeTeam }) {
-  const { t } = useTranslation();
   return (
-    <Section title={t('matches.squads.title')}>
-      <Tabs
-        even
-        options={teamIdsOf(match).map((id) => ({ value: id, label: teamOf(match, id).name }))}
-        value={teamId}
-        onChange={onChangeTeam}
-      />
-      {squadOf(match, teamId).length === 0 && (
-        <Text color="secondary" center>
-          {t('matches.squads.empty')}
-        </Text>
+    <View style={styles.squads}>
+      {!isOwnMatch(match) && (
+        <Tabs
+          even
+          options={teamIdsOf(match).map((id) => ({ value: id, label: teamOf(match, id).name }))}
+          value={teamId}
+          onChange={onChangeTeam}
+        />
       )}
-      {groupsOf(match, teamId).map(({ state, members }) => (
-        <Card key={`${teamId} ${state}`}>
-          <GroupTitle state={state} number={members.length} />
-          <CappedList
-            items={members}
-            gap={space.md}
-            renderItem={(member) => <SquadMember key={member.userId} member={member} now={now} />}
-          />
-        </Card>
-      ))}
-    </Section>
-  );
-}
-
-function GroupTitle({ state, number }) {
-  const { t } = useTranslation();
-  const { icon, tone } = ANSWER_LOOKS[state];
-  const { ink } = tones[tone];
-  return (
-    <View style={styles.title}>
-      <Icon name={icon} size={sizes.icon.sm} color={colors[ink]} />
-      <Text variant="strong" level={3} color={ink}>
-        {t('matches.squads.group', { state: t(`terms.answer.${state}`), number })}
-      </Text>
+      <Squad key={teamId} match={match} teamId={teamId} now={now} />
     </View>
   );
 }
 
-function SquadMember({ member: { userId, displayName, avatarUrl, role, note, updatedAt }, now }) {
+/** A leader's rows take answers until kick-off and payments after it, or sooner if they ask. */
+function Squad({ match, teamId, now }) {
   const { t } = useTranslation();
   const me = useMe();
-  const name = displayName ?? t('terms.deletedUser');
-  const first = isLeader(role) && t(`terms.teamRole.${role}`);
-  const second = updatedAt && formatWhen(updatedAt, now);
-  const caption = first && second ? t('matches.pair', { first, second }) : first || second;
+  const lineUp = lineUpOf(match, teamId);
+  const { groups, hold, release } = useHeldGroups(lineUp);
+  const [wantsPayments, setWantsPayments] = useState(false);
+  const isOpen = isUpcoming(match, now);
+  const leads = match.viewer.ledTeamIds.includes(teamId);
+  const collects = leads && match.status !== 'cancelled' && Boolean(termsOf(match, teamId).share);
+  const isCollecting = collects && (wantsPayments || !isOpen);
+  const inGroup = (group) => lineUp.filter((member) => member.group === group);
+
+  function rowFor(member) {
+    const props = { match, member, now, onTap: hold };
+    let Row = SquadRow;
+    // Someone who paid and then lost their place can still be unticked.
+    if (isCollecting && (member.group === 'placed' || member.paid)) Row = PaymentRow;
+    if (leads && isOpen && !isCollecting && member.userId !== me.id) Row = AnswerRow;
+    return <Row key={member.userId} {...props} />;
+  }
+
+  function titleFor(group) {
+    const number = inGroup(group).length;
+    if (group !== 'placed' || !isCollecting) {
+      return t(`squad.groups.${group}`, { number, context: isOpen ? undefined : 'closed' });
+    }
+    return t('squad.paid.tally', { number, paid: inGroup(group).filter((m) => m.paid).length });
+  }
+
+  function actionFor(group, members) {
+    const isStale = members.some((each, i) => each.group !== group || each.position !== i + 1);
+    if (isStale) return { title: t('squad.sort'), label: t('squad.sortLabel'), onPress: release };
+    if (group !== 'placed' || !collects || !isOpen) return null;
+    const title = t(isCollecting ? 'squad.paid.done' : 'squad.paid.start');
+    return { title, onPress: () => setWantsPayments(!isCollecting) };
+  }
+
+  if (lineUp.length === 0) {
+    return (
+      <Text color="secondary" center>
+        {t('squad.empty')}
+      </Text>
+    );
+  }
+  return groups.map(({ group, members }) => (
+    <Card key={group} style={styles.group}>
+      <GroupTitle title={titleFor(group)} ink={INKS[group]} action={actionFor(group, members)} />
+      <CappedList items={members} gap={0} renderItem={rowFor} />
+    </Card>
+  ));
+}
+
+function GroupTitle({ title, ink = 'secondary', action }) {
   return (
-    <View accessible style={styles.member}>
-      <Avatar name={displayName} url={avatarUrl} size="sm" />
-      <View style={styles.words}>
-        <Text variant="strong">{userId === me.id ? t('matches.squads.you', { name }) : name}</Text>
-        {caption ? (
-          <Text variant="caption" color="muted">
-            {caption}
+    <View style={styles.top}>
+      <Text variant="strong" level={2} color={ink} style={styles.title}>
+        {title}
+      </Text>
+      {action && (
+        <Tappable label={action.label} onPress={action.onPress} style={styles.action}>
+          <Text variant="label" color="accent">
+            {action.title}
           </Text>
-        ) : null}
-        {note ? <Text color="secondary">{t('matches.squads.note', { note })}</Text> : null}
-      </View>
+        </Tappable>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  member: { flexDirection: 'row', gap: space.md },
-  words: { flex: 1, justifyContent: 'center' },
+  squads: { gap: space.sm },
+  group: { gap: 0, paddingVertical: space.xs, paddingLeft: space.md, paddingRight: space.xxs },
+  // As high with an action as without one, so that no row moves when Sort appears.
+  top: { minHeight: sizes.target - space.md, flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+  action: { justifyContent: 'center', marginTop: -space.md, padding: space.md, paddingBottom: 0 },
 });

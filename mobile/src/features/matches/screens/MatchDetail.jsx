@@ -1,30 +1,36 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { isUpcoming, whyNotScore } from '#rules/matches.js';
 import { opponentIdOf, teamIdsOf } from '#rules/sides.js';
+import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { Header } from '../../../components/Header';
 import { Page } from '../../../components/Page';
 import { hasData, QueryState } from '../../../components/QueryState';
+import { space } from '../../../theme/tokens';
 import { useNow } from '../../../utils/clock';
 import { MatchBooking } from '../../bookings/components/MatchBooking';
 import { ChatButton } from '../../chat/components/ChatButton';
 import { MatchRating } from '../../ratings/components/MatchRating';
-import { CanWePlay } from '../components/CanWePlay';
 import { CanYouPlay } from '../components/CanYouPlay';
 import { History } from '../components/History';
 import { MatchSummary } from '../components/MatchSummary';
+import { MyPlace } from '../components/MyPlace';
+import { NextStep } from '../components/NextStep';
 import { ReadyCapsule } from '../components/ReadyCapsule';
 import { ScoreCapsule } from '../components/ScoreCapsule';
 import { ShareSummary } from '../components/ShareSummary';
 import { Squads } from '../components/Squads';
 import { ManageMatch } from '../edit/ManageMatch';
+import { Tally } from '../components/Tally';
+import { phaseOf } from '../fixture';
 import { useMatch } from '../queries';
 
 /** Someone in both teams acts for the one whose squad is on screen. */
 const actingFor = (teamIds = [], squadId) => (teamIds.includes(squadId) ? squadId : teamIds[0]);
 
-export function MatchDetail({ route }) {
+export function MatchDetail({ navigation, route }) {
   const { t } = useTranslation();
   const now = useNow();
   const query = useMatch(route.params.matchId);
@@ -34,11 +40,14 @@ export function MatchDetail({ route }) {
   const squadId = chosenSquadId ?? viewer?.ledTeamIds[0] ?? viewer?.teamIds[0];
   const ledId = actingFor(viewer?.ledTeamIds, squadId);
   const isOpen = Boolean(viewer) && isUpcoming(match, now);
+  const phase = match && phaseOf(match, now);
+  const isFinished = phase === 'completed' || phase === 'awaitingScore';
+  const sport = match && t(`terms.sport.${match.sport}`);
 
   const header = (
     <Header
       back
-      overline={match && t(`terms.sport.${match.sport}`)}
+      overline={match?.seriesId ? t('matches.weekly', { sport }) : sport}
       title={t('matches.title')}
       actions={isOpen && <ShareSummary match={match} teamId={actingFor(viewer.teamIds, squadId)} />}
     />
@@ -53,11 +62,21 @@ export function MatchDetail({ route }) {
   // Cancel is at the foot of the page and its result at the top, where a new page starts.
   const key = match?.status === 'cancelled' ? 'cancelled' : 'on';
   return (
-    <Page key={key} header={header} capsule={capsule()} onRefresh={query.refetch}>
+    <Page
+      key={key}
+      header={header}
+      capsule={capsule()}
+      contentStyle={styles.content}
+      onRefresh={query.refetch}
+    >
       <QueryState query={query}>
         {() => (
           <>
-            <MatchSummary match={match} now={now} />
+            <MatchSummary match={match} now={now}>
+              {isOpen &&
+                viewer.teamIds.map((id) => <Tally key={id} match={match} teamId={id} now={now} />)}
+              {viewer && !isOpen && phase !== 'cancelled' && <MyPlace match={match} isClosed />}
+            </MatchSummary>
             <MatchRating match={match} now={now} />
             {match.cancelReason ? (
               <Callout
@@ -66,20 +85,26 @@ export function MatchDetail({ route }) {
                 message={match.cancelReason}
               />
             ) : null}
-            {/* A leader's first question is about the team, and a player's about themselves. */}
-            {isOpen && !ledId && <CanYouPlay match={match} />}
-            {isOpen &&
-              viewer.teamIds.map((id) => (
-                <CanWePlay key={id} match={match} teamId={id} now={now} />
-              ))}
-            {isOpen && ledId && <CanYouPlay match={match} />}
-            {isOpen && <MatchBooking match={match} teamId={ledId} />}
-            {ledId && opponentIdOf(match, ledId) && (
-              <ChatButton teamIds={teamIdsOf(match)} title={t('chat.withOpponent')} />
+            {isOpen && <CanYouPlay match={match} />}
+            {isFinished && ledId && (
+              <Button
+                variant={whyNotScore(match, now) ? 'primary' : 'secondary'}
+                icon="replay"
+                title={t('matches.playAgain')}
+                onPress={() =>
+                  navigation.navigate('NewMatch', { teamId: ledId, againId: match.id })
+                }
+              />
             )}
             {viewer ? (
               <>
                 <Squads match={match} teamId={squadId} now={now} onChangeTeam={setSquadId} />
+                {/* Whatever comes and goes with the answers is below the rows, and moves none. */}
+                {isOpen && ledId === squadId && <NextStep match={match} teamId={ledId} now={now} />}
+                {isOpen && <MatchBooking match={match} teamId={ledId} />}
+                {ledId && opponentIdOf(match, ledId) && (
+                  <ChatButton teamIds={teamIdsOf(match)} title={t('chat.withOpponent')} />
+                )}
                 <History match={match} now={now} />
                 {ledId && <ManageMatch match={match} teamId={ledId} now={now} />}
               </>
@@ -92,3 +117,5 @@ export function MatchDetail({ route }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: space.md, paddingTop: 0 } });
