@@ -19,8 +19,7 @@ export function ManageMatch({ match, teamId, now }) {
   const [open, setOpen] = useState(null);
   if (match.status === 'cancelled') return null;
 
-  // A copy that an earlier release kept on the phone has no `squads`.
-  const squad = match.squads?.find((each) => each.teamId === teamId) ?? { teamId };
+  const squad = match.squads.find((each) => each.teamId === teamId);
   const { maxPlayers, fee, currency, message } = squad;
   const canEdit = !whyNotEdit(match, now);
   const canCancel = !whyNotCancel(asOf(match, now));
