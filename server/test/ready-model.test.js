@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { isDeepStrictEqual } from 'node:util';
 import fc from 'fast-check';
 import { sidesReadyButShort } from './support/invariants.js';
 import { serverForFile } from './support/suite.js';
 
 // Random runs of actions against a small model of the ready rule, written apart from `rules/`.
 // Each side has a captain who stays, and a pool of players moves between them.
+// A team's own matches are in ready-model-week.test.js.
 
 const app = await serverForFile();
 const SIDES = ['home', 'away'];
@@ -21,8 +23,19 @@ function createModel(minimum) {
     // The types that each captain must hear from the current step.
     hears: { home: null, away: null },
     tell: (side, type) => void (model.hears[side] ??= type),
-    yesCount: (side) =>
-      [...model.answers.values()].filter((a) => a.side === side && a.state === 'yes').length,
+    caps: { home: null, away: null },
+    // `answers` is kept in the order that they were given.
+    yeses: (side) =>
+      [...model.answers]
+        .filter(([, a]) => a.side === side && a.state === 'yes')
+        .map(([who]) => who),
+    yesCount: (side) => model.yeses(side).length,
+    waits: (who, side) => model.yeses(side).indexOf(who) >= (model.caps[side] ?? Infinity),
+    // Each yes, and whether it waits.
+    places: () =>
+      SIDES.flatMap((side) =>
+        model.yeses(side).map((who) => ({ who, side, waits: model.waits(who, side) })),
+      ),
     loseYes(side, { byCaptain }) {
       if (model.ready[side] && model.yesCount(side) < minimum) {
         model.ready[side] = false;
@@ -36,20 +49,29 @@ function createModel(minimum) {
 }
 
 const STEPS = {
-  async answer({ model, path, teams, pool }, { who, side, state }) {
-    const reply = await pool[who].call('PUT', `${path}/availability`, {
+  async answer({ model, path, teams, pool }, { who, side, state, byCaptain }) {
+    const before = model.answers.get(who);
+    const actor = byCaptain ? teams[side].captain : pool[who];
+    const reply = await actor.call('PUT', `${path}/availability`, {
       state,
       teamId: teams[side].id,
+      userId: pool[who].id,
     });
-    assert.equal(reply.status, model.members[side].has(who) ? 200 : 403);
-    if (reply.status !== 200) return;
-    const before = model.answers.get(who);
+    // Only the player can change sides.
+    const isTheirs = !byCaptain || !before || before.side === side;
+    assert.equal(reply.status === 200, model.members[side].has(who) && isTheirs);
+    if (reply.status !== 200 || (before?.state === state && before.side === side)) return;
+    model.answers.delete(who);
     model.answers.set(who, { side, state });
-    if (before?.state === state && before.side === side) return;
-    if (before?.state === 'yes') model.loseYes(before.side, {});
+    if (before?.state === 'yes') model.loseYes(before.side, { byCaptain });
     if (before?.state === 'yes' && before.side !== side) seen.add('switch');
-    if (state === 'yes' && model.yesCount(side) === model.minimum)
+    if (state === 'yes' && model.yesCount(side) === model.minimum && !byCaptain)
       model.tell(side, 'minimum_reached');
+  },
+
+  async cap({ model, path, teams }, { side, extra }) {
+    model.caps[side] = extra === null ? null : model.minimum + extra;
+    await teams[side].captain.patch(`${path}/squad`, { maxPlayers: model.caps[side] });
   },
 
   async join({ model, teams, pool }, { who, side }) {
@@ -79,15 +101,28 @@ const STEPS = {
   },
 };
 
+/** Whoever the step moved in or out of a place is told, and nobody else. */
+async function checkPlaces({ model, pool }, before) {
+  const moved = model
+    .places()
+    .filter((now) => before.some((was) => isDeepStrictEqual(was, { ...now, waits: !now.waits })))
+    .map(({ who, waits }) => `${waits ? 'place_lost' : 'place_won'} ${pool[who].id}`);
+  const told = await app.db('notices').whereIn('type', ['place_won', 'place_lost']);
+  assert.deepEqual(told.map(({ type, userId }) => `${type} ${userId}`).sort(), moved.sort());
+  for (const { type } of told) seen.add(type);
+}
+
 async function check({ model, path, teams, pool }) {
   const match = await teams.home.captain.get(path);
   assert.deepEqual({ home: match.homeReady, away: match.awayReady }, model.ready);
   const answered = match.availability.filter(({ state }) => state);
   const expected = [...model.answers].map(
-    ([who, a]) => `${pool[who].id} ${teams[a.side].id} ${a.state}`,
+    // The other side's waiting list is its own affair.
+    ([who, { side, state }]) =>
+      `${pool[who].id} ${teams[side].id} ${state} ${side === 'home' ? model.waits(who, side) : null}`,
   );
   assert.deepEqual(
-    answered.map((a) => `${a.userId} ${a.teamId} ${a.state}`).sort(),
+    answered.map((a) => `${a.userId} ${a.teamId} ${a.state} ${a.waiting}`).sort(),
     expected.sort(),
   );
   assert.deepEqual(await sidesReadyButShort(app.db, app.clock.now()), []);
@@ -109,7 +144,12 @@ const step = (name, weight, fields) => ({
 });
 const steps = fc.array(
   fc.oneof(
-    step('answer', 8, { who, state: fc.constantFrom('yes', 'yes', 'yes', 'yes', 'maybe', 'no') }),
+    step('answer', 8, {
+      who,
+      state: fc.constantFrom('yes', 'yes', 'yes', 'yes', 'maybe', 'no'),
+      byCaptain: fc.constantFrom(false, false, true),
+    }),
+    step('cap', 2, { extra: fc.constantFrom(0, 0, 1, null) }),
     step('join', 3, { who }),
     step('drop', 2, { who, byCaptain: fc.boolean() }),
     step('ready', 4, { on: fc.constantFrom(true, true, true, false) }),
@@ -137,11 +177,20 @@ test('the rule and the notices match the model after every step', async () => {
       state: 'yes',
     }));
     for (const each of [...opening, ...run]) {
+      const places = model.places();
       await STEPS[each.name](world, each);
+      await checkPlaces(world, places);
       await check(world);
     }
   });
   await fc.assert(property, { seed: 5, numRuns: 12 });
-  for (const kind of ['ready_cleared', 'yes_dropped', 'minimum_reached', 'switch'])
+  for (const kind of [
+    'ready_cleared',
+    'yes_dropped',
+    'minimum_reached',
+    'switch',
+    'place_won',
+    'place_lost',
+  ])
     assert.ok(seen.has(kind), kind);
 });
