@@ -98,7 +98,9 @@ test('requests that come together cannot pass 5 series or 60 matches', async (t)
   const team = await app.team();
   const schedule = (repeat) => (n) =>
     via(n, team.captain).call('POST', '/matches', {
-      ...{ teamId: team.id, startAt: app.at(2, '07:00'), repeat },
+      teamId: team.id,
+      startAt: app.at(2, '07:00'),
+      repeat,
     });
   for (const [repeat, count, room, code] of [
     ['weekly', 12, 5, 'too_many_series'],

@@ -116,7 +116,22 @@ test('the demo fills a database that a server can open', async (t) => {
   const asha = createClient(server.url, await server.tokenFor('asha@example.com'));
   const home = await asha.get('/home');
   const { items: teams } = await asha.get('/teams?mine=true');
+  const pradeep = createClient(server.url, await server.tokenFor('pradeep@example.com'));
+  const [office] = (await pradeep.get('/teams?mine=true')).items;
+  const { items: weeks } = await pradeep.get(`/teams/${office.id}/upcoming`);
+  const { availability, squads } = await pradeep.get(`/matches/${weeks[0].id}`);
   await server.close();
+  const count = (test) => availability.filter(test).length;
+  assert.deepEqual(
+    [
+      weeks.length,
+      availability.length,
+      count((row) => !row.hasAccount),
+      count((row) => row.waiting),
+      squads[0].share,
+    ],
+    [4, 13, 3, 1, '200.00'],
+  );
   const withLogo = teams.filter((team) => team.logoUrl).map((team) => team.username);
   assert.deepEqual([teams.length, withLogo], [2, ['ktm_kings']]);
   assert.deepEqual([home.matches[0].homeYesCount, home.challenges.length], [4, 1]);
