@@ -27,7 +27,7 @@ const APP_LAYERS = [
   ['bookings', 'chat', 'ratings'],
   ['matches'],
   ['challenges', 'rosters'],
-  ['tournaments', 'team-pages'],
+  ['tournaments', 'team-pages', 'scheduling'],
   ['home', 'discover', 'search', 'owner'],
 ];
 

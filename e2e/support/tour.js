@@ -67,7 +67,19 @@ export const TOUR = {
     ['TeamDetail', 'teams/:rival'],
     ['TeamForm', 'teams/form/:team', sheet(/logo/), pickPhoto],
     ['Challenges', 'challenges'],
-    ['ChallengeComposer', 'challenges/new', sheet('Browse listed grounds')],
+    [
+      'NewMatch',
+      'matches/new',
+      press('Type a name', 'radio'),
+      press('Every week', 'switch'),
+      press('A team on the app', 'radio'),
+    ],
+    [
+      'ChallengeComposer',
+      'challenges/new',
+      sheet('Browse listed grounds'),
+      instead(sheet('Pick a recent or nearby team')),
+    ],
     ['ChallengeDetail', 'challenges/:challenge', sheet(/^Counter/)],
     [
       'MatchDetail',

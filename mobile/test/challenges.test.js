@@ -23,7 +23,7 @@ test('the composer says why an opponent will not do', async () => {
   await world.challenge(busy, mine);
   await openApp({ as: mine.captain, at: 'challenges/new' });
   await tap('Send challenge');
-  await see('Enter the username of the team to challenge');
+  await see('Pick a team to challenge, or enter its username');
 
   for (const [username, objection] of [
     ['nobody_here', 'No team has that username'],

@@ -40,6 +40,7 @@ const SCREENS = {
   Challenges: { at: () => 'challenges', shows: /Wolves/ },
   ChallengeComposer: { at: (s) => `challenges/new?toTeamId=${s.hawks.id}`, shows: /Hawks/ },
   ChallengeDetail: { at: (s) => `challenges/${s.incoming.id}`, shows: /Wolves/ },
+  NewMatch: { at: () => 'matches/new', shows: 'Every week', off: 'Schedule' },
   MatchDetail: { at: (s) => `matches/${s.match.id}`, shows: 'Sita' },
   GroundDetail: { at: (s) => `grounds/${s.ground.id}`, shows: 'Dhuku Arena' },
   BookingConfirm: {

@@ -10,6 +10,7 @@ import { Header } from '../components/Header';
 import { useLocalReminders } from '../features/matches/useLocalReminders';
 import { Arrivals } from '../features/notices/components/Arrivals';
 import { groundCreation } from '../features/owner/groundCreation';
+import { matchCreation } from '../features/scheduling/queries';
 import { teamCreation } from '../features/teams/teamCreation';
 import { tournamentCreation } from '../features/tournaments/queries';
 import { i18n } from '../i18n/i18n';
@@ -21,7 +22,7 @@ import { getWaitingLink, LINK_ROOT } from './waitingLink';
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 
-const CREATIONS = [teamCreation, groundCreation, tournamentCreation];
+const CREATIONS = [teamCreation, matchCreation, groundCreation, tournamentCreation];
 
 const tabRoutes = routes.filter((route) => route.tab);
 const detailRoutes = routes.filter((route) => !route.tab);

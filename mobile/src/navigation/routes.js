@@ -23,6 +23,7 @@ import { EditProfile } from '../features/profile/screens/EditProfile';
 import { Settings } from '../features/profile/screens/Settings';
 import { useRequestCount } from '../features/rosters/queries';
 import { JoinTeam } from '../features/rosters/screens/JoinTeam';
+import { NewMatch } from '../features/scheduling/screens/NewMatch';
 import { Search } from '../features/search/screens/Search';
 import { MatchHistory } from '../features/team-pages/screens/MatchHistory';
 import { TeamDetail } from '../features/team-pages/screens/TeamDetail';
@@ -112,6 +113,7 @@ export const routes = [
     path: 'challenges/:challengeId',
     title: 'challenges.one',
   },
+  { name: 'NewMatch', component: NewMatch, path: 'matches/new', title: 'newMatch.title' },
   { name: 'MatchDetail', component: MatchDetail, path: 'matches/:matchId', title: 'matches.title' },
   {
     name: 'GroundDetail',

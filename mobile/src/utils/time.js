@@ -1,9 +1,11 @@
 import { TIME_FORMATS } from '#rules/i18n.js';
-import { inZone } from '#rules/time.js';
+import { addDays, fromWallClock, inZone, toWallClock } from '#rules/time.js';
 import { i18n } from '../i18n/i18n';
 import { getZone } from './clock';
 
 const NEAR_DAYS = { '-1': 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };
+
+const USUAL_START = '18:00';
 
 const local = (instant) => inZone(instant, getZone());
 
@@ -25,3 +27,13 @@ export const formatWhen = (instant, now) =>
 
 /** "in 3 hours" or "5 minutes ago" */
 export const formatRelative = (instant, now) => local(instant).from(now);
+
+/** "Saturday" */
+export const formatWeekday = (instant) => local(instant).format('dddd');
+
+/** The city that the deployment's zone is named for: "Kathmandu". */
+export const zoneCity = () => getZone().split('/').at(-1).replaceAll('_', ' ');
+
+/** When a match is offered for, if nothing better is known. */
+export const tomorrowEvening = (now) =>
+  fromWallClock(addDays(toWallClock(now, getZone()).date, 1), USUAL_START, getZone());

@@ -12,7 +12,8 @@ const isSame = (a, b) => String(a ?? '') === String(b ?? '');
  *   `afterSave(saved)` then does what is not in a field, and `unsaved` says that there is some.
  *   `savedApart` says that the screen has sent something else by itself, which leaving won't undo.
  * - With none, it starts from `blank` and sends through `creation`, a `useCreation`.
- * It adds `saveState`, as `useSaveState` gives it, and the creation's `unconfirmed`.
+ * It adds `saveState`, as `useSaveState` gives it, the creation's `unconfirmed`, and `allowLeaving()`
+ * for work that was saved some other way.
  */
 export function useRecordForm({
   schema,
@@ -105,5 +106,10 @@ export function useRecordForm({
     outcome: inDoubt || unconfirmed ? 'unanswered' : savedApart ? 'partly' : lastOutcome,
   };
   const release = useDiscardGuard(changed, progress);
-  return { ...form, unconfirmed, saveState: useSaveState(changed, progress) };
+  return {
+    ...form,
+    unconfirmed,
+    allowLeaving: release,
+    saveState: useSaveState(changed, progress),
+  };
 }

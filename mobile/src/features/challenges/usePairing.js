@@ -10,14 +10,21 @@ import { useTeam, useTeamLookUp } from '../teams/queries';
 function useOpponent(presetId) {
   // Null until the user types over the preset.
   const [typed, setTyped] = useState(null);
+  const [picked, setPicked] = useState(null);
   const debounced = useDebounced(typed);
   const preset = useTeam(presetId);
   const lookUp = useTeamLookUp(debounced);
   const query = typed === null ? preset : lookUp;
   const current = typed === debounced;
+  function setText(text) {
+    setPicked(null);
+    setTyped(text);
+  }
+  if (picked) return { text: picked.username, team: picked, setText, pick: setPicked };
   return {
     text: typed ?? preset.data?.username ?? '',
-    setText: setTyped,
+    setText,
+    pick: setPicked,
     team: current && hasData(query) ? query.data : null,
     looking: !current || query.isLoading,
     error: current ? query.error : null,

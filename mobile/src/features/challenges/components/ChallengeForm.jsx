@@ -3,54 +3,54 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { MAX_LENGTH } from '#rules/limits.js';
-import { addDays, fromWallClock, toWallClock } from '#rules/time.js';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
-import { ChipGroup } from '../../../components/Chip';
 import { Failure } from '../../../components/Failure';
-import { Field } from '../../../components/form/Field';
 import { FormText } from '../../../components/form/FormText';
 import { TextField, VERBATIM } from '../../../components/form/TextField';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { revealFirstError } from '../../../components/RevealingScroll';
 import { colors } from '../../../theme/tokens';
-import { getZone, serverNow } from '../../../utils/clock';
-import { SPORT_ICONS } from '../../../utils/options';
+import { serverNow } from '../../../utils/clock';
+import { tomorrowEvening } from '../../../utils/time';
+import { TeamChips } from '../../matches/components/TeamChips';
 import { Versus } from '../../matches/components/Versus';
+import { draftOf } from '../handOver';
 import { usePairing } from '../usePairing';
 import { useSendOrMove } from '../useSendOrMove';
 import { useTermsForm } from '../useTermsForm';
 import { AlreadyOpen } from './AlreadyOpen';
 import { FormatField } from './FormatField';
+import { OpponentPicker } from './OpponentPicker';
 import { WhenAndWhere } from './WhenAndWhere';
 
-const USUAL_START = '18:00';
-
-function tomorrowEvening() {
-  const today = toWallClock(serverNow(), getZone()).date;
-  return fromWallClock(addDays(today, 1), USUAL_START, getZone());
-}
-
-/** `preset` may hold a `fromTeamId` and a `toTeamId`. `moving` is a match that this replaces. */
+/**
+ * `preset` may hold a `fromTeamId`, a `toTeamId` and the `draftId` of what was typed in New match.
+ * `moving` is a match that this replaces.
+ */
 export function ChallengeForm({ ledTeams, preset, moving }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { from, to, chooseFrom, opponent, objection, open } = usePairing(ledTeams, preset);
   const [tried, setTried] = useState(false);
+  const [picking, setPicking] = useState(false);
+  const [draft] = useState(() => draftOf(preset.draftId));
+  const start = moving ?? draft;
   const write = useSendOrMove(moving);
   const form = useTermsForm({
     defaultValues: {
-      proposedAt: moving?.startAt ?? tomorrowEvening(),
-      groundId: moving?.groundId ?? null,
-      locationText: moving?.locationText ?? '',
+      proposedAt: start?.startAt ?? tomorrowEvening(serverNow()),
+      groundId: start?.groundId ?? null,
+      locationText: start?.locationText ?? '',
       format: moving?.format ?? '',
-      note: moving?.note ?? '',
+      note: moving?.note ?? draft?.message ?? '',
     },
     write,
     prepare: (terms) => ({ ...terms, fromTeamId: from.id, toTeamId: to.id }),
     onSaved() {
       markSaved();
+      draft?.onSent();
       if (navigation.isFocused()) navigation.popTo('Challenges', { box: 'outgoing' });
     },
   });
@@ -92,19 +92,18 @@ export function ChallengeForm({ ledTeams, preset, moving }) {
           home={{ team: from }}
           away={{ team: to, placeholder: t('challenges.form.opponent') }}
         />
-        {ledTeams.length > 1 && (
-          <Field label={t('challenges.form.from')}>
-            <ChipGroup
-              label={t('challenges.form.from')}
-              options={ledTeams.map(({ id, name, sport }) => ({
-                value: id,
-                label: name,
-                icon: SPORT_ICONS[sport],
-              }))}
-              value={from.id}
-              onChange={chooseFrom}
-            />
-          </Field>
+        <TeamChips teams={ledTeams} value={from.id} onChange={chooseFrom} />
+        {!moving && (
+          <Button
+            compact
+            variant={to ? 'quiet' : 'secondary'}
+            icon="shield-search"
+            title={t(to ? 'challenges.picker.change' : 'challenges.picker.open')}
+            onPress={() => setPicking(true)}
+          />
+        )}
+        {picking && (
+          <OpponentPicker team={from} onChoose={opponent.pick} onClose={() => setPicking(false)} />
         )}
         <TextField
           label={t('challenges.form.opponentUsername')}
@@ -129,6 +128,7 @@ export function ChallengeForm({ ledTeams, preset, moving }) {
           name="note"
           label={t('challenges.form.note')}
           placeholder={t('challenges.form.notePlaceholder')}
+          hint={t('challenges.form.noteHint')}
           max={MAX_LENGTH.note}
           optional
           multiline
