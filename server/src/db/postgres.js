@@ -48,9 +48,12 @@ function enforceTimeouts({ client: { pool } }) {
   pool.on('release', (connection) => stopWatching.get(connection)?.());
 }
 
-// PostgreSQL may never hear that we hung up, and would keep that transaction's locks.
-const endAbandonedTransactions = (connection, done) =>
-  connection.query("set idle_in_transaction_session_timeout = '30s'", done);
+const SESSION_SETTINGS = [
+  // PostgreSQL may never hear that we hung up, and would keep that transaction's locks.
+  "set idle_in_transaction_session_timeout = '30s'",
+  // Past five tables our joins only look names up, and trying every order took longer than Home.
+  'set join_collapse_limit = 5',
+];
 
 /**
  * A named query of pg's, on a connection borrowed from Knex. Borrowing is in Knex's published types
@@ -81,7 +84,7 @@ export const postgres = {
       // A new connection must sign in and plan everything afresh, which takes longer than a request.
       idleTimeoutMillis: 4 * MINUTE,
       acquireTimeoutMillis: DATABASE_TIMEOUT,
-      afterCreate: endAbandonedTransactions,
+      afterCreate: (connection, done) => connection.query(SESSION_SETTINGS.join(';'), done),
     },
   }),
   runPrepared,
