@@ -18,7 +18,7 @@ async function enterTime(page, { date, time }) {
 }
 
 async function compose(from, to, when) {
-  const page = await app.open(from.captain);
+  const page = await app.open(from.captain, 'challenges');
   await tap(page, 'New challenge');
   await fill(page, 'Opponent’s username', to.username);
   await see(page, to.name);

@@ -35,7 +35,7 @@ test('two leaders talk about a challenge, and a player has no access', async () 
   const player = await app.open(tigers.people[1], captain.url());
   await see(player, 'No access');
   for (const [path, loaded] of [
-    ['', 'Pending challenges'],
+    ['', 'Next matches'],
     [`challenges/${challenge.id}`, 'Patan Rhinos'],
     [`teams/${tigers.id}`, 'Fair play'],
     ['chat', 'No conversations'],

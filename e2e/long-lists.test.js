@@ -81,7 +81,7 @@ test('the last of a full squad can be reached', LIMIT, async (t) => {
 test('Home lists every match that needs an answer', LIMIT, async (t) => {
   const page = await open(t, '');
   await see(page, `vs ${named('Side', MATCHES)}`);
-  assert.equal(await rowsOf(page, 'Side').count(), MATCHES);
+  assert.equal(await control(page, 'Yes', 'radio').count(), MATCHES);
 });
 
 test('a tournament’s last team can be opened, and is still there after Back', LIMIT, async (t) => {

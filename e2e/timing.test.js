@@ -138,6 +138,8 @@ test('open screens stop asking at kick-off, even offline', async () => {
     await page.clock.fastForward(HOUR);
     await seeNo(page, 'Answer needed');
   }
-  await see(home, /score/);
-  await see(detail, 'In play');
+  for (const page of [home, detail]) await see(page, 'In play');
+  assert.equal(await control(home, 'Yes', 'radio').count(), 0);
+  await home.clock.fastForward(2 * HOUR);
+  await see(home, 'Awaiting a score');
 });

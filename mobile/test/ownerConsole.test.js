@@ -11,8 +11,8 @@ test('a player has no shortcut to the console, and a link does not let them in',
   await openApp({ as: await world.user(), at: 'owner' });
   await see('No access');
   await tap('Back');
-  await see('Pending challenges');
-  expect(screen.queryByText('Owner Console')).toBeNull();
+  await see('No pending challenges');
+  expect(screen.queryByRole('button', { name: 'Owner Console' })).toBeNull();
 });
 
 test('one owner cannot manage another’s ground', async () => {

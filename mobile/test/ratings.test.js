@@ -25,6 +25,7 @@ const ratingsOf = async (team) => (await team.captain.get(`/teams/${team.id}`)).
 
 test('Home asks for the score, then for the rating, then for nothing', async () => {
   const { kings } = await kickedOff();
+  await advanceClock(HOUR);
   await openApp({ as: kings.captain });
   await see('Awaiting a score');
   await tap(/Kings vs Bulls/);

@@ -55,6 +55,7 @@ test('a team’s page shows its record, its results and what is coming', async (
   await tap('Matches', 'tab');
   await see('Upcoming');
   await see('Recent results');
+  await screen.findByRole('radio', { name: 'Yes' });
   expect(screen.getAllByRole('button', { name: new RegExp(home.name) })).toHaveLength(2);
 });
 

@@ -95,6 +95,8 @@ export const sizes = {
   cover: 180,
   /** A logo's corner radius, as a share of its side. */
   logoCorner: 0.28,
+  narrowPhone: 360,
+  answerBadge: { minWidth: 118, minHeight: 24 },
   handle: { width: 38, height: 4 },
   dash: { width: 18, height: 3 },
   icon: { xs: 14, sm: 18, md: 22, lg: 28, xl: 40 },

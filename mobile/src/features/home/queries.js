@@ -1,10 +1,17 @@
 import { homeAsOf, useHomeQuery } from '../../api/home';
 import { serverNow } from '../../utils/clock';
 import { useKickOff } from '../matches/useKickOff';
+import { useTaps } from '../matches/useTaps';
 
+/** Home as it stands by the clock, with the user's unsaved taps. */
 export function useHome() {
+  const { optimistic } = useTaps();
   const now = serverNow();
-  const query = useHomeQuery({ select: (home) => homeAsOf(home, now) });
+  function select(stored) {
+    const home = homeAsOf(stored, now);
+    return { ...home, matches: home.matches.map(optimistic) };
+  }
+  const query = useHomeQuery({ select });
   useKickOff(query.data?.matches, now);
   return query;
 }

@@ -28,7 +28,9 @@ export function useListedMatches() {
 /** The user's upcoming matches with this team, as Home lists them. */
 export function useMyMatchesWith(teamId) {
   const now = serverNow();
-  const matches = useHomeQuery({ select: (home) => homeAsOf(home, now).matches }).data ?? [];
+  const { optimistic } = useTaps();
+  const select = (home) => homeAsOf(home, now).matches.map(optimistic);
+  const matches = useHomeQuery({ select }).data ?? [];
   useKickOff(matches, now);
   return matches.filter((match) => isUpcoming(match, now) && match.viewer.teamIds.includes(teamId));
 }

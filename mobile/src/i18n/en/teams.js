@@ -84,16 +84,17 @@ export const teams = {
 
   archived: 'This team has been archived. Its results stay on record.',
   challenge: 'Challenge',
-  challengeOther: 'Challenge a team',
 
   tabs: { roster: 'Roster', matches: 'Matches', requests: 'Requests' },
   upcoming: 'Upcoming',
   results: 'Recent results',
+  played: 'Recent matches',
   allResults: 'See all',
   history: 'Match history',
   noResults: 'No results yet',
-  noResultsHint: 'A match shows here once its score is entered.',
+  noResultsHint: 'A match shows here once it has been played.',
   neverPlayed: 'No matches played',
   noMatches: 'No matches yet',
-  noMatchesHint: 'A match shows here once a challenge is accepted.',
+  noMatchesHint: 'Once a captain or vice-captain sets one up, you can answer for it here.',
+  noPublicMatchesHint: 'Its matches against other teams will show here.',
 };

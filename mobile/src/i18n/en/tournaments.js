@@ -12,7 +12,6 @@ export const tournaments = {
   featured: 'Featured tournaments',
   seeAll: 'See all tournaments',
   noneNearby: 'No tournaments nearby',
-  noneNearbyHint: 'The next ones in your province will show here.',
 
   dates: 'Dates',
   range: '{{from}} – {{to}}',

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
-import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { ChallengeRow } from '../../challenges/components/ChallengeRow';
 
@@ -19,14 +18,6 @@ export function PendingChallenges({ challenges, now }) {
         {challenges.map((challenge) => (
           <ChallengeRow key={challenge.id} challenge={challenge} now={now} />
         ))}
-        {challenges.length === 0 && (
-          <Row
-            icon="sword-cross"
-            tone="neutral"
-            title={t('home.noChallenges.title')}
-            subtitle={t('home.noChallenges.hint')}
-          />
-        )}
       </Card>
     </Section>
   );

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../../api/me';
-import { Card } from '../../../components/Card';
 import { Count } from '../../../components/Count';
 import { Icon } from '../../../components/Icon';
+import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
-import { colors, sizes, space } from '../../../theme/tokens';
+import { colors, radii, sizes, space, TIGHT_TEXT_SCALE } from '../../../theme/tokens';
 import { shortcuts } from '../shortcuts';
 
 /** They work before `home` has loaded, and gain their counts when it has. */
@@ -17,26 +17,26 @@ export function Shortcuts({ home, now }) {
   const offered = shortcuts
     .filter(({ role }) => !role || role === me.role)
     .filter(({ forLeaders }) => !forLeaders || home?.ledTeamCount > 0);
-  // Three to a row, unless that would leave one alone in the last.
-  const inPairs = offered.length % 3 === 1;
   return (
     <View style={styles.row}>
-      {offered.map(({ route, title, icon, count }) => {
+      {offered.map(({ route, title, short = title, icon, count }) => {
         const label = t(title);
         const number = home && count?.(home, now);
         return (
-          <Card
+          <Tappable
             key={route}
             label={number ? t('common.counted', { label, number }) : label}
-            style={[styles.shortcut, inPairs && styles.paired]}
+            style={styles.shortcut}
             onPress={() => navigation.navigate(route)}
           >
-            <Icon name={icon} size={sizes.icon.lg} color={colors.accent} />
-            <Text variant="label" center>
-              {label}
+            <View style={styles.disc}>
+              <Icon name={icon} size={sizes.icon.md} color={colors.accent} />
+              <Count value={number} style={styles.count} />
+            </View>
+            <Text variant="caption" center maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+              {t(short)}
             </Text>
-            <Count value={number} style={styles.count} />
-          </Card>
+          </Tappable>
         );
       })}
     </View>
@@ -44,15 +44,15 @@ export function Shortcuts({ home, now }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  shortcut: {
-    flexGrow: 1,
-    flexBasis: '30%',
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  shortcut: { flexGrow: 1, alignItems: 'center', gap: space.xs },
+  disc: {
+    width: sizes.target,
+    height: sizes.target,
     alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.xs,
-    paddingVertical: space.md,
+    justifyContent: 'center',
+    borderRadius: radii.button,
+    backgroundColor: colors.accentTint,
   },
-  paired: { flexBasis: '40%' },
-  count: { position: 'absolute', top: space.sm, right: space.sm },
+  count: { position: 'absolute', top: -space.xs, right: -space.xs },
 });

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../../components/Page';
-import { QueryState } from '../../../components/QueryState';
-import { Section } from '../../../components/Section';
+import { hasData, QueryState } from '../../../components/QueryState';
 import { useNow } from '../../../utils/clock';
-import { UpcomingBookings } from '../../bookings/components/UpcomingBookings';
 import { UploadStatus } from '../../images/components/UploadStatus';
 import { PHASES } from '../../matches/fixture';
 import { AVATAR_URL } from '../../profile/queries';
-import { FeaturedTournaments } from '../../tournaments/components/FeaturedTournaments';
 import { Awaiting } from '../components/Awaiting';
 import { HomeHeader } from '../components/HomeHeader';
-import { NextMatches } from '../components/NextMatches';
-import { PendingChallenges } from '../components/PendingChallenges';
+import { LastResult } from '../components/LastResult';
+import { LaterMatches } from '../components/LaterMatches';
+import { NextMatch } from '../components/NextMatch';
+import { OtherSections } from '../components/OtherSections';
 import { Shortcuts } from '../components/Shortcuts';
 import { useHome } from '../queries';
 
@@ -23,8 +22,9 @@ export function Home() {
   return (
     <Page header={<HomeHeader now={now} />} onRefresh={query.refetch}>
       <UploadStatus url={AVATAR_URL} />
+      <QueryState query={query}>{(home) => <NextMatch home={home} now={now} />}</QueryState>
       <Shortcuts home={query.data} now={now} />
-      <QueryState query={query}>{(home) => <Sections home={home} now={now} />}</QueryState>
+      {hasData(query) && <Sections home={query.data} now={now} />}
     </Page>
   );
 }
@@ -33,9 +33,7 @@ function Sections({ home, now }) {
   const { t } = useTranslation();
   return (
     <>
-      <Section title={t('home.nextMatches')} count={home.matches.length}>
-        <NextMatches home={home} now={now} />
-      </Section>
+      <LaterMatches matches={home.matches} now={now} />
       <Awaiting
         title={t('home.awaitingScore')}
         look={PHASES.awaitingScore}
@@ -48,9 +46,8 @@ function Sections({ home, now }) {
         matches={home.awaitingRating}
         now={now}
       />
-      <PendingChallenges challenges={home.challenges} now={now} />
-      <UpcomingBookings bookings={home.bookings} now={now} />
-      <FeaturedTournaments tournaments={home.tournaments} />
+      <LastResult match={home.lastResult} />
+      <OtherSections home={home} now={now} />
     </>
   );
 }

@@ -22,6 +22,7 @@ export function FixtureRow({ match, teamId }) {
   const phase = phaseOf(match, now);
   const isPlayed = phase === 'completed' && own.score !== null;
   const outcome = isPlayed && teamId && outcomeFor(match, teamId);
+  const rival = opponent ? t('matches.against', opponent.team) : t('matches.ourselves');
   const { ink, tint } = tones[outcome ? OUTCOME_TONES[outcome] : PHASES[phase].tone];
   return (
     <Row
@@ -36,7 +37,7 @@ export function FixtureRow({ match, teamId }) {
           )}
         </View>
       }
-      title={teamId && opponent ? t('matches.against', opponent.team) : titleOf(t, match)}
+      title={teamId ? rival : titleOf(t, match)}
       subtitle={t('matches.pair', {
         first: t(outcome ? `matches.outcome.${outcome}` : `matches.phase.${phase}`),
         second: formatWhen(match.startAt, now),

@@ -25,7 +25,7 @@ export function Welcome({ team, justJoined }) {
       {matches.length > 0 && (
         <Section title={t('joining.canYouPlay')} count={matches.length}>
           {matches.map((match) => (
-            <MatchCard key={match.id} match={match} now={now} />
+            <MatchCard key={match.id} match={match} list={matches} now={now} />
           ))}
         </Section>
       )}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { REJOIN_WAIT } from '#rules/limits.js';
 import { isLeader } from '#rules/roster.js';
-import { MINIMUM_PLAYERS } from '#rules/sports.js';
 import { waitEndsAt } from '#rules/time.js';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
@@ -21,8 +20,7 @@ import { useMyTeams } from '../../teams/queries';
 function actionsOf(team, { leadsRival, mustWait }) {
   const { role, status } = team.viewer;
   if (isLeader(role)) {
-    const isShort = team.memberCount === 1 || team.memberCount < MINIMUM_PLAYERS[team.sport];
-    return isShort ? ['invite', 'challengeOther'] : ['challengeOther', 'invite'];
+    return team.memberCount > 1 ? ['newMatch', 'invite'] : ['invite', 'newMatch'];
   }
   return [role && 'invite', leadsRival && 'challenge', !status && !mustWait && 'join'].filter(
     Boolean,
@@ -58,10 +56,10 @@ export function TeamActions({ team }) {
       label: t('teams.challenge'),
       ...opens('ChallengeComposer', { toTeamId: team.id }),
     },
-    challengeOther: {
-      icon: 'sword-cross',
-      label: t('teams.challengeOther'),
-      ...opens('ChallengeComposer', { fromTeamId: team.id }),
+    newMatch: {
+      icon: 'calendar-plus',
+      label: t('home.newMatch'),
+      ...opens('NewMatch', { teamId: team.id }),
     },
   };
   const { status } = team.viewer;

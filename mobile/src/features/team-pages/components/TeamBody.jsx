@@ -22,11 +22,11 @@ export function TeamBody({ query, params }) {
     <PageBody onRefresh={query.refetch} contentStyle={styles.content}>
       <RefreshFailure query={query} />
       <SavedHeader team={team} />
-      {/* Above the open list, its coming and going would move the cards under a finger. */}
+      {/* Above its open list, a strip's coming and going would move the cards under a finger. */}
       {choice.tab !== 'requests' && (
         <RequestStrip requests={team.requests} onPress={() => choose('requests')} />
       )}
-      {team.viewer.role ? <AnswerPrompt team={team} /> : null}
+      {team.viewer.role && choice.tab !== 'matches' ? <AnswerPrompt team={team} /> : null}
       {team.description ? <ReadMore lines={DESCRIPTION_LINES}>{team.description}</ReadMore> : null}
       <TeamActions team={team} />
       <TeamTabs team={team} choice={choice} onChoose={choose} />

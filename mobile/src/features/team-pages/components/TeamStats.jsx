@@ -9,8 +9,7 @@ const TIGHT = { center: true, maxFontSizeMultiplier: TIGHT_TEXT_SCALE };
 /** A team's three figures, small enough to sit beside its logo. */
 export function TeamStats({ team }) {
   const { t } = useTranslation();
-  const { record } = team;
-  const played = record.won + record.drawn + record.lost;
+  const { record, playedCount: played } = team;
   const rated = team.fairPlayScore !== null;
   return (
     <View style={styles.figures}>

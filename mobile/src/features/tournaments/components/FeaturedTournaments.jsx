@@ -21,14 +21,6 @@ export function FeaturedTournaments({ tournaments }) {
         {tournaments.map((tournament) => (
           <Featured key={tournament.id} tournament={tournament} />
         ))}
-        {tournaments.length === 0 && (
-          <Row
-            icon="trophy-outline"
-            tone="neutral"
-            title={t('tournaments.noneNearby')}
-            subtitle={t('tournaments.noneNearbyHint')}
-          />
-        )}
       </Card>
     </Section>
   );

@@ -2,46 +2,45 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sideOf } from '#rules/sides.js';
 import { Button } from '../../../components/Button';
-import { CappedList } from '../../../components/CappedList';
-import { space } from '../../../theme/tokens';
+import { Section } from '../../../components/Section';
 import { MatchCard } from '../../matches/components/MatchCard';
 import { useTaps } from '../../matches/useTaps';
-import { NoMatches } from './NoMatches';
 
-const ALWAYS_SHOWN = 3;
+const ALWAYS_SHOWN = 2;
+const MOST_SHOWN = 20;
 
-/** The first three matches and any that need attention. The rest are folded away. */
-export function NextMatches({ home, now }) {
+/** Those after the first: two, and any that need attention. One button unfolds all the rest. */
+export function LaterMatches({ matches, now }) {
   const { t } = useTranslation();
   const { answeredAt } = useTaps();
   const [expanded, setExpanded] = useState(false);
-  const { matches } = home;
-  if (matches.length === 0) return <NoMatches {...home} />;
+  const later = matches.slice(1);
+  if (later.length === 0) return null;
 
   // One that was answered just now stays, so that nothing moves under the finger.
   const needsAttention = (match) =>
     !match.myAnswer ||
     match.viewer.teamIds.some((id) => sideOf(match, id).cleared) ||
     answeredAt(match);
-  const shown = matches.filter(
-    (match, index) => expanded || index < ALWAYS_SHOWN || needsAttention(match),
-  );
+  const shown = expanded
+    ? later
+    : later
+        .filter((match, index) => index < ALWAYS_SHOWN || needsAttention(match))
+        .slice(0, MOST_SHOWN);
   return (
-    <>
-      <CappedList
-        items={shown}
-        gap={space.md}
-        renderItem={(match) => <MatchCard key={match.id} match={match} now={now} />}
-      />
-      {shown.length < matches.length && (
+    <Section title={t('home.afterThat')} count={later.length}>
+      {shown.map((match) => (
+        <MatchCard key={match.id} match={match} list={matches} now={now} />
+      ))}
+      {shown.length < later.length && (
         <Button
           compact
           variant="secondary"
           icon="chevron-down"
-          title={t('home.laterMatches', { count: matches.length - shown.length })}
+          title={t('home.laterMatches', { count: later.length - shown.length })}
           onPress={() => setExpanded(true)}
         />
       )}
-    </>
+    </Section>
   );
 }
