@@ -6,7 +6,7 @@ import { useMatchHistory } from '../teams/queries';
 
 /** One of the user's teams' `upcoming` matches, and `all` of those and its recent ones, in no order. */
 export function useTeamMatches(teamId) {
-  const ahead = useRead([...keys.team(teamId), 'upcoming'], `/teams/${teamId}/upcoming`);
+  const ahead = useRead(keys.upcoming(teamId), `/teams/${teamId}/upcoming`);
   const history = useMatchHistory(teamId);
   const home = useHomeQuery();
   const upcoming = ahead.data?.items ?? [];
