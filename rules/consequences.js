@@ -1,4 +1,4 @@
-import { accountsIn } from './names.js';
+import { accountsIn, isSameName } from './names.js';
 import { problem } from './problems.js';
 
 /**
@@ -12,6 +12,11 @@ export const consequencesOf = {
   managing: (member) => member.role,
   /** One who withdraws and asks again has made another request, with another note. */
   declining: (request) => request.requestedAt,
+  /** How many namesakes it makes, which grows if another leader or a lost try has added them. */
+  addingNames: (members, names) =>
+    String(
+      names.flatMap((name) => members.filter((each) => isSameName(name, each.displayName))).length,
+    ),
   closing: (futureBookingCount) => String(futureBookingCount),
 };
 

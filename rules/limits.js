@@ -17,6 +17,8 @@ export const MAX_LENGTH = {
   contact: 254,
   /** What may be pasted where a username is expected: a whole invitation. */
   pasted: 1000,
+  /** A list of players, pasted from a group chat. */
+  nameList: 4000,
 };
 
 export const USERNAME_LENGTH = { min: 3, max: 20 };

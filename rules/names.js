@@ -1,3 +1,4 @@
+import { memoize } from './memoize.js';
 import { problem } from './problems.js';
 import { wordsOf } from './text.js';
 
@@ -14,7 +15,8 @@ export function whyNotName(members, userId) {
   return isName(member) ? null : problem('has_account');
 }
 
-const spelling = (text) => wordsOf(text).join(' ') || text;
+// A pasted list is held against the whole roster at each letter typed.
+const spelling = memoize((text) => wordsOf(text).join(' ') || text);
 
 /** Whether two names differ in no more than case, accents and punctuation. */
 export const isSameName = (a, b) => spelling(a) === spelling(b);
@@ -28,10 +30,11 @@ const bySound = (word) =>
     .replace(/[vw]/g, 'b')
     .replace(/(?<=[a-z])h/g, '')
     .replace(/(.)\1/gu, '$1');
-const soundsOf = (text) =>
+const soundsOf = memoize((text) =>
   wordsOf(text)
     .filter((word) => !/^\d+$/.test(word))
-    .map(bySound);
+    .map(bySound),
+);
 
 /** 1 for the same word, less for a shortened one, and little for an initial. */
 function closeness(a, b) {
@@ -43,7 +46,7 @@ function closeness(a, b) {
 
 /** A name's first word decides whether it is `likely` them, as many players share a surname. */
 function likeness(name, { displayName, username }) {
-  const theirs = soundsOf(`${displayName} ${username}`);
+  const theirs = soundsOf(`${displayName} ${username ?? ''}`);
   const [first = 0, ...rest] = soundsOf(name).map((word) =>
     Math.max(0, ...theirs.map((each) => closeness(word, each))),
   );
@@ -52,11 +55,20 @@ function likeness(name, { displayName, username }) {
   return { score, likely: isSame || first > 0.5 || rest.filter((each) => each === 1).length > 1 };
 }
 
+const likeliestFirst = (a, b) => b.likely - a.likely || b.score - a.score;
+
 /** The roster's names that `person` might be, the likeliest first, each with `likely`. */
 export const namesFor = (members, person) =>
   namesIn(members)
     .map((name) => ({ ...name, ...likeness(name.displayName, person) }))
-    .sort((a, b) => b.likely - a.likely || b.score - a.score);
+    .sort(likeliestFirst);
+
+/** Which of `people` a name most likely means, if any. */
+export const likeliestOf = (people, name) =>
+  people
+    .map((person) => ({ ...person, ...likeness(name, person) }))
+    .sort(likeliestFirst)
+    .find(({ likely }) => likely);
 
 /** Approving many at once leaves such a person waiting, or they would be on the roster twice. */
 export const resemblesName = (members, person) =>

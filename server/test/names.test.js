@@ -65,6 +65,15 @@ test('names join the roster in the order given, once for each key, and can be co
   assert.equal((await roster(team)).length, 6);
 });
 
+test('two leaders who paste one list at once add it once', async () => {
+  const team = await app.team({ size: 2 });
+  await app.setRole(team, team.people[1], 'vice_captain');
+  const body = { displayNames: ['Hari', 'Sita'] };
+  const paste = (leader) => leader.call('POST', at(team, '/names?shown=0'), body);
+  assert.deepEqual(tally(await Promise.all(team.people.map(paste))), { 201: 1, 409: 1 });
+  assert.equal((await roster(team)).length, 4);
+});
+
 test('names fill a team, whose people can still ask to join and take their own name’s place', async () => {
   const team = await app.team();
   const name = await app.name(team);

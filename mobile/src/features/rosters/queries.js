@@ -9,13 +9,14 @@ import { showStanding } from './joinQueries';
 /** How many requests wait in all the teams that the user leads. */
 export const useRequestCount = () => useHomeCount('requestCount');
 
-/** Takes `{person, decision}`, where the decision is approve or decline. */
+/** Takes `{person, decision, replaces?}`: approve or decline, and the name that they are. */
 export const useDecideRequest = (teamId) =>
   useWrite({
-    send: ({ person, decision }) => ({
+    send: ({ person, decision, replaces }) => ({
       method: 'post',
       url: `/teams/${teamId}/members/${person.userId}/${decision}`,
       params: decision === 'decline' ? { shown: consequencesOf.declining(person) } : {},
+      data: replaces && { replaces: replaces.userId },
     }),
     creates: true,
     stores: () => keys.team(teamId),
@@ -30,6 +31,29 @@ export const useApproveAll = (teamId) =>
       url: `/teams/${teamId}/requests/approve`,
       data: { userIds },
     }),
+    stores: () => keys.team(teamId),
+    changes: { team: teamId },
+  });
+
+/** Takes `{displayNames, shown}`. */
+export const useAddNames = (teamId, onDone) =>
+  useWrite({
+    send: ({ displayNames, shown }) => ({
+      method: 'post',
+      url: `/teams/${teamId}/names`,
+      params: { shown },
+      data: { displayNames },
+    }),
+    creates: true,
+    stores: () => keys.team(teamId),
+    changes: { team: teamId },
+    onSuccess: () => void onDone(),
+  });
+
+/** Takes `{displayName}`. */
+export const useCorrectName = (teamId, userId) =>
+  useWrite({
+    send: (data) => ({ method: 'patch', url: `/teams/${teamId}/names/${userId}`, data }),
     stores: () => keys.team(teamId),
     changes: { team: teamId },
   });

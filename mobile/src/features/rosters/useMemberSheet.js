@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/me';
 import { useAskThenWrite } from '../../components/useAskThenWrite';
-import { memberActions, stepFor } from './memberActions';
+import { CORRECT, memberActions, stepFor } from './memberActions';
 import { useEndMembership, useSetRole } from './queries';
 
 /** Whose sheet is open, and its writes. They live here, so a failure outlasts a closed sheet. */
@@ -11,6 +11,7 @@ export function useMemberSheet(team) {
   const ask = useAskThenWrite();
   const me = useMe();
   const [userId, setUserId] = useState(null);
+  const [correcting, setCorrecting] = useState(false);
   const close = () => setUserId(null);
   const setRole = useSetRole(team.id, close);
   const remove = useEndMembership(team.id, close);
@@ -25,15 +26,17 @@ export function useMemberSheet(team) {
 
   function take(action) {
     forgetFailure();
-    ask(stepFor(t, action, member, action.role ? setRole : remove));
+    if (action.name === CORRECT.name) setCorrecting(true);
+    else ask(stepFor(t, action, member, action.role ? setRole : remove));
   }
 
   function open(person) {
     forgetFailure();
+    setCorrecting(false);
     setUserId(person.userId);
   }
 
   const failed = writes.find((write) => write.isError);
   const visible = actions.length > 0;
-  return { visible, member, actions, actionsFor, pending, failed, open, close, take };
+  return { visible, correcting, member, actions, actionsFor, pending, failed, open, close, take };
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { MAX_MEMBERS } from '#rules/limits.js';
+import { namesFor, resemblesName } from '#rules/names.js';
 import { useApproveAll, useDecideRequest } from './queries';
 
 // The server's ways of saying that someone else got there first.
@@ -26,8 +27,9 @@ function outcomeOf(team, person, { decision, sending, error } = {}) {
 }
 
 /**
- * A team's requests as `cards`, each `{person, outcome, error, decide, retry}`. One with no
- * `outcome` is `waiting`. Decisions go out side by side, so no tap waits for the one before.
+ * A team's requests as `cards`, each `{person, lookAlike, replaced, outcome, error, decide, retry}`.
+ * One with no `outcome` is `waiting`, and `approvable` with the rest unless they look like a name.
+ * Decisions go out side by side, so no tap waits for the one before.
  */
 export function useRequestList(team) {
   const [steps, setSteps] = useState({});
@@ -36,12 +38,12 @@ export function useRequestList(team) {
   const mark = (people, step) =>
     setSteps((old) => ({ ...old, ...Object.fromEntries(people.map((p) => [idOf(p), step])) }));
 
-  function decide(person, decision) {
+  function decide(person, decision, replaces) {
     all.reset();
     mark([person], { decision, sending: true });
-    one.mutateAsync({ person, decision }).then(
-      () => mark([person], { decision }),
-      (error) => mark([person], { decision, error }),
+    one.mutateAsync({ person, decision, replaces }).then(
+      () => mark([person], { decision, replaces }),
+      (error) => mark([person], { decision, replaces, error }),
     );
   }
 
@@ -49,22 +51,25 @@ export function useRequestList(team) {
     const step = steps[idOf(person)];
     return {
       person,
+      lookAlike: namesFor(team.members, person).find(({ likely }) => likely),
+      replaced: step?.error ? undefined : step?.replaces,
       outcome: outcomeOf(team, person, step),
       error: step?.error,
-      decide: (decision) => decide(person, decision),
-      retry: () => decide(person, step.decision),
+      decide: (decision, replaces) => decide(person, decision, replaces),
+      retry: () => decide(person, step.decision, step.replaces),
     };
   });
   const waiting = cards.filter((card) => !card.outcome).map((card) => card.person);
+  const approvable = waiting.filter((person) => !resemblesName(team.members, person));
 
   function approveAll() {
-    const fitting = waiting.slice(0, MAX_MEMBERS - team.memberCount);
+    const fitting = approvable.slice(0, MAX_MEMBERS - team.memberCount);
     mark(fitting, { decision: 'approve', sending: true });
     // The team in the reply then says what became of each.
     const settle = () => mark(fitting, undefined);
-    all.mutateAsync(waiting.map((person) => person.userId)).then(settle, settle);
+    all.mutateAsync(approvable.map((person) => person.userId)).then(settle, settle);
   }
 
-  const leftOut = all.isSuccess ? waiting.filter((p) => all.variables.includes(p.userId)) : [];
-  return { cards, waiting, approveAll, all, leftOutCount: leftOut.length };
+  const leftOut = all.isSuccess ? approvable.filter((p) => all.variables.includes(p.userId)) : [];
+  return { cards, waiting, approvable, approveAll, all, leftOutCount: leftOut.length };
 }

@@ -43,6 +43,8 @@ export const profile = {
       left: 'You leave this team.',
       handed_over: '{{heir}} becomes captain.',
       archived: 'You are its last member, so it is archived.',
+      archived_names:
+        'You are its last member with an account, so it is archived and the names on its roster are erased.',
     },
     bookings: 'Your bookings',
     bookingCount_one: '1 upcoming booking is cancelled',

@@ -51,6 +51,64 @@ export const rosters = {
         'They come off the roster and are told so. Their yes stops counting for upcoming matches, which can cost the team its Ready. They can ask to join again after {{hours}} hours.',
       confirm: 'Remove',
     },
+    correct: { title: 'Correct the name', hint: 'Their answers stay as they are' },
+    removeName: {
+      title: 'Remove from team',
+      hint: 'Comes off the roster and upcoming matches',
+      question: 'Remove {{name}}?',
+      consequence:
+        'Their yes stops counting for upcoming matches, which can cost the team its Ready. If they have signed up, approve their request instead, and their answers carry over.',
+      confirm: 'Remove',
+    },
+  },
+
+  names: {
+    badge: 'No account',
+    add: 'Add players by name',
+    addHint: 'For those who will not sign up',
+    field: 'Names',
+    fieldHint: 'Type one on each line, or paste the list from your group chat.',
+    example: '1. Hari Thapa\n2. Sita Rai',
+    about:
+      'They need no account. A leader answers for them, they count towards Ready, and only your team sees their names.',
+    noneFound: 'No names here yet. Put one on each line, or commas between them.',
+    ticked: '{{count}} of {{total}} ticked',
+    doubt: {
+      onRoster: 'Already on the roster',
+      lookAlike: 'May be {{name}}, who is on the roster',
+      repeated: 'In the list twice',
+      aside: 'Does not look like a player',
+      tooLong: 'Longer than {{max}} characters',
+    },
+    addNone: 'Add players',
+    addCount_one: 'Add {{count}} player',
+    addCount_other: 'Add {{count}} players',
+    rosterChanged: 'The roster has just changed, so check the ticks and add again.',
+    name: 'Name',
+    save: 'Save name',
+    hidden_one: '{{count}} more player',
+    hidden_other: '{{count}} more players',
+    hiddenHint: 'No account, so only the team sees who',
+  },
+  replace: {
+    maybe: 'May be “{{name}}” on the roster',
+    title: 'Already on the roster?',
+    hint: 'If you added them by name, choose it, and they keep its answers and place.',
+    likely: 'Looks like them',
+    choose: 'Replace {{name}}',
+    asNew: 'No, add as a new player',
+    question: 'Replace “{{name}}” with {{person}}?',
+    consequence:
+      '{{person}} takes over the answers, places and payments of “{{name}}”, and can answer from now on. This cannot be undone.',
+    confirm: 'Replace',
+    allQuestion_one: 'Add {{count}} new player?',
+    allQuestion_other: 'Add {{count}} new players?',
+    allConsequence:
+      'If you have already added any of them by name, approve that person alone, or they will be on the roster twice.',
+    allConsequence_held_one:
+      '{{count}} more looks like a name on your roster, and waits for you to approve them alone. Do the same for anyone else whom you added by name, or they will be there twice.',
+    allConsequence_held_other:
+      '{{count}} more look like names on your roster, and wait for you to approve each alone. Do the same for anyone else whom you added by name, or they will be there twice.',
   },
 
   leave: {
@@ -65,6 +123,8 @@ export const rosters = {
     question: 'Leave and archive {{team}}?',
     consequence:
       'You are its last member, so the team is archived for good. Its join requests, open challenges and upcoming matches are cancelled. Its results stay on record.',
+    consequence_names:
+      'You are its last member with an account, so the team is archived for good and the names on its roster are erased. Its join requests, open challenges and upcoming matches are cancelled. Its results stay on record.',
     confirm: 'Archive team',
   },
   handOver: {
@@ -85,6 +145,7 @@ export const rosters = {
   outcome: {
     approving: 'Approving {{name}}…',
     approved: '{{name}} is now on the roster',
+    approved_replacing: '{{name}} has taken the place of “{{replaced}}”',
     declining: 'Declining {{name}}…',
     declined: 'You declined {{name}}’s request',
     gone: 'Withdrawn, or declined by another leader',

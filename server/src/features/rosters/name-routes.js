@@ -1,3 +1,4 @@
+import { shownQuery } from '#rules/schemas/consequences.js';
 import { nameSchema, namesSchema } from '#rules/schemas/teams.js';
 import { boolean, maybeString, shape, string } from '../../http/shapes.js';
 import { teamDetail } from '../teams/detail.js';
@@ -34,6 +35,7 @@ export function addNameRoutes(app, { db, clock }) {
     {
       schema: {
         summary: 'Add several names, all or none',
+        querystring: shownQuery,
         body: namesSchema,
         response: { 201: teamShape },
       },
@@ -41,7 +43,7 @@ export function addNameRoutes(app, { db, clock }) {
     async (request, reply) => {
       const { params, body } = request;
       await request.transactOnce(async (work) => {
-        await addNames(work, params.id, body.displayNames);
+        await addNames(work, params.id, body.displayNames, request.query.shown);
         return params.id;
       });
       reply.code(201);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { consequencesOf, whyNotAsShown } from '#rules/consequences.js';
 import { whyNotName } from '#rules/names.js';
 import { whyNoRoom } from '#rules/roster.js';
 import { plus } from '#rules/time.js';
@@ -25,10 +26,11 @@ const endMemberships = ({ db, now, userId }, teamId, nameIds, endReason) =>
     .update({ status: 'removed', endedAt: now, endReason, decidedBy: userId });
 
 /** Adds all of the names or none. Gives their ids. */
-export async function addNames(work, teamId, displayNames) {
+export async function addNames(work, teamId, displayNames, shown) {
   const { db, userId } = work;
   const team = await lockTeam(work, teamId);
   requireLeader(team, userId);
+  enforce(whyNotAsShown(shown, consequencesOf.addingNames(team.members, displayNames)));
   enforce(whyNoRoom(team.members.length, displayNames.length));
   const { now: createdAt } = work;
   const names = displayNames.map((displayName) => ({ id: randomUUID(), displayName, createdAt }));

@@ -16,7 +16,10 @@ export function DeletionEffects({ teams, bookingCount, grounds, groundBookingCou
               key={team.id}
               leading={<TeamLogo team={team} />}
               title={team.name}
-              subtitle={t(`profile.deletion.outcome.${team.outcome}`, { heir: team.heirName })}
+              subtitle={t(`profile.deletion.outcome.${team.outcome}`, {
+                heir: team.heirName,
+                context: team.nameCount > 0 ? 'names' : undefined,
+              })}
             />
           ))}
         </Group>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { accountsIn } from '#rules/names.js';
 import { useMe } from '../../../api/me';
 import { useOnline } from '../../../api/online';
 import { CappedList } from '../../../components/CappedList';
@@ -17,7 +18,7 @@ export function HandOverSheet({ team, onDone, onClose }) {
   const online = useOnline();
   const me = useMe();
   const pass = useSetRole(team.id, onDone);
-  const others = team.members.filter((member) => member.userId !== me.id);
+  const others = accountsIn(team.members).filter((member) => member.userId !== me.id);
 
   const renderMember = (member) => (
     <MemberCard

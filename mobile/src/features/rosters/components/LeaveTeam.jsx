@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { consequencesOf } from '#rules/consequences.js';
+import { isName } from '#rules/names.js';
 import { whyNotLeave } from '#rules/roster.js';
 import { useMe } from '../../../api/me';
 import { Button } from '../../../components/Button';
@@ -23,9 +24,10 @@ export function LeaveTeam({ team }) {
 
   function question(outcome) {
     const words = outcome === 'archived' ? 'rosters.archive' : 'rosters.leave';
+    const context = team.members.some(isName) ? 'names' : undefined;
     return {
       title: t(`${words}.question`, { team: team.name }),
-      message: t(`${words}.consequence`),
+      message: t(`${words}.consequence`, { context }),
       confirmTitle: t(`${words}.confirm`),
       cancelTitle: t('rosters.leave.stay'),
       danger: true,

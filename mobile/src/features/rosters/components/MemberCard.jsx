@@ -3,7 +3,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Spoken } from '../../../components/Spoken';
 import { colors, sizes, space } from '../../../theme/tokens';
-import { RoleBadge } from '../../teams/components/RoleBadge';
+import { MemberBadge } from './MemberBadge';
 import { PersonLine } from './PersonLine';
 
 /** A member and their role. With `onPress` it is a button, whose `icon` says `label`. */
@@ -13,7 +13,7 @@ export function MemberCard({ member, isMe, icon, busy, label, onPress, disabled 
     <Card highlighted={isMe} style={styles.card} {...control}>
       <View style={styles.person}>
         <PersonLine person={member} isMe={isMe}>
-          <RoleBadge role={member.role} />
+          <MemberBadge member={member} />
         </PersonLine>
       </View>
       {busy && <ActivityIndicator aria-hidden color={colors.accent} />}

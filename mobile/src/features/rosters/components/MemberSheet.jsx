@@ -7,19 +7,22 @@ import { Failure } from '../../../components/Failure';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { colors } from '../../../theme/tokens';
-import { RoleBadge } from '../../teams/components/RoleBadge';
+import { CorrectNameSheet } from './CorrectNameSheet';
+import { MemberBadge } from './MemberBadge';
 import { PersonLine } from './PersonLine';
 
 /** Draws a `useMemberSheet`. */
-export function MemberSheet({ sheet }) {
+export function MemberSheet({ teamId, sheet }) {
   const { t } = useTranslation();
   const { member, actions, failed } = sheet;
   const failure = <Failure error={failed?.error} onRetry={failed?.retry} />;
   if (!sheet.visible) return failure;
+  if (sheet.correcting)
+    return <CorrectNameSheet teamId={teamId} member={member} onClose={sheet.close} />;
   return (
     <Sheet visible title={t('rosters.member')} onClose={sheet.close}>
       <PersonLine person={member}>
-        <RoleBadge role={member.role} />
+        <MemberBadge member={member} />
       </PersonLine>
       {failure}
       <Card variant="rows">
@@ -39,7 +42,8 @@ function ActionRow({ action, sheet: { member, pending, take } }) {
   if (obstacle) {
     return <Row icon={icon} tone="neutral" title={title} subtitle={problemText(obstacle)} />;
   }
-  const busy = pending?.userId === member.userId && pending.role === role;
+  const busy =
+    pending?.userId === member.userId && (role ? pending.role === role : danger && !pending.role);
   return (
     <Row
       icon={icon}

@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isName } from '#rules/names.js';
 import { errorText } from '../../../api/errors';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
@@ -12,6 +14,7 @@ import { colors, sizes, space } from '../../../theme/tokens';
 import { usePlaces } from '../../places/queries';
 import { AskedBadge } from './AskedBadge';
 import { PersonLine } from './PersonLine';
+import { ReplaceSheet } from './ReplaceSheet';
 
 const LOOKS = {
   approving: { tone: 'success', icon: 'timer-sand' },
@@ -23,16 +26,29 @@ const LOOKS = {
 };
 
 /** One of `useRequestList`'s cards. Its outcome takes the place of its buttons. */
-export function RequestCard({ person, outcome, error, decide, retry }) {
+export function RequestCard({
+  members,
+  person,
+  lookAlike,
+  replaced,
+  outcome,
+  error,
+  decide,
+  retry,
+}) {
   const { t } = useTranslation();
   const city = usePlaces().nameOf(person.cityId);
   const name = person.displayName;
+  const [choosing, setChoosing] = useState(false);
+  function approveAs(replaces) {
+    setChoosing(false);
+    decide('approve', replaces);
+  }
   const button = (decision) => ({
     write: true,
     compact: true,
     title: t(`rosters.${decision}`),
     label: t(`rosters.${decision}Name`, { name }),
-    onPress: () => decide(decision),
     style: styles.button,
   });
   return (
@@ -48,16 +64,46 @@ export function RequestCard({ person, outcome, error, decide, retry }) {
         <Callout
           {...LOOKS[outcome]}
           message={
-            outcome === 'tooLate' ? errorText(error) : t(`rosters.outcome.${outcome}`, { name })
+            outcome === 'tooLate'
+              ? errorText(error)
+              : t(`rosters.outcome.${outcome}`, {
+                  name,
+                  replaced: replaced?.displayName,
+                  context: replaced && 'replacing',
+                })
           }
         />
       ) : (
         <>
+          {lookAlike && (
+            <Badge
+              tone="info"
+              icon="swap-horizontal"
+              label={t('rosters.replace.maybe', { name: lookAlike.displayName })}
+            />
+          )}
           <View style={styles.wrap}>
-            <Button variant="danger" icon="close" {...button('decline')} />
-            <Button icon="check" {...button('approve')} />
+            <Button
+              variant="danger"
+              icon="close"
+              {...button('decline')}
+              onPress={() => decide('decline')}
+            />
+            <Button
+              icon="check"
+              {...button('approve')}
+              onPress={() => (members.some(isName) ? setChoosing(true) : approveAs())}
+            />
           </View>
           <Failure error={error} onRetry={retry} />
+          {choosing && (
+            <ReplaceSheet
+              members={members}
+              person={person}
+              onApprove={approveAs}
+              onClose={() => setChoosing(false)}
+            />
+          )}
         </>
       )}
     </Card>

@@ -11,7 +11,9 @@ export function RequestsPanel({ team }) {
       <RequestsSummary team={team} requests={requests} />
       <CappedList
         items={requests.cards}
-        renderItem={(card) => <RequestCard key={card.person.userId} {...card} />}
+        renderItem={(card) => (
+          <RequestCard key={card.person.userId} members={team.members} {...card} />
+        )}
       />
     </>
   );

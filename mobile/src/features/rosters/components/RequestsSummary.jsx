@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_MEMBERS } from '#rules/limits.js';
+import { isName } from '#rules/names.js';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
+import { useConfirm } from '../../../components/Confirm';
 import { EmptyState } from '../../../components/EmptyState';
 import { Failure } from '../../../components/Failure';
 import { Text } from '../../../components/Text';
@@ -11,7 +13,8 @@ import { sizes, space } from '../../../theme/tokens';
 /** What goes above the cards of a `useRequestList`. */
 export function RequestsSummary({ team, requests }) {
   const { t } = useTranslation();
-  const { cards, waiting, approveAll, all, leftOutCount } = requests;
+  const confirm = useConfirm();
+  const { cards, waiting, approvable, approveAll, all, leftOutCount } = requests;
   if (cards.length === 0) {
     return (
       <EmptyState
@@ -22,6 +25,21 @@ export function RequestsSummary({ team, requests }) {
     );
   }
   const count = waiting.length;
+  const heldCount = count - approvable.length;
+
+  // A nickname, or a name in another script, looks like nobody. Only the leader can tell.
+  async function askThenApproveAll() {
+    const question = {
+      title: t('rosters.replace.allQuestion', { count: approvable.length }),
+      message: t('rosters.replace.allConsequence', {
+        count: heldCount,
+        context: heldCount > 0 ? 'held' : undefined,
+      }),
+      confirmTitle: t('rosters.approve'),
+    };
+    if (!team.members.some(isName) || (await confirm(question))) approveAll();
+  }
+
   return (
     <>
       <View style={styles.top}>
@@ -33,7 +51,7 @@ export function RequestsSummary({ team, requests }) {
             {t('rosters.placesTaken', { taken: team.memberCount, max: MAX_MEMBERS })}
           </Text>
         </View>
-        {count > 1 && (
+        {count > 1 && approvable.length > 0 && (
           <Button
             write
             compact
@@ -41,7 +59,7 @@ export function RequestsSummary({ team, requests }) {
             icon="check-all"
             title={t('rosters.approveAll')}
             busy={all.isPending}
-            onPress={approveAll}
+            onPress={askThenApproveAll}
           />
         )}
       </View>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { isName } from '#rules/names.js';
 import { useMe } from '../../../api/me';
 import { MemberCard } from './MemberCard';
 
@@ -9,10 +10,12 @@ export function RosterMember({ member, sheet }) {
   const navigation = useNavigation();
   const { userId, displayName: name } = member;
   const isMe = useMe().id === userId;
-  const [icon, label, onPress] =
-    sheet.actionsFor(member).length > 0
-      ? ['dots-vertical', 'rosters.manage', () => sheet.open(member)]
-      : ['chevron-right', 'rosters.view', () => navigation.navigate('Player', { userId })];
+  const canManage = sheet.actionsFor(member).length > 0;
+  // A name has no profile to open.
+  if (isName(member) && !canManage) return <MemberCard member={member} />;
+  const [icon, label, onPress] = canManage
+    ? ['dots-vertical', 'rosters.manage', () => sheet.open(member)]
+    : ['chevron-right', 'rosters.view', () => navigation.navigate('Player', { userId })];
   return (
     <MemberCard
       member={member}
