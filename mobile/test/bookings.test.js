@@ -83,7 +83,7 @@ test('a leader books a match’s ground for the team, on its day', async () => {
     locationText: null,
   });
   await openApp({ as: home.captain, at: `matches/${match.id}` });
-  await see('Derby Court');
+  await see(/^Derby Court/);
   await see('Not booked');
   await tap('Book a ground for this match');
   await tap(`${SIX}, NPR 1,500`);

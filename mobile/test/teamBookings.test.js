@@ -55,3 +55,23 @@ test('a team’s own match is booked from its page, for that team', async () => 
   await tap('Open the match');
   await see('Booked');
 });
+
+test('“Ask the squad” schedules a match in the booking, at its price', async () => {
+  const { captain, book } = await scene();
+  const { id } = await book();
+  await openApp({ as: captain, at: 'bookings' });
+  await tap('Ask the squad');
+  await tap(/^Schedule/);
+  await see('NPR 1,500 in all');
+  expect((await captain.get(`/bookings/${id}`)).matchId).toEqual(expect.any(String));
+});
+
+test('a leader who is asking the squad is told when the booking is cancelled', async () => {
+  const { captain, booker, book } = await scene();
+  const { id } = await book();
+  await openApp({ as: captain, at: `bookings/${id}` });
+  await tap('Ask the squad');
+  await see('This is the time and ground of your booking.');
+  await booker.post(`/bookings/${id}/cancel`, {});
+  await see(/^That booking was cancelled/);
+});

@@ -101,7 +101,7 @@ export function NewMatchForm({ header, teams, teamId, booking, again }) {
 function BookingNote({ booking, booked }) {
   const { t } = useTranslation();
   if (booked) return <Callout tone="success" message={t('newMatch.booking.held')} />;
-  const why = booking.status === 'cancelled' ? 'cancelled' : 'left';
+  const why = booking.status.startsWith('cancelled') ? 'cancelled' : 'left';
   return <Callout tone="warning" message={t(`newMatch.booking.${why}`)} />;
 }
 
