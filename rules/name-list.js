@@ -54,10 +54,8 @@ function readLine(line, isList) {
   const names = text.split(SEPARATOR).map(tidy);
   // A bare number may start "7 am", where a number with its dot is a place in the list.
   const isChatter = !PLACE.test(line) && CHATTER.test(withAsciiDigits(line.replace(REMARK, ' ')));
-  const isAside =
-    isChatter ||
-    names.some((name) => name.split(' ').length > MOST_WORDS) ||
-    (!isMarked && (isList || OCCASION.test(text)));
+  const isWordy = names.some((name) => name.split(' ').length > MOST_WORDS);
+  const isAside = isChatter || (!isMarked && (isList || isWordy || OCCASION.test(text)));
   return (isAside ? [tidy(line)] : names).map((name) => ({ name, isAside }));
 }
 

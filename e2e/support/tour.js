@@ -64,6 +64,12 @@ export const TOUR = {
     ['Teams', 'teams'],
     ['TeamDetail', 'teams/:team', sheet(/^Invite/), instead(sheet(/Manage Chiran/))],
     ['TeamDetail', 'teams/:team', ...tabs('Matches', 'Requests', 'Roster'), sheet('Leave team')],
+    [
+      'TeamDetail',
+      'teams/:team',
+      sheet(/^Add players by name/),
+      type('Names', 'Saturday\n1. Chiran\n2. Zopa', 'Add 1 player'),
+    ],
     ['TeamDetail', 'teams/:rival'],
     ['TeamForm', 'teams/form/:team', sheet(/logo/), pickPhoto],
     ['Challenges', 'challenges'],

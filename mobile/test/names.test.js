@@ -72,7 +72,7 @@ test('Approve all leaves a look-alike waiting, whose approval replaces the name'
   await requester(team, 'Sita Rai');
   await open(team, team.captain, '?tab=requests');
   await tap('Approve all');
-  await see('Add 1 new player?');
+  await see('Add Sita Rai as a new player?');
   await tap('Approve');
   await see('Sita Rai is now on the roster');
   await tap('Approve Hari Thapa');

@@ -5,6 +5,8 @@ import { namesFor } from '../names.js';
 
 const LISTS = {
   'Hari Thapa': ['Hari Thapa'],
+  'Write your name if you can come\nHari': ['Hari'],
+  '1. José María de la Cruz Vega': ['José María de la Cruz Vega'],
   'Saturday futsal ⚽ 7am\n1. Hari ✅\n2) Sita Rai👍🏽\n3- Pemba\n4.\n5. \nBring water': [
     'Hari',
     'Sita Rai',

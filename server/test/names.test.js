@@ -160,6 +160,18 @@ test('a replacement keeps the answer, place and payment, with ready untouched an
   assert.deepEqual(await stored([names[0], names[4]]), [null, null]);
 });
 
+test('what leaders heard of a name is put right when the person who replaced it answers', async () => {
+  const { team, names, match } = await readySide(6);
+  const vice = await app.join(team, await app.user());
+  await app.setRole(team, vice, 'vice_captain');
+  await app.answer(match, [team.captain], 'no', { userId: names[0].id });
+  const person = await asking(team, 'Hari');
+  await approve(team, person, names[0]);
+  assert.equal((await app.notices(vice, 'yes_dropped'))[0].params.player, 'Hari');
+  await app.answer(match, [person], 'yes');
+  assert.deepEqual(await app.notices(vice, 'yes_dropped'), []);
+});
+
 test('someone who has answered for the opponent is not counted twice when they replace a name', async () => {
   const rivals = await app.team({ size: 2 });
   const { team, names, match, seen } = await readySide(4, (side) => app.match(side, rivals));

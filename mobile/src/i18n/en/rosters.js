@@ -101,14 +101,14 @@ export const rosters = {
     consequence:
       '{{person}} takes over the answers, places and payments of “{{name}}”, and can answer from now on. This cannot be undone.',
     confirm: 'Replace',
-    allQuestion_one: 'Add {{count}} new player?',
+    allQuestion_one: 'Add {{name}} as a new player?',
     allQuestion_other: 'Add {{count}} new players?',
     allConsequence:
       'If you have already added any of them by name, approve that person alone, or they will be on the roster twice.',
     allConsequence_held_one:
-      '{{count}} more looks like a name on your roster, and waits for you to approve them alone. Do the same for anyone else whom you added by name, or they will be there twice.',
+      'One request looks like a name on your roster, so it stays for you to approve alone. Do the same for anyone else you added by name, or they will be there twice.',
     allConsequence_held_other:
-      '{{count}} more look like names on your roster, and wait for you to approve each alone. Do the same for anyone else whom you added by name, or they will be there twice.',
+      '{{count}} requests look like names on your roster, so they stay for you to approve one by one. Do the same for anyone else you added by name, or they will be there twice.',
   },
 
   leave: {

@@ -30,7 +30,10 @@ export function RequestsSummary({ team, requests }) {
   // A nickname, or a name in another script, looks like nobody. Only the leader can tell.
   async function askThenApproveAll() {
     const question = {
-      title: t('rosters.replace.allQuestion', { count: approvable.length }),
+      title: t('rosters.replace.allQuestion', {
+        count: approvable.length,
+        name: approvable[0].displayName,
+      }),
       message: t('rosters.replace.allConsequence', {
         count: heldCount,
         context: heldCount > 0 ? 'held' : undefined,
