@@ -1,8 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { DAY, HOUR, MINUTE, minus, msBetween, plus } from '#rules/time.js';
+import { screen, waitFor } from '@testing-library/react-native';
+import { DAY, HOUR, MINUTE, minus, msBetween, plus, toWallClock } from '#rules/time.js';
+import { getZone } from '../src/utils/clock';
 import { fill, openApp, quiet, restartApp, see, settled, tap } from './support/app';
 import { breakRoute, loseReply, sent } from './support/network';
 import { advanceClock, now, world } from './support/server';
+import { pickWallClock } from './support/wallClock';
 
 const CHECKING = 'Checking whether the match was created';
 const LIKE_LAST = 'The same weekday and hour as your last match';
@@ -25,10 +27,9 @@ async function schedule() {
 }
 
 async function pickTime(instant) {
-  for (const label of ['Date', 'Time']) {
-    const nativeEvent = { timestamp: Date.parse(instant) };
-    fireEvent(await screen.findByLabelText(label), 'change', { nativeEvent });
-  }
+  const { date, time } = toWallClock(instant, getZone());
+  await pickWallClock('Date', date);
+  await pickWallClock('Time', time);
 }
 
 describe('the offer', () => {

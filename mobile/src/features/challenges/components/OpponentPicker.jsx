@@ -7,6 +7,7 @@ import { Text } from '../../../components/Text';
 import { rivalIn } from '../../matches/rivalIn';
 import { useTeamMatches } from '../../matches/useTeamMatches';
 import { TeamRow } from '../../teams/components/TeamRow';
+import { useMatchHistory } from '../../teams/queries';
 import { useNearbyTeams } from '../queries';
 
 const MAX_RECENT = 5;
@@ -23,7 +24,8 @@ function recentRivals(matches, team) {
 /** Whom `team` might challenge. Mount it to open it. */
 export function OpponentPicker({ team, onChoose, onClose }) {
   const { t } = useTranslation();
-  const recent = recentRivals(useTeamMatches(team.id).all, team);
+  const history = useMatchHistory(team.id).data ?? [];
+  const recent = recentRivals([...useTeamMatches(team.id).all, ...history], team);
   const nearby = useNearbyTeams(team);
   const isNew = ({ id }) => id !== team.id && !recent.some((rival) => rival.id === id);
   const sport = t(`terms.sport.${team.sport}`);
