@@ -23,7 +23,7 @@ export const useChallenge = (id) => useRead(challengeKey(id), `/challenges/${id}
 
 /** The first page of the teams that play `team`'s sport in its province, nearest city first. */
 export function useNearbyTeams({ sport, cityId }) {
-  const { lineage, search, landmarkOf } = usePlaces();
+  const { lineage, search, landmarkOf, query: places } = usePlaces();
   const home = landmarkOf(cityId);
   const { district, province } = lineage(cityId);
   const rank = (city) => (city.id === cityId ? 0 : city.parentId === district?.id ? 1 : 2);
@@ -36,6 +36,8 @@ export function useNearbyTeams({ sport, cityId }) {
     .join();
   return useRead([...keys.teams, 'opponents', sport, cityId, cities.length], '/teams', {
     params: { sport, cityOrder },
+    // A shorter list shown first would be replaced under the user's finger.
+    enabled: !places.isLoading,
     select: (page) => page.items,
   });
 }
