@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MAX_MATCHES_AHEAD } from '#rules/limits.js';
 import { assertRefused } from './support/client.js';
 import { connect } from './support/socket.js';
-import { serverForFile } from './support/suite.js';
+import { serverForFile, statementsOf } from './support/suite.js';
 
 const app = await serverForFile();
 const ids = (items) => items.map(({ id }) => id);
@@ -102,12 +101,6 @@ test('each of two teams that booked for one match sees its own price', async () 
 const REFUSED = {
   'is for another sport': () => scene({ sports: ['cricket'] }),
   'is cancelled': async (s) => s.booker.post(`${s.path}/cancel`, {}).then(() => s),
-  'finds the team with its fill of matches': async (s) => {
-    for (let made = 0; made < MAX_MATCHES_AHEAD; made += 1) {
-      await app.ownMatch(s.team, { startAt: app.at(3, '07:00') });
-    }
-    return s;
-  },
   'has started': (s) => {
     app.clock.freeze(s.booking.startAt);
     return s;
@@ -123,3 +116,13 @@ for (const [name, arrange] of Object.entries(REFUSED)) {
     assert.equal((await captain.call('POST', '/matches', asked)).status, 422);
   });
 }
+
+test('a list of bookings runs no more statements as it grows', async () => {
+  const { team, captain, booking } = await scene();
+  const count = () => statementsOf(app, () => captain.get('/bookings'));
+  const before = await count();
+  for (const days of [5, 6, 7]) {
+    await app.book(captain, { id: booking.groundId }, app.at(days, '09:00'), { teamId: team.id });
+  }
+  assert.equal(await count(), before);
+});

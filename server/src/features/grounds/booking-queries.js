@@ -4,14 +4,12 @@ import { fromMinor } from '#rules/money.js';
 import { isLeader } from '#rules/roster.js';
 import { closesNextDay, gridDateOf } from '#rules/slots.js';
 import { addDays, whenClocksReach } from '#rules/time.js';
-import { pageOf } from '../../db/paging.js';
+import { mapPage, pageOf } from '../../db/paging.js';
 import { prepared } from '../../db/prepared.js';
 import { found, refuse } from '../../services/refusal.js';
 import { liesWithinBooking } from '../access/booked.js';
 import { teamIdsOfUser } from '../access/members.js';
-import { whyTeamIsFull } from '../access/room.js';
 import { earliestStartFor } from './busy.js';
-import { whyNotPlayAt } from './ground.js';
 
 const ON_HOME = 5;
 
@@ -22,7 +20,7 @@ const bookings = (db) =>
     .leftJoin('teams', 'teams.id', 'bookings.teamId')
     .select('bookings.*', 'grounds.ownerId', 'grounds.photos', 'grounds.address')
     .select({ groundName: 'grounds.name', bookedByName: 'users.displayName' })
-    .select({ teamName: 'teams.name', teamSport: 'teams.sport' });
+    .select({ teamName: 'teams.name', teamSport: 'teams.sport', groundSports: 'grounds.sports' });
 
 const withBooker = (db) =>
   bookings(db)
@@ -45,6 +43,8 @@ const squadColumns = (db, userId) => [
 /** A reason for cancelling is between the booker and the owner, and a match is its squad's. */
 function toBooking(row, userId, now) {
   const isParty = [row.userId, row.ownerId].includes(userId);
+  const suitsTeam = row.groundSports.split(',').includes(row.teamSport);
+  const isOpen = row.status === 'confirmed' && !row.matchId && !whyNotStartAt(row.startAt, now);
   return {
     ...row,
     status: bookingStatus(row, now),
@@ -52,6 +52,7 @@ function toBooking(row, userId, now) {
     photoUrl: JSON.parse(row.photos)[0] ?? null,
     cancelReason: isParty ? row.cancelReason : null,
     matchId: row.myRole && row.status === 'confirmed' ? row.matchId : null,
+    canAskSquad: isLeader(row.myRole) && suitsTeam && isOpen,
   };
 }
 
@@ -63,25 +64,12 @@ function toOwnersBooking(row, now) {
   return { ...booking, booker: { userId, displayName, username, avatarUrl, contact } };
 }
 
-/** Adds `canAskSquad`, which holds where `scheduleMatch` would take the booking. */
-async function withAskSquad(db, booking, now) {
-  const { myRole, status, matchId, startAt, groundId, teamId, teamSport } = booking;
-  const canAskSquad =
-    isLeader(myRole) &&
-    status === 'confirmed' &&
-    !matchId &&
-    !whyNotStartAt(startAt, now) &&
-    !(await whyNotPlayAt(db, groundId, teamSport)) &&
-    !(await whyTeamIsFull({ db, now }, teamId));
-  return { ...booking, canAskSquad };
-}
-
 export async function bookingDetail(db, id, userId, now) {
   const query = withBooker(db).select(squadColumns(db, userId));
   const row = found(await query.where('bookings.id', id).first());
-  if (row.ownerId === userId) return withAskSquad(db, toOwnersBooking(row, now), now);
+  if (row.ownerId === userId) return toOwnersBooking(row, now);
   if (row.userId !== userId && !row.myRole) refuse('not_your_booking');
-  return withAskSquad(db, toBooking(row, userId, now), now);
+  return toBooking(row, userId, now);
 }
 
 const TABS = {
@@ -103,14 +91,8 @@ function visibleBookings(db, tab, { userId, ...times }) {
 export async function listBookings(db, userId, { tab, ...page }, now) {
   const query = visibleBookings(db, tab, { userId, now, earliest: earliestStartFor(now) });
   const keys = { 'bookings.startAt': 'instant', 'bookings.id': 'id' };
-  const { items, nextCursor } = await pageOf(
-    query,
-    page,
-    keys,
-    tab === 'upcoming' ? 'asc' : 'desc',
-  );
-  const toItem = (row) => withAskSquad(db, toBooking(row, userId, now), now);
-  return { items: await Promise.all(items.map(toItem)), nextCursor };
+  const rows = await pageOf(query, page, keys, tab === 'upcoming' ? 'asc' : 'desc');
+  return mapPage(rows, (row) => toBooking(row, userId, now));
 }
 
 const soonest = prepared((db, { userId, now, earliest }) =>
