@@ -6,7 +6,7 @@ export const matches = {
   pair: '{{first}} · {{second}}',
   scoreline: '{{first}}–{{second}}',
   noLocation: 'Location to be agreed',
-  noPlace: 'No place set',
+  noPlace: 'No location set',
   ourselves: 'Among ourselves',
   weekly: '{{sport}} · Weekly',
   playAgain: 'Play again',
