@@ -9,7 +9,7 @@ export const squad = {
 
   groups: {
     placed: 'Who is in',
-    placed_closed: 'Who was in',
+    placed_past: 'Who was in',
     waiting: 'Waiting list',
     maybe: 'Maybe · {{number}}',
     none: 'No reply · {{number}}',
@@ -24,7 +24,7 @@ export const squad = {
     setBy: 'Set by {{name}}',
     setByMe: 'Set by you',
     earlier: 'Had said {{state}}',
-    silent: 'No reply yet',
+    silent: 'No answer',
     nameOnly: 'Not on the app',
     answerFor: 'Answer for {{name}}',
     answer: '{{state}} for {{name}}',

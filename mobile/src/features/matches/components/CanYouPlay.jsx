@@ -17,11 +17,13 @@ export function CanYouPlay({ match }) {
   const [writing, setWriting] = useState(false);
   const { answer, sent } = mine;
   const question = t('matches.answer.question');
-  const noteButton = answer && (
+  // There from the start, so that the first answer does not move the three under the finger.
+  const noteButton = (
     <IconButton
       write
-      icon={answer.note ? 'message-text' : 'message-plus-outline'}
-      label={answer.note ? t('matches.note.edit', answer) : t('matches.note.add')}
+      disabled={!answer}
+      icon={answer?.note ? 'message-text' : 'message-plus-outline'}
+      label={answer?.note ? t('matches.note.edit', answer) : t('matches.note.add')}
       onPress={() => setWriting(true)}
     />
   );

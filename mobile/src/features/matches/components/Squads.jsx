@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isUpcoming } from '#rules/matches.js';
+import { isOver, isUpcoming } from '#rules/matches.js';
 import { isOwnMatch, teamIdsOf } from '#rules/sides.js';
 import { useMe } from '../../../api/me';
 import { CappedList } from '../../../components/CappedList';
@@ -30,7 +30,7 @@ export function Squads({ match, teamId, now, onChangeTeam }) {
           onChange={onChangeTeam}
         />
       )}
-      <Squad key={teamId} match={match} teamId={teamId} now={now} />
+      <Squad key={`${teamId} ${match.startAt}`} match={match} teamId={teamId} now={now} />
     </View>
   );
 }
@@ -43,6 +43,7 @@ function Squad({ match, teamId, now }) {
   const { groups, hold, release } = useHeldGroups(lineUp);
   const [wantsPayments, setWantsPayments] = useState(false);
   const isOpen = isUpcoming(match, now);
+  const isPast = match.status !== 'scheduled' || isOver(match, now);
   const leads = match.viewer.ledTeamIds.includes(teamId);
   const collects = leads && match.status !== 'cancelled' && Boolean(termsOf(match, teamId).share);
   const isCollecting = collects && (wantsPayments || !isOpen);
@@ -60,7 +61,7 @@ function Squad({ match, teamId, now }) {
   function titleFor(group) {
     const number = inGroup(group).length;
     if (group !== 'placed' || !isCollecting) {
-      return t(`squad.groups.${group}`, { number, context: isOpen ? undefined : 'closed' });
+      return t(`squad.groups.${group}`, { number, context: isPast ? 'past' : undefined });
     }
     return t('squad.paid.tally', { number, paid: inGroup(group).filter((m) => m.paid).length });
   }

@@ -118,4 +118,4 @@ export function MatchDetail({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: space.md, paddingTop: 0 } });
+const styles = StyleSheet.create({ content: { gap: space.md, paddingTop: space.xs } });
