@@ -29,13 +29,13 @@ export function Shortcuts({ home, now }) {
             style={styles.shortcut}
             onPress={() => navigation.navigate(route)}
           >
+            <Text variant="caption" center maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+              {t(short)}
+            </Text>
             <View style={styles.disc}>
               <Icon name={icon} size={sizes.icon.md} color={colors.accent} />
               <Count value={number} style={styles.count} />
             </View>
-            <Text variant="caption" center maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
-              {t(short)}
-            </Text>
           </Tappable>
         );
       })}
@@ -45,7 +45,14 @@ export function Shortcuts({ home, now }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-  shortcut: { flexGrow: 1, alignItems: 'center', gap: space.xs },
+  // Reversed, so that its words come before its count, as in its spoken name.
+  shortcut: {
+    flexGrow: 1,
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: space.xs,
+  },
   disc: {
     width: sizes.target,
     height: sizes.target,
