@@ -27,6 +27,10 @@ export function RosterPanel({ team }) {
     <>
       <MemberSheet teamId={team.id} sheet={sheet} />
       {adding && <AddNamesSheet team={team} onClose={() => setAdding(false)} />}
+      <CappedList
+        items={shown}
+        renderItem={(member) => <RosterMember key={member.userId} member={member} sheet={sheet} />}
+      />
       {isLeader(team.viewer.role) && (
         <Card highlighted={isAlone} variant="rows">
           {isAlone && (
@@ -44,10 +48,6 @@ export function RosterPanel({ team }) {
           />
         </Card>
       )}
-      <CappedList
-        items={shown}
-        renderItem={(member) => <RosterMember key={member.userId} member={member} sheet={sheet} />}
-      />
       {hiddenCount > 0 && (
         <Card variant="rows">
           <Row
