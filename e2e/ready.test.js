@@ -79,7 +79,7 @@ test('after kick-off a captain enters the score, and an outsider sees it', async
   const home = await app.team({ name: 'Thamel Tigers' });
   const away = await app.team({ name: 'Patan Rhinos' });
   const match = await app.match(home, away, { inHours: 3 });
-  app.clock.advance(4 * HOUR);
+  app.clock.advance(6 * HOUR);
 
   const captain = await app.open(away.captain);
   await tap(captain, /^Thamel Tigers vs Patan Rhinos/);

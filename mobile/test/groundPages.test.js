@@ -39,7 +39,7 @@ test('the map pins grounds beyond the first page, and fetches the one tapped', a
   await openApp({ as: player, at: 'grounds' });
   await tap('Show map');
   expect(await screen.findAllByLabelText(/^Pin: /)).toHaveLength(COUNT);
-  fireEvent.press(screen.getAllByLabelText(/^Pin: Ground · \d+ km$/).at(-1));
+  fireEvent.press((await screen.findAllByLabelText(/^Pin: Ground · \d+ km$/)).at(-1));
   await tap(new RegExp(`^${grounds.at(-1).name}`));
   await see('Pick a slot');
 });

@@ -63,11 +63,24 @@ const opening = (opponent) => [
   { name: 'schedule', leader, weekly: true, hours: 48, opponent, extra: 1, fee: 200_000 },
   { name: 'rally', leader, match: 0 },
 ];
-// Long enough for every series to go silent.
-const CLOSING = [wait(168), wait(700), wait(168), wait(700), wait(168)];
+const sooner = { name: 'newTime', leader, match: 0, scope: 'this', hours: -24 };
+// A week that kicks off before its usual time, then long enough for every series to go silent.
+const CLOSING = [
+  sooner,
+  { name: 'kickOff' },
+  wait(168),
+  wait(700),
+  wait(168),
+  wait(700),
+  wait(168),
+];
 
-/** A rally gets a match ready, with few to spare, which single answers would seldom do. */
+/** What chance would seldom do: wait for the next `kickOff`, or `rally` a match to ready. */
 function* expand(model, { name, ...fields }) {
+  if (name === 'kickOff') {
+    const { startAt = model.now } = model.ahead()[0] ?? {};
+    return yield wait(Math.ceil((startAt - model.now) / HOUR));
+  }
   if (name !== 'rally') return yield { name, ...fields };
   const start = model.matches.length + model.members.length;
   for (let n = 0; n < model.minimum + (start % 3); n += 1) {
