@@ -21,6 +21,9 @@ const [match] = (await captain.get('/home')).matches;
 const [ground] = (await captain.get('/grounds?sport=futsal')).items;
 const chat = (await captain.get('/conversations')).items.find(({ unreadCount }) => unreadCount > 0);
 
+const organiser = await signedIn('pradeep');
+const [saturday] = (await organiser.get('/home')).matches;
+
 const [home, team, matchDetail] = ['', `teams/${match.homeTeamId}`, `matches/${match.id}`];
 const PICTURES = {
   overview: [
@@ -28,6 +31,11 @@ const PICTURES = {
     [captain, matchDetail],
     [captain, team],
     [captain, 'grounds'],
+  ],
+  week: [
+    [organiser, home],
+    [organiser, `matches/${saturday.id}`],
+    [organiser, 'matches/new'],
   ],
   teams: [
     [captain, 'teams/form'],
