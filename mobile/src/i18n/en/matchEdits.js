@@ -61,6 +61,7 @@ export const matchEdits = {
   },
 
   move: {
+    action: 'Move match',
     hint: 'Change the time or place',
     when: 'When',
     timeHint: 'A new time asks everyone again and clears ready. A new place does not.',

@@ -108,18 +108,6 @@ export const matches = {
     showAllLabel: 'Show all history',
   },
 
-  move: {
-    action: 'Move match',
-    hint: 'Propose a new time or place',
-    title: 'Nothing changes until you send',
-    message:
-      'Sending cancels the match on {{startAt, dateTime}}. If {{opponent}} accepts, everyone is asked again.',
-    send: 'Cancel match and send',
-    reason: 'Moving it: {{proposedAt, dateTime}} is proposed instead.',
-    halfway: 'The challenge is sent, but the old match is still on',
-    finish: 'Cancel the old match',
-  },
-
   meter: {
     count: '{{yesCount}} of {{minimum}} available',
     over: '{{yesCount}} available',

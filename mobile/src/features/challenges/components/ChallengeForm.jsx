@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { MAX_LENGTH } from '#rules/limits.js';
 import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
 import { Failure } from '../../../components/Failure';
 import { FormText } from '../../../components/form/FormText';
@@ -17,36 +16,31 @@ import { tomorrowEvening } from '../../../utils/time';
 import { TeamChips } from '../../matches/components/TeamChips';
 import { Versus } from '../../matches/components/Versus';
 import { draftOf } from '../handOver';
+import { useSendChallenge } from '../queries';
 import { usePairing } from '../usePairing';
-import { useSendOrMove } from '../useSendOrMove';
 import { useTermsForm } from '../useTermsForm';
 import { AlreadyOpen } from './AlreadyOpen';
 import { FormatField } from './FormatField';
 import { OpponentPicker } from './OpponentPicker';
 import { WhenAndWhere } from './WhenAndWhere';
 
-/**
- * `preset` may hold a `fromTeamId`, a `toTeamId` and the `draftId` of what was typed in New match.
- * `moving` is a match that this replaces.
- */
-export function ChallengeForm({ ledTeams, preset, moving }) {
+/** `preset` may hold a `fromTeamId`, a `toTeamId` and the `draftId` of what was typed in New match. */
+export function ChallengeForm({ ledTeams, preset }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { from, to, chooseFrom, opponent, objection, open } = usePairing(ledTeams, preset);
   const [tried, setTried] = useState(false);
   const [picking, setPicking] = useState(false);
   const [draft] = useState(() => draftOf(preset.draftId));
-  const start = moving ?? draft;
-  const write = useSendOrMove(moving);
   const form = useTermsForm({
     defaultValues: {
-      proposedAt: start?.startAt ?? tomorrowEvening(serverNow()),
-      groundId: start?.groundId ?? null,
-      locationText: start?.locationText ?? '',
-      format: moving?.format ?? '',
-      note: moving?.note ?? draft?.message ?? '',
+      proposedAt: draft?.startAt ?? tomorrowEvening(serverNow()),
+      groundId: draft?.groundId ?? null,
+      locationText: draft?.locationText ?? '',
+      format: '',
+      note: draft?.message ?? '',
     },
-    write,
+    write: useSendChallenge(),
     prepare: (terms) => ({ ...terms, fromTeamId: from.id, toTeamId: to.id }),
     onSaved() {
       markSaved();
@@ -54,10 +48,7 @@ export function ChallengeForm({ ledTeams, preset, moving }) {
       if (navigation.isFocused()) navigation.popTo('Challenges', { box: 'outgoing' });
     },
   });
-  const markSaved = useDiscardGuard(form.formState.isDirty || write.halfway, {
-    ...form,
-    outcome: write.halfway ? 'partly' : null,
-  });
+  const markSaved = useDiscardGuard(form.formState.isDirty, form);
 
   // What is known about the pair may be out of date, so the server has the last word on it.
   function send() {
@@ -70,48 +61,28 @@ export function ChallengeForm({ ledTeams, preset, moving }) {
   const missing = tried && !to && !opponent.looking && t('challenges.form.opponentNeeded');
   // After a refusal the way on belongs beside the button, where the user is looking.
   const refusedAsOpen = open && form.failure?.code === 'challenge_open';
-  if (write.halfway) {
-    const finish = { title: t('matches.move.finish'), write: true, busy: form.busy, onPress: send };
-    return (
-      <>
-        <Callout tone="warning" title={t('matches.move.halfway')} action={finish} />
-        <Failure error={form.failure} />
-      </>
-    );
-  }
   return (
     <>
-      {moving && to && (
-        <Callout
-          title={t('matches.move.title')}
-          message={t('matches.move.message', { startAt: moving.startAt, opponent: to.name })}
-        />
-      )}
       <Card variant="form">
         <Versus
           home={{ team: from }}
           away={{ team: to, placeholder: t('challenges.form.opponent') }}
         />
         <TeamChips teams={ledTeams} value={from.id} onChange={chooseFrom} />
-        {!moving && (
-          <Button
-            compact
-            variant={to ? 'quiet' : 'secondary'}
-            icon="shield-search"
-            title={t(to ? 'challenges.picker.change' : 'challenges.picker.open')}
-            onPress={() => setPicking(true)}
-          />
-        )}
+        <Button
+          compact
+          variant={to ? 'quiet' : 'secondary'}
+          icon="shield-search"
+          title={t(to ? 'challenges.picker.change' : 'challenges.picker.open')}
+          onPress={() => setPicking(true)}
+        />
         {picking && (
           <OpponentPicker team={from} onChoose={opponent.pick} onClose={() => setPicking(false)} />
         )}
         <TextField
           label={t('challenges.form.opponentUsername')}
-          hint={
-            !moving && t('challenges.form.opponentHint', { sport: t(`terms.sport.${from.sport}`) })
-          }
+          hint={t('challenges.form.opponentHint', { sport: t(`terms.sport.${from.sport}`) })}
           icon="at"
-          readOnly={Boolean(moving)}
           value={opponent.text}
           onChangeText={opponent.setText}
           error={objection || missing}
@@ -142,7 +113,7 @@ export function ChallengeForm({ ledTeams, preset, moving }) {
       <Button
         write
         icon="send"
-        title={t(moving ? 'matches.move.send' : 'challenges.send')}
+        title={t('challenges.send')}
         busy={form.busy}
         disabled={opponent.looking}
         onPress={send}

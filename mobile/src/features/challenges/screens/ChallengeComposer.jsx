@@ -3,8 +3,7 @@ import { isLeader } from '#rules/roster.js';
 import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
 import { Page } from '../../../components/Page';
-import { hasData, QueryState } from '../../../components/QueryState';
-import { useMatch } from '../../matches/queries';
+import { QueryState } from '../../../components/QueryState';
 import { useMyTeams } from '../../teams/queries';
 import { ChallengeForm } from '../components/ChallengeForm';
 
@@ -12,18 +11,13 @@ export function ChallengeComposer({ navigation, route }) {
   const { t } = useTranslation();
   const query = useMyTeams();
   const preset = route.params ?? {};
-  const moving = useMatch(preset.moveId);
-  const ledTeams = query.data?.filter(
-    (team) => isLeader(team.viewer.role) && (!preset.moveId || team.id === preset.fromTeamId),
-  );
+  const ledTeams = query.data?.filter((team) => isLeader(team.viewer.role));
   return (
-    <Page
-      header={<Header back title={t(preset.moveId ? 'matches.move.action' : 'challenges.new')} />}
-    >
-      <QueryState query={preset.moveId && !hasData(moving) ? moving : query}>
+    <Page header={<Header back title={t('challenges.new')} />}>
+      <QueryState query={query}>
         {() =>
           ledTeams.length > 0 ? (
-            <ChallengeForm ledTeams={ledTeams} preset={preset} moving={moving.data} />
+            <ChallengeForm ledTeams={ledTeams} preset={preset} />
           ) : (
             <EmptyState
               icon="crown-outline"

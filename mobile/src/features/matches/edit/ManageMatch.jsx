@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { asOf, isUpcoming, whyNotCancel, whyNotEdit } from '#rules/matches.js';
 import { formatMoney } from '#rules/money.js';
-import { isOwnMatch, opponentIdOf } from '#rules/sides.js';
+import { isOwnMatch } from '#rules/sides.js';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
@@ -15,7 +14,6 @@ import { FeeSheet, MessageSheet, PlacesSheet } from './SquadSheets';
 /** What a leader of `teamId` can change about a match: a row for each, which opens its sheet. */
 export function ManageMatch({ match, teamId, now }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [open, setOpen] = useState(null);
   if (match.status === 'cancelled') return null;
 
@@ -26,13 +24,6 @@ export function ManageMatch({ match, teamId, now }) {
   const opens = (Sheet) => () => setOpen({ Sheet });
   // A late reply closes the sheet that sent it, and never one opened since.
   const close = () => setOpen((current) => (current === open ? null : current));
-  // This only opens the composer, which cancels the match when it sends.
-  const proposeMove = () =>
-    navigation.navigate('ChallengeComposer', {
-      moveId: match.id,
-      fromTeamId: teamId,
-      toTeamId: opponentIdOf(match, teamId),
-    });
 
   return (
     <Section title={t('matchEdits.title')}>
@@ -73,12 +64,12 @@ export function ManageMatch({ match, teamId, now }) {
             onPress={opens(OpponentSheet)}
           />
         )}
-        {(isOwnMatch(match) ? canEdit : canCancel) && (
+        {canEdit && (
           <Row
             icon="calendar-arrow-right"
-            title={t('matches.move.action')}
-            subtitle={t(canEdit ? 'matchEdits.move.hint' : 'matches.move.hint')}
-            onPress={canEdit ? opens(MoveSheet) : proposeMove}
+            title={t('matchEdits.move.action')}
+            subtitle={t('matchEdits.move.hint')}
+            onPress={opens(MoveSheet)}
           />
         )}
         {canCancel && (

@@ -35,7 +35,7 @@ export function MoveSheet({ match, squad, onClose }) {
     <EditSheet
       match={match}
       form={form}
-      title={t('matches.move.action')}
+      title={t('matchEdits.move.action')}
       onwardHint={form.hasChanges ? null : t('matchEdits.move.copyHint')}
     >
       <FormDateTime
