@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useConfig } from '../../../api/deployment';
@@ -15,6 +14,7 @@ import { formatWhen, zoneCity } from '../../../utils/time';
 import { FormVenue } from '../../grounds/components/FormVenue';
 import { placeOf } from '../../grounds/placeOf';
 import { useGround } from '../../grounds/queries';
+import { ClashWarning } from '../../matches/components/ClashWarning';
 import { SquadFields } from '../../matches/components/SquadFields';
 import { rivalIn } from '../../matches/rivalIn';
 import { useTeamMatches } from '../../matches/useTeamMatches';
@@ -27,7 +27,6 @@ import { WhoPlays } from './WhoPlays';
 /** The whole page. One of `teams` plays, and it may start from a `booking` or play a match `again`. */
 export function NewMatchForm({ header, teams, teamId, booking, again }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const config = useConfig().data;
   const currency = booking?.currency ?? config.currency;
   const unsettled = useUnsettledMatch();
@@ -36,9 +35,9 @@ export function NewMatchForm({ header, teams, teamId, booking, again }) {
   const matches = useTeamMatches(team.id);
   const offer = useOffer(team, matches, { unsettled, booking, again, currency });
   const form = useNewMatchForm(team, offer.values, { booking, unsettled });
-  const [against, startAt, groundId] = useWatch({
+  const [against, startAt, groundId, repeat] = useWatch({
     control: form.control,
-    name: ['against', 'startAt', 'groundId'],
+    name: ['against', 'startAt', 'groundId', 'repeat'],
   });
 
   if (form.unconfirmed) {
@@ -52,7 +51,6 @@ export function NewMatchForm({ header, teams, teamId, booking, again }) {
   const isOwn = against !== 'onApp';
   const rival = again && rivalIn(again, team.id);
   const booked = fitsBooking(booking, { startAt, groundId });
-  const clash = !form.busy && matches.upcoming.find((match) => match.startAt === startAt);
   const waits = offer.isLoading && !form.formState.dirtyFields.startAt;
   const action = isOwn
     ? { write: true, title: t('newMatch.schedule'), busy: form.busy, onPress: form.submit }
@@ -74,16 +72,13 @@ export function NewMatchForm({ header, teams, teamId, booking, again }) {
               : t('newMatch.whenHint', { city: zoneCity() })
           }
         />
-        {clash ? (
-          <Callout
-            tone="warning"
-            title={t('newMatch.clash')}
-            action={{
-              title: t('newMatch.seeClash'),
-              onPress: () => navigation.push('MatchDetail', { matchId: clash.id }),
-            }}
-          />
-        ) : null}
+        <ClashWarning
+          opens
+          teamId={team.id}
+          startAt={!form.busy && startAt}
+          weekly={isOwn && repeat}
+        />
+
         <FormVenue form={form} sport={team.sport} booked={booked} />
       </Card>
       {isOwn && (
