@@ -5,7 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { fromWallClock, toWallClock } from '#rules/time.js';
 import { colors, sizes, space, type } from '../../theme/tokens';
 import { getZone, serverNow } from '../../utils/clock';
+import { formatWhen } from '../../utils/time';
 import { DateTimeInput } from '../DateTimeInput';
+import { savedHint } from './CameIn';
 import { Field, FieldBox } from './Field';
 
 const BLANK = { date: '', time: '' };
@@ -21,6 +23,7 @@ export function FormDateTime({ form, name, label, hint }) {
   const value = field.value || null;
   const stored = value ? toWallClock(value, getZone()) : BLANK;
   const shown = toValue(entered) === value ? entered : stored;
+  const saved = savedHint(t, form, name, (instant) => formatWhen(instant, serverNow()));
 
   const input = (mode, minimum) => (
     <FieldBox invalid={fieldState.invalid} style={styles[mode]}>
@@ -39,7 +42,7 @@ export function FormDateTime({ form, name, label, hint }) {
     </FieldBox>
   );
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field label={label} hint={saved ?? hint} error={fieldState.error?.message}>
       <View style={styles.pair}>
         {input('date', toWallClock(serverNow(), getZone()).date)}
         {input('time')}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
 import { Callout } from '../Callout';
 import { Failure } from '../Failure';
+import { CameIn } from './CameIn';
 
 /** The end of a long form, where the field at fault may be scrolled out of sight. */
 export function FormSubmit({ form, title }) {
@@ -10,6 +11,7 @@ export function FormSubmit({ form, title }) {
   return (
     <>
       {isFaulty && <Callout tone="error" message={t('common.checkFields')} />}
+      <CameIn form={form} />
       <Failure error={form.failure} onRetry={form.submit} />
       <Button write title={title} busy={form.busy} onPress={form.submit} />
     </>

@@ -25,6 +25,7 @@ export function TextField({
   top,
   trailing,
   value,
+  onFocus,
   onBlur,
   style,
   inputStyle,
@@ -60,7 +61,10 @@ export function TextField({
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
           keyboardAppearance="dark"
-          onFocus={() => setFocused(true)}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
           onBlur={(event) => {
             setFocused(false);
             onBlur?.(event);

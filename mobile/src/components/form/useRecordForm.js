@@ -2,9 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { isRetryable } from '../../api/errors';
 import { useDiscardGuard, useSaveState } from './useDiscardGuard';
 import { useWriteForm } from './useWriteForm';
-
-const pick = (source, names) => Object.fromEntries(names.map((name) => [name, source[name]]));
-const isSame = (a, b) => String(a ?? '') === String(b ?? '');
+import { isSame, pick } from './values';
 
 /**
  * A screen's `useWriteForm` for one record, which asks before unsaved work is left.
@@ -30,6 +28,10 @@ export function useRecordForm({
   // A save with no answer may have gone through, so its fields go again even if changed back.
   const [inDoubt, setInDoubt] = useState(null);
   const [lastOutcome, setLastOutcome] = useState('unsaved');
+  const current = record && pick(record, Object.keys(schema.fields));
+  // The field with the cursor in it stays as it is, though nothing has been typed there yet.
+  const [held, setHeld] = useState(null);
+  const hold = (name) => setHeld(record && name ? { [name]: current[name] } : null);
 
   /** The server has these fields, so those not typed in since are no longer changes. */
   function takeAsSaved({ typed }, saved) {
@@ -71,7 +73,10 @@ export function useRecordForm({
     schema,
     defaultValues: blank,
     // The form may open on a kept copy. Fields not yet touched follow the fresh one.
-    values: record && pick(record, Object.keys(schema.fields)),
+    values: record && { ...current, ...held },
+    current: current ?? undefined,
+    partial: true,
+    follows: (name) => !held || !(name in held),
     resetOptions: { keepDirtyValues: true, keepErrors: true, keepSubmitCount: true },
     ...(record
       ? {
@@ -83,6 +88,8 @@ export function useRecordForm({
     ...options,
   });
   const { dirtyFields } = form.formState;
+  // Once the user has seen the newer value, there is nothing to hold back.
+  if (Object.keys(held ?? {}).some((name) => !isSame(held[name], form.seen[name]))) setHeld(null);
 
   const { created, unconfirmed } = creation ?? {};
   const onCreated = useEffectEvent(finish);
@@ -108,6 +115,7 @@ export function useRecordForm({
   const release = useDiscardGuard(changed, progress);
   return {
     ...form,
+    hold,
     unconfirmed,
     allowLeaving: release,
     saveState: useSaveState(changed, progress),

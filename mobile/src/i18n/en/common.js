@@ -44,6 +44,15 @@ export const common = {
     news: 'This changed while you were deciding, so nothing was done.',
     message: '{{news}}\n\n{{now}}',
   },
+  cameIn: {
+    title: 'This changed while you were editing',
+    stopped: 'Not sent, because this changed while you were editing',
+    message: 'A newer version was saved. What you typed is still here.',
+    takeLatest: 'Use the latest',
+    keepMine: 'Keep mine',
+    saved: 'Just changed to: {{value}}',
+    cleared: 'Just cleared elsewhere',
+  },
   failure: {
     timeout: 'The server took too long to answer.',
     network: 'Could not reach the server. Check your connection.',

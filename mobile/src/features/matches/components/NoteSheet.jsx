@@ -1,23 +1,25 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MAX_LENGTH } from '#rules/limits.js';
 import { availabilitySchema } from '#rules/schemas/matches.js';
 import { Button } from '../../../components/Button';
+import { CameIn } from '../../../components/form/CameIn';
 import { FormText } from '../../../components/form/FormText';
 import { useCloseGuard } from '../../../components/form/useDiscardGuard';
+import { useWriteForm } from '../../../components/form/useWriteForm';
 import { Sheet } from '../../../components/Sheet';
 
-const resolver = yupResolver(availabilitySchema.pick(['note']));
+const schema = availabilitySchema.pick(['note']);
 
 export function NoteSheet({ note, onSave, onClose }) {
   const { t } = useTranslation();
-  const form = useForm({ resolver, defaultValues: { note: note ?? '' } });
-  const close = useCloseGuard(form.formState.isDirty, onClose);
-  const save = form.handleSubmit((values) => {
-    onSave({ note: values.note ?? null });
-    onClose();
+  const form = useWriteForm({
+    schema,
+    current: { note: note ?? '' },
+    // It is saved as a tap is, and shows a failure where the answer does.
+    write: { mutateAsync: async (values) => void onSave({ note: values.note ?? null }) },
+    onSaved: onClose,
   });
+  const close = useCloseGuard(form.formState.isDirty, onClose);
   return (
     <Sheet visible title={t('matches.note.title')} onClose={close}>
       <FormText
@@ -31,7 +33,8 @@ export function NoteSheet({ note, onSave, onClose }) {
         multiline
         autoFocus
       />
-      <Button write title={t('matches.note.save')} onPress={() => save()} />
+      <CameIn form={form} />
+      <Button write title={t('matches.note.save')} onPress={form.submit} />
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { SCOPES } from '#rules/matches.js';
 import { Button } from '../../../components/Button';
 import { Failure } from '../../../components/Failure';
+import { CameIn } from '../../../components/form/CameIn';
 import { FormChoice } from '../../../components/form/FormChoice';
 import { Sheet } from '../../../components/Sheet';
 
@@ -31,6 +32,7 @@ export function EditSheet({ match, form, title, action, onwardHint, children }) 
           segments
         />
       ) : null}
+      <CameIn form={form} />
       <Failure error={form.failure} onRetry={form.submit} />
       <Button
         write

@@ -4,8 +4,7 @@ import { parse } from '#rules/schemas/parse.js';
 import { isRetryable } from '../../../api/errors';
 import { useCloseGuard } from '../../../components/form/useDiscardGuard';
 import { useWriteForm } from '../../../components/form/useWriteForm';
-
-const isSame = (a, b) => String(a ?? '') === String(b ?? '');
+import { isSame } from '../../../components/form/values';
 
 /**
  * A sheet's `useWriteForm` for some fields of a match. It starts from `current` as that is when the
@@ -15,11 +14,10 @@ const isSame = (a, b) => String(a ?? '') === String(b ?? '');
  * It adds `isChanged(name)`, `hasChanges`, `scope` and `close`, which asks before work is lost.
  */
 export function useEditForm({ schema, current, suggested, together = [], save, onClose }) {
-  const [before] = useState(current);
-  const [start] = useState({ ...current, ...suggested });
+  const [offered] = useState(suggested);
   // What the server may hold since the sheet opened goes again, even if it was changed back.
   const [inDoubt, setInDoubt] = useState([]);
-  const names = Object.keys(before);
+  const names = Object.keys(current);
 
   function cleaned(name, typed) {
     const { value } = parse(schema.pick([name]), { [name]: typed });
@@ -32,9 +30,12 @@ export function useEditForm({ schema, current, suggested, together = [], save, o
     const sent = { ...form.getValues() };
     const changed = names.filter((name) => differs(name, sent, before));
     if (together.some((name) => changed.includes(name))) changed.push(...together);
-    const due = changed.length === 0 && values.scope === 'following' ? names : changed;
+    const copies = changed.length === 0 && values.scope === 'following';
+    const due = copies ? names : changed;
     if (due.length === 0) return onClose();
-    const fields = Object.fromEntries(due.map((name) => [name, values[name] ?? null]));
+    // What is handed on is this week's as it stands, which may be newer than the sheet.
+    const valueOf = (name) => (copies ? cleaned(name, current[name]) : values[name]) ?? null;
+    const fields = Object.fromEntries(due.map((name) => [name, valueOf(name)]));
     const doubt = () => setInDoubt((earlier) => [...earlier, ...due]);
     await save({ ...fields, scope: values.scope }).catch((error) => {
       if (isRetryable(error)) doubt();
@@ -47,9 +48,14 @@ export function useEditForm({ schema, current, suggested, together = [], save, o
 
   const form = useWriteForm({
     schema,
-    defaultValues: { ...start, scope: 'this' },
+    defaultValues: { ...current, ...offered, scope: 'this' },
+    current,
+    together,
+    partial: true,
     write: { mutateAsync: send },
   });
+  const before = form.seen;
+  const start = { ...before, ...offered };
   const typed = useWatch({ control: form.control });
   const isChanged = (name) => differs(name, typed, before);
   const isUnsaved = form.busy || names.some((name) => differs(name, typed, start));

@@ -3,6 +3,7 @@ import { MAX_LENGTH } from '#rules/limits.js';
 import { nameSchema } from '#rules/schemas/teams.js';
 import { Button } from '../../../components/Button';
 import { Failure } from '../../../components/Failure';
+import { CameIn } from '../../../components/form/CameIn';
 import { FormText } from '../../../components/form/FormText';
 import { useCloseGuard } from '../../../components/form/useDiscardGuard';
 import { useWriteForm } from '../../../components/form/useWriteForm';
@@ -14,7 +15,7 @@ export function CorrectNameSheet({ teamId, member: { userId, displayName }, onCl
   const { t } = useTranslation();
   const form = useWriteForm({
     schema: nameSchema,
-    defaultValues: { displayName },
+    current: { displayName },
     write: useCorrectName(teamId, userId),
     onSaved: onClose,
   });
@@ -31,6 +32,7 @@ export function CorrectNameSheet({ teamId, member: { userId, displayName }, onCl
         autoCorrect={false}
         onSubmitEditing={form.submit}
       />
+      <CameIn form={form} />
       <Failure error={form.failure} onRetry={form.submit} />
       <Button write title={t('rosters.names.save')} busy={form.busy} onPress={form.submit} />
     </Sheet>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { isRetryable } from '../../../api/errors';
 import { Capsule } from '../../../components/Capsule';
 import { Failure } from '../../../components/Failure';
+import { CameIn } from '../../../components/form/CameIn';
 import { Page } from '../../../components/Page';
 import { colors, radii } from '../../../theme/tokens';
 import { TeamFields } from './TeamFields';
@@ -40,6 +41,7 @@ export function TeamEditor({ header, form, summary, creates, children }) {
       {children}
       <TeamPreview form={form} />
       {form.unconfirmed ? null : <TeamFields form={form} />}
+      <CameIn form={form} />
     </Page>
   );
 }

@@ -1,0 +1,27 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fill, openApp, quiet, see, tap } from './support/app';
+import { world } from './support/server';
+
+const STOPPED = 'Not sent, because this changed while you were editing';
+const textOf = (label) => screen.getByLabelText(label).props.value;
+
+test('a form keeps the field with the cursor, and asks before it overwrites a newer value', async () => {
+  const team = await world.team({ description: 'Tuesdays' });
+  const url = `/teams/${team.id}`;
+  await openApp({ as: team.captain, at: `teams/${team.id}` });
+  await tap('Edit team');
+  await fill('Team name', 'My Rovers');
+  fireEvent(screen.getByLabelText('Description'), 'focus');
+  await team.captain.patch(url, { name: 'Their Rovers', description: 'Fridays' });
+  await see('Just changed to: Fridays');
+  expect([textOf('Team name'), textOf('Description')]).toEqual(['My Rovers', 'Tuesdays']);
+
+  await tap('Save changes');
+  await see(STOPPED);
+  expect((await team.captain.get(url)).name).toBe('Their Rovers');
+  await tap('Keep mine');
+  await waitFor(() => expect(textOf('Description')).toBe('Fridays'));
+  await tap('Save changes');
+  await quiet();
+  expect(await team.captain.get(url)).toMatchObject({ name: 'My Rovers', description: 'Fridays' });
+});
