@@ -40,6 +40,9 @@ export const NOTICE_TYPES = {
   reminder: { ...MATCH, unreadWhile: ['member', 'upcoming', 'undecided'], urgent: true },
   match_cancelled: { ...MATCH, unreadWhile: ['member'], urgent: true },
   match_moved: { ...MATCH, unreadWhile: ['member', 'upcoming'], urgent: true },
+  move_proposed: { ...MATCH, unreadWhile: ['leader', 'upcoming', 'moveWaits'], urgent: true },
+  move_rejected: { ...MATCH, unreadWhile: ['leader', 'upcoming'], urgent: true },
+  move_cancelled: { ...MATCH, unreadWhile: ['leader', 'upcoming'] },
   series_stopped: { ...MATCH, subject: 'team', unreadWhile: ['leader'] },
   answer_set: { ...MATCH, unreadWhile: ['member', 'upcoming', 'setByOther'] },
   place_won: { ...MATCH, unreadWhile: ['member', 'upcoming', 'saidYes'], urgent: true },
@@ -84,17 +87,22 @@ export function subjectOf(notice) {
 export const describeCause = (t, cause, player) =>
   t(`notices.cause.${cause}`, { replace: { player: player ?? t('terms.deletedUser') } });
 
+/** A sentence may have a wording for several weeks, a new place alone, or a match with no opponent. */
+function contextOf({ following, placeOnly, opponent }) {
+  if (following) return 'following';
+  if (placeOnly) return 'place';
+  return opponent ? undefined : 'alone';
+}
+
 /** A notice's sentence, from its type and params. */
 export function describeNotice(t, { type, params }) {
   const actor = params.actor ?? t('terms.deletedUser');
   const player = params.player ?? t('terms.deletedUser');
   const cause = params.cause && describeCause(t, params.cause, player);
   const state = params.state && t(`terms.answer.${params.state}`);
-  // A sentence may have a wording for several weeks at once, or for a match with no opponent.
-  const context = params.following ? 'following' : params.opponent ? undefined : 'alone';
   // A newer server may send a type that this build does not know.
   return t([`notices.${type}`, 'notices.unknown'], {
-    context,
+    context: contextOf(params),
     replace: { ...params, actor, player, cause, state },
   });
 }

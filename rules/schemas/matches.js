@@ -3,7 +3,17 @@ import { MAX_LENGTH, MAX_MEMBERS, MAX_SCORE } from '../limits.js';
 import { SCOPES } from '../matches.js';
 import { RATING_LEVELS } from '../ratings.js';
 import { ANSWERS } from '../ready.js';
-import { REQUIRED, amount, choice, id, instant, onOff, text, whole } from './fields.js';
+import {
+  MAX_INTEGER,
+  REQUIRED,
+  amount,
+  choice,
+  id,
+  instant,
+  onOff,
+  text,
+  whole,
+} from './fields.js';
 
 /** Which team someone acts for, where it could be either. */
 export const sideSchema = object({ teamId: id().nullable() });
@@ -37,7 +47,13 @@ export const newMatchSchema = object({
 
 export const squadSchema = sideSchema.shape({ ...squadFields, scope });
 
-export const moveSchema = sideSchema.shape({ startAt: instant(), ...placeFields, scope });
+export const moveSchema = sideSchema.shape({
+  startAt: instant(),
+  ...placeFields,
+  scope,
+  // The match's `moveVersion`, as the user saw it.
+  version: whole(0, MAX_INTEGER),
+});
 
 export const opponentSchema = object({ opponentName: text(MAX_LENGTH.name), scope });
 

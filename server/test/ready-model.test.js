@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { isDeepStrictEqual } from 'node:util';
 import fc from 'fast-check';
+import { HOUR, plus } from '#rules/time.js';
 import { sidesReadyButShort } from './support/invariants.js';
 import { serverForFile } from './support/suite.js';
 
@@ -15,14 +16,16 @@ const other = (side) => SIDES[1 - SIDES.indexOf(side)];
 const POOL = 8;
 const seen = new Set();
 
-function createModel(minimum) {
+function createModel(minimum, { startAt, locationText }) {
   const model = {
+    terms: { startAt, locationText },
     members: { home: new Set(), away: new Set() },
     answers: new Map(),
     ready: { home: false, away: false },
     // The types that each captain must hear from the current step.
     hears: { home: null, away: null },
     tell: (side, type) => void (model.hears[side] ??= type),
+    proposal: null,
     caps: { home: null, away: null },
     // `answers` is kept in the order that they were given.
     yeses: (side) =>
@@ -61,7 +64,9 @@ const STEPS = {
     const isTheirs = !byCaptain || !before || before.side === side;
     assert.equal(reply.status === 200, model.members[side].has(who) && isTheirs);
     if (reply.status !== 200 || (before?.state === state && before.side === side)) return;
-    model.answers.delete(who);
+    // Confirming what was said before a new time keeps its turn.
+    if (before?.earlier === state && before.side === side) seen.add('confirm');
+    else model.answers.delete(who);
     model.answers.set(who, { side, state });
     if (before?.state === 'yes') model.loseYes(before.side, { byCaptain });
     if (before?.state === 'yes' && before.side !== side) seen.add('switch');
@@ -92,6 +97,33 @@ const STEPS = {
     if (!byCaptain) model.tell(side, 'member_left');
   },
 
+  async propose({ model, path, teams }, { side, retimes }) {
+    const { startAt, moveVersion } = await teams[side].captain.get(path);
+    const terms = retimes
+      ? { startAt: plus(startAt, (moveVersion + 1) * HOUR) }
+      : { locationText: `Court ${moveVersion}` };
+    const { move } = await teams[side].captain.post(`${path}/move`, terms);
+    model.proposal = { side, terms, version: move.version };
+    model.tell(other(side), 'move_proposed');
+  },
+
+  async settle({ model, path, teams }, { how }) {
+    if (!model.proposal) return;
+    const { side, terms, version } = model.proposal;
+    const actor = how === 'cancel' ? side : other(side);
+    await teams[actor].captain.post(`${path}/move/${how}`, { version });
+    model.proposal = null;
+    const news = { accept: 'match_moved', reject: 'move_rejected', cancel: 'move_cancelled' };
+    model.tell(other(actor), news[how]);
+    if (how !== 'accept') return;
+    Object.assign(model.terms, terms);
+    if (!terms.startAt) return;
+    model.ready = { home: false, away: false };
+    for (const answer of model.answers.values()) {
+      Object.assign(answer, { earlier: answer.state ?? answer.earlier, state: null });
+    }
+  },
+
   async ready({ model, path, teams }, { side, on }) {
     const reply = await teams[side].captain.call(on ? 'POST' : 'DELETE', `${path}/ready`);
     assert.equal(reply.status, on && model.yesCount(side) < model.minimum ? 422 : 200);
@@ -115,12 +147,16 @@ async function checkPlaces({ model, pool }, before) {
 async function check({ model, path, teams, pool }) {
   const match = await teams.home.captain.get(path);
   assert.deepEqual({ home: match.homeReady, away: match.awayReady }, model.ready);
+  assert.deepEqual({ startAt: match.startAt, locationText: match.locationText }, model.terms);
+  assert.equal(match.move?.version, model.proposal?.version);
   const answered = match.availability.filter(({ state }) => state);
-  const expected = [...model.answers].map(
-    // The other side's waiting list is its own affair.
-    ([who, { side, state }]) =>
-      `${pool[who].id} ${teams[side].id} ${state} ${side === 'home' ? model.waits(who, side) : null}`,
-  );
+  const expected = [...model.answers]
+    .filter(([, { state }]) => state)
+    .map(
+      // The other side's waiting list is its own affair.
+      ([who, { side, state }]) =>
+        `${pool[who].id} ${teams[side].id} ${state} ${side === 'home' ? model.waits(who, side) : null}`,
+    );
   assert.deepEqual(
     answered.map((a) => `${a.userId} ${a.teamId} ${a.state} ${a.waiting}`).sort(),
     expected.sort(),
@@ -150,6 +186,8 @@ const steps = fc.array(
       byCaptain: fc.constantFrom(false, false, true),
     }),
     step('cap', 2, { extra: fc.constantFrom(0, 0, 1, null) }),
+    step('propose', 2, { retimes: fc.boolean() }),
+    step('settle', 1, { how: fc.constantFrom('accept', 'accept', 'reject', 'cancel') }),
     step('join', 3, { who }),
     step('drop', 2, { who, byCaptain: fc.boolean() }),
     step('ready', 4, { on: fc.constantFrom(true, true, true, false) }),
@@ -165,7 +203,7 @@ test('the rule and the notices match the model after every step', async () => {
       away: await app.team({ sport }),
     };
     const match = await app.match(teams.home, teams.away);
-    const model = createModel(minimum);
+    const model = createModel(minimum, match);
     const world = { model, teams, path: `/matches/${match.id}`, pool: teams.home.people.slice(1) };
     world.pool.forEach((_, index) => model.members.home.add(index));
     await app.db('notices').delete();
@@ -189,6 +227,9 @@ test('the rule and the notices match the model after every step', async () => {
     'yes_dropped',
     'minimum_reached',
     'switch',
+    'match_moved',
+    'move_rejected',
+    'confirm',
     'place_won',
     'place_lost',
   ])

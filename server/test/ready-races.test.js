@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { HOUR, plus } from '#rules/time.js';
 import { POSTGRES_ONLY, startCluster } from './support/cluster.js';
 import { sidesReadyButShort } from './support/invariants.js';
 import { times } from './support/suite.js';
@@ -49,3 +50,33 @@ test(
     assert.ok(outcomes.readyFirst > 0 && outcomes.dropFirst > 0, 'both orders came up');
   },
 );
+
+test('a new time leaves nobody ready, and one step ends a proposal', POSTGRES_ONLY, async (t) => {
+  const { app, db, via } = await startCluster(t);
+  const [home, away] = [
+    await app.team({ sport: 'badminton' }),
+    await app.team({ sport: 'badminton' }),
+  ];
+  const match = await app.match(home, away);
+  const path = `/matches/${match.id}`;
+  let standing = match.startAt;
+
+  for (let round = 1; round <= 40; round += 1) {
+    await app.answer(match, [home.captain], 'yes');
+    const startAt = plus(match.startAt, round * HOUR);
+    const { version } = (await home.captain.post(`${path}/move`, { startAt })).move;
+    const [accepted, withdrawn] = await Promise.all([
+      via(round, away.captain).call('POST', `${path}/move/accept`, { version }),
+      round % 4 > 0 &&
+        via(round + 1, home.captain).call('POST', `${path}/move/cancel`, { version }),
+      via(round + 1, home.captain).call('POST', `${path}/ready`),
+    ]);
+    const hasMoved = accepted.status === 200;
+    if (withdrawn) assert.deepEqual([accepted.status, withdrawn.status].sort(), [200, 409]);
+    else assert.ok(hasMoved);
+    if (hasMoved) standing = startAt;
+    const now = await home.captain.get(path);
+    assert.deepEqual([now.startAt, now.homeReady, now.move], [standing, !hasMoved, null]);
+    assert.deepEqual(await sidesReadyButShort(db), []);
+  }
+});

@@ -138,13 +138,13 @@ test('opponents see states but not notes, and outsiders see only the fixture', a
     assert.ok(!(field in seen), field);
 });
 
-test('a moved match starts with nobody’s yes', async () => {
+test('a match made after a cancelled one starts with nobody’s yes', async () => {
   const { home, away, match, markReady } = await scene({ size: 5, ready: true });
-  const cancelled = await away.captain.post(`/matches/${match.id}/cancel`, { reason: 'Moved' });
+  const cancelled = await away.captain.post(`/matches/${match.id}/cancel`, { reason: 'Rain' });
   assert.deepEqual([cancelled.status, cancelled.homeReady], ['cancelled', false]);
   assert.equal((await app.notices(home.people[4], 'match_cancelled')).length, 1);
   await assertRefused(markReady(), 422, 'match_cancelled');
 
-  const moved = await app.match(home, away, { inHours: 72 });
-  assert.deepEqual([moved.homeReady, moved.availability.filter(({ state }) => state)], [false, []]);
+  const next = await app.match(home, away, { inHours: 72 });
+  assert.deepEqual([next.homeReady, next.availability.filter(({ state }) => state)], [false, []]);
 });

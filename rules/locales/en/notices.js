@@ -34,6 +34,15 @@ export const notices = {
   result_entered: 'The score is in for {{team}} vs {{opponent}}',
   result_corrected: '{{actor}} corrected the score of {{team}} vs {{opponent}}',
   match_moved: '{{team}} vs {{opponent}} has moved. It is on {{startAt, dateTime}}.',
+  match_moved_place: 'The match of {{team}} on {{startAt, dateTime}} has moved to a new place',
+  move_proposed:
+    '{{opponent}} asks to move the match with {{team}} to {{startAt, dateTime}}. It stays on {{wasAt, dateTime}} unless you accept.',
+  move_proposed_place:
+    '{{opponent}} asks to move the match with {{team}} on {{startAt, dateTime}} to a new place',
+  move_rejected:
+    '{{opponent}} rejected the move. The match with {{team}} stays as it is, on {{startAt, dateTime}}.',
+  move_cancelled:
+    '{{opponent}} withdrew their move. The match with {{team}} stays as it is, on {{startAt, dateTime}}.',
   answer_set:
     '{{actor}} answered {{state}} for you: {{team}}, {{startAt, dateTime}}. You can change it.',
   place_won: 'You have a place! You are playing for {{team}} on {{startAt, dateTime}}',

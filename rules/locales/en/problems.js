@@ -146,7 +146,7 @@ export const problems = {
   remind_too_soon:
     'They were reminded a short while ago. You can remind again at {{retryAt, time}}.',
   nobody_to_remind: 'Everyone else has already said yes or no',
-  match_started: 'This match has kicked off, so answers and ready are closed',
+  match_started: 'This match has kicked off, so its time, place, answers and ready are fixed',
   match_not_started: 'The score can be entered after kick-off',
   match_cancelled: 'This match has been cancelled',
   match_completed: 'This match has been completed',
@@ -158,6 +158,9 @@ export const problems = {
   too_many_matches: 'A team can have {{max}} matches ahead at most',
   too_few_places: 'This sport needs at least {{minimum}} places',
   agreed_with_opponent: 'This match was agreed with another team, so it cannot be changed here',
+  move_changed: 'Nothing was done, because the match or its proposal has changed since you saw it',
+  move_lapsed: 'The proposed time has passed, so the match stays as it is',
+  not_your_move: 'Only the team that proposed the move can withdraw it',
   nothing_moved: 'Change the time or the place first',
   note_is_own: 'Only the player can write their note',
   plays_for_other_side: 'This player has answered for the other team',

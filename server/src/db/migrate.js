@@ -19,6 +19,7 @@ import * as noSearchIndex from './migrations/016-no-search-index.js';
 import * as plainGrounds from './migrations/017-plain-grounds.js';
 import * as searchKeys from './migrations/018-search-keys.js';
 import * as weeklyMatches from './migrations/019-weekly-matches.js';
+import * as moves from './migrations/020-moves.js';
 
 // A released migration never changes. Add the next one at the end.
 const MIGRATIONS = {
@@ -41,6 +42,7 @@ const MIGRATIONS = {
   '017-plain-grounds': plainGrounds,
   '018-search-keys': searchKeys,
   '019-weekly-matches': weeklyMatches,
+  '020-moves': moves,
 };
 
 export const WRONG_ORIGINS = {

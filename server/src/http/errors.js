@@ -16,6 +16,7 @@ const CODES_BY_STATUS = {
     'not_in_squad',
     'not_your_turn',
     'not_your_proposal',
+    'not_your_move',
     'owners_only',
     'not_owner',
     'not_organiser',
@@ -33,6 +34,7 @@ const CODES_BY_STATUS = {
   409: [
     'username_taken',
     'terms_changed',
+    'move_changed',
     'request_withdrawn',
     'request_approved',
     'request_declined',

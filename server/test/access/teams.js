@@ -24,6 +24,12 @@ async function step(s, name, body, [from, to] = [s.rivals, s.team]) {
   return [`/challenges/${id}/${name}`, { version, ...body }];
 }
 
+async function moveStep(s, name, proposer) {
+  const path = `${await s.match()}/move`;
+  const { move } = await proposer.captain.post(path, { locationText: 'Ours' });
+  return [`${path}/${name}`, { version: move.version }];
+}
+
 async function chatAt(s, path = '') {
   await s.app.challenge(s.team, s.rivals);
   const { items } = await s.team.captain.get('/conversations');
@@ -110,6 +116,9 @@ export const teamRoutes = {
     LEADERS,
     async (s) => [await ownMatchAt(s, '/move'), { locationText: 'Ours' }],
   ],
+  'POST /matches/:id/move/accept': [LEADERS, (s) => moveStep(s, 'accept', s.rivals)],
+  'POST /matches/:id/move/reject': [LEADERS, (s) => moveStep(s, 'reject', s.rivals)],
+  'POST /matches/:id/move/cancel': [LEADERS, (s) => moveStep(s, 'cancel', s.team)],
   'PATCH /matches/:id/squad': [
     LEADERS,
     async (s) => [`${await s.match()}/squad`, { teamId: s.team.id, fee: '900' }],

@@ -41,7 +41,7 @@ async function attempt(context, io, { noticeSeq, attempts }) {
   const to = notice && (await recipientOf(context, notice));
   if (!to || !(await stillHolds(context, notice))) return true;
   // Too late to send, but left to run out of tries, in case it is the clock that is wrong.
-  if (notice.params.startAt <= context.clock.now()) return false;
+  if ((notice.params.lapsesAt ?? notice.params.startAt) <= context.clock.now()) return false;
 
   // A phone that has lost its signal looks connected for up to a minute, so look once more.
   if ((await io.in(userRoom(notice.userId)).fetchSockets()).length > 0) return attempts > 0;

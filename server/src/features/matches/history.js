@@ -1,6 +1,7 @@
 import { prepared } from '../../db/prepared.js';
 
 const EVENTS_SHOWN = 20;
+const READY_EVENTS = ['ready_marked', 'ready_taken_back', 'ready_cleared', 'moved'];
 
 export const record = (work, match, team, event) =>
   work.db('match_events').insert({
@@ -39,7 +40,7 @@ export const historyOf = (db, match) => latestEvents(db, match);
 export const wasCleared = (db, matchId, teamId) =>
   db('match_events')
     .where({ matchId, teamId })
-    .whereNot('type', 'reminded')
+    .whereIn('type', READY_EVENTS)
     .orderBy('seq', 'desc')
     .limit(1)
     .select(db.raw("type = 'ready_cleared'"));

@@ -1,5 +1,6 @@
 import { asOf } from '#rules/matches.js';
 import { fromMinor } from '#rules/money.js';
+import { waitingMove } from '#rules/moves.js';
 import { isLeader } from '#rules/roster.js';
 import { SIDES } from '#rules/sides.js';
 import { MINIMUM_PLAYERS } from '#rules/sports.js';
@@ -10,6 +11,7 @@ import { playedBy, yesCountOf } from '../access/matches.js';
 import { readTeam } from '../access/members.js';
 import { fixtures, toFixture } from './fixtures.js';
 import { wasCleared } from './history.js';
+import { readMove, selectMove } from './move-view.js';
 
 // A match as its players see it. Home lists these, and Match Detail adds the squads to one.
 
@@ -17,7 +19,7 @@ const SQUAD_COLUMNS = ['maxPlayers', 'feeMinor', 'currency', 'message'];
 
 export function memberMatches(db, userId) {
   const matchId = db.ref('matches.id');
-  const query = fixtures(db)
+  const query = selectMove(fixtures(db))
     .leftJoin('availability as mine', (on) =>
       on.on('mine.matchId', 'matches.id').onVal('mine.userId', userId),
     )
@@ -76,6 +78,7 @@ export function toMemberMatch(row, now) {
     minimum: MINIMUM_PLAYERS[row.sport],
     viewer: { teamIds: idsOf(mine), ledTeamIds: idsOf(led) },
     myAnswer: row.myState && readMyAnswer(row, squads),
+    move: waitingMove({ status: row.status, startAt: row.startAt, move: readMove(row) }, now),
     squads,
   };
 }

@@ -1,3 +1,5 @@
+import { MOVE_STEPS } from '#rules/moves.js';
+import { stepSchema } from '#rules/schemas/challenges.js';
 import {
   availabilitySchema,
   cancelMatchSchema,
@@ -14,8 +16,10 @@ import { listOf } from '../../http/shapes.js';
 import { answer } from './availability.js';
 import { cancelMatch } from './cancel.js';
 import { matchDetail } from './detail.js';
-import { moveMatch, nameOpponent } from './edit.js';
+import { nameOpponent } from './edit.js';
 import { listUpcoming } from './member-view.js';
+import { takeMoveStep } from './move-proposal.js';
+import { moveMatch } from './move.js';
 import { markReady, takeReadyBack } from './ready.js';
 import { remind } from './reminders.js';
 import { enterResult } from './result.js';
@@ -90,6 +94,10 @@ export function matchRoutes(app, { db, clock, config }) {
     enterResult,
   );
   postOnce('/remind', { summary: 'Remind Maybe and No reply', body: sideSchema }, remind);
-  postOnce('/move', { summary: 'Move my team’s own match', body: moveSchema }, moveMatch);
+  postOnce('/move', { summary: 'Move a match, or propose to', body: moveSchema }, moveMatch);
+  for (const step of Object.keys(MOVE_STEPS)) {
+    const schema = { summary: `End a proposal to move: ${step}`, body: stepSchema };
+    postOnce(`/move/${step}`, schema, (work, id, input) => takeMoveStep(work, id, step, input));
+  }
   postOnce('/cancel', { summary: 'Cancel a match', body: cancelMatchSchema }, cancelMatch);
 }

@@ -11,6 +11,7 @@ import {
 } from '../../http/shapes.js';
 import { badgeShape } from '../access/badges.js';
 import { personShape } from '../users/shapes.js';
+import { moveShape } from './move-view.js';
 
 // A side that is only a name is `{id: null, name}`.
 const sideShape = extend(badgeShape, { id: maybeString });
@@ -65,6 +66,12 @@ export const memberMatchShape = extend(fixtureShape, {
   myAnswer: nullable(shape(answerFields)),
   // What the user had answered before the match got a new time, until they answer again.
   myEarlierState: maybeString,
+  // When it last got a new time.
+  movedAt: maybeString,
+  // The proposal that waits for one side's answer.
+  move: nullable(moveShape),
+  // Rises with each move, proposal and answer to one.
+  moveVersion: integer,
   // For the viewer's own sides only.
   squads: arrayOf(squadShape),
 });
@@ -79,7 +86,8 @@ const availabilityShape = extend(personShape, {
   updatedAt: maybeString,
 });
 
-// `type` is ready_marked, ready_taken_back, ready_cleared, reminded or moved.
+// `type` is ready_marked, ready_taken_back, ready_cleared, reminded, moved, or move_ and a
+// proposal's state.
 const eventShape = shape({
   type: string,
   teamId: string,
@@ -105,8 +113,6 @@ export const PUBLIC_MATCH_FIELDS = Object.keys(extend(fixtureShape, publicFields
 export const matchShape = extend(memberMatchShape, {
   ...publicFields,
   note: maybeString,
-  // When it last got a new time.
-  movedAt: maybeString,
   booked: boolean,
   bookedGroundName: maybeString,
   // Where the booking is the viewer's own team's.

@@ -41,11 +41,11 @@ async function rowsFor(work, userIds, { details = {}, toActor = false, ...notice
 async function store(work, rows) {
   const { db, now } = work;
   const stored = await db('notices')
-    .insert(rows.map(({ quiet, ...row }) => row))
+    .insert(rows.map(({ quiet, inboxOnly, ...row }) => row))
     .returning(['seq', 'id']);
   const seqOf = new Map(stored.map(({ id, seq }) => [id, seq]));
   for (const row of rows) row.seq = seqOf.get(row.id);
-  const urgent = rows.filter(({ type }) => NOTICE_TYPES[type].urgent);
+  const urgent = rows.filter(({ type, inboxOnly }) => NOTICE_TYPES[type].urgent && !inboxOnly);
   if (urgent.length > 0) {
     await db('outbox').insert(
       urgent.map(({ seq }) => ({ noticeSeq: seq, attempts: 0, dueAt: now })),
@@ -71,6 +71,7 @@ export async function notifyEach(work, list) {
  * A notice is its `type`, the ids of what it is about (`teamId`, `matchId`, `bookingId` and
  * the like) and `details`, which hold counts and instants but never anyone's words.
  * It replaces an earlier notice of the same `topic`. Whoever acted is left out, unless `toActor`.
+ * `inboxOnly` keeps an urgent one out of the mail.
  * One action tells a person about a match once, so send what matters most first.
  */
 export const notify = (work, userIds, notice) => notifyEach(work, [[userIds, notice]]);

@@ -42,6 +42,11 @@ const conditionsAt = (db, now) => {
         .where('challenges.updatedAt', '<=', sent),
     upcoming: (query) =>
       query.where('matches.status', 'scheduled').where('matches.startAt', '>', now),
+    moveWaits: (query) =>
+      query
+        .where('matches.moveState', 'proposed')
+        .where('matches.moveByTeamId', db.ref('notices.opponentId'))
+        .where('matches.moveStartAt', '>', now),
     unscored: (query) => query.where('matches.status', 'scheduled'),
     unanswered: (query) => query.whereNull('answer.state'),
     saidYes: (query) => query.where('answer.state', 'yes'),
@@ -89,7 +94,10 @@ function unreadNotices(db, { userId, now }) {
 
 const summary = prepared((db, params) => {
   const startAt = db.raw(
-    'coalesce(matches."startAt", challenges."proposedAt", bookings."startAt")',
+    `coalesce(
+      case when notices.type = 'move_proposed' and matches."moveStartAt" < matches."startAt"
+        then matches."moveStartAt" end,
+      matches."startAt", challenges."proposedAt", bookings."startAt")`,
   );
   const nextStart = [startAt, anyInstant(db, params.now), startAt];
   return unreadNotices(db, params)

@@ -15,6 +15,10 @@ const LOOKS = {
   ready_taken_back: { icon: 'undo', tone: 'neutral' },
   ready_cleared: { icon: 'alert-outline', tone: 'warning' },
   moved: { icon: 'calendar-arrow-right', tone: 'info' },
+  move_proposed: { icon: 'calendar-question', tone: 'info' },
+  move_accepted: { icon: 'calendar-check', tone: 'success' },
+  move_rejected: { icon: 'calendar-remove', tone: 'neutral' },
+  move_cancelled: { icon: 'undo', tone: 'neutral' },
   reminded: { icon: 'bell-ring-outline', tone: 'info' },
 };
 
@@ -41,6 +45,7 @@ export function History({ match, now }) {
               {...LOOKS[type]}
               title={t(`matches.history.${type}`, {
                 name,
+                context: isOwnMatch(match) ? '' : 'agreed',
                 cause: cause && describeCause(t, cause, name),
               })}
               subtitle={

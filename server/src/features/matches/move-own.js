@@ -1,0 +1,46 @@
+import { isDeepStrictEqual } from 'node:util';
+import { isAsked, rhythmOf, startOfWeek } from '#rules/series.js';
+import { refuse } from '../../services/refusal.js';
+import { notify } from '../notices/notify.js';
+import { applyMove, movedNotice, requireSeen } from './move-store.js';
+import { keepAhead } from './series.js';
+import { isOnward, seriesOf, weeksInScope } from './weeks.js';
+
+/** The start of each week, once the series has been set to this one's new day and time. */
+async function shiftSeries(work, match, startAt, zone) {
+  const rhythm = rhythmOf(startAt, match.week, zone);
+  await seriesOf(work, match).update(rhythm);
+  return ({ week }) => (week === match.week ? startAt : startOfWeek(rhythm, week, zone));
+}
+
+/** A week that nobody has been asked about yet is news only to those who answered ahead. */
+async function audienceOf(work, team, before, after) {
+  if (isAsked(before, work.now) || isAsked(after, work.now)) return team.memberIds;
+  const answered = await work.db('availability').where({ matchId: before.id }).pluck('userId');
+  return team.memberIds.filter((id) => answered.includes(id));
+}
+
+/** A team's own match needs nobody's agreement, so it moves at once, and later weeks can follow. */
+export async function moveOwnMatch(work, match, team, { startAt, place, scope, version }, zone) {
+  const following = isOnward(match, scope);
+  const planBefore = following && (await seriesOf(work, match).first());
+  if (following && place) await seriesOf(work, match).update(place);
+  const startOf =
+    following && startAt ? await shiftSeries(work, match, startAt, zone) : () => startAt;
+  let movedCount = 0;
+  for (const week of await weeksInScope(work, match, scope)) {
+    if (await applyMove(work, week, [team], { startAt: startOf(week), place })) movedCount += 1;
+  }
+  const hasNewPlan =
+    following && !isDeepStrictEqual(planBefore, await seriesOf(work, match).first());
+  if (movedCount === 0 && !hasNewPlan) refuse('nothing_moved');
+  // Only now, since a move that someone else has made already conflicts with nothing.
+  requireSeen(match, version);
+  if (startAt && match.seriesId) await keepAhead(work, team, match.seriesId, zone);
+  // Only the weeks not yet made differ, and nobody has seen those.
+  if (movedCount === 0) return;
+
+  const moved = { ...match, startAt: startAt ?? match.startAt };
+  const audience = following ? team.memberIds : await audienceOf(work, team, match, moved);
+  await notify(work, audience, movedNotice(match, moved, team.id, following && { following }));
+}

@@ -1,0 +1,29 @@
+import { whyFrozen, whyNotStartAt } from '#rules/matches.js';
+import { isOwnMatch } from '#rules/sides.js';
+import { enforce } from '../../services/refusal.js';
+import { whyNotPlayAt } from '../grounds/ground.js';
+import { lockMatch, pickSide } from './lock.js';
+import { moveOwnMatch } from './move-own.js';
+import { proposeMove } from './move-proposal.js';
+
+/** The `startAt` and `place` asked for. A new place replaces the old, whichever way each is given. */
+async function checkedTerms(work, match, given) {
+  const { startAt, groundId = null, locationText = null } = given;
+  const place = ('groundId' in given || 'locationText' in given) && { groundId, locationText };
+  if (startAt) enforce(whyNotStartAt(startAt, work.now), 'startAt');
+  if (groundId !== match.groundId) {
+    enforce(await whyNotPlayAt(work.db, groundId, match.sport), 'groundId');
+  }
+  return { startAt, place };
+}
+
+/** Moves a match in place, or proposes that if another team has to agree. */
+export async function moveMatch(work, matchId, { teamId, scope, version, ...given }, { timeZone }) {
+  const { match, teams } = await lockMatch(work, matchId);
+  const team = pickSide(work, teams, 'leader', teamId);
+  enforce(whyFrozen(match, work.now));
+  const terms = { ...(await checkedTerms(work, match, given)), scope, version };
+  if (isOwnMatch(match)) await moveOwnMatch(work, match, team, terms, timeZone);
+  else await proposeMove(work, { match, teams, team }, terms);
+  return matchId;
+}
