@@ -18,5 +18,8 @@ if (files.length === 0) {
   process.exit(1);
 }
 
-const args = ['--test', '--test-reporter=spec', ...options, ...files];
+// Tests make much short-lived garbage, and V8's small default space has it collected too often.
+const HEAP = ['--min-semi-space-size=32', '--max-semi-space-size=64'];
+
+const args = [...HEAP, '--test', '--test-reporter=spec', ...options, ...files];
 process.exitCode = spawnSync(process.execPath, args, { stdio: 'inherit' }).status ?? 1;

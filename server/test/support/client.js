@@ -1,23 +1,47 @@
 import assert from 'node:assert/strict';
+import { request } from 'node:http';
+
+/** A text goes as it is, so that a test can send JSON that is broken. */
+async function encode(body) {
+  if (body === undefined) return {};
+  if (body instanceof FormData) {
+    const form = new Response(body);
+    return { type: form.headers.get('content-type'), bytes: Buffer.from(await form.arrayBuffer()) };
+  }
+  const text = typeof body === 'string' ? body : JSON.stringify(body);
+  return { type: 'application/json', bytes: Buffer.from(text) };
+}
+
+// Not `fetch`, which spends about as much on a call as the server does on its reply.
+const send = (url, options, bytes) =>
+  new Promise((resolve, reject) => {
+    request(url, options, (response) => {
+      const parts = [];
+      response.on('data', (part) => parts.push(part));
+      response.on('end', () => resolve({ response, bytes: Buffer.concat(parts) }));
+      response.on('error', reject);
+    })
+      .on('error', reject)
+      .end(bytes);
+  });
 
 /** Calls the API as one person. `call` gives the whole reply; the verbs insist on success. */
 export function createClient(url, token) {
-  async function call(method, path, body, headers = {}) {
-    const isJson = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(url + path, {
-      method,
-      redirect: 'manual',
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(isJson && { 'content-type': 'application/json' }),
-        ...headers,
-      },
-      body: isJson && typeof body !== 'string' ? JSON.stringify(body) : body,
-    });
-    const bytes = Buffer.from(await response.arrayBuffer());
-    const type = response.headers.get('content-type') ?? '';
-    const parsed = type.includes('json') ? JSON.parse(bytes) : bytes.toString();
-    return { status: response.status, headers: response.headers, body: parsed, bytes };
+  async function call(method, path, body, more = {}) {
+    const sent = await encode(body);
+    const headers = {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(sent.type && { 'content-type': sent.type, 'content-length': sent.bytes.length }),
+      ...more,
+    };
+    const { response, bytes } = await send(url + path, { method, headers }, sent.bytes);
+    const isJson = response.headers['content-type']?.includes('json');
+    return {
+      status: response.statusCode,
+      headers: new Headers(response.headers),
+      body: isJson ? JSON.parse(bytes) : bytes.toString(),
+      bytes,
+    };
   }
 
   const verb = (method) => async (path, body, headers) => {
