@@ -1,32 +1,29 @@
-const { fork } = require('node:child_process');
-const { once } = require('node:events');
-const path = require('node:path');
 const v8 = require('node:v8');
+const vm = require('node:vm');
 const NativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const { freshServer } = require('./serverProcess');
 
 // V8 would let over a gigabyte of finished files pile up, and a worker that large takes longer to
 // exit than the half second that Jest gives it.
 v8.setFlagsFromString('--heap-growing-percent=50');
 
-const SERVER = path.join(__dirname, '../../../server/test/support/remote.js');
+// In a sandbox, each read of a global is a slow call into Node. A constant of the same name is not.
+const BUILT_INS =
+  'Array, Boolean, Error, JSON, Map, Math, Number, Object, Reflect, RegExp, Set, String, Symbol, WeakMap, isNaN';
 
 /** Gives each test file a real server of its own, before the app reads its address. */
 module.exports = class extends NativeEnvironment {
   async setup() {
     await super.setup();
-    const server = fork(SERVER, { execArgv: [] });
-    const { url } = await new Promise((resolve, reject) => {
-      server.once('message', resolve);
-      server.once('exit', () => reject(new Error('The test server did not start')));
-    });
-    this.server = server;
+    vm.runInContext(`const { ${BUILT_INS} } = globalThis;`, this.getVmContext());
+    this.server = await freshServer();
     this.stopTimers = trackTimers(this.global);
-    this.global.process.env.SERVER_URL = url;
-    this.global.callServer = createCaller(server);
+    this.global.process.env.SERVER_URL = this.server.url;
+    this.global.callServer = this.server.call;
   }
 
   async teardown() {
-    if (this.server?.kill()) await once(this.server, 'exit');
+    this.server?.release();
     this.stopTimers?.();
     await super.teardown();
   }
@@ -52,15 +49,4 @@ function trackTimers(global) {
     timers.forEach(clearTimeout);
     timers.clear();
   };
-}
-
-function createCaller(server) {
-  const waiting = [];
-  server.on('message', ({ id, result, error }) =>
-    error ? waiting[id].reject(new Error(error)) : waiting[id].resolve(result),
-  );
-  return (call, ...args) =>
-    new Promise((resolve, reject) => {
-      server.send({ id: waiting.push({ resolve, reject }) - 1, call, args });
-    });
 }

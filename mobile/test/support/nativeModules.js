@@ -1,5 +1,19 @@
 // Stand-ins for the phone itself. Everything above these is the code that ships.
 
+// The preset's clock is a mock, which keeps a record of each call. React reads it for every component.
+performance.now = Date.now;
+
+// Each read of an export is a `require`, which Jest resolves afresh. This keeps the first answer.
+jest.mock('react-native', () => {
+  const known = new Map();
+  return new Proxy(jest.requireActual('react-native'), {
+    get(exports, name) {
+      if (!known.has(name)) known.set(name, exports[name]);
+      return known.get(name);
+    },
+  });
+});
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );

@@ -6,14 +6,20 @@
 // It stops when its parent does.
 import { startTestServer } from './server.js';
 
-const server = await startTestServer(JSON.parse(process.argv[2] ?? '{}'));
+const start = () => startTestServer(JSON.parse(process.argv[2] ?? '{}'));
+let server = await start();
 
 const CALLS = {
-  codeFor: server.codeFor,
-  tokenFor: server.tokenFor,
-  now: server.clock.now,
-  advance: server.clock.advance,
-  runJobs: server.runJobs,
+  codeFor: (contact) => server.codeFor(contact),
+  tokenFor: (contact) => server.tokenFor(contact),
+  now: () => server.clock.now(),
+  advance: (ms) => server.clock.advance(ms),
+  runJobs: () => server.runJobs(),
+  async startAfresh() {
+    await server.close();
+    server = await start();
+    return server.url;
+  },
 };
 
 process.on('message', async ({ id, call, args = [] }) => {
