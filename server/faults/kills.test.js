@@ -6,7 +6,7 @@ import { createClient } from '../test/support/client.js';
 import { assertRosterRules, sidesReadyButShort } from '../test/support/invariants.js';
 import { spawnServer } from '../test/support/process.js';
 import { times } from '../test/support/suite.js';
-import { ENGINES, inspect, lastingDatabase } from './support.js';
+import { ENGINES, eventually, inspect, lastingDatabase } from './support.js';
 
 const KILLS = 20;
 const CUT_OFF = ['ECONNRESET', 'ECONNREFUSED', 'EPIPE'];
@@ -98,7 +98,11 @@ for (const engine of ENGINES) {
         for (let n = kill; ; n += 1) assert.ok(((await write(as, n))?.status ?? 200) < 500);
       });
       const ended = Promise.allSettled(running);
-      await sleep(300 + 13 * kill);
+      // On a busy machine, time alone would not let any write through.
+      const enough = scene.acknowledged.edit + 5;
+      await sleep(300);
+      await eventually(() => assert.ok(scene.acknowledged.edit >= enough));
+      await sleep(13 * kill);
       await server.stop('SIGKILL');
       for (const { reason } of await ended) assert.ok(CUT_OFF.includes(reason.code), reason.stack);
       server = await spawnServer(settings);
