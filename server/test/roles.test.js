@@ -140,7 +140,7 @@ test('the role rules hold after each of any run of roster actions', async () => 
 
 test('Team Detail takes no more statements for 60 members than for 2', async () => {
   const team = await app.team({ size: 2 });
-  const statements = () => statementsOf(app, () => team.captain.get(`/teams/${team.id}`));
+  const statements = () => statementsOf(() => team.captain.get(`/teams/${team.id}`));
   const forTwo = await statements();
   await Promise.all(times(58, async () => app.join(team, await app.user())));
   await team.captain.get('/me');
@@ -154,7 +154,7 @@ test('approving twelve requests takes no more statements than approving one', as
     for (const person of people) await person.post('/teams/join', { username });
     await captain.get('/me');
     const userIds = people.map((person) => person.id);
-    return statementsOf(app, () => captain.post(`/teams/${id}/requests/approve`, { userIds }));
+    return statementsOf(() => captain.post(`/teams/${id}/requests/approve`, { userIds }));
   }
   assert.equal(await statementsFor(12), await statementsFor(1));
 });

@@ -119,7 +119,7 @@ for (const [name, arrange] of Object.entries(REFUSED)) {
 
 test('a list of bookings runs no more statements as it grows', async () => {
   const { team, captain, booking } = await scene();
-  const count = () => statementsOf(app, () => captain.get('/bookings'));
+  const count = () => statementsOf(() => captain.get('/bookings'));
   const before = await count();
   for (const days of [5, 6, 7]) {
     await app.book(captain, { id: booking.groundId }, app.at(days, '09:00'), { teamId: team.id });

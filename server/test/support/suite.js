@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after } from 'node:test';
 import { startTestServer } from './server.js';
+import { statementCount } from './statement-count.js';
 
 /** One server for a whole test file, which fails if the server logged a fault. */
 export async function serverForFile(env) {
@@ -29,11 +30,8 @@ export function tally(replies) {
 }
 
 /** How many SQL statements the server runs for one request. */
-export async function statementsOf({ db }, request) {
-  let count = 0;
-  const listener = () => (count += 1);
-  db.on('query', listener);
+export async function statementsOf(request) {
+  const before = await statementCount();
   await request();
-  db.removeListener('query', listener);
-  return count;
+  return (await statementCount()) - before;
 }

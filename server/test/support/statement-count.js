@@ -1,0 +1,37 @@
+// Counts the SQL statements that this process runs, for the tests and the benchmark.
+import { setTimeout as sleep } from 'node:timers/promises';
+import Database from 'better-sqlite3';
+import pg from 'pg';
+
+let statements = 0;
+const busyClients = new Set();
+
+function beforeEachCall(prototype, name, note) {
+  const original = prototype[name];
+  prototype[name] = function (...args) {
+    note(this, args[0]);
+    return original.apply(this, args);
+  };
+}
+
+// Counted at the drivers, where no way of running SQL can go round it.
+const sqliteStatement = Object.getPrototypeOf(new Database(':memory:').prepare('select 1'));
+for (const name of ['all', 'get', 'run']) {
+  beforeEachCall(sqliteStatement, name, ({ source }) => {
+    // The only pragmas of a running server take the write lock and empty the log.
+    if (!/^pragma/i.test(source)) statements += 1;
+  });
+}
+beforeEachCall(pg.Client.prototype, 'query', (client, query) => {
+  // The Socket.IO adapter's are live updates on their way to other processes, one for each event.
+  if (typeof query !== 'string' || !/pg_notify|socket_io/.test(query)) statements += 1;
+  if (busyClients.has(client)) return;
+  busyClients.add(client);
+  client.once('drain', () => busyClients.delete(client));
+});
+
+/** Waits for what a request left running after its reply, so that the next is not charged for it. */
+export async function statementCount() {
+  while (busyClients.size > 0) await sleep(1);
+  return statements;
+}
