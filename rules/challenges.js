@@ -1,4 +1,5 @@
 import { CHALLENGE_LEAD, RECHALLENGE_WAIT } from './limits.js';
+import { whyNotStartAt } from './matches.js';
 import { problem } from './problems.js';
 import { HOUR, plus, waitEndsAt } from './time.js';
 
@@ -19,10 +20,13 @@ export const otherTeamId = ({ fromTeamId, toTeamId }, teamId) =>
 /** The team that may accept, reject or counter. The other one may only cancel. */
 export const respondingTeamId = (challenge) => otherTeamId(challenge, challenge.lastActorTeamId);
 
+/** Whether the terms on the table are the challenged team's. Rejecting those makes nobody wait. */
+export const isCounterOffer = ({ toTeamId, lastActorTeamId }) => lastActorTeamId === toTeamId;
+
 export const whyNotPropose = (proposedAt, now) =>
   proposedAt < plus(now, CHALLENGE_LEAD)
     ? problem('too_soon', { hours: CHALLENGE_LEAD / HOUR })
-    : null;
+    : whyNotStartAt(proposedAt, now);
 
 export function whyNotPair(from, to) {
   if (from.id === to.id) return problem('same_team');
@@ -30,7 +34,7 @@ export function whyNotPair(from, to) {
   return from.sport === to.sport ? null : problem('different_sport');
 }
 
-/** `rejectedAt` is when `to` last rejected a proposal of `from`. */
+/** `rejectedAt` is when `to` last rejected a challenge that `from` began. */
 export function whyNotChallenge({ from, to, proposedAt, hasOpen, rejectedAt, now }) {
   const retryAt = waitEndsAt(rejectedAt, RECHALLENGE_WAIT, now);
   return (

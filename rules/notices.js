@@ -34,6 +34,8 @@ export const NOTICE_TYPES = {
   challenge_received: { ...CHALLENGE, unreadWhile: ['leader', 'ourTurn'] },
   challenge_countered: { ...CHALLENGE, unreadWhile: ['leader', 'ourTurn'] },
   challenge_rejected: { ...CHALLENGE, unreadWhile: ['leader'] },
+  counter_rejected: { ...CHALLENGE, unreadWhile: ['leader'] },
+  counter_withdrawn: { ...CHALLENGE, unreadWhile: ['leader'] },
   challenge_cancelled: { ...CHALLENGE, unreadWhile: ['leader'] },
 
   match_scheduled: { ...MATCH, unreadWhile: ['member', 'upcoming', 'unanswered'] },

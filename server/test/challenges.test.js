@@ -90,6 +90,35 @@ test('only the side that last proposed may cancel', async () => {
   assert.equal((await a.captain.get('/challenges?box=outgoing')).items.length, 1);
 });
 
+test('a counter that is rejected or withdrawn is named as one, and makes nobody wait', async () => {
+  const [a, b] = await pair();
+  const countered = async () =>
+    (await step(b, await app.challenge(a, b), 'counter', { locationText: 'Our court' })).body;
+  await step(a, await countered(), 'reject');
+  assert.equal((await app.notices(b.captain, 'counter_rejected')).length, 1);
+  assert.deepEqual(await app.notices(b.captain, 'challenge_rejected'), []);
+  await step(b, await countered(), 'cancel');
+  assert.equal((await app.notices(a.captain, 'counter_withdrawn')).length, 1);
+  assert.equal((await send(b, a)).status, 201);
+});
+
+test('neither a challenge nor a counter can be more than a year ahead', async () => {
+  const [a, b] = await pair();
+  const code = 'too_far_ahead_for_match';
+  const { fields } = await assertRefused(send(a, b, 367 * 24), 422, code);
+  assert.equal(fields.proposedAt, 'Choose a time within the next year');
+  const { body: sent } = await send(a, b, 365 * 24);
+  await assertRefused(step(b, sent, 'counter', { proposedAt: hoursAhead(367 * 24) }), 422, code);
+});
+
+test('an accepted challenge says that its match was cancelled', async () => {
+  const [a, b] = await pair();
+  const { body: accepted } = await step(b, await app.challenge(a, b), 'accept');
+  assert.equal(accepted.matchStatus, 'scheduled');
+  await b.captain.post(`/matches/${accepted.matchId}/cancel`, { reason: 'Rain' });
+  assert.equal((await a.captain.get('/challenges')).items[0].matchStatus, 'cancelled');
+});
+
 test('a rejected team waits a day, and the team that rejected does not', async () => {
   const [a, b] = await pair();
   await step(b, await app.challenge(a, b), 'reject');

@@ -36,8 +36,15 @@ export const INVALIDATES = {
     keys.anyConversationId,
     ...UNREAD,
   ],
-  // A team's booking leads to the match within it.
-  match: (id) => [record('match', id), keys.anyTeam, keys.bookings, keys.conversations, ...UNREAD],
+  // A team's booking leads to the match within it, and a challenge says how its match stands.
+  match: (id) => [
+    record('match', id),
+    keys.challenges,
+    keys.anyTeam,
+    keys.bookings,
+    keys.conversations,
+    ...UNREAD,
+  ],
   conversation: () => [keys.conversations, keys.home],
   notices: () => UNREAD,
   // A ground's name and photo also show in its bookings.

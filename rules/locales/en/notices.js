@@ -12,6 +12,9 @@ export const notices = {
   challenge_received: '{{opponent}} challenged {{team}} for {{startAt, dateTime}}',
   challenge_countered: '{{opponent}} proposed new terms to {{team}} for {{startAt, dateTime}}',
   challenge_rejected: '{{opponent}} rejected the challenge from {{team}}',
+  counter_rejected: '{{opponent}} rejected the new terms from {{team}}',
+  counter_withdrawn:
+    '{{opponent}} withdrew their new terms, which ends the challenge from {{team}}',
   challenge_cancelled: '{{opponent}} cancelled their challenge with {{team}}',
   match_scheduled: 'Can you play? {{team}} vs {{opponent}}, {{startAt, dateTime}}',
   match_cancelled: '{{team}} vs {{opponent}} on {{startAt, dateTime}} is cancelled',

@@ -4,6 +4,7 @@ const CLOSED = {
   accepted: { icon: 'check-circle', tone: 'success' },
   rejected: { icon: 'close-circle', tone: 'error' },
   cancelled: { icon: 'cancel', tone: 'neutral' },
+  matchCancelled: { icon: 'cancel', tone: 'neutral' },
   expired: { icon: 'timer-off-outline', tone: 'neutral' },
 };
 
@@ -16,7 +17,8 @@ export const teamIn = ({ fromTeam, toTeam }, id) => (id === fromTeam.id ? fromTe
 
 /** The props of the `Badge` that says where a challenge stands. */
 export function statusBadge(t, challenge, now) {
-  const status = challengeStatus(challenge, now);
+  const status =
+    challenge.matchStatus === 'cancelled' ? 'matchCancelled' : challengeStatus(challenge, now);
   if (isMyTurn(challenge, now)) {
     return { icon: 'hand-wave', tone: 'accent', label: t('challenges.yourTurn') };
   }

@@ -12,9 +12,11 @@ const schema = termsSchema.shape({
   }),
 });
 
+const fieldOf = { too_soon: 'proposedAt', too_far_ahead_for_match: 'proposedAt' };
+
 /** A `useWriteForm` for a challenge's terms, which judges the time as soon as one is entered. */
 export function useTermsForm(options) {
-  const form = useWriteForm({ schema, fieldOf: { too_soon: 'proposedAt' }, ...options });
+  const form = useWriteForm({ schema, fieldOf, ...options });
   const { control, trigger } = form;
   const proposedAt = useWatch({ control, name: 'proposedAt' });
   useEffect(() => {

@@ -13,6 +13,8 @@ const LOOKS = {
   challenge_received: look('sword-cross', 'accent'),
   challenge_countered: look('swap-horizontal', 'accent'),
   challenge_rejected: look('close-circle-outline', 'neutral'),
+  counter_rejected: look('close-circle-outline', 'neutral'),
+  counter_withdrawn: look('cancel', 'neutral'),
   challenge_cancelled: look('cancel', 'neutral'),
   match_scheduled: look('calendar-check-outline', 'accent'),
   match_cancelled: look('calendar-remove-outline', 'error'),

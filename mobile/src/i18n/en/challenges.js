@@ -27,6 +27,7 @@ export const challenges = {
     rejected: 'Rejected',
     cancelled: 'Cancelled',
     expired: 'Expired',
+    matchCancelled: 'Match cancelled',
   },
   yourTurn: 'Your turn',
   waitingFor: 'Waiting for {{name}}',
@@ -39,6 +40,9 @@ export const challenges = {
     question: 'Reject this challenge?',
     warning:
       'They cannot challenge you again for {{hours}} hours. For another time or place, counter instead.',
+    question_counter: 'Reject their new terms?',
+    warning_counter:
+      'This ends the challenge, and either team can send another. To keep it open, counter instead.',
     confirm: 'Reject',
   },
   cancel: {
@@ -53,6 +57,8 @@ export const challenges = {
   openMatch: 'Open match',
   counterTitle: 'Propose other terms',
   onTheTable: 'Current proposal',
+  nowProposed: 'They now propose: {{terms}}',
+  backToIt: 'Back to the challenge',
   sendCounter: 'Send counter',
 
   form: {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   OPEN_STATUSES,
   TERMS,
+  isCounterOffer,
   otherTeamId,
   respondingTeamId,
   whyNotChallenge,
@@ -15,6 +16,8 @@ import { whyNotPlayAt } from '../grounds/ground.js';
 import { createMatch, requireRoom } from '../matches/create.js';
 import { notify } from '../notices/notify.js';
 import { openChallengesOf } from './queries.js';
+
+const TIME_PROBLEMS = ['too_soon', 'too_far_ahead_for_match'];
 
 const readChallenge = async (db, id) => found(await db('challenges').where({ id }).first());
 
@@ -48,13 +51,13 @@ export async function sendChallenge(work, { fromTeamId, toTeamId, ...terms }) {
   await open().where('proposedAt', '<=', work.now).update({ status: 'expired' });
   const hasOpen = Boolean(await open().first('id'));
   const rejected = await db('challenges')
-    .where({ pairKey, status: 'rejected', lastActorTeamId: fromTeamId })
+    .where({ pairKey, status: 'rejected', fromTeamId, lastActorTeamId: fromTeamId })
     .orderBy('updatedAt', 'desc')
     .first('updatedAt');
   const { proposedAt } = terms;
   const rejectedAt = rejected?.updatedAt;
   const reason = whyNotChallenge({ from, to, proposedAt, hasOpen, rejectedAt, now: work.now });
-  enforce(reason, reason?.code === 'too_soon' && 'proposedAt');
+  enforce(reason, TIME_PROBLEMS.includes(reason?.code) && 'proposedAt');
 
   const challenge = {
     ...terms,
@@ -98,12 +101,19 @@ const STEPS = {
 
   async reject(work, { challenge, proposer }) {
     await store(work, challenge, { status: 'rejected' });
-    await tell(work, challenge, proposer, 'challenge_rejected');
+    const type = isCounterOffer(challenge) ? 'counter_rejected' : 'challenge_rejected';
+    await tell(work, challenge, proposer, type);
   },
 
   async cancel(work, { challenge, responder }) {
     await store(work, challenge, { status: 'cancelled' });
-    await tell(work, challenge, responder, 'challenge_cancelled');
+    const isWithdrawn = isCounterOffer(challenge) && responder.id === challenge.fromTeamId;
+    await tell(
+      work,
+      challenge,
+      responder,
+      isWithdrawn ? 'counter_withdrawn' : 'challenge_cancelled',
+    );
   },
 
   async counter(work, { challenge, proposer, responder }, input) {

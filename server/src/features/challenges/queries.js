@@ -23,7 +23,8 @@ function seenBy(db, challenges, userId) {
   const query = challenges
     .leftJoin('matches', 'matches.challengeId', 'challenges.id')
     .leftJoin('grounds', 'grounds.id', 'challenges.groundId')
-    .select('challenges.*', 'matches.id as matchId', 'grounds.name as groundName');
+    .select('challenges.*', 'grounds.name as groundName')
+    .select('matches.id as matchId', 'matches.status as matchStatus');
   for (const side of ['from', 'to']) {
     const role = db('memberships')
       .where({ userId, status: 'active', teamId: db.ref(`challenges.${side}TeamId`) })

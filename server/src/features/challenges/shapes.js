@@ -17,6 +17,7 @@ export const challengeShape = shape({
   lastActorTeamId: string,
   version: integer,
   matchId: maybeString,
+  matchStatus: maybeString,
   updatedAt: string,
   ledTeamIds: arrayOf(string),
 });

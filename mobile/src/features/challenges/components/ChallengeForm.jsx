@@ -92,7 +92,7 @@ export function ChallengeForm({ ledTeams, preset }) {
         {open && !refusedAsOpen && <AlreadyOpen challenge={open} />}
       </Card>
       <Card variant="form">
-        <WhenAndWhere form={form} sport={from.sport} />
+        <WhenAndWhere form={form} sport={from.sport} teamId={from.id} />
         <FormatField form={form} sport={from.sport} />
         <FormText
           form={form}

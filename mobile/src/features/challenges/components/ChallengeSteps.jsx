@@ -2,12 +2,14 @@ import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isCounterOffer, respondingTeamId } from '#rules/challenges.js';
 import { RECHALLENGE_WAIT } from '#rules/limits.js';
 import { HOUR } from '#rules/time.js';
 import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/Confirm';
 import { Failure } from '../../../components/Failure';
 import { space } from '../../../theme/tokens';
+import { ClashWarning } from '../../matches/components/ClashWarning';
 import { useChallengeStep } from '../queries';
 import { canTake } from '../turn';
 import { CounterSheet } from './CounterSheet';
@@ -25,9 +27,10 @@ export function ChallengeSteps({ challenge, now }) {
   const take = (step) => send({ step, version: challenge.version });
 
   async function askThenTake(step) {
+    const context = isCounterOffer(challenge) ? 'counter' : undefined;
     const agreed = await confirm({
-      title: t(`challenges.${step}.question`),
-      message: t(`challenges.${step}.warning`, { hours: RECHALLENGE_WAIT / HOUR }),
+      title: t(`challenges.${step}.question`, { context }),
+      message: t(`challenges.${step}.warning`, { context, hours: RECHALLENGE_WAIT / HOUR }),
       confirmTitle: t(`challenges.${step}.confirm`),
       cancelTitle: t('challenges.keep'),
       danger: true,
@@ -49,6 +52,9 @@ export function ChallengeSteps({ challenge, now }) {
 
   return (
     <>
+      {canTake(challenge, 'accept', now) && (
+        <ClashWarning opens teamId={respondingTeamId(challenge)} startAt={challenge.proposedAt} />
+      )}
       <Failure error={write.error} onRetry={() => send(write.variables)} />
       {offered.length > 0 && (
         <View style={styles.steps}>

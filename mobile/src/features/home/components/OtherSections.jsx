@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { isOpen } from '#rules/challenges.js';
 import { Card } from '../../../components/Card';
 import { UpcomingBookings } from '../../bookings/components/UpcomingBookings';
 import { FeaturedTournaments } from '../../tournaments/components/FeaturedTournaments';
@@ -13,9 +14,14 @@ const EMPTY = {
 };
 
 /** Challenges, bookings and tournaments. Those with nothing in them come last, a line each. */
-export function OtherSections({ home: { challenges, bookings: booked, tournaments }, now }) {
+export function OtherSections({
+  home: { challenges: loaded, bookings: booked, tournaments },
+  now,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // The server sends no word when a challenge's time passes.
+  const challenges = loaded.filter((challenge) => isOpen(challenge, now));
   const bookings = booked.filter(({ endAt }) => endAt > now);
   const empty = Object.entries({ challenges, bookings, tournaments })
     .filter(([, items]) => items.length === 0)
