@@ -138,6 +138,7 @@ test('a new place keeps ready, and leaves another leader’s new time alone', as
   await captain.post(`/${at}/move`, { startAt });
   await world.answer(match, team.people, 'yes');
   await captain.post(`/${at}/ready`);
+  await tap('Carry on with mine');
   await save();
   expect(await read()).toMatchObject({ startAt, locationText: 'Court 2', homeReady: true });
 });

@@ -16,6 +16,7 @@ import { inbox } from './en/inbox';
 import { joining } from './en/joining';
 import { matchEdits } from './en/matchEdits';
 import { matches } from './en/matches';
+import { moves } from './en/moves';
 import { newMatch } from './en/newMatch';
 import { owner } from './en/owner';
 import { places } from './en/places';
@@ -41,6 +42,7 @@ const text = {
   inbox,
   joining,
   matchEdits,
+  moves,
   matches,
   newMatch,
   owner,

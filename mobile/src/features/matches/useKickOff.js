@@ -3,12 +3,12 @@ import { MATCH_LENGTH } from '#rules/matches.js';
 import { DAY, msBetween, plus } from '#rules/time.js';
 import { serverNow } from '../../utils/clock';
 
-/** Renders again when one of `matches` kicks off or is over, of which the server sends no word. */
+/** Renders again at a kick-off, a match's end or a proposal's lapse, which no event announces. */
 export function useKickOff(matches = [], now = serverNow()) {
   const [, render] = useReducer((renders) => renders + 1, 0);
   const [next] = matches
     .filter(({ status }) => status === 'scheduled')
-    .flatMap(({ startAt }) => [startAt, plus(startAt, MATCH_LENGTH)])
+    .flatMap(({ startAt, move }) => [startAt, move?.startAt, plus(startAt, MATCH_LENGTH)])
     .filter((moment) => moment > now)
     .sort();
   useEffect(() => {

@@ -17,7 +17,7 @@ function reminderFor(match, accountId) {
   return {
     tag,
     title: titleOf(i18n.t, match),
-    body: i18n.t('matches.localReminder', { startAt }),
+    body: i18n.t('matches.localReminder', { startAt, context: match.movedAt ? 'moved' : '' }),
     // A press opens it as a notice that the inbox has no need to mark.
     data: { accountId, notice: { id: tag, type: 'kick_off_soon', matchId: id, readAt: startAt } },
   };

@@ -95,6 +95,7 @@ export const matches = {
   },
 
   // It may be shown after a change that the phone has not heard of.
+  localReminder_moved: 'This match moved to {{startAt, dateTime}}. Open the app for the latest.',
   localReminder: 'This match was set for {{startAt, dateTime}}. Open the app for the latest.',
 
   history: {

@@ -11,6 +11,7 @@ import { LastResult } from '../components/LastResult';
 import { LaterMatches } from '../components/LaterMatches';
 import { NextMatch } from '../components/NextMatch';
 import { OtherSections } from '../components/OtherSections';
+import { ProposedMoves } from '../components/ProposedMoves';
 import { Shortcuts } from '../components/Shortcuts';
 import { useHome } from '../queries';
 
@@ -22,6 +23,7 @@ export function Home() {
   return (
     <Page header={<HomeHeader now={now} />} onRefresh={query.refetch}>
       <UploadStatus url={AVATAR_URL} />
+      {hasData(query) && <ProposedMoves matches={query.data.matches} now={now} />}
       <QueryState query={query}>{(home) => <NextMatch home={home} now={now} />}</QueryState>
       <Shortcuts home={query.data} now={now} />
       {hasData(query) && <Sections home={query.data} now={now} />}

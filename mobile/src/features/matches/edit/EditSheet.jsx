@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SCOPES } from '#rules/matches.js';
 import { Button } from '../../../components/Button';
+import { Callout } from '../../../components/Callout';
 import { Failure } from '../../../components/Failure';
 import { CameIn } from '../../../components/form/CameIn';
 import { FormChoice } from '../../../components/form/FormChoice';
@@ -9,10 +10,12 @@ import { Sheet } from '../../../components/Sheet';
 /**
  * The fields of a `useEditForm`, then for a week of a series which weeks they are for, then Save.
  * `action` holds other props for that button, and `onwardHint` says what `following` would do.
+ * `news` is something that came in, and Save waits until it has gone.
  */
-export function EditSheet({ match, form, title, action, onwardHint, children }) {
+export function EditSheet({ match, form, title, action, onwardHint, news, children }) {
   const { t } = useTranslation();
   const { startAt } = match;
+  const isCancelled = match.status === 'cancelled' && !form.isUnanswered;
   const hints = {
     this: t('matchEdits.scope.thisHint', { startAt }),
     following:
@@ -33,13 +36,22 @@ export function EditSheet({ match, form, title, action, onwardHint, children }) 
         />
       ) : null}
       <CameIn form={form} />
-      <Failure error={form.failure} onRetry={form.submit} />
+      {isCancelled ? (
+        <Callout
+          tone="warning"
+          title={t('problems.match_cancelled')}
+          message={match.cancelReason}
+        />
+      ) : (
+        news || <Failure error={form.failure} onRetry={form.submit} />
+      )}
       <Button
         write
         title={t('matchEdits.save')}
         busy={form.busy}
         onPress={form.submit}
         {...action}
+        disabled={isCancelled || Boolean(news) || action?.disabled}
       />
     </Sheet>
   );

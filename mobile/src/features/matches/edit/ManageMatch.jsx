@@ -1,29 +1,33 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { asOf, isUpcoming, whyNotCancel, whyNotEdit } from '#rules/matches.js';
 import { formatMoney } from '#rules/money.js';
-import { isOwnMatch } from '#rules/sides.js';
+import { waitingMove } from '#rules/moves.js';
+import { isOwnMatch, opponentIdOf } from '#rules/sides.js';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
+import { teamOf } from '../fixture';
 import { CancelSheet } from './CancelSheet';
 import { MoveSheet } from './MoveSheet';
 import { OpponentSheet } from './OpponentSheet';
 import { FeeSheet, MessageSheet, PlacesSheet } from './SquadSheets';
 
+function moveHint(t, match, teamId, now) {
+  if (isOwnMatch(match)) return t('matchEdits.move.hint');
+  if (waitingMove(match, now)?.byTeamId !== teamId) return t('moves.hint');
+  return t('moves.hintWaiting', { team: teamOf(match, opponentIdOf(match, teamId)).name });
+}
+
 /** What a leader of `teamId` can change about a match: a row for each, which opens its sheet. */
-export function ManageMatch({ match, teamId, now }) {
+export function ManageMatch({ match, teamId, now, onOpen }) {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(null);
   if (match.status === 'cancelled') return null;
 
   const squad = match.squads.find((each) => each.teamId === teamId);
   const { maxPlayers, fee, currency, message } = squad;
   const canEdit = !whyNotEdit(match, now);
   const canCancel = !whyNotCancel(asOf(match, now));
-  const opens = (Sheet) => () => setOpen({ Sheet });
-  // A late reply closes the sheet that sent it, and never one opened since.
-  const close = () => setOpen((current) => (current === open ? null : current));
+  const opens = (Sheet) => () => onOpen(Sheet, teamId);
 
   return (
     <Section title={t('matchEdits.title')}>
@@ -64,11 +68,11 @@ export function ManageMatch({ match, teamId, now }) {
             onPress={opens(OpponentSheet)}
           />
         )}
-        {canEdit && (
+        {isUpcoming(match, now) && (
           <Row
             icon="calendar-arrow-right"
             title={t('matchEdits.move.action')}
-            subtitle={t('matchEdits.move.hint')}
+            subtitle={moveHint(t, match, teamId, now)}
             onPress={opens(MoveSheet)}
           />
         )}
@@ -82,8 +86,6 @@ export function ManageMatch({ match, teamId, now }) {
           />
         )}
       </Card>
-      {/* It outlasts its row, so that kick-off takes nothing from under the user's fingers. */}
-      {open && <open.Sheet match={match} squad={squad} onClose={close} />}
     </Section>
   );
 }

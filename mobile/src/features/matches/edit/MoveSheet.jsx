@@ -1,29 +1,47 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { waitingMove } from '#rules/moves.js';
 import { isReady } from '#rules/ready.js';
 import { moveSchema } from '#rules/schemas/matches.js';
+import { opponentIdOf } from '#rules/sides.js';
 import { Callout } from '../../../components/Callout';
 import { FormDateTime } from '../../../components/form/FormDateTime';
+import { Text } from '../../../components/Text';
+import { useNow } from '../../../utils/clock';
 import { FormVenue } from '../../grounds/components/FormVenue';
+import { teamOf } from '../fixture';
 import { useMoveMatch } from './queries';
 import { BookingStays } from './BookingStays';
 import { EditSheet } from './EditSheet';
+import { MoveNews } from './MoveNews';
 import { useEditForm } from './useEditForm';
 
 // The server replaces the whole place, whichever of the two it is sent.
 const PLACE = ['groundId', 'locationText'];
 
-/** A new time or place for a team's own match. */
+const fieldsOf = ({ startAt, groundId, locationText }) => ({
+  startAt,
+  groundId,
+  locationText: locationText ?? '',
+});
+
+/** A new time or place: at once for a team's own match, and as a proposal to another team. */
 export function MoveSheet({ match, squad, onClose }) {
   const { t } = useTranslation();
   const write = useMoveMatch(match.id);
-  const { startAt, groundId, locationText } = match;
+  const { teamId } = squad;
+  const opponentId = opponentIdOf(match, teamId);
+  const move = waitingMove(match, useNow());
+  // It follows the match only once the user has seen what came in.
+  const [version, setVersion] = useState(match.moveVersion);
   const form = useEditForm({
     schema: moveSchema,
-    current: { startAt, groundId, locationText: locationText ?? '' },
+    current: fieldsOf(match),
+    suggested: move?.byTeamId === teamId && fieldsOf(move),
     together: PLACE,
     // Where another leader or an earlier try has made the same move, all is as the user wants it.
     save: (fields) =>
-      write.mutateAsync(fields).catch((error) => {
+      write.mutateAsync({ ...fields, teamId, version }).catch((error) => {
         if (error.code !== 'nothing_moved') throw error;
       }),
     onClose,
@@ -31,13 +49,24 @@ export function MoveSheet({ match, squad, onClose }) {
   const isRetimed = form.isChanged('startAt');
   const leavesBooking = isRetimed || form.isChanged('groundId');
   const isOnward = form.scope === 'following';
+  const hasNews = version !== match.moveVersion && !form.isUnanswered;
+  const isExplained = form.failure?.code === 'move_changed' && write.variables.version !== version;
   return (
     <EditSheet
       match={match}
-      form={form}
+      form={isExplained ? { ...form, failure: null } : form}
       title={t('matchEdits.move.action')}
       onwardHint={form.hasChanges ? null : t('matchEdits.move.copyHint')}
+      action={opponentId && { title: t('moves.send'), disabled: !form.hasChanges }}
+      news={
+        hasNews && (
+          <MoveNews match={match} move={move} onSeen={() => setVersion(match.moveVersion)} />
+        )
+      }
     >
+      {opponentId && (
+        <Text color="secondary">{t('moves.intro', { team: teamOf(match, opponentId).name })}</Text>
+      )}
       <FormDateTime
         form={form}
         name="startAt"
@@ -47,9 +76,9 @@ export function MoveSheet({ match, squad, onClose }) {
       {isRetimed && (
         <Callout
           tone="warning"
-          title={t('matchEdits.move.asksAgain')}
+          title={t(opponentId ? 'moves.asksAgain' : 'matchEdits.move.asksAgain')}
           message={t(
-            isOnward || isReady(match, squad.teamId)
+            isOnward || isReady(match, teamId)
               ? 'matchEdits.move.clearsReady'
               : 'matchEdits.move.clearsAnswers',
           )}
@@ -57,6 +86,7 @@ export function MoveSheet({ match, squad, onClose }) {
       )}
       <FormVenue form={form} sport={match.sport} booked={match.booked && !leavesBooking} />
       {leavesBooking && <BookingStays match={match} />}
+      {version === match.moveVersion && <MoveNews match={match} move={move} />}
     </EditSheet>
   );
 }

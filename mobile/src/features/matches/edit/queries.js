@@ -11,8 +11,16 @@ const useEdit = (id, method, path, options) =>
     ...options,
   });
 
-/** Takes `{startAt?, groundId?, locationText?}`. */
+/** Takes `{teamId, version, startAt?, groundId?, locationText?}`. */
 export const useMoveMatch = (id) => useEdit(id, 'post', '/move', { creates: true });
+
+/** Takes `{step, version}`. The server knows a repeat by its version, so it needs no key. */
+export const useMoveStep = (id) =>
+  useWrite({
+    send: ({ step, ...data }) => ({ method: 'post', url: `/matches/${id}/move/${step}`, data }),
+    stores: () => keys.match(id),
+    changes: { match: id },
+  });
 
 /** Takes `{teamId, maxPlayers?, fee?, message?}`. */
 export const useEditSquad = (id) => useEdit(id, 'patch', '/squad');

@@ -12,6 +12,7 @@ import { isSame } from '../../../components/form/values';
  * `save(fields)` gets only what changed, with the `scope`; the fields named `together` go as one.
  * With no change, the scope `following` sends them all, which hands this week's on to the rest.
  * It adds `isChanged(name)`, `hasChanges`, `scope` and `close`, which asks before work is lost.
+ * While a save `isUnanswered`, a change that arrives may be that save's own.
  */
 export function useEditForm({ schema, current, suggested, together = [], save, onClose }) {
   const [offered] = useState(suggested);
@@ -60,5 +61,13 @@ export function useEditForm({ schema, current, suggested, together = [], save, o
   const isChanged = (name) => differs(name, typed, before);
   const isUnsaved = form.busy || names.some((name) => differs(name, typed, start));
   const close = useCloseGuard(isUnsaved, onClose, form);
-  return { ...form, isChanged, hasChanges: names.some(isChanged), scope: typed.scope, close };
+  const isUnanswered = form.busy || Boolean(form.failure && isRetryable(form.failure));
+  return {
+    ...form,
+    isUnanswered,
+    isChanged,
+    hasChanges: names.some(isChanged),
+    scope: typed.scope,
+    close,
+  };
 }

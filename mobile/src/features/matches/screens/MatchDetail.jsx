@@ -22,8 +22,10 @@ import { ReadyCapsule } from '../components/ReadyCapsule';
 import { ScoreCapsule } from '../components/ScoreCapsule';
 import { ShareSummary } from '../components/ShareSummary';
 import { Squads } from '../components/Squads';
-import { ManageMatch } from '../edit/ManageMatch';
 import { Tally } from '../components/Tally';
+import { ManageMatch } from '../edit/ManageMatch';
+import { ProposedMove } from '../edit/ProposedMove';
+import { useEditSheet } from '../edit/useEditSheet';
 import { phaseOf } from '../fixture';
 import { useMatch } from '../queries';
 
@@ -36,6 +38,7 @@ export function MatchDetail({ navigation, route }) {
   const query = useMatch(route.params.matchId);
   const match = hasData(query) ? query.data : null;
   const viewer = match?.viewer;
+  const sheet = useEditSheet(match);
   const [chosenSquadId, setSquadId] = useState(null);
   const squadId = chosenSquadId ?? viewer?.ledTeamIds[0] ?? viewer?.teamIds[0];
   const ledId = actingFor(viewer?.ledTeamIds, squadId);
@@ -62,59 +65,70 @@ export function MatchDetail({ navigation, route }) {
   // Cancel is at the foot of the page and its result at the top, where a new page starts.
   const key = match?.status === 'cancelled' ? 'cancelled' : 'on';
   return (
-    <Page
-      key={key}
-      header={header}
-      capsule={capsule()}
-      contentStyle={styles.content}
-      onRefresh={query.refetch}
-    >
-      <QueryState query={query}>
-        {() => (
-          <>
-            <MatchSummary match={match} now={now}>
-              {isOpen &&
-                viewer.teamIds.map((id) => <Tally key={id} match={match} teamId={id} now={now} />)}
-              {viewer && !isOpen && phase !== 'cancelled' && <MyPlace match={match} isClosed />}
-            </MatchSummary>
-            <MatchRating match={match} now={now} />
-            {match.cancelReason ? (
-              <Callout
-                tone="warning"
-                title={t('problems.match_cancelled')}
-                message={match.cancelReason}
-              />
-            ) : null}
-            {isOpen && <CanYouPlay match={match} />}
-            {isFinished && ledId && (
-              <Button
-                variant={whyNotScore(match, now) ? 'primary' : 'secondary'}
-                icon="replay"
-                title={t('matches.playAgain')}
-                onPress={() =>
-                  navigation.navigate('NewMatch', { teamId: ledId, againId: match.id })
-                }
-              />
-            )}
-            {viewer ? (
-              <>
-                <Squads match={match} teamId={squadId} now={now} onChangeTeam={setSquadId} />
-                {/* Whatever comes and goes with the answers is below the rows, and moves none. */}
-                {isOpen && ledId === squadId && <NextStep match={match} teamId={ledId} now={now} />}
-                {isOpen && <MatchBooking match={match} teamId={ledId} />}
-                {ledId && opponentIdOf(match, ledId) && (
-                  <ChatButton teamIds={teamIdsOf(match)} title={t('chat.withOpponent')} />
-                )}
-                <History match={match} now={now} />
-                {ledId && <ManageMatch match={match} teamId={ledId} now={now} />}
-              </>
-            ) : (
-              <Callout tone="neutral" icon="lock-outline" message={t('matches.outsider')} />
-            )}
-          </>
-        )}
-      </QueryState>
-    </Page>
+    <>
+      {' '}
+      <Page
+        key={key}
+        header={header}
+        capsule={capsule()}
+        contentStyle={styles.content}
+        onRefresh={query.refetch}
+      >
+        <QueryState query={query}>
+          {() => (
+            <>
+              {viewer && <ProposedMove match={match} now={now} onOpen={sheet.open} />}
+              <MatchSummary match={match} now={now}>
+                {isOpen &&
+                  viewer.teamIds.map((id) => (
+                    <Tally key={id} match={match} teamId={id} now={now} />
+                  ))}
+                {viewer && !isOpen && phase !== 'cancelled' && <MyPlace match={match} isClosed />}
+              </MatchSummary>
+              <MatchRating match={match} now={now} />
+              {match.cancelReason ? (
+                <Callout
+                  tone="warning"
+                  title={t('problems.match_cancelled')}
+                  message={match.cancelReason}
+                />
+              ) : null}
+              {isOpen && <CanYouPlay match={match} />}
+              {isFinished && ledId && (
+                <Button
+                  variant={whyNotScore(match, now) ? 'primary' : 'secondary'}
+                  icon="replay"
+                  title={t('matches.playAgain')}
+                  onPress={() =>
+                    navigation.navigate('NewMatch', { teamId: ledId, againId: match.id })
+                  }
+                />
+              )}
+              {viewer ? (
+                <>
+                  <Squads match={match} teamId={squadId} now={now} onChangeTeam={setSquadId} />
+                  {/* Whatever comes and goes with the answers is below the rows, and moves none. */}
+                  {isOpen && ledId === squadId && (
+                    <NextStep match={match} teamId={ledId} now={now} />
+                  )}
+                  {isOpen && <MatchBooking match={match} teamId={ledId} />}
+                  {ledId && opponentIdOf(match, ledId) && (
+                    <ChatButton teamIds={teamIdsOf(match)} title={t('chat.withOpponent')} />
+                  )}
+                  <History match={match} now={now} />
+                  {ledId && (
+                    <ManageMatch match={match} teamId={ledId} now={now} onOpen={sheet.open} />
+                  )}
+                </>
+              ) : (
+                <Callout tone="neutral" icon="lock-outline" message={t('matches.outsider')} />
+              )}
+            </>
+          )}
+        </QueryState>
+      </Page>
+      {sheet.element}
+    </>
   );
 }
 
