@@ -10,6 +10,15 @@ import { goOffline } from './support/network';
 import { pressEverything } from './support/pressEverything';
 import { advanceClock, world } from './support/server';
 
+// The app saves at most once a second, and each test here waits for up to three saves.
+jest.mock('@tanstack/query-async-storage-persister', () => {
+  const real = jest.requireActual('@tanstack/query-async-storage-persister');
+  return {
+    createAsyncStoragePersister: (options) =>
+      real.createAsyncStoragePersister({ ...options, throttleTime: 50 }),
+  };
+});
+
 const NEVER_SEEN = 'Not loaded yet';
 
 /**

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
 import { assertRefused, createClient } from '../test/support/client.js';
 import { POSTGRES_ONLY } from '../test/support/cluster.js';
 import { spawnServer } from '../test/support/process.js';
@@ -19,39 +19,42 @@ async function serverBehindRelay(t) {
   return { direct, relay, server, team: await server.team() };
 }
 
-test('a frozen PostgreSQL gets 503s, and afterwards writes really commit', options, async (t) => {
-  const { direct, relay, server, team } = await serverBehindRelay(t);
-  const rename = (name) => team.captain.call('PATCH', `/teams/${team.id}`, { name });
-  const askForCode = (n) =>
-    server.anonymous.call('POST', '/auth/request-code', { contact: `p${n}@example.com` });
+// Side by side, since each mostly waits for a time-out.
+describe('when PostgreSQL falls silent', { concurrency: true }, () => {
+  test('a frozen PostgreSQL gets 503s, and afterwards writes really commit', options, async (t) => {
+    const { direct, relay, server, team } = await serverBehindRelay(t);
+    const rename = (name) => team.captain.call('PATCH', `/teams/${team.id}`, { name });
+    const askForCode = (n) =>
+      server.anonymous.call('POST', '/auth/request-code', { contact: `p${n}@example.com` });
 
-  relay.freeze();
-  // More than the pool holds, and some that freeze at a transaction's first statement.
-  const calls = [
-    ...times(5, askForCode),
-    ...times(20, () => rename('Lost')),
-    server.anonymous.call('GET', '/health'),
-  ];
-  await Promise.all(calls.map((call) => assertRefused(call, 503, 'unavailable')));
-  relay.thaw();
+    relay.freeze();
+    // More than the pool holds, and some that freeze at a transaction's first statement.
+    const calls = [
+      ...times(5, askForCode),
+      ...times(20, () => rename('Lost')),
+      server.anonymous.call('GET', '/health'),
+    ];
+    await Promise.all(calls.map((call) => assertRefused(call, 503, 'unavailable')));
+    relay.thaw();
 
-  await eventually(() => server.anonymous.get('/health'));
-  await eventually(async () => assert.equal((await rename('Saved')).status, 200));
-  assert.deepEqual(await inspect(direct, (db) => db('teams').pluck('name')), ['Saved']);
-  assert.equal(await server.stop(), 0);
-});
+    await eventually(() => server.anonymous.get('/health'));
+    await eventually(async () => assert.equal((await rename('Saved')).status, 200));
+    assert.deepEqual(await inspect(direct, (db) => db('teams').pluck('name')), ['Saved']);
+    assert.equal(await server.stop(), 0);
+  });
 
-test('a listener that dies in silence is replaced, and its apps catch up', options, async (t) => {
-  const { direct, relay, server, team } = await serverBehindRelay(t);
-  const other = await spawnServer(direct);
-  t.after(() => other.stop('SIGKILL'));
-  const before = await connect(server.url, team.captain.token);
+  test('a listener that dies in silence is replaced, and its apps catch up', options, async (t) => {
+    const { direct, relay, server, team } = await serverBehindRelay(t);
+    const other = await spawnServer(direct);
+    t.after(() => other.stop('SIGKILL'));
+    const before = await connect(server.url, team.captain.token);
 
-  relay.silenceListeners();
-  assert.equal(await before.closed, 'transport close');
+    relay.silenceListeners();
+    assert.equal(await before.closed, 'transport close');
 
-  const after = await connect(server.url, team.captain.token);
-  await createClient(other.url, team.captain.token).patch(`/teams/${team.id}`, { name: 'Heard' });
-  await after.next({ kind: 'team', id: team.id });
-  after.socket.close();
+    const after = await connect(server.url, team.captain.token);
+    await createClient(other.url, team.captain.token).patch(`/teams/${team.id}`, { name: 'Heard' });
+    await after.next({ kind: 'team', id: team.id });
+    after.socket.close();
+  });
 });

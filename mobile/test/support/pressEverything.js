@@ -9,6 +9,9 @@ const WAYS_OUT = ['navigate', 'push', 'replace', 'popTo', 'goBack', 'dispatch'];
 const SKIPPED = ['Close', 'Cancel', 'Sign out'];
 const MOST_IN_A_GROUP = 3;
 
+// The type comes first, since each read of `props` walks up the whole tree.
+const isEnabledControl = (node) => [Tappable, Switch].includes(node.type) && !node.props.disabled;
+
 const nameOf = (control) => control.props.label ?? wordsOf(control);
 
 /**
@@ -27,7 +30,7 @@ export async function pressEverything(Screen) {
     const layer = topLayer();
     const idOf = (control) => `${layer?.props.label}: ${nameOf(control)}`;
     const next = (layer ?? page)
-      .findAll(({ type, props }) => [Tappable, Switch].includes(type) && !props.disabled)
+      .findAll(isEnabledControl)
       .filter((control) => !SKIPPED.includes(nameOf(control)) && !pressed.has(idOf(control)))
       .findLast((control) => (counts.get(groupOf(control)) ?? 0) < MOST_IN_A_GROUP);
     if (!next && !layer) return;

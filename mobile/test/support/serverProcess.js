@@ -6,7 +6,8 @@ const SERVER = path.join(__dirname, '../../../server/test/support/remote.js');
 let running;
 
 async function launch() {
-  const child = fork(SERVER, { execArgv: [], stdio: ['ignore', 'ignore', 'pipe', 'ipc'] });
+  const execArgv = process.execArgv.filter((option) => option.includes('semi-space'));
+  const child = fork(SERVER, { execArgv, stdio: ['ignore', 'ignore', 'pipe', 'ipc'] });
   child.stderr.pipe(process.stderr);
   child.once('exit', () => (running = undefined));
   const { url } = await new Promise((resolve, reject) => {
