@@ -56,3 +56,14 @@ test('a small phone’s first screen has the count once, my answer and who is in
   await tap(page, /Dhuku Futsal, Maharajgunj Road/);
   await page.waitForURL(new RegExp(`grounds/${ground.id}`));
 });
+
+test('a long list to share leaves its button in sight', async () => {
+  const team = await app.team();
+  const match = await app.ownMatch(team);
+  for (let n = 0; n < 20; n++) {
+    await app.answer(match, [team.captain], 'yes', { userId: (await app.name(team)).id });
+  }
+  const page = await app.open(team.captain, `matches/${match.id}`, SMALL);
+  await tap(page, 'Share');
+  await inView(control(page, 'Copy text'));
+});

@@ -12,7 +12,8 @@ import { Text } from './Text';
 
 /**
  * A panel over the bottom of the screen, whose children exist only while it is `visible`. It
- * scrolls them, unless `fill` gives them the full height for a list of their own.
+ * scrolls them, unless `fill` gives them the full height for a list of their own. A `footer` stays
+ * in sight below them.
  */
 export function Sheet({ visible, ...props }) {
   if (!visible) return null;
@@ -23,7 +24,7 @@ export function Sheet({ visible, ...props }) {
   );
 }
 
-function Panel({ title, onClose, fill, children }) {
+function Panel({ title, onClose, fill, footer, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [drop] = useState(() => new Animated.Value(sizes.capsule));
@@ -55,11 +56,12 @@ function Panel({ title, onClose, fill, children }) {
         ) : (
           <RevealingScroll
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, footer && styles.aboveFooter]}
           >
             {children}
           </RevealingScroll>
         )}
+        {footer && <View style={styles.content}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoider>
   );
@@ -94,5 +96,6 @@ const styles = StyleSheet.create({
   },
   grow: { flex: 1 },
   content: { gap: space.lg, padding: space.xl, paddingTop: space.md },
+  aboveFooter: { paddingBottom: 0 },
   list: { flex: 1, gap: space.sm, paddingBottom: 0 },
 });

@@ -140,7 +140,7 @@ export const problems = {
   winner_stays: 'The winner cannot be removed. Set another winner first.',
 
   // Matches
-  not_in_squad: 'Only members of the two teams can do that',
+  not_in_squad: 'Only members of a team that is playing can do that',
   pick_team: 'You are in both teams. Choose the one that you mean.',
   not_enough_players: 'Need {{minimum}} available',
   remind_too_soon:

@@ -66,23 +66,39 @@ function groupLines(t, { group, members }) {
   return [t('matches.share.list', title), ...members.map(line)];
 }
 
-/** Plain text for the team's group chat. Notes and payments stay out, as a chat may be wider. */
-export function summaryText(t, match, teamId, publicUrl) {
-  const { startAt } = match;
-  const place = placeOf(match);
+function askingLines(t, match, teamId, groups, publicUrl) {
   return [
-    titleOf(t, match),
-    t(place ? 'matches.share.when' : 'matches.share.whenOnly', { startAt, place }),
-    feeText(t, termsOf(match, teamId)),
-    '',
     t(`matches.share.${verdictOf(match, teamId)}`, {
       team: teamOf(match, teamId).name,
       tally: countText(t, match, sideOf(match, teamId).yesCount),
     }),
-    ...groupsOf(lineUpOf(match, teamId)).flatMap((group) => groupLines(t, group)),
+    ...groups.flatMap((group) => groupLines(t, group)),
     '',
     t('matches.share.link', { link: webLink(publicUrl, matchPath(match.id)) }),
+  ];
+}
+
+/**
+ * Plain text for the team's group chat. Notes and payments stay out, as a chat may be wider. Once
+ * answers are closed it asks for none, and gives the final share and those who owe it.
+ */
+export function summaryText(t, match, teamId, { publicUrl, isOpen }) {
+  const { startAt } = match;
+  const place = placeOf(match);
+  const terms = termsOf(match, teamId);
+  const groups = groupsOf(lineUpOf(match, teamId));
+  const placed = groups.filter(({ group }) => group === 'placed');
+  return [
+    titleOf(t, match),
+    t(place ? 'matches.share.when' : 'matches.share.whenOnly', { startAt, place }),
+    feeText(t, terms),
+    terms.message ?? null,
+    '',
+    ...(isOpen
+      ? askingLines(t, match, teamId, groups, publicUrl)
+      : placed.flatMap((group) => groupLines(t, group))),
   ]
     .filter((line) => line !== null)
-    .join('\n');
+    .join('\n')
+    .trim();
 }

@@ -25,6 +25,8 @@ export function lastOf(matches, now) {
 
 /** The next time on `model`'s weekday and hour that is not taken by one of the `upcoming`. */
 function nextLike(model, { upcoming, now, zone }) {
+  // A gap in a running series is a week that was cancelled or moved on purpose.
+  if (model.seriesId && upcoming.some(({ seriesId }) => seriesId === model.seriesId)) return null;
   const rhythm = rhythmOf(model.startAt, 0, zone);
   for (let week = 1; ; week++) {
     const startAt = startOfWeek(rhythm, week, zone);

@@ -7,6 +7,13 @@ export const squad = {
   nth_ordinal_few: '{{count}}rd',
   nth_ordinal_other: '{{count}}th',
 
+  next: { title: 'Next match', label: 'Next match: {{when}}' },
+  hidden: {
+    title: 'You cannot see this match',
+    hint: 'A team’s own match is only for its squad. If you play with them, ask for the team’s invitation link or username.',
+    join: 'Join a team',
+  },
+
   groups: {
     placed: 'Who is in',
     placed_past: 'Who was in',

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
+import { LinkedText } from '../../../components/LinkedText';
 import { colors, sizes, space } from '../../../theme/tokens';
 import { formatWhen } from '../../../utils/time';
 import { placeOf } from '../../grounds/placeOf';
@@ -29,9 +29,9 @@ export function Fact({ icon, text, ...look }) {
   return (
     <View style={styles.fact}>
       <Icon name={icon} size={sizes.icon.sm} color={colors.muted} style={styles.icon} />
-      <Text style={styles.text} {...look}>
+      <LinkedText style={styles.text} {...look}>
         {text}
-      </Text>
+      </LinkedText>
     </View>
   );
 }

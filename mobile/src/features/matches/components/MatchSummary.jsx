@@ -5,6 +5,7 @@ import { isOwnMatch, sidesOf } from '#rules/sides.js';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
+import { LinkedText } from '../../../components/LinkedText';
 import { Tappable } from '../../../components/Tappable';
 import { TeamLogo } from '../../../components/TeamLogo';
 import { Text } from '../../../components/Text';
@@ -104,7 +105,7 @@ function TimeAndPlace({ match, now, isAhead }) {
   const navigation = useNavigation();
   const { groundId, groundAddress, startAt } = match;
   const place = [placeOf(match), groundAddress].filter(Boolean).join(', ');
-  const Frame = groundId ? Tappable : View;
+  const [Frame, Place] = groundId ? [Tappable, Text] : [View, LinkedText];
   const open = () => navigation.navigate('GroundDetail', { groundId });
   return (
     <Frame style={styles.line} {...(groundId && { onPress: open })}>
@@ -117,9 +118,9 @@ function TimeAndPlace({ match, now, isAhead }) {
             </Text>
           )}
         </View>
-        <Text color={groundId ? 'accent' : place ? 'secondary' : 'muted'}>
+        <Place color={groundId ? 'accent' : place ? 'secondary' : 'muted'}>
           {place || t(isOwnMatch(match) ? 'matches.noPlace' : 'matches.noLocation')}
-        </Text>
+        </Place>
       </View>
       {groundId ? <Icon name="chevron-right" size={sizes.icon.md} color={colors.muted} /> : null}
     </Frame>

@@ -9,11 +9,11 @@ import { Text } from '../../../components/Text';
 import { summaryText } from '../squad';
 
 /** The header's Share, which shows the text before it goes anywhere. */
-export function ShareSummary({ match, teamId }) {
+export function ShareSummary({ match, teamId, isOpen }) {
   const { t } = useTranslation();
   const { publicUrl } = useConfig().data;
   const [open, setOpen] = useState(false);
-  const message = open && summaryText(t, match, teamId, publicUrl);
+  const message = open && summaryText(t, match, teamId, { publicUrl, isOpen });
   return (
     <>
       <IconButton
@@ -21,11 +21,15 @@ export function ShareSummary({ match, teamId }) {
         label={t('matches.share.action')}
         onPress={() => setOpen(true)}
       />
-      <Sheet visible={open} title={t('matches.share.title')} onClose={() => setOpen(false)}>
+      <Sheet
+        visible={open}
+        title={t('matches.share.title')}
+        footer={<ShareButtons message={message} words="matches.share" />}
+        onClose={() => setOpen(false)}
+      >
         <Card>
           <Text selectable>{message}</Text>
         </Card>
-        <ShareButtons message={message} words="matches.share" />
       </Sheet>
     </>
   );

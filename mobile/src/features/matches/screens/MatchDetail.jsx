@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isUpcoming, whyNotScore } from '#rules/matches.js';
 import { opponentIdOf, teamIdsOf } from '#rules/sides.js';
-import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { Header } from '../../../components/Header';
 import { Page } from '../../../components/Page';
@@ -18,6 +17,8 @@ import { History } from '../components/History';
 import { MatchSummary } from '../components/MatchSummary';
 import { MyPlace } from '../components/MyPlace';
 import { NextStep } from '../components/NextStep';
+import { NoSuchMatch } from '../components/NoSuchMatch';
+import { PlayAgain } from '../components/PlayAgain';
 import { ReadyCapsule } from '../components/ReadyCapsule';
 import { ScoreCapsule } from '../components/ScoreCapsule';
 import { ShareSummary } from '../components/ShareSummary';
@@ -32,7 +33,7 @@ import { useMatch } from '../queries';
 /** Someone in both teams acts for the one whose squad is on screen. */
 const actingFor = (teamIds = [], squadId) => (teamIds.includes(squadId) ? squadId : teamIds[0]);
 
-export function MatchDetail({ navigation, route }) {
+export function MatchDetail({ route }) {
   const { t } = useTranslation();
   const now = useNow();
   const query = useMatch(route.params.matchId);
@@ -52,9 +53,22 @@ export function MatchDetail({ navigation, route }) {
       back
       overline={match?.seriesId ? t('matches.weekly', { sport }) : sport}
       title={t('matches.title')}
-      actions={isOpen && <ShareSummary match={match} teamId={actingFor(viewer.teamIds, squadId)} />}
+      actions={
+        viewer &&
+        phase !== 'cancelled' && (
+          <ShareSummary match={match} teamId={actingFor(viewer.teamIds, squadId)} isOpen={isOpen} />
+        )
+      }
     />
   );
+
+  if (query.error?.status === 404) {
+    return (
+      <Page header={header}>
+        <NoSuchMatch />
+      </Page>
+    );
+  }
 
   function capsule() {
     if (!ledId) return null;
@@ -66,7 +80,6 @@ export function MatchDetail({ navigation, route }) {
   const key = match?.status === 'cancelled' ? 'cancelled' : 'on';
   return (
     <>
-      {' '}
       <Page
         key={key}
         header={header}
@@ -94,14 +107,12 @@ export function MatchDetail({ navigation, route }) {
                 />
               ) : null}
               {isOpen && <CanYouPlay match={match} />}
-              {isFinished && ledId && (
-                <Button
-                  variant={whyNotScore(match, now) ? 'primary' : 'secondary'}
-                  icon="replay"
-                  title={t('matches.playAgain')}
-                  onPress={() =>
-                    navigation.navigate('NewMatch', { teamId: ledId, againId: match.id })
-                  }
+              {isFinished && viewer && (
+                <PlayAgain
+                  match={match}
+                  ledId={ledId}
+                  now={now}
+                  isMain={Boolean(whyNotScore(match, now))}
                 />
               )}
               {viewer ? (
