@@ -65,3 +65,13 @@ test('a finished week leads to the next, and Play again does not offer a cancell
   await tap(/^Next match/);
   await see('Back after Dashain');
 });
+
+test('a note for a match among ourselves speaks of no other team', async () => {
+  const team = await world.team();
+  const match = await world.ownMatch(team);
+  await world.answer(match, team.people, 'yes');
+  await openApp({ as: team.captain, at: `matches/${match.id}` });
+  await tap('Add a note');
+  await see('Only your squad sees it.');
+  expect(screen.queryByText(/other team|opponent/i)).toBeNull();
+});

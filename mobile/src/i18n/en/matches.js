@@ -47,7 +47,7 @@ export const matches = {
     title: 'A note for your team',
     label: 'Note',
     placeholder: 'Ten minutes late, bringing the bibs…',
-    hint: 'The other team does not see it.',
+    hint: 'Only your squad sees it.',
     save: 'Save note',
   },
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
-import { LinkedText } from '../../../components/LinkedText';
+import { Text } from '../../../components/Text';
 import { colors, sizes, space } from '../../../theme/tokens';
 import { formatWhen } from '../../../utils/time';
 import { placeOf } from '../../grounds/placeOf';
@@ -25,13 +25,13 @@ export function Facts({ at, now, terms }) {
   );
 }
 
-export function Fact({ icon, text, ...look }) {
+export function Fact({ icon, text, as: Words = Text, ...look }) {
   return (
     <View style={styles.fact}>
       <Icon name={icon} size={sizes.icon.sm} color={colors.muted} style={styles.icon} />
-      <LinkedText style={styles.text} {...look}>
+      <Words style={styles.text} {...look}>
         {text}
-      </LinkedText>
+      </Words>
     </View>
   );
 }

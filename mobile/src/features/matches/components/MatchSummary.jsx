@@ -33,7 +33,7 @@ export function MatchSummary({ match, now, children }) {
       <TimeAndPlace match={match} now={now} isAhead={phase === 'scheduled'} />
       {match.format ? <Fact icon="whistle-outline" text={match.format} /> : null}
       {messages.filter(Boolean).map((text, index) => (
-        <Fact key={index} icon="message-text-outline" text={text} />
+        <Fact key={index} as={LinkedText} icon="message-text-outline" text={text} />
       ))}
       {children}
     </Card>
