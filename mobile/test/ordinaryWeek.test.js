@@ -75,3 +75,16 @@ test('a note for a match among ourselves speaks of no other team', async () => {
   await see('Only your squad sees it.');
   expect(screen.queryByText(/other team|opponent/i)).toBeNull();
 });
+
+test('the first yes is not shown as owing the whole fee for good', async () => {
+  const team = await world.team();
+  const match = await world.ownMatch(team, { fee: '2000', maxPlayers: 10 });
+  await world.answer(match, team.people, 'yes');
+  await openApp({ as: team.captain, at: `matches/${match.id}` });
+  await see('Your share is NPR 2,000 so far');
+  await tap('Share');
+  await see(/NPR 2,000 each so far \(NPR 200 each with 10 players\)/);
+  await tap('Close');
+  await tap('Back');
+  await see('Your share: NPR 2,000 so far');
+});

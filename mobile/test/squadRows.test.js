@@ -31,7 +31,7 @@ async function saturday({ yeses = 0, ...fields } = {}) {
 test('a leader’s answers show at once, with the queue and the share, each row with its own standing', async () => {
   const scene = await saturday({ yeses: 4, maxPlayers: 5, fee: '1500' });
   await openApp({ as: scene.captain, at: scene.at });
-  await see('NPR 375 each');
+  await see('NPR 375 each so far');
   const held = holdReply(`PUT /${scene.at}/availability`);
   await tap('Yes for Hema', 'radio');
   await tap('Yes for Gopal', 'radio');

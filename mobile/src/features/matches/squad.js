@@ -2,6 +2,7 @@ import { matchPath, webLink } from '#rules/links.js';
 import { formatMoney } from '#rules/money.js';
 import { hasEnough, isReady } from '#rules/ready.js';
 import { sideOf } from '#rules/sides.js';
+import { shareOf } from '#rules/squads.js';
 import { placeOf } from '../grounds/placeOf';
 import { countText, teamOf, titleOf } from './fixture';
 
@@ -48,9 +49,16 @@ export function verdictOf(match, teamId) {
   return hasEnough(match.sport, sideOf(match, teamId).yesCount) ? 'enough' : 'short';
 }
 
+/** The number that a side is still filling up to, while its share is bound to fall. Else null. */
+export function fillsTo(match, teamId, isOpen) {
+  const players = termsOf(match, teamId).maxPlayers ?? match.minimum;
+  return isOpen && sideOf(match, teamId).yesCount < players ? players : null;
+}
+
 /** "NPR 150 each", or the whole fee while nobody has a place. Null with no fee. */
-export function feeText(t, { fee, share, currency }) {
-  if (share) return t('squad.fee.each', { share: formatMoney(share, currency) });
+export function feeText(t, { fee, share, currency }, isFilling) {
+  const words = isFilling ? 'squad.fee.eachSoFar' : 'squad.fee.each';
+  if (share) return t(words, { share: formatMoney(share, currency) });
   return Number(fee) ? t('squad.fee.whole', { fee: formatMoney(fee, currency) }) : null;
 }
 
@@ -64,6 +72,14 @@ function groupLines(t, { group, members }) {
   const line = (member) =>
     t('matches.share.line', { position: member.position, name: nameOf(t, member) });
   return [t('matches.share.list', title), ...members.map(line)];
+}
+
+/** The first to say yes owes the whole fee, which would put off the rest of a group chat. */
+function feeLine(t, terms, players) {
+  const soFar = feeText(t, terms, Boolean(players));
+  if (!soFar || !players) return soFar;
+  const share = formatMoney(shareOf(terms, players), terms.currency);
+  return t('squad.fee.whenFilled', { soFar, share, players });
 }
 
 function askingLines(t, match, teamId, groups, publicUrl) {
@@ -91,7 +107,7 @@ export function summaryText(t, match, teamId, { publicUrl, isOpen }) {
   return [
     titleOf(t, match),
     t(place ? 'matches.share.when' : 'matches.share.whenOnly', { startAt, place }),
-    feeText(t, terms),
+    feeLine(t, terms, fillsTo(match, teamId, isOpen)),
     terms.message ?? null,
     '',
     ...(isOpen

@@ -29,6 +29,7 @@ export const home = {
     places: '{{taken}} of {{maxPlayers}} places taken',
     full: 'All {{maxPlayers}} places taken, {{waiting}} waiting',
     share: 'Your share: {{share}}',
+    shareSoFar: 'Your share: {{share}} so far',
     sharePaid: 'Your share: {{share}}, paid',
   },
 };

@@ -44,13 +44,19 @@ export const squad = {
     waiting: 'Full at {{maxPlayers}} · {{waiting}} waiting',
   },
 
-  fee: { each: '{{share}} each', whole: '{{fee}} to share' },
+  fee: {
+    each: '{{share}} each',
+    eachSoFar: '{{share}} each so far',
+    whenFilled: '{{soFar}} ({{share}} each with {{players}} players)',
+    whole: '{{fee}} to share',
+  },
 
   mine: {
     placed: 'You have a place',
     waiting: 'You are {{nth}} in line',
     missed: 'You were {{nth}} in line',
     owes: 'Your share is {{share}}',
+    owesSoFar: 'Your share is {{share}} so far',
     paid: 'You have paid your share',
   },
 

@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isUpcoming } from '#rules/matches.js';
 import { formatMoney } from '#rules/money.js';
 import { placesTaken } from '#rules/squads.js';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { colors, sizes, space } from '../../../theme/tokens';
-
-const squadOf = (match, side) => match.squads.find(({ teamId }) => teamId === side.teamId) ?? {};
+import { serverNow } from '../../../utils/clock';
+import { fillsTo, termsOf } from '../squad';
 
 /** "8 of 10 places taken", or null for a side with no cap. */
 export function placesText(t, match, side) {
-  const { maxPlayers } = squadOf(match, side);
+  const { maxPlayers } = termsOf(match, side.teamId);
   if (!maxPlayers) return null;
   const taken = placesTaken(side.yesCount, maxPlayers);
   const waiting = side.yesCount - taken;
@@ -18,10 +19,12 @@ export function placesText(t, match, side) {
 }
 
 function factsOf(t, { match, side, places, brief }) {
-  const squad = squadOf(match, side);
+  const squad = termsOf(match, side.teamId);
   const { currency, message } = squad;
   const answer = match.myAnswer?.teamId === side.teamId ? match.myAnswer : null;
   const share = answer?.state === 'yes' && !answer.waiting && squad.share;
+  const isFilling = share && fillsTo(match, side.teamId, isUpcoming(match, serverNow()));
+  const owes = isFilling ? 'home.card.shareSoFar' : 'home.card.share';
   return [
     answer?.waiting && { icon: 'timer-sand', color: 'warning', text: t('home.card.waiting') },
     answer?.setBy && {
@@ -31,7 +34,7 @@ function factsOf(t, { match, side, places, brief }) {
     places && { icon: 'seat-outline', text: places },
     share && {
       icon: 'cash',
-      text: t(answer.paid ? 'home.card.sharePaid' : 'home.card.share', {
+      text: t(answer.paid ? 'home.card.sharePaid' : owes, {
         share: formatMoney(share, currency),
       }),
     },

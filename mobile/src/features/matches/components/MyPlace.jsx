@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatMoney } from '#rules/money.js';
 import { useMe } from '../../../api/me';
-import { lineUpOf, nth, termsOf } from '../squad';
+import { fillsTo, lineUpOf, nth, termsOf } from '../squad';
 import { Fact } from './Facts';
 
 /** What the user's yes comes to, where their side has a cap or a fee: a place and its share, or a wait. */
@@ -17,7 +17,8 @@ export function MyPlace({ match, isClosed }) {
     const { position } = lineUpOf(match, teamId).find(({ userId }) => userId === me.id) ?? {};
     words = t(isClosed ? 'squad.mine.missed' : 'squad.mine.waiting', { nth: nth(t, position) });
   } else if (share) {
-    words = t(paid ? 'squad.mine.paid' : 'squad.mine.owes', {
+    const owes = fillsTo(match, teamId, !isClosed) ? 'squad.mine.owesSoFar' : 'squad.mine.owes';
+    words = t(paid ? 'squad.mine.paid' : owes, {
       share: formatMoney(share, currency),
     });
   }

@@ -8,7 +8,7 @@ import { Text } from '../../../components/Text';
 import { space } from '../../../theme/tokens';
 import { formatWhen } from '../../../utils/time';
 import { teamOf } from '../fixture';
-import { feeText, nameOf, termsOf } from '../squad';
+import { feeText, fillsTo, nameOf, termsOf } from '../squad';
 import { Meter } from './Meter';
 
 function placesText(t, maxPlayers, yesCount) {
@@ -25,7 +25,7 @@ export function Tally({ match, teamId, now }) {
   const terms = termsOf(match, teamId);
   const details = [
     terms.maxPlayers && placesText(t, terms.maxPlayers, side.yesCount),
-    feeText(t, terms),
+    feeText(t, terms, Boolean(fillsTo(match, teamId, true))),
   ].filter(Boolean);
   const cleared =
     side.cleared &&
