@@ -23,6 +23,10 @@ const CHECKS = {
   TIME_ZONE: [(value) => moment.tz.zone(value), 'a zone name such as Asia/Kathmandu'],
   SMTP_URL: [isUrl(['smtp', 'smtps']), 'an smtp:// or smtps:// address'],
   MAIL_FROM: [(value) => value.includes('@'), 'an e-mail address'],
+  OPERATOR_EMAIL: [
+    (value) => /^[\w.+'-]+@[a-z\d-]+(\.[a-z\d-]+)+$/i.test(value),
+    'one plain e-mail address, such as help@example.com',
+  ],
   SMS_URL: [isUrl(['http', 'https']), 'the http or https address of Kannel’s sendsms'],
   SMS_NOTICES: [(value) => ['true', 'false'].includes(value), 'true or false'],
   TRUST_PROXY: [isWhole(0, 10), 'the number of proxies in front, from 0 to 10'],
@@ -84,6 +88,7 @@ export function readConfig(source) {
     timeZone: env.TIME_ZONE ? moment.tz.zone(env.TIME_ZONE).name : onlyZoneOf(country),
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
+    operatorEmail: env.OPERATOR_EMAIL,
     smsUrl: env.SMS_URL,
     smsNotices: env.SMS_NOTICES === 'true',
     iosAppId: env.IOS_APP_ID,
