@@ -119,3 +119,13 @@ test('a paged list draws its next rows in a browser that is never idle', LIMIT, 
     .nth(15)
     .waitFor();
 });
+
+test('a paged list is read out as a list of its rows alone', LIMIT, async (t) => {
+  const page = await open(t, 'discover');
+  const first = rowsOf(page, 'Side').first();
+  assert.equal(await first.getAttribute('aria-setsize'), '-1');
+  const spoken = await page.getByRole('list').ariaSnapshot();
+  assert.match(spoken, /listitem:\s+- .*Side \d{3}/);
+  await control(page, /^Sport/).waitFor();
+  assert.doesNotMatch(spoken, /button "Sport/);
+});

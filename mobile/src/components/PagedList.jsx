@@ -1,5 +1,5 @@
-import { memo } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { memo, useId } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, space } from '../theme/tokens';
 import { hasData, NoData, RefreshFailure } from './QueryState';
@@ -9,6 +9,7 @@ import { Failure } from './Failure';
 
 // The default, 21, keeps three times the rows to draw again whenever their data changes.
 const SCREENS_DRAWN = 7;
+const UNKNOWN_SIZE = -1;
 
 // A FlatList draws every row again whenever it adds some, unless the row declines.
 const Item = memo(function Item({ item, draw }) {
@@ -20,15 +21,31 @@ export function PagedList({ query, renderItem, header, empty, skeleton, ...props
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(query.refetch);
   const loaded = hasData(query);
+  const items = loaded ? query.data : [];
+  const listId = useId();
+  const rowId = (index) => `${listId}-${index}`;
+  const size = query.hasNextPage ? UNKNOWN_SIZE : items.length;
   return (
     <FlatList
-      data={loaded ? query.data : []}
+      data={items}
       keyExtractor={(item) => item.id}
-      renderItem={({ item }) => <Item item={item} draw={renderItem} />}
+      renderItem={({ item, index }) => (
+        <View role="listitem" id={rowId(index)} aria-posinset={index + 1} aria-setsize={size}>
+          <Item item={item} draw={renderItem} />
+        </View>
+      )}
       ListHeaderComponent={
         <>
           {header}
           {loaded && <RefreshFailure query={query} />}
+          {/* The rows' parent also holds the filters, so the list claims its rows by id. */}
+          {items.length > 0 && (
+            <View
+              role="list"
+              aria-owns={items.map((_, index) => rowId(index)).join(' ')}
+              style={styles.list}
+            />
+          )}
         </>
       }
       ListHeaderComponentStyle={styles.header}
@@ -58,4 +75,5 @@ export function NextPage({ query }) {
 const styles = StyleSheet.create({
   content: { gap: space.md, paddingHorizontal: sizes.gutter, paddingTop: space.sm },
   header: { gap: space.lg },
+  list: { position: 'absolute' },
 });
