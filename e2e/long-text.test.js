@@ -86,3 +86,16 @@ test('a description of many lines waits behind More', async (t) => {
   await control(page, 'Less').waitFor();
   assert.equal(Math.round((await roster.boundingBox()).y - closed.y), 11 * 20);
 });
+
+test('a folded description spends no line on a blank, and can be read whole before joining', async (t) => {
+  await app.db('teams').update({ description: 'Saturdays\n\nAt 7\n\nRs 200\n\nBring bibs' });
+  for (const path of [`teams/${app.ids.rival}`, 'join/patan_panthers']) {
+    const page = await open(t, path);
+    const words = text(page, /^Saturdays/);
+    assert.match(await words.innerText(), /^Saturdays\nAt 7/);
+    await tap(page, 'More');
+    await control(page, 'Less').waitFor();
+    assert.match(await words.innerText(), /^Saturdays\n\nAt 7/);
+    await inView(words);
+  }
+});

@@ -5,6 +5,8 @@ import { sizes, space, type } from '../theme/tokens';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
+const withoutBlankLines = (text) => text.replace(/\n\s*\n/g, '\n');
+
 /** What a user wrote, held to a few `lines` until "More" is tapped. */
 export function ReadMore({ lines, children }) {
   const { t } = useTranslation();
@@ -21,7 +23,7 @@ export function ReadMore({ lines, children }) {
           color="secondary"
           onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
         >
-          {children}
+          {isOpen ? children : withoutBlankLines(children)}
         </Text>
       </View>
       {isLong && (

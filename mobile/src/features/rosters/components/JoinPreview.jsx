@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
-import { Text } from '../../../components/Text';
+import { ReadMore } from '../../../components/ReadMore';
 
 /** Under the header, what tells a player that this is the right team. `onOpen` leads to its full page. */
 export function JoinPreview({ team, onOpen }) {
@@ -10,11 +10,7 @@ export function JoinPreview({ team, onOpen }) {
   const size = t('teams.memberCount', { count: team.memberCount });
   return (
     <>
-      {team.description ? (
-        <Text color="secondary" numberOfLines={3}>
-          {team.description}
-        </Text>
-      ) : null}
+      {team.description ? <ReadMore lines={3}>{team.description}</ReadMore> : null}
       {team.captainName ? (
         <Card variant="rows">
           <Row
