@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { startJourney } from './support/journey.js';
+import { inView } from './support/sight.js';
 import { control, field, fill, see, signIn, tap } from './support/steps.js';
 
 const MOST_TAPS = 8;
@@ -60,4 +61,17 @@ test('a reload or another account on the way loses neither the step nor the invi
   await tap(page, 'Use another account');
   await signIn(page, app, (await app.user()).contact);
   await control(page, 'Ask to join').waitFor();
+});
+
+test('on a small phone, an invitation leaves the sign-in field in view', async () => {
+  const team = await app.team();
+  const page = await app.open(null, `join/${team.username}`, { width: 320, height: 568 });
+  await see(page, /You’re joining/);
+  await inView(field(page, 'E-mail or phone number'));
+});
+
+test('a link to no team leads on to the app', async () => {
+  const page = await app.open(null, '/t/nobody');
+  await tap(page, 'Go to the app', 'link');
+  await see(page, 'Sign in or sign up');
 });

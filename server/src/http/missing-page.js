@@ -5,7 +5,7 @@ export function missingPage(t, { title, hint, appPath }) {
   const body = html`<section>
     <h1>${title}</h1>
     <p>${hint}</p>
-    <a class="main" href="${webLink('', appPath)}">${t('share.openWeb')}</a>
+    <a class="main" href="${webLink('', appPath)}">${t('missingPage.action')}</a>
   </section>`;
   return page(t, title, '', body);
 }

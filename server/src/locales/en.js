@@ -9,6 +9,7 @@ export const serverText = {
   missingPage: {
     title: 'There is no page at this address',
     hint: 'Check the link, or go on to the app.',
+    action: 'Go to the app',
   },
   urgentNotice: '{{text}}\n\n{{link}}',
   signInCode: {

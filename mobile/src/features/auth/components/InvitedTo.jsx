@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components/Callout';
-import { useInvitation } from '../useInvitation';
 
 /** Tells someone who came by a team's link that signing in leads back to that team. */
-export function InvitedTo() {
+export function InvitedTo({ username }) {
   const { t } = useTranslation();
-  const username = useInvitation();
-  if (!username) return null;
   return (
     <Callout
       tone="accent"

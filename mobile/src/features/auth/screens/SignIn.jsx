@@ -11,12 +11,14 @@ import { CodeStep } from '../components/CodeStep';
 import { ContactStep } from '../components/ContactStep';
 import { InvitedTo } from '../components/InvitedTo';
 import { useCodeRequest } from '../useCodeRequest';
+import { useInvitation } from '../useInvitation';
 
 export function SignIn() {
   const { t } = useTranslation();
   const { expired, deleted } = useSession();
   const [request, keepRequest] = useCodeRequest();
   const [contact, setContact] = useState('');
+  const invitedTo = useInvitation();
   if (request === undefined) return null;
 
   function changeContact() {
@@ -26,8 +28,8 @@ export function SignIn() {
 
   return (
     <Page contentStyle={styles.centred}>
-      <Brand compact={Boolean(request)} />
-      <InvitedTo />
+      <Brand compact={Boolean(request || invitedTo || expired || deleted)} />
+      {invitedTo && <InvitedTo username={invitedTo} />}
       {request ? (
         <CodeStep
           request={request}
