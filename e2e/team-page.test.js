@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { startJourney } from './support/journey.js';
 import { inView } from './support/sight.js';
@@ -47,4 +48,21 @@ test('a removed player sees it on the page', async () => {
   const page = await watch(team.people[1], team);
   await team.captain.delete(`/teams/${team.id}/members/${team.people[1].id}`);
   await inView(text(page, 'You were removed from this team'));
+});
+
+test('a captain who holds out the QR code sees who scanned it, and the pop-up waits', async () => {
+  const team = await app.team();
+  const page = await watch(team.captain, team);
+  await control(page, 'Member: 1', 'group').waitFor();
+  await tap(page, 'Invite players');
+  const dipak = await app.user({ displayName: 'Dipak' });
+  await dipak.post('/teams/join', { username: team.username });
+
+  await inView(text(page.getByRole('dialog'), 'Dipak wants to join'));
+  await inView(text(page, `Scan to join @${team.username}`));
+  const popUp = text(page, `Dipak asked to join ${team.name}`);
+  assert.equal(await popUp.count(), 0);
+  await tap(page, 'Dipak wants to join');
+  await inView(popUp);
+  await inView(control(page, 'Approve Dipak'));
 });

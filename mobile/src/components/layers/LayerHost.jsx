@@ -5,6 +5,10 @@ import { LayerFrame } from './LayerFrame';
 
 const StackContext = createContext(null);
 const AncestorsContext = createContext([]);
+const CoveredContext = createContext(false);
+
+/** Whether a sheet, a question or the crop lies over the app. */
+export const useIsCovered = () => useContext(CoveredContext);
 
 /**
  * `show({id, label, onClose, children})` puts a layer on top, or redraws the one with that `id`.
@@ -43,7 +47,7 @@ export function LayerHost({ children }) {
         importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'}
         style={styles.app}
       >
-        {children}
+        <CoveredContext value={covered}>{children}</CoveredContext>
       </View>
       {layers.map((layer) => (
         <Shown key={layer.id} {...layer} onTop={layer === layers.at(-1)} />

@@ -59,7 +59,8 @@ export const teams = {
   },
 
   stats: {
-    members: 'Members',
+    members_one: 'Member',
+    members_other: 'Members',
     matches: 'Matches',
     record: 'W {{won}} · D {{drawn}} · L {{lost}}',
     recordSpoken: '{{played}}, with {{won}} won, {{drawn}} drawn and {{lost}} lost',

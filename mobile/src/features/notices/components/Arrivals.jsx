@@ -5,6 +5,7 @@ import { describeNotice } from '#rules/notices.js';
 import { useMe } from '../../../api/me';
 import { useSession } from '../../../api/session';
 import { useSocketEvent } from '../../../api/socket';
+import { useIsCovered } from '../../../components/layers/LayerHost';
 import { Notifier } from '../../../services/notifier';
 import { noticeOf } from '../chatNotice';
 import { isNewsInView } from '../newsInView';
@@ -23,12 +24,20 @@ export function Arrivals() {
   const me = useMe();
   const open = useOpenNotice();
   const [popped, setPopped] = useState(null);
+  // Under a sheet a pop-up would time out unread, so it waits for the sheet to close.
+  const covered = useIsCovered();
+  const [waiting, setWaiting] = useState(false);
+  if (waiting && !covered) setWaiting(false);
   useLapsingNotices();
 
   function announceInApp(notice) {
     Notifier.dismiss(tagOf(notice));
-    if (!notice.quiet && !isNewsInView(notice)) setPopped(notice);
-    else setPopped((shown) => (shown && tagOf(shown) === tagOf(notice) ? null : shown));
+    if (!notice.quiet && !isNewsInView(notice)) {
+      setPopped(notice);
+      setWaiting(covered);
+    } else {
+      setPopped((shown) => (shown && tagOf(shown) === tagOf(notice) ? null : shown));
+    }
   }
 
   function announce(notice) {
@@ -51,7 +60,7 @@ export function Arrivals() {
   const onPress = useEffectEvent((data) => data.accountId === accountId && open(data.notice));
   useEffect(() => Notifier.onPress((data) => onPress(data)), []);
 
-  if (!popped) return null;
+  if (!popped || waiting) return null;
   const close = () => setPopped(null);
   const openPopped = () => {
     close();

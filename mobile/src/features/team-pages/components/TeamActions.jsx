@@ -12,6 +12,7 @@ import { radii, space } from '../../../theme/tokens';
 import { useNow } from '../../../utils/clock';
 import { TeamChat } from '../../chat/components/TeamChat';
 import { Refusal } from '../../rosters/components/Refusal';
+import { RequestStrip } from '../../rosters/components/RequestStrip';
 import { Waiting } from '../../rosters/components/Waiting';
 import { InviteSheet } from '../../teams/components/InviteSheet';
 import { useMyTeams } from '../../teams/queries';
@@ -28,13 +29,18 @@ function actionsOf(team, { leadsRival, mustWait }) {
 }
 
 /** Where a visitor's request stands, and then one main action with the rest as round buttons. */
-export function TeamActions({ team }) {
+export function TeamActions({ team, onShowRequests }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
   const myTeams = useMyTeams().data ?? [];
   const [inviting, setInviting] = useState(false);
   if (team.archivedAt) return <Callout icon="archive-outline" message={t('teams.archived')} />;
+
+  function showRequests() {
+    setInviting(false);
+    onShowRequests();
+  }
 
   const opens = (screen, params) => ({
     write: true,
@@ -82,7 +88,11 @@ export function TeamActions({ team }) {
           <TeamChat team={team} />
         </View>
       )}
-      {inviting && <InviteSheet team={team} onClose={() => setInviting(false)} />}
+      {inviting && (
+        <InviteSheet team={team} onClose={() => setInviting(false)}>
+          <RequestStrip requests={team.requests} onPress={showRequests} />
+        </InviteSheet>
+      )}
     </>
   );
 }

@@ -18,17 +18,18 @@ export function TeamBody({ query, params }) {
   const [choice, setChoice] = useState({ tab: params.tab, params });
   if (choice.params !== params) setChoice({ tab: params.tab ?? choice.tab, params });
   const choose = (tab) => setChoice({ tab, params });
+  const showRequests = () => choose('requests');
   return (
     <PageBody onRefresh={query.refetch} contentStyle={styles.content}>
       <RefreshFailure query={query} />
       <SavedHeader team={team} />
       {/* Above its open list, a strip's coming and going would move the cards under a finger. */}
       {choice.tab !== 'requests' && (
-        <RequestStrip requests={team.requests} onPress={() => choose('requests')} />
+        <RequestStrip requests={team.requests} onPress={showRequests} />
       )}
       {team.viewer.role && choice.tab !== 'matches' ? <AnswerPrompt team={team} /> : null}
       {team.description ? <ReadMore lines={DESCRIPTION_LINES}>{team.description}</ReadMore> : null}
-      <TeamActions team={team} />
+      <TeamActions team={team} onShowRequests={showRequests} />
       <TeamTabs team={team} choice={choice} onChoose={choose} />
     </PageBody>
   );

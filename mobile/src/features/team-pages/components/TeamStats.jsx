@@ -13,7 +13,10 @@ export function TeamStats({ team }) {
   const rated = team.fairPlayScore !== null;
   return (
     <View style={styles.figures}>
-      <Figure label={t('teams.stats.members')} value={team.memberCount} />
+      <Figure
+        label={t('teams.stats.members', { count: team.memberCount })}
+        value={team.memberCount}
+      />
       <Figure
         label={t('teams.stats.matches')}
         value={played}

@@ -9,12 +9,14 @@ import { colors, radii, sizes, space } from '../../../theme/tokens';
 import { QrCode } from './QrCode';
 
 /** A team's link three ways: a code to scan, the system's share sheet, and the clipboard. */
-export function InviteSheet({ team: { name, username }, onClose }) {
+export function InviteSheet({ team: { name, username }, onClose, children }) {
   const { t } = useTranslation();
   const link = teamLink(useConfig().data.publicUrl, username);
   const message = t('teams.invite.message', { name, username, link });
   return (
     <Sheet visible title={t('teams.invite.action')} onClose={onClose}>
+      {/* A sheet grows upwards, so news here does not move the code under a camera. */}
+      {children}
       <View style={styles.poster}>
         <View accessible role="img" aria-label={t('teams.invite.qr', { name })} style={styles.code}>
           <QrCode value={link} />
