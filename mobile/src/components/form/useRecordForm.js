@@ -10,6 +10,7 @@ import { isSame, pick } from './values';
  *   `afterSave(saved)` then does what is not in a field, and `unsaved` says that there is some.
  *   `savedApart` says that the screen has sent something else by itself, which leaving won't undo.
  * - With none, it starts from `blank` and sends through `creation`, a `useCreation`.
+ *   Fields not yet touched follow `offered`.
  * It adds `saveState`, as `useSaveState` gives it, the creation's `unconfirmed`, and `allowLeaving()`
  * for work that was saved some other way.
  */
@@ -17,6 +18,7 @@ export function useRecordForm({
   schema,
   record,
   blank,
+  offered,
   creation,
   save,
   afterSave,
@@ -31,7 +33,8 @@ export function useRecordForm({
   const current = record && pick(record, Object.keys(schema.fields));
   // The field with the cursor in it stays as it is, though nothing has been typed there yet.
   const [held, setHeld] = useState(null);
-  const hold = (name) => setHeld(record && name ? { [name]: current[name] } : null);
+  const followed = current ?? offered;
+  const hold = (name) => setHeld(followed && name ? { [name]: followed[name] } : null);
 
   /** The server has these fields, so those not typed in since are no longer changes. */
   function takeAsSaved({ typed }, saved) {
@@ -73,7 +76,7 @@ export function useRecordForm({
     schema,
     defaultValues: blank,
     // The form may open on a kept copy. Fields not yet touched follow the fresh one.
-    values: record && { ...current, ...held },
+    values: followed && { ...followed, ...held },
     current: current ?? undefined,
     partial: true,
     follows: (name) => !held || !(name in held),
@@ -89,7 +92,8 @@ export function useRecordForm({
   });
   const { dirtyFields } = form.formState;
   // Once the user has seen the newer value, there is nothing to hold back.
-  if (Object.keys(held ?? {}).some((name) => !isSame(held[name], form.seen[name]))) setHeld(null);
+  const isSeen = (name) => !isSame(held[name], form.seen[name]);
+  if (record && held && Object.keys(held).some(isSeen)) setHeld(null);
 
   const { created, unconfirmed } = creation ?? {};
   const onCreated = useEffectEvent(finish);

@@ -50,7 +50,7 @@ export function useNewMatchForm(team, offered, { booking, unsettled }) {
     schema,
     blank: offered,
     // Fields not yet touched follow the offer, which changes with the team.
-    values: offered,
+    offered,
     creation: useCreation(matchCreation, { formId: unsettled?.formId }),
     prepare: ({ against: _, ...terms }) => ({
       ...terms,

@@ -58,6 +58,7 @@ export const challenges = {
   counterTitle: 'Propose other terms',
   onTheTable: 'Current proposal',
   nowProposed: 'They now propose: {{terms}}',
+  alreadyCountered: 'Your team has already proposed: {{terms}}',
   backToIt: 'Back to the challenge',
   sendCounter: 'Send counter',
 

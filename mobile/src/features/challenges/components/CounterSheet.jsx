@@ -47,11 +47,19 @@ export function CounterSheet({ challenge, now, onClose }) {
       />
       <WhenAndWhere form={form} sport={challenge.fromTeam.sport} teamId={teamId} />
       {isOver ? (
-        <Callout tone="warning" title={t('common.cameIn.title')} message={problemText(obstacle)} />
+        <Callout
+          tone="warning"
+          title={t('common.cameIn.title')}
+          message={
+            obstacle.code === 'not_your_turn'
+              ? t('challenges.alreadyCountered', { terms })
+              : problemText(obstacle)
+          }
+        />
       ) : (
         <CameIn form={form} message={t('challenges.nowProposed', { terms })} />
       )}
-      <Failure error={form.failure} onRetry={form.submit} />
+      <Failure error={form.cameIn ? null : form.failure} onRetry={form.submit} />
       {isOver ? (
         <Button variant="secondary" title={t('challenges.backToIt')} onPress={onClose} />
       ) : (
