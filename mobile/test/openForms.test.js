@@ -1,6 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fill, openApp, quiet, see, tap } from './support/app';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { DAY, plus, toWallClock } from '#rules/time.js';
+import { getZone } from '../src/utils/clock';
+import { fill, openApp, quiet, see, tap, topLayer } from './support/app';
 import { world } from './support/server';
+import { pickWallClock } from './support/wallClock';
 
 const STOPPED = 'Not sent, because this changed while you were editing';
 const textOf = (label) => screen.getByLabelText(label).props.value;
@@ -24,4 +27,19 @@ test('a form keeps the field with the cursor, and asks before it overwrites a ne
   await tap('Save changes');
   await quiet();
   expect(await team.captain.get(url)).toMatchObject({ name: 'My Rovers', description: 'Fridays' });
+});
+
+test('a move to the hour of another match warns whoever answers or proposes it', async () => {
+  const CLASH = 'Your team already has a match then';
+  const [mine, theirs] = [await world.team(), await world.team()];
+  const match = await world.match(mine, theirs);
+  const startAt = plus(match.startAt, DAY);
+  await mine.captain.post('/matches', { teamId: mine.id, startAt });
+  await theirs.captain.post(`/matches/${match.id}/move`, { startAt });
+  await openApp({ as: mine.captain, at: `matches/${match.id}` });
+  await see(CLASH);
+
+  await tap('Counter');
+  await pickWallClock('Date', toWallClock(startAt, getZone()).date);
+  expect(await within(topLayer()).findByText(CLASH)).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { waitingMove } from '#rules/moves.js';
 import { isReady } from '#rules/ready.js';
@@ -9,6 +10,7 @@ import { FormDateTime } from '../../../components/form/FormDateTime';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../utils/clock';
 import { FormVenue } from '../../grounds/components/FormVenue';
+import { ClashWarning } from '../components/ClashWarning';
 import { teamOf } from '../fixture';
 import { useMoveMatch } from './queries';
 import { BookingStays } from './BookingStays';
@@ -46,6 +48,7 @@ export function MoveSheet({ match, squad, onClose }) {
       }),
     onClose,
   });
+  const startAt = useWatch({ control: form.control, name: 'startAt' });
   const isRetimed = form.isChanged('startAt');
   const leavesBooking = isRetimed || form.isChanged('groundId');
   const isOnward = form.scope === 'following';
@@ -73,6 +76,7 @@ export function MoveSheet({ match, squad, onClose }) {
         label={t('matchEdits.move.when')}
         hint={!isRetimed && t('matchEdits.move.timeHint')}
       />
+      {isRetimed && <ClashWarning teamId={teamId} matchId={match.id} startAt={startAt} />}
       {isRetimed && (
         <Callout
           tone="warning"

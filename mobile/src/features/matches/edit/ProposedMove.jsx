@@ -8,6 +8,7 @@ import { useConfirm } from '../../../components/Confirm';
 import { Failure } from '../../../components/Failure';
 import { Text } from '../../../components/Text';
 import { space } from '../../../theme/tokens';
+import { ClashWarning } from '../components/ClashWarning';
 import { Facts } from '../components/Facts';
 import { teamOf } from '../fixture';
 import { MoveSheet } from './MoveSheet';
@@ -35,6 +36,9 @@ export function ProposedMove({ match, now, onOpen }) {
       <Text variant="caption" color="secondary">
         {t(isMine ? 'moves.standsForMe' : 'moves.stands', { team: asked.name })}
       </Text>
+      {isMine && move.startAt !== match.startAt && (
+        <ClashWarning opens teamId={asked.id} matchId={match.id} startAt={move.startAt} />
+      )}
       {failure}
       <Steps
         match={match}
