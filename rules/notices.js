@@ -64,6 +64,12 @@ export const NOTICE_TYPES = {
   booking_made: { ...BOOKING, unreadWhile: ['booked'] },
   booking_given_up: { ...BOOKING, unreadWhile: [] },
   booking_cancelled: { ...BOOKING, unreadWhile: [], urgent: true },
+  team_booking_cancelled: { ...BOOKING, unreadWhile: ['member'] },
+  booking_match_moved: { ...BOOKING, unreadWhile: ['booked'], urgent: true },
+  booking_match_cancelled: { ...BOOKING, unreadWhile: ['booked'], urgent: true },
+  match_placed: { ...MATCH, unreadWhile: ['member', 'upcoming'] },
+  match_booking_lost: { ...MATCH, unreadWhile: ['leader', 'upcoming', 'sameGround'], urgent: true },
+  match_ground_closed: { ...MATCH, unreadWhile: ['leader', 'upcoming', 'groundClosed'], urgent: true },
 
   tournament_entered: { ...TOURNAMENT, unreadWhile: ['member', 'entered'] },
   tournament_won: { ...TOURNAMENT, unreadWhile: ['member'] },

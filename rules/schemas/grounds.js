@@ -1,5 +1,6 @@
 import { object } from 'yup';
 import { MAX_LENGTH, MAX_PAGE_SIZE } from '../limits.js';
+import { SCOPES } from '../matches.js';
 import { problem } from '../problems.js';
 import { SLOT_MINUTES } from '../slots.js';
 import { SPORTS } from '../sports.js';
@@ -71,15 +72,19 @@ export const blockSchema = object({
   reason: text(MAX_LENGTH.note),
 });
 
+// The price that the user was shown, and its currency.
+const shownPrice = { price: amount().nullable(), currency: text(3) };
+
 export const bookingSchema = object({
   groundId: id().required(REQUIRED),
   startAt: instant().required(REQUIRED),
   teamId: id().nullable(),
-  // The price that the user was shown, and its currency.
-  price: amount().nullable(),
-  currency: text(3),
+  matchId: id().nullable(),
+  ...shownPrice,
 });
 
-export const cancelBookingSchema = object({ reason: text(MAX_LENGTH.note) });
+export const moveBookingSchema = object({ ...shownPrice, scope: choice(SCOPES) });
+
+export const cancelBookingSchema = object({ reason: text(MAX_LENGTH.note), scope: choice(SCOPES) });
 
 export const bookingListQuery = pageQuery.shape({ tab: choice(['upcoming', 'past', 'cancelled']) });

@@ -58,6 +58,17 @@ export const groundRoutes = {
   ],
   'GET /bookings/:id': [['player', ...OWNER], async (s) => [await bookingAt(s)]],
   'POST /bookings/:id/cancel': [['player', ...OWNER], async (s) => [await bookingAt(s, '/cancel')]],
+  'POST /bookings/:id/move': [
+    ['player'],
+    async (s) => {
+      const court = await s.app.ground({ owner: await ownerOf(s), sports: [s.team.sport] });
+      const { startAt, endAt } = evening(s);
+      const { id } = await s.app.book(s.callers.player, court, startAt, { teamId: s.team.id });
+      const match = await s.app.ownMatch(s.team, { startAt, bookingId: id });
+      await s.team.captain.post(`/matches/${match.id}/move`, { startAt: endAt });
+      return [`/bookings/${id}/move`, {}];
+    },
+  ],
   'GET /owner/bookings': [WITH_PROFILE, (s) => [`/owner/bookings?date=${s.app.day(0)}`]],
 
   'GET /tournaments': [WITH_PROFILE, () => ['/tournaments']],

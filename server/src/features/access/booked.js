@@ -1,23 +1,22 @@
-import { playedBy } from './matches.js';
-
 /**
- * The condition on `bookings` and `matches` that the match lies within the booking: the booking's
- * team plays in it, and it starts in the slot, at that ground if it names one. No id ties the two.
+ * The condition on `bookings` and `matches` that the booking holds the match's ground: it is tied to
+ * the match, which is still on, there, within the slot. A tied booking that fails this was left behind.
  */
-export const liesWithinBooking = (db) => (query) =>
+export const holdsMatch = (db) => (query) =>
   query
-    .where(playedBy(db.ref('bookings.teamId')))
-    .whereIn('matches.status', ['scheduled', 'completed'])
+    .where('matches.id', db.ref('bookings.matchId'))
+    .whereNot('matches.status', 'cancelled')
+    .where('matches.groundId', db.ref('bookings.groundId'))
     .where('matches.startAt', '>=', db.ref('bookings.startAt'))
-    .where('matches.startAt', '<', db.ref('bookings.endAt'))
-    .where((either) =>
-      either.whereNull('matches.groundId').orWhere('matches.groundId', db.ref('bookings.groundId')),
-    );
+    .where('matches.startAt', '<', db.ref('bookings.endAt'));
 
-export const matchesWithin = (db, bookingId) =>
+/** A subquery on `bookings`, for the id of the match that each holds. */
+export const heldMatchId = (db) => db('matches').where(holdsMatch(db)).select('matches.id');
+
+/** The match that a booking holds, or held until it was cancelled. */
+export const matchHeldBy = (db, bookingId) =>
   db('bookings')
     .crossJoin('matches')
     .where('bookings.id', bookingId)
-    .where(liesWithinBooking(db))
-    .orderBy(['matches.startAt', 'matches.id'])
-    .select('matches.*');
+    .where(holdsMatch(db))
+    .first('matches.*');

@@ -8,6 +8,7 @@ import { fold, searchKeyOf } from '#rules/text.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
 import { replaceImage } from '../images/store.js';
 import { placeIdsOf } from '../places/queries.js';
+import { tellClosed } from './booking-notices.js';
 import { futureBookings, storeCancelled } from './bookings.js';
 import { groundChanged, lockOwnGround, lockOwner } from './ground.js';
 
@@ -66,7 +67,10 @@ export async function updateGround(work, id, changes, shown) {
 export async function cancelFutureBookings(work, ground, shown) {
   const bookings = await futureBookings(work).where({ groundId: ground.id });
   // A retry finds the ground closed, and nothing left to cancel.
-  if (ground.active) enforce(whyNotAsShown(shown, consequencesOf.closing(bookings.length)));
+  if (ground.active) {
+ enforce(whyNotAsShown(shown, consequencesOf.closing(bookings.length)));
+ await tellClosed(work, ground.id);
+}
   for (const booking of bookings) {
     await storeCancelled(work, ground, booking, { asOwner: true });
   }

@@ -7,7 +7,7 @@ import { addDays, whenClocksReach } from '#rules/time.js';
 import { mapPage, pageOf } from '../../db/paging.js';
 import { prepared } from '../../db/prepared.js';
 import { found, refuse } from '../../services/refusal.js';
-import { liesWithinBooking } from '../access/booked.js';
+import { heldMatchId } from '../access/booked.js';
 import { teamIdsOfUser } from '../access/members.js';
 import { earliestStartFor } from './busy.js';
 
@@ -27,31 +27,29 @@ const withBooker = (db) =>
     .join('accounts', 'accounts.id', 'bookings.userId')
     .select('users.username', 'users.avatarUrl', 'accounts.contact');
 
-/** The columns for the user's role in the booking's team, and for that team's match within it. */
+/** The columns for the user's role in the booking's team, and for the match that it holds. */
 const squadColumns = (db, userId) => [
   db('memberships')
     .where({ teamId: db.ref('bookings.teamId'), userId, status: 'active' })
     .select('role')
     .as('myRole'),
-  db('matches')
-    .where(liesWithinBooking(db))
-    .orderBy(['matches.startAt', 'matches.id'])
-    .first('matches.id')
-    .as('matchId'),
+  heldMatchId(db).as('heldMatchId'),
 ];
 
 /** A reason for cancelling is between the booker and the owner, and a match is its squad's. */
 function toBooking(row, userId, now) {
   const isParty = [row.userId, row.ownerId].includes(userId);
   const suitsTeam = row.groundSports.split(',').includes(row.teamSport);
-  const isOpen = row.status === 'confirmed' && !row.matchId && !whyNotStartAt(row.startAt, now);
+  const isOpen = row.status === 'confirmed' && !row.heldMatchId && !whyNotStartAt(row.startAt, now);
+  const seesMatch = row.myRole && row.status === 'confirmed';
   return {
     ...row,
     status: bookingStatus(row, now),
     price: fromMinor(row.priceMinor, row.currency),
     photoUrl: JSON.parse(row.photos)[0] ?? null,
     cancelReason: isParty ? row.cancelReason : null,
-    matchId: row.myRole && row.status === 'confirmed' ? row.matchId : null,
+    matchId: seesMatch ? row.heldMatchId : null,
+ leftByMatchId: seesMatch && !row.heldMatchId ? row.matchId : null,
     canAskSquad: isLeader(row.myRole) && suitsTeam && isOpen,
   };
 }

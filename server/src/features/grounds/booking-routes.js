@@ -3,9 +3,11 @@ import {
   bookingSchema,
   cancelBookingSchema,
   dayQuery,
+  moveBookingSchema,
 } from '#rules/schemas/grounds.js';
 import { wholeList } from '../../db/paging.js';
-import { listOf } from '../../http/shapes.js';
+import { arrayOf, listOf, shape, string } from '../../http/shapes.js';
+import { moveBooking } from './booking-moves.js';
 import { bookingDetail, listBookings, ownersDay } from './booking-queries.js';
 import { book, cancelBooking } from './bookings.js';
 import { bookingShape } from './shapes.js';
@@ -54,6 +56,23 @@ export function bookingRoutes(app, { db, clock, config: { timeZone: zone } }) {
         request,
         await request.transactOnce((work) => cancelBooking(work, request.params.id, request.body)),
       ),
+  );
+
+  app.post(
+    '/bookings/:id/move',
+    {
+      schema: {
+        summary: 'Move a booking to where its match has gone',
+        body: moveBookingSchema,
+        response: { 200: shape({ items: arrayOf(bookingShape), skipped: arrayOf(string) }) },
+      },
+    },
+    async (request) => {
+      const { ids, skipped } = await request.transactOnce((work) =>
+        moveBooking(work, request.params.id, request.body, zone),
+      );
+      return { items: await Promise.all(ids.map((id) => view(request, id))), skipped };
+    },
   );
 
   app.get(

@@ -2,39 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { whyNotBook, whyNotCancelBooking } from '#rules/bookings.js';
 import { toMinor } from '#rules/money.js';
 import { problem } from '#rules/problems.js';
-import { teamIdsOf } from '#rules/sides.js';
 import { slotAt } from '#rules/slots.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
-import { matchesWithin } from '../access/booked.js';
-import { notify } from '../notices/notify.js';
+import { lockTeam } from '../access/members.js';
+import { bookingChanged, tellBooked, tellCancelled } from './booking-notices.js';
+import { leftBehind, tieNewBooking } from './booking-ties.js';
 import { busyDuring } from './busy.js';
-import { groundChanged, lockGround } from './ground.js';
+import { lockGround, readGround } from './ground.js';
 
 export const futureBookings = ({ db, now }) =>
   db('bookings').where({ status: 'confirmed' }).where('startAt', '>', now);
-
-const squadsOf = ({ db }, teamIds) =>
-  db('memberships').whereIn('teamId', teamIds).where({ status: 'active' }).pluck('userId');
-
-/** A team's booking shows to its squad, and turns the matches within it to "Booked" and back. */
-async function refreshSquads(work, { id, teamId }) {
-  work.changed(await squadsOf(work, [teamId]), 'booking', id);
-  for (const match of await matchesWithin(work.db, id)) {
-    work.changed(await squadsOf(work, teamIdsOf(match)), 'match', match.id);
-  }
-}
-
-async function announce(work, ground, booking, userId, type) {
-  const about = {
-    groundId: ground.id,
-    bookingId: booking.id,
-    details: { startAt: booking.startAt },
-  };
-  await notify(work, [userId], { type, ...about });
-  groundChanged(work, ground);
-  work.changed([booking.userId, ground.ownerId], 'booking', booking.id);
-  if (booking.teamId) await refreshSquads(work, booking);
-}
 
 function whyPriceDiffers({ priceMinor, pricePerSlot, currency }, shown) {
   const isSame =
@@ -43,53 +20,84 @@ function whyPriceDiffers({ priceMinor, pricePerSlot, currency }, shown) {
   return isSame ? null : problem('price_changed', { price: pricePerSlot, currency });
 }
 
-export async function book(work, { groundId, startAt, teamId = null, ...shown }, zone) {
-  const { db, userId } = work;
-  await work.lock({ users: [userId] });
-  const ground = await lockGround(work, groundId);
-  if (teamId && !(await db('memberships').where({ teamId, userId, status: 'active' }).first())) {
-    refuse('not_your_team');
-  }
-  const slot = slotAt(ground, startAt, zone);
-  enforce(slot?.startAt !== startAt && problem('not_a_slot'), 'startAt');
-  const busy = await busyDuring(db, groundId, slot);
-  const futureCount = (await futureBookings(work).where({ userId, groundId }).pluck('id')).length;
-  enforce(
-    whyNotBook({ ground, slot, busy, futureCount, now: work.now }) ??
-      whyPriceDiffers(ground, shown),
-  );
+/** Locks the team that a booking is for, if any. The user must be in it. */
+export async function lockBookingTeam(work, teamId) {
+  if (!teamId) return null;
+  const exists = await work.db('teams').where({ id: teamId }).first('id');
+  const team = exists && (await lockTeam(work, teamId));
+  return team?.memberIds.includes(work.userId) ? team : refuse('not_your_team');
+}
 
+/** Why the user cannot have a slot of a locked ground, were the booking `replacedId` given up for it. */
+export async function whyNotTake(work, ground, slot, shown, replacedId) {
+  const { db, userId, now } = work;
+  const others = (rows) => rows.filter(({ id }) => id !== replacedId);
+  const busy = others(await busyDuring(db, ground.id, slot));
+  const held = others(await futureBookings(work).where({ userId, groundId: ground.id }).select('id'));
+  return (
+    whyNotBook({ ground, slot, busy, futureCount: held.length, now }) ??
+    whyPriceDiffers(ground, shown)
+  );
+}
+
+/** Books with no check of the slot. The team, if any, and the ground must be locked. */
+export async function storeBooked(work, slot, { ground, team, matchId }) {
   const booking = {
     ...slot,
     id: randomUUID(),
-    groundId,
-    userId,
-    teamId,
+    groundId: ground.id,
+    userId: work.userId,
+    teamId: team?.id ?? null,
     priceMinor: ground.priceMinor,
     currency: ground.currency,
     status: 'confirmed',
     createdAt: work.now,
   };
-  await db('bookings').insert(booking);
-  await announce(work, ground, booking, ground.ownerId, 'booking_made');
+  await work.db('bookings').insert(booking);
+  await tieNewBooking(work, booking, { ground, team, matchId });
+  await tellBooked(work, ground, booking);
+  await bookingChanged(work, ground, booking);
   return booking.id;
 }
 
-/** Cancels with no check of who or when, and tells the other party. The ground must be locked. */
-export async function storeCancelled(work, ground, booking, { asOwner, reason = null }) {
-  const status = asOwner ? 'cancelled_by_owner' : 'cancelled_by_user';
-  await work.db('bookings').where({ id: booking.id }).update({ status, cancelReason: reason });
-  if (asOwner) await announce(work, ground, booking, booking.userId, 'booking_cancelled');
-  else await announce(work, ground, booking, ground.ownerId, 'booking_given_up');
+export async function book(work, { groundId, startAt, teamId, matchId, ...shown }, zone) {
+  await work.lock({ users: [work.userId] });
+  const team = await lockBookingTeam(work, teamId);
+  const ground = await lockGround(work, groundId);
+  const slot = slotAt(ground, startAt, zone);
+  enforce(slot?.startAt !== startAt && problem('not_a_slot'), 'startAt');
+  enforce(await whyNotTake(work, ground, slot, shown));
+  return storeBooked(work, slot, { ground, team, matchId });
 }
 
-export async function cancelBooking(work, id, { reason }) {
-  const read = async () => found(await work.db('bookings').where({ id }).first());
-  const ground = await lockGround(work, (await read()).groundId);
-  const booking = await read();
-  const asOwner = ground.ownerId === work.userId;
-  if (!asOwner && booking.userId !== work.userId) refuse('not_your_booking');
-  enforce(whyNotCancelBooking({ booking, asOwner, now: work.now }));
-  await storeCancelled(work, ground, booking, { asOwner, reason });
+/** Cancels with no check of who or when, and tells all whom it touches. The ground must be locked. */
+export async function storeCancelled(work, ground, booking, { asOwner, reason = null }) {
+  const status = asOwner ? 'cancelled_by_owner' : 'cancelled_by_user';
+  // The ground's lock does not keep a match from taking the booking, so the tie is read as it is now.
+  const [{ matchId }] = await work
+    .db('bookings')
+    .where({ id: booking.id })
+    .update({ status, cancelReason: reason }, ['matchId']);
+  await tellCancelled(work, ground, booking, { asOwner });
+  await bookingChanged(work, ground, { ...booking, matchId });
+}
+
+/** With `following`, a booker also releases what the later weeks of a series have left behind. */
+export async function cancelBooking(work, id, { reason, scope }) {
+  const { db, userId } = work;
+  async function inScope() {
+    const first = found(await db('bookings').where({ id }).first());
+    const isOnward = scope === 'following' && first.userId === userId;
+    return [first, ...(isOnward ? await leftBehind(work, id, scope) : []).slice(1)];
+  }
+  const grounds = (await inScope()).map(({ groundId }) => groundId);
+  await work.lock({ grounds });
+  for (const booking of (await inScope()).filter(({ groundId }) => grounds.includes(groundId))) {
+    const ground = await readGround(db, booking.groundId);
+    const asOwner = ground.ownerId === userId;
+    if (!asOwner && booking.userId !== userId) refuse('not_your_booking');
+    enforce(whyNotCancelBooking({ booking, asOwner, now: work.now }));
+    await storeCancelled(work, ground, booking, { asOwner, reason });
+  }
   return id;
 }

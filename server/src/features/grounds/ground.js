@@ -22,7 +22,8 @@ export const readGround = async (db, id) => found(await findGround(db, id));
 export async function whyNotPlayAt(db, groundId, sport) {
   if (!groundId) return null;
   const ground = await findGround(db, groundId);
-  if (!ground?.active) return problem('unknown_ground');
+  if (!ground) return problem('unknown_ground');
+  if (!ground.active) return problem('ground_closed');
   return ground.sports.includes(sport) ? null : problem('ground_wrong_sport');
 }
 

@@ -49,6 +49,21 @@ export const slotShape = shape({
   block: blockShape,
 });
 
+/** A booking as its match shows it. */
+export const matchBookingShape = shape({
+  id: string,
+  groundId: string,
+  groundName: string,
+  ownerId: string,
+  userId: string,
+  teamId: string,
+  ...span,
+  status: string,
+  bookedByName: maybeString,
+  // Of one that was left behind: how many more of the viewer's own the later weeks have left.
+  laterCount: integer,
+});
+
 export const bookingShape = shape({
   id: string,
   groundId: string,
@@ -66,8 +81,9 @@ export const bookingShape = shape({
   cancelReason: maybeString,
   createdAt: string,
   bookedByName: maybeString,
-  // For the team's members: its match that lies within the booking.
+  // For the team's members: the match that it holds, or the one that was moved or cancelled without it.
   matchId: maybeString,
+ leftByMatchId: maybeString,
   // Whether the viewer could schedule the team's match from it now. Home leaves this out.
   canAskSquad: boolean,
   // For the owner only.

@@ -4,6 +4,7 @@ import { isAsked } from '#rules/series.js';
 import { enforce } from '../../services/refusal.js';
 import { everyoneIn } from '../access/members.js';
 import { whyTeamIsFull } from '../access/room.js';
+import { tieNewMatch } from '../grounds/booking-ties.js';
 import { announce } from './announce.js';
 
 /** Refuses one more match, or one more series if `weekly`, to a locked team that has its fill. */
@@ -31,6 +32,7 @@ export async function createMatch(work, { home, away }, terms) {
     createdAt: work.now,
   };
   await work.db('matches').insert({ ...match, nextCheckAt: nextCheckAt(match, work.now) });
+  await tieNewMatch(work, match);
   if (isAsked(match, work.now)) await announce(work, match, teams, 'match_scheduled');
   else work.changed(everyoneIn(teams), 'match', match.id);
   return match;

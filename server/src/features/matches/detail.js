@@ -1,12 +1,10 @@
-import { fromMinor } from '#rules/money.js';
 import { CLASH_WINDOW } from '#rules/ready.js';
 import { isOwnMatch } from '#rules/sides.js';
 import { queueOf } from '#rules/squads.js';
 import { minus, plus } from '#rules/time.js';
 import { prepared } from '../../db/prepared.js';
 import { found, refuse } from '../../services/refusal.js';
-import { liesWithinBooking } from '../access/booked.js';
-import { earliestStartFor } from '../grounds/busy.js';
+import { bookingsOfMatch } from '../grounds/booking-of-match.js';
 import { fixtures, toFixture } from './fixtures.js';
 import { historyOf } from './history.js';
 import { memberMatches, toMemberMatch } from './member-view.js';
@@ -16,6 +14,7 @@ const matchRow = prepared((db, { id, userId }) =>
   memberMatches(db, userId)
     .leftJoin('users as scorer', 'scorer.id', 'matches.scoredBy')
     .where('matches.id', id)
+    .select({ groundLat: 'grounds.lat', groundLng: 'grounds.lng', groundActive: 'grounds.active' })
     .select('matches.*', 'scorer.displayName as scoredByName'),
 );
 
@@ -56,29 +55,6 @@ const otherYeses = prepared((db, { id, userId, from, to }) =>
 async function clashesOf(db, { id, startAt }, userId) {
   const [from, to] = [minus(startAt, CLASH_WINDOW), plus(startAt, CLASH_WINDOW)];
   return (await otherYeses(db, { id, userId, from, to })).map(toFixture);
-}
-
-const teamBookings = prepared((db, { id, earliest }) =>
-  db('matches')
-    .crossJoin('bookings')
-    .join('grounds', 'grounds.id', 'bookings.groundId')
-    .where({ 'matches.id': id, 'bookings.status': 'confirmed' })
-    .where('bookings.startAt', '>=', earliest)
-    .where(liesWithinBooking(db))
-    .orderBy(['bookings.createdAt', 'bookings.id'])
-    .select('teamId', 'grounds.name', 'bookings.priceMinor', 'bookings.currency'),
-);
-
-/** Whether either team has booked the match's ground. The price is for the team that did. */
-async function bookingOf(db, { id, startAt, viewer }) {
-  const rows = await teamBookings(db, { id, earliest: earliestStartFor(startAt) });
-  const ours = rows.find(({ teamId }) => viewer.teamIds.includes(teamId));
-  return {
-    booked: rows.length > 0,
-    bookedGroundName: (ours ?? rows[0])?.name ?? null,
-    bookedPrice: ours ? fromMinor(ours.priceMinor, ours.currency) : null,
-    bookedCurrency: ours?.currency ?? null,
-  };
 }
 
 const ratingsOf = prepared((db, { id }) => db('ratings').where({ matchId: id }));
@@ -126,7 +102,7 @@ export async function matchDetail(db, id, userId, now) {
       displayName: event.nameOnly && !teamIds.includes(event.teamId) ? null : event.displayName,
     }));
   const clashes = await clashesOf(db, match, userId);
-  const booking = await bookingOf(db, match);
+  const booking = await bookingsOfMatch(db, match, userId, now);
   // What the opponent thought of us is seen only in the mean.
   const ratings = (await ratingsOf(db, { id })).filter((each) =>
     teamIds.includes(each.raterTeamId),

@@ -2,9 +2,9 @@ import { whyNotStartAt } from '#rules/matches.js';
 import { fromMinor } from '#rules/money.js';
 import { problem } from '#rules/problems.js';
 import { enforce } from '../../services/refusal.js';
-import { matchesWithin } from '../access/booked.js';
+import { matchHeldBy } from '../access/booked.js';
 import { lockTeam, requireLeader } from '../access/members.js';
-import { whyNotPlayAt } from '../grounds/ground.js';
+import { requirePlace } from '../grounds/place.js';
 import { requireRoom } from './create.js';
 import { createOwnMatch, startSeries } from './series.js';
 import { squadColumns } from './squad.js';
@@ -17,7 +17,7 @@ async function fromBooking({ db }, team, { bookingId, startAt, groundId, fee }) 
     .where('endAt', '>', startAt)
     .first();
   enforce(!booking && problem('booking_not_for_match'), 'bookingId');
-  const [asked] = await matchesWithin(db, booking.id);
+  const asked = await matchHeldBy(db, booking.id);
   enforce(asked && problem('booking_has_match', { matchId: asked.id }));
   const { currency } = booking;
   const price = fromMinor(booking.priceMinor, currency);
@@ -36,10 +36,10 @@ export async function scheduleMatch(work, input, { timeZone, currency }) {
     ...input,
     ...(input.bookingId && (await fromBooking(work, team, input))),
   };
-  enforce(await whyNotPlayAt(work.db, terms.groundId, team.sport), 'groundId');
+  const place = await requirePlace(work, team.sport, terms);
 
-  const { opponentName: awayName = null, groundId = null, locationText = null } = terms;
-  const plan = { awayName, groundId, locationText, ...squadColumns(work, team, terms) };
+  const { opponentName: awayName = null } = terms;
+  const plan = { awayName, ...place, ...squadColumns(work, team, terms) };
   const match = repeat
     ? await startSeries(work, team, plan, startAt, timeZone)
     : await createOwnMatch(work, team, plan, { startAt });

@@ -6,10 +6,12 @@ import {
   maybeInteger,
   maybeString,
   nullable,
+  number,
   shape,
   string,
 } from '../../http/shapes.js';
 import { badgeShape } from '../access/badges.js';
+import { matchBookingShape } from '../grounds/shapes.js';
 import { personShape } from '../users/shapes.js';
 import { moveShape } from './move-view.js';
 
@@ -113,7 +115,16 @@ export const PUBLIC_MATCH_FIELDS = Object.keys(extend(fixtureShape, publicFields
 export const matchShape = extend(memberMatchShape, {
   ...publicFields,
   note: maybeString,
+  // These three are null unless it is at a listed ground.
+  groundLat: nullable(number),
+  groundLng: nullable(number),
+  groundActive: nullable(boolean),
   booked: boolean,
+  booking: nullable(matchBookingShape),
+  // Its booking was cancelled, and it has neither moved nor been booked again since.
+  bookingLost: boolean,
+  // The bookings of the viewer's own sides that still stand where the match was.
+  leftBookings: arrayOf(matchBookingShape),
   bookedGroundName: maybeString,
   // Where the booking is the viewer's own team's.
   bookedPrice: maybeString,

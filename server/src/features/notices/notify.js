@@ -15,10 +15,10 @@ async function supersede({ db, now }, topic, userIds) {
   return justTold;
 }
 
-async function rowsFor(work, userIds, { details = {}, toActor = false, ...notice }, before) {
+async function rowsFor(work, userIds, { details = {}, toActor, evenIfTold, ...notice }, before) {
   if (!subjectOf(notice).id) throw new Error(`${notice.type} is undeclared, or lacks its subject`);
   const skipped = before
-    .filter(({ matchId }) => matchId && matchId === notice.matchId)
+    .filter(({ matchId }) => !evenIfTold && matchId && matchId === notice.matchId)
     .map(({ userId }) => userId);
   if (!toActor) skipped.push(work.userId);
   const recipients = [...new Set(userIds)].filter((userId) => !skipped.includes(userId));
@@ -72,7 +72,7 @@ export async function notifyEach(work, list) {
  * the like) and `details`, which hold counts and instants but never anyone's words.
  * It replaces an earlier notice of the same `topic`. Whoever acted is left out, unless `toActor`.
  * `inboxOnly` keeps an urgent one out of the mail.
- * One action tells a person about a match once, so send what matters most first.
+ * One action tells a person about a match once, unless `evenIfTold`, so send what matters most first.
  */
 export const notify = (work, userIds, notice) => notifyEach(work, [[userIds, notice]]);
 

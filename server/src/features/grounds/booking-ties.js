@@ -1,0 +1,121 @@
+import { problem } from '#rules/problems.js';
+import { teamIdsOf } from '#rules/sides.js';
+import { hasNoPlace, suitsMatch } from '#rules/venue.js';
+import { enforce } from '../../services/refusal.js';
+import { heldMatchId } from '../access/booked.js';
+import { upcomingMatchesOf } from '../access/matches.js';
+import { refreshSquads, retractApart, tellLeft, tellPlaced } from './booking-notices.js';
+import { earliestStartFor } from './busy.js';
+import { whyNotPlayAt } from './ground.js';
+
+// A booking's `matchId` is set only under the lock of the booking's team, which every change to that
+// team's matches holds too. Bookings never overlap, so at most one can hold a match.
+
+const NO_PLACE = { groundId: null, locationText: null };
+
+const confirmed = (db) => db('bookings').where('bookings.status', 'confirmed');
+
+/** The confirmed bookings that hold no match. Those with a `matchId` were left behind by it. */
+export const spareBookings = (db) => confirmed(db).whereNotExists(heldMatchId(db));
+
+/** False if the other side's booking has given the match a place meanwhile. */
+async function tie(work, booking, match) {
+  const { db } = work;
+  if (hasNoPlace(match)) {
+    const unplaced = db('matches').where({ id: match.id, ...NO_PLACE });
+    if ((await unplaced.update({ groundId: booking.groundId })) === 0) return false;
+  }
+  await confirmed(db).where({ id: booking.id }).update({ matchId: match.id });
+  await retractApart(work, booking.id, match.id);
+  for (const matchId of new Set([booking.matchId ?? match.id, match.id])) {
+    await refreshSquads(work, { ...booking, matchId });
+  }
+  return true;
+}
+
+/** The team's matches that a booking could hold: those at its ground, then those with no place. */
+async function matchesSuiting(work, booking) {
+  const within = await upcomingMatchesOf(work, booking.teamId)
+    .whereBetween('startAt', [booking.startAt, booking.endAt])
+    .clear('order')
+    .orderBy(['startAt', 'createdAt', 'id']);
+  return within
+    .filter((match) => suitsMatch(booking, match))
+    .sort((a, b) => hasNoPlace(a) - hasNoPlace(b));
+}
+
+/**
+ * Ties a new booking to the match that was named, or else to the first that it suits. Only a
+ * leader's booking decides where a match with no place is played.
+ */
+export async function tieNewBooking(work, booking, { team, ground, matchId }) {
+  const mayPlace = (match) =>
+    team.leaderIds.includes(booking.userId) && ground.sports.includes(match.sport);
+  const match = (team ? await matchesSuiting(work, booking) : [])
+    .filter((each) => each.groundId || mayPlace(each))
+    .find(({ id }) => !matchId || id === matchId);
+  const isTied = Boolean(match) && (await tie(work, booking, match));
+  enforce(matchId && !isTied && problem('slot_not_for_match'), 'matchId');
+  if (isTied && hasNoPlace(match)) await tellPlaced(work, { ...match, groundId: ground.id });
+}
+
+/** Narrows bookings to either side's that cover a match's kick-off, oldest first. */
+const atKickOff = (bookings, { startAt, ...match }) =>
+  bookings
+    .whereIn('teamId', teamIdsOf(match))
+    .whereBetween('startAt', [earliestStartFor(startAt), startAt])
+    .where('endAt', '>', startAt)
+    .orderBy(['createdAt', 'id']);
+
+/** Gives a new match the spare booking that one of its sides already has for it, if any. */
+export async function tieNewMatch(work, match) {
+  if (match.locationText) return;
+  for (const booking of await atKickOff(spareBookings(work.db), match)) {
+    if (!suitsMatch(booking, match)) continue;
+    if (await whyNotPlayAt(work.db, booking.groundId, match.sport)) continue;
+    await tie(work, booking, match);
+    return;
+  }
+}
+
+/**
+ * Call it once these matches have all been moved or cancelled, under their teams' locks. Each takes a
+ * booking that waits where it has gone, and whoever made one that is left behind is told.
+ */
+export async function settleBookings(work, matchIds) {
+  const { db, now } = work;
+  const matches = await db('matches').whereIn('id', matchIds);
+  for (const match of matches.filter(({ status, groundId }) => status === 'scheduled' && groundId)) {
+    const booking = await atKickOff(confirmed(db), match)
+      .where({ groundId: match.groundId })
+      .where((either) => either.where({ matchId: match.id }).orWhereNotExists(heldMatchId(db)))
+      .first();
+    if (booking) await tie(work, booking, match);
+  }
+  const left = spareBookings(db).whereIn('matchId', matchIds).where('startAt', '>', now);
+  for (const booking of await left.orderBy('startAt', 'desc')) {
+    const gone = matches.find(({ id }) => id === booking.matchId);
+    const [other] = await matchesSuiting(work, booking);
+    if (other?.groundId) await tie(work, booking, other);
+    else await tellLeft(work, booking, gone);
+  }
+}
+
+/**
+ * This booking, if its match has left it behind. With `following`, then also those of the same booker
+ * that the later weeks of its series have left.
+ */
+export async function leftBehind({ db, now }, id, scope) {
+  const left = () =>
+    spareBookings(db)
+      .join('matches as gone', 'gone.id', 'bookings.matchId')
+      .where('bookings.endAt', '>', now)
+      .select('bookings.*', 'gone.seriesId', 'gone.week');
+  const first = await left().where('bookings.id', id).first();
+  if (!first?.seriesId || scope !== 'following') return first ? [first] : [];
+  const later = await left()
+    .where({ 'bookings.userId': first.userId, 'gone.seriesId': first.seriesId })
+    .where('gone.week', '>', first.week)
+    .orderBy('gone.week');
+  return [first, ...later];
+}

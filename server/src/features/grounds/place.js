@@ -1,0 +1,13 @@
+import { placeAfter } from '#rules/venue.js';
+import { enforce } from '../../services/refusal.js';
+import { whyNotPlayAt } from './ground.js';
+
+/**
+ * The `{groundId, locationText}` to store once `input` is applied to `current`, either of which may
+ * be empty. Refuses a ground that cannot be played at today, even one that was chosen earlier.
+ */
+export async function requirePlace({ db }, sport, input, current = {}) {
+  const place = placeAfter(current, input);
+  enforce(await whyNotPlayAt(db, place.groundId, sport), 'groundId');
+  return place;
+}
