@@ -69,7 +69,11 @@ export const NOTICE_TYPES = {
   booking_match_cancelled: { ...BOOKING, unreadWhile: ['booked'], urgent: true },
   match_placed: { ...MATCH, unreadWhile: ['member', 'upcoming'] },
   match_booking_lost: { ...MATCH, unreadWhile: ['leader', 'upcoming', 'sameGround'], urgent: true },
-  match_ground_closed: { ...MATCH, unreadWhile: ['leader', 'upcoming', 'groundClosed'], urgent: true },
+  match_ground_closed: {
+    ...MATCH,
+    unreadWhile: ['leader', 'upcoming', 'groundClosed'],
+    urgent: true,
+  },
 
   tournament_entered: { ...TOURNAMENT, unreadWhile: ['member', 'entered'] },
   tournament_won: { ...TOURNAMENT, unreadWhile: ['member'] },

@@ -5,8 +5,8 @@
  * old one. Of a ground and a typed place sent together, the ground stands unless only the text is new.
  */
 export function placeAfter(current, input) {
-  const isSent = input.groundId !== undefined || input.locationText !== undefined;
-  const { groundId = null, locationText = null } = isSent ? input : current;
+  const isNamed = Boolean(input.groundId || input.locationText);
+  const { groundId = null, locationText = null } = isNamed ? input : { ...current, ...input };
   const isRetyped = locationText && locationText !== current.locationText;
   return groundId && !(isRetyped && groundId === current.groundId)
     ? { groundId, locationText: null }

@@ -80,12 +80,17 @@ export const notices = {
   booking_made: '{{actor}} booked {{ground}} for {{startAt, dateTime}}',
   booking_given_up: '{{actor}} cancelled their booking of {{ground}} on {{startAt, dateTime}}',
   booking_cancelled: '{{ground}} cancelled your booking on {{startAt, dateTime}}',
-  team_booking_cancelled: 'The booking of {{ground}} for {{team}} on {{startAt, dateTime}} is cancelled',
-  booking_match_moved: 'The match of {{team}} has moved, and you still have {{ground}} booked for {{startAt, dateTime}}. Move or release the booking.',
-  booking_match_cancelled: 'The match of {{team}} is cancelled, and you still have {{ground}} booked for {{startAt, dateTime}}. Release it if you don’t need it.',
+  team_booking_cancelled:
+    'The booking of {{ground}} for {{team}} on {{startAt, dateTime}} is cancelled',
+  booking_match_moved:
+    'The match of {{team}} has moved, and you still have {{ground}} booked for {{startAt, dateTime}}. Move or release the booking.',
+  booking_match_cancelled:
+    'The match of {{team}} is cancelled, and you still have {{ground}} booked for {{startAt, dateTime}}. Release it if you don’t need it.',
   match_placed: '{{team}} plays at {{ground}} on {{startAt, dateTime}}',
-  match_booking_lost: 'The match of {{team}} on {{startAt, dateTime}} has lost its booking at {{ground}}',
-  match_ground_closed: '{{ground}} has closed. The match of {{team}} on {{startAt, dateTime}} needs another place.',
+  match_booking_lost:
+    'The match of {{team}} on {{startAt, dateTime}} has lost its booking at {{ground}}',
+  match_ground_closed:
+    '{{ground}} has closed. The match of {{team}} on {{startAt, dateTime}} needs another place.',
   tournament_entered: '{{team}} is in {{tournament}}',
   tournament_won: '{{team}} won {{tournament}}!',
   unknown: 'Something has changed. Update the app to see what.',

@@ -4,7 +4,9 @@ const fittingPairs = (db) =>
     .join('grounds', 'grounds.id', 'bookings.groundId')
     .join('matches', (on) =>
       on
-        .on((side) => side.on('homeTeamId', 'bookings.teamId').orOn('awayTeamId', 'bookings.teamId'))
+        .on((side) =>
+          side.on('homeTeamId', 'bookings.teamId').orOn('awayTeamId', 'bookings.teamId'),
+        )
         .on('matches.startAt', '>=', 'bookings.startAt')
         .on('matches.startAt', '<', 'bookings.endAt'),
     )
@@ -22,7 +24,9 @@ const fittingPairs = (db) =>
 
 export async function up(db) {
   await db.schema.alterTable('bookings', (table) => table.uuid('matchId'));
-  await db.raw('create index bookings_of_match on bookings ("matchId") where "matchId" is not null');
+  await db.raw(
+    'create index bookings_of_match on bookings ("matchId") where "matchId" is not null',
+  );
 
   const tied = new Set();
   for (const { id, groundId, matchId, playedAt, sport, sports } of await fittingPairs(db)) {

@@ -12,7 +12,7 @@ import {
 import { enforce, found, refuse } from '../../services/refusal.js';
 import { everyoneIn, keyOfTeams, lockTeams, readTeam, requireLeader } from '../access/members.js';
 import { openConversation } from '../chat/actions.js';
-import { whyNotPlayAt } from '../grounds/ground.js';
+import { requirePlace } from '../grounds/place.js';
 import { createMatch, requireRoom } from '../matches/create.js';
 import { notify } from '../notices/notify.js';
 import { openChallengesOf } from './queries.js';
@@ -42,7 +42,7 @@ export async function sendChallenge(work, { fromTeamId, toTeamId, ...terms }) {
   const { db } = work;
   const [from, to] = await lockTeams(work, [fromTeamId, toTeamId]);
   requireLeader(from, work.userId);
-  enforce(await whyNotPlayAt(db, terms.groundId, from.sport), 'groundId');
+  const place = await requirePlace(work, from.sport, terms);
   await requireRoom(work, from);
 
   const pairKey = keyOfTeams([fromTeamId, toTeamId]);
@@ -61,6 +61,7 @@ export async function sendChallenge(work, { fromTeamId, toTeamId, ...terms }) {
 
   const challenge = {
     ...terms,
+    ...place,
     id: randomUUID(),
     fromTeamId,
     toTeamId,
@@ -81,21 +82,14 @@ export async function sendChallenge(work, { fromTeamId, toTeamId, ...terms }) {
 
 const STEPS = {
   async accept(work, { challenge, teams: [home, away] }) {
-    const {
-      id: challengeId,
-      proposedAt: startAt,
-      groundId,
-      locationText,
-      format,
-      note,
-      noteBy,
-    } = challenge;
+    const { id: challengeId, proposedAt: startAt, format, note, noteBy } = challenge;
+    const place = await requirePlace(work, home.sport, challenge);
     for (const team of [home, away]) await requireRoom(work, team);
     await store(work, challenge, { status: 'accepted' });
     await createMatch(
       work,
       { home, away },
-      { challengeId, startAt, groundId, locationText, format, note, noteBy },
+      { challengeId, startAt, ...place, format, note, noteBy },
     );
   },
 
@@ -116,15 +110,12 @@ const STEPS = {
     );
   },
 
-  async counter(work, { challenge, proposer, responder }, input) {
+  async counter(work, { challenge, proposer, responder }, sent) {
+    const input = { ...sent, ...(await requirePlace(work, responder.sport, sent, challenge)) };
     const changed = TERMS.filter((term) => term in input && input[term] !== challenge[term]);
     if (changed.length === 0) refuse('terms_unchanged');
     const terms = Object.fromEntries(changed.map((term) => [term, input[term]]));
-    // A new place replaces the old one, whichever way each is given.
-    if (terms.locationText) terms.groundId ??= input.groundId ?? null;
-    if (terms.groundId) terms.locationText ??= input.locationText ?? null;
     if (terms.note) terms.noteBy = work.userId;
-    enforce(await whyNotPlayAt(work.db, terms.groundId, responder.sport), 'groundId');
     const countered = { ...challenge, ...terms };
     enforce(whyNotPropose(countered.proposedAt, work.now), 'proposedAt');
     await store(work, challenge, {

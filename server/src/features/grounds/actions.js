@@ -68,9 +68,9 @@ export async function cancelFutureBookings(work, ground, shown) {
   const bookings = await futureBookings(work).where({ groundId: ground.id });
   // A retry finds the ground closed, and nothing left to cancel.
   if (ground.active) {
- enforce(whyNotAsShown(shown, consequencesOf.closing(bookings.length)));
- await tellClosed(work, ground.id);
-}
+    enforce(whyNotAsShown(shown, consequencesOf.closing(bookings.length)));
+    await tellClosed(work, ground.id);
+  }
   for (const booking of bookings) {
     await storeCancelled(work, ground, booking, { asOwner: true });
   }

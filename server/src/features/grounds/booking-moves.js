@@ -8,11 +8,14 @@ import { leftBehind } from './booking-ties.js';
 import { lockBookingTeam, storeBooked, whyNotTake } from './bookings.js';
 import { readGround } from './ground.js';
 
-/** Books the slot that its match is in now, and only then gives the old one up. Gives `{id}` or `{reason}`. */
+/** Gives a booking up for its match's slot, only if that can be had. Gives `{id}` or `{reason}`. */
 async function follow(work, booking, match, { team, shown, zone }) {
   const { db, now, userId } = work;
   if (!isUpcoming(match, now) || !match.groundId) return { reason: problem('nowhere_to_move') };
-  const [from, ground] = [await readGround(db, booking.groundId), await readGround(db, match.groundId)];
+  const [from, ground] = [
+    await readGround(db, booking.groundId),
+    await readGround(db, match.groundId),
+  ];
   const slot = slotAt(ground, match.startAt, zone);
   const reason =
     whyNotCancelBooking({ booking, asOwner: from.ownerId === userId, now }) ??
@@ -28,8 +31,9 @@ async function follow(work, booking, match, { team, shown, zone }) {
 }
 
 /**
- * Moves a booking to where its match has gone. With `following`, the booker's bookings of the later
- * weeks go too, and a week whose new slot cannot be had keeps its old one and is listed as `skipped`.
+ * Moves a booking to where its match has gone, and gives the new one's id.
+ * With `following`, the booker's bookings of the later weeks go too. A week whose new slot
+ * cannot be had keeps its old one.
  */
 export async function moveBooking(work, id, { scope, ...shown }, zone) {
   const { db, userId } = work;
@@ -42,15 +46,17 @@ export async function moveBooking(work, id, { scope, ...shown }, zone) {
   const matches = await db('matches').whereIn('id', matchIds);
   await work.lock({ grounds: [...before, ...matches].flatMap(({ groundId }) => groundId ?? []) });
 
-  const bookings = await leftBehind(work, id, scope);
-  if (bookings.length === 0) refuse('booking_not_left');
-  const moved = { ids: [], skipped: [] };
-  for (const booking of bookings) {
-    const match = matches.find((each) => each.id === booking.matchId);
-    const { id: newId, reason } = await follow(work, booking, match, { team, shown, zone });
-    if (booking.id === id) enforce(reason);
-    if (reason) moved.skipped.push(match.startAt);
-    else moved.ids.push(newId);
-  }
-  return moved;
+  const [first, ...later] = await leftBehind(work, id, scope);
+  if (!first) refuse('booking_not_left');
+  const move = (booking) =>
+    follow(
+      work,
+      booking,
+      matches.find((match) => match.id === booking.matchId),
+      { team, shown, zone },
+    );
+  const moved = await move(first);
+  enforce(moved.reason);
+  for (const booking of later) await move(booking);
+  return moved.id;
 }

@@ -84,7 +84,11 @@ export async function tellCancelled(work, ground, booking, { asOwner }) {
   const leaders = leadersIn(teams);
   if (asOwner) {
     const matchId = leaders.includes(bookerId) ? match.id : null;
-    await notify(work, [bookerId], { type: 'booking_cancelled', matchId, ...aboutBooking(booking) });
+    await notify(work, [bookerId], {
+      type: 'booking_cancelled',
+      matchId,
+      ...aboutBooking(booking),
+    });
   } else {
     await tellOwner(work, ground, booking, 'booking_given_up');
   }

@@ -1,7 +1,7 @@
 import { fromMinor } from '#rules/money.js';
 import { prepared } from '../../db/prepared.js';
 import { heldMatchId } from '../access/booked.js';
-import { leftBehind } from './booking-ties.js';
+import { leftByLaterWeeks } from './booking-ties.js';
 
 const tiedTo = prepared((db, { matchId }) =>
   db('bookings')
@@ -22,8 +22,7 @@ export async function bookingsOfMatch(db, match, userId, now) {
   const leftBookings = standing.filter((row) => !row.holds && row.startAt > now && isOurs(row));
   for (const row of leftBookings) {
     const hasWeeks = match.seriesId && row.userId === userId;
-    const weeks = hasWeeks ? await leftBehind({ db, now }, row.id, 'following') : [];
-    row.laterCount = weeks.slice(1).length;
+    row.laterCount = hasWeeks ? (await leftByLaterWeeks({ db, now }, row)).length : 0;
   }
   return {
     booked: Boolean(held),

@@ -49,7 +49,7 @@ function toBooking(row, userId, now) {
     photoUrl: JSON.parse(row.photos)[0] ?? null,
     cancelReason: isParty ? row.cancelReason : null,
     matchId: seesMatch ? row.heldMatchId : null,
- leftByMatchId: seesMatch && !row.heldMatchId ? row.matchId : null,
+    leftByMatchId: seesMatch && !row.heldMatchId ? row.matchId : null,
     canAskSquad: isLeader(row.myRole) && suitsTeam && isOpen,
   };
 }

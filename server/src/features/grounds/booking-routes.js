@@ -6,9 +6,10 @@ import {
   moveBookingSchema,
 } from '#rules/schemas/grounds.js';
 import { wholeList } from '../../db/paging.js';
-import { arrayOf, listOf, shape, string } from '../../http/shapes.js';
+import { arrayOf, extend, listOf, string } from '../../http/shapes.js';
 import { moveBooking } from './booking-moves.js';
 import { bookingDetail, listBookings, ownersDay } from './booking-queries.js';
+import { leftByLaterWeeks } from './booking-ties.js';
 import { book, cancelBooking } from './bookings.js';
 import { bookingShape } from './shapes.js';
 
@@ -64,14 +65,17 @@ export function bookingRoutes(app, { db, clock, config: { timeZone: zone } }) {
       schema: {
         summary: 'Move a booking to where its match has gone',
         body: moveBookingSchema,
-        response: { 200: shape({ items: arrayOf(bookingShape), skipped: arrayOf(string) }) },
+        response: { 200: extend(bookingShape, { skipped: arrayOf(string) }) },
       },
     },
     async (request) => {
-      const { ids, skipped } = await request.transactOnce((work) =>
+      const id = await request.transactOnce((work) =>
         moveBooking(work, request.params.id, request.body, zone),
       );
-      return { items: await Promise.all(ids.map((id) => view(request, id))), skipped };
+      const booking = await view(request, id);
+      const isOnward = request.body.scope === 'following';
+      const stayed = isOnward ? await leftByLaterWeeks({ db, now: clock.now() }, booking) : [];
+      return { ...booking, skipped: stayed.map(({ matchStartAt }) => matchStartAt) };
     },
   );
 

@@ -16,7 +16,7 @@ const NO_PLACE = { groundId: null, locationText: null };
 const confirmed = (db) => db('bookings').where('bookings.status', 'confirmed');
 
 /** The confirmed bookings that hold no match. Those with a `matchId` were left behind by it. */
-export const spareBookings = (db) => confirmed(db).whereNotExists(heldMatchId(db));
+const spareBookings = (db) => confirmed(db).whereNotExists(heldMatchId(db));
 
 /** False if the other side's booking has given the match a place meanwhile. */
 async function tie(work, booking, match) {
@@ -85,7 +85,9 @@ export async function tieNewMatch(work, match) {
 export async function settleBookings(work, matchIds) {
   const { db, now } = work;
   const matches = await db('matches').whereIn('id', matchIds);
-  for (const match of matches.filter(({ status, groundId }) => status === 'scheduled' && groundId)) {
+  for (const match of matches.filter(
+    ({ status, groundId }) => status === 'scheduled' && groundId,
+  )) {
     const booking = await atKickOff(confirmed(db), match)
       .where({ groundId: match.groundId })
       .where((either) => either.where({ matchId: match.id }).orWhereNotExists(heldMatchId(db)))
@@ -101,21 +103,23 @@ export async function settleBookings(work, matchIds) {
   }
 }
 
-/**
- * This booking, if its match has left it behind. With `following`, then also those of the same booker
- * that the later weeks of its series have left.
- */
-export async function leftBehind({ db, now }, id, scope) {
-  const left = () =>
-    spareBookings(db)
-      .join('matches as gone', 'gone.id', 'bookings.matchId')
-      .where('bookings.endAt', '>', now)
-      .select('bookings.*', 'gone.seriesId', 'gone.week');
-  const first = await left().where('bookings.id', id).first();
-  if (!first?.seriesId || scope !== 'following') return first ? [first] : [];
-  const later = await left()
-    .where({ 'bookings.userId': first.userId, 'gone.seriesId': first.seriesId })
-    .where('gone.week', '>', first.week)
+const leftBookings = ({ db, now }) =>
+  spareBookings(db)
+    .join('matches as gone', 'gone.id', 'bookings.matchId')
+    .where('bookings.endAt', '>', now)
+    .select('bookings.*', 'gone.startAt as matchStartAt');
+
+/** What the weeks after a booking's match have left behind, of the same booker's. */
+export const leftByLaterWeeks = (work, { userId, matchId }) =>
+  leftBookings(work)
+    .join('matches as earlier', 'earlier.seriesId', 'gone.seriesId')
+    .where({ 'earlier.id': matchId, 'bookings.userId': userId })
+    .where('gone.week', '>', work.db.ref('earlier.week'))
     .orderBy('gone.week');
-  return [first, ...later];
+
+/** This booking, if its match has left it behind, and with `following` those of the later weeks. */
+export async function leftBehind(work, id, scope) {
+  const first = await leftBookings(work).where('bookings.id', id).first();
+  if (!first) return [];
+  return scope === 'following' ? [first, ...(await leftByLaterWeeks(work, first))] : [first];
 }

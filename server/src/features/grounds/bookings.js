@@ -33,7 +33,9 @@ export async function whyNotTake(work, ground, slot, shown, replacedId) {
   const { db, userId, now } = work;
   const others = (rows) => rows.filter(({ id }) => id !== replacedId);
   const busy = others(await busyDuring(db, ground.id, slot));
-  const held = others(await futureBookings(work).where({ userId, groundId: ground.id }).select('id'));
+  const held = others(
+    await futureBookings(work).where({ userId, groundId: ground.id }).select('id'),
+  );
   return (
     whyNotBook({ ground, slot, busy, futureCount: held.length, now }) ??
     whyPriceDiffers(ground, shown)

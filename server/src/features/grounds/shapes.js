@@ -83,7 +83,7 @@ export const bookingShape = shape({
   bookedByName: maybeString,
   // For the team's members: the match that it holds, or the one that was moved or cancelled without it.
   matchId: maybeString,
- leftByMatchId: maybeString,
+  leftByMatchId: maybeString,
   // Whether the viewer could schedule the team's match from it now. Home leaves this out.
   canAskSquad: boolean,
   // For the owner only.

@@ -4,11 +4,12 @@ import { enforce } from '../../services/refusal.js';
 import { upcomingMatchesOf } from '../access/matches.js';
 import { everyoneIn, readTeam } from '../access/members.js';
 import { runningSeriesOf } from '../access/room.js';
+import { settleBookings } from '../grounds/booking-ties.js';
 import { announce, membersOf } from './announce.js';
 import { lockMatch, requireSide } from './lock.js';
 import { isOnward, seriesOf, weeksInScope } from './weeks.js';
 
-/** Tells nobody, but for their open screens. */
+/** Tells nobody, but for their open screens and whoever is left with a booking. */
 export async function storeCancelled(work, matches, teams, cancelReason = null) {
   const ids = matches.map(({ id }) => id);
   await work.db('matches').whereIn('id', ids).update({
@@ -18,6 +19,7 @@ export async function storeCancelled(work, matches, teams, cancelReason = null) 
     cancelledBy: work.userId,
     cancelReason,
   });
+  await settleBookings(work, ids);
   for (const id of ids) work.changed(everyoneIn(teams), 'match', id);
 }
 

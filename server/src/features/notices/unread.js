@@ -70,7 +70,7 @@ const conditionsAt = (db, now) => {
       query.where('bookings.status', 'confirmed').where('bookings.startAt', '>', now),
     sameGround: (query) => query.where('matches.groundId', db.ref('notices.groundId')),
     groundClosed: (query) =>
- query.whereExists(db('grounds').where({ id: db.ref('matches.groundId'), active: false })),
+      query.whereExists(db('grounds').where({ id: db.ref('matches.groundId'), active: false })),
     entered: (query) => query.whereNotNull('entry.teamId'),
   };
 };
