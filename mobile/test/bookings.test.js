@@ -102,11 +102,12 @@ test('the composer and the counter pick a listed ground of the sport', async () 
   const [mine, theirs] = [await world.team({ sport }), await world.team({ sport })];
   await openApp({ as: mine.captain, at: `challenges/new?toTeamId=${theirs.id}` });
   await see(theirs.name);
+  await fill('Location', 'Our yard');
   await tap('Browse listed grounds');
   await tap(/^First Hall/);
-  await fill('Location', 'Court 2');
   await tap('Send challenge');
-  await see('First Hall, Court 2');
+  await see('Pending');
+  await see('First Hall');
   const [{ id, groundId }] = (await theirs.captain.get('/challenges')).items;
   expect(groundId).toBe(first.id);
 

@@ -34,10 +34,12 @@ export const grounds = {
     slot_started: 'Started',
     too_far_ahead: 'Not open yet',
   },
+  directions: 'Directions',
+  directionsTo: 'Directions to {{name}}',
   field: {
     label: 'Location',
     placeholder: 'Type any place',
-    detail: 'Court or gate',
+    instead: 'Or type another place',
     browse: 'Browse',
     browseLabel: 'Browse listed grounds',
     choose: 'Choose a ground',

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { isAsked, rhythmOf, startOfWeek } from '#rules/series.js';
 import { refuse } from '../../services/refusal.js';
+import { settleBookings } from '../grounds/booking-ties.js';
 import { notify } from '../notices/notify.js';
 import { applyMove, movedNotice, requireSeen } from './move-store.js';
 import { keepAhead } from './series.js';
@@ -28,7 +29,8 @@ export async function moveOwnMatch(work, match, team, { startAt, place, scope, v
   const startOf =
     following && startAt ? await shiftSeries(work, match, startAt, zone) : () => startAt;
   let movedCount = 0;
-  for (const week of await weeksInScope(work, match, scope)) {
+  const weeks = await weeksInScope(work, match, scope);
+  for (const week of weeks) {
     if (await applyMove(work, week, [team], { startAt: startOf(week), place })) movedCount += 1;
   }
   const hasNewPlan =
@@ -36,6 +38,8 @@ export async function moveOwnMatch(work, match, team, { startAt, place, scope, v
   if (movedCount === 0 && !hasNewPlan) refuse('nothing_moved');
   // Only now, since a move that someone else has made already conflicts with nothing.
   requireSeen(match, version);
+  const weekIds = weeks.map(({ id }) => id);
+  await settleBookings(work, weekIds);
   if (startAt && match.seriesId) await keepAhead(work, team, match.seriesId, zone);
   // Only the weeks not yet made differ, and nobody has seen those.
   if (movedCount === 0) return;

@@ -10,6 +10,7 @@ import {
 } from '#rules/moves.js';
 import { DAY, minus } from '#rules/time.js';
 import { enforce, refuse } from '../../services/refusal.js';
+import { settleBookings } from '../grounds/booking-ties.js';
 import { whyNotPlayAt } from '../grounds/ground.js';
 import { notify, notifyEach, retract } from '../notices/notify.js';
 import { record } from './history.js';
@@ -36,11 +37,12 @@ async function accept(work, scene) {
   const { match, teams } = scene;
   const { startAt, groundId, locationText } = readMove(match);
   // It may have closed since it was proposed.
-  if (groundId !== match.groundId) enforce(await whyNotPlayAt(work.db, groundId, match.sport));
+  enforce(await whyNotPlayAt(work.db, groundId, match.sport));
   await storeStep(work, scene, 'accepted');
   await retract(work, topicOf(match));
   const moved = await applyMove(work, match, teams, { startAt, place: { groundId, locationText } });
   if (!moved) return;
+  await settleBookings(work, [match.id]);
   await notifyEach(
     work,
     teams.map(({ id, memberIds }) => [memberIds, movedNotice(match, moved, id)]),

@@ -1,20 +1,17 @@
 import { whyFrozen, whyNotStartAt } from '#rules/matches.js';
 import { isOwnMatch } from '#rules/sides.js';
 import { enforce } from '../../services/refusal.js';
-import { whyNotPlayAt } from '../grounds/ground.js';
+import { requirePlace } from '../grounds/place.js';
 import { lockMatch, pickSide } from './lock.js';
 import { moveOwnMatch } from './move-own.js';
 import { proposeMove } from './move-proposal.js';
 
 /** The `startAt` and `place` asked for. A new place replaces the old, whichever way each is given. */
 async function checkedTerms(work, match, given) {
-  const { startAt, groundId = null, locationText = null } = given;
-  const place = ('groundId' in given || 'locationText' in given) && { groundId, locationText };
+  const { startAt } = given;
   if (startAt) enforce(whyNotStartAt(startAt, work.now), 'startAt');
-  if (groundId !== match.groundId) {
-    enforce(await whyNotPlayAt(work.db, groundId, match.sport), 'groundId');
-  }
-  return { startAt, place };
+  const place = await requirePlace(work, match.sport, given, match);
+  return { startAt, place: ('groundId' in given || 'locationText' in given) && place };
 }
 
 /** Moves a match in place, or proposes that if another team has to agree. */

@@ -12,9 +12,9 @@ import { useGround } from '../queries';
 import { GroundChooser } from './GroundChooser';
 
 /**
- * Where a match is played: any typed place, a listed ground for the `sport`, or a ground with a few
- * words more. It is bound to the form's `locationText` and `groundId`. `booked` says that the team
- * has the ground at that time.
+ * Where a match is played: any typed place or a listed ground for the `sport`, each replacing the
+ * other. It is bound to the form's `locationText` and `groundId`. `booked` says that the team has the
+ * ground at that time.
  */
 export function FormVenue({ form, sport, booked }) {
   const { t } = useTranslation();
@@ -22,12 +22,10 @@ export function FormVenue({ form, sport, booked }) {
   const [choosing, setChoosing] = useState(false);
   const groundId = field.value;
 
-  // A ground replaces the place that the form began with, but not what the user has typed.
   function choose({ id }) {
     if (id === groundId) return;
     field.onChange(id);
-    const isOld = form.getValues('locationText') === form.formState.defaultValues.locationText;
-    if (isOld) form.setValue('locationText', '', { shouldDirty: true });
+    form.setValue('locationText', '', { shouldDirty: true });
   }
 
   return (
@@ -36,10 +34,11 @@ export function FormVenue({ form, sport, booked }) {
         form={form}
         name="locationText"
         label={t('grounds.field.label')}
-        placeholder={t(groundId ? 'grounds.field.detail' : 'grounds.field.placeholder')}
+        placeholder={t(groundId ? 'grounds.field.instead' : 'grounds.field.placeholder')}
         icon="map-marker-outline"
         max={MAX_LENGTH.location}
         optional
+        onChangeText={(text) => text.trim() && field.onChange(null)}
         hint={groundId && !booked && t('grounds.field.notBooked')}
         {...(fieldState.error && { error: fieldState.error.message })}
         top={groundId && <ChosenGround id={groundId} onRemove={() => field.onChange(null)} />}
