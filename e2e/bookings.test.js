@@ -16,6 +16,29 @@ async function pickSlot(page, ground) {
   await see(page, 'Pay at venue');
 }
 
+test('a booking follows its moved match, and the match says when it is lost', async () => {
+  const [team, ground] = [await app.team(), await app.ground({ name: 'Baneshwor Futsal Arena' })];
+  const match = await app.ownMatch(team, { groundId: ground.id, repeat: 'weekly' });
+  const path = `/matches/${match.id}`;
+  for (const days of [2, 9])
+    await app.book(team.captain, ground, app.at(days, '07:00'), { teamId: team.id });
+  await app.book(await app.user(), ground, app.at(9, '08:00'));
+  const page = await app.open(team.captain, path.slice(1));
+  await see(page, 'Booked');
+  await team.captain.post(`${path}/move`, { startAt: app.at(2, '08:00'), scope: 'following' });
+  await tap(page, 'Move booking');
+  await see(page, /^These weeks keep their old slot/);
+  await see(page, 'Booked');
+
+  const { booking } = await team.captain.get(path);
+  await ground.owner.post(`/bookings/${booking.id}/cancel`, {});
+  await tap(page, 'Book again');
+  await tap(page, '08:00–09:00, NPR 1,500');
+  await tap(page, 'Book');
+  await see(page, 'You’re booked');
+  assert.equal((await team.captain.get(path)).booked, true);
+});
+
 test('of two who confirm one slot, one is booked and the other is back on a fresh grid', async () => {
   const ground = await app.ground({ name: 'Dhuku Futsal' });
   const pages = [];

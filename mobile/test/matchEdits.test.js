@@ -161,7 +161,7 @@ test('a new time says what it costs, and its retry asks nobody twice', async () 
   await tap(/^Move match/);
   await pickWallClock('Time', '08:00');
   await see(/^Ready is cleared, and no answer counts/);
-  await see(/^The booking at .* stays as it is/);
+  await see(/^Your booking stays until/);
   loseReply(`POST /${at}/move`);
   await tap('Save');
   await see(/^Could not reach the server/);

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { openApp, see, tap } from './support/app';
 import { world } from './support/server';
 
@@ -54,6 +55,15 @@ test('a team’s own match is booked from its page, for that team', async () => 
   await tap('Book');
   await tap('Open the match');
   await see('Booked');
+});
+
+test('a match at a listed ground hands its pin to the maps app', async () => {
+  const { team, ground, player } = await scene();
+  const match = await world.ownMatch(team, { groundId: ground.id });
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  await openApp({ as: player, at: `matches/${match.id}` });
+  await tap(`Directions to ${ground.name}`);
+  expect(openURL).toHaveBeenLastCalledWith(expect.stringContaining(`${ground.lat},${ground.lng}`));
 });
 
 test('“Ask the squad” schedules a match in the booking, at its price', async () => {

@@ -36,7 +36,7 @@ export const INVALIDATES = {
     keys.anyConversationId,
     ...UNREAD,
   ],
-  // A team's booking leads to the match within it, and a challenge says how its match stands.
+  // A team's booking leads to the match that it holds, and a challenge says how its match stands.
   match: (id) => [
     record('match', id),
     keys.challenges,

@@ -18,16 +18,27 @@ export const useBookings = (tab) =>
 export const useBooking = (id) =>
   useRead(bookingKey(id), `/bookings/${id}`, { enabled: Boolean(id) });
 
-/** Takes `{startAt, teamId, price, currency}`. */
+/** Takes `{startAt, teamId, matchId, price, currency}`. */
 export const useBook = (groundId) =>
   useWrite({
     ...bookingWrite(groundId),
     send: (data) => ({ method: 'post', url: '/bookings', data: { groundId, ...data } }),
   });
 
-/** Takes `{reason?}`. */
+/** Takes `{reason?, scope?}`. */
 export const useCancelBooking = ({ id, groundId }) =>
   useWrite({
     ...bookingWrite(groundId),
     send: (data) => ({ method: 'post', url: `/bookings/${id}/cancel`, data }),
   });
+
+/** Takes `{id, price, currency, scope}`, and moves that booking to where its match has gone. */
+export const useMoveBooking = () =>
+  useWrite({
+    ...bookingWrite(ANY),
+    send: ({ id, ...data }) => ({ method: 'post', url: `/bookings/${id}/move`, data }),
+  });
+
+/** The match that a slot is being booked for. Waits while there is no `id`. */
+export const useMatchToBook = (id) =>
+  useRead(keys.match(id), `/matches/${id}`, { enabled: Boolean(id) });

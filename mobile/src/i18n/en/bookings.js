@@ -27,6 +27,8 @@ export const bookings = {
     title: 'Confirm booking',
     book: 'Book',
     bookFor: 'Book for',
+    setsPlace: 'This ground becomes the match’s place, and its players are told.',
+    notForMatch: 'The match starts on {{startAt, dateTime}}. This slot will not be its booking.',
     justMe: 'Just me',
     squadSees: 'The squad sees this booking, and that you made it.',
     contact:
@@ -37,6 +39,7 @@ export const bookings = {
   cancel: {
     action: 'Cancel booking',
     question: 'Cancel this booking?',
+    question_following: 'Cancel this booking and those of the later weeks?',
     keep: 'Keep it',
     reason: 'Reason',
     reasonHint: 'The person who booked is told, and sees this.',
@@ -45,6 +48,35 @@ export const bookings = {
     booked: 'Booked',
     notBooked: 'Not booked',
     notBookedHint: 'No booking in the app yet',
+    bookedHint: '{{span}}, by {{name}}',
+    typedHint: 'Only a listed ground can be booked in the app',
     book: 'Book a ground for this match',
+  },
+  lost: {
+    title: 'The booking was cancelled',
+    message: '{{ground}} is no longer held for this match.',
+    again: 'Book again',
+  },
+  closed: {
+    title: 'The ground has closed',
+    message: '{{ground}} takes no more matches. A leader can move this one to another place.',
+  },
+  stays: {
+    mine: 'Your booking stays until you move or release it. The match offers both once it has moved.',
+    mine_cancel: 'Your booking stays until you release it, which you can do next.',
+    theirs: '{{name}} booked this, and is told to move or release it once the match has moved.',
+    theirs_cancel: '{{name}} booked this, and is told to release it.',
+    tooLate: 'This booking stays: it starts too soon to be moved or released.',
+  },
+  left: {
+    title: 'Still booked',
+    theirs: '{{name}} booked it, and has been told.',
+    onward_one: 'And my booking of a later week',
+    onward_other: 'And my bookings of {{count}} later weeks',
+    free: 'The match’s new slot is free: {{ground}}, {{slot}}, {{price}}.',
+    taken: 'The match’s new slot is not free, so the booking cannot follow it.',
+    move: 'Move booking',
+    moved: 'Booking moved',
+    skipped: 'These weeks keep their old slot, as the new one could not be booked: {{days}}.',
   },
 };

@@ -1,7 +1,6 @@
 export const matchEdits = {
   title: 'For leaders',
   save: 'Save',
-  bookingStays: 'The booking at {{ground}} stays as it is. Whoever made it can cancel it.',
 
   fields: {
     places: 'Places',

@@ -10,7 +10,7 @@ import { useCancelBooking } from '../queries';
 import { slotText } from '../slotText';
 
 /** The booker's Cancel, or why it is too late for it. The rest of the squad gets neither. */
-export function GiveUp({ booking, now, compact }) {
+export function GiveUp({ booking, now, compact, scope }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const write = useCancelBooking(booking);
@@ -28,13 +28,13 @@ export function GiveUp({ booking, now, compact }) {
 
   async function cancel() {
     const agreed = await confirm({
-      title: t('bookings.cancel.question'),
+      title: t('bookings.cancel.question', { context: scope }),
       message: t('grounds.pair', { first: booking.groundName, second: slotText(t, booking, now) }),
       confirmTitle: t('bookings.cancel.action'),
       cancelTitle: t('bookings.cancel.keep'),
       danger: true,
     });
-    if (agreed) write.mutate({});
+    if (agreed) write.mutate({ scope });
   }
 
   return (

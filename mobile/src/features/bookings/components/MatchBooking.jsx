@@ -6,17 +6,47 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { getZone } from '../../../utils/clock';
+import { DirectionsRow } from '../../grounds/components/DirectionsRow';
 import { GroundChooser } from '../../grounds/components/GroundChooser';
+import { formatSpan } from '../../grounds/days';
+import { gridFor } from '../gridFor';
 
-/** Whether a match has its ground. A leader, of the team `teamId`, is offered the booking. */
+/** Whether a match has its ground, and the way there. A leader, of `teamId`, is offered the booking. */
 export function MatchBooking({ match, teamId }) {
+  const { groundId, groundName: name, groundLat: lat, groundLng: lng } = match;
+  if (groundId && !match.groundActive) return null;
+  return (
+    <Card variant="rows">
+      {match.booking ? <Booked match={match} /> : <NotBooked match={match} teamId={teamId} />}
+      {groundId ? <DirectionsRow ground={{ name, lat, lng }} /> : null}
+    </Card>
+  );
+}
+
+function Booked({ match: { booking, viewer } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const open = () => navigation.navigate('BookingDetail', { bookingId: booking.id });
+  const name = booking.bookedByName ?? t('terms.deletedUser');
+  return (
+    <Row
+      icon="calendar-check"
+      tone="success"
+      title={t('bookings.match.booked')}
+      subtitle={t('bookings.match.bookedHint', { span: formatSpan(booking), name })}
+      {...(viewer.teamIds.includes(booking.teamId) && { onPress: open })}
+    />
+  );
+}
+
+function NotBooked({ match, teamId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [choosing, setChoosing] = useState(false);
-  const { booked, groundId, sport, startAt } = match;
-  const openGrid = (id) =>
-    navigation.navigate('GroundDetail', { groundId: id, at: startAt, teamId });
-  const offer = teamId && !booked && (
+  const { groundId, sport, startAt } = match;
+  const isTyped = !groundId && Boolean(match.locationText);
+  const openGrid = (id) => navigation.navigate('GroundDetail', gridFor(match, teamId, id));
+  const offer = teamId && !isTyped && (
     <Button
       compact
       variant="secondary"
@@ -26,12 +56,12 @@ export function MatchBooking({ match, teamId }) {
     />
   );
   return (
-    <Card variant="rows">
+    <>
       <Row
-        icon={booked ? 'calendar-check' : 'calendar-question'}
-        tone={booked ? 'success' : 'neutral'}
-        title={t(booked ? 'bookings.match.booked' : 'bookings.match.notBooked')}
-        subtitle={booked ? match.bookedGroundName : t('bookings.match.notBookedHint')}
+        icon="calendar-question"
+        tone="neutral"
+        title={t('bookings.match.notBooked')}
+        subtitle={t(isTyped ? 'bookings.match.typedHint' : 'bookings.match.notBookedHint')}
         trailing={offer || null}
       />
       {choosing && (
@@ -41,6 +71,6 @@ export function MatchBooking({ match, teamId }) {
           onClose={() => setChoosing(false)}
         />
       )}
-    </Card>
+    </>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { CANCEL_LEAD, isTooLateToCancel, whyNotBook } from '#rules/bookings.js';
 import { formatMoney } from '#rules/money.js';
 import { HOUR } from '#rules/time.js';
+import { hasNoPlace, suitsMatch } from '#rules/venue.js';
 import { isRetryable, problemText } from '../../../api/errors';
 import { Callout } from '../../../components/Callout';
 import { Capsule } from '../../../components/Capsule';
@@ -20,8 +21,11 @@ import { BookingFacts } from './BookingFacts';
 import { useBook } from '../queries';
 import { slotText } from '../slotText';
 
-/** The whole page for a slot that exists. `preset` is the id of the team to start with. */
-export function Offer({ header, ground, slot, preset }) {
+/**
+ * The whole page for a slot that exists. `preset` is the id of the team to start with,
+ * and `match` the one that the user came from.
+ */
+export function Offer({ header, ground, slot, preset, match }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
@@ -29,6 +33,9 @@ export function Offer({ header, ground, slot, preset }) {
   const write = useBook(ground.id);
   const [chosenId, setTeamId] = useState(preset ?? null);
   const teamId = teams && !teams.some(({ id }) => id === chosenId) ? null : chosenId;
+  const isForTeam = Boolean(match) && teamId === preset;
+  const matchId =
+    isForTeam && suitsMatch({ ...slot, groundId: ground.id }, match) ? match.id : null;
   // The price never changes under the user's finger: only a refusal that names the new one moves it.
   const [shown, setShown] = useState({ price: ground.pricePerSlot, currency: ground.currency });
   const objection = whyNotBook({ ground, slot, busy: [], futureCount: 0, now });
@@ -38,12 +45,18 @@ export function Offer({ header, ground, slot, preset }) {
   function onError({ code, params }) {
     if (code === 'price_changed') setShown(params);
     if (code !== 'slot_taken') return;
-    const back = { groundId: ground.id, at: slot.startAt, teamId: preset, taken: true };
+    const back = {
+      groundId: ground.id,
+      at: slot.startAt,
+      teamId: preset,
+      matchId: match?.id,
+      taken: true,
+    };
     navigation.popTo('GroundDetail', back);
   }
   const book = () =>
     write.mutate(
-      { startAt: slot.startAt, teamId, ...shown },
+      { startAt: slot.startAt, teamId, matchId, ...shown },
       { onError, onSuccess: ({ id }) => navigation.replace('MyBookings', { booked: id }) },
     );
 
@@ -73,6 +86,13 @@ export function Offer({ header, ground, slot, preset }) {
       {!objection && isTooLateToCancel(slot, now) && (
         <Callout tone="warning" message={t('bookings.confirm.tooLate', { hours })} />
       )}
+      {isForTeam && !matchId && (
+        <Callout
+          tone="warning"
+          message={t('bookings.confirm.notForMatch', { startAt: match.startAt })}
+        />
+      )}
+      {matchId && hasNoPlace(match) && <Callout message={t('bookings.confirm.setsPlace')} />}
       <BookingFacts booking={facts} now={now} />
       <Text color="secondary">{t('bookings.confirm.contact')}</Text>
       {teams?.length > 0 && (

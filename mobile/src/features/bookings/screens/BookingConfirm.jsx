@@ -8,10 +8,12 @@ import { getZone } from '../../../utils/clock';
 import { instantIn } from '../../grounds/days';
 import { useGround } from '../../grounds/queries';
 import { Offer } from '../components/Offer';
+import { useMatchToBook } from '../queries';
 
 export function BookingConfirm({ navigation, route }) {
   const { t } = useTranslation();
-  const { groundId, teamId } = route.params;
+  const { groundId, teamId, matchId } = route.params;
+  const match = useMatchToBook(matchId).data;
   const query = useGround(groundId);
   const header = <Header back title={t('bookings.confirm.title')} />;
   const startAt = instantIn(route.params.startAt);
@@ -24,10 +26,11 @@ export function BookingConfirm({ navigation, route }) {
         ground={query.data}
         slot={slot}
         preset={teamId}
+        match={match}
       />
     );
   }
-  const toGrid = () => navigation.popTo('GroundDetail', { groundId, teamId });
+  const toGrid = () => navigation.popTo('GroundDetail', { groundId, teamId, matchId });
   return (
     <Page header={header}>
       {hasData(query) ? (

@@ -6,6 +6,7 @@ import { Text } from '../../../components/Text';
 import { space } from '../../../theme/tokens';
 import { SPORT_ICONS } from '../../../utils/options';
 import { usePlaces } from '../../places/queries';
+import { DirectionsRow } from './DirectionsRow';
 import { priceText } from './GroundCard';
 
 export function GroundFacts({ ground }) {
@@ -40,6 +41,7 @@ export function GroundFacts({ ground }) {
       <Text variant="strong" color="accent">
         {priceText(t, ground)}
       </Text>
+      <DirectionsRow ground={ground} />
     </Card>
   );
 }

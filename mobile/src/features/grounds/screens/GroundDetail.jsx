@@ -12,18 +12,18 @@ import { SlotPicker } from '../components/SlotPicker';
 import { instantIn } from '../days';
 import { useGround } from '../queries';
 
-/** `at` picks the day, `teamId` is who a booking is for, and `taken` says that one just lost. */
+/** `at` picks the day, `teamId` and `matchId` say what a booking is for, and `taken` that one just lost. */
 export function GroundDetail({ navigation, route }) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
-  const { groundId, at, teamId, taken } = route.params;
+  const { groundId, at, teamId, matchId, taken } = route.params;
   const query = useGround(groundId);
   const dismiss = () => taken && navigation.setParams({ taken: undefined });
 
   function open({ startAt, bookingId }) {
     dismiss();
     if (bookingId) navigation.navigate('BookingDetail', { bookingId });
-    else navigation.navigate('BookingConfirm', { groundId, startAt, teamId });
+    else navigation.navigate('BookingConfirm', { groundId, startAt, teamId, matchId });
   }
 
   // It floats, as the user comes back to wherever in the grid they had scrolled.

@@ -1,9 +1,26 @@
 import { useTranslation } from 'react-i18next';
+import { isTooLateToCancel } from '#rules/bookings.js';
+import { useMe } from '../../../api/me';
 import { Callout } from '../../../components/Callout';
+import { useNow } from '../../../utils/clock';
+import { slotText } from '../../bookings/slotText';
 
-/** Moving or cancelling a match leaves the team's booking, and its price, where they are. */
-export function BookingStays({ match }) {
+/** The booking that goes with a match which is being moved or cancelled, and who can see to it. */
+export function BookingStays({ match: { booking }, cancelling }) {
   const { t } = useTranslation();
-  if (!match.bookedPrice) return null;
-  return <Callout message={t('matchEdits.bookingStays', { ground: match.bookedGroundName })} />;
+  const now = useNow();
+  const myId = useMe().id;
+  if (!booking) return null;
+  const whose = booking.userId === myId ? 'mine' : 'theirs';
+  const next = isTooLateToCancel(booking, now) ? 'tooLate' : whose;
+  return (
+    <Callout
+      icon="calendar-check"
+      title={t('grounds.pair', { first: booking.groundName, second: slotText(t, booking, now) })}
+      message={t(`bookings.stays.${next}`, {
+        context: cancelling ? 'cancel' : '',
+        name: booking.bookedByName,
+      })}
+    />
+  );
 }

@@ -38,7 +38,7 @@ export function CancelSheet({ match, onClose }) {
         multiline
         autoFocus
       />
-      <BookingStays match={match} />
+      <BookingStays match={match} cancelling />
     </EditSheet>
   );
 }

@@ -10,6 +10,7 @@ import { hasData, QueryState } from '../../../components/QueryState';
 import { space } from '../../../theme/tokens';
 import { useNow } from '../../../utils/clock';
 import { MatchBooking } from '../../bookings/components/MatchBooking';
+import { VenueAlerts } from '../../bookings/components/VenueAlerts';
 import { ChatButton } from '../../chat/components/ChatButton';
 import { MatchRating } from '../../ratings/components/MatchRating';
 import { CanYouPlay } from '../components/CanYouPlay';
@@ -106,6 +107,7 @@ export function MatchDetail({ route }) {
                   message={match.cancelReason}
                 />
               ) : null}
+              <VenueAlerts match={match} teamId={ledId} now={now} />
               {isOpen && <CanYouPlay match={match} />}
               {isFinished && viewer && (
                 <PlayAgain
