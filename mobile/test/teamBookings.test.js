@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { openApp, see, tap } from './support/app';
 import { world } from './support/server';
@@ -84,4 +84,17 @@ test('a leader who is asking the squad is told when the booking is cancelled', a
   await see('This is the time and ground of your booking.');
   await booker.post(`/bookings/${id}/cancel`, {});
   await see(/^That booking was cancelled/);
+});
+
+test('a booker goes from a booking to its cancelled match, and releases it there', async () => {
+  const { team, captain, booker, book } = await scene();
+  const { id } = await book();
+  const match = await world.ownMatch(team, { bookingId: id });
+  await captain.post(`/matches/${match.id}/cancel`, { reason: 'Rain' });
+  await openApp({ as: booker, at: `bookings/${id}` });
+  await tap('Open the match');
+  await tap('Release booking');
+  await tap('Cancel booking');
+  await waitFor(() => expect(screen.queryByText('Still booked')).toBeNull());
+  expect((await booker.get(`/bookings/${id}`)).status).toBe('cancelled_by_user');
 });

@@ -84,3 +84,10 @@ test('a cancelled series leaves its bookings for the booker to release in one st
   await booker.post(`/bookings/${ids[0]}/cancel`, { scope: 'following' });
   assert.deepEqual(await starts(), []);
 });
+
+test('a leader who ends a series hears of their own booking of a later week', async () => {
+  const { ground, captain, match, change } = await scene(0);
+  await app.book(captain, ground, app.at(9, '07:00'), { teamId: match.homeTeamId });
+  await change('cancel', { reason: 'Monsoon', scope: 'following' });
+  assert.equal((await app.notices(captain, 'booking_match_cancelled')).length, 1);
+});

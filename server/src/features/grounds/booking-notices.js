@@ -117,9 +117,9 @@ export async function tellClosed(work, groundId) {
   }
 }
 
-export function tellLeft(work, booking, match) {
+export function tellLeft(work, booking, match, toActor) {
   const type = match.status === 'cancelled' ? 'booking_match_cancelled' : 'booking_match_moved';
-  const notice = { type, topic: leftTopic(booking.id), teamId: booking.teamId };
+  const notice = { type, topic: leftTopic(booking.id), teamId: booking.teamId, toActor };
   return notify(work, [booking.userId], { ...notice, ...aboutBooking(booking) });
 }
 

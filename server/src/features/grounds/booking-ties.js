@@ -94,12 +94,19 @@ export async function settleBookings(work, matchIds) {
       .first();
     if (booking) await tie(work, booking, match);
   }
-  const left = spareBookings(db).whereIn('matchId', matchIds).where('startAt', '>', now);
-  for (const booking of await left.orderBy('startAt', 'desc')) {
+  const left = await spareBookings(db)
+    .whereIn('matchId', matchIds)
+    .where('startAt', '>', now)
+    .orderBy('startAt', 'desc');
+  // The first match's page offers the user their later weeks too, but only beside a booking of its own.
+  const isShown = left.some(
+    ({ matchId, userId }) => matchId === matchIds[0] && userId === work.userId,
+  );
+  for (const booking of left) {
     const gone = matches.find(({ id }) => id === booking.matchId);
     const [other] = await matchesSuiting(work, booking);
     if (other?.groundId) await tie(work, booking, other);
-    else await tellLeft(work, booking, gone);
+    else await tellLeft(work, booking, gone, !isShown);
   }
 }
 

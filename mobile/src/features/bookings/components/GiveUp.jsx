@@ -9,8 +9,11 @@ import { Text } from '../../../components/Text';
 import { useCancelBooking } from '../queries';
 import { slotText } from '../slotText';
 
-/** The booker's Cancel, or why it is too late for it. The rest of the squad gets neither. */
-export function GiveUp({ booking, now, compact, scope }) {
+/**
+ * The booker's Cancel, or why it is too late for it. The rest of the squad gets neither.
+ * Other props are the button's.
+ */
+export function GiveUp({ booking, now, compact, scope, ...button }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const write = useCancelBooking(booking);
@@ -47,6 +50,7 @@ export function GiveUp({ booking, now, compact, scope }) {
         title={t('bookings.cancel.action')}
         busy={write.isPending}
         onPress={cancel}
+        {...button}
       />
     </>
   );

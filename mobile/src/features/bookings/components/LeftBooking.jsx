@@ -48,7 +48,14 @@ export function LeftBooking({ booking, match, move, now }) {
       {canChange && canFollow && (
         <Follow id={booking.id} match={match} scope={scope} move={move} now={now} />
       )}
-      <GiveUp booking={booking} now={now} scope={scope} compact />
+      <GiveUp
+        booking={booking}
+        now={now}
+        scope={scope}
+        compact
+        variant="secondary"
+        title={t('bookings.left.release')}
+      />
     </Card>
   );
 }

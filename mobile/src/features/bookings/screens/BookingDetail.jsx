@@ -32,6 +32,17 @@ export function BookingDetail({ navigation, route }) {
                 message={booking.cancelReason}
               />
             ) : null}
+            {booking.leftByMatchId && booking.startAt > now ? (
+              <Callout
+                tone="warning"
+                message={t('bookings.left.matchGone')}
+                action={{
+                  title: t('bookings.squad.open'),
+                  onPress: () =>
+                    navigation.navigate('MatchDetail', { matchId: booking.leftByMatchId }),
+                }}
+              />
+            ) : null}
             <BookingFacts
               booking={booking}
               now={now}
