@@ -13,6 +13,7 @@ const SERVER_LAYERS = [
   ['grounds'],
   ['matches'],
   ['chat', 'ratings'],
+  ['results'],
   ['challenges'],
   ['teams'],
   ['rosters'],

@@ -1,5 +1,6 @@
 import { CORRECTION_WINDOW } from './limits.js';
-import { asOf, isOver, isUpcoming } from './matches.js';
+import { SCORE_WAIT, asOf, isOver, isUpcoming } from './matches.js';
+import { reportersOf } from './results.js';
 import { isAsked } from './series.js';
 import { minus } from './time.js';
 
@@ -16,12 +17,18 @@ export function agendaOf(given, now) {
 
   const since = minus(now, CORRECTION_WINDOW);
   const recent = all.filter(({ startAt }) => startAt >= since);
+  const iReport = (match) => reportersOf(match).some((id) => match.viewer.ledTeamIds.includes(id));
   const awaitsMyScore = (match) =>
-    match.status === 'scheduled' && isOver(match, now) && match.viewer.ledTeamIds.length > 0;
+    match.status === 'scheduled' && isOver(match, now) && iReport(match);
+  const awaitsMyWord = (match) =>
+    match.resultState === 'disputed'
+      ? iReport(match) && match.startAt >= minus(now, SCORE_WAIT)
+      : match.viewer.ledTeamIds.includes(match.awaitedTeamId);
   return {
     matches: open.filter((match) => !isLater(match)),
     laterWeeks: open.filter(isLater),
     lastResult: recent.filter(({ status }) => status === 'completed').at(-1) ?? null,
-    awaitingResult: recent.filter(awaitsMyScore),
+    awaitingResult: all.filter(awaitsMyScore),
+    awaitingAgreement: all.filter(awaitsMyWord),
   };
 }

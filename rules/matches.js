@@ -1,23 +1,27 @@
-import { CORRECTION_WINDOW, MIN_RATINGS, SCHEDULING_HORIZON } from './limits.js';
+import { MIN_RATINGS, SCHEDULING_HORIZON } from './limits.js';
 import { problem } from './problems.js';
 import { hasOpponent, isOwnMatch } from './sides.js';
 import { DAY, HOUR, plus } from './time.js';
 
 /** How long after kick-off a match counts as over. */
 export const MATCH_LENGTH = 2 * HOUR;
-const SCORE_WAIT = 30 * DAY;
+/** How long after kick-off a first report is taken. */
+export const SCORE_WAIT = 30 * DAY;
 
 /** Which weeks of a series a change is for. */
 export const SCOPES = ['this', 'following'];
 
 export const isOver = (match, now) => now >= plus(match.startAt, MATCH_LENGTH);
 
-/** When a team's own match completes with no score: once it is over, or later if it could have one. */
+/** When a match completes with no score: once it is over, or later if it could have one. */
 export const completesAt = (match) =>
-  isOwnMatch(match) ? plus(match.startAt, hasOpponent(match) ? SCORE_WAIT : MATCH_LENGTH) : null;
+  plus(match.startAt, hasOpponent(match) ? SCORE_WAIT : MATCH_LENGTH);
 
 /** The match as the clock has left it, whether or not a job has stored that yet. */
 export function asOf(match, now) {
+  if (match.resultState === 'reported' && match.finalAt < now) {
+    return { ...match, resultState: 'agreed', awaitedTeamId: null };
+  }
   const completedAt = match.status === 'scheduled' && completesAt(match);
   return completedAt && completedAt <= now ? { ...match, status: 'completed', completedAt } : match;
 }
@@ -35,18 +39,12 @@ export function whyFrozen(match, now) {
   return isUpcoming(match, now) ? null : problem('match_started');
 }
 
-export function whyNotScore(match, now) {
-  if (match.status === 'cancelled') return problem('match_cancelled');
-  if (!hasOpponent(match)) return problem('no_score_needed');
-  if (now < match.startAt) return problem('match_not_started');
-  if (match.completedAt && now > plus(match.completedAt, CORRECTION_WINDOW)) {
-    return problem('score_final', { days: CORRECTION_WINDOW / DAY });
-  }
-  return null;
+export function whyNotCancel(match, now) {
+  const { status } = asOf(match, now);
+  if (status !== 'scheduled') return problem(`match_${status}`);
+  if (now < match.startAt) return null;
+  return problem(hasOpponent(match) ? 'report_not_played' : 'match_started');
 }
-
-export const whyNotCancel = (match) =>
-  match.status === 'scheduled' ? null : problem(`match_${match.status}`);
 
 /** The time, place and opponent of a match between two teams are agreed between them. */
 export const whyNotEdit = (match, now) =>

@@ -58,8 +58,11 @@ export const NOTICE_TYPES = {
   opponent_ready: { ...MATCH, unreadWhile: ['leader', 'upcoming'] },
   opponent_not_ready: { ...MATCH, unreadWhile: ['leader', 'upcoming'] },
   result_needed: { ...MATCH, unreadWhile: ['leader', 'unscored'] },
-  result_entered: { ...MATCH, unreadWhile: ['leader'] },
-  result_corrected: { ...MATCH, unreadWhile: ['leader'] },
+  result_entered: { ...MATCH, unreadWhile: ['member'] },
+  result_corrected: { ...MATCH, unreadWhile: ['member'] },
+  result_to_confirm: { ...MATCH, unreadWhile: ['leader', 'reportAwaited'] },
+  result_agreed: { ...MATCH, unreadWhile: ['member'] },
+  result_disputed: { ...MATCH, unreadWhile: ['member', 'disputed'] },
 
   booking_made: { ...BOOKING, unreadWhile: ['booked'] },
   booking_given_up: { ...BOOKING, unreadWhile: [] },
@@ -106,15 +109,31 @@ function contextOf({ following, placeOnly, opponent }) {
   return opponent ? undefined : 'alone';
 }
 
+function describeResult(t, { scored, conceded }) {
+  if (scored === undefined) return undefined;
+  const key = scored === null ? 'notPlayed' : 'score';
+  return t(`notices.result.${key}`, { replace: { scored, conceded } });
+}
+
+/** Adds who cancelled and why. A reason is erased with its writer's account. */
+function explainCancellation(t, sentence, params) {
+  const key = params.reason ? 'reason' : params.teamClosed && 'teamClosed';
+  return key ? t(`notices.cancelled.${key}`, { replace: { ...params, sentence } }) : sentence;
+}
+
 /** A notice's sentence, from its type and params. */
 export function describeNotice(t, { type, params }) {
   const actor = params.actor ?? t('terms.deletedUser');
   const player = params.player ?? t('terms.deletedUser');
   const cause = params.cause && describeCause(t, params.cause, player);
   const state = params.state && t(`terms.answer.${params.state}`);
+  const result = describeResult(t, params);
   // A newer server may send a type that this build does not know.
-  return t([`notices.${type}`, 'notices.unknown'], {
-    context: contextOf(params),
-    replace: { ...params, actor, player, cause, state },
+  const sentence = t([`notices.${type}`, 'notices.unknown'], {
+    context: result ? 'stated' : contextOf(params),
+    replace: { ...params, actor, player, cause, state, result },
   });
+  return type === 'match_cancelled'
+    ? explainCancellation(t, sentence, { ...params, actor })
+    : sentence;
 }

@@ -94,7 +94,12 @@ export const TOUR = {
       instead(sheet('Add a note')),
       instead(sheet(/^Cancel match/)),
     ],
-    ['MatchDetail', 'matches/:played', sheet('Correct score'), instead(sheet(/^Rate /))],
+    [
+      'MatchDetail',
+      'matches/:played',
+      sheet('Report a different result'),
+      instead(sheet(/^Rate /)),
+    ],
     ['BookingConfirm', 'grounds/:ground/book?startAt=:slot'],
     ['MyBookings', 'bookings', ...tabs('Cancelled')],
     ['BookingDetail', 'bookings/:booking', press('Cancel booking')],

@@ -94,11 +94,11 @@ test('after kick-off answers close, and a leader enters and corrects the score',
   await see('Enter a whole number from 0 to 999');
   await fill(away.name, '0');
   await tap('Save score');
-  await see('2–0');
+  await screen.findAllByText('2–0');
 
-  await tap('Correct score');
+  await tap('Change our report');
   await fill(away.name, '2');
   await tap('Save score');
-  await see('2–2');
-  await see(`Score corrected by ${home.captain.displayName}`);
+  await screen.findAllByText('2–2');
+  await see(`Report of ${home.name}`);
 });

@@ -1,12 +1,14 @@
 import { object } from 'yup';
 import { MAX_LENGTH, MAX_MEMBERS, MAX_SCORE } from '../limits.js';
 import { SCOPES } from '../matches.js';
+import { problem } from '../problems.js';
 import { RATING_LEVELS } from '../ratings.js';
 import { ANSWERS } from '../ready.js';
 import {
   MAX_INTEGER,
   REQUIRED,
   amount,
+  check,
   choice,
   id,
   instant,
@@ -59,9 +61,20 @@ export const opponentSchema = object({ opponentName: text(MAX_LENGTH.name), scop
 
 export const paymentSchema = object({ paid: onOff().required(REQUIRED) });
 
-export const resultSchema = object({
-  homeScore: whole(0, MAX_SCORE).required(REQUIRED),
-  awayScore: whole(0, MAX_SCORE).required(REQUIRED),
+const score = whole(0, MAX_SCORE).when('played', ([played], field) =>
+  played === false
+    ? field.nullable().test(check(problem('score_without_play'), () => false))
+    : field.required(REQUIRED),
+);
+
+/** A score, or `played: false` with a reason. */
+export const resultSchema = sideSchema.shape({
+  played: onOff(),
+  homeScore: score,
+  awayScore: score,
+  reason: text(MAX_LENGTH.note).when('played', ([played], field) =>
+    played === false ? field.required(REQUIRED) : field,
+  ),
 });
 
 export const cancelMatchSchema = object({

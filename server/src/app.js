@@ -16,6 +16,7 @@ import { matchRoutes } from './features/matches/routes.js';
 import { noticeRoutes } from './features/notices/routes.js';
 import { placeRoutes } from './features/places/routes.js';
 import { ratingRoutes } from './features/ratings/routes.js';
+import { resultRoutes } from './features/results/routes.js';
 import { rosterRoutes } from './features/rosters/routes.js';
 import { searchRoutes } from './features/search/routes.js';
 import { statusRoutes } from './features/status/routes.js';
@@ -47,6 +48,7 @@ const FEATURES = [
   challengeRoutes,
   teamRoutes,
   ratingRoutes,
+  resultRoutes,
   rosterRoutes,
   tournamentRoutes,
   homeRoutes,

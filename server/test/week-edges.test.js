@@ -61,5 +61,5 @@ test('the time for a score runs out by the clock, whether or not a job has run',
   app.clock.advance(60 * DAY);
   const score = { homeScore: 1, awayScore: 0 };
   const reply = (await afresh(team.captain)).call('POST', `/matches/${match.id}/result`, score);
-  await assertRefused(reply, 422, 'score_final');
+  await assertRefused(reply, 422, 'match_closed');
 });

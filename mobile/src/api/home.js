@@ -13,8 +13,12 @@ export const useHomeCount = (name) =>
 const byStart = (a, b) => msBetween(b.startAt, a.startAt);
 
 /** Every match that Home holds, shown or not, earliest first. */
-export const matchesIn = ({ lastResult, awaitingResult, matches, laterWeeks }) =>
-  [lastResult, ...awaitingResult, ...matches, ...laterWeeks].filter(Boolean).sort(byStart);
+export function matchesIn({ lastResult, awaitingAgreement, awaitingResult, matches, laterWeeks }) {
+  const unagreed = awaitingAgreement.filter(({ id }) => id !== lastResult?.id);
+  return [lastResult, ...unagreed, ...awaitingResult, ...matches, ...laterWeeks]
+    .filter(Boolean)
+    .sort(byStart);
+}
 
 /** Home as the server would give it at `now`, so that it follows the clock with no request. */
 export const homeAsOf = (home, now) => ({ ...home, ...agendaOf(matchesIn(home), now) });

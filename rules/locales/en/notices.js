@@ -36,6 +36,11 @@ export const notices = {
   result_needed: 'How did it go? Enter the score of {{team}} vs {{opponent}}',
   result_entered: 'The score is in for {{team}} vs {{opponent}}',
   result_corrected: '{{actor}} corrected the score of {{team}} vs {{opponent}}',
+  result_entered_stated: 'The result is in for {{team}} vs {{opponent}}: {{result}}',
+  result_corrected_stated: '{{actor}} changed the result of {{team}} vs {{opponent}}: {{result}}',
+  result_to_confirm: '{{actor}} reported {{team}} vs {{opponent}} as {{result}}. Is that right?',
+  result_agreed: 'Both teams agree on {{team}} vs {{opponent}}: {{result}}',
+  result_disputed: '{{team}} vs {{opponent}} is disputed: {{actor}} reported it as {{result}}',
   match_moved: '{{team}} vs {{opponent}} has moved. It is on {{startAt, dateTime}}.',
   match_moved_place: 'The match of {{team}} on {{startAt, dateTime}} has moved to a new place',
   move_proposed:
@@ -94,6 +99,15 @@ export const notices = {
   tournament_entered: '{{team}} is in {{tournament}}',
   tournament_won: '{{team}} won {{tournament}}!',
   unknown: 'Something has changed. Update the app to see what.',
+
+  // A report, with the reader's team first.
+  result: { score: '{{scored}}–{{conceded}}', notPlayed: 'not played' },
+
+  // What follows a cancellation's sentence.
+  cancelled: {
+    reason: '{{sentence}}. {{actor}} called it off: “{{reason}}”',
+    teamClosed: '{{sentence}}, as {{opponent}} has closed',
+  },
 
   // Why a yes stopped counting.
   cause: {

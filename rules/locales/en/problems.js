@@ -177,5 +177,14 @@ export const problems = {
   chat_read_only:
     'These teams have no open challenge or recent match. Send a challenge to write again.',
   bad_city_order: 'Give up to {{max}} city ids between commas',
-  score_final: 'A score can be corrected for {{days}} days only',
+  score_final: 'This result is final',
+  report_fixed:
+    'A report can be changed for {{days}} days only. The other team can still answer it.',
+  reported_for_other_side:
+    'You reported for the other team, so another leader has to answer for this one',
+  report_not_played: 'A match cannot be cancelled after kick-off. Report it as not played instead.',
+  score_without_play: 'A match that was not played has no score',
+  match_closed: 'This match has closed, as no result came within {{days}} days',
+  match_not_played: 'A match that is reported as not played cannot be rated',
+  in_both_teams: 'Someone who belongs to both teams cannot rate their match',
 };

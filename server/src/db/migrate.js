@@ -20,6 +20,7 @@ import * as plainGrounds from './migrations/017-plain-grounds.js';
 import * as searchKeys from './migrations/018-search-keys.js';
 import * as weeklyMatches from './migrations/019-weekly-matches.js';
 import * as moves from './migrations/020-moves.js';
+import * as results from './migrations/021-results.js';
 import * as matchBookings from './migrations/022-match-bookings.js';
 
 // A released migration never changes. Add the next one at the end.
@@ -44,6 +45,7 @@ const MIGRATIONS = {
   '018-search-keys': searchKeys,
   '019-weekly-matches': weeklyMatches,
   '020-moves': moves,
+  '021-results': results,
   '022-match-bookings': matchBookings,
 };
 

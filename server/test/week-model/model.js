@@ -45,6 +45,12 @@ export class TeamModel {
     return match.scoredAt || this.now >= match.startAt + length ? 'completed' : 'scheduled';
   }
 
+  whyNotCancel(match) {
+    if (this.statusOf(match) !== 'scheduled') return `match_${this.statusOf(match)}`;
+    if (this.isOpen(match)) return null;
+    return match.opponent ? 'report_not_played' : 'match_started';
+  }
+
   whyClosed(match) {
     if (match.cancelled) return 'match_cancelled';
     return this.isOpen(match) ? null : 'match_started';

@@ -115,7 +115,7 @@ export const STEPS = {
 
   cancel: onMatch((model, match, { scope }) => ({
     request: ['POST', '/cancel', { reason: 'Rain', scope }],
-    refusal: model.statusOf(match) === 'scheduled' ? null : `match_${model.statusOf(match)}`,
+    refusal: model.whyNotCancel(match),
     effect: () => model.cancel(match, scope),
   })),
 
@@ -124,13 +124,14 @@ export const STEPS = {
       match_cancelled: match.cancelled,
       no_score_needed: !match.opponent,
       match_not_started: model.now < match.startAt,
-      score_final: model.now > (match.scoredAt ?? match.startAt + 30 * DAY) + 7 * DAY,
+      match_closed: !match.scoredAt && model.now >= match.startAt + 30 * DAY,
+      score_final: match.scoredAt && model.now > match.scoredAt + 7 * DAY,
     };
     return {
       request: ['POST', '/result', { homeScore: 3, awayScore: 2 }],
       refusal: Object.keys(refusals).find((code) => refusals[code]),
       effect() {
-        if (!match.scoredAt) model.tell(model.leaders(), 'result_entered', match);
+        if (!match.scoredAt) model.tell(model.members, 'result_entered', match);
         match.scoredAt ??= model.now;
       },
     };

@@ -1,11 +1,15 @@
 import { asOf, isOver, isUpcoming } from '#rules/matches.js';
-import { sideOf, sidesOf } from '#rules/sides.js';
+import { isNotPlayed } from '#rules/results.js';
+import { hasOpponent, sideOf, sidesOf } from '#rules/sides.js';
 
 export const PHASES = {
   scheduled: { icon: 'calendar-check', tone: 'info' },
   playing: { icon: 'whistle', tone: 'success' },
   awaitingScore: { icon: 'scoreboard-outline', tone: 'warning' },
   completed: { icon: 'flag-checkered', tone: 'success' },
+  disputed: { icon: 'scale-balance', tone: 'warning' },
+  notPlayed: { icon: 'calendar-remove-outline', tone: 'neutral' },
+  noResult: { icon: 'timer-sand', tone: 'neutral' },
   cancelled: { icon: 'cancel', tone: 'error' },
 };
 
@@ -19,6 +23,9 @@ export const ANSWER_LOOKS = {
 /** The status as people read it: a scheduled match is in play from kick-off, then awaits its score. */
 export function phaseOf(match, now) {
   const { status } = asOf(match, now);
+  if (match.resultState === 'disputed') return 'disputed';
+  if (isNotPlayed(match)) return 'notPlayed';
+  if (status === 'completed' && match.homeScore === null && hasOpponent(match)) return 'noResult';
   if (status !== 'scheduled' || isUpcoming(match, now)) return status;
   return isOver(match, now) ? 'awaitingScore' : 'playing';
 }

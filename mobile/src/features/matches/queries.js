@@ -50,4 +50,5 @@ export const useRemind = (id) => useMatchWrite(id, 'remind', { creates: true });
 /** Takes `{reason}`. */
 export const useCancelMatch = (id) => useMatchWrite(id, 'cancel', { creates: true });
 
-export const useEnterScore = (id) => useMatchWrite(id, 'result');
+/** Takes a `teamId` with a score, or with `played: false` and a `reason`. Safe to send twice. */
+export const useReportResult = (id) => useMatchWrite(id, 'result');

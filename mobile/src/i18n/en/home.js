@@ -7,6 +7,7 @@ export const home = {
   laterMatches_one: 'Show 1 later match',
   laterMatches_other: 'Show {{count}} later matches',
   awaitingScore: 'Awaiting a score',
+  awaitingAgreement: 'Results to agree',
   lastResult: 'Last result',
   lastMatch: 'Last match',
   short: { bookings: 'Bookings', console: 'Console' },

@@ -46,6 +46,7 @@ export async function erase(work, id) {
     db('matches').where({ noteBy: id }).update({ note: null }),
     db('squads').where({ messageBy: id }).update({ message: null }),
     db('series').where({ messageBy: id }).update({ message: null }),
+    db('result_reports').where({ userId: id }).update({ reason: null }),
     db('matches').where({ cancelledBy: id }).update({ cancelReason: null }),
     db('bookings')
       .where({ userId: id })

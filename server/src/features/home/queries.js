@@ -1,5 +1,6 @@
 import { agendaOf } from '#rules/agenda.js';
 import { CORRECTION_WINDOW, MAX_PAGE_SIZE } from '#rules/limits.js';
+import { SCORE_WAIT, asOf } from '#rules/matches.js';
 import { RATING_WINDOW } from '#rules/ratings.js';
 import { LEADER_ROLES } from '#rules/roster.js';
 import { minus, toWallClock } from '#rules/time.js';
@@ -13,9 +14,13 @@ import { nextBookings } from '../grounds/booking-queries.js';
 import { fixtures, toFixture } from '../matches/fixtures.js';
 import { memberMatches, toMemberMatch } from '../matches/member-view.js';
 import { countUnread } from '../notices/unread.js';
+import { belongedSince } from '../ratings/queries.js';
 import { featuredTournaments } from '../tournaments/queries.js';
 
 const TEAM_COLUMNS = ['homeTeamId', 'awayTeamId'];
+
+// A report may come on the last day, be changed a week later, and then wait a week for its answer.
+const LONGEST_UNSETTLED = SCORE_WAIT + 2 * CORRECTION_WINDOW;
 
 const mine = (db, userId) =>
   memberMatches(db, userId).where(anyAmong(db, TEAM_COLUMNS, teamIdsOfUser(db, userId)));
@@ -28,11 +33,18 @@ const nextMatches = prepared((db, { userId, now }) =>
     .limit(MAX_PAGE_SIZE),
 );
 
-/** Those that have kicked off since `since`, latest first. */
-const recentMatches = prepared((db, { userId, now, since }) =>
+/** Those that have kicked off since `since`, or since `earliest` with no final result. Latest first. */
+const recentMatches = prepared((db, { userId, now, since, earliest }) =>
   mine(db, userId)
     .whereIn('matches.status', ['scheduled', 'completed'])
-    .whereBetween('startAt', [anyInstant(db, since), anyInstant(db, now)])
+    .whereBetween('startAt', [anyInstant(db, earliest), anyInstant(db, now)])
+    .where((any) =>
+      any
+        .where('startAt', '>=', anyInstant(db, since))
+        .orWhere('matches.status', 'scheduled')
+        .orWhere('resultState', 'disputed')
+        .orWhere('finalAt', '>=', anyInstant(db, now)),
+    )
     .orderBy('startAt', 'desc')
     .orderBy('matches.id', 'desc')
     .limit(MAX_PAGE_SIZE),
@@ -47,11 +59,28 @@ const unrated = prepared((db, { userId, since }) =>
           raterTeamId: db.ref(column),
         });
         const led = teamIdsOfUser(db, userId).whereIn('role', LEADER_ROLES);
-        either.orWhere((side) => side.where(among(db, column, led)).whereNotExists(rated));
+        const inOther = belongedSince(db, {
+          userId,
+          teamId: db.ref(TEAM_COLUMNS.find((other) => other !== column)),
+          startAt: db.ref('matches.startAt'),
+        });
+        either.orWhere((side) =>
+          side
+            .where(among(db, column, led))
+            .whereNotExists(rated)
+            .whereNotExists(inOther),
+        );
       }
     })
     .where(betweenTeams)
     .where('matches.status', 'completed')
+    .whereNotNull('resultState')
+    .whereNotExists(
+      db('result_reports as report').where({
+        matchId: db.ref('matches.id'),
+        'report.homeScore': null,
+      }),
+    )
     .where('completedAt', '>=', anyInstant(db, since))
     .orderBy('completedAt')
     .limit(MAX_PAGE_SIZE),
@@ -82,7 +111,12 @@ export async function homeOf(db, userId, now, zone) {
     [counts],
   ] = await Promise.all([
     nextMatches(db, { userId, now }),
-    recentMatches(db, { userId, now, since: minus(now, CORRECTION_WINDOW) }),
+    recentMatches(db, {
+      userId,
+      now,
+      since: minus(now, CORRECTION_WINDOW),
+      earliest: minus(now, LONGEST_UNSETTLED),
+    }),
     unrated(db, { userId, since: minus(now, RATING_WINDOW) }),
     listOpenChallenges(db, userId, now),
     nextBookings(db, userId, now),
@@ -94,7 +128,7 @@ export async function homeOf(db, userId, now, zone) {
   const matches = [...recent.reverse(), ...next].map((row) => toMemberMatch(row, now));
   return {
     ...agendaOf(matches, now),
-    awaitingRating: toRate.map(toFixture),
+    awaitingRating: toRate.map((row) => asOf(toFixture(row), now)),
     ...{ challenges, bookings, tournaments, unreadChatCount },
     ...unread,
     ...counts,

@@ -11,6 +11,8 @@ const homeShape = shape({
   laterWeeks: arrayOf(memberMatchShape),
   lastResult: nullable(memberMatchShape),
   awaitingResult: arrayOf(memberMatchShape),
+  // For leaders: a report to confirm, or a dispute.
+  awaitingAgreement: arrayOf(memberMatchShape),
   awaitingRating: arrayOf(fixtureShape),
   challenges: arrayOf(challengeShape),
   bookings: arrayOf(bookingShape),

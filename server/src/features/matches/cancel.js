@@ -1,4 +1,4 @@
-import { asOf, whyNotCancel } from '#rules/matches.js';
+import { whyNotCancel } from '#rules/matches.js';
 import { teamIdsOf } from '#rules/sides.js';
 import { enforce } from '../../services/refusal.js';
 import { upcomingMatchesOf } from '../access/matches.js';
@@ -26,7 +26,7 @@ export async function storeCancelled(work, matches, teams, cancelReason = null) 
 export async function cancelMatch(work, matchId, { reason, scope }) {
   const { match, teams } = await lockMatch(work, matchId);
   requireSide(work, teams, 'leader');
-  enforce(whyNotCancel(asOf(match, work.now)));
+  enforce(whyNotCancel(match, work.now));
   const following = isOnward(match, scope);
   if (following) await seriesOf(work, match).update({ dueAt: null });
   await storeCancelled(work, await weeksInScope(work, match, scope), teams, reason);
@@ -41,6 +41,6 @@ export async function cancelUpcomingMatches(work, teamId) {
     const teams = [];
     for (const id of teamIdsOf(match)) teams.push(await readTeam(work.db, id));
     await storeCancelled(work, [match], teams);
-    await announce(work, match, teams, 'match_cancelled');
+    await announce(work, match, teams, 'match_cancelled', membersOf, { teamClosed: true });
   }
 }

@@ -8,6 +8,7 @@ import { bookingsOfMatch } from '../grounds/booking-of-match.js';
 import { fixtures, toFixture } from './fixtures.js';
 import { historyOf } from './history.js';
 import { memberMatches, toMemberMatch } from './member-view.js';
+import { reportsOf } from './reports.js';
 import { PUBLIC_MATCH_FIELDS } from './shapes.js';
 
 const matchRow = prepared((db, { id, userId }) =>
@@ -103,9 +104,10 @@ export async function matchDetail(db, id, userId, now) {
     }));
   const clashes = await clashesOf(db, match, userId);
   const booking = await bookingsOfMatch(db, match, userId, now);
+  const reports = await reportsOf(db, match);
   // What the opponent thought of us is seen only in the mean.
-  const ratings = (await ratingsOf(db, { id })).filter((each) =>
+  const ratings = (match.resultState ? await ratingsOf(db, { id }) : []).filter((each) =>
     teamIds.includes(each.raterTeamId),
   );
-  return { ...match, ...booking, ratings, availability, history, clashes };
+  return { ...match, ...booking, reports, ratings, availability, history, clashes };
 }

@@ -18,6 +18,8 @@ const COLUMNS = [
   'status',
   'homeScore',
   'awayScore',
+  'resultState',
+  'finalAt',
 ];
 
 export function fixtures(db) {

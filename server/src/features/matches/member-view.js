@@ -24,6 +24,7 @@ export function memberMatches(db, userId) {
       on.on('mine.matchId', 'matches.id').onVal('mine.userId', userId),
     )
     .leftJoin('users as setter', 'setter.id', 'mine.setBy')
+    .select('matches.awaitedTeamId')
     .select({ myState: 'mine.state', myNote: 'mine.note', myTeamId: 'mine.teamId' })
     .select({ myPaid: 'mine.paid', mySetBy: 'mine.setBy', mySetByName: 'setter.displayName' })
     .select({ myEarlierState: 'mine.earlierState', groundAddress: 'grounds.address' })

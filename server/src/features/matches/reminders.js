@@ -120,7 +120,7 @@ async function rewindMatch(work, matchId) {
   if (!match.checkedFrom || match.checkedAt <= latestTrueTime(work.now)) return;
   // The wrong clock may have run for long enough to make more than one check.
   const [next] = [match.checkedFrom, nextCheckAt(match, work.now)].filter(Boolean).sort();
-  const completedItself = match.status === 'completed' && match.homeScore === null;
+  const completedItself = match.status === 'completed' && !match.resultState;
   const reopened = completedItself && { status: 'scheduled', completedAt: null };
   await work
     .db('matches')

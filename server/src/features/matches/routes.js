@@ -7,7 +7,6 @@ import {
   newMatchSchema,
   opponentSchema,
   paymentSchema,
-  resultSchema,
   sideSchema,
   squadSchema,
 } from '#rules/schemas/matches.js';
@@ -22,7 +21,6 @@ import { takeMoveStep } from './move-proposal.js';
 import { moveMatch } from './move.js';
 import { markReady, takeReadyBack } from './ready.js';
 import { remind } from './reminders.js';
-import { enterResult } from './result.js';
 import { scheduleMatch } from './schedule.js';
 import { matchShape, memberMatchShape } from './shapes.js';
 import { setPaid, updateSquad } from './squad.js';
@@ -87,12 +85,6 @@ export function matchRoutes(app, { db, clock, config }) {
   );
   write('PUT', '/payments/:userId', { summary: 'Tick who has paid', body: paymentSchema }, setPaid);
   write('PATCH', '', { summary: 'Name the opponent', body: opponentSchema }, nameOpponent);
-  write(
-    'POST',
-    '/result',
-    { summary: 'Enter or correct the score', body: resultSchema },
-    enterResult,
-  );
   postOnce('/remind', { summary: 'Remind Maybe and No reply', body: sideSchema }, remind);
   postOnce('/move', { summary: 'Move a match, or propose to', body: moveSchema }, moveMatch);
   for (const step of Object.keys(MOVE_STEPS)) {

@@ -33,6 +33,9 @@ export const fixtureShape = shape({
   status: string,
   homeScore: maybeInteger,
   awayScore: maybeInteger,
+  // Null until a side reports. Then reported, disputed or agreed, which is final.
+  resultState: maybeString,
+  finalAt: maybeString,
 });
 
 const answerFields = {
@@ -58,6 +61,8 @@ const squadShape = shape({
 export const memberMatchShape = extend(fixtureShape, {
   groundAddress: maybeString,
   minimum: integer,
+  // The team that has yet to answer the other's report.
+  awaitedTeamId: maybeString,
   homeReady: boolean,
   awayReady: boolean,
   homeCleared: boolean,
@@ -101,6 +106,17 @@ const eventShape = shape({
   createdAt: string,
 });
 
+const reportShape = shape({
+  teamId: string,
+  played: boolean,
+  homeScore: maybeInteger,
+  awayScore: maybeInteger,
+  reason: maybeString,
+  userId: maybeString,
+  displayName: maybeString,
+  reportedAt: string,
+});
+
 // What a match has beyond its fixture that outsiders see too.
 const publicFields = {
   challengeId: maybeString,
@@ -132,6 +148,7 @@ export const matchShape = extend(memberMatchShape, {
   scoredByName: maybeString,
   cancelReason: maybeString,
   availability: arrayOf(availabilityShape),
+  reports: arrayOf(reportShape),
   ratings: arrayOf(shape({ raterTeamId: string, level: string })),
   history: arrayOf(eventShape),
   clashes: arrayOf(fixtureShape),

@@ -19,11 +19,31 @@ const namedNotices = (db) =>
       opponent: db.raw('coalesce(opponent.name, matches."awayName", matches."homeName")'),
       ground: 'grounds.name',
       tournament: 'tournaments.name',
+      reason: db.raw(`case when notices.type = 'match_cancelled' then matches."cancelReason" end`),
     });
 
-const toNotice = ({ actor, player, team, opponent, ground, tournament, details, ...notice }) => ({
+const toNotice = ({
+  actor,
+  player,
+  team,
+  opponent,
+  ground,
+  tournament,
+  reason,
+  details,
+  ...notice
+}) => ({
   ...notice,
-  params: { ...JSON.parse(details), actor, player, team, opponent, ground, tournament },
+  params: {
+    ...JSON.parse(details),
+    actor,
+    player,
+    team,
+    opponent,
+    ground,
+    tournament,
+    ...(reason && { reason }),
+  },
 });
 
 export async function listNotices(db, userId, page, now) {

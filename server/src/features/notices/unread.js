@@ -48,6 +48,11 @@ const conditionsAt = (db, now) => {
         .where('matches.moveByTeamId', db.ref('notices.opponentId'))
         .where('matches.moveStartAt', '>', now),
     unscored: (query) => query.where('matches.status', 'scheduled'),
+    reportAwaited: (query) =>
+      query
+        .where('matches.awaitedTeamId', db.ref('notices.teamId'))
+        .where('matches.finalAt', '>=', now),
+    disputed: (query) => query.where('matches.resultState', 'disputed'),
     unanswered: (query) => query.whereNull('answer.state'),
     saidYes: (query) => query.where('answer.state', 'yes'),
     setByOther: (query) => query.whereNotNull('answer.setBy'),

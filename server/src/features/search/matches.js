@@ -1,3 +1,4 @@
+import { asOf } from '#rules/matches.js';
 import { PLACE_FILTERS } from '#rules/schemas/lists.js';
 import { among } from '../../db/among.js';
 import { mapPage, pageOf, rowsForPage } from '../../db/paging.js';
@@ -66,9 +67,11 @@ function withFilters(db, query, filters) {
 }
 
 /** Matches that are not cancelled, latest first. */
-export async function searchMatches(db, userId, { q, ...filters }) {
+export async function searchMatches(db, userId, { q, ...filters }, now) {
   const found = betweenTeams(idsIn(db, 'matches')).whereNot('status', 'cancelled');
   withFilters(db, withWords(db, found, distinctWordsOf(q?.replace(VERSUS, ' '))), filters);
   const query = fixtures(db).whereIn('matches.id', rowsForPage(found, filters, KEYS));
-  return mapPage(await pageOf(query, { limit: filters.limit }, KEYS), toFixture);
+  return mapPage(await pageOf(query, { limit: filters.limit }, KEYS), (row) =>
+    asOf(toFixture(row), now),
+  );
 }

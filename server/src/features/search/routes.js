@@ -11,7 +11,7 @@ const resultsShape = shape({
   matches: listOf(fixtureShape),
 });
 
-export function searchRoutes(app, { db }) {
+export function searchRoutes(app, { db, clock }) {
   app.get(
     '/search',
     {
@@ -21,6 +21,6 @@ export function searchRoutes(app, { db }) {
         response: { 200: resultsShape },
       },
     },
-    (request) => search(db, request.userId, request.query),
+    (request) => search(db, request.userId, request.query, clock.now()),
   );
 }

@@ -23,14 +23,14 @@ const SEARCHES = {
 };
 
 /** One query over teams, grounds and matches. A filter that a kind lacks is ignored for it. */
-export async function search(db, userId, { kind, cursor, ...rest }) {
+export async function search(db, userId, { kind, cursor, ...rest }, now) {
   // Signs alone match nothing, whereas no query at all lists whatever the filters leave.
   const isSignsAlone = rest.q && distinctWordsOf(rest.q).length === 0;
   const kinds = isSignsAlone ? [] : kind ? [kind] : SEARCH_KINDS;
   const results = Object.fromEntries(SEARCH_KINDS.map((each) => [each, wholeList([])]));
   const asked = { ...rest, cursor: kind && cursor };
   await Promise.all(
-    kinds.map(async (each) => (results[each] = await SEARCHES[each](db, userId, asked))),
+    kinds.map(async (each) => (results[each] = await SEARCHES[each](db, userId, asked, now))),
   );
   return results;
 }

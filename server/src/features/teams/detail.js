@@ -1,8 +1,9 @@
 import { MAX_PAGE_SIZE } from '#rules/limits.js';
-import { asOf, fairPlayScore } from '#rules/matches.js';
+import { MATCH_LENGTH, asOf, fairPlayScore, isOver } from '#rules/matches.js';
 import { TEAM_ROLES, isLeader, refusalOf } from '#rules/roster.js';
+import { minus } from '#rules/time.js';
 import { mapPage, pageOf } from '../../db/paging.js';
-import { prepared } from '../../db/prepared.js';
+import { anyInstant, prepared } from '../../db/prepared.js';
 import { found } from '../../services/refusal.js';
 import { betweenTeams, matchesOf } from '../access/matches.js';
 import { readTeam } from '../access/members.js';
@@ -21,6 +22,9 @@ const anyTeam = (db, id) => db('teams as wanted').where('wanted.id', id).select(
 const shownIf = (isMember) => (either) =>
   either.where(betweenTeams).orWhereRaw('? = 1', [isMember]);
 
+// A team's own match needs no score to count, unless it was reported as not played.
+const WAS_PLAYED = `"homeScore" is not null or ("awayTeamId" is null and "resultState" is null)`;
+
 const teamWithRecord = prepared((db, { id, isMember }) => {
   const margin = `("homeScore" - "awayScore") * (case when "homeTeamId" = ? then 1 else -1 end)`;
   const countWhere = (test) => db.raw(`count(case when ${margin} ${test} then 1 end)`, [id]);
@@ -28,7 +32,8 @@ const teamWithRecord = prepared((db, { id, isMember }) => {
     .where({ status: 'completed' })
     .where(shownIf(isMember))
     .select({ won: countWhere('> 0'), drawn: countWhere('= 0'), lost: countWhere('< 0') })
-    .count({ playedCount: '*' });
+    .select({ playedCount: db.raw(`count(case when ${WAS_PLAYED} then 1 end)`) })
+    .count({ completedCount: '*' });
   return db('teams').crossJoin(record.as('record')).where({ id });
 });
 
@@ -50,13 +55,15 @@ const people = prepared((db, { id, userId }) =>
 const withStatus = (db, id, isMember, status) =>
   fixturesOf(db, id).where('matches.status', status).where(shownIf(isMember));
 
-const matchesOnPage = prepared((db, { id, isMember }) => {
+const matchesOnPage = prepared((db, { id, isMember, overBy }) => {
   const those = (status) => withStatus(db, anyTeam(db, id), isMember, status);
   const first = (query, order, limit) =>
     db.from(query.orderBy('startAt', order).orderBy('matches.id', order).limit(limit).as('part'));
-  return first(those('scheduled'), 'asc', MAX_PAGE_SIZE).unionAll(
+  const scheduled = (sign) => those('scheduled').where('startAt', sign, anyInstant(db, overBy));
+  return first(scheduled('>'), 'asc', MAX_PAGE_SIZE).unionAll([
+    first(scheduled('<='), 'desc', RECENT_MATCHES),
     first(those('completed'), 'desc', RECENT_MATCHES),
-  );
+  ]);
 });
 
 const compare = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
@@ -79,7 +86,7 @@ export async function teamDetail(db, id, userId, now) {
   const mine = rows.find((row) => row.userId === userId);
   const isMember = Number(mine?.status === 'active');
   const team = found((await teamWithRecord(db, { id, isMember }))[0]);
-  const matches = (await matchesOnPage(db, { id, isMember }))
+  const matches = (await matchesOnPage(db, { id, isMember, overBy: minus(now, MATCH_LENGTH) }))
     .map((row) => asOf(toFixture(row), now))
     .sort(byStart);
 
@@ -92,8 +99,9 @@ export async function teamDetail(db, id, userId, now) {
     .sort(byRank)
     .map((row) => toMember(row, isMember));
   team.memberCount = team.members.length;
-  team.upcomingMatches = matches.filter((match) => match.status === 'scheduled');
-  team.recentMatches = matches.filter((match) => match.status === 'completed').reverse();
+  const isAhead = (match) => match.status === 'scheduled' && !isOver(match, now);
+  team.upcomingMatches = matches.filter(isAhead);
+  team.recentMatches = matches.filter((match) => !isAhead(match)).reverse();
   if (isLeader(team.viewer.role)) {
     team.requests = rows.filter((row) => row.status === 'requested').sort(byAge);
     team.requestCount = team.requests.length;
@@ -101,8 +109,10 @@ export async function teamDetail(db, id, userId, now) {
   return team;
 }
 
-export async function matchHistory(db, id, userId, page) {
+export async function matchHistory(db, id, userId, page, now) {
   const isMember = Number((await readTeam(db, id)).memberIds.includes(userId));
   const keys = { 'matches.startAt': 'instant', 'matches.id': 'id' };
-  return mapPage(await pageOf(withStatus(db, id, isMember, 'completed'), page, keys), toFixture);
+  return mapPage(await pageOf(withStatus(db, id, isMember, 'completed'), page, keys), (row) =>
+    asOf(toFixture(row), now),
+  );
 }

@@ -68,6 +68,6 @@ export function teamRoutes(app, { db, clock }) {
         response: { 200: listOf(fixtureShape) },
       },
     },
-    (request) => matchHistory(db, request.params.id, request.userId, request.query),
+    (request) => matchHistory(db, request.params.id, request.userId, request.query, clock.now()),
   );
 }

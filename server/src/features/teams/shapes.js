@@ -30,7 +30,9 @@ export const teamCardShape = extend(badgeShape, {
 });
 
 export const teamShape = extend(teamCardShape, {
-  // Those with no score too, which `record` leaves out.
+  // All that its history lists, played or not.
+  completedCount: integer,
+  // Its own matches with no score too, which `record` leaves out.
   playedCount: integer,
   record: shape({ won: integer, drawn: integer, lost: integer }),
   // Set while the last that happened between this user and the team was a leader's no.

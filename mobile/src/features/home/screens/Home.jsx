@@ -13,6 +13,7 @@ import { NextMatch } from '../components/NextMatch';
 import { OtherSections } from '../components/OtherSections';
 import { ProposedMoves } from '../components/ProposedMoves';
 import { Shortcuts } from '../components/Shortcuts';
+import { Unagreed } from '../components/Unagreed';
 import { useHome } from '../queries';
 
 const UNRATED = { icon: 'star-outline', tone: 'accent' };
@@ -36,6 +37,7 @@ function Sections({ home, now }) {
   return (
     <>
       <LaterMatches matches={home.matches} now={now} />
+      <Unagreed matches={home.awaitingAgreement} />
       <Awaiting
         title={t('home.awaitingScore')}
         look={PHASES.awaitingScore}
@@ -48,7 +50,9 @@ function Sections({ home, now }) {
         matches={home.awaitingRating}
         now={now}
       />
-      <LastResult match={home.lastResult} />
+      {!home.awaitingAgreement.some(({ id }) => id === home.lastResult?.id) && (
+        <LastResult match={home.lastResult} />
+      )}
       <OtherSections home={home} now={now} />
     </>
   );

@@ -77,7 +77,6 @@ function Sides({ match, onOpenTeam }) {
 function Scoreboard({ match, phase, onOpenTeam }) {
   const { t } = useTranslation();
   const [home, away] = sidesOf(match);
-  const scoredBy = match.correctedAt ? 'matches.score.correctedBy' : 'matches.score.enteredBy';
   return (
     <View style={styles.scoreboard}>
       <Badge {...PHASES[phase]} label={t(`matches.phase.${phase}`)} style={styles.phase} />
@@ -90,11 +89,6 @@ function Scoreboard({ match, phase, onOpenTeam }) {
         }
         onOpenTeam={onOpenTeam}
       />
-      {match.scoredByName ? (
-        <Text variant="caption" color="muted" center>
-          {t(scoredBy, { name: match.scoredByName })}
-        </Text>
-      ) : null}
     </View>
   );
 }

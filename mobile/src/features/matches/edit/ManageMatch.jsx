@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { asOf, isUpcoming, whyNotCancel, whyNotEdit } from '#rules/matches.js';
+import { isUpcoming, whyNotCancel, whyNotEdit } from '#rules/matches.js';
 import { formatMoney } from '#rules/money.js';
 import { waitingMove } from '#rules/moves.js';
 import { isOwnMatch, opponentIdOf } from '#rules/sides.js';
@@ -26,7 +26,7 @@ export function ManageMatch({ match, teamId, now, onOpen }) {
   const squad = match.squads.find((each) => each.teamId === teamId);
   const { maxPlayers, fee, currency, message } = squad;
   const canEdit = !whyNotEdit(match, now);
-  const canCancel = !whyNotCancel(asOf(match, now));
+  const canCancel = !whyNotCancel(match, now);
   const opens = (Sheet) => () => onOpen(Sheet, teamId);
 
   return (

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { isUpcoming, whyNotScore } from '#rules/matches.js';
+import { isUpcoming } from '#rules/matches.js';
+import { whyNotReport } from '#rules/results.js';
 import { opponentIdOf, teamIdsOf } from '#rules/sides.js';
+import { useMe } from '../../../api/me';
 import { Callout } from '../../../components/Callout';
 import { Header } from '../../../components/Header';
 import { Page } from '../../../components/Page';
@@ -21,7 +23,6 @@ import { NextStep } from '../components/NextStep';
 import { NoSuchMatch } from '../components/NoSuchMatch';
 import { PlayAgain } from '../components/PlayAgain';
 import { ReadyCapsule } from '../components/ReadyCapsule';
-import { ScoreCapsule } from '../components/ScoreCapsule';
 import { ShareSummary } from '../components/ShareSummary';
 import { Squads } from '../components/Squads';
 import { Tally } from '../components/Tally';
@@ -30,6 +31,9 @@ import { ProposedMove } from '../edit/ProposedMove';
 import { useEditSheet } from '../edit/useEditSheet';
 import { phaseOf } from '../fixture';
 import { useMatch } from '../queries';
+import { ReportCapsule } from '../result/ReportCapsule';
+import { Reports } from '../result/Reports';
+import { ReportSheet } from '../result/ReportSheet';
 
 /** Someone in both teams acts for the one whose squad is on screen. */
 const actingFor = (teamIds = [], squadId) => (teamIds.includes(squadId) ? squadId : teamIds[0]);
@@ -37,16 +41,18 @@ const actingFor = (teamIds = [], squadId) => (teamIds.includes(squadId) ? squadI
 export function MatchDetail({ route }) {
   const { t } = useTranslation();
   const now = useNow();
+  const me = useMe();
   const query = useMatch(route.params.matchId);
   const match = hasData(query) ? query.data : null;
   const viewer = match?.viewer;
   const sheet = useEditSheet(match);
   const [chosenSquadId, setSquadId] = useState(null);
+  const [reportingFor, setReportingFor] = useState(null);
   const squadId = chosenSquadId ?? viewer?.ledTeamIds[0] ?? viewer?.teamIds[0];
   const ledId = actingFor(viewer?.ledTeamIds, squadId);
   const isOpen = Boolean(viewer) && isUpcoming(match, now);
   const phase = match && phaseOf(match, now);
-  const isFinished = phase === 'completed' || phase === 'awaitingScore';
+  const isFinished = !['scheduled', 'playing', 'cancelled'].includes(phase);
   const sport = match && t(`terms.sport.${match.sport}`);
 
   const header = (
@@ -73,7 +79,11 @@ export function MatchDetail({ route }) {
 
   function capsule() {
     if (!ledId) return null;
-    if (!isOpen) return whyNotScore(match, now) ? null : <ScoreCapsule match={match} />;
+    if (!isOpen) {
+      const isDue =
+        !match.resultState && !whyNotReport({ match, teamId: ledId, userId: me.id, now });
+      return isDue ? <ReportCapsule onPress={() => setReportingFor(ledId)} /> : null;
+    }
     return <ReadyCapsule match={match} teamId={ledId} now={now} onDoubt={query.refetch} />;
   }
 
@@ -99,6 +109,16 @@ export function MatchDetail({ route }) {
                   ))}
                 {viewer && !isOpen && phase !== 'cancelled' && <MyPlace match={match} isClosed />}
               </MatchSummary>
+              {viewer && <Reports match={match} now={now} onReport={setReportingFor} />}
+              {/* It outlasts its button, so that nothing that comes in takes it from the typist. */}
+              {reportingFor && viewer && (
+                <ReportSheet
+                  match={match}
+                  teamId={reportingFor}
+                  now={now}
+                  onClose={() => setReportingFor(null)}
+                />
+              )}
               <MatchRating match={match} now={now} />
               {match.cancelReason ? (
                 <Callout
@@ -114,7 +134,7 @@ export function MatchDetail({ route }) {
                   match={match}
                   ledId={ledId}
                   now={now}
-                  isMain={Boolean(whyNotScore(match, now))}
+                  isMain={phase === 'completed' && !match.resultState}
                 />
               )}
               {viewer ? (

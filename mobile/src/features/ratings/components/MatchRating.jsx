@@ -10,9 +10,9 @@ import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { RatingSheet } from './RatingSheet';
 
-/** One part for each of the user's teams, so someone who leads both picks which is rating. */
+/** One part for each of the user's teams. Someone in both sees what each gave, and rates for neither. */
 export function MatchRating({ match, now }) {
-  if (match.status !== 'completed' || !match.viewer || teamIdsOf(match).length < 2) return null;
+  if (!match.resultState || !match.viewer || teamIdsOf(match).length < 2) return null;
   return match.viewer.teamIds.map((id) => <OwnSide key={id} match={match} teamId={id} now={now} />);
 }
 
@@ -22,7 +22,9 @@ function OwnSide({ match, teamId, now }) {
   const [saved, setSaved] = useState(null);
   const [team, opponent] = sidesOf(match, teamId).map((side) => side.team);
   const rating = match.ratings.find(({ raterTeamId }) => raterTeamId === teamId) ?? saved;
-  const problem = whyNotRate({ match, hasRated: Boolean(rating), now });
+  const { teamIds, ledTeamIds } = match.viewer;
+  const isInBothTeams = teamIds.length > 1;
+  const problem = whyNotRate({ match, hasRated: Boolean(rating), isInBothTeams, now });
 
   function standing() {
     if (rating) {
@@ -30,7 +32,7 @@ function OwnSide({ match, teamId, now }) {
       const message = t('ratings.given', { team: team.name, opponent: opponent.name, level });
       return <Callout tone="success" message={message} />;
     }
-    if (!match.viewer.ledTeamIds.includes(teamId)) return null;
+    if (ledTeamIds[0] !== teamId || problem?.code === 'match_not_played') return null;
     if (problem) return <Callout tone="neutral" icon="timer-sand" message={problemText(problem)} />;
     return (
       <Card highlighted>
@@ -38,6 +40,7 @@ function OwnSide({ match, teamId, now }) {
         <Text color="secondary">{t('ratings.hint', { days: RATING_WINDOW / DAY })}</Text>
         <Button
           write
+          variant={ledTeamIds.includes(match.awaitedTeamId) ? 'secondary' : 'primary'}
           icon="star-outline"
           title={t('ratings.rate', { name: opponent.name })}
           onPress={() => setOpen(true)}
@@ -46,7 +49,7 @@ function OwnSide({ match, teamId, now }) {
     );
   }
 
-  // The sheet stays if another leader rates first, so that the refusal can be read.
+  // The sheet stays if another leader rates first, and says so.
   return (
     <>
       {standing()}
@@ -55,6 +58,7 @@ function OwnSide({ match, teamId, now }) {
           matchId={match.id}
           team={team}
           opponent={opponent}
+          problem={problem}
           onSaved={setSaved}
           onClose={() => setOpen(false)}
         />

@@ -49,7 +49,8 @@ function Results({ team, matches }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { won, drawn, lost } = team.record;
-  const seeAll = team.playedCount > team.recentMatches.length && {
+  const shown = team.recentMatches.filter(({ status }) => status === 'completed');
+  const seeAll = team.completedCount > shown.length && {
     title: t('teams.allResults'),
     onPress: () => navigation.navigate('MatchHistory', { teamId: team.id }),
   };

@@ -1,0 +1,29 @@
+import { aboutMatch } from '../matches/lock.js';
+import { notifyEach } from '../notices/notify.js';
+
+/** Who in a team hears what, as `[userIds, type]`. Someone named twice hears only the first. */
+function newsFor(team, before, { resultState, awaitedTeamId }) {
+  if (resultState === 'reported') {
+    return [
+      [team.id === awaitedTeamId ? team.leaderIds : [], 'result_to_confirm'],
+      [team.memberIds, before ? 'result_corrected' : 'result_entered'],
+    ];
+  }
+  // Players hear when a dispute starts or ends, since only then does the score change for them.
+  const concernsPlayers = (before === 'disputed') !== (resultState === 'disputed');
+  return [[concernsPlayers ? team.memberIds : team.leaderIds, `result_${resultState}`]];
+}
+
+/** `match` is as it was before `report`. However often reports change, each person keeps one notice. */
+export function announceReport(work, { match, teams, report, result }) {
+  const scores = [report.homeScore, report.awayScore];
+  const notices = teams.flatMap((team) => {
+    const [scored, conceded] = team.id === match.homeTeamId ? scores : scores.toReversed();
+    const about = aboutMatch(match, team.id, { scored, conceded });
+    return newsFor(team, match.resultState, result).map(([userIds, type]) => [
+      userIds,
+      { type, topic: `report ${match.id}`, ...about },
+    ]);
+  });
+  return notifyEach(work, notices);
+}
