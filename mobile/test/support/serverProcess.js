@@ -6,7 +6,8 @@ const SERVER = path.join(__dirname, '../../../server/test/support/remote.js');
 let running;
 
 async function launch() {
-  const execArgv = process.execArgv.filter((option) => option.includes('semi-space'));
+  // Fewer collections, as in scripts/node-tests.js.
+  const execArgv = ['--min-semi-space-size=32', '--max-semi-space-size=64'];
   const child = fork(SERVER, { execArgv, stdio: ['ignore', 'ignore', 'pipe', 'ipc'] });
   child.stderr.pipe(process.stderr);
   child.once('exit', () => (running = undefined));
