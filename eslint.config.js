@@ -6,7 +6,7 @@ import globals from 'globals';
 
 // A server feature may import only the features in earlier rows. See docs/architecture.md.
 const SERVER_LAYERS = [
-  ['places', 'images', 'access', 'idempotency', 'pruning', 'status'],
+  ['places', 'images', 'access', 'idempotency', 'limits', 'pruning', 'status'],
   ['notices'],
   ['users'],
   ['auth', 'discover'],

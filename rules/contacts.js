@@ -46,3 +46,6 @@ export function parseContact(typed, country) {
     .replace(DASHES, '-');
   return text.includes('@') ? parseEmail(text) : parsePhone(text, country);
 }
+
+/** Where a contact's mail lands: `asha+2@example.com` is `asha@example.com`. A number is itself. */
+export const mailboxOf = (address) => address.replace(/(?<=.)\+[^@]*(?=@)/, '');

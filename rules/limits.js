@@ -50,3 +50,20 @@ export const SCHEDULING_HORIZON = 366 * DAY;
 export const MAX_SCORE = 999;
 export const CORRECTION_WINDOW = 7 * DAY;
 export const MIN_RATINGS = 3;
+
+/**
+ * How often one person may do a thing in any 24 hours: in `all`, and to `each` team, ground or
+ * match. Their sentences are the problems `daily_<kind>` and `daily_<kind>_each`.
+ */
+export const DAILY_CAPS = {
+  teams: { all: 10 },
+  requests: { all: 40, each: 5 },
+  challenges: { all: 60, each: 10 },
+  matches: { all: 120, each: 70 },
+  moves: { all: 120, each: 10 },
+  bookings: { all: 40 },
+  tournaments: { all: 40 },
+  entries: { all: 500, each: 10 },
+  /** Messages that carry notices to the person, by e-mail or SMS. Sign-in codes are not counted. */
+  mails: { all: 10 },
+};

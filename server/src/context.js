@@ -18,14 +18,15 @@ export async function createContext(config, options = {}) {
   const { clock = systemClock, print = console.log, log = createLog() } = options;
   const db = await openDatabase(config, log);
   const events = new EventEmitter();
-  const transact = createTransact({ db, clock, events });
+  const beforeKeys = createTransact({ db, clock, events });
   try {
     await migrate(db);
-    const keys = await transact(null, async (work) => {
+    const keys = await beforeKeys(null, async (work) => {
       await work.lock({ name: 'first-start' });
       await loadPlaces(work, config.country);
       return loadKeys(work);
     });
+    const transact = createTransact({ db, clock, events, keys });
     const { t } = initI18n(i18next.createInstance(), {
       getZone: () => config.timeZone,
       text: serverText,

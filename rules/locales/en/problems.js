@@ -31,6 +31,29 @@ export const problems = {
   server_error: 'Something went wrong on our side. Try again.',
   unavailable: 'The service is not available right now. Try again shortly.',
 
+  // Daily caps
+  daily_teams: 'You can create {{max}} teams a day. Try again after {{retryAt, dateTime}}.',
+  daily_requests: 'You can ask to join {{max}} times a day. Try again after {{retryAt, dateTime}}.',
+  daily_requests_each:
+    'You can ask to join one team {{max}} times a day. Try again after {{retryAt, dateTime}}.',
+  daily_challenges: 'You can send {{max}} challenges a day. Try again after {{retryAt, dateTime}}.',
+  daily_challenges_each:
+    'You can challenge one team {{max}} times a day. Try again after {{retryAt, dateTime}}.',
+  daily_matches: 'You can schedule {{max}} matches a day. Try again after {{retryAt, dateTime}}.',
+  daily_matches_each:
+    'You can schedule {{max}} matches a day for one team. Try again after {{retryAt, dateTime}}.',
+  daily_moves: 'You can move matches {{max}} times a day. Try again after {{retryAt, dateTime}}.',
+  daily_moves_each:
+    'You can move one match, or ask to, {{max}} times a day. Try again after {{retryAt, dateTime}}.',
+  daily_bookings:
+    'You can make or move {{max}} bookings a day. Try again after {{retryAt, dateTime}}.',
+  daily_tournaments:
+    'You can create {{max}} tournaments a day. Try again after {{retryAt, dateTime}}.',
+  daily_entries:
+    'You can enter {{max}} teams in tournaments a day. Try again after {{retryAt, dateTime}}.',
+  daily_entries_each:
+    'You can enter one team, or name it the winner, {{max}} times a day. Try again after {{retryAt, dateTime}}.',
+
   // Sign-in
   bad_contact: 'Enter a valid e-mail address or phone number',
   use_email: 'Codes cannot be sent by SMS here. Use your e-mail address.',

@@ -22,6 +22,7 @@ import * as weeklyMatches from './migrations/019-weekly-matches.js';
 import * as moves from './migrations/020-moves.js';
 import * as results from './migrations/021-results.js';
 import * as matchBookings from './migrations/022-match-bookings.js';
+import * as limits from './migrations/027-limits.js';
 
 // A released migration never changes. Add the next one at the end.
 const MIGRATIONS = {
@@ -47,6 +48,7 @@ const MIGRATIONS = {
   '020-moves': moves,
   '021-results': results,
   '022-match-bookings': matchBookings,
+  '027-limits': limits,
 };
 
 export const WRONG_ORIGINS = {

@@ -4,7 +4,7 @@ import { engineOf, isUnavailable, writeTransaction } from './database.js';
 const ATTEMPTS = 3;
 
 // Everyone locks in this order, so two actions can wait for each other only in one direction.
-const LOCK_ORDER = ['name', 'users', 'teams', 'grounds'];
+const LOCK_ORDER = ['name', 'users', 'teams', 'grounds', 'person'];
 
 /** What an action works with: one transaction, who is acting, and the time. */
 class Work {
@@ -12,9 +12,10 @@ class Work {
   #lockRank = 0;
   emitted = [];
 
-  constructor(db, userId, clock) {
+  constructor(db, userId, { clock, keys }) {
     this.db = db;
     this.userId = userId;
+    this.keys = keys;
     this.now = clock.now();
     this.#clock = clock;
   }
@@ -29,7 +30,7 @@ class Work {
       if (!wanted[kind]) continue;
       if (rank < this.#lockRank) throw new Error(`Locked ${kind} out of order`);
       this.#lockRank = rank;
-      if (kind === 'name') await engine.lockName(this.db, wanted.name);
+      if (kind === 'name' || kind === 'person') await engine.lockName(this.db, wanted[kind]);
       else if (kind === 'users') await this.#lockAccounts(engine, wanted.users);
       else await engine.lockRows(this.db, kind, wanted[kind]);
     }
@@ -57,12 +58,14 @@ class Work {
 }
 
 /** `transact(userId, action)` runs `action(work)` as one transaction, again after a deadlock. */
-export const createTransact = ({ db, clock, events }) =>
+export const createTransact = ({ db, clock, events, keys }) =>
   async function transact(userId, action, attempt = 1) {
     let work;
     let result;
     try {
-      result = await writeTransaction(db, (trx) => action((work = new Work(trx, userId, clock))));
+      result = await writeTransaction(db, (trx) =>
+        action((work = new Work(trx, userId, { clock, keys }))),
+      );
     } catch (error) {
       if (attempt < ATTEMPTS && engineOf(db).isRetryable(error)) {
         return transact(userId, action, attempt + 1);

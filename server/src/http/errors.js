@@ -1,3 +1,4 @@
+import { DAILY_CAP_CODES } from '#rules/daily-caps.js';
 import { describeProblem } from '#rules/i18n.js';
 import { MAX_BODY_BYTES } from '#rules/limits.js';
 import { problem } from '#rules/problems.js';
@@ -51,6 +52,7 @@ const CODES_BY_STATUS = {
   ],
   413: ['body_too_large', 'image_too_large'],
   429: [
+    ...DAILY_CAP_CODES,
     'rate_limited',
     'resend_too_soon',
     'too_many_codes',

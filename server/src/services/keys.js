@@ -1,4 +1,5 @@
 import { createHmac, randomBytes } from 'node:crypto';
+import { mailboxOf } from '#rules/contacts.js';
 
 async function loadKey(db, name) {
   const value = randomBytes(32).toString('base64');
@@ -9,8 +10,10 @@ async function loadKey(db, name) {
 /** The server's keys are made at first start and kept in the database. There is no default. */
 export async function loadKeys({ db }) {
   const hashing = await loadKey(db, 'hashingKey');
+  const hash = (text) => createHmac('sha256', hashing).update(text).digest('base64url');
   return {
     signing: await loadKey(db, 'signingKey'),
-    hash: (text) => createHmac('sha256', hashing).update(text).digest('base64url'),
+    hash,
+    ofPerson: (contact) => hash(`person ${mailboxOf(contact)}`),
   };
 }

@@ -32,7 +32,7 @@ export async function erase(work, id) {
   await eraseFromGrounds(work, id);
 
   const steps = [
-    db('accounts').where({ id }).update({ contact: null, channel: null }),
+    db('accounts').where({ id }).update({ contact: null, channel: null, personKey: null }),
     db('users')
       .where({ id })
       .update({ ...NO_PROFILE, deletedAt: work.now }),

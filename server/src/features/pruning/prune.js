@@ -57,6 +57,8 @@ export async function prune(job) {
   const fromTheFuture = ['createdAt', '>', latestAttemptTime(clock.now())];
   await deleteAll(job, 'sign_in_attempts', ['seq'], fromTheFuture);
   await deleteAll(job, 'idempotency_keys', ['userId', 'keyHash'], olderThan(KEEP_IDEMPOTENCY_KEYS));
+  await deleteAll(job, 'daily_counts', ['seq'], olderThan(DAY));
+  await deleteAll(job, 'daily_counts', ['seq'], fromTheFuture);
   await pruneNotices(job, minus(time, KEEP_NOTICES));
   await engineOf(db).truncateLog(db);
 }

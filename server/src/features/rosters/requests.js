@@ -4,6 +4,7 @@ import { resemblesName, whyNotName } from '#rules/names.js';
 import { roleOf, whyNotAdmit } from '#rules/roster.js';
 import { enforce, refuse } from '../../services/refusal.js';
 import { lockTeam, readTeam, requireLeader } from '../access/members.js';
+import { countToday } from '../limits/daily.js';
 import { addToSquads } from '../matches/squad-changes.js';
 import { notify, retract } from '../notices/notify.js';
 import { previewTeam, teamIdIn } from './look-up.js';
@@ -21,6 +22,7 @@ export async function requestToJoin(work, { username, note = null }) {
   const { viewer, whyNotJoin } = await previewTeam(db, teamId, userId, work.now);
   if (viewer.status) return { teamId, status: viewer.status, isNew: false };
   enforce(whyNotJoin);
+  await countToday(work, 'requests', teamId);
 
   const request = { role: 'player', status: 'requested', note, requestedAt: work.now };
   const fresh = { joinedAt: null, endedAt: null, endReason: null, decidedBy: null };
