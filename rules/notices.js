@@ -79,6 +79,7 @@ export const NOTICE_TYPES = {
   },
 
   tournament_entered: { ...TOURNAMENT, unreadWhile: ['member', 'entered'] },
+  tournament_cancelled: { ...TOURNAMENT, unreadWhile: ['member'] },
   tournament_won: { ...TOURNAMENT, unreadWhile: ['member'] },
 };
 
@@ -133,7 +134,7 @@ export function describeNotice(t, { type, params }) {
     context: result ? 'stated' : contextOf(params),
     replace: { ...params, actor, player, cause, state, result },
   });
-  return type === 'match_cancelled'
+  return ['match_cancelled', 'tournament_cancelled'].includes(type)
     ? explainCancellation(t, sentence, { ...params, actor })
     : sentence;
 }

@@ -12,6 +12,14 @@ export function tournamentStatus({ startDate, endDate }, today) {
 export const whyNotSetWinner = (tournament, today) =>
   tournamentStatus(tournament, today) === 'completed' ? null : problem('tournament_not_over');
 
+/** One that was called off stays as it stood, for its teams to look at. */
+export const whyNotChangeTournament = ({ cancelledAt }) =>
+  cancelledAt ? problem('tournament_cancelled') : null;
+
+export const whyNotCallOff = (tournament, today) =>
+  whyNotChangeTournament(tournament) ??
+  (tournamentStatus(tournament, today) === 'completed' ? problem('tournament_over') : null);
+
 export function whyNotEnter({ tournament, team, teamCount }) {
   if (team.archivedAt) return problem('team_archived');
   if (team.sport !== tournament.sport) return problem('wrong_sport');

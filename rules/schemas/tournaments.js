@@ -24,3 +24,5 @@ export const tournamentListQuery = pageQuery.shape({
 });
 
 export const winnerSchema = object({ teamId: id().required(REQUIRED) });
+
+export const cancelTournamentSchema = object({ reason: text(MAX_LENGTH.note).required(REQUIRED) });

@@ -82,3 +82,31 @@ test('Home features the soonest in the user’s province, placed by their ground
     [made[2].id, made[0].id],
   );
 });
+
+test('calling one off tells its teams once, takes it off Home and the lists, and freezes it', async () => {
+  const [cup, team] = [await app.tournament({ from: 0 }), await app.team({ size: 2 })];
+  const player = team.people[1];
+  const isShown = async (path, person = player) =>
+    JSON.stringify(await person.get(path)).includes(cup.id);
+  const reason = 'The roof leaks';
+  await change(cup, 'POST', '/teams', team);
+  assert.ok(await isShown('/home'));
+  assert.equal((await change(cup, 'POST', '/cancel', { reason: ' ' })).status, 422);
+
+  await change(cup, 'POST', '/cancel', { reason });
+  const { body } = await change(cup, 'POST', '/cancel', { reason });
+  assert.deepEqual([body.cancelledAt, body.cancelReason], [app.clock.now(), reason]);
+  const told = await app.notices(player, 'tournament_cancelled');
+  assert.deepEqual(
+    told.map(({ params }) => params.reason),
+    [reason],
+  );
+  assert.deepEqual(await app.notices(team.captain, 'tournament_entered'), []);
+  assert.deepEqual([await isShown('/home'), await isShown('/tournaments')], [false, false]);
+  assert.ok(await isShown('/tournaments?mine=true', cup.organiser));
+  await assertRefused(change(cup, 'PATCH', '', { name: 'Back on' }), 422, 'tournament_cancelled');
+  await assertRefused(change(cup, 'POST', '/teams', await app.team()), 422, 'tournament_cancelled');
+
+  const over = await app.tournament({ from: -3 });
+  await assertRefused(change(over, 'POST', '/cancel', { reason }), 422, 'tournament_over');
+});

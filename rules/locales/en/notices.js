@@ -97,6 +97,7 @@ export const notices = {
   match_ground_closed:
     '{{ground}} has closed. The match of {{team}} on {{startAt, dateTime}} needs another place.',
   tournament_entered: '{{team}} is in {{tournament}}',
+  tournament_cancelled: '{{tournament}} is called off, so {{team}} will not play in it',
   tournament_won: '{{team}} won {{tournament}}!',
   unknown: 'Something has changed. Update the app to see what.',
 

@@ -159,6 +159,8 @@ export const problems = {
 
   // Tournaments
   not_organiser: 'Only this tournament’s organiser can do that',
+  tournament_cancelled: 'This tournament was called off',
+  tournament_over: 'This tournament is over, so it cannot be called off',
   tournament_not_over: 'A winner can be set once the tournament is completed',
   tournament_full: 'A tournament has at most {{max}} teams',
   wrong_sport: 'That team plays another sport',

@@ -23,6 +23,7 @@ import * as moves from './migrations/020-moves.js';
 import * as results from './migrations/021-results.js';
 import * as matchBookings from './migrations/022-match-bookings.js';
 import * as limits from './migrations/027-limits.js';
+import * as undoingAndErasing from './migrations/028-undoing-and-erasing.js';
 
 // A released migration never changes. Add the next one at the end.
 const MIGRATIONS = {
@@ -49,6 +50,7 @@ const MIGRATIONS = {
   '021-results': results,
   '022-match-bookings': matchBookings,
   '027-limits': limits,
+  '028-undoing-and-erasing': undoingAndErasing,
 };
 
 export const WRONG_ORIGINS = {

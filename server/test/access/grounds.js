@@ -14,11 +14,11 @@ const groundAt = async (s, path = '') => `/grounds/${(await ground(s)).id}${path
 const evening = (s) => ({ startAt: s.app.at(2, '18:00'), endAt: s.app.at(2, '19:00') });
 const bookingAt = async (s, path = '') =>
   `/bookings/${(await s.app.book(s.callers.player, await ground(s), evening(s).startAt)).id}${path}`;
-const cupAt = async (s, path = '') => {
+const cupAt = async (s, path = '', from = -5) => {
   const { id } = await s.app.tournament({
     organiser: await ownerOf(s),
     sport: 'badminton',
-    from: -5,
+    from,
   });
   return `/tournaments/${id}${path}`;
 };
@@ -88,6 +88,10 @@ export const groundRoutes = {
   'DELETE /tournaments/:id/teams/:teamId': [
     OWNER,
     async (s) => [await cupAt(s, `/teams/${s.team.id}`)],
+  ],
+  'POST /tournaments/:id/cancel': [
+    OWNER,
+    async (s) => [await cupAt(s, '/cancel', 7), { reason: 'Too few teams' }],
   ],
   'PUT /tournaments/:id/winner': [
     OWNER,

@@ -52,6 +52,7 @@ const LOOKS = {
   booking_given_up: look('calendar-minus', 'neutral'),
   booking_cancelled: look('calendar-remove-outline', 'error'),
   tournament_entered: look('tournament', 'info'),
+  tournament_cancelled: look('calendar-remove-outline', 'error'),
   tournament_won: look('trophy-outline', 'accent'),
 };
 

@@ -19,7 +19,9 @@ const namedNotices = (db) =>
       opponent: db.raw('coalesce(opponent.name, matches."awayName", matches."homeName")'),
       ground: 'grounds.name',
       tournament: 'tournaments.name',
-      reason: db.raw(`case when notices.type = 'match_cancelled' then matches."cancelReason" end`),
+      reason: db.raw(`case notices.type
+        when 'match_cancelled' then matches."cancelReason"
+        when 'tournament_cancelled' then tournaments."cancelReason" end`),
     });
 
 const toNotice = ({

@@ -1,11 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { problem } from '#rules/problems.js';
-import { whyNotEnter, whyNotSetWinner } from '#rules/tournaments.js';
+import {
+  whyNotCallOff,
+  whyNotChangeTournament,
+  whyNotEnter,
+  whyNotSetWinner,
+} from '#rules/tournaments.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
 import { readTeam } from '../access/members.js';
 import { findGround, lockOwner, ownedBy } from '../grounds/ground.js';
 import { notify, retract } from '../notices/notify.js';
 import { teamIdIn } from '../rosters/look-up.js';
+import { callOffTournament } from './call-off.js';
 
 const placeOf = ({ provinceId, districtId, cityId }) => ({ provinceId, districtId, cityId });
 const entries = ({ db }, tournamentId) => db('tournament_teams').where({ tournamentId });
@@ -44,8 +50,22 @@ async function lockOwnTournament(work, id) {
   return tournament;
 }
 
+async function lockOpenTournament(work, id) {
+  const tournament = await lockOwnTournament(work, id);
+  enforce(whyNotChangeTournament(tournament));
+  return tournament;
+}
+
+export async function cancelTournament(work, id, reason, today) {
+  const tournament = await lockOwnTournament(work, id);
+  // A retry finds its first try already done.
+  if (tournament.cancelledAt) return;
+  enforce(whyNotCallOff(tournament, today));
+  await callOffTournament(work, id, reason);
+}
+
 export async function updateTournament(work, id, changes, today) {
-  const before = await lockOwnTournament(work, id);
+  const before = await lockOpenTournament(work, id);
   const after = { ...before, ...changes };
   checkDates(after);
   enforce(
@@ -74,7 +94,7 @@ const tell = (work, userIds, type, tournamentId, teamId) =>
   notify(work, userIds, { type, tournamentId, teamId, topic: `${type} ${tournamentId}` });
 
 export async function addTeam(work, id, username) {
-  const tournament = await lockOwnTournament(work, id);
+  const tournament = await lockOpenTournament(work, id);
   const team = await readTeam(work.db, await teamIdIn(work.db, username));
   if (await enter(work, tournament, team, 'username')) {
     await tell(work, team.leaderIds, 'tournament_entered', id, team.id);
@@ -82,14 +102,14 @@ export async function addTeam(work, id, username) {
 }
 
 export async function removeTeam(work, id, teamId) {
-  const tournament = await lockOwnTournament(work, id);
+  const tournament = await lockOpenTournament(work, id);
   if (tournament.winnerTeamId === teamId) refuse('winner_stays');
   if ((await entries(work, id).where({ teamId }).delete()) === 0) return;
   work.changed((await readTeam(work.db, teamId)).memberIds, 'tournament', id);
 }
 
 export async function setWinner(work, id, teamId, today) {
-  const tournament = await lockOwnTournament(work, id);
+  const tournament = await lockOpenTournament(work, id);
   enforce(whyNotSetWinner(tournament, today));
   if (tournament.winnerTeamId === teamId) return;
   const team = await readTeam(work.db, teamId);

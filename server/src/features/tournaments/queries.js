@@ -43,6 +43,7 @@ export async function listTournaments(db, userId, { status, mine, ...page }, tod
   const query = tournaments(db);
   WITH_STATUS[status]?.(query, today);
   if (mine === 'true') query.where({ organiserId: userId });
+  else query.whereNull('cancelledAt');
   const keys = { 'tournaments.startDate': 'date', 'tournaments.id': 'id' };
   const rows = await pageOf(query, page, keys, status === 'upcoming' ? 'asc' : 'desc');
   return mapPage(rows, (row) => toTournament(row, today));
@@ -52,6 +53,7 @@ const nearby = prepared((db, { userId, today }) =>
   tournaments(db)
     .where('tournaments.provinceId', db('users').where({ id: userId }).select('provinceId'))
     .where('endDate', '>=', today)
+    .whereNull('cancelledAt')
     .orderBy(['startDate', 'tournaments.id'])
     .limit(FEATURED),
 );

@@ -1,5 +1,6 @@
 import { lookUpSchema } from '#rules/schemas/teams.js';
 import {
+  cancelTournamentSchema,
   tournamentChangesSchema,
   tournamentListQuery,
   tournamentSchema,
@@ -7,7 +8,14 @@ import {
 } from '#rules/schemas/tournaments.js';
 import { toWallClock } from '#rules/time.js';
 import { listOf } from '../../http/shapes.js';
-import { addTeam, createTournament, removeTeam, setWinner, updateTournament } from './actions.js';
+import {
+  addTeam,
+  cancelTournament,
+  createTournament,
+  removeTeam,
+  setWinner,
+  updateTournament,
+} from './actions.js';
 import { listTournaments, tournamentDetail } from './queries.js';
 import { tournamentCardShape, tournamentShape } from './shapes.js';
 
@@ -76,6 +84,12 @@ export function tournamentRoutes(app, { db, clock, config }) {
     '/teams/:teamId',
     { summary: 'Take a team off the list' },
     (work, { id, teamId }) => removeTeam(work, id, teamId),
+  );
+  change(
+    'POST',
+    '/cancel',
+    { summary: 'Call a tournament off', body: cancelTournamentSchema },
+    (work, { id }, body) => cancelTournament(work, id, body.reason, today()),
   );
   change(
     'PUT',

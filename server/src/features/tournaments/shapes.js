@@ -18,6 +18,9 @@ export const tournamentCardShape = shape({
   startDate: string,
   endDate: string,
   status: string,
+  // `status` follows the dates alone, called off or not.
+  cancelledAt: maybeString,
+  cancelReason: maybeString,
   groundId: maybeString,
   groundName: maybeString,
   locationText: maybeString,
