@@ -17,7 +17,7 @@ const SERVER_LAYERS = [
   ['challenges'],
   ['teams'],
   ['rosters'],
-  ['tournaments'],
+  ['tournaments', 'blocking'],
   ['home', 'search', 'delivery', 'deletion'],
 ];
 

@@ -17,6 +17,12 @@ export const isOpen = (challenge, now) => OPEN_STATUSES.includes(challengeStatus
 export const otherTeamId = ({ fromTeamId, toTeamId }, teamId) =>
   teamId === fromTeamId ? toTeamId : fromTeamId;
 
+/** Who last proposed terms for one of the two teams. The `id` is null if nobody has. */
+export const proposerFor = (challenge, teamId) =>
+  teamId === challenge.fromTeamId
+    ? { id: challenge.fromUserId, name: challenge.fromUserName }
+    : { id: challenge.toUserId, name: challenge.toUserName };
+
 /** The team that may accept, reject or counter. The other one may only cancel. */
 export const respondingTeamId = (challenge) => otherTeamId(challenge, challenge.lastActorTeamId);
 

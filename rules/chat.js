@@ -1,5 +1,6 @@
+import { MAX_MESSAGES_A_MINUTE, MAX_UNANSWERED_MESSAGES } from './limits.js';
 import { problem } from './problems.js';
-import { DAY, plus } from './time.js';
+import { DAY, MINUTE, SECOND, msBetween, plus } from './time.js';
 
 export const CHAT_AFTER_MATCH = 7 * DAY;
 
@@ -8,4 +9,17 @@ export function whyReadOnly({ kind, hasOpenChallenge, hasScheduledMatch, lastCom
   const playedLately = lastCompletedAt && now <= plus(lastCompletedAt, CHAT_AFTER_MATCH);
   const isOpen = kind === 'team_leaders' || hasOpenChallenge || hasScheduledMatch || playedLately;
   return isOpen ? null : problem('chat_read_only');
+}
+
+/** `sentCount` is what a team has written to one that has never answered it. */
+export const whyWaitForAnswer = (sentCount) =>
+  sentCount >= MAX_UNANSWERED_MESSAGES
+    ? problem('chat_unanswered', { max: MAX_UNANSWERED_MESSAGES })
+    : null;
+
+/** `sentAt` is when a person wrote in a conversation during the last minute, earliest first. */
+export function whyTooFast(sentAt, now) {
+  if (sentAt.length < MAX_MESSAGES_A_MINUTE) return null;
+  const seconds = Math.ceil(msBetween(now, plus(sentAt[0], MINUTE)) / SECOND);
+  return problem('chat_too_fast', { max: MAX_MESSAGES_A_MINUTE, seconds });
 }

@@ -43,6 +43,9 @@ export const REJOIN_WAIT = DAY;
 export const CHALLENGE_LEAD = 2 * HOUR;
 export const RECHALLENGE_WAIT = DAY;
 
+export const MAX_UNANSWERED_MESSAGES = 5;
+export const MAX_MESSAGES_A_MINUTE = 30;
+
 export const MAX_SERIES = 5;
 export const MAX_MATCHES_AHEAD = 60;
 export const SCHEDULING_HORIZON = 366 * DAY;

@@ -114,7 +114,8 @@ test('a message that is too long says so and is kept', async () => {
 test('history is paged backwards', async () => {
   const { kings, bulls, say, at } = await rivals();
   const all = Array.from({ length: PAGE_SIZE + 5 }, (_, index) => `Line ${index}`);
-  await say(bulls.captain, ...all);
+  await say(bulls.captain, ...all.slice(0, 20));
+  await say(kings.captain, ...all.slice(20));
   await openApp({ as: kings.captain, at });
   await see(all.at(-1));
   const list = () => screen.getByLabelText('Messages');

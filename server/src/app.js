@@ -2,6 +2,7 @@ import Fastify, { LogController } from 'fastify';
 import { MAX_BODY_BYTES, UPLOAD_TIMEOUT } from '#rules/limits.js';
 import { createIdentify } from './features/auth/sessions.js';
 import { authRoutes } from './features/auth/routes.js';
+import { blockingRoutes } from './features/blocking/routes.js';
 import { challengeRoutes } from './features/challenges/routes.js';
 import { chatRoutes } from './features/chat/routes.js';
 import { deletionRoutes } from './features/deletion/routes.js';
@@ -51,6 +52,7 @@ const FEATURES = [
   resultRoutes,
   rosterRoutes,
   tournamentRoutes,
+  blockingRoutes,
   homeRoutes,
   searchRoutes,
   deletionRoutes,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR, MINUTE } from '#rules/time.js';
+import { chatScene } from './support/chat.js';
 import { assertRefused } from './support/client.js';
 import { connect } from './support/socket.js';
 import { serverForFile, serverForTest, times } from './support/suite.js';
@@ -8,28 +9,7 @@ import { serverForFile, serverForTest, times } from './support/suite.js';
 const app = await serverForFile();
 app.clock.freeze();
 
-async function scene(t) {
-  const [a, b] = [await app.team({ size: 3 }), await app.team()];
-  await app.setRole(a, a.people[1], 'vice_captain');
-  const challenge = await app.challenge(a, b, { inHours: 3 });
-  const [{ id: conversationId }] = (
-    await b.captain.get(`/conversations?teamId=${a.id}&otherTeamId=${b.id}`)
-  ).items;
-  async function online(person) {
-    const live = await connect(app.url, person.token);
-    t.after(() => live.socket.close());
-    const call = (name, more) => live.socket.emitWithAck(name, { conversationId, ...more });
-    const texts = () =>
-      live.heard.filter(({ name }) => name === 'message:new').map(({ text }) => text);
-    return {
-      ...live,
-      call,
-      texts,
-      say: (text, clientId) => call('message:send', { text, clientId }),
-    };
-  }
-  return { a, b, challenge, online, path: `/conversations/${conversationId}` };
-}
+const scene = (t) => chatScene(app, t);
 
 const kindsFor = async (person) =>
   (await person.get('/conversations')).items.map(({ kind }) => kind).sort();
@@ -68,7 +48,8 @@ test('someone who drops out fetches what they missed, once each and in order', a
 });
 
 test('messages sent at once get one order, and history pages back through it', async (t) => {
-  const { a, b, online, path } = await scene(t);
+  const { a, b, challenge, online, path } = await scene(t);
+  await b.captain.post(`/challenges/${challenge.id}/accept`, challenge);
   const senders = [await online(a.captain), await online(b.captain)];
   await Promise.all(times(25, (n) => senders[n % 2].say(`Message ${n}`)));
   const seqs = [];
@@ -152,4 +133,44 @@ test('socket calls are rate-limited too', async (t) => {
     replies.map(({ code }) => code ?? 'ok'),
     ['ok', 'ok', 'ok', 'rate_limited', 'rate_limited'],
   );
+});
+
+const codesOf = async (replies) => (await Promise.all(replies)).map(({ code }) => code ?? 'ok');
+
+test('an unanswered team has five messages between its leaders, however often it challenges', async (t) => {
+  const { a, b, challenge, online } = await scene(t);
+  const senders = [await online(a.captain), await online(a.people[1])];
+  await senders[0].say('First', 'first');
+  const codes = await codesOf(times(6, (n) => senders[n % 2].say('Well?')));
+  assert.deepEqual(codes.sort(), ['chat_unanswered', 'chat_unanswered', 'ok', 'ok', 'ok', 'ok']);
+  assert.equal((await senders[0].say('First', 'first')).message.seq, 1);
+  await a.captain.post(`/challenges/${challenge.id}/cancel`, challenge);
+  await app.challenge(a, b);
+  assert.match((await senders[0].say('Well?')).message, /5 messages.*reply or accept/);
+});
+
+test('a reply, a counter or an acceptance allows thirty messages a minute', async (t) => {
+  for (const step of ['reply', 'counter', 'accept']) {
+    const { a, b, challenge, online } = await scene(t);
+    if (step === 'reply') await (await online(b.captain)).say('Go on');
+    else await b.captain.post(`/challenges/${challenge.id}/${step}`, { version: 1, note: 'Bibs?' });
+    const devices = [await online(a.captain), await online(a.captain)];
+    const codes = await codesOf(times(32, (n) => devices[n % 2].say('Hello')));
+    assert.deepEqual(
+      codes.filter((code) => code !== 'ok'),
+      ['chat_too_fast', 'chat_too_fast'],
+    );
+    app.clock.advance(MINUTE - 1);
+    assert.deepEqual((await devices[0].say('Hello')).params, { max: 30, seconds: 1 });
+    app.clock.advance(1);
+    assert.equal((await devices[0].say('Hello')).ok, true);
+  }
+});
+
+test('the opponent hears that a deleted person’s messages were erased', async (t) => {
+  const { a, b, online } = await scene(t);
+  const [leaver, opponent] = [await online(a.people[1]), await online(b.captain)];
+  const { message } = await leaver.say('My number');
+  await a.people[1].delete('/me');
+  assert.equal((await opponent.next({ kind: 'messages' })).id, message.conversationId);
 });

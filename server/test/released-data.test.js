@@ -50,6 +50,9 @@ for (const release of readdirSync(RELEASES)) {
       assert.deepEqual(opened[table].map(asStored), rows, table);
     }
     await assertRosterRules(app.db);
+    for (const { version, noteBy, fromUserId, toUserId } of opened.challenges) {
+      assert.ok(fromUserId === noteBy || (version > 1 && toUserId === noteBy));
+    }
 
     app.clock.freeze(stored.notices.at(-1).createdAt);
     const as = async (name) => createClient(app.url, await app.tokenFor(`${name}@example.com`));

@@ -19,6 +19,7 @@ test('chat, live updates, sign-out and code limits cross processes', POSTGRES_ON
   const { id } = await app.challenge(a, b);
   await there.next({ name: 'notice:new', type: 'challenge_received' });
   await there.next({ name: 'changed', id });
+  await b.captain.post(`/challenges/${id}/accept`, { version: 1 });
 
   const { items } = await a.captain.get(`/conversations?teamId=${a.id}&otherTeamId=${b.id}`);
   const say = ({ socket }, text) =>

@@ -199,6 +199,11 @@ export const problems = {
   no_team_to_rate: 'Only a team on the app can be rated',
   already_rated: 'Your team has already rated this match',
   rating_closed: 'A match can be rated for {{days}} days only',
+  chat_unanswered:
+    'Your team has sent {{max}} messages. You can write more once they reply or accept.',
+  chat_too_fast: 'The limit is {{max}} messages a minute. Try again in {{seconds}} s.',
+  blocked: 'They are not taking requests or challenges from you.',
+  cannot_block_self: 'You cannot block yourself.',
   chat_read_only:
     'These teams have no open challenge or recent match. Send a challenge to write again.',
   bad_city_order: 'Give up to {{max}} city ids between commas',

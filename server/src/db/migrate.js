@@ -22,6 +22,7 @@ import * as weeklyMatches from './migrations/019-weekly-matches.js';
 import * as moves from './migrations/020-moves.js';
 import * as results from './migrations/021-results.js';
 import * as matchBookings from './migrations/022-match-bookings.js';
+import * as userBlocks from './migrations/025-user-blocks.js';
 import * as limits from './migrations/027-limits.js';
 import * as undoingAndErasing from './migrations/028-undoing-and-erasing.js';
 
@@ -49,6 +50,7 @@ const MIGRATIONS = {
   '020-moves': moves,
   '021-results': results,
   '022-match-bookings': matchBookings,
+  '025-user-blocks': userBlocks,
   '027-limits': limits,
   '028-undoing-and-erasing': undoingAndErasing,
 };

@@ -11,6 +11,7 @@ const CODES_BY_STATUS = {
   403: [
     'profile_required',
     'suspended',
+    'blocked',
     'not_leader',
     'not_captain',
     'cannot_remove_captain',
@@ -54,6 +55,8 @@ const CODES_BY_STATUS = {
   429: [
     ...DAILY_CAP_CODES,
     'rate_limited',
+    'chat_unanswered',
+    'chat_too_fast',
     'resend_too_soon',
     'too_many_codes',
     'too_many_tries',

@@ -4,12 +4,14 @@ import {
   TERMS,
   isCounterOffer,
   otherTeamId,
+  proposerFor,
   respondingTeamId,
   whyNotChallenge,
   whyNotPropose,
   whyNotStep,
 } from '#rules/challenges.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
+import { requireNotBlocked } from '../access/blocks.js';
 import { everyoneIn, keyOfTeams, lockTeams, readTeam, requireLeader } from '../access/members.js';
 import { openConversation } from '../chat/actions.js';
 import { requirePlace } from '../grounds/place.js';
@@ -42,6 +44,7 @@ export async function sendChallenge(work, { fromTeamId, toTeamId, ...terms }) {
   const { db } = work;
   const [from, to] = await lockTeams(work, [fromTeamId, toTeamId]);
   requireLeader(from, work.userId);
+  await requireNotBlocked(work, to.leaderIds);
   const place = await requirePlace(work, from.sport, terms);
   await requireRoom(work, from);
 
@@ -66,6 +69,7 @@ export async function sendChallenge(work, { fromTeamId, toTeamId, ...terms }) {
     fromTeamId,
     toTeamId,
     pairKey,
+    fromUserId: work.userId,
     noteBy: work.userId,
     status: 'pending',
     lastActorTeamId: fromTeamId,
@@ -111,6 +115,7 @@ const STEPS = {
   },
 
   async counter(work, { challenge, proposer, responder }, sent) {
+    await requireNotBlocked(work, proposer.leaderIds);
     const input = { ...sent, ...(await requirePlace(work, responder.sport, sent, challenge)) };
     const changed = TERMS.filter((term) => term in input && input[term] !== challenge[term]);
     if (changed.length === 0) refuse('terms_unchanged');
@@ -121,6 +126,7 @@ const STEPS = {
     await store(work, challenge, {
       ...terms,
       status: 'countered',
+      [responder.id === challenge.fromTeamId ? 'fromUserId' : 'toUserId']: work.userId,
       lastActorTeamId: responder.id,
       version: challenge.version + 1,
     });
@@ -151,5 +157,16 @@ export async function cancelOpenChallenges(work, teamId) {
     const opponent = await readTeam(work.db, otherTeamId(challenge, teamId));
     await STEPS.cancel(work, { challenge, responder: opponent });
     work.changed(opponent.memberIds, 'challenge', challenge.id);
+  }
+}
+
+/** Calls off a team's open challenges in which `userId` speaks for the opponent. The caller holds its lock. */
+export async function cancelChallengesFrom(work, teamId, userId) {
+  for (const challenge of await openChallengesOf(work, teamId)) {
+    const opponentId = otherTeamId(challenge, teamId);
+    if (proposerFor(challenge, opponentId).id !== userId) continue;
+    const [team, opponent] = [await readTeam(work.db, teamId), await readTeam(work.db, opponentId)];
+    await STEPS.cancel(work, { challenge, responder: opponent });
+    work.changed(everyoneIn([team, opponent]), 'challenge', challenge.id);
   }
 }

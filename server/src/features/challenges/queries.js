@@ -29,7 +29,13 @@ function seenBy(db, challenges, userId) {
     const role = db('memberships')
       .where({ userId, status: 'active', teamId: db.ref(`challenges.${side}TeamId`) })
       .select('role');
-    joinBadge(query, side, `challenges.${side}TeamId`).select(role.as(`${side}Role`));
+    const proposer = db('users')
+      .where('users.id', db.ref(`challenges.${side}UserId`))
+      .select('displayName');
+    joinBadge(query, side, `challenges.${side}TeamId`).select(
+      role.as(`${side}Role`),
+      proposer.as(`${side}UserName`),
+    );
   }
   return query;
 }

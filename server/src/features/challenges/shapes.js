@@ -7,6 +7,11 @@ export const challengeShape = shape({
   toTeamId: string,
   fromTeam: badgeShape,
   toTeam: badgeShape,
+  // Who last proposed terms for each side.
+  fromUserId: maybeString,
+  fromUserName: maybeString,
+  toUserId: maybeString,
+  toUserName: maybeString,
   proposedAt: string,
   groundId: maybeString,
   groundName: maybeString,

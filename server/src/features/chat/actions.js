@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { whyReadOnly } from '#rules/chat.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
+import { withoutBlockers } from '../access/blocks.js';
 import { keyOfTeams, lockTeams } from '../access/members.js';
-import { findMessage, readConversation, teamIdsIn } from './queries.js';
+import { requireWithinLimits } from './limits.js';
+import { findMessage, leadersIn, readConversation, teamIdsIn } from './queries.js';
 
 /** Opens the conversation of one team's leaders, or of two teams'. A pair's is reused. */
 export async function openConversation(work, teamIds) {
@@ -41,6 +43,7 @@ export async function sendMessage(work, { conversationId, text, clientId = null 
 
   const conversation = await readConversation(db, conversationId, senderId, work.now);
   enforce(whyReadOnly(conversation, work.now));
+  await requireWithinLimits(work, conversation, teams);
   const seq = conversation.lastSeq + 1;
   await db('conversations')
     .where({ id: conversationId })
@@ -50,7 +53,8 @@ export async function sendMessage(work, { conversationId, text, clientId = null 
   await storeRead(work, conversationId, seq);
 
   const message = await findMessage(db, { conversationId, seq });
-  work.emit('message', { userIds: teams.flatMap((team) => team.leaderIds), message });
+  const leaderIds = teams.flatMap((team) => team.leaderIds);
+  work.emit('message', { userIds: await withoutBlockers(work, leaderIds), message });
   return message;
 }
 
@@ -58,4 +62,22 @@ export async function markReadUpTo(work, conversationId, seq) {
   const { lastSeq } = await readConversation(work.db, conversationId, work.userId, work.now);
   await storeRead(work, conversationId, Math.min(seq, lastSeq));
   work.changed([work.userId], 'conversation', conversationId);
+}
+
+/** Tells the devices that may hold the messages `where`, such as `{senderId}`, that their text changed. */
+export async function announceRewritten(work, where) {
+  const { db } = work;
+  const conversations = await db('conversations').whereIn(
+    'id',
+    db('messages').where(where).select('conversationId'),
+  );
+  const leaders = await leadersIn(db, conversations);
+  for (const conversation of conversations) {
+    const here = leaders.filter(({ teamId }) => teamIdsIn(conversation).includes(teamId));
+    work.changed(
+      here.map(({ userId }) => userId),
+      'messages',
+      conversation.id,
+    );
+  }
 }

@@ -6,10 +6,16 @@ import { pageOf, rowsForPage } from '../../db/paging.js';
 import { prepared } from '../../db/prepared.js';
 import { found, refuse } from '../../services/refusal.js';
 import { joinBadge, readBadge } from '../access/badges.js';
+import { blockedBy } from '../access/blocks.js';
 import { keyOfTeams, teamIdsOfUser } from '../access/members.js';
 
 export const teamIdsIn = ({ firstTeamId, secondTeamId }) =>
   [firstTeamId, secondTeamId].filter(Boolean);
+
+export const leadersIn = (db, conversations) =>
+  db('memberships')
+    .whereIn('teamId', conversations.flatMap(teamIdsIn))
+    .whereIn('role', LEADER_ROLES);
 
 /** The conversations of the teams that a user leads today. */
 function conversationsOf(db, userId) {
@@ -22,17 +28,28 @@ const withReads = (conversations, userId) =>
     on.on('read.conversationId', 'conversations.id').onVal('read.userId', userId),
   );
 
+/** A subquery for the messages of the outer query's conversation that a user is shown. */
+const shownTo = (db, userId) =>
+  db('messages as shown')
+    .where('shown.conversationId', db.ref('conversations.id'))
+    .whereNotIn('shown.senderId', blockedBy(db, userId));
+
+const unreadBy = (db, userId) =>
+  shownTo(db, userId).whereRaw('?? > coalesce(??, 0)', ['shown.seq', 'read.seq']);
+
 function described(db, conversations, userId, now) {
   const challenges = () => db('challenges').where({ pairKey: db.ref('conversations.channelName') });
   const matches = () => challenges().join('matches', 'matches.challengeId', 'challenges.id');
+  const lastShown = shownTo(db, userId).select('shown.seq').orderBy('shown.seq', 'desc').limit(1);
   const query = withReads(conversations, userId)
     .leftJoin('messages as last', {
       'last.conversationId': 'conversations.id',
-      'last.seq': 'lastSeq',
+      'last.seq': db.raw('?', [lastShown]),
     })
     .leftJoin('users as sender', 'sender.id', 'last.senderId')
     .select('conversations.*', {
-      readSeq: 'read.seq',
+      unreadCount: unreadBy(db, userId).count(),
+      lastShownSeq: db.raw('coalesce(??, 0)', ['last.seq']),
       lastText: 'last.text',
       lastSenderId: 'last.senderId',
       lastSenderName: 'sender.displayName',
@@ -60,10 +77,7 @@ export async function readConversation(db, id, userId, now) {
 }
 
 async function toConversations(db, rows, userId, now) {
-  const leaders = await db('memberships')
-    .whereIn('teamId', rows.flatMap(teamIdsIn))
-    .whereIn('role', LEADER_ROLES)
-    .orderBy(['teamId', 'userId']);
+  const leaders = await leadersIn(db, rows).orderBy(['teamId', 'userId']);
   return rows.map((row) => {
     const teamIds = teamIdsIn(row);
     const here = leaders.filter(({ teamId }) => teamIds.includes(teamId));
@@ -74,7 +88,7 @@ async function toConversations(db, rows, userId, now) {
       memberUserIds: [...new Set(here.map((leader) => leader.userId))],
       ledTeamIds: here.filter((leader) => leader.userId === userId).map(({ teamId }) => teamId),
       readOnly: Boolean(whyReadOnly(row, now)),
-      unreadCount: row.lastSeq - (row.readSeq ?? 0),
+      lastSeq: row.lastShownSeq,
       lastMessage: row.lastSenderId && {
         senderId: row.lastSenderId,
         senderName: row.lastSenderName,
@@ -103,6 +117,7 @@ export async function listConversations(db, userId, { teamId, otherTeamId, ...pa
 const unread = prepared((db, { userId }) =>
   withReads(conversationsOf(db, userId), userId)
     .whereRaw('?? > coalesce(??, 0)', ['lastSeq', 'read.seq'])
+    .whereExists(unreadBy(db, userId))
     .count({ count: '*' }),
 );
 export const countUnreadConversations = async (db, userId) =>
@@ -116,8 +131,10 @@ const messages = (db) =>
 export const findMessage = (db, where) => messages(db).where(where).first();
 
 /** Each page is oldest first. Pages go back from the latest or, with `after`, on from that number. */
-export async function listMessages(db, conversationId, { after, ...page }) {
-  const query = messages(db).where({ conversationId });
+export async function listMessages(db, conversationId, userId, { after, ...page }) {
+  const query = messages(db)
+    .where({ conversationId })
+    .whereNotIn('senderId', blockedBy(db, userId));
   const keys = { seq: 'number' };
   if (after !== undefined) return pageOf(query.where('seq', '>', after), page, keys, 'asc');
   const { items, nextCursor } = await pageOf(query, page, keys);

@@ -77,7 +77,7 @@ export function chatRoutes(app, { db, clock }) {
       },
     },
     async ({ params, userId, query }) => {
-      const page = await listMessages(db, params.id, query);
+      const page = await listMessages(db, params.id, userId, query);
       // Checked last, so that nothing sent after a demotion can be in what was read.
       await readConversation(db, params.id, userId, clock.now());
       return page;

@@ -1,3 +1,4 @@
+import { announceRewritten } from '../chat/actions.js';
 import { replaceImage } from '../images/store.js';
 
 const NO_PROFILE = {
@@ -39,6 +40,7 @@ export async function erase(work, id) {
     db('usernames').where({ ownerId: id }).delete(),
     db('idempotency_keys').where({ userId: id }).delete(),
     db('notices').where({ userId: id }).delete(),
+    db('user_blocks').where({ blockerId: id }).orWhere({ blockedId: id }).delete(),
     db('conversation_reads').where({ userId: id }).delete(),
     db('messages').where({ senderId: id }).update({ text: null, clientId: null }),
     db('availability').where({ userId: id }).update({ note: null }),
@@ -56,4 +58,5 @@ export async function erase(work, id) {
     db('tournaments').where({ organiserId: id }).update({ description: '', entryInfo: '' }),
   ];
   for (const step of steps) await step;
+  await announceRewritten(work, { senderId: id });
 }

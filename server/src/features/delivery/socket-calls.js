@@ -16,8 +16,8 @@ const CALLS = {
   'conversation:join': {
     schema: conversationSchema,
     async run({ db, clock }, { userId }, { conversationId }) {
-      const { lastSeq } = await readConversation(db, conversationId, userId, clock.now());
-      return { conversationId, lastSeq };
+      const { lastShownSeq } = await readConversation(db, conversationId, userId, clock.now());
+      return { conversationId, lastSeq: lastShownSeq };
     },
   },
 

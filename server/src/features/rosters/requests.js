@@ -3,6 +3,7 @@ import { MAX_MEMBERS } from '#rules/limits.js';
 import { resemblesName, whyNotName } from '#rules/names.js';
 import { roleOf, whyNotAdmit } from '#rules/roster.js';
 import { enforce, refuse } from '../../services/refusal.js';
+import { requireNotBlocked } from '../access/blocks.js';
 import { lockTeam, readTeam, requireLeader } from '../access/members.js';
 import { countToday } from '../limits/daily.js';
 import { addToSquads } from '../matches/squad-changes.js';
@@ -21,6 +22,7 @@ export async function requestToJoin(work, { username, note = null }) {
   const team = await lockTeam(work, teamId);
   const { viewer, whyNotJoin } = await previewTeam(db, teamId, userId, work.now);
   if (viewer.status) return { teamId, status: viewer.status, isNew: false };
+  await requireNotBlocked(work, team.leaderIds);
   enforce(whyNotJoin);
   await countToday(work, 'requests', teamId);
 
@@ -54,6 +56,16 @@ export async function withdrawRequest(work, teamId) {
   if (await waiting(db, teamId).where({ userId }).first()) {
     await endRequest(work, team, userId, 'withdrawn');
   }
+}
+
+/**
+ * Ends a blocked person's request, if one waits. It stores no reason, since a decline's wait would
+ * outlast an unblocking. The caller holds the team's lock.
+ */
+export async function dismissRequest(work, teamId, userId) {
+  if (!(await waiting(work.db, teamId).where({ userId }).first())) return;
+  await endRequest(work, await readTeam(work.db, teamId), userId, null);
+  await notify(work, [userId], { type: 'join_declined', teamId });
 }
 
 export const requesterIdsOf = (db, teamId) =>

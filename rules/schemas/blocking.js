@@ -1,0 +1,4 @@
+import { id } from './fields.js';
+import { pageQuery } from './lists.js';
+
+export const blockedListQuery = pageQuery.shape({ userId: id() });
