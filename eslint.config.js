@@ -18,7 +18,7 @@ const SERVER_LAYERS = [
   ['teams'],
   ['rosters'],
   ['tournaments', 'blocking'],
-  ['home', 'search', 'delivery', 'deletion'],
+  ['home', 'search', 'delivery', 'deletion', 'moderation'],
 ];
 
 // The same for the app. A feature opens a later one's screen by its route's name. See docs/app-code.md.

@@ -50,6 +50,9 @@ export const MAX_SERIES = 5;
 export const MAX_MATCHES_AHEAD = 60;
 export const SCHEDULING_HORIZON = 366 * DAY;
 
+export const MAX_DAILY_REPORTS = 20;
+export const KEEP_CLOSED_REPORTS = 30 * DAY;
+
 export const MAX_SCORE = 999;
 export const CORRECTION_WINDOW = 7 * DAY;
 export const MIN_RATINGS = 3;

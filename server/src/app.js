@@ -14,6 +14,7 @@ import { homeRoutes } from './features/home/routes.js';
 import { idempotencyRoutes } from './features/idempotency/routes.js';
 import { imageRoutes } from './features/images/routes.js';
 import { matchRoutes } from './features/matches/routes.js';
+import { moderationRoutes } from './features/moderation/routes.js';
 import { noticeRoutes } from './features/notices/routes.js';
 import { placeRoutes } from './features/places/routes.js';
 import { ratingRoutes } from './features/ratings/routes.js';
@@ -56,6 +57,7 @@ const FEATURES = [
   homeRoutes,
   searchRoutes,
   deletionRoutes,
+  moderationRoutes,
 ];
 
 /** Builds the API, the sockets and the web app on one Fastify instance, without listening. */

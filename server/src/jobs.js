@@ -4,6 +4,7 @@ import { sendUrgentNotices } from './features/delivery/outbox.js';
 import { disconnectSuspended } from './features/delivery/sockets.js';
 import { rewindEarlyChecks, sendTimedNotices } from './features/matches/reminders.js';
 import { extendSeries } from './features/matches/series.js';
+import { mailReports } from './features/moderation/mail.js';
 import { prune } from './features/pruning/prune.js';
 
 // Each job finds its work in the database, so a missed or repeated run changes nothing.
@@ -12,6 +13,7 @@ const JOBS = [
   { run: extendSeries, every: 20 * SECOND },
   { run: sendTimedNotices, every: 20 * SECOND },
   { run: sendUrgentNotices, every: 2 * SECOND },
+  { run: mailReports, every: 2 * SECOND },
   { run: disconnectSuspended, every: 2 * SECOND },
   { run: prune, every: HOUR },
 ];

@@ -72,6 +72,9 @@ export const problems = {
   network_busy: 'Too many sign-ins from this network. Try again after {{retryAt, time}}.',
   sms_busy: 'Too many text messages are going out. Try again after {{retryAt, time}}.',
 
+  // Moderation
+  too_many_reports: 'You can send {{max}} reports a day. Try again after {{retryAt, dateTime}}.',
+
   // Images
   image_missing: 'No picture arrived. Send one as the multipart field "file".',
   image_too_large: 'A picture can be at most {{max}} MB',

@@ -23,6 +23,7 @@ import * as moves from './migrations/020-moves.js';
 import * as results from './migrations/021-results.js';
 import * as matchBookings from './migrations/022-match-bookings.js';
 import * as userBlocks from './migrations/025-user-blocks.js';
+import * as moderation from './migrations/026-moderation.js';
 import * as limits from './migrations/027-limits.js';
 import * as undoingAndErasing from './migrations/028-undoing-and-erasing.js';
 
@@ -51,6 +52,7 @@ const MIGRATIONS = {
   '021-results': results,
   '022-match-bookings': matchBookings,
   '025-user-blocks': userBlocks,
+  '026-moderation': moderation,
   '027-limits': limits,
   '028-undoing-and-erasing': undoingAndErasing,
 };

@@ -12,6 +12,12 @@ export const serverText = {
     action: 'Go to the app',
   },
   urgentNotice: '{{text}}\n\n{{link}}',
+  reportMail: {
+    subject_one: 'A new report on $t(terms.appName)',
+    subject_other: '{{count}} new reports on $t(terms.appName)',
+    line: 'Report {{id}}, about {{kind}} {{subjectId}}',
+    howToRead: 'To read all that are open, run this on the server: sports-team-booking reports',
+  },
   signInCode: {
     subject: '{{code}} is your $t(terms.appName) code',
     body: '{{code}} is your $t(terms.appName) code. It works once, for {{minutes}} minutes. If you did not ask for it, ignore this message.',

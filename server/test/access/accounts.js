@@ -52,6 +52,10 @@ export const accountRoutes = {
   ...mine('GET', '/players'),
   'GET /players/:id': [WITH_PROFILE, (s) => [`/players/${s.teammate.id}`]],
   ...mine('GET', '/search'),
+  'POST /reports': [
+    WITH_PROFILE,
+    (s) => ['/reports', { kind: 'team', id: s.team.id, reason: 'An insulting name' }],
+  ],
 
   ...mine('GET', '/notifications'),
   ...mine('POST', '/notifications/read'),

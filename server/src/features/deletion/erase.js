@@ -43,6 +43,8 @@ export async function erase(work, id) {
     db('user_blocks').where({ blockerId: id }).orWhere({ blockedId: id }).delete(),
     db('conversation_reads').where({ userId: id }).delete(),
     db('messages').where({ senderId: id }).update({ text: null, clientId: null }),
+    db('reports').where({ authorId: id }).update({ text: null }),
+    db('reports').where({ reporterId: id }).update({ text: null, reason: null }),
     db('availability').where({ userId: id }).update({ note: null }),
     db('challenges').where({ noteBy: id }).update({ note: null }),
     db('matches').where({ noteBy: id }).update({ note: null }),

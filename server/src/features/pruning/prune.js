@@ -1,3 +1,4 @@
+import { KEEP_CLOSED_REPORTS } from '#rules/limits.js';
 import { latestAttemptTime } from '#rules/sign-in.js';
 import { DAY, HOUR, minus, plus } from '#rules/time.js';
 import { engineOf } from '../../db/database.js';
@@ -59,6 +60,7 @@ export async function prune(job) {
   await deleteAll(job, 'idempotency_keys', ['userId', 'keyHash'], olderThan(KEEP_IDEMPOTENCY_KEYS));
   await deleteAll(job, 'daily_counts', ['seq'], olderThan(DAY));
   await deleteAll(job, 'daily_counts', ['seq'], fromTheFuture);
+  await deleteAll(job, 'reports', ['id'], ['closedAt', '<', minus(time, KEEP_CLOSED_REPORTS)]);
   await pruneNotices(job, minus(time, KEEP_NOTICES));
   await engineOf(db).truncateLog(db);
 }
