@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import pLimit from 'p-limit';
 import { HOUR, MINUTE } from '#rules/time.js';
 import { assertRefused } from './support/client.js';
 import { POSTGRES_ONLY, startCluster } from './support/cluster.js';
@@ -29,7 +30,9 @@ const cancel = (person, { id }, reason) =>
 
 async function stampede(world, via) {
   const ground = await world.ground();
-  const people = await Promise.all(times(200, () => world.user()));
+  // Sign-ins share one lock, and 200 at once would outwait the pool on a slow machine.
+  const fewAtOnce = pLimit(5);
+  const people = await Promise.all(times(200, () => fewAtOnce(world.user)));
   const [startAt, endAt] = [world.at(1, '18:00'), world.at(1, '19:00')];
   const tries = people.map((person, n) => () => book(via(n, person), ground, startAt));
   tries.splice(7, 0, () =>
