@@ -47,6 +47,7 @@ const LOOKS = {
   booking_match_moved: look('calendar-clock', 'warning'),
   booking_match_cancelled: look('calendar-minus', 'warning'),
   match_placed: look('map-marker-outline', 'success'),
+  match_place_erased: look('map-marker-outline', 'warning'),
   match_booking_lost: look('calendar-remove-outline', 'error'),
   match_ground_closed: look('stadium-variant', 'error'),
   booking_given_up: look('calendar-minus', 'neutral'),

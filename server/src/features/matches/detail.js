@@ -5,14 +5,14 @@ import { minus, plus } from '#rules/time.js';
 import { prepared } from '../../db/prepared.js';
 import { found, refuse } from '../../services/refusal.js';
 import { bookingsOfMatch } from '../grounds/booking-of-match.js';
-import { fixtures, toFixture } from './fixtures.js';
+import { fixtures, seenBy, toFixture } from './fixtures.js';
 import { historyOf } from './history.js';
 import { memberMatches, toMemberMatch } from './member-view.js';
 import { reportsOf } from './reports.js';
 import { PUBLIC_MATCH_FIELDS } from './shapes.js';
 
 const matchRow = prepared((db, { id, userId }) =>
-  memberMatches(db, userId)
+  seenBy(db, userId, memberMatches(db, userId))
     .leftJoin('users as scorer', 'scorer.id', 'matches.scoredBy')
     .where('matches.id', id)
     .select({ groundLat: 'grounds.lat', groundLng: 'grounds.lng', groundActive: 'grounds.active' })

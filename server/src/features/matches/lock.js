@@ -1,14 +1,18 @@
 import { problem } from '#rules/problems.js';
-import { opponentIdOf, teamIdsOf } from '#rules/sides.js';
+import { isOwnMatch, opponentIdOf, teamIdsOf } from '#rules/sides.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
-import { lockTeams } from '../access/members.js';
+import { everyoneIn, lockTeams } from '../access/members.js';
 
 const readMatch = async (db, id) => found(await db('matches').where({ id }).first());
 
 /** Locks a match's teams, then reads it afresh. `teams` holds those on the app, home first. */
 export async function lockMatch(work, matchId) {
   const teams = await lockTeams(work, teamIdsOf(await readMatch(work.db, matchId)));
-  return { match: await readMatch(work.db, matchId), teams };
+  const match = await readMatch(work.db, matchId);
+  // To outsiders, a team's own match does not exist. A job has no user.
+  const isOutsider = work.userId && !everyoneIn(teams).includes(work.userId);
+  if (isOutsider && isOwnMatch(match)) refuse('not_found');
+  return { match, teams };
 }
 
 /** The sides that the user may act for, as a `member` or a `leader`. Refuses if there are none. */

@@ -30,6 +30,8 @@ export const fixtureShape = shape({
   groundId: maybeString,
   groundName: maybeString,
   locationText: maybeString,
+  // What outsiders get in place of `locationText`.
+  cityName: maybeString,
   status: string,
   homeScore: maybeInteger,
   awayScore: maybeInteger,

@@ -3,7 +3,7 @@ import { PLACE_FILTERS } from '#rules/schemas/lists.js';
 import { among } from '../../db/among.js';
 import { mapPage, pageOf, rowsForPage } from '../../db/paging.js';
 import { betweenTeams } from '../access/matches.js';
-import { fixtures, toFixture } from '../matches/fixtures.js';
+import { fixtures, seenBy, toFixture } from '../matches/fixtures.js';
 import { withinPlace } from '../places/queries.js';
 import { distinctWordsOf, hasWord } from './words.js';
 
@@ -70,7 +70,10 @@ function withFilters(db, query, filters) {
 export async function searchMatches(db, userId, { q, ...filters }, now) {
   const found = betweenTeams(idsIn(db, 'matches')).whereNot('status', 'cancelled');
   withFilters(db, withWords(db, found, distinctWordsOf(q?.replace(VERSUS, ' '))), filters);
-  const query = fixtures(db).whereIn('matches.id', rowsForPage(found, filters, KEYS));
+  const query = seenBy(db, userId, fixtures(db)).whereIn(
+    'matches.id',
+    rowsForPage(found, filters, KEYS),
+  );
   return mapPage(await pageOf(query, { limit: filters.limit }, KEYS), (row) =>
     asOf(toFixture(row), now),
   );

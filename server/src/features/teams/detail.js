@@ -7,7 +7,7 @@ import { anyInstant, prepared } from '../../db/prepared.js';
 import { found } from '../../services/refusal.js';
 import { betweenTeams, matchesOf } from '../access/matches.js';
 import { readTeam } from '../access/members.js';
-import { fixturesOf, toFixture } from '../matches/fixtures.js';
+import { fixturesOf, seenBy, toFixture } from '../matches/fixtures.js';
 import { viewerOf } from './queries.js';
 
 // The most read page, so it takes three statements however large the team is.
@@ -52,11 +52,11 @@ const people = prepared((db, { id, userId }) =>
     ),
 );
 
-const withStatus = (db, id, isMember, status) =>
-  fixturesOf(db, id).where('matches.status', status).where(shownIf(isMember));
+const withStatus = (db, id, { userId, isMember }, status) =>
+  seenBy(db, userId, fixturesOf(db, id)).where('matches.status', status).where(shownIf(isMember));
 
-const matchesOnPage = prepared((db, { id, isMember, overBy }) => {
-  const those = (status) => withStatus(db, anyTeam(db, id), isMember, status);
+const matchesOnPage = prepared((db, { id, userId, isMember, overBy }) => {
+  const those = (status) => withStatus(db, anyTeam(db, id), { userId, isMember }, status);
   const first = (query, order, limit) =>
     db.from(query.orderBy('startAt', order).orderBy('matches.id', order).limit(limit).as('part'));
   const scheduled = (sign) => those('scheduled').where('startAt', sign, anyInstant(db, overBy));
@@ -86,7 +86,8 @@ export async function teamDetail(db, id, userId, now) {
   const mine = rows.find((row) => row.userId === userId);
   const isMember = Number(mine?.status === 'active');
   const team = found((await teamWithRecord(db, { id, isMember }))[0]);
-  const matches = (await matchesOnPage(db, { id, isMember, overBy: minus(now, MATCH_LENGTH) }))
+  const overBy = minus(now, MATCH_LENGTH);
+  const matches = (await matchesOnPage(db, { id, userId, isMember, overBy }))
     .map((row) => asOf(toFixture(row), now))
     .sort(byStart);
 
@@ -112,7 +113,8 @@ export async function teamDetail(db, id, userId, now) {
 export async function matchHistory(db, id, userId, page, now) {
   const isMember = Number((await readTeam(db, id)).memberIds.includes(userId));
   const keys = { 'matches.startAt': 'instant', 'matches.id': 'id' };
-  return mapPage(await pageOf(withStatus(db, id, isMember, 'completed'), page, keys), (row) =>
-    asOf(toFixture(row), now),
+  return mapPage(
+    await pageOf(withStatus(db, id, { userId, isMember }, 'completed'), page, keys),
+    (row) => asOf(toFixture(row), now),
   );
 }
