@@ -71,6 +71,7 @@ export const NOTICE_TYPES = {
   booking_match_moved: { ...BOOKING, unreadWhile: ['booked'], urgent: true },
   booking_match_cancelled: { ...BOOKING, unreadWhile: ['booked'], urgent: true },
   match_placed: { ...MATCH, unreadWhile: ['member', 'upcoming'] },
+  match_place_erased: { ...MATCH, unreadWhile: ['member', 'upcoming', 'noPlace'] },
   match_booking_lost: { ...MATCH, unreadWhile: ['leader', 'upcoming', 'sameGround'], urgent: true },
   match_ground_closed: {
     ...MATCH,

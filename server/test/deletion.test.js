@@ -2,24 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR, MINUTE } from '#rules/time.js';
 import { assertRefused } from './support/client.js';
-import { onPostgres } from './support/database.js';
 import { assertRosterRules, sidesReadyButShort } from './support/invariants.js';
 import { asForm, quarters } from './support/pictures.js';
 import { connect } from './support/socket.js';
 import { serverForFile, times } from './support/suite.js';
+import { tablesHolding } from './support/traces.js';
 
 const app = await serverForFile();
-
-/** The tables in which any row holds the pattern. */
-async function tablesHolding(pattern) {
-  const tables = onPostgres
-    ? await app.db('pg_tables').where({ schemaname: 'public' }).pluck('tablename')
-    : await app.db('sqlite_master').where({ type: 'table' }).pluck('name');
-  const holding = [];
-  for (const table of tables)
-    if (pattern.test(JSON.stringify(await app.db(table)))) holding.push(table);
-  return holding.sort();
-}
 
 const captainOf = async (team, viewer) =>
   (await viewer.get(`/teams/${team.id}`)).members
@@ -77,7 +66,7 @@ test('nothing of a deleted person is left, and every rule still holds', async ()
 
   // Hashes are random text, so a trace is the marker as a whole word.
   const TRACE = /["' ]zq[ _@]|\/images\//i;
-  assert.equal((await tablesHolding(TRACE)).length, 12);
+  assert.equal((await tablesHolding(app.db, TRACE)).length, 12);
   const preview = await me.get('/me/deletion');
   assert.deepEqual(preview.teams.map(({ outcome }) => outcome).sort(), ['archived', 'handed_over']);
   assert.deepEqual(
@@ -86,7 +75,7 @@ test('nothing of a deleted person is left, and every rule still holds', async ()
   );
 
   await me.delete('/me');
-  assert.deepEqual([await tablesHolding(TRACE), await app.db('images')], [[], []]);
+  assert.deepEqual([await tablesHolding(app.db, TRACE), await app.db('images')], [[], []]);
   assert.equal(await live.closed, 'io server disconnect');
   await assertRefused(me.call('GET', '/me'), 401, 'signed_out');
   await assertRosterRules(app.db);

@@ -92,6 +92,8 @@ export const notices = {
   booking_match_cancelled:
     'The match of {{team}} is cancelled, and you still have {{ground}} booked for {{startAt, dateTime}}. Release it if you don’t need it.',
   match_placed: '{{team}} plays at {{ground}} on {{startAt, dateTime}}',
+  match_place_erased:
+    'The match of {{team}} on {{startAt, dateTime}} needs its place set again, as whoever typed it has deleted their account',
   match_booking_lost:
     'The match of {{team}} on {{startAt, dateTime}} has lost its booking at {{ground}}',
   match_ground_closed:

@@ -1,5 +1,6 @@
 export const terms = {
   appName: 'Sports Team Booking',
+  erasedOpponent: 'Opponent',
   deletedUser: 'A former player',
   unnamedPlayer: 'A player',
   sport: {

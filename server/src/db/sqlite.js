@@ -54,7 +54,7 @@ export const sqlite = {
   enforceTimeouts: () => {},
   lockRows: async () => {},
   lockName: async () => {},
-  // Empties the write-ahead log, where erased text would otherwise linger.
+  // Until a checkpoint, erased text stays in the main file's old pages and in the write-ahead log.
   truncateLog: (db) => db.raw('pragma wal_checkpoint(truncate)'),
   isRetryable: () => false,
   isUnavailable: (error) => /^SQLITE_(BUSY|FULL|IOERR|CANTOPEN|READONLY)/.test(error.code),

@@ -11,6 +11,8 @@ class Work {
   #clock;
   #lockRank = 0;
   emitted = [];
+  /** Set by an action that erases what must not linger in the database's files either. */
+  erases = false;
 
   constructor(db, userId, { clock, keys }) {
     this.db = db;
@@ -74,5 +76,7 @@ export const createTransact = ({ db, clock, events, keys }) =>
       throw error;
     }
     for (const [name, payload] of work.emitted) events.emit(name, payload);
+    // The work has committed, so this cannot fail it. Pruning tries again within the hour.
+    if (work.erases) await Promise.allSettled([engineOf(db).truncateLog(db)]);
     return result;
   };

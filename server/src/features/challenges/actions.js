@@ -70,6 +70,7 @@ export async function sendChallenge(work, { fromTeamId, toTeamId, ...terms }) {
     toTeamId,
     pairKey,
     fromUserId: work.userId,
+    formatBy: terms.format ? work.userId : null,
     noteBy: work.userId,
     status: 'pending',
     lastActorTeamId: fromTeamId,
@@ -86,14 +87,14 @@ export async function sendChallenge(work, { fromTeamId, toTeamId, ...terms }) {
 
 const STEPS = {
   async accept(work, { challenge, teams: [home, away] }) {
-    const { id: challengeId, proposedAt: startAt, format, note, noteBy } = challenge;
-    const place = await requirePlace(work, home.sport, challenge);
+    const { id: challengeId, proposedAt: startAt, format, formatBy, note, noteBy } = challenge;
+    const place = await requirePlace(work, home.sport, {}, challenge);
     for (const team of [home, away]) await requireRoom(work, team);
     await store(work, challenge, { status: 'accepted' });
     await createMatch(
       work,
       { home, away },
-      { challengeId, startAt, ...place, format, note, noteBy },
+      { challengeId, startAt, ...place, format, formatBy, note, noteBy },
     );
   },
 
@@ -120,7 +121,9 @@ const STEPS = {
     const changed = TERMS.filter((term) => term in input && input[term] !== challenge[term]);
     if (changed.length === 0) refuse('terms_unchanged');
     const terms = Object.fromEntries(changed.map((term) => [term, input[term]]));
+    if (terms.format) terms.formatBy = work.userId;
     if (terms.note) terms.noteBy = work.userId;
+    if ('locationText' in terms) terms.placeBy = input.placeBy;
     const countered = { ...challenge, ...terms };
     enforce(whyNotPropose(countered.proposedAt, work.now), 'proposedAt');
     await store(work, challenge, {

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { consequencesOf, whyNotAsShown } from '#rules/consequences.js';
 import { namesIn } from '#rules/names.js';
 import { heirOf, roleOf } from '#rules/roster.js';
+import { toWallClock } from '#rules/time.js';
 import { enforce } from '../../services/refusal.js';
 import { readTeam, teamIdsOfUser } from '../access/members.js';
 import { endSessions } from '../auth/sessions.js';
@@ -9,11 +10,14 @@ import { updateGround } from '../grounds/actions.js';
 import { futureBookings, storeCancelled } from '../grounds/bookings.js';
 import { readGround } from '../grounds/ground.js';
 import { removeMember, setRole } from '../rosters/members.js';
+import { callOffTournament, unfinishedTournamentsOf } from '../tournaments/call-off.js';
 import { erase } from './erase.js';
+import { giveUpTypedPlaces, matchesLosingPlace, teamIdsThatMayCopy } from './typed-places.js';
 
 const membershipsOf = (db, userId) =>
   db('memberships').where({ userId }).whereIn('status', ['active', 'requested']);
 const openGroundsOf = (db, ownerId) => db('grounds').where({ ownerId, active: true }).orderBy('id');
+const count = async (query) => (await query.count({ count: '*' }).first()).count;
 
 const heirIn = ({ members }, userId) =>
   roleOf(members, userId) === 'captain' ? heirOf(members) : null;
@@ -47,7 +51,6 @@ async function effectsOnTeams({ db, userId }) {
 
 async function effectsOnGrounds({ db, userId, now }) {
   const grounds = await openGroundsOf(db, userId).select('id', 'name');
-  const count = async (query) => (await query.count({ count: '*' }).first()).count;
   const groundIds = grounds.map(({ id }) => id);
   return {
     grounds,
@@ -56,24 +59,38 @@ async function effectsOnGrounds({ db, userId, now }) {
   };
 }
 
+async function effectsOnPlans(asker, zone) {
+  const { db, userId, now } = asker;
+  const tournaments = await unfinishedTournamentsOf(db, userId, toWallClock(now, zone).date)
+    .orderBy(['startDate', 'id'])
+    .select('id', 'name');
+  return { tournaments, placeCount: await count(matchesLosingPlace(asker)) };
+}
+
 /** Too much to send back whole, so it is hashed. A change of name changes no consequence. */
-function consequencesOfDeleting({ teams, grounds, bookingCount, groundBookingCount }) {
+function consequencesOfDeleting({ teams, grounds, tournaments, bookingCount, groundBookingCount }) {
   const outcomes = teams.map(({ id, outcome, heirId }) => [id, outcome, heirId].join()).sort();
-  const facts = [outcomes, grounds.map(({ id }) => id), bookingCount, groundBookingCount];
+  const endingIds = [...grounds, ...tournaments].map(({ id }) => id).sort();
+  const facts = [outcomes, endingIds, bookingCount, groundBookingCount];
   return createHash('sha256').update(JSON.stringify(facts)).digest('base64url');
 }
 
 /** What deleting the account would do, for the user to read first. */
-export async function previewDeletion(db, userId, now) {
+export async function previewDeletion(db, userId, now, zone) {
   const asker = { db, userId, now };
-  const effects = { teams: await effectsOnTeams(asker), ...(await effectsOnGrounds(asker)) };
+  const effects = {
+    teams: await effectsOnTeams(asker),
+    ...(await effectsOnGrounds(asker)),
+    ...(await effectsOnPlans(asker, zone)),
+  };
   return { ...effects, consequences: consequencesOfDeleting(effects) };
 }
 
-/** Gives what it did, as the preview puts it. So does `leaveGrounds`. */
+/** Gives what it did, as the preview puts it. So do the next two. */
 async function leaveTeams(work) {
   const { db, userId } = work;
-  await work.lock({ teams: membershipsOf(db, userId).select('teamId') });
+  const own = await membershipsOf(db, userId).pluck('teamId');
+  await work.lock({ teams: [...new Set([...own, ...(await teamIdsThatMayCopy(work))])] });
   // Read after the lock: a leader may have removed or declined them while we waited.
   const effects = await effectsOnTeams(work);
   for (const { teamId, role } of await membershipsOf(db, userId).orderBy('teamId')) {
@@ -97,11 +114,22 @@ async function leaveGrounds(work) {
   return effects;
 }
 
+async function leavePlans(work, zone) {
+  const effects = await effectsOnPlans(work, zone);
+  for (const { id } of effects.tournaments) await callOffTournament(work, id);
+  await giveUpTypedPlaces(work);
+  return effects;
+}
+
 /** No rule blocks it. It goes through the same actions as the user would, so they all still hold. */
-export async function deleteAccount(work, shown) {
+export async function deleteAccount(work, shown, zone) {
   // The first lock keeps a sign-in from opening a session on the account as it goes.
   await work.lock({ name: 'sign-in', users: [work.userId] });
-  const effects = { teams: await leaveTeams(work), ...(await leaveGrounds(work)) };
+  const effects = {
+    teams: await leaveTeams(work),
+    ...(await leaveGrounds(work)),
+    ...(await leavePlans(work, zone)),
+  };
   // Only now has each part been read under its own lock. A refusal rolls all of it back.
   enforce(whyNotAsShown(shown, consequencesOfDeleting(effects)));
   await erase(work, work.userId);

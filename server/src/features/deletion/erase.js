@@ -1,3 +1,5 @@
+import { terms } from '#rules/locales/en/terms.js';
+import { searchKeyOf } from '#rules/text.js';
 import { announceRewritten } from '../chat/actions.js';
 import { replaceImage } from '../images/store.js';
 
@@ -6,9 +8,12 @@ const NO_PROFILE = {
   ...{ provinceId: null, districtId: null, cityId: null },
 };
 
+// A ground must have a pin. A tenth of a degree, some 11 km, says no more than its city does.
+const blur = (degrees) => Math.round(degrees * 10) / 10;
+
 async function eraseFromGrounds(work, ownerId) {
   const { db } = work;
-  const grounds = await db('grounds').where({ ownerId }).select('id', 'photos');
+  const grounds = await db('grounds').where({ ownerId });
   if (grounds.length === 0) return;
   for (const url of grounds.flatMap(({ photos }) => JSON.parse(photos))) {
     await replaceImage(work, url, null);
@@ -19,7 +24,25 @@ async function eraseFromGrounds(work, ownerId) {
     .where({ status: 'cancelled_by_owner' })
     .update({ cancelReason: null });
   await db('slot_blocks').whereIn('groundId', ids).delete();
-  await db('grounds').where({ ownerId }).update({ photos: '[]' });
+  for (const { id, name, lat, lng } of grounds) {
+    const nowhere = { address: '', searchKey: searchKeyOf(name), lat: blur(lat), lng: blur(lng) };
+    await db('grounds')
+      .where({ id })
+      .update({ ...nowhere, photos: '[]' });
+  }
+}
+
+/** The teams that were archived as this person left them, today or earlier. */
+async function eraseFromClosedTeams(work, userId) {
+  const { db } = work;
+  const teams = await db('memberships')
+    .join('teams', 'teams.id', 'teamId')
+    .where({ userId, endReason: 'left', endedAt: db.ref('archivedAt') })
+    .select('id', 'logoUrl', 'bannerUrl');
+  for (const { id, logoUrl, bannerUrl } of teams) {
+    for (const url of [logoUrl, bannerUrl]) await replaceImage(work, url, null);
+    await db('teams').where({ id }).update({ description: '', logoUrl: null, bannerUrl: null });
+  }
 }
 
 /**
@@ -31,7 +54,11 @@ export async function erase(work, id) {
   const user = await db('users').where({ id }).first();
   await replaceImage(work, user?.avatarUrl, null);
   await eraseFromGrounds(work, id);
+  await eraseFromClosedTeams(work, id);
+  work.erases = true;
 
+  // A score needs two sides, so an opponent keeps a name of some kind.
+  const awayName = terms.erasedOpponent;
   const steps = [
     db('accounts').where({ id }).update({ contact: null, channel: null, personKey: null }),
     db('users')
@@ -48,6 +75,16 @@ export async function erase(work, id) {
     db('availability').where({ userId: id }).update({ note: null }),
     db('challenges').where({ noteBy: id }).update({ note: null }),
     db('matches').where({ noteBy: id }).update({ note: null }),
+    ...['challenges', 'matches'].map((table) =>
+      db(table).where({ formatBy: id }).update({ format: null }),
+    ),
+    ...['challenges', 'matches', 'series'].map((table) =>
+      db(table).where({ placeBy: id }).update({ locationText: null, placeBy: null }),
+    ),
+    db('matches').where({ movePlaceBy: id }).update({ moveLocationText: null }),
+    ...['matches', 'series'].map((table) =>
+      db(table).where({ awayNameBy: id }).update({ awayName }),
+    ),
     db('squads').where({ messageBy: id }).update({ message: null }),
     db('series').where({ messageBy: id }).update({ message: null }),
     db('result_reports').where({ userId: id }).update({ reason: null }),
@@ -57,7 +94,9 @@ export async function erase(work, id) {
       .whereNotNull('cancelReason')
       .update({ cancelReason: null }),
     // These are where an organiser writes how to reach them.
-    db('tournaments').where({ organiserId: id }).update({ description: '', entryInfo: '' }),
+    db('tournaments')
+      .where({ organiserId: id })
+      .update({ description: '', entryInfo: '', locationText: null, cancelReason: null }),
   ];
   for (const step of steps) await step;
   await announceRewritten(work, { senderId: id });

@@ -12,23 +12,28 @@ import {
 import { badgeShape } from '../access/badges.js';
 import { deleteAccount, previewDeletion } from './delete-account.js';
 
+const namedShape = shape({ id: string, name: string });
 const previewShape = shape({
   // `outcome` is left, handed_over or archived.
   teams: arrayOf(
     extend(badgeShape, { outcome: string, nameCount: integer, heirName: maybeString }),
   ),
   bookingCount: integer,
-  grounds: arrayOf(shape({ id: string, name: string })),
+  grounds: arrayOf(namedShape),
   groundBookingCount: integer,
+  // Those that would be called off.
+  tournaments: arrayOf(namedShape),
+  // The upcoming matches whose place the user typed.
+  placeCount: integer,
   // To send back as `shown`.
   consequences: string,
 });
 
-export function deletionRoutes(app, { db, clock }) {
+export function deletionRoutes(app, { db, clock, config }) {
   app.get(
     '/me/deletion',
     { schema: { summary: 'What deleting my account would do', response: { 200: previewShape } } },
-    (request) => previewDeletion(db, request.userId, clock.now()),
+    (request) => previewDeletion(db, request.userId, clock.now(), config.timeZone),
   );
 
   app.delete(
@@ -38,7 +43,7 @@ export function deletionRoutes(app, { db, clock }) {
       schema: { summary: 'Delete my account', querystring: shownQuery, response: noContent },
     },
     async (request, reply) => {
-      await request.transact((work) => deleteAccount(work, request.query.shown));
+      await request.transact((work) => deleteAccount(work, request.query.shown, config.timeZone));
       reply.code(204);
     },
   );

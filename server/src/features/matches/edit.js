@@ -9,9 +9,10 @@ export async function nameOpponent(work, matchId, { opponentName: awayName, scop
   const team = pickSide(work, teams, 'leader');
   enforce(whyNotEdit(match, work.now));
   if (awayName === undefined) return;
-  if (isOnward(match, scope)) await seriesOf(work, match).update({ awayName });
+  const named = { awayName, awayNameBy: awayName && work.userId };
+  if (isOnward(match, scope)) await seriesOf(work, match).update(named);
   for (const { id } of await weeksInScope(work, match, scope)) {
-    await work.db('matches').where({ id }).update({ awayName });
+    await work.db('matches').where({ id }).update(named);
     work.changed(team.memberIds, 'match', id);
   }
 }

@@ -33,6 +33,12 @@ function tellOtherLeaders(work, { match, teams, team }, { details, ...notice }) 
   return notify(work, other.leaderIds, { ...notice, topic: topicOf(match), ...about });
 }
 
+/** Ends the proposal that waits, as rejected or cancelled by the scene's `team`. */
+export async function endProposal(work, scene, state) {
+  await storeStep(work, scene, state);
+  await tellOtherLeaders(work, scene, { type: `move_${state}` });
+}
+
 async function accept(work, scene) {
   const { match, teams } = scene;
   const { startAt, groundId, locationText } = readMove(match);
@@ -40,7 +46,8 @@ async function accept(work, scene) {
   enforce(await whyNotPlayAt(work.db, groundId, match.sport));
   await storeStep(work, scene, 'accepted');
   await retract(work, topicOf(match));
-  const moved = await applyMove(work, match, teams, { startAt, place: { groundId, locationText } });
+  const place = { groundId, locationText, placeBy: match.movePlaceBy };
+  const moved = await applyMove(work, match, teams, { startAt, place });
   if (!moved) return;
   await settleBookings(work, [match.id]);
   await notifyEach(
@@ -79,6 +86,7 @@ export async function proposeMove(work, scene, { startAt = scene.match.startAt, 
     moveHasPlace: !isSamePlace(wanted, match),
     moveGroundId: wanted.groundId,
     moveLocationText: wanted.locationText,
+    movePlaceBy: wanted.placeBy,
   });
   await tellOtherLeaders(work, scene, {
     type: 'move_proposed',
@@ -105,11 +113,7 @@ export async function takeMoveStep(work, matchId, step, { version }) {
   const seen = { ...match, move: readMove(match) };
   enforce(whyNotMoveStep({ match: seen, step, ledTeamIds, version, now: work.now }));
   const scene = { match, teams, team };
-  if (step === 'accept') {
-    await accept(work, scene);
-  } else {
-    await storeStep(work, scene, state);
-    await tellOtherLeaders(work, scene, { type: `move_${state}` });
-  }
+  if (step === 'accept') await accept(work, scene);
+  else await endProposal(work, scene, state);
   return matchId;
 }

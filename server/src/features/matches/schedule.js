@@ -39,7 +39,8 @@ export async function scheduleMatch(work, input, { timeZone, currency }) {
   const place = await requirePlace(work, team.sport, terms);
 
   const { opponentName: awayName = null } = terms;
-  const plan = { awayName, ...place, ...squadColumns(work, team, terms) };
+  const awayNameBy = awayName && work.userId;
+  const plan = { awayName, awayNameBy, ...place, ...squadColumns(work, team, terms) };
   const match = repeat
     ? await startSeries(work, team, plan, startAt, timeZone)
     : await createOwnMatch(work, team, plan, { startAt });

@@ -14,9 +14,10 @@ const BATCH = 200;
 
 /** A team's own match, from a plan that holds its place, its opponent's name and its squad's terms. */
 export async function createOwnMatch(work, team, plan, when) {
-  const { awayName: name, groundId, locationText } = plan;
+  const { awayName: name, awayNameBy, groundId, locationText, placeBy } = plan;
   const sides = { home: team, away: name && { name } };
-  const match = await createMatch(work, sides, { groundId, locationText, ...when });
+  const terms = { awayNameBy, groundId, locationText, placeBy, ...when };
+  const match = await createMatch(work, sides, terms);
   await storeSquad(work, match, team, plan);
   return match;
 }

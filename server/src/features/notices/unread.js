@@ -73,6 +73,7 @@ const conditionsAt = (db, now) => {
     enough: (query) => query.whereRaw('? >= ?', [sideYesCount(db), sportMinimum(db)]),
     booked: (query) =>
       query.where('bookings.status', 'confirmed').where('bookings.startAt', '>', now),
+    noPlace: (query) => query.where({ 'matches.groundId': null, 'matches.locationText': null }),
     sameGround: (query) => query.where('matches.groundId', db.ref('notices.groundId')),
     groundClosed: (query) =>
       query.whereExists(db('grounds').where({ id: db.ref('matches.groundId'), active: false })),
