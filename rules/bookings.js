@@ -1,3 +1,4 @@
+import { MAX_BOOKINGS_IN_ALL } from './limits.js';
 import { problem } from './problems.js';
 import { overlaps } from './slots.js';
 import { DAY, HOUR, minus, msBetween, plus } from './time.js';
@@ -33,6 +34,11 @@ export function whyNotBook({ ground, slot, busy, futureCount, now }) {
     ? problem('too_many_bookings', { max: MAX_FUTURE_BOOKINGS })
     : null;
 }
+
+export const whyNotHoldMore = (futureCount) =>
+  futureCount >= MAX_BOOKINGS_IN_ALL
+    ? problem('too_many_bookings_in_all', { max: MAX_BOOKINGS_IN_ALL })
+    : null;
 
 /** Exactly two hours before still counts. */
 export const isTooLateToCancel = ({ startAt }, now) => now > minus(startAt, CANCEL_LEAD);

@@ -52,6 +52,10 @@ export const SCHEDULING_HORIZON = 366 * DAY;
 
 export const MAX_DAILY_REPORTS = 20;
 export const KEEP_CLOSED_REPORTS = 30 * DAY;
+/** These two count all the accounts of one mailbox. */
+export const MAX_BOOKINGS_IN_ALL = 20;
+export const MAX_UNFINISHED_TOURNAMENTS = 20;
+export const MAX_TOURNAMENT_DAYS = 366;
 
 export const MAX_SCORE = 999;
 export const CORRECTION_WINDOW = 7 * DAY;

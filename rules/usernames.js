@@ -35,6 +35,9 @@ export const whyNotRename = (earlierCount) =>
     ? problem('too_many_usernames', { max: MAX_EARLIER_USERNAMES })
     : null;
 
+/** Stands in for the username of a team that has given its own up. Nobody can choose a hyphen. */
+export const archivedUsername = (teamId) => `archived-${teamId.slice(-12)}`;
+
 const clip = (text, length) => text.slice(0, length).replace(/_+$/, '');
 const withEnding = (base, ending) =>
   `${clip(base, USERNAME_LENGTH.max - ending.length - 1)}_${ending}`;

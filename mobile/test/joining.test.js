@@ -96,6 +96,7 @@ test('a declined player is told when they can ask again', async () => {
 
 async function archivedTeam() {
   const team = await world.team();
+  await world.ownMatch(team);
   await team.captain.delete(`/teams/${team.id}/members/${team.captain.id}`);
   return team;
 }

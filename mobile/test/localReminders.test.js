@@ -26,10 +26,10 @@ test('each match gets one inexact reminder, which opens it and goes with it', as
 });
 
 test('only the nearest fifty are kept', async () => {
-  const [home, away] = [await world.team(), await world.team()];
+  const home = await world.team();
   let last;
   for (let days = 1; days <= 51; days++)
-    last = await world.match(home, away, { inHours: days * 24 });
+    last = await world.match(home, await world.team(), { inHours: days * 24 });
   await openApp({ as: home.captain, at: 'settings' });
   await scheduled(50);
   expect(tray.scheduled().map(({ notification }) => notification.id)).not.toContain(

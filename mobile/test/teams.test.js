@@ -60,10 +60,12 @@ test('a team’s page shows its record, its results and what is coming', async (
 });
 
 test('the match history goes on past its first page', async () => {
-  const [home, away] = [await world.team(), await world.team()];
+  const home = await world.team();
   const matches = [];
   while (matches.length <= PAGE_SIZE) {
-    matches.push(await world.match(home, away, { inHours: 3 * (matches.length + 1) }));
+    matches.push(
+      await world.match(home, await world.team(), { inHours: 3 * (matches.length + 1) }),
+    );
   }
   await advanceClock(5 * DAY);
   for (const [homeScore, { id }] of matches.entries()) {

@@ -21,10 +21,9 @@ async function createWriters(app) {
   await app.answer(match, home.people, 'yes');
   const ground = await app.ground({ openTime: '00:00', closeTime: '00:00', slotMinutes: 30 });
   const { items: slots } = await ground.owner.get(`/grounds/${ground.id}/slots?date=${app.day(2)}`);
-  const [chain, bookers] = [
-    await app.team({ size: 3 }),
-    await Promise.all(times(3, () => app.user())),
-  ];
+  const chain = await app.team({ size: 3 });
+  // Each kill has bookers of its own, as the same few would use up their day's bookings.
+  const bookers = await Promise.all(times(3, () => Promise.all(times(KILLS, () => app.user()))));
   const acknowledged = { bookings: [], cancelled: [], edit: 0 };
   let edits = 0;
 
@@ -44,7 +43,8 @@ async function createWriters(app) {
       await as(home.captain).patch(`/teams/${home.id}`, { description: String(++edits) });
       acknowledged.edit = edits;
     },
-    ...bookers.map((booker) => async (as, n) => {
+    ...bookers.map((byKill) => async (as, n, kill) => {
+      const booker = byKill[kill];
       const { startAt } = slots[n % slots.length];
       const { status, body } = await as(booker).call('POST', '/bookings', {
         groundId: ground.id,
@@ -78,7 +78,7 @@ async function assertNothingLost(db, { acknowledged, teamId }) {
     .filter(({ status }) => status === 'confirmed')
     .map(({ startAt }) => startAt);
   assert.equal(new Set(held).size, held.length);
-  assert.equal((await db('notices').where({ type: 'booking_made' })).length, bookings.length);
+  assert.equal((await db('notices').where({ type: 'booking_made' })).length, held.length);
   await assertRosterRules(db);
   assert.deepEqual(await sidesReadyButShort(db), []);
 }
@@ -95,7 +95,7 @@ for (const engine of ENGINES) {
       const as = (person) => createClient(url, person.token);
       // Each ends on its first failure, which must be the connection's and not an error reply.
       const running = scene.writers.map(async (write) => {
-        for (let n = kill; ; n += 1) assert.ok(((await write(as, n))?.status ?? 200) < 500);
+        for (let n = kill; ; n += 1) assert.ok(((await write(as, n, kill))?.status ?? 200) < 500);
       });
       const ended = Promise.allSettled(running);
       // On a busy machine, time alone would not let any write through.

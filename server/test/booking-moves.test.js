@@ -30,6 +30,7 @@ test('the booker hears that the match has moved, and moves the booking after it'
   assert.deepEqual([moved.booked, moved.leftBookings.map(({ id }) => id)], [false, ids]);
   assert.equal((await app.notices(booker, 'booking_match_moved'))[0].bookingId, ids[0]);
 
+  await ground.owner.post('/notifications/read');
   await assertRefused(follow({ price: '1500' }), 409, 'price_changed');
   assert.equal((await follow({ price: '900' })).body.matchId, match.id);
   await assertRefused(follow(), 422, 'booking_not_left');

@@ -84,6 +84,7 @@ test('only the side that last proposed may cancel', async () => {
   const [a, b] = await pair();
   const sent = await app.challenge(a, b);
   await assertRefused(step(b, sent, 'cancel'), 403, 'not_your_proposal');
+  await b.captain.post('/notifications/read');
   assert.equal((await step(a, sent, 'cancel')).body.status, 'cancelled');
   assert.equal((await app.notices(b.captain, 'challenge_cancelled')).length, 1);
   assert.deepEqual((await a.captain.get('/challenges?box=incoming')).items, []);

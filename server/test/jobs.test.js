@@ -29,8 +29,10 @@ async function scene(t) {
 }
 
 test('requests are answered while timed notices and their mail are being worked through', async (t) => {
-  const { app, schedule } = await scene(t);
-  for (const inHours of times(30, (n) => 30 + n / 4)) await schedule(inHours);
+  const { app, team } = await scene(t);
+  for (const inHours of times(30, (n) => 30 + n / 4)) {
+    await app.match(team, await app.team(), { inHours });
+  }
   // With no sender there is no network to wait for, which would let requests in by itself.
   app.context.senders.email = null;
   app.clock.advance(14 * HOUR);

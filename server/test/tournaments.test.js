@@ -79,7 +79,7 @@ test('Home features the soonest in the user’s province, placed by their ground
   const { tournaments } = await (await app.user({ cityId })).get('/home');
   assert.deepEqual(
     tournaments.map(({ id }) => id),
-    [made[2].id, made[0].id],
+    [made[2].id],
   );
 });
 

@@ -18,6 +18,7 @@ export const serverText = {
     line: 'Report {{id}}, about {{kind}} {{subjectId}}',
     howToRead: 'To read all that are open, run this on the server: sports-team-booking reports',
   },
+  lastNoticeToday: 'That is {{max}} messages in a day, so for now further news is in the app only.',
   signInCode: {
     subject: '{{code}} is your $t(terms.appName) code',
     body: '{{code}} is your $t(terms.appName) code. It works once, for {{minutes}} minutes. If you did not ask for it, ignore this message.',

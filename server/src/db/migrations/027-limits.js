@@ -23,7 +23,9 @@ async function freeUnplayedTeams(db) {
     const names = [logoUrl, bannerUrl].filter(Boolean).map((url) => url.split('/').at(-1));
     await db('images').whereIn('name', names).delete();
     await db('usernames').where({ ownerId: id }).delete();
-    await db('teams').where({ id }).update({ username: id, logoUrl: null, bannerUrl: null });
+    await db('teams')
+      .where({ id })
+      .update({ username: `archived-${id.slice(-12)}`, logoUrl: null, bannerUrl: null });
   }
 }
 

@@ -15,8 +15,9 @@ import { requireNotBlocked } from '../access/blocks.js';
 import { everyoneIn, keyOfTeams, lockTeams, readTeam, requireLeader } from '../access/members.js';
 import { openConversation } from '../chat/actions.js';
 import { requirePlace } from '../grounds/place.js';
+import { countToday, markToday, markedAt } from '../limits/daily.js';
 import { createMatch, requireRoom } from '../matches/create.js';
-import { notify } from '../notices/notify.js';
+import { notify, retractUnread } from '../notices/notify.js';
 import { openChallengesOf } from './queries.js';
 
 const TIME_PROBLEMS = ['too_soon', 'too_far_ahead_for_match'];
@@ -29,10 +30,11 @@ const store = (work, { id }, changes) =>
     .where({ id })
     .update({ ...changes, updatedAt: work.now });
 
-/** Tells the leaders of `team` what the other side did. */
-async function tell(work, challenge, team, type) {
-  await notify(work, team.leaderIds, {
+/** Tells the leaders of `team` what the other side did, in place of what that side did last. */
+async function tell(work, challenge, team, type, userIds = team.leaderIds) {
+  await notify(work, userIds, {
     type,
+    topic: `challenge ${team.id} ${otherTeamId(challenge, team.id)}`,
     challengeId: challenge.id,
     teamId: team.id,
     opponentId: otherTeamId(challenge, team.id),
@@ -58,9 +60,12 @@ export async function sendChallenge(work, { fromTeamId, toTeamId, ...terms }) {
     .orderBy('updatedAt', 'desc')
     .first('updatedAt');
   const { proposedAt } = terms;
-  const rejectedAt = rejected?.updatedAt;
+  // The wait follows a rejected team's leaders into any other team.
+  const rejections = [rejected?.updatedAt, await markedAt(work, 'rejected', toTeamId)];
+  const rejectedAt = rejections.filter(Boolean).sort().at(-1);
   const reason = whyNotChallenge({ from, to, proposedAt, hasOpen, rejectedAt, now: work.now });
   enforce(reason, TIME_PROBLEMS.includes(reason?.code) && 'proposedAt');
+  await countToday(work, 'challenges', toTeamId);
 
   const challenge = {
     ...terms,
@@ -102,17 +107,22 @@ const STEPS = {
     await store(work, challenge, { status: 'rejected' });
     const type = isCounterOffer(challenge) ? 'counter_rejected' : 'challenge_rejected';
     await tell(work, challenge, proposer, type);
+    if (type === 'challenge_rejected') {
+      await markToday(work, proposer.leaderIds, 'rejected', challenge.toTeamId);
+    }
   },
 
   async cancel(work, { challenge, responder }) {
     await store(work, challenge, { status: 'cancelled' });
     const isWithdrawn = isCounterOffer(challenge) && responder.id === challenge.fromTeamId;
-    await tell(
-      work,
-      challenge,
-      responder,
-      isWithdrawn ? 'counter_withdrawn' : 'challenge_cancelled',
-    );
+    const type = isWithdrawn ? 'counter_withdrawn' : 'challenge_cancelled';
+    const received = { type: 'challenge_received', challengeId: challenge.id };
+    const unaware =
+      challenge.status === 'pending'
+        ? await retractUnread(work, responder.leaderIds, received)
+        : [];
+    const aware = responder.leaderIds.filter((id) => !unaware.includes(id));
+    await tell(work, challenge, responder, type, aware);
   },
 
   async counter(work, { challenge, proposer, responder }, sent) {

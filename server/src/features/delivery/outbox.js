@@ -1,8 +1,10 @@
+import { DAILY_CAPS } from '#rules/limits.js';
 import { bookingPath, matchPath, webLink } from '#rules/links.js';
 import { describeNotice, switchOf } from '#rules/notices.js';
 import { MINUTE, plus } from '#rules/time.js';
 import { SendError } from '../../services/send-error.js';
 import { countSmsNotice } from '../auth/codes.js';
+import { tryCountToday, uncount } from '../limits/daily.js';
 import { findNotices } from '../notices/queries.js';
 import { withLapsedRead } from '../notices/unread.js';
 import { userRoom } from './sockets.js';
@@ -35,6 +37,34 @@ function messageFor({ t, config }, notice) {
   return { subject: text, body: t('urgentNotice', { replace: { text, link } }) };
 }
 
+/**
+ * Sends one message, unless its reader has had their day's fill. True if it is finished with.
+ * It is counted first, so that two servers cannot both send the last, and uncounted if it fails.
+ */
+async function sendWithinCaps(context, userId, { contact, channel }, { subject, body }) {
+  const { db, transact, senders, signal, t } = context;
+  const { reason, seq, count } = await transact(null, (work) =>
+    tryCountToday(work, userId, 'mails'),
+  );
+  if (reason) return true;
+  if (channel === 'sms' && !(await countSmsNotice(context))) {
+    await uncount(db, seq);
+    return false;
+  }
+  const max = DAILY_CAPS.mails.all;
+  const ending = count === max ? `\n\n${t('lastNoticeToday', { max })}` : '';
+  try {
+    await senders[channel]({ to: contact, subject, body: body + ending }, signal);
+    return true;
+  } catch (error) {
+    await uncount(db, seq);
+    if (signal?.aborted) return false;
+    if (!(error instanceof SendError)) throw error;
+    context.log.error({ err: error }, 'An urgent notice was not sent');
+    return error.final;
+  }
+}
+
 /** Tries one notice. True if it is finished with, whether sent or not. */
 async function attempt(context, io, { noticeSeq, attempts }) {
   const [notice] = await findNotices(context.db, [noticeSeq]);
@@ -45,17 +75,7 @@ async function attempt(context, io, { noticeSeq, attempts }) {
 
   // A phone that has lost its signal looks connected for up to a minute, so look once more.
   if ((await io.in(userRoom(notice.userId)).fetchSockets()).length > 0) return attempts > 0;
-  if (to.channel === 'sms' && !(await countSmsNotice(context))) return false;
-  try {
-    const message = { to: to.contact, ...messageFor(context, notice) };
-    await context.senders[to.channel](message, context.signal);
-    return true;
-  } catch (error) {
-    if (context.signal?.aborted) return false;
-    if (!(error instanceof SendError)) throw error;
-    context.log.error({ err: error }, 'An urgent notice was not sent');
-    return error.final;
-  }
+  return sendWithinCaps(context, notice.userId, to, messageFor(context, notice));
 }
 
 async function claimAndSend(context, io, entry) {

@@ -7,6 +7,7 @@ import { slotsOfPlainDay } from '#rules/slots.js';
 import { fold, searchKeyOf } from '#rules/text.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
 import { replaceImage } from '../images/store.js';
+import { lockOwnAccounts } from '../limits/person.js';
 import { placeIdsOf } from '../places/queries.js';
 import { tellClosed } from './booking-notices.js';
 import { futureBookings, storeCancelled } from './bookings.js';
@@ -47,7 +48,9 @@ async function storeEdit(work, ground, columns) {
 export async function createGround(work, fields) {
   const { db, userId: ownerId } = work;
   await lockOwner(work);
-  const owned = await db('grounds').where({ ownerId }).pluck('id');
+  const owned = await db('grounds')
+    .whereIn('ownerId', await lockOwnAccounts(work))
+    .pluck('id');
   if (owned.length >= MAX_OWNER_GROUNDS) refuse('too_many_grounds', { max: MAX_OWNER_GROUNDS });
   const ground = { id: randomUUID(), ownerId, photos: '[]', createdAt: work.now };
   await db('grounds').insert({ ...ground, ...(await toColumns(db, { ...fields, active: true })) });

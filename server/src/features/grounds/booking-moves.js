@@ -3,7 +3,8 @@ import { isUpcoming } from '#rules/matches.js';
 import { problem } from '#rules/problems.js';
 import { slotAt } from '#rules/slots.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
-import { bookingChanged, tellOwner } from './booking-notices.js';
+import { countToday } from '../limits/daily.js';
+import { bookingChanged, tellGivenUp } from './booking-notices.js';
 import { leftBehind } from './booking-ties.js';
 import { lockBookingTeam, storeBooked, whyNotTake } from './bookings.js';
 import { readGround } from './ground.js';
@@ -25,7 +26,7 @@ async function follow(work, booking, match, { team, shown, zone }) {
   await db('bookings')
     .where({ id: booking.id })
     .update({ status: 'cancelled_by_user', matchId: null });
-  await tellOwner(work, from, booking, 'booking_given_up');
+  await tellGivenUp(work, from, booking);
   await bookingChanged(work, from, booking);
   return { id: await storeBooked(work, slot, { ground, team, matchId: match.id }) };
 }
@@ -57,6 +58,7 @@ export async function moveBooking(work, id, { scope, ...shown }, zone) {
     );
   const moved = await move(first);
   enforce(moved.reason);
+  await countToday(work, 'bookings');
   for (const booking of later) await move(booking);
   return moved.id;
 }

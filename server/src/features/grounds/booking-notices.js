@@ -3,7 +3,7 @@ import { isAsked } from '#rules/series.js';
 import { opponentIdOf, teamIdsOf } from '#rules/sides.js';
 import { holdsMatch, matchHeldBy } from '../access/booked.js';
 import { everyoneIn, readTeam } from '../access/members.js';
-import { notify, notifyEach, retract } from '../notices/notify.js';
+import { notify, notifyEach, retract, retractUnread } from '../notices/notify.js';
 import { groundChanged } from './ground.js';
 
 // Who hears what when a booking, or the ground under a match, comes or goes.
@@ -16,6 +16,12 @@ const aboutBooking = ({ id, groundId, startAt }) => ({
   groundId,
   bookingId: id,
   details: { startAt },
+});
+
+const ownersNotice = (booking, type) => ({
+  type,
+  topic: `booking ${booking.id}`,
+  ...aboutBooking(booking),
 });
 
 const squadsOf = ({ db }, teamIds) =>
@@ -34,11 +40,15 @@ export async function bookingChanged(work, ground, booking) {
   await refreshSquads(work, booking);
 }
 
-export const tellOwner = (work, ground, booking, type) =>
-  notify(work, [ground.ownerId], { type, ...aboutBooking(booking) });
+/** An owner who has not read that a booking was made hears of neither that nor its end. */
+export async function tellGivenUp(work, { ownerId }, booking) {
+  const made = { type: 'booking_made', bookingId: booking.id };
+  if ((await retractUnread(work, [ownerId], made)).length > 0) return;
+  await notify(work, [ownerId], ownersNotice(booking, 'booking_given_up'));
+}
 
 export async function tellBooked(work, ground, booking) {
-  await tellOwner(work, ground, booking, 'booking_made');
+  await notify(work, [ground.ownerId], ownersNotice(booking, 'booking_made'));
   if (booking.teamId) await retract(work, slotTopic(booking));
 }
 
@@ -90,7 +100,7 @@ export async function tellCancelled(work, ground, booking, { asOwner }) {
       ...aboutBooking(booking),
     });
   } else {
-    await tellOwner(work, ground, booking, 'booking_given_up');
+    await tellGivenUp(work, ground, booking);
   }
   const otherLeaders = leaders.filter((id) => id !== bookerId);
   await tellSides(work, match, teams, otherLeaders, 'match_booking_lost');

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { whyNotBook, whyNotCancelBooking } from '#rules/bookings.js';
+import { whyNotBook, whyNotCancelBooking, whyNotHoldMore } from '#rules/bookings.js';
 import { toMinor } from '#rules/money.js';
 import { problem } from '#rules/problems.js';
 import { slotAt } from '#rules/slots.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
 import { lockTeam } from '../access/members.js';
+import { countToday } from '../limits/daily.js';
+import { lockOwnAccounts } from '../limits/person.js';
 import { bookingChanged, tellBooked, tellCancelled } from './booking-notices.js';
 import { leftBehind, tieNewBooking } from './booking-ties.js';
 import { busyDuring } from './busy.js';
@@ -30,14 +32,17 @@ export async function lockBookingTeam(work, teamId) {
 
 /** Why the user cannot have a slot of a locked ground, were the booking `replacedId` given up for it. */
 export async function whyNotTake(work, ground, slot, shown, replacedId) {
-  const { db, userId, now } = work;
+  const { db, now } = work;
   const others = (rows) => rows.filter(({ id }) => id !== replacedId);
   const busy = others(await busyDuring(db, ground.id, slot));
+  const accountIds = await lockOwnAccounts(work);
   const held = others(
-    await futureBookings(work).where({ userId, groundId: ground.id }).select('id'),
+    await futureBookings(work).whereIn('userId', accountIds).select('id', 'groundId'),
   );
+  const futureCount = held.filter(({ groundId }) => groundId === ground.id).length;
   return (
-    whyNotBook({ ground, slot, busy, futureCount: held.length, now }) ??
+    whyNotBook({ ground, slot, busy, futureCount, now }) ??
+    (replacedId ? null : whyNotHoldMore(held.length)) ??
     whyPriceDiffers(ground, shown)
   );
 }
@@ -69,6 +74,7 @@ export async function book(work, { groundId, startAt, teamId, matchId, ...shown 
   const slot = slotAt(ground, startAt, zone);
   enforce(slot?.startAt !== startAt && problem('not_a_slot'), 'startAt');
   enforce(await whyNotTake(work, ground, slot, shown));
+  await countToday(work, 'bookings');
   return storeBooked(work, slot, { ground, team, matchId });
 }
 

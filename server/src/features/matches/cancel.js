@@ -1,12 +1,15 @@
 import { whyNotCancel } from '#rules/matches.js';
-import { teamIdsOf } from '#rules/sides.js';
+import { isAsked } from '#rules/series.js';
+import { isOwnMatch, teamIdsOf } from '#rules/sides.js';
+import { DAY, minus } from '#rules/time.js';
 import { enforce } from '../../services/refusal.js';
 import { upcomingMatchesOf } from '../access/matches.js';
 import { everyoneIn, readTeam } from '../access/members.js';
 import { runningSeriesOf } from '../access/room.js';
 import { settleBookings } from '../grounds/booking-ties.js';
+import { notify, retractUnread } from '../notices/notify.js';
 import { announce, membersOf } from './announce.js';
-import { lockMatch, requireSide } from './lock.js';
+import { aboutMatch, lockMatch, requireSide } from './lock.js';
 import { isOnward, seriesOf, weeksInScope } from './weeks.js';
 
 /** Tells nobody, but for their open screens and whoever is left with a booking. */
@@ -23,6 +26,21 @@ export async function storeCancelled(work, matches, teams, cancelReason = null) 
   for (const id of ids) work.changed(everyoneIn(teams), 'match', id);
 }
 
+/**
+ * A leader can make and cancel own matches with nobody's agreement. Of those that came and went
+ * within a day, unread and unanswered, a member holds one notice: the last cancellation.
+ */
+async function foldIfUnseen(work, match, team, details) {
+  if (match.createdAt < minus(work.now, DAY)) return;
+  const answered = await work.db('availability').where({ matchId: match.id }).pluck('userId');
+  const silent = team.memberIds.filter((id) => !answered.includes(id));
+  const unaware = isAsked(match, work.now)
+    ? await retractUnread(work, silent, { type: 'match_scheduled', matchId: match.id })
+    : silent;
+  const notice = { type: 'match_cancelled', topic: `unseen ${team.id}` };
+  await notify(work, unaware, { ...notice, ...aboutMatch(match, team.id, details) });
+}
+
 export async function cancelMatch(work, matchId, { reason, scope }) {
   const { match, teams } = await lockMatch(work, matchId);
   requireSide(work, teams, 'leader');
@@ -30,7 +48,9 @@ export async function cancelMatch(work, matchId, { reason, scope }) {
   const following = isOnward(match, scope);
   if (following) await seriesOf(work, match).update({ dueAt: null });
   await storeCancelled(work, await weeksInScope(work, match, scope), teams, reason);
-  await announce(work, match, teams, 'match_cancelled', membersOf, following && { following });
+  const details = following && { following };
+  if (isOwnMatch(match)) await foldIfUnseen(work, match, teams[0], details);
+  await announce(work, match, teams, 'match_cancelled', membersOf, details);
   return matchId;
 }
 

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { isAsked, rhythmOf, startOfWeek } from '#rules/series.js';
 import { refuse } from '../../services/refusal.js';
 import { settleBookings } from '../grounds/booking-ties.js';
+import { countToday } from '../limits/daily.js';
 import { notify } from '../notices/notify.js';
 import { applyMove, movedNotice, requireSeen } from './move-store.js';
 import { keepAhead } from './series.js';
@@ -40,6 +41,7 @@ export async function moveOwnMatch(work, match, team, { startAt, place, scope, v
   requireSeen(match, version);
   const weekIds = weeks.map(({ id }) => id);
   await settleBookings(work, weekIds);
+  await countToday(work, 'moves', match.id);
   if (startAt && match.seriesId) await keepAhead(work, team, match.seriesId, zone);
   // Only the weeks not yet made differ, and nobody has seen those.
   if (movedCount === 0) return;

@@ -12,6 +12,7 @@ import { DAY, minus } from '#rules/time.js';
 import { enforce, refuse } from '../../services/refusal.js';
 import { settleBookings } from '../grounds/booking-ties.js';
 import { whyNotPlayAt } from '../grounds/ground.js';
+import { countToday } from '../limits/daily.js';
 import { notify, notifyEach, retract } from '../notices/notify.js';
 import { record } from './history.js';
 import { aboutMatch, lockMatch, requireSide } from './lock.js';
@@ -79,6 +80,7 @@ export async function proposeMove(work, scene, { startAt = scene.match.startAt, 
     return;
   }
   requireSeen(match, version);
+  await countToday(work, 'moves', match.id);
 
   await storeStep(work, scene, 'proposed', {
     moveByTeamId: team.id,

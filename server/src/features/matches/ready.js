@@ -61,7 +61,8 @@ export async function recount(work, match, team, { playerId, cause }) {
   const { yesCount } = count;
   const notice = { playerId, ...aboutMatch(match, team.id, { cause, ...count }) };
   if (losesReady({ match, teamId: team.id, yesCount })) {
-    await notify(work, team.leaderIds, { ...notice, type: 'ready_cleared', toActor: true });
+    const topic = `cleared ${match.id} ${team.id} ${playerId}`;
+    await notify(work, team.leaderIds, { ...notice, type: 'ready_cleared', topic, toActor: true });
     const event = { type: 'ready_cleared', userId: playerId, cause, yesCount };
     await storeReady(work, match, team, false, event);
   } else {

@@ -5,6 +5,7 @@ import { enforce } from '../../services/refusal.js';
 import { matchHeldBy } from '../access/booked.js';
 import { lockTeam, requireLeader } from '../access/members.js';
 import { requirePlace } from '../grounds/place.js';
+import { countToday } from '../limits/daily.js';
 import { requireRoom } from './create.js';
 import { createOwnMatch, startSeries } from './series.js';
 import { squadColumns } from './squad.js';
@@ -37,6 +38,7 @@ export async function scheduleMatch(work, input, { timeZone, currency }) {
     ...(input.bookingId && (await fromBooking(work, team, input))),
   };
   const place = await requirePlace(work, team.sport, terms);
+  await countToday(work, 'matches', team.id);
 
   const { opponentName: awayName = null } = terms;
   const awayNameBy = awayName && work.userId;

@@ -84,10 +84,15 @@ async function takeBack(work, narrow) {
   const userIds = await notices().distinct().pluck('userId');
   await notices().delete();
   work.changed(userIds, 'notices', null);
+  return userIds;
 }
 
 /** Takes back the notices of topics that no longer hold, such as a request that was withdrawn. */
 export const retract = (work, ...topics) => takeBack(work, (rows) => rows.whereIn('topic', topics));
+
+/** Takes back the notices like this that these users have not read, and gives whose they were. */
+export const retractUnread = (work, userIds, like) =>
+  takeBack(work, (rows) => rows.whereIn('userId', userIds).where({ ...like, readAt: null }));
 
 /** Takes back all that these users were told about a match, as it names a time that has changed. */
 export const retractAbout = (work, matchId, userIds) =>

@@ -54,7 +54,7 @@ async function endMembership(work, { id: teamId, memberIds }, userId, endReason)
     // A leader who has just heard that this cost a yes has heard that they left.
     const told = noticesOf(work).filter((each) => each.teamId === teamId);
     const untold = team.leaderIds.filter((id) => !told.some((each) => each.userId === id));
-    await notify(work, untold, { type: 'member_left', teamId });
+    await notify(work, untold, { type: 'member_left', teamId, topic: `gone ${teamId} ${userId}` });
   }
   work.changed(memberIds, 'team', teamId);
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { problem } from '#rules/problems.js';
 import { whyNotAddTeam } from '#rules/roster.js';
 import { fold, searchKeyOf } from '#rules/text.js';
-import { whyNotRename } from '#rules/usernames.js';
+import { archivedUsername, whyNotRename } from '#rules/usernames.js';
 import { enforce } from '../../services/refusal.js';
 import { matchesOf } from '../access/matches.js';
 import { lockTeam, requireLeader } from '../access/members.js';
@@ -11,6 +11,7 @@ import { cancelOpenChallenges } from '../challenges/actions.js';
 import { openChallengesOf } from '../challenges/queries.js';
 import { openConversation } from '../chat/actions.js';
 import { replaceImage } from '../images/store.js';
+import { countToday } from '../limits/daily.js';
 import { cancelUpcomingMatches } from '../matches/cancel.js';
 import { placeIdsOf } from '../places/queries.js';
 import { claimUsername } from '../users/usernames.js';
@@ -28,6 +29,7 @@ export async function createTeam(work, fields) {
   const { db, userId } = work;
   await work.lock({ users: [userId] });
   enforce(whyNotAddTeam(await countTeamsOf(db, userId)));
+  await countToday(work, 'teams');
   const id = randomUUID();
   const columns = await toColumns(db, { description: null, ...fields });
   await claimUsername(work, fields.username, 'team', id);
@@ -82,9 +84,23 @@ export async function setTeamImage(work, id, kind, image) {
   await storeTeamImage(work, team, kind, image);
 }
 
-/** Hides a team whose last member with an account has left. Its history and usernames stay. */
+async function freeImagesAndUsernames(work, id) {
+  const { db } = work;
+  const { logoUrl, bannerUrl } = await db('teams').where({ id }).first();
+  for (const url of [logoUrl, bannerUrl]) await replaceImage(work, url, null);
+  await db('usernames').where({ ownerId: id }).delete();
+  await db('teams')
+    .where({ id })
+    .update({ username: archivedUsername(id), logoUrl: null, bannerUrl: null });
+}
+
+/**
+ * Hides a team whose last member with an account has left. It keeps its images and usernames only
+ * if it has a match to be remembered by.
+ */
 export async function archiveTeam(work, id) {
   await work.db('teams').where({ id }).update({ archivedAt: work.now });
   await cancelOpenChallenges(work, id);
   await cancelUpcomingMatches(work, id);
+  if (!(await matchesOf(work.db, id).first('id'))) await freeImagesAndUsernames(work, id);
 }

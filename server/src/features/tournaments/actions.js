@@ -3,12 +3,16 @@ import { problem } from '#rules/problems.js';
 import {
   whyNotCallOff,
   whyNotChangeTournament,
+  whyNotDates,
   whyNotEnter,
+  whyNotOrganiseMore,
   whyNotSetWinner,
 } from '#rules/tournaments.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
 import { readTeam } from '../access/members.js';
 import { findGround, lockOwner, ownedBy } from '../grounds/ground.js';
+import { countToday } from '../limits/daily.js';
+import { lockOwnAccounts } from '../limits/person.js';
 import { notify, retract } from '../notices/notify.js';
 import { teamIdIn } from '../rosters/look-up.js';
 import { callOffTournament } from './call-off.js';
@@ -16,8 +20,14 @@ import { callOffTournament } from './call-off.js';
 const placeOf = ({ provinceId, districtId, cityId }) => ({ provinceId, districtId, cityId });
 const entries = ({ db }, tournamentId) => db('tournament_teams').where({ tournamentId });
 
-function checkDates({ startDate, endDate }) {
-  enforce(endDate < startDate && problem('ends_before_start'), 'endDate');
+async function requireRoom(work, today) {
+  const unfinished = await work
+    .db('tournaments')
+    .whereIn('organiserId', await lockOwnAccounts(work))
+    .where('endDate', '>=', today)
+    .whereNull('cancelledAt')
+    .pluck('id');
+  enforce(whyNotOrganiseMore(unfinished.length));
 }
 
 /** The columns for the fields sent. A tournament at one of its organiser's grounds is in that place. */
@@ -30,9 +40,11 @@ async function toColumns(work, fields) {
   return { ...columns, ...placeOf(ownedBy(ground, work.userId)) };
 }
 
-export async function createTournament(work, fields) {
+export async function createTournament(work, fields, today) {
   const organiser = await lockOwner(work);
-  checkDates(fields);
+  enforce(whyNotDates(fields), 'endDate');
+  if (fields.endDate >= today) await requireRoom(work, today);
+  await countToday(work, 'tournaments');
   const id = randomUUID();
   const columns = await toColumns(work, { description: null, entryInfo: null, ...fields });
   const made = { id, organiserId: organiser.id, createdAt: work.now };
@@ -67,7 +79,10 @@ export async function cancelTournament(work, id, reason, today) {
 export async function updateTournament(work, id, changes, today) {
   const before = await lockOpenTournament(work, id);
   const after = { ...before, ...changes };
-  checkDates(after);
+  // One that is already longer than a year can still have its words put right.
+  const hasNewDates = after.startDate !== before.startDate || after.endDate !== before.endDate;
+  enforce(hasNewDates && whyNotDates(after), 'endDate');
+  if (before.endDate < today && after.endDate >= today) await requireRoom(work, today);
   enforce(
     before.winnerTeamId && whyNotSetWinner(after, today) && problem('winner_is_set'),
     'endDate',
@@ -97,6 +112,7 @@ export async function addTeam(work, id, username) {
   const tournament = await lockOpenTournament(work, id);
   const team = await readTeam(work.db, await teamIdIn(work.db, username));
   if (await enter(work, tournament, team, 'username')) {
+    await countToday(work, 'entries', team.id);
     await tell(work, team.leaderIds, 'tournament_entered', id, team.id);
   }
 }
@@ -114,6 +130,7 @@ export async function setWinner(work, id, teamId, today) {
   if (tournament.winnerTeamId === teamId) return;
   const team = await readTeam(work.db, teamId);
   await enter(work, tournament, team, 'teamId');
+  await countToday(work, 'entries', teamId);
   await work.db('tournaments').where({ id }).update({ winnerTeamId: teamId });
   await retract(work, `tournament_won ${id}`);
   await tell(work, team.memberIds, 'tournament_won', id, teamId);

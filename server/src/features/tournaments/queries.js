@@ -1,4 +1,4 @@
-import { tournamentStatus } from '#rules/tournaments.js';
+import { startingSoon, tournamentStatus } from '#rules/tournaments.js';
 import { mapPage, pageOf } from '../../db/paging.js';
 import { prepared } from '../../db/prepared.js';
 import { found } from '../../services/refusal.js';
@@ -49,15 +49,30 @@ export async function listTournaments(db, userId, { status, mine, ...page }, tod
   return mapPage(rows, (row) => toTournament(row, today));
 }
 
-const nearby = prepared((db, { userId, today }) =>
-  tournaments(db)
+const nearby = prepared((db, { userId, today, from, to }) => {
+  const order = db.raw(
+    'case when "startDate" between ? and ? then 0 else 1 end, "startDate", tournaments.id',
+    [from, to],
+  );
+  const organiser = 'coalesce("personKey", cast("organiserId" as text))';
+  const ranked = db('tournaments')
+    .join('accounts', 'accounts.id', 'organiserId')
+    .select(
+      'tournaments.id',
+      db.raw(`row_number() over (partition by ${organiser} order by ?) as place`, [order]),
+    )
     .where('tournaments.provinceId', db('users').where({ id: userId }).select('provinceId'))
     .where('endDate', '>=', today)
-    .whereNull('cancelledAt')
-    .orderBy(['startDate', 'tournaments.id'])
-    .limit(FEATURED),
-);
+    .whereNull('cancelledAt');
+  return tournaments(db)
+    .join(ranked.as('ranked'), 'ranked.id', 'tournaments.id')
+    .where('ranked.place', 1)
+    .orderByRaw('?', [order])
+    .limit(FEATURED);
+});
 
-/** The soonest that are not over, in the user's province. */
+/** One of each organiser's that are not over, in the user's province. */
 export const featuredTournaments = async (db, userId, today) =>
-  (await nearby(db, { userId, today })).map((row) => toTournament(row, today));
+  (await nearby(db, { userId, today, ...startingSoon(today) })).map((row) =>
+    toTournament(row, today),
+  );

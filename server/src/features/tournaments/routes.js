@@ -57,7 +57,9 @@ export function tournamentRoutes(app, { db, clock, config }) {
       },
     },
     async (request, reply) => {
-      const id = await request.transactOnce((work) => createTournament(work, request.body));
+      const id = await request.transactOnce((work) =>
+        createTournament(work, request.body, today()),
+      );
       reply.code(201);
       return tournamentDetail(db, id, today());
     },
