@@ -27,6 +27,11 @@ export const whyNotAddTeam = (teamCount) =>
 export const whyNotAdmit = (memberCount) =>
   memberCount >= MAX_MEMBERS ? problem('team_full', { max: MAX_MEMBERS }) : null;
 
+const whyQueueIsFull = (requestCount) =>
+  requestCount >= MAX_TEAM_REQUESTS
+    ? problem('too_many_requests', { max: MAX_TEAM_REQUESTS })
+    : null;
+
 export function whyNoRoom(memberCount, adding) {
   const room = MAX_MEMBERS - memberCount;
   const tooMany = adding > room ? problem('too_many_names', { room, max: MAX_MEMBERS }) : null;
@@ -45,12 +50,25 @@ export function whyNotJoin({ archived, accountCount, requestCount, teamCount, re
   if (archived) return problem('team_archived');
   const retryAt = waitEndsAt(refusedAt, REJOIN_WAIT, now);
   if (retryAt) return problem('join_too_soon', { retryAt });
-  const queueFull =
-    requestCount >= MAX_TEAM_REQUESTS
-      ? problem('too_many_requests', { max: MAX_TEAM_REQUESTS })
-      : null;
-  return whyNotAdmit(accountCount) ?? queueFull ?? whyNotAddTeam(teamCount);
+  return whyNotAdmit(accountCount) ?? whyQueueIsFull(requestCount) ?? whyNotAddTeam(teamCount);
 }
+
+/** Whether a leader can still undo a decline or removal: for as long as it makes the person wait. */
+export const isUndoable = (membership, now) =>
+  !membership.deletedAt && Boolean(waitEndsAt(refusalOf(membership)?.at, REJOIN_WAIT, now));
+
+/** An undone decline is a request again, and an undone removal a member. `teamCount` is theirs. */
+export function whyNotRestore({ endReason, memberCount, requestCount, teamCount }) {
+  if (whyNotAddTeam(teamCount)) return problem('in_too_many_teams', { max: MAX_USER_TEAMS });
+  return endReason === 'declined' ? whyQueueIsFull(requestCount) : whyNotAdmit(memberCount);
+}
+
+const hasAllViceCaptains = (members) =>
+  members.filter((member) => member.role === 'vice_captain').length >= MAX_VICE_CAPTAINS;
+
+/** A vice-captain comes back as one, unless others have been given the places since. */
+export const roleOnReturn = (members, formerRole) =>
+  formerRole === 'vice_captain' && !hasAllViceCaptains(members) ? formerRole : 'player';
 
 export function whyNotSetRole({ members, actorId, userId, role }) {
   const actorRole = roleOf(members, actorId);
@@ -64,8 +82,7 @@ export function whyNotSetRole({ members, actorId, userId, role }) {
   if (isName(members.find((member) => member.userId === userId)))
     return problem('name_cannot_lead');
   if (current === 'captain') return problem('pass_captaincy_first');
-  const viceCount = members.filter((member) => member.role === 'vice_captain').length;
-  if (role === 'vice_captain' && viceCount >= MAX_VICE_CAPTAINS) {
+  if (role === 'vice_captain' && hasAllViceCaptains(members)) {
     return problem('too_many_vice_captains', { max: MAX_VICE_CAPTAINS });
   }
   return null;

@@ -98,7 +98,7 @@ test('Delete account stops, and lists what is new, if its list was out of date',
   await tap('Delete my account');
   await tap('Delete');
   await see(/^Nothing was done/);
-  await see('You are its last member, so it is archived.');
+  await see('You are its last member, so it is archived. Its description and images are erased.');
   await tap('Delete my account');
   await tap('Delete');
   await see('Your account has been deleted.');

@@ -114,7 +114,7 @@ test('deletion first says what will happen, and leaves nothing on the device', a
   await openApp({ as: owner, at: 'settings' });
   await tap(/^Delete my account/);
   await see(`${led.people[1].displayName} becomes captain.`);
-  await see('You are its last member, so it is archived.');
+  await see('You are its last member, so it is archived. Its description and images are erased.');
   await see('You leave this team.');
   await see('1 upcoming booking is cancelled');
   await see('Dhuku Futsal');

@@ -147,3 +147,14 @@ test('Home features the tournaments of the user’s province', async () => {
   await tap(/Lakeside Cup/);
   await see('Participating teams');
 });
+
+test('the organiser calls one off with a reason, and can then change nothing', async () => {
+  const cup = await world.tournament();
+  await openApp({ as: cup.organiser, at: `tournaments/${cup.id}` });
+  await tap('Call off tournament');
+  await fill('Reason', 'The roof leaks');
+  await tap('Call it off');
+  await see('Called off');
+  await see('The roof leaks');
+  expect(screen.queryByRole('button', { name: /Edit tournament|Add team|Call/ })).toBeNull();
+});

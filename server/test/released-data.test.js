@@ -50,6 +50,10 @@ for (const release of readdirSync(RELEASES)) {
       assert.deepEqual(opened[table].map(asStored), rows, table);
     }
     await assertRosterRules(app.db);
+    for (const row of [...opened.challenges, ...opened.matches]) {
+      assert.equal(row.placeBy, row.locationText && row.noteBy);
+      assert.equal(row.formatBy, row.format && row.noteBy);
+    }
     for (const { version, noteBy, fromUserId, toUserId } of opened.challenges) {
       assert.ok(fromUserId === noteBy || (version > 1 && toUserId === noteBy));
     }

@@ -14,6 +14,7 @@ const CODES_BY_STATUS = {
     'blocked',
     'not_leader',
     'not_captain',
+    'captain_must_undo',
     'cannot_remove_captain',
     'not_in_squad',
     'not_your_turn',

@@ -69,6 +69,14 @@ export const teamRoutes = {
   ],
   ...decision('approve'),
   ...decision('decline'),
+  'POST /teams/:id/members/:userId/restore': [
+    LEADERS,
+    async (s) => {
+      const path = at(s, `/members/${s.teammate.id}`);
+      await s.team.captain.delete(path);
+      return [`${path}/restore`];
+    },
+  ],
   'POST /teams/:id/members': [LEADERS, (s) => [at(s, '/members'), { displayName: 'Hari' }]],
   'POST /teams/:id/names': [LEADERS, (s) => [at(s, '/names'), { displayNames: ['Hari'] }]],
   'PATCH /teams/:id/names/:userId': [

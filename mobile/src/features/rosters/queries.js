@@ -35,6 +35,15 @@ export const useApproveAll = (teamId) =>
     changes: { team: teamId },
   });
 
+/** Undoes one person's removal or decline. */
+export const useRestore = (teamId, userId) =>
+  useWrite({
+    send: () => ({ method: 'post', url: `/teams/${teamId}/members/${userId}/restore` }),
+    creates: true,
+    stores: () => keys.team(teamId),
+    changes: { team: teamId },
+  });
+
 /** Takes `{displayNames, shown}`. */
 export const useAddNames = (teamId, onDone) =>
   useWrite({

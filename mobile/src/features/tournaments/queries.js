@@ -35,3 +35,7 @@ export const useSetWinner = (id, options) =>
     (teamId) => ({ method: 'put', url: `/tournaments/${id}/winner`, data: { teamId } }),
     options,
   );
+
+/** Takes `{reason}`. */
+export const useCallOff = (id) =>
+  useChange((data) => ({ method: 'post', url: `/tournaments/${id}/cancel`, data }));

@@ -12,6 +12,8 @@ function datesOf({ startDate, endDate }, t) {
   return t('tournaments.range', { from: start.format(shortest), to: end.format(FULL) });
 }
 
+export const shownStatusOf = ({ cancelledAt, status }) => (cancelledAt ? 'cancelled' : status);
+
 /** A tournament's facts as text. `line(...parts)` puts some of them on one line. */
 export function useWording(tournament) {
   const { t } = useTranslation();

@@ -133,6 +133,15 @@ export const rosters = {
     choose: 'Make {{name}} captain',
   },
 
+  undo: {
+    until: 'Can be undone until {{at, dateTime}}',
+    removed: { title: 'Recently removed', action: 'Bring back', label: 'Bring back {{name}}' },
+    declined: {
+      title: 'Recently declined',
+      action: 'Reopen request',
+      label: 'Reopen request from {{name}}',
+    },
+  },
   refusal: { declined: 'Your request was declined', removed: 'You were removed from this team' },
   wantToJoin_one: '{{name}} wants to join',
   wantToJoin_other: '{{count}} players want to join',

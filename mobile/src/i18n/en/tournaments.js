@@ -1,7 +1,12 @@
 export const tournaments = {
   title: 'Tournaments',
   one: 'Tournament',
-  status: { upcoming: 'Upcoming', ongoing: 'Ongoing', completed: 'Completed' },
+  status: {
+    upcoming: 'Upcoming',
+    ongoing: 'Ongoing',
+    completed: 'Completed',
+    cancelled: 'Called off',
+  },
   none: 'No tournaments in this tab',
   noneHint: {
     upcoming: 'Ground owners announce theirs here.',
@@ -42,6 +47,15 @@ export const tournaments = {
   winnerQuestion: 'Name {{team}} the winner?',
   winnerConsequence: 'Everyone will see it, and the team’s members are told.',
   confirmWinner: 'Confirm winner',
+
+  callOff: {
+    action: 'Call off tournament',
+    question: 'Call off this tournament?',
+    reason: 'Reason',
+    warning: 'Everyone in its teams is told, with your reason. This cannot be undone.',
+    confirm: 'Call it off',
+    done: 'This tournament will not be played',
+  },
 
   new: 'New tournament',
   edit: 'Edit tournament',

@@ -98,6 +98,10 @@ export const retractUnread = (work, userIds, like) =>
 export const retractAbout = (work, matchId, userIds) =>
   takeBack(work, (rows) => rows.whereIn('userId', userIds).where({ matchId }));
 
+/** Takes back one user's notices of a type about a team, before they are sent afresh. */
+export const retractFrom = (work, userId, type, teamId) =>
+  takeBack(work, (rows) => rows.where({ userId, type, teamId }));
+
 /** Marks one of the user's notices as read, or all of them. */
 export async function markRead(work, id) {
   const { db, userId, now } = work;

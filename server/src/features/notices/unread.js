@@ -33,6 +33,8 @@ const conditionsAt = (db, now) => {
   return {
     member,
     leader: (query) => member(query).whereIn('mine.role', LEADER_ROLES),
+    requested: (query) =>
+      query.where('mine.status', 'requested').where('mine.requestedAt', '<=', sent),
     outsider: (query) => query.where('mine.status', 'removed').where('mine.endedAt', '<=', sent),
     ourTurn: (query) =>
       query

@@ -1,13 +1,14 @@
 import { consequencesOf, whyNotAsShown } from '#rules/consequences.js';
-import { roleChanges, whyNotLeave, whyNotRemove, whyNotSetRole } from '#rules/roster.js';
+import { roleChanges, roleOf, whyNotLeave, whyNotRemove, whyNotSetRole } from '#rules/roster.js';
 import { enforce } from '../../services/refusal.js';
 import { lockTeam, readTeam } from '../access/members.js';
 import { dropFromSquads } from '../matches/squad-changes.js';
 import { noticesOf, notify } from '../notices/notify.js';
 import { archiveTeam } from '../teams/actions.js';
 import { eraseNames } from './names.js';
-import { endRequest, requesterIdsOf } from './requests.js';
+import { endRequest, requesterIdsOf, standingTopic } from './requests.js';
 
+export const removalTopic = (teamId, userId) => `removal ${teamId} ${userId}`;
 const membership = (work, teamId, userId) => work.db('memberships').where({ teamId, userId });
 
 function whyMemberDiffers(members, userId, shown) {
@@ -39,17 +40,31 @@ async function closeTeam(work, team) {
   await eraseNames(work, team);
 }
 
+/** The captain hears of each removal, even one that has just been named as costing a yes. */
+async function tellCaptain(work, { id: teamId, members }, playerId) {
+  const { userId } = members.find(({ role }) => role === 'captain');
+  const topic = removalTopic(teamId, playerId);
+  await notify(work, [userId], { type: 'teammate_removed', teamId, playerId, topic });
+}
+
 /** Takes a member off the roster, with all that follows. `endReason` is left or removed. */
-async function endMembership(work, { id: teamId, memberIds }, userId, endReason) {
+async function endMembership(work, { id: teamId, members, memberIds }, userId, endReason) {
   const ended = { status: 'removed', role: 'player', endedAt: work.now, endReason };
-  await membership(work, teamId, userId).update({ ...ended, decidedBy: work.userId });
+  const formerRole = roleOf(members, userId);
+  await membership(work, teamId, userId).update({ ...ended, formerRole, decidedBy: work.userId });
   const team = await readTeam(work.db, teamId);
   // First, so that an opponent hears that the match is off, and not just that ready was lost.
   if (team.memberIds.length === 0) await closeTeam(work, team);
   await dropFromSquads(work, team, userId, endReason);
   if (endReason === 'removed') {
-    if (memberIds.includes(userId))
-      await notify(work, [userId], { type: 'member_removed', teamId });
+    if (memberIds.includes(userId)) {
+      await notify(work, [userId], {
+        type: 'member_removed',
+        teamId,
+        topic: standingTopic(teamId),
+      });
+    }
+    await tellCaptain(work, team, userId);
   } else {
     // A leader who has just heard that this cost a yes has heard that they left.
     const told = noticesOf(work).filter((each) => each.teamId === teamId);

@@ -12,6 +12,8 @@ import { previewTeam, teamIdIn } from './look-up.js';
 import { replaceName } from './names.js';
 
 const requestTopic = (teamId, userId) => `request ${teamId} ${userId}`;
+/** Someone holds one notice of being turned away or taken back, however often a leader wavers. */
+export const standingTopic = (teamId) => `standing ${teamId}`;
 const waiting = (db, teamId) => db('memberships').where({ teamId, status: 'requested' });
 
 /** Asks to join. Asking twice makes one request: `isNew` says whether this call made it. */
@@ -65,7 +67,7 @@ export async function withdrawRequest(work, teamId) {
 export async function dismissRequest(work, teamId, userId) {
   if (!(await waiting(work.db, teamId).where({ userId }).first())) return;
   await endRequest(work, await readTeam(work.db, teamId), userId, null);
-  await notify(work, [userId], { type: 'join_declined', teamId });
+  await notify(work, [userId], { type: 'join_declined', teamId, topic: standingTopic(teamId) });
 }
 
 export const requesterIdsOf = (db, teamId) =>
@@ -111,7 +113,7 @@ export async function decideRequest(work, teamId, userId, decision, { shown, rep
   if (decision === 'declined') {
     enforce(whyNotAsShown(shown, consequencesOf.declining(membership)));
     await endRequest(work, team, userId, 'declined');
-    await notify(work, [userId], { type: 'join_declined', teamId });
+    await notify(work, [userId], { type: 'join_declined', teamId, topic: standingTopic(teamId) });
   } else {
     enforce(replaces ? whyNotName(team.members, replaces) : whyNotAdmit(team.members.length));
     await admit(work, team, [userId], replaces);

@@ -25,6 +25,7 @@ import { previewTeam, suggestTeams, teamIdIn } from './look-up.js';
 import { removeMember, setRole } from './members.js';
 import { addNameRoutes } from './name-routes.js';
 import { approveRequests, decideRequest, requestToJoin, withdrawRequest } from './requests.js';
+import { restoreMember } from './restore.js';
 import { addSharePage } from './share-page.js';
 
 const previewShape = extend(teamCardShape, {
@@ -126,6 +127,12 @@ export function rosterRoutes(app, context) {
     changeRoster((work, id, userId, { query }) =>
       decideRequest(work, id, userId, 'declined', query),
     ),
+  );
+
+  app.post(
+    '/teams/:id/members/:userId/restore',
+    { schema: { summary: 'Undo a removal or a decline', response } },
+    changeRoster(restoreMember),
   );
 
   app.post(

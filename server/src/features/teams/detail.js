@@ -1,6 +1,6 @@
-import { MAX_PAGE_SIZE } from '#rules/limits.js';
+import { MAX_PAGE_SIZE, REJOIN_WAIT } from '#rules/limits.js';
 import { MATCH_LENGTH, asOf, fairPlayScore, isOver } from '#rules/matches.js';
-import { TEAM_ROLES, isLeader, refusalOf } from '#rules/roster.js';
+import { TEAM_ROLES, isLeader, isUndoable, refusalOf } from '#rules/roster.js';
 import { minus } from '#rules/time.js';
 import { mapPage, pageOf } from '../../db/paging.js';
 import { anyInstant, prepared } from '../../db/prepared.js';
@@ -37,16 +37,21 @@ const teamWithRecord = prepared((db, { id, isMember }) => {
   return db('teams').crossJoin(record.as('record')).where({ id });
 });
 
-// Of those who have gone, only the user's own row is read.
-const people = prepared((db, { id, userId }) =>
+// Of those who have gone, only the last day's rows and the user's own are read.
+const people = prepared((db, { id, userId, since }) =>
   db('memberships as member')
     .join('users', 'users.id', 'member.userId')
     .where('member.teamId', id)
-    .where((row) => row.whereNot('member.status', 'removed').orWhere('member.userId', userId))
+    .where((row) =>
+      row
+        .whereNot('member.status', 'removed')
+        .orWhere('member.userId', userId)
+        .orWhere('member.endedAt', '>', anyInstant(db, since)),
+    )
     .select(
       ...['userId', 'role', 'status', 'note', 'joinedAt', 'requestedAt'].map((c) => `member.${c}`),
       ...['member.endReason', 'member.endedAt'],
-      ...['username', 'displayName', 'avatarUrl', 'cityId', 'skill', 'nameOnly'].map(
+      ...['username', 'displayName', 'avatarUrl', 'cityId', 'skill', 'nameOnly', 'deletedAt'].map(
         (c) => `users.${c}`,
       ),
     ),
@@ -72,6 +77,7 @@ const byRank = (a, b) =>
   compare(a.joinedAt, b.joinedAt) ||
   compare(a.username, b.username);
 const byAge = (a, b) => compare(a.requestedAt, b.requestedAt) || compare(a.username, b.username);
+const byEnd = (a, b) => compare(b.endedAt, a.endedAt) || compare(a.userId, b.userId);
 const byStart = (a, b) => compare(a.startAt, b.startAt);
 
 /** A name that its owner did not give themselves stays within the team. */
@@ -82,7 +88,7 @@ const toMember = (row, isMember) => ({
 });
 
 export async function teamDetail(db, id, userId, now) {
-  const rows = await people(db, { id, userId });
+  const rows = await people(db, { id, userId, since: minus(now, REJOIN_WAIT) });
   const mine = rows.find((row) => row.userId === userId);
   const isMember = Number(mine?.status === 'active');
   const team = found((await teamWithRecord(db, { id, isMember }))[0]);
@@ -106,6 +112,7 @@ export async function teamDetail(db, id, userId, now) {
   if (isLeader(team.viewer.role)) {
     team.requests = rows.filter((row) => row.status === 'requested').sort(byAge);
     team.requestCount = team.requests.length;
+    team.undoable = rows.filter((row) => isUndoable(row, now)).sort(byEnd);
   }
   return team;
 }

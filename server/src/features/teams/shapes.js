@@ -40,7 +40,8 @@ export const teamShape = extend(teamCardShape, {
   members: arrayOf(extend(personShape, { role: string, joinedAt: string, hasAccount: boolean })),
   upcomingMatches: arrayOf(fixtureShape),
   recentMatches: arrayOf(fixtureShape),
-  // For the team's leaders only.
+  // These two are for the team's leaders only. `endReason` is removed or declined.
+  undoable: arrayOf(extend(personShape, { endReason: string, endedAt: string })),
   requests: arrayOf(
     extend(personShape, { cityId: integer, skill: string, note: maybeString, requestedAt: string }),
   ),

@@ -12,14 +12,15 @@ import { priceText } from './GroundCard';
 export function GroundFacts({ ground }) {
   const { t } = useTranslation();
   const city = usePlaces().nameOf(ground.cityId);
-  const { openTime, closeTime } = ground;
+  // The address and the exact pin go with their owner's account.
+  const { address, openTime, closeTime } = ground;
   return (
     <Card style={styles.card}>
       <Text variant="title" level={2}>
         {ground.name}
       </Text>
       <Text color="secondary" selectable>
-        {t('grounds.pair', { first: ground.address, second: city })}
+        {address ? t('grounds.pair', { first: address, second: city }) : city}
       </Text>
       <View style={styles.badges}>
         {ground.sports.map((sport) => (
@@ -41,7 +42,7 @@ export function GroundFacts({ ground }) {
       <Text variant="strong" color="accent">
         {priceText(t, ground)}
       </Text>
-      <DirectionsRow ground={ground} />
+      {address ? <DirectionsRow ground={ground} /> : null}
     </Card>
   );
 }

@@ -5,7 +5,14 @@ import { Section } from '../../../components/Section';
 import { TeamLogo } from '../../../components/TeamLogo';
 
 /** What deleting the account would do, from `useDeletionPreview`. */
-export function DeletionEffects({ teams, bookingCount, grounds, groundBookingCount }) {
+export function DeletionEffects({
+  teams,
+  bookingCount,
+  grounds,
+  groundBookingCount,
+  tournaments,
+  placeCount,
+}) {
   const { t } = useTranslation();
   return (
     <>
@@ -22,6 +29,16 @@ export function DeletionEffects({ teams, bookingCount, grounds, groundBookingCou
               })}
             />
           ))}
+        </Group>
+      )}
+      {placeCount > 0 && (
+        <Group title={t('profile.deletion.places')}>
+          <Row
+            tone="warning"
+            icon="map-marker-outline"
+            title={t('profile.deletion.placeCount', { count: placeCount })}
+            subtitle={t('profile.deletion.squadsTold')}
+          />
         </Group>
       )}
       {bookingCount > 0 && (
@@ -46,6 +63,13 @@ export function DeletionEffects({ teams, bookingCount, grounds, groundBookingCou
               subtitle={t('profile.deletion.bookersTold')}
             />
           )}
+        </Group>
+      )}
+      {tournaments.length > 0 && (
+        <Group title={t('profile.deletion.tournaments')}>
+          {tournaments.map(({ id, name }) => (
+            <Cancelled key={id} title={name} subtitle={t('profile.deletion.calledOff')} />
+          ))}
         </Group>
       )}
     </>

@@ -2,6 +2,7 @@ import { CappedList } from '../../../components/CappedList';
 import { useRequestList } from '../useRequestList';
 import { RequestCard } from './RequestCard';
 import { RequestsSummary } from './RequestsSummary';
+import { UndoList } from './UndoList';
 
 /** The requests that wait for a team's leaders. */
 export function RequestsPanel({ team }) {
@@ -15,6 +16,7 @@ export function RequestsPanel({ team }) {
           <RequestCard key={card.person.userId} members={team.members} {...card} />
         )}
       />
+      <UndoList team={team} endReason="declined" />
     </>
   );
 }

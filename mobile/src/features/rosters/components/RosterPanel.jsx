@@ -10,6 +10,7 @@ import { AddNamesSheet } from './AddNamesSheet';
 import { LeaveTeam } from './LeaveTeam';
 import { MemberSheet } from './MemberSheet';
 import { RosterMember } from './RosterMember';
+import { UndoList } from './UndoList';
 
 /**
  * A team's members, and a member's way out. A captain who is alone is asked to invite. Outsiders
@@ -31,6 +32,7 @@ export function RosterPanel({ team }) {
         items={shown}
         renderItem={(member) => <RosterMember key={member.userId} member={member} sheet={sheet} />}
       />
+      <UndoList team={team} endReason="removed" />
       {isLeader(team.viewer.role) && (
         <Card highlighted={isAlone} variant="rows">
           {isAlone && (

@@ -5,6 +5,7 @@ const LOOKS = {
   upcoming: { icon: 'calendar-clock', tone: 'info' },
   ongoing: { icon: 'play-circle-outline', tone: 'success' },
   completed: { icon: 'flag-checkered', tone: 'neutral' },
+  cancelled: { icon: 'cancel', tone: 'error' },
 };
 
 export function StatusBadge({ status }) {

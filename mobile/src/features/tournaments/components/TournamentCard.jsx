@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
-import { useWording } from '../wording';
+import { shownStatusOf, useWording } from '../wording';
 import { TournamentHeading } from './TournamentHeading';
 
 export function TournamentCard({ tournament }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, status, teamCount, winner } = tournament;
+  const { id, teamCount, winner } = tournament;
   const { line, dates, venue } = useWording(tournament);
   return (
     <Card onPress={() => navigation.navigate('TournamentDetail', { tournamentId: id })}>
@@ -26,7 +26,7 @@ export function TournamentCard({ tournament }) {
       {winner && (
         <Badge tone="accent" icon="trophy" label={t('tournaments.wonBy', { team: winner.name })} />
       )}
-      {status === 'completed' && !winner && (
+      {shownStatusOf(tournament) === 'completed' && !winner && (
         <Badge icon="trophy-outline" label={t('tournaments.winnerAwaited')} />
       )}
     </Card>

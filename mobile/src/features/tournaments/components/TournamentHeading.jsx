@@ -4,19 +4,19 @@ import { Text } from '../../../components/Text';
 import { space } from '../../../theme/tokens';
 import { SPORT_ICONS } from '../../../utils/options';
 import { TeamBanner } from '../../teams/components/TeamBanner';
-import { useWording } from '../wording';
+import { shownStatusOf, useWording } from '../wording';
 import { StatusBadge } from './StatusBadge';
 
 /** A drawn banner, the name, the sport and the status. Other props go to the name's `Text`. */
 export function TournamentHeading({ tournament, ...look }) {
-  const { id, name, sport, status } = tournament;
+  const { id, name, sport } = tournament;
   return (
     <>
       <TeamBanner team={{ username: id, sport }} />
       <View style={styles.words}>
         <Text {...look}>{name}</Text>
         <View style={styles.badges}>
-          <StatusBadge status={status} />
+          <StatusBadge status={shownStatusOf(tournament)} />
           <Badge icon={SPORT_ICONS[sport]} label={useWording(tournament).sport} />
         </View>
       </View>

@@ -1,21 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../../api/me';
+import { Callout } from '../../../components/Callout';
 import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { Page } from '../../../components/Page';
 import { QueryState } from '../../../components/QueryState';
+import { CallOff } from '../components/CallOff';
 import { Entrants } from '../components/Entrants';
 import { TournamentFacts } from '../components/TournamentFacts';
 import { TournamentHeading } from '../components/TournamentHeading';
 import { Winner } from '../components/Winner';
 import { useTournament } from '../queries';
+import { shownStatusOf } from '../wording';
 
 export function TournamentDetail({ navigation, route }) {
   const { t } = useTranslation();
   const { tournamentId } = route.params;
   const query = useTournament(tournamentId);
-  const isOrganiser = useMe().id === query.data?.organiserId;
-  const edit = isOrganiser && (
+  const canChange = useMe().id === query.data?.organiserId && !query.data.cancelledAt;
+  const edit = canChange && (
     <IconButton
       write
       icon="pencil-outline"
@@ -32,11 +35,19 @@ export function TournamentDetail({ navigation, route }) {
         {(tournament) => (
           <>
             <TournamentHeading tournament={tournament} variant="headline" level={2} />
-            {tournament.status === 'completed' && (
-              <Winner tournament={tournament} isOrganiser={isOrganiser} />
+            {tournament.cancelledAt ? (
+              <Callout
+                tone="warning"
+                title={t('tournaments.callOff.done')}
+                message={tournament.cancelReason}
+              />
+            ) : null}
+            {shownStatusOf(tournament) === 'completed' && (
+              <Winner tournament={tournament} isOrganiser={canChange} />
             )}
             <TournamentFacts tournament={tournament} />
-            <Entrants tournament={tournament} isOrganiser={isOrganiser} />
+            <Entrants tournament={tournament} isOrganiser={canChange} />
+            {canChange && tournament.status !== 'completed' && <CallOff id={tournamentId} />}
           </>
         )}
       </QueryState>
