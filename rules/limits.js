@@ -50,7 +50,6 @@ export const MAX_SERIES = 5;
 export const MAX_MATCHES_AHEAD = 60;
 export const SCHEDULING_HORIZON = 366 * DAY;
 
-export const MAX_DAILY_REPORTS = 20;
 export const KEEP_CLOSED_REPORTS = 30 * DAY;
 /** These two count all the accounts of one mailbox. */
 export const MAX_BOOKINGS_IN_ALL = 20;
@@ -74,6 +73,7 @@ export const DAILY_CAPS = {
   bookings: { all: 40 },
   tournaments: { all: 40 },
   entries: { all: 500, each: 10 },
+  reports: { all: 20 },
   /** Messages that carry notices to the person, by e-mail or SMS. Sign-in codes are not counted. */
   mails: { all: 10 },
 };

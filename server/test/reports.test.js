@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { KEEP_CLOSED_REPORTS, MAX_DAILY_REPORTS } from '#rules/limits.js';
+import { KEEP_CLOSED_REPORTS, DAILY_CAPS } from '#rules/limits.js';
 import { DAY, HOUR, MINUTE } from '#rules/time.js';
 import { sendMessage } from '../src/features/chat/actions.js';
 import { MAILS_AN_HOUR } from '../src/features/moderation/mail.js';
@@ -55,12 +55,12 @@ test('a repeat is the same report until the text changes, and a day has a cap', 
   await report(reporter, 'user', other, 'Threats too');
   assert.equal((await stored(repeats[0])).reason, 'Threats too');
 
-  for (let count = 1; count < MAX_DAILY_REPORTS; count += 1) {
+  for (let count = 1; count < DAILY_CAPS.reports.all; count += 1) {
     await other.patch('/me', { displayName: `Name ${count}` });
     await report(reporter, 'user', other);
   }
   const next = await app.user();
-  await assertRefused(tryReport(reporter, 'user', next), 429, 'too_many_reports');
+  await assertRefused(tryReport(reporter, 'user', next), 429, 'daily_reports');
   await report(reporter, 'user', other);
   app.clock.advance(DAY);
   await report(reporter, 'user', next);

@@ -73,7 +73,7 @@ export const problems = {
   sms_busy: 'Too many text messages are going out. Try again after {{retryAt, time}}.',
 
   // Moderation
-  too_many_reports: 'You can send {{max}} reports a day. Try again after {{retryAt, dateTime}}.',
+  daily_reports: 'You can send {{max}} reports a day. Try again after {{retryAt, dateTime}}.',
 
   // Images
   image_missing: 'No picture arrived. Send one as the multipart field "file".',

@@ -61,7 +61,6 @@ const CODES_BY_STATUS = {
     'resend_too_soon',
     'too_many_codes',
     'too_many_tries',
-    'too_many_reports',
     'network_busy',
     'sms_busy',
     'images_busy',

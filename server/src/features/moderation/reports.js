@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_DAILY_REPORTS } from '#rules/limits.js';
-import { DAY, minus, plus } from '#rules/time.js';
 import { found, refuse } from '../../services/refusal.js';
 import { readConversation } from '../chat/queries.js';
+import { countToday } from '../limits/daily.js';
 import { findSubject } from './subjects.js';
 
 /** A report copies its subject's text, so it can be made only of what the reporter may read. */
@@ -10,16 +9,6 @@ async function readAsReporter({ db, userId, now }, kind, id) {
   const subject = found(await findSubject(db, kind, id));
   if (kind === 'message') await readConversation(db, subject.conversationId, userId, now);
   return subject.hiddenAt ? refuse('not_found') : subject;
-}
-
-async function requireRoom({ db, userId, now }) {
-  const today = await db('reports')
-    .where({ reporterId: userId })
-    .where('createdAt', '>', minus(now, DAY))
-    .orderBy('createdAt')
-    .pluck('createdAt');
-  if (today.length < MAX_DAILY_REPORTS) return;
-  refuse('too_many_reports', { max: MAX_DAILY_REPORTS, retryAt: plus(today[0], DAY) });
 }
 
 /** Gives the report's id. Reporting the same text again, while that is open, only sets its reason. */
@@ -31,7 +20,7 @@ export async function fileReport(work, { kind, id: subjectId, reason }) {
   const [earlier] = await db('reports').where(report).update({ reason }).returning('id');
   if (earlier) return earlier.id;
 
-  await requireRoom(work);
+  await countToday(work, 'reports');
   const id = randomUUID();
   const times = { createdAt: work.now, mailDueAt: work.now };
   await db('reports').insert({ ...report, id, authorId, reason, ...times });
