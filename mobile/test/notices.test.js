@@ -4,6 +4,7 @@ import { renderHook, screen, waitFor } from '@testing-library/react-native';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 import { notices as sentences } from '#rules/locales/en/notices.js';
+import { NOTICE_TYPES } from '#rules/notices.js';
 import { lookOf } from '../src/features/notices/looks';
 import { useAskForNotifications } from '../src/features/notices/permission';
 import { Notifier } from '../src/services/notifier';
@@ -191,12 +192,10 @@ test('sign-out clears the tray, and the next account ignores an old press', asyn
   expect(screen.queryByText(team.name, { includeHiddenElements: true })).toBeNull();
 });
 
-test('every type of notice has a look of its own', () => {
-  const { unknown: _unknown, cause: _cause, ...types } = sentences;
+test('every type of notice has a sentence and a look of its own', () => {
   const plain = lookOf('from_a_newer_server').icon;
-  // These endings mark another wording of the same type.
-  const names = Object.keys(types).map((key) => key.replace(/_(alone|following)$/, ''));
-  expect(names.filter((type) => lookOf(type).icon === plain)).toEqual([]);
+  const isBare = (type) => !sentences[type] || lookOf(type).icon === plain;
+  expect(Object.keys(NOTICE_TYPES).filter(isBare)).toEqual([]);
 });
 
 test('a muted kind of notice reaches the inbox, with no pop-up and no alert', async () => {
