@@ -1,6 +1,5 @@
 export const terms = {
   appName: 'Sports Team Booking',
-  erasedOpponent: 'Opponent',
   deletedUser: 'A former player',
   unnamedPlayer: 'A player',
   sport: {

@@ -94,7 +94,7 @@ export const teamRoutes = {
     LEADERS,
     (s) => [
       '/challenges',
-      { fromTeamId: s.team.id, toTeamId: s.rivals.id, proposedAt: '2099-01-01T10:00Z' },
+      { fromTeamId: s.team.id, toTeamId: s.rivals.id, proposedAt: s.app.at(20, '10:00') },
     ],
   ],
   'GET /challenges/:id': [

@@ -1,8 +1,8 @@
-// Who typed a place, a format or an opponent's name, so that deleting their account can erase it.
+// Who typed a place or a format, so that deleting their account can erase it.
 const AUTHORS = {
   challenges: ['placeBy', 'formatBy'],
-  matches: ['placeBy', 'formatBy', 'movePlaceBy', 'awayNameBy'],
-  series: ['placeBy', 'awayNameBy'],
+  matches: ['placeBy', 'formatBy', 'movePlaceBy'],
+  series: ['placeBy'],
 };
 
 export async function up(db) {

@@ -1,4 +1,3 @@
-import { terms } from '#rules/locales/en/terms.js';
 import { searchKeyOf } from '#rules/text.js';
 import { announceRewritten } from '../chat/actions.js';
 import { replaceImage } from '../images/store.js';
@@ -57,8 +56,6 @@ export async function erase(work, id) {
   await eraseFromClosedTeams(work, id);
   work.erases = true;
 
-  // A score needs two sides, so an opponent keeps a name of some kind.
-  const awayName = terms.erasedOpponent;
   const steps = [
     db('accounts').where({ id }).update({ contact: null, channel: null, personKey: null }),
     db('users')
@@ -82,9 +79,6 @@ export async function erase(work, id) {
       db(table).where({ placeBy: id }).update({ locationText: null, placeBy: null }),
     ),
     db('matches').where({ movePlaceBy: id }).update({ moveLocationText: null }),
-    ...['matches', 'series'].map((table) =>
-      db(table).where({ awayNameBy: id }).update({ awayName }),
-    ),
     db('squads').where({ messageBy: id }).update({ message: null }),
     db('series').where({ messageBy: id }).update({ message: null }),
     db('result_reports').where({ userId: id }).update({ reason: null }),

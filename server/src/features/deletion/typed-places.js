@@ -27,11 +27,7 @@ export const teamIdsThatMayCopy = async (work) => [
   ...(await challengesLosingPlace(work).pluck('fromTeamId')),
   ...(await matchesLosingPlace(work).pluck('homeTeamId')),
   ...(await proposalsLosingPlace(work).pluck('homeTeamId')),
-  ...(await work
-    .db('series')
-    .where({ placeBy: work.userId })
-    .orWhere({ awayNameBy: work.userId })
-    .pluck('teamId')),
+  ...(await work.db('series').where({ placeBy: work.userId }).pluck('teamId')),
 ];
 
 async function readTeams({ db }, teamIds) {

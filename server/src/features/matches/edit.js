@@ -9,10 +9,9 @@ export async function nameOpponent(work, matchId, { opponentName: awayName, scop
   const team = pickSide(work, teams, 'leader');
   enforce(whyNotEdit(match, work.now));
   if (awayName === undefined) return;
-  const named = { awayName, awayNameBy: awayName && work.userId };
-  if (isOnward(match, scope)) await seriesOf(work, match).update(named);
+  if (isOnward(match, scope)) await seriesOf(work, match).update({ awayName });
   for (const { id } of await weeksInScope(work, match, scope)) {
-    await work.db('matches').where({ id }).update(named);
+    await work.db('matches').where({ id }).update({ awayName });
     work.changed(team.memberIds, 'match', id);
   }
 }

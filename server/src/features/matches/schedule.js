@@ -41,8 +41,7 @@ export async function scheduleMatch(work, input, { timeZone, currency }) {
   await countToday(work, 'matches', team.id);
 
   const { opponentName: awayName = null } = terms;
-  const awayNameBy = awayName && work.userId;
-  const plan = { awayName, awayNameBy, ...place, ...squadColumns(work, team, terms) };
+  const plan = { awayName, ...place, ...squadColumns(work, team, terms) };
   const match = repeat
     ? await startSeries(work, team, plan, startAt, timeZone)
     : await createOwnMatch(work, team, plan, { startAt });

@@ -14,9 +14,9 @@ const BATCH = 200;
 
 /** A team's own match, from a plan that holds its place, its opponent's name and its squad's terms. */
 export async function createOwnMatch(work, team, plan, when) {
-  const { awayName: name, awayNameBy, groundId, locationText, placeBy } = plan;
+  const { awayName: name, groundId, locationText, placeBy } = plan;
   const sides = { home: team, away: name && { name } };
-  const terms = { awayNameBy, groundId, locationText, placeBy, ...when };
+  const terms = { groundId, locationText, placeBy, ...when };
   const match = await createMatch(work, sides, terms);
   await storeSquad(work, match, team, plan);
   return match;
