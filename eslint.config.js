@@ -19,6 +19,7 @@ const SERVER_LAYERS = [
   ['rosters'],
   ['tournaments', 'blocking'],
   ['home', 'search', 'delivery', 'deletion', 'moderation'],
+  ['policies'],
 ];
 
 // The same for the app. A feature opens a later one's screen by its route's name. See docs/app-code.md.

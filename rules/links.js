@@ -26,3 +26,10 @@ export const teamIdInLink = (link) =>
     .match(/(?:\/app|:\/)\/teams\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})/)?.[1] ?? null;
 export const matchPath = (matchId) => `matches/${matchId}`;
 export const bookingPath = (bookingId) => `bookings/${bookingId}`;
+
+/** The server's own pages, which need no app and no sign-in. */
+export const POLICY_PATHS = {
+  terms: '/terms',
+  privacy: '/privacy',
+  deleteAccount: '/delete-account',
+};

@@ -2,7 +2,8 @@ import { object } from 'yup';
 import { MAX_LENGTH, SIGN_IN } from '../limits.js';
 import { problem } from '../problems.js';
 import { withAsciiDigits, withoutInvisibles } from '../text.js';
-import { REQUIRED, check, cleaned, text } from './fields.js';
+import { shownQuery } from './consequences.js';
+import { REQUIRED, check, cleaned, id, text } from './fields.js';
 
 const CODE = new RegExp(`^\\d{${SIGN_IN.codeDigits}}$`);
 const BAD_CODE = problem('bad_code', { digits: SIGN_IN.codeDigits });
@@ -20,3 +21,8 @@ export const verifyCodeSchema = object({
     .required(BAD_CODE)
     .test(check(BAD_CODE, (code) => CODE.test(code))),
 });
+
+/** The last form of the page that deletes an account: what it showed, and for whom. */
+export const confirmDeletionSchema = verifyCodeSchema
+  .concat(shownQuery)
+  .shape({ accountId: id().required(REQUIRED) });

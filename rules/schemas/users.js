@@ -16,6 +16,9 @@ export const profileSchema = object({
   skill: choice(SKILLS).required(REQUIRED),
 });
 
+/** The app asks for agreement, and the server records it. A program need not send it. */
+export const profileSetupSchema = profileSchema.shape({ agreesToTerms: onOff() });
+
 export const profileChangesSchema = profileSchema.partial();
 
 export const usernameSchema = object({ username: username().required(REQUIRED) });

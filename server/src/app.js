@@ -17,6 +17,7 @@ import { matchRoutes } from './features/matches/routes.js';
 import { moderationRoutes } from './features/moderation/routes.js';
 import { noticeRoutes } from './features/notices/routes.js';
 import { placeRoutes } from './features/places/routes.js';
+import { policyRoutes } from './features/policies/routes.js';
 import { ratingRoutes } from './features/ratings/routes.js';
 import { resultRoutes } from './features/results/routes.js';
 import { rosterRoutes } from './features/rosters/routes.js';
@@ -57,6 +58,7 @@ const FEATURES = [
   homeRoutes,
   searchRoutes,
   deletionRoutes,
+  policyRoutes,
   moderationRoutes,
 ];
 

@@ -89,6 +89,7 @@ export function readConfig(source) {
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
     operatorEmail: env.OPERATOR_EMAIL,
+    policyFiles: { terms: env.TERMS_FILE, privacy: env.PRIVACY_FILE },
     smsUrl: env.SMS_URL,
     smsNotices: env.SMS_NOTICES === 'true',
     iosAppId: env.IOS_APP_ID,

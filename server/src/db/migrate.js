@@ -22,6 +22,7 @@ import * as weeklyMatches from './migrations/019-weekly-matches.js';
 import * as moves from './migrations/020-moves.js';
 import * as results from './migrations/021-results.js';
 import * as matchBookings from './migrations/022-match-bookings.js';
+import * as signInAndTerms from './migrations/024-sign-in-and-terms.js';
 import * as userBlocks from './migrations/025-user-blocks.js';
 import * as moderation from './migrations/026-moderation.js';
 import * as limits from './migrations/027-limits.js';
@@ -51,6 +52,7 @@ const MIGRATIONS = {
   '020-moves': moves,
   '021-results': results,
   '022-match-bookings': matchBookings,
+  '024-sign-in-and-terms': signInAndTerms,
   '025-user-blocks': userBlocks,
   '026-moderation': moderation,
   '027-limits': limits,

@@ -75,6 +75,8 @@ const STATUS = new Map(
   ),
 );
 
+export const statusOf = (code) => STATUS.get(code) ?? 422;
+
 function asRefusal(error, { db, log }) {
   if (error instanceof Refusal) return error;
   if (error.statusCode === 413) {
@@ -103,7 +105,7 @@ export const createErrorHandler = (context) => (error, request, reply) => {
   const body = describeError(error, context);
   if (body.params?.seconds) reply.header('retry-after', body.params.seconds);
   reply
-    .code(STATUS.get(body.code) ?? 422)
+    .code(statusOf(body.code))
     .header('cache-control', 'no-store')
     .type('application/json')
     .send(JSON.stringify(body));

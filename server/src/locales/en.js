@@ -1,5 +1,8 @@
+import { policies } from './policies.js';
+
 /** Text that only the server shows. */
 export const serverText = {
+  policies,
   share: {
     summary: '{{facts}}. Ask to join on $t(terms.appName).',
     openWeb: 'Open in the browser',

@@ -5,6 +5,12 @@ const picture = await quarters(30, 30).png().toBuffer();
 const open = (path) => ({ [`GET ${path}`]: [CALLERS, () => [path]] });
 const mine = (method, path) => ({ [`${method} ${path}`]: [WITH_PROFILE, () => [path]] });
 
+async function leaver({ app }) {
+  const { id, contact } = await app.user();
+  await app.anonymous.post('/auth/request-code', { contact });
+  return { contact, code: app.codeFor(contact), accountId: id };
+}
+
 export const accountRoutes = {
   ...open('/health'),
   ...open('/config'),
@@ -32,6 +38,19 @@ export const accountRoutes = {
       return ['/auth/verify', { contact, code: app.codeFor(contact) }];
     },
   ],
+  ...open('/terms'),
+  ...open('/privacy'),
+  ...open('/delete-account'),
+  'POST /delete-account': [CALLERS, (s) => ['/delete-account', { contact: s.teammate.contact }]],
+  'POST /delete-account/review': [
+    CALLERS,
+    async (s) => ['/delete-account/review', await leaver(s)],
+  ],
+  'POST /delete-account/confirm': [
+    CALLERS,
+    async (s) => ['/delete-account/confirm', await leaver(s)],
+  ],
+  ...mine('POST', '/me/agreement'),
   'POST /auth/renew': [SIGNED_IN, () => ['/auth/renew']],
   'POST /auth/sign-out': [SIGNED_IN, () => ['/auth/sign-out']],
 

@@ -37,6 +37,7 @@ export function createWorld({ url, tokenFor, now }) {
       cityId: await cityId(),
       sports: ['futsal'],
       skill: 'intermediate',
+      agreesToTerms: true,
       ...profile,
     });
     return { ...saved, ...client, contact };

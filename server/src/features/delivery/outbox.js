@@ -3,7 +3,7 @@ import { bookingPath, matchPath, webLink } from '#rules/links.js';
 import { describeNotice, switchOf } from '#rules/notices.js';
 import { MINUTE, plus } from '#rules/time.js';
 import { SendError } from '../../services/send-error.js';
-import { countSmsNotice } from '../auth/codes.js';
+import { countSmsNotice } from '../auth/attempts.js';
 import { tryCountToday, uncount } from '../limits/daily.js';
 import { findNotices } from '../notices/queries.js';
 import { withLapsedRead } from '../notices/unread.js';

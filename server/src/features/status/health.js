@@ -1,13 +1,29 @@
 import { randomBytes } from 'node:crypto';
+import { SMS_CODES, latestAttemptTime } from '#rules/sign-in.js';
+import { minus } from '#rules/time.js';
 
 // Large enough that a disk with a few pages left does not pass.
 const PROBE_BYTES = 64 * 1024;
+
+/** `exhausted` while nobody can get a code by SMS, `limited` while newcomers cannot, else null. */
+async function smsShortage(db, now) {
+  const groups = await db('sign_in_attempts')
+    .where({ channel: 'sms', kind: 'sent' })
+    .where('createdAt', '>', minus(now, SMS_CODES.window))
+    .where('createdAt', '<=', latestAttemptTime(now))
+    .groupBy('newcomer')
+    .select('newcomer')
+    .count({ count: '*' });
+  if (groups.reduce((sum, { count }) => sum + count, 0) >= SMS_CODES.max) return 'exhausted';
+  const toNewcomers = groups.find(({ newcomer }) => newcomer)?.count ?? 0;
+  return toNewcomers >= SMS_CODES.maxForNewcomers ? 'limited' : null;
+}
 
 /**
  * Gives `check()`, which throws while the database cannot be read or written. It writes only after
  * a write has failed, as every phone calls it.
  */
-export function createHealthCheck({ db, events, transact, senders }) {
+export function createHealthCheck({ db, clock, events, transact, senders }) {
   let writesFailing = false;
   events.on('unavailable', () => (writesFailing = true));
 
@@ -16,13 +32,15 @@ export function createHealthCheck({ db, events, transact, senders }) {
     await work.db('settings').insert(probe).onConflict('name').merge();
   }
 
-  const stateOf = (sender) => (!sender ? 'off' : sender.isFailing ? 'failing' : 'ok');
+  const stateOf = (sender, shortage) =>
+    sender?.isFailing ? 'failing' : (shortage ?? (sender ? 'ok' : 'off'));
 
   return async function check() {
     if (writesFailing) await transact(null, probeWrite);
-    else await db('settings').first('name');
     writesFailing = false;
-    const [email, sms] = [senders.email, senders.sms].map(stateOf);
-    return { status: [email, sms].includes('failing') ? 'degraded' : 'ok', email, sms };
+    const shortage = await smsShortage(db, clock.now());
+    const [email, sms] = [stateOf(senders.email), stateOf(senders.sms, shortage)];
+    const isWell = [email, sms].every((state) => ['ok', 'off'].includes(state));
+    return { status: isWell ? 'ok' : 'degraded', email, sms };
   };
 }

@@ -1,7 +1,7 @@
 import moment from 'moment-timezone';
 import 'moment-timezone/moment-timezone-utils.js';
 import { PUBLIC, PUBLIC_FILE } from '../../http/guards.js';
-import { boolean, shape, string } from '../../http/shapes.js';
+import { boolean, maybeString, shape, string } from '../../http/shapes.js';
 import { createHealthCheck } from './health.js';
 
 const configShape = shape({
@@ -10,6 +10,7 @@ const configShape = shape({
   timeZone: string,
   zoneData: string,
   publicUrl: string,
+  operatorEmail: maybeString,
   signIn: shape({ email: boolean, sms: boolean, console: boolean }),
   now: string,
 });
@@ -48,8 +49,17 @@ export function statusRoutes(app, context) {
       schema: { summary: 'What the app must know of this server', response: { 200: configShape } },
     },
     async () => {
-      const { country, currency, timeZone, publicUrl } = config;
-      return { country, currency, timeZone, zoneData, publicUrl, signIn, now: clock.now() };
+      const { country, currency, timeZone, publicUrl, operatorEmail = null } = config;
+      return {
+        country,
+        currency,
+        timeZone,
+        zoneData,
+        publicUrl,
+        operatorEmail,
+        signIn,
+        now: clock.now(),
+      };
     },
   );
 }

@@ -52,6 +52,13 @@ export async function editProfile(work, changes) {
   await saveProfile(work, Object.fromEntries(fields));
 }
 
+/** Keeps the time of the first agreement. */
+export async function agreeToTerms(work) {
+  const { db, userId: id, now } = work;
+  await db('users').where({ id, termsAgreedAt: null }).update({ termsAgreedAt: now });
+  work.changed([id], 'me', id);
+}
+
 /** Sets the avatar, or removes it if `image` is null. */
 export async function setAvatar(work, image) {
   const { db, userId: id } = work;

@@ -1,6 +1,6 @@
 import {
   profileChangesSchema,
-  profileSchema,
+  profileSetupSchema,
   switchesSchema,
   usernameQuery,
   usernameSchema,
@@ -9,7 +9,14 @@ import { BEFORE_PROFILE } from '../../http/guards.js';
 import { anyObject, arrayOf, boolean, shape, string } from '../../http/shapes.js';
 import { refuse } from '../../services/refusal.js';
 import { addImageRoutes } from '../images/upload.js';
-import { editProfile, findUser, saveProfile, setAvatar, setSwitches } from './profile.js';
+import {
+  agreeToTerms,
+  editProfile,
+  findUser,
+  saveProfile,
+  setAvatar,
+  setSwitches,
+} from './profile.js';
 import { userShape } from './shapes.js';
 import { checkUsername } from './usernames.js';
 
@@ -32,12 +39,25 @@ export function userRoutes(app, { db }) {
       config: BEFORE_PROFILE,
       schema: {
         summary: 'Set up or replace my profile',
-        body: profileSchema,
+        body: profileSetupSchema,
         response: { 200: userShape },
       },
     },
     async (request) => {
-      await request.transact((work) => saveProfile(work, request.body));
+      const { agreesToTerms, ...profile } = request.body;
+      await request.transact(async (work) => {
+        await saveProfile(work, profile);
+        if (agreesToTerms) await agreeToTerms(work);
+      });
+      return findUser(db, request.userId);
+    },
+  );
+
+  app.post(
+    '/me/agreement',
+    { schema: { summary: 'Agree to the terms', response: { 200: userShape } } },
+    async (request) => {
+      await request.transact(agreeToTerms);
       return findUser(db, request.userId);
     },
   );

@@ -14,6 +14,7 @@ export const userShape = shape({
   skill: string,
   // The notification switches that are off.
   muted: arrayOf(string),
+  termsAgreedAt: maybeString,
   createdAt: string,
   deletedAt: maybeString,
 });
