@@ -13,9 +13,9 @@ after(() => app.close());
 const firstError = (scope) => scope.getByRole('alert').filter({ visible: true }).first();
 const hasFocus = (input) => input.evaluate((element) => element === document.activeElement);
 
-test('Save profile goes to each missing field in turn, pickers and chips too', async () => {
+test('Agree and save goes to each missing field in turn, pickers and chips too', async () => {
   const page = await app.open(await app.account(), '', SMALL_PHONE);
-  await tap(page, 'Save profile');
+  await tap(page, 'Agree and save');
   await inView(firstError(page));
   assert.ok(await hasFocus(field(page, 'Display name')));
 
@@ -23,7 +23,7 @@ test('Save profile goes to each missing field in turn, pickers and chips too', a
   await fill(page, 'Username', 'maya_joshi');
   // The same error is shown again at the second try.
   for (let tries = 0; tries < 2; tries++) {
-    await tap(page, 'Save profile');
+    await tap(page, 'Agree and save');
     await inView(text(page, 'City'));
     await inView(firstError(page));
   }
@@ -33,7 +33,7 @@ test('what the server refuses is scrolled to', async () => {
   const other = await app.user();
   const page = await app.open(await app.user(), 'settings/profile', SMALL_PHONE);
   await fill(page, 'Username', other.username);
-  await tap(page, 'Save profile');
+  await tap(page, 'Agree and save');
   await inView(text(page, 'Username taken'));
 });
 

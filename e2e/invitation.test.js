@@ -35,7 +35,7 @@ test(`a newcomer goes from an invitation to a sent request in ${MOST_TAPS} taps 
   await signIn(page, app, 'chandra@example.com');
   await fill(page, 'Display name', 'Chandra Rai');
   await field(page, 'Username').and(page.locator('[value="chandra_rai_2"]')).waitFor();
-  await tap(page, 'Save profile');
+  await tap(page, 'Agree and save');
   await tap(page, 'Ask to join');
   await see(page, 'Request sent');
 

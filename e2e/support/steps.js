@@ -34,5 +34,5 @@ export async function setUpProfile(page, { displayName, username, city = 'Kathma
   await tap(page, new RegExp(`^${city},`));
   await control(page, 'Futsal', 'checkbox').check();
   await tap(page, 'Intermediate', 'radio');
-  await tap(page, 'Save profile');
+  await tap(page, 'Agree and save');
 }

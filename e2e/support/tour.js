@@ -107,6 +107,7 @@ export const TOUR = {
     ['Conversation', 'chat/:conversation'],
     ['Inbox', 'notifications'],
     ['Settings', 'settings'],
+    ['Help', 'settings/help'],
     ['DeleteAccount', 'settings/delete'],
   ],
   owner: [

@@ -70,7 +70,7 @@ test('a photo chosen in Profile Setup is stored once the profile is', async () =
   await upload(red());
   await fillProfile({ displayName: 'Asha', username: 'asha_photo' });
   expect(uploadsSent()).toBe(0);
-  await tap('Save profile');
+  await tap('Agree and save');
   await expectAvatar(newcomer, all('red'));
 });
 

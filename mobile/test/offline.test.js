@@ -36,6 +36,7 @@ const SCREENS = {
   TeamDetail: { at: (s) => `teams/${s.kings.id}`, shows: 'Sita' },
   MatchHistory: { at: (s) => `teams/${s.kings.id}/matches`, shows: /Lions/ },
   Settings: { at: () => 'settings', shows: /^Player \d/, unseen: /^Player \d/ },
+  Help: { at: () => 'settings/help', shows: 'Contact us', unseen: 'Contact us' },
   EditProfile: {
     at: () => 'settings/profile',
     shows: 'Username',

@@ -10,7 +10,7 @@ const picker = (name) => screen.findByRole('button', { name });
 
 test('an empty profile shows what each field needs', async () => {
   await openApp({ as: await newcomer() });
-  await tap('Save profile');
+  await tap('Agree and save');
   await see('Choose a city from the list');
   expect(screen.getAllByText('This is required')).toHaveLength(2);
   expect(screen.getByText('Choose at least one')).toBeOnTheScreen();
@@ -20,12 +20,12 @@ test('a username that is taken in another letter case is refused, and nothing is
   const first = await world.user({ displayName: 'Asha' });
   await openApp({ as: await newcomer(), at: 'settings' });
   await fillProfile({ displayName: 'Second Asha', username: first.username.toUpperCase() });
-  await tap('Save profile');
+  await tap('Agree and save');
   await see('Username taken');
   expect(screen.getByLabelText('Username')).toHaveProp('aria-invalid', true);
 
   await fill('Username', 'second_asha');
-  await tap('Save profile');
+  await tap('Agree and save');
   expect(await see('Second Asha')).toBeOnTheScreen();
 });
 

@@ -12,7 +12,7 @@ test('a newcomer signs up, saves a profile and lands on the link that they opene
   await fillProfile({ displayName: 'आशा 🏐', username: ' @Asha_Rai ' });
   await tap('Ground owner', 'radio');
   await tap('Advanced', 'radio');
-  await tap('Save profile');
+  await tap('Agree and save');
   await see('@asha_rai');
 
   await restartApp({ at: 'settings' });

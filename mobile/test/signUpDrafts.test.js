@@ -56,7 +56,7 @@ describe('Profile Setup', () => {
     await untilStored('futsal');
     await restartApp();
     await see('Change photo');
-    await tap('Save profile');
+    await tap('Agree and save');
     await getsAvatar(newcomer);
     expect(await newcomer.get('/me')).toMatchObject({
       displayName: 'Asha Rai',
@@ -77,7 +77,7 @@ describe('Profile Setup', () => {
     await addPhoto();
     await fillProfile({ displayName: 'Bina', username: `b${Date.now()}` });
     loseReply('PUT /me');
-    await tap('Save profile');
+    await tap('Agree and save');
     await learn(mendSocket);
     await getsAvatar(newcomer);
   });
@@ -117,7 +117,7 @@ describe('Profile Setup', () => {
     expect(screen.getByRole('checkbox', { name: 'Cricket' })).toBeChecked();
     expect(await everythingStored()).not.toContain('Wrong Account');
     await fill('Display name', 'Right Account');
-    await tap('Save profile');
+    await tap('Agree and save');
     expect(await see('Ask to join')).toBeOnTheScreen();
   });
 });

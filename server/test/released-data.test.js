@@ -61,6 +61,7 @@ for (const release of readdirSync(RELEASES)) {
     app.clock.freeze(stored.notices.at(-1).createdAt);
     const as = async (name) => createClient(app.url, await app.tokenFor(`${name}@example.com`));
     const [captain, player] = [await as('asha'), await as('hema')];
+    assert.equal((await captain.get('/me')).termsAgreedAt, null);
     const { matches, bookings, tournaments } = await captain.get('/home');
     assert.ok(bookings.length > 0 && tournaments.length > 0);
     const [{ id, homeTeam }] = matches;

@@ -10,6 +10,7 @@ import { chat } from './en/chat';
 import { common } from './en/common';
 import { discover } from './en/discover';
 import { grounds } from './en/grounds';
+import { help } from './en/help';
 import { home } from './en/home';
 import { images } from './en/images';
 import { inbox } from './en/inbox';
@@ -37,6 +38,7 @@ const text = {
   common,
   discover,
   grounds,
+  help,
   home,
   images,
   inbox,

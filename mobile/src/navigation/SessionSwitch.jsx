@@ -11,6 +11,7 @@ import { LayerHost } from '../components/layers/LayerHost';
 import { Page } from '../components/Page';
 import { NoData } from '../components/QueryState';
 import { SignIn } from '../features/auth/screens/SignIn';
+import { Agreement } from '../features/profile/screens/Agreement';
 import { ProfileSetup } from '../features/profile/screens/ProfileSetup';
 import { useProfileDraft } from '../features/profile/useProfileDraft';
 import { Notifier } from '../services/notifier';
@@ -56,7 +57,9 @@ function ProfileSwitch({ onEnter }) {
   const me = useMeQuery();
   const awaited = [config, me].find((query) => query.data === undefined);
   const draft = useProfileDraft(me.data);
-  const isIn = !awaited && me.data !== null;
+  // Only the server's word asks. A copy kept by an earlier release lacks the field, and opens offline.
+  const mustAgree = me.data?.termsAgreedAt === null;
+  const isIn = !awaited && me.data !== null && !mustAgree;
   useEffect(() => {
     if (isIn) onEnter();
   }, [isIn, onEnter]);
@@ -68,5 +71,6 @@ function ProfileSwitch({ onEnter }) {
       </Page>
     );
   }
+  if (mustAgree) return <Agreement />;
   return isIn ? <SignedIn /> : draft && <ProfileSetup draft={draft} />;
 }

@@ -20,6 +20,7 @@ import { OwnerGround } from '../features/owner/screens/OwnerGround';
 import { TournamentForm } from '../features/owner/screens/TournamentForm';
 import { DeleteAccount } from '../features/profile/screens/DeleteAccount';
 import { EditProfile } from '../features/profile/screens/EditProfile';
+import { Help } from '../features/profile/screens/Help';
 import { Settings } from '../features/profile/screens/Settings';
 import { useRequestCount } from '../features/rosters/queries';
 import { JoinTeam } from '../features/rosters/screens/JoinTeam';
@@ -91,6 +92,7 @@ export const routes = [
     path: 'settings',
     title: 'profile.settings',
   },
+  { name: 'Help', component: Help, path: 'settings/help', title: 'help.title' },
   { name: 'EditProfile', component: EditProfile, path: 'settings/profile', title: 'profile.edit' },
   {
     name: 'DeleteAccount',

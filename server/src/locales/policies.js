@@ -43,18 +43,18 @@ The server keeps your bookings, with their time, price and any reason for cancel
 Messages are kept with how far you have read, and are seen by the leaders of the teams in the conversation. They are not end-to-end encrypted. Notices are kept for {{noticeDays}} days.
 
 # Blocks and reports
-The people whom you block are kept until you unblock them. A report holds who made it, the reason, and the reported text as it was. It goes to the operator alone, and is kept until 30 days after it is closed. The copied text goes sooner if its author deletes their account.
+The people whom you block are kept until you unblock them. A report holds who made it, the reason, and the reported text as it was. It goes to the operator alone, and is kept until {{reportDays}} days after it is closed. The copied text goes sooner if its author or the reporter deletes their account.
 
 # Security records
-Codes sent and wrong tries are kept for a day, with the code, contact and network address as keyed hashes. Actions that have a daily limit are counted under a keyed hash of your contact. A sign-in is kept until {{sessionDays}} days after its last use, and the id of what a request made for {{requestDays}} days. The server’s log holds only faults, with no codes or contacts.
+Codes sent and wrong tries are kept for a day, with the code, contact and network address as keyed hashes. Actions that have a daily limit are counted for a day, under a keyed hash of your contact. A sign-in is kept until {{sessionDays}} days after its last use, and the id of what a request made for {{requestDays}} days. The server’s log holds only faults, with no codes or contacts.
 
 # On your device
 The app keeps your sign-in, drafts and copies of what you have opened, so that it works offline. Signing out erases them.
 
 # Deleting your account
-Delete it in Settings, or with the link below. Your contact, names, photo, city, notes, message text, notices and blocks are erased at once. Your future bookings are cancelled and your grounds close.
+Delete it in Settings, or with the link below. Your contact, names, photo, city, notes, message text, typed places, notices and blocks are erased at once. Your future bookings and unfinished tournaments are cancelled. Your grounds close, and lose their address and photos.
 
-Results, ratings, past answers and past bookings stay, under an id with no name. A team with other members stays with them. If your account was suspended, a keyed hash of its contact stays, so that the suspension holds. A backup made earlier holds your data until the operator discards it.`;
+Results, ratings, past answers and past bookings stay, under an id with no name. So do the names of teams, grounds and tournaments. A team with other members stays with them. If your account was suspended, a keyed hash of its contact stays, so that the suspension holds. A backup made earlier holds your data until the operator discards it.`;
 
 export const policies = {
   contact: 'Questions and complaints go to',
@@ -65,7 +65,7 @@ export const policies = {
     intro:
       'You do not need the app. We send you a code, then show what will happen before anything is deleted.',
     erased:
-      'Your contact, names, photo, city, notes and messages are erased at once, and your unfinished tournaments are called off. Results and ratings stay with the teams.',
+      'Your contact, names, photo, city, notes, messages and the places you typed are erased at once. Results and ratings stay with the teams.',
     contact: 'E-mail or phone number',
     send: 'Send code',
     codeTitle: 'Enter your code',
@@ -85,6 +85,10 @@ export const policies = {
     groundBookings_one: '1 upcoming booking at your grounds is cancelled, and its booker is told.',
     groundBookings_other:
       '{{count}} upcoming bookings at your grounds are cancelled, and those who booked are told.',
+    calledOff: 'It is called off, and its teams are told.',
+    places_one: '1 upcoming match loses the place you typed, and its players are told.',
+    places_other:
+      '{{count}} upcoming matches lose the place you typed, and their players are told.',
     final: 'This cannot be undone.',
     changed:
       'Something changed while you were reading, so nothing was deleted. Check the list again.',

@@ -10,10 +10,13 @@ import { startUpload } from '../images/uploads';
 
 export const useCreateProfile = () =>
   useWrite({
-    send: (profile) => ({ method: 'put', url: '/me', data: profile }),
+    send: (profile) => ({ method: 'put', url: '/me', data: { ...profile, agreesToTerms: true } }),
     stores: () => keys.me,
     changes: { me: ANY },
   });
+
+export const useAgreeToTerms = () =>
+  useWrite({ send: () => ({ method: 'post', url: '/me/agreement' }), stores: () => keys.me });
 
 /** Takes the fields that changed. */
 export const useEditProfile = () =>

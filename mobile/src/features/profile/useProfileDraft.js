@@ -5,7 +5,7 @@ import { uploadAvatar } from './queries';
 
 /**
  * What Profile Setup holds, or null until it has been read. An avatar needs a profile to belong to,
- * so it goes up once `me` exists, whether or not the reply to Save profile was what told us.
+ * so it goes up once `me` exists, whether or not the reply to the save was what told us.
  */
 export function useProfileDraft(me) {
   const storage = useAccountStorage();

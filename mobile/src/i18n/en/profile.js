@@ -13,6 +13,7 @@ export const profile = {
   sportsHint: 'Choose all that you play.',
   skill: 'Skill level',
   save: 'Save profile',
+  agreeAndSave: 'Agree and save',
   otherAccount: 'Use another account',
 
   settings: 'Settings',

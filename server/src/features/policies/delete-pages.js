@@ -68,12 +68,22 @@ export function createDeletePages(context) {
   }
 
   function review({ contact, code, accountId }, preview) {
-    const { teams, grounds, bookingCount, groundBookingCount, consequences } = preview;
+    const {
+      teams,
+      grounds,
+      tournaments,
+      placeCount,
+      bookingCount,
+      groundBookingCount,
+      consequences,
+    } = preview;
     return frame(
       'question',
       html`${effect(contact, say('erased'))}
         ${teams.map((team) => effect(team.name, say(team.outcome, { heir: team.heirName })))}
         ${grounds.map(({ name }) => effect(name, say('groundCloses')))}
+        ${tournaments.map(({ name }) => effect(name, say('calledOff')))}
+        ${placeCount > 0 && html`<p>${say('places', { count: placeCount })}</p>`}
         ${bookingCount > 0 && html`<p>${say('bookings', { count: bookingCount })}</p>`}
         ${groundBookingCount > 0 && html`<p>${say('groundBookings', { count: groundBookingCount })}</p>`}
         <p><strong>${say('final')}</strong></p>

@@ -9,11 +9,11 @@ import { sendPage } from './frame.js';
 
 /** Deletion with no app. The code is checked at each step, and spent with the account. */
 export function addDeleteRoutes(app, context) {
-  const { db, clock, transact } = context;
+  const { db, clock, config, transact } = context;
   const pages = createDeletePages(context);
 
   async function review(entry, changed) {
-    const preview = await previewDeletion(db, entry.accountId, clock.now());
+    const preview = await previewDeletion(db, entry.accountId, clock.now(), config.timeZone);
     return pages.review(entry, { ...preview, changed });
   }
 
@@ -55,7 +55,7 @@ export function addDeleteRoutes(app, context) {
     const proof = await proveContact(context, entry, network);
     if (proof.accountId !== entry.accountId) refuse('wrong_code');
     await transact(proof.accountId, async (work) => {
-      await deleteAccount(work, entry.shown);
+      await deleteAccount(work, entry.shown, config.timeZone);
       await releaseContact(work, proof);
     });
   }

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { SIGN_IN } from '#rules/limits.js';
+import { KEEP_CLOSED_REPORTS, SIGN_IN } from '#rules/limits.js';
 import { DAY } from '#rules/time.js';
 import { SetupError } from '../../config.js';
 import { html } from '../../http/page.js';
@@ -9,6 +9,7 @@ import { policyPage } from './frame.js';
 const DAYS_KEPT = {
   sessionDays: SIGN_IN.tokenLifetime / DAY,
   noticeDays: KEEP_NOTICES / DAY,
+  reportDays: KEEP_CLOSED_REPORTS / DAY,
   requestDays: KEEP_IDEMPOTENCY_KEYS / DAY,
 };
 

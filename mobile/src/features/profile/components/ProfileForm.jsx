@@ -12,8 +12,8 @@ import { FormPlace } from '../../places/components/FormPlace';
 
 const ROLE_ICONS = { player: 'run', owner: 'stadium-variant' };
 
-/** A profile's fields, and the Save button. */
-export function ProfileForm({ form }) {
+/** A profile's fields, any `children`, and the Save button. */
+export function ProfileForm({ form, saveTitle, children }) {
   const { t } = useTranslation();
   const role = useWatch({ control: form.control, name: 'role' });
   const roles = USER_ROLES.map((value) => ({
@@ -75,7 +75,8 @@ export function ProfileForm({ form }) {
           options={skillOptions(t)}
         />
       </Card>
-      <FormSubmit form={form} title={t('profile.save')} />
+      {children}
+      <FormSubmit form={form} title={saveTitle ?? t('profile.save')} />
     </>
   );
 }

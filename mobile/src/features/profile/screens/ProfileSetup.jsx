@@ -8,6 +8,7 @@ import { Page } from '../../../components/Page';
 import { useInvitation } from '../../auth/useInvitation';
 import { AvatarPicker } from '../components/AvatarPicker';
 import { ProfileForm } from '../components/ProfileForm';
+import { Terms } from '../components/Terms';
 import { useInvitingTeam } from '../queries';
 import { useProfileSetupForm } from '../useProfileSetupForm';
 
@@ -34,7 +35,9 @@ export function ProfileSetup({ draft }) {
         onPicked={draft.keepPicture}
         onRemove={() => draft.keepPicture(null)}
       />
-      <ProfileForm form={form} />
+      <ProfileForm form={form} saveTitle={t('profile.agreeAndSave')}>
+        <Terms />
+      </ProfileForm>
       <Button variant="quiet" title={t('profile.otherAccount')} onPress={signOut} />
     </Page>
   );

@@ -1,35 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
-import { signOut } from '../../../api/client';
 import { useMe } from '../../../api/me';
 import { Card } from '../../../components/Card';
-import { useConfirm } from '../../../components/Confirm';
 import { Header } from '../../../components/Header';
-import { Icon } from '../../../components/Icon';
 import { Page } from '../../../components/Page';
 import { Row } from '../../../components/Row';
-import { colors, sizes } from '../../../theme/tokens';
 import { UploadStatus } from '../../images/components/UploadStatus';
+import { LinkRow } from '../components/LinkRow';
 import { NoticeSwitches } from '../components/NoticeSwitches';
 import { ProfileCard } from '../components/ProfileCard';
 import { AVATAR_URL } from '../queries';
+import { useAskToSignOut } from '../useAskToSignOut';
 
 const GEONAMES_URL = 'https://www.geonames.org/';
 
 export function Settings({ navigation }) {
   const { t } = useTranslation();
   const me = useMe();
-  const confirm = useConfirm();
-
-  async function askToSignOut() {
-    const agreed = await confirm({
-      title: t('profile.signOutTitle'),
-      message: t('profile.signOutMessage'),
-      confirmTitle: t('profile.signOut'),
-      danger: true,
-    });
-    if (agreed) await signOut();
-  }
+  const askToSignOut = useAskToSignOut();
 
   return (
     <Page header={<Header back title={t('profile.settings')} />}>
@@ -46,6 +33,13 @@ export function Settings({ navigation }) {
       <NoticeSwitches />
       <Card variant="rows">
         <Row
+          icon="help-circle-outline"
+          tone="neutral"
+          title={t('help.title')}
+          subtitle={t('help.hint')}
+          onPress={() => navigation.navigate('Help')}
+        />
+        <Row
           icon="logout"
           tone="neutral"
           title={t('profile.signOut')}
@@ -61,14 +55,11 @@ export function Settings({ navigation }) {
         />
       </Card>
       <Card variant="rows">
-        <Row
-          role="link"
+        <LinkRow
           icon="earth"
-          tone="neutral"
           title={t('profile.placesCredit')}
           subtitle={t('profile.placesLicence')}
-          trailing={<Icon name="open-in-new" size={sizes.icon.sm} color={colors.muted} />}
-          onPress={() => Linking.openURL(GEONAMES_URL)}
+          url={GEONAMES_URL}
         />
       </Card>
     </Page>
