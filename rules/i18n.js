@@ -1,4 +1,6 @@
 import { en } from './locales/en.js';
+import { formatMoney } from './money.js';
+import { formatBand } from './prices.js';
 import { contained } from './text.js';
 import { inZone } from './time.js';
 
@@ -11,6 +13,7 @@ export const TIME_FORMATS = {
 /**
  * Starts an i18next instance with the shared text, plus `text` of the caller's own. A string can
  * show an instant in the deployment's zone as `{{startAt, dateTime}}`, `date` or `time`.
+ * `{{price, money}}` shows an amount in the `currency` beside it, and `{{x, band}}` names a price band.
  */
 export function initI18n(i18n, { getZone, text = {}, ...options }) {
   i18n.init({
@@ -24,6 +27,8 @@ export function initI18n(i18n, { getZone, text = {}, ...options }) {
   for (const [name, format] of Object.entries(TIME_FORMATS)) {
     i18n.services.formatter.add(name, (instant) => inZone(instant, getZone()).format(format));
   }
+  i18n.services.formatter.add('money', (amount, _, { currency }) => formatMoney(amount, currency));
+  i18n.services.formatter.add('band', formatBand);
   return i18n;
 }
 

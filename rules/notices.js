@@ -71,6 +71,7 @@ export const NOTICE_TYPES = {
   booking_given_up: { ...BOOKING, unreadWhile: [] },
   booking_cancelled: { ...BOOKING, unreadWhile: [], urgent: true },
   team_booking_cancelled: { ...BOOKING, unreadWhile: ['member'] },
+  booking_address_changed: { ...BOOKING, unreadWhile: ['booked'], urgent: true },
   booking_match_moved: { ...BOOKING, unreadWhile: ['booked'], urgent: true },
   booking_match_cancelled: { ...BOOKING, unreadWhile: ['booked'], urgent: true },
   match_placed: { ...MATCH, unreadWhile: ['member', 'upcoming'] },
@@ -138,6 +139,9 @@ export function describeNotice(t, { type, params }) {
     context: result ? 'stated' : contextOf(params),
     replace: { ...params, actor, player, cause, state, result },
   });
+  if (type === 'booking_cancelled' && params.reason) {
+    return t('notices.cancelled.byGround', { replace: { ...params, sentence } });
+  }
   return ['match_cancelled', 'tournament_cancelled'].includes(type)
     ? explainCancellation(t, sentence, { ...params, actor })
     : sentence;

@@ -150,8 +150,13 @@ const BAD_PRICE = problem('bad_price');
 // Groups of three, or lakhs. Any other comma might be a decimal one, so it is refused.
 const GROUPED = /^[1-9]\d{0,2}(,\d{2,3})*,\d{3}(\.\d+)?$/;
 
+// How a price is written on a board: "Rs. 1,500", "रु १५००", "$20", "1500/-". Not any three letters,
+// which could as well be "1 mil".
+const UNIT = String.raw`(?:(?:n?rs|npr|inr|rupees?|रु|रू)\.?|[$€£¥₹₨])`;
+const AROUND_AMOUNT = new RegExp(`^${UNIT}(?=\\d)|(?<=\\d)(?:/[-–=]?)?${UNIT}?$`, 'giu');
+
 function cleanAmount(typed) {
-  const amount = withAsciiDigits(typed).replace(/\s/g, '');
+  const amount = withAsciiDigits(typed).replace(/\s/g, '').replace(AROUND_AMOUNT, '');
   return (GROUPED.test(amount) ? amount.replace(/,/g, '') : amount) || null;
 }
 

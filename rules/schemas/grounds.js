@@ -1,6 +1,7 @@
 import { object } from 'yup';
 import { MAX_LENGTH, MAX_PAGE_SIZE } from '../limits.js';
 import { SCOPES } from '../matches.js';
+import { MAX_PRICE_BANDS, WEEKDAYS } from '../prices.js';
 import { problem } from '../problems.js';
 import { SLOT_MINUTES } from '../slots.js';
 import { SPORTS } from '../sports.js';
@@ -18,12 +19,22 @@ import {
   id,
   instant,
   isId,
+  list,
   onOff,
   text,
   time,
   whole,
 } from './fields.js';
 import { pageQuery, placeFilters } from './lists.js';
+
+export const bandSchema = object({
+  days: list(whole(1, WEEKDAYS.length), WEEKDAYS.length, (sent) =>
+    [...new Set(sent)].sort(),
+  ).required(problem('pick_one')),
+  from: time().required(REQUIRED),
+  to: time().required(REQUIRED),
+  price: amount().required(REQUIRED),
+});
 
 export const groundSchema = object({
   name: text(MAX_LENGTH.name).required(REQUIRED),
@@ -36,6 +47,11 @@ export const groundSchema = object({
   closeTime: time().required(REQUIRED),
   slotMinutes: whole(SLOT_MINUTES.min, SLOT_MINUTES.max).required(REQUIRED),
   pricePerSlot: amount().required(REQUIRED),
+  prices: list(bandSchema, MAX_PRICE_BANDS)
+    .transform((bands) => bands ?? [])
+    .min(0)
+    .max(MAX_PRICE_BANDS, problem('too_many_bands', { max: MAX_PRICE_BANDS })),
+  phone: text(MAX_LENGTH.name),
   currency: cleaned((value) => value.trim().toUpperCase() || null)
     .test(check(problem('bad_currency'), (value) => /^[A-Z]{3}$/.test(value)))
     .required(REQUIRED),
@@ -72,18 +88,18 @@ export const blockSchema = object({
   reason: text(MAX_LENGTH.note),
 });
 
-// The price that the user was shown, and its currency.
-const shownPrice = { price: amount().nullable(), currency: text(3) };
+// What the user was shown of the slot.
+const shownTerms = { endAt: instant().nullable(), price: amount().nullable(), currency: text(3) };
 
 export const bookingSchema = object({
   groundId: id().required(REQUIRED),
   startAt: instant().required(REQUIRED),
   teamId: id().nullable(),
   matchId: id().nullable(),
-  ...shownPrice,
+  ...shownTerms,
 });
 
-export const moveBookingSchema = object({ ...shownPrice, scope: choice(SCOPES) });
+export const moveBookingSchema = object({ ...shownTerms, scope: choice(SCOPES) });
 
 export const cancelBookingSchema = object({ reason: text(MAX_LENGTH.note), scope: choice(SCOPES) });
 

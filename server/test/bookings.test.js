@@ -107,7 +107,7 @@ test('a booking keeps its time and price through an edit, and a stale price is r
   const kept = await me.get(`/bookings/${id}`);
   assert.deepEqual([kept.startAt, kept.price], [app.at(1, '18:00'), '1500.00']);
   for (const time of ['17:30', '18:30'])
-    await assertRefused(book(me, ground, app.at(1, time)), 409, 'slot_taken');
+    await assertRefused(book(me, ground, app.at(1, time)), 409, 'slot_yours');
   await assertRefused(
     book(me, ground, app.at(1, '19:30'), { price: '1500.00' }),
     409,
@@ -125,7 +125,7 @@ test('a price or a pin as people type it is read, or refused where it is ambiguo
   for (const [typed, read] of Object.entries(prices)) {
     assert.equal((await edit(ground, { pricePerSlot: typed })).body.pricePerSlot, read);
   }
-  for (const typed of ['12,5', '-1', '1e3', 'Rs 100', '1.500']) {
+  for (const typed of ['12,5', '-1', '1e3', 'Rs', '15k', '1.500']) {
     assert.ok((await edit(ground, { pricePerSlot: typed })).body.fields.pricePerSlot, typed);
   }
   const { lat, openTime, pricePerSlot } = (

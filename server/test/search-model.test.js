@@ -108,7 +108,7 @@ test('the grounds free on a date or at a time are those whose own grids say so',
       const expected = [];
       for (const ground of grounds) {
         const slots = [
-          ...(time ? await gridOf(ground, day - 1) : []),
+          ...(time || day === 0 ? await gridOf(ground, day - 1) : []),
           ...(await gridOf(ground, day)),
         ];
         const slot = slots.find((each) => each.free && (!time || covers(each, app.at(day, time))));

@@ -90,6 +90,8 @@ export const notices = {
   booking_cancelled: '{{ground}} cancelled your booking on {{startAt, dateTime}}',
   team_booking_cancelled:
     'The booking of {{ground}} for {{team}} on {{startAt, dateTime}} is cancelled',
+  booking_address_changed:
+    '{{ground}}, which you booked for {{startAt, dateTime}}, has a new address: {{address}}',
   booking_match_moved:
     'The match of {{team}} has moved, and you still have {{ground}} booked for {{startAt, dateTime}}. Move or release the booking.',
   booking_match_cancelled:
@@ -112,6 +114,7 @@ export const notices = {
   // What follows a cancellation's sentence.
   cancelled: {
     reason: '{{sentence}}. {{actor}} called it off: “{{reason}}”',
+    byGround: '{{sentence}}: “{{reason}}”',
     teamClosed: '{{sentence}}, as {{opponent}} has closed',
   },
 

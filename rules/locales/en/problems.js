@@ -140,6 +140,15 @@ export const problems = {
   bad_price: 'Enter an amount, such as 1500 or 1500.50',
   price_too_fine: '{{currency}} has {{decimals}} decimal places',
   bad_currency: 'Enter a three-letter currency code, such as NPR',
+  unknown_currency: '{{currency}} is not a currency code. Did you mean {{local}}?',
+  bad_ground_phone: 'Enter one phone number, with its area code if it is a landline',
+  too_many_bands: 'A ground has at most {{max}} price bands',
+  bands_overlap: 'The prices for {{first, band}} and {{second, band}} overlap',
+  pin_unset:
+    'The pin is at 0, 0, which is in the ocean, far from {{city}}. Place it on the ground.',
+  pin_too_far: 'The pin is over {{km}} km from {{city}}. Check the pin and the city.',
+  pin_swapped:
+    'The pin is over {{km}} km from {{city}}. Latitude and longitude look swapped: try {{lat}}, {{lng}}.',
   bad_degrees: 'Enter decimal degrees from -{{max}} to {{max}}, such as 27.7172',
   no_slots: 'Not even one slot fits in the opening hours',
   ground_closed: 'This ground is closed',
@@ -149,7 +158,10 @@ export const problems = {
   too_far_ahead: 'Slots can be booked up to {{days}} days ahead',
   too_many_bookings: 'You can hold at most {{max}} future bookings at one ground',
   too_many_bookings_in_all: 'You can hold at most {{max}} future bookings in all',
-  price_changed: 'The price has changed to {{currency}} {{price}}',
+  price_changed: 'The price has changed to {{price, money}}',
+  slot_changed:
+    'The slots have changed. This one is now {{minutes}} minutes, for {{price, money}}.',
+  slot_yours: 'You have already booked {{startAt, dateTime}}–{{endAt, time}} here',
   not_your_team: 'You can book only for a team that you are in',
   not_your_booking: 'That booking is someone else’s',
   too_late_to_cancel: 'A booking can be cancelled up to {{hours}} hours before it starts',

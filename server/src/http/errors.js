@@ -48,6 +48,8 @@ const CODES_BY_STATUS = {
     'booking_has_match',
     'plays_for_other_side',
     'price_changed',
+    'slot_changed',
+    'slot_yours',
     'clashes_with_booking',
     'clashes_with_block',
     'key_settled',

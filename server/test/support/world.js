@@ -104,6 +104,15 @@ export function createWorld({ url, tokenFor, now }) {
     return seen;
   }
 
+  /** The city's own coordinates, else those of a town in its district. */
+  async function pinIn(id) {
+    const { items } = await anonymous.get('/places');
+    const city = items.find((place) => place.id === id);
+    const near = [city, ...items.filter(({ parentId }) => parentId === city?.parentId)];
+    const town = near.find((place) => place?.lat);
+    return town && { lat: town.lat, lng: town.lng };
+  }
+
   const groundFields = async (fields) => ({
     name: `Ground ${++serial}`,
     sports: ['futsal'],
@@ -116,6 +125,7 @@ export function createWorld({ url, tokenFor, now }) {
     slotMinutes: 60,
     pricePerSlot: '1500',
     currency: 'NPR',
+    ...(fields?.cityId && (await pinIn(fields.cityId))),
     ...fields,
   });
 

@@ -47,6 +47,7 @@ const LOOKS = {
   message_received: look('forum-outline', 'accent'),
   booking_made: look('soccer-field', 'success'),
   team_booking_cancelled: look('calendar-remove-outline', 'warning'),
+  booking_address_changed: look('map-marker-outline', 'warning'),
   booking_match_moved: look('calendar-clock', 'warning'),
   booking_match_cancelled: look('calendar-minus', 'warning'),
   match_placed: look('map-marker-outline', 'success'),

@@ -27,7 +27,7 @@ async function eraseFromGrounds(work, ownerId) {
     const nowhere = { address: '', searchKey: searchKeyOf(name), lat: blur(lat), lng: blur(lng) };
     await db('grounds')
       .where({ id })
-      .update({ ...nowhere, photos: '[]' });
+      .update({ ...nowhere, photos: '[]', phone: null });
   }
 }
 

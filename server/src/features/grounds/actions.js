@@ -1,51 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_GROUND_PHOTOS, MAX_OWNER_GROUNDS } from '#rules/bookings.js';
 import { consequencesOf, whyNotAsShown } from '#rules/consequences.js';
-import { toMinor, whyTooFine } from '#rules/money.js';
 import { problem } from '#rules/problems.js';
-import { slotsOfPlainDay } from '#rules/slots.js';
-import { fold, searchKeyOf } from '#rules/text.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
 import { replaceImage } from '../images/store.js';
 import { lockOwnAccounts } from '../limits/person.js';
-import { placeIdsOf } from '../places/queries.js';
-import { tellClosed } from './booking-notices.js';
+import { tellClosed, tellNewAddress } from './booking-notices.js';
 import { futureBookings, storeCancelled } from './bookings.js';
+import { toColumns } from './columns.js';
 import { groundChanged, lockOwnGround, lockOwner } from './ground.js';
 
-const AS_THEY_ARE = [
-  'name',
-  'address',
-  'lat',
-  'lng',
-  'openTime',
-  'closeTime',
-  'slotMinutes',
-  'currency',
-  'active',
-];
-
-async function toColumns(db, ground) {
-  const { name, address, currency } = ground;
-  const priceMinor = toMinor(ground.pricePerSlot, currency);
-  enforce(whyTooFine(ground.pricePerSlot, currency), 'pricePerSlot');
-  enforce(slotsOfPlainDay(ground).length === 0 && problem('no_slots'), 'slotMinutes');
-  return {
-    ...Object.fromEntries(AS_THEY_ARE.map((field) => [field, ground[field]])),
-    ...(await placeIdsOf(db, ground.cityId)),
-    nameKey: fold(name),
-    searchKey: searchKeyOf(name, address),
-    sports: ground.sports.join(),
-    priceMinor,
-  };
-}
+const NEW_GROUND = { active: true, prices: [], phone: null };
 
 async function storeEdit(work, ground, columns) {
   await work.db('grounds').where({ id: ground.id }).update(columns);
   groundChanged(work, ground);
 }
 
-export async function createGround(work, fields) {
+export async function createGround(work, fields, config) {
   const { db, userId: ownerId } = work;
   await lockOwner(work);
   const owned = await db('grounds')
@@ -53,18 +25,24 @@ export async function createGround(work, fields) {
     .pluck('id');
   if (owned.length >= MAX_OWNER_GROUNDS) refuse('too_many_grounds', { max: MAX_OWNER_GROUNDS });
   const ground = { id: randomUUID(), ownerId, photos: '[]', createdAt: work.now };
-  await db('grounds').insert({ ...ground, ...(await toColumns(db, { ...fields, active: true })) });
+  await db('grounds').insert({ ...ground, ...(await toColumns(db, NEW_GROUND, fields, config)) });
   groundChanged(work, ground);
   return ground.id;
 }
 
 /** Bookings keep their time and price through any edit. Closing cancels those yet to start. */
-export async function updateGround(work, id, changes, shown) {
+export async function updateGround(work, id, changes, { shown, config } = {}) {
   if (changes.active) await lockOwner(work);
   const ground = await lockOwnGround(work, id);
-  const columns = await toColumns(work.db, { ...ground, ...changes });
+  const columns = await toColumns(work.db, ground, changes, config);
   await storeEdit(work, ground, columns);
   if (changes.active === false) await cancelFutureBookings(work, ground, shown);
+  if (columns.address !== ground.address || columns.cityId !== ground.cityId) {
+    await tellNewAddress(
+      work,
+      await futureBookings(work).where({ groundId: id }).orderBy('startAt'),
+    );
+  }
 }
 
 export async function cancelFutureBookings(work, ground, shown) {

@@ -1,12 +1,12 @@
+import { whyLengthDiffers } from '#rules/booking-terms.js';
 import { whyNotCancelBooking } from '#rules/bookings.js';
 import { isUpcoming } from '#rules/matches.js';
 import { problem } from '#rules/problems.js';
-import { slotAt } from '#rules/slots.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
 import { countToday } from '../limits/daily.js';
 import { bookingChanged, tellGivenUp } from './booking-notices.js';
 import { leftBehind } from './booking-ties.js';
-import { lockBookingTeam, storeBooked, whyNotTake } from './bookings.js';
+import { lockBookingTeam, pricedSlotAt, storeBooked, whyNotTake } from './bookings.js';
 import { readGround } from './ground.js';
 
 /** Gives a booking up for its match's slot, only if that can be had. Gives `{id}` or `{reason}`. */
@@ -17,9 +17,10 @@ async function follow(work, booking, match, { team, shown, zone }) {
     await readGround(db, booking.groundId),
     await readGround(db, match.groundId),
   ];
-  const slot = slotAt(ground, match.startAt, zone);
+  const slot = pricedSlotAt(ground, match.startAt, zone);
   const reason =
     whyNotCancelBooking({ booking, asOwner: from.ownerId === userId, now }) ??
+    (slot && whyLengthDiffers(ground, { ...slot, endAt: shown.endAt }, zone)) ??
     (slot ? await whyNotTake(work, ground, slot, shown, booking.id) : problem('no_slot_then'));
   if (reason) return { reason };
 
@@ -36,7 +37,7 @@ async function follow(work, booking, match, { team, shown, zone }) {
  * With `following`, the booker's bookings of the later weeks go too. A week whose new slot
  * cannot be had keeps its old one.
  */
-export async function moveBooking(work, id, { scope, ...shown }, zone) {
+export async function moveBooking(work, id, { scope, endAt, ...price }, zone) {
   const { db, userId } = work;
   await work.lock({ users: [userId] });
   const { teamId, userId: bookerId } = found(await db('bookings').where({ id }).first());
@@ -49,16 +50,16 @@ export async function moveBooking(work, id, { scope, ...shown }, zone) {
 
   const [first, ...later] = await leftBehind(work, id, scope);
   if (!first) refuse('booking_not_left');
-  const move = (booking) =>
+  const move = (booking, shown) =>
     follow(
       work,
       booking,
       matches.find((match) => match.id === booking.matchId),
       { team, shown, zone },
     );
-  const moved = await move(first);
+  const moved = await move(first, { ...price, endAt });
   enforce(moved.reason);
   await countToday(work, 'bookings');
-  for (const booking of later) await move(booking);
+  for (const booking of later) await move(booking, price);
   return moved.id;
 }

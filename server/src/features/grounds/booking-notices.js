@@ -127,6 +127,20 @@ export async function tellClosed(work, groundId) {
   }
 }
 
+/** Each booker hears once, about the first of their `bookings`. */
+export function tellNewAddress(work, bookings) {
+  const firsts = new Map(bookings.toReversed().map((booking) => [booking.userId, booking]));
+  const noticeOf = (booking) => ({
+    type: 'booking_address_changed',
+    topic: `address ${booking.groundId}`,
+    ...aboutBooking(booking),
+  });
+  return notifyEach(
+    work,
+    [...firsts].filter(([userId]) => userId).map(([userId, first]) => [[userId], noticeOf(first)]),
+  );
+}
+
 export function tellLeft(work, booking, match, toActor) {
   const type = match.status === 'cancelled' ? 'booking_match_cancelled' : 'booking_match_moved';
   const notice = { type, topic: leftTopic(booking.id), teamId: booking.teamId, toActor };

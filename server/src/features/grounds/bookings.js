@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { whyNotBook, whyNotCancelBooking, whyNotHoldMore } from '#rules/bookings.js';
 import { toMinor } from '#rules/money.js';
+import { whyHeldAlready, whyLengthDiffers, whyPriceDiffers } from '#rules/booking-terms.js';
+import { priceOfSlot } from '#rules/prices.js';
 import { problem } from '#rules/problems.js';
 import { slotAt } from '#rules/slots.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
@@ -15,11 +17,10 @@ import { lockGround, readGround } from './ground.js';
 export const futureBookings = ({ db, now }) =>
   db('bookings').where({ status: 'confirmed' }).where('startAt', '>', now);
 
-function whyPriceDiffers({ priceMinor, pricePerSlot, currency }, shown) {
-  const isSame =
-    (!shown.price || toMinor(shown.price, currency) === priceMinor) &&
-    (!shown.currency || shown.currency === currency);
-  return isSame ? null : problem('price_changed', { price: pricePerSlot, currency });
+/** The slot under way at an instant, with its `price`, if the ground has one then. */
+export function pricedSlotAt(ground, instant, zone) {
+  const slot = slotAt(ground, instant, zone);
+  return slot && { ...slot, price: priceOfSlot(ground, slot.startAt, zone) };
 }
 
 /** Locks the team that a booking is for, if any. The user must be in it. */
@@ -41,21 +42,22 @@ export async function whyNotTake(work, ground, slot, shown, replacedId) {
   );
   const futureCount = held.filter(({ groundId }) => groundId === ground.id).length;
   return (
+    whyHeldAlready(busy, work.userId) ??
     whyNotBook({ ground, slot, busy, futureCount, now }) ??
     (replacedId ? null : whyNotHoldMore(held.length)) ??
-    whyPriceDiffers(ground, shown)
+    whyPriceDiffers(slot.price, ground.currency, shown)
   );
 }
 
 /** Books with no check of the slot. The team, if any, and the ground must be locked. */
-export async function storeBooked(work, slot, { ground, team, matchId }) {
+export async function storeBooked(work, { price, ...slot }, { ground, team, matchId }) {
   const booking = {
     ...slot,
     id: randomUUID(),
     groundId: ground.id,
     userId: work.userId,
     teamId: team?.id ?? null,
-    priceMinor: ground.priceMinor,
+    priceMinor: toMinor(price, ground.currency),
     currency: ground.currency,
     status: 'confirmed',
     createdAt: work.now,
@@ -71,7 +73,8 @@ export async function book(work, { groundId, startAt, teamId, matchId, ...shown 
   await work.lock({ users: [work.userId] });
   const team = await lockBookingTeam(work, teamId);
   const ground = await lockGround(work, groundId);
-  const slot = slotAt(ground, startAt, zone);
+  enforce(whyLengthDiffers(ground, { startAt, endAt: shown.endAt }, zone));
+  const slot = pricedSlotAt(ground, startAt, zone);
   enforce(slot?.startAt !== startAt && problem('not_a_slot'), 'startAt');
   enforce(await whyNotTake(work, ground, slot, shown));
   await countToday(work, 'bookings');

@@ -1,13 +1,20 @@
 import { isTaken, whyNotOffer } from '#rules/bookings.js';
 import { slotAt, slotsOfDay } from '#rules/slots.js';
-import { whenClocksReach } from '#rules/time.js';
+import { addDays, whenClocksReach } from '#rules/time.js';
 import { busyAtEach } from './busy.js';
+
+/** A date's grid. In its small hours, what is left of the night before is that date's too. */
+function slotsOfDate(hours, date, { zone, now }) {
+  const hasBegun = whenClocksReach(date, '00:00', zone) <= now;
+  const dates = hasBegun ? [addDays(date, -1), date] : [date];
+  return dates.flatMap((each) => slotsOfDay(hours, each, zone));
+}
 
 /** The slots that these hours offer on the `date`, or the one under way at its `time`. */
 function wantedSlots(hours, { date, time }, { zone, now }) {
   const slots = time
     ? [slotAt(hours, whenClocksReach(date, time, zone), zone)]
-    : slotsOfDay(hours, date, zone);
+    : slotsOfDate(hours, date, { zone, now });
   return slots.filter((slot) => slot && !whyNotOffer(slot, now));
 }
 

@@ -9,6 +9,8 @@ export function toGround(row) {
   row.sports = row.sports.split(',');
   row.photos = JSON.parse(row.photos);
   row.pricePerSlot = fromMinor(row.priceMinor, row.currency);
+  row.prices = JSON.parse(row.prices);
+  for (const band of row.prices) band.price = fromMinor(band.priceMinor, row.currency);
   return row;
 }
 

@@ -57,7 +57,7 @@ export function groundRoutes(app, { db, clock, config }) {
     '/grounds',
     { schema: { summary: 'List a ground', body: groundSchema, response: { 201: groundShape } } },
     async (request, reply) => {
-      const id = await request.transactOnce((work) => createGround(work, request.body));
+      const id = await request.transactOnce((work) => createGround(work, request.body, config));
       reply.code(201);
       return view(request, id);
     },
@@ -79,7 +79,7 @@ export function groundRoutes(app, { db, clock, config }) {
     },
     async (request) => {
       const { params, body, query } = request;
-      await request.transact((work) => updateGround(work, params.id, body, query.shown));
+      await request.transact((work) => updateGround(work, params.id, body, { ...query, config }));
       return view(request);
     },
   );

@@ -26,6 +26,8 @@ export const groundShape = shape({
   closeTime: string,
   slotMinutes: integer,
   pricePerSlot: string,
+  prices: arrayOf(shape({ days: arrayOf(integer), from: string, to: string, price: string })),
+  phone: maybeString,
   currency: string,
   active: boolean,
   // In a list filtered by date: the first slot that is free.

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isFree, whyNotBlock } from '#rules/bookings.js';
+import { priceOfSlot } from '#rules/prices.js';
 import { overlaps, slotsOfDay } from '#rules/slots.js';
 import { enforce, refuse } from '../../services/refusal.js';
 import { busyDuring } from './busy.js';
@@ -22,7 +23,7 @@ export async function slotGrid(db, groundId, date, { userId, zone, now }) {
     );
     return {
       ...slot,
-      price: ground.pricePerSlot,
+      price: priceOfSlot(ground, slot.startAt, zone),
       currency: ground.currency,
       free: ground.active && isFree(slot, taken, now),
       bookingId: booking?.id,

@@ -19,7 +19,10 @@ const namedNotices = (db) =>
       opponent: db.raw('coalesce(opponent.name, matches."awayName", matches."homeName")'),
       ground: 'grounds.name',
       tournament: 'tournaments.name',
+      address: db.raw(`case notices.type when 'booking_address_changed' then grounds.address end`),
       reason: db.raw(`case notices.type
+        when 'booking_cancelled' then
+          (select "cancelReason" from bookings where bookings.id = notices."bookingId")
         when 'match_cancelled' then matches."cancelReason"
         when 'tournament_cancelled' then tournaments."cancelReason" end`),
     });
@@ -31,6 +34,7 @@ const toNotice = ({
   opponent,
   ground,
   tournament,
+  address,
   reason,
   details,
   ...notice
@@ -44,6 +48,7 @@ const toNotice = ({
     opponent,
     ground,
     tournament,
+    ...(address !== null && { address }),
     ...(reason && { reason }),
   },
 });

@@ -12,6 +12,9 @@ export async function placeIdsOf(db, cityId) {
   return ids;
 }
 
+export const townsOfProvince = (db, provinceId) =>
+  db('places').whereIn('parentId', db('places').where({ parentId: provinceId }).select('id'));
+
 /** Narrows a query to whichever of province, district and city the filters name. */
 export function withinPlace(query, table, filters) {
   for (const column of PLACE_FILTERS) {
