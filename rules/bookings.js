@@ -26,6 +26,7 @@ export const isTaken = (slot, busy) => busy.some((span) => overlaps(span, slot))
 export const isFree = (slot, busy, now) => !whyNotOffer(slot, now) && !isTaken(slot, busy);
 
 export function whyNotBook({ ground, slot, busy, futureCount, now }) {
+  if (ground.hiddenAt) return problem('ground_hidden');
   if (!ground.active) return problem('ground_closed');
   const notOffered = whyNotOffer(slot, now);
   if (notOffered) return notOffered;

@@ -36,6 +36,7 @@ export const whyNotPropose = (proposedAt, now) =>
 
 export function whyNotPair(from, to) {
   if (from.id === to.id) return problem('same_team');
+  if (from.hiddenAt || to.hiddenAt) return problem('team_hidden');
   if (from.archivedAt || to.archivedAt) return problem('team_archived');
   return from.sport === to.sport ? null : problem('different_sport');
 }

@@ -10,6 +10,7 @@ const TEAM = { switch: 'teams', subject: 'team' };
 const CHALLENGE = { switch: 'challenges', subject: 'challenge' };
 const MATCH = { switch: 'matches', subject: 'match' };
 const BOOKING = { switch: 'bookings', subject: 'booking' };
+const GROUND = { switch: 'bookings', subject: 'ground' };
 const TOURNAMENT = { switch: 'teams', subject: 'tournament' };
 
 /**
@@ -86,6 +87,14 @@ export const NOTICE_TYPES = {
   tournament_entered: { ...TOURNAMENT, unreadWhile: ['member', 'entered'] },
   tournament_cancelled: { ...TOURNAMENT, unreadWhile: ['member'] },
   tournament_won: { ...TOURNAMENT, unreadWhile: ['member'] },
+  tournament_reinstated: { ...TOURNAMENT, unreadWhile: ['member', 'entered'] },
+
+  team_hidden: { ...TEAM, unreadWhile: ['member'] },
+  team_shown: { ...TEAM, unreadWhile: ['member'] },
+  ground_hidden: { ...GROUND, unreadWhile: [] },
+  ground_shown: { ...GROUND, unreadWhile: [] },
+  tournament_hidden: { ...TOURNAMENT, unreadWhile: [] },
+  tournament_shown: { ...TOURNAMENT, unreadWhile: [] },
 };
 
 /** The app raises these itself, and the inbox never holds them. */

@@ -38,6 +38,7 @@ export const whyNotCallOff = (tournament, today) =>
   (tournamentStatus(tournament, today) === 'completed' ? problem('tournament_over') : null);
 
 export function whyNotEnter({ tournament, team, teamCount }) {
+  if (team.hiddenAt) return problem('team_hidden');
   if (team.archivedAt) return problem('team_archived');
   if (team.sport !== tournament.sport) return problem('wrong_sport');
   return teamCount >= MAX_TOURNAMENT_TEAMS

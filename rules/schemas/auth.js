@@ -3,7 +3,7 @@ import { MAX_LENGTH, SIGN_IN } from '../limits.js';
 import { problem } from '../problems.js';
 import { withAsciiDigits, withoutInvisibles } from '../text.js';
 import { shownQuery } from './consequences.js';
-import { REQUIRED, check, cleaned, id, text } from './fields.js';
+import { REQUIRED, check, cleaned, id, text, unfiltered } from './fields.js';
 
 const CODE = new RegExp(`^\\d{${SIGN_IN.codeDigits}}$`);
 const BAD_CODE = problem('bad_code', { digits: SIGN_IN.codeDigits });
@@ -12,11 +12,11 @@ export const cleanCode = (typed) =>
   withAsciiDigits(withoutInvisibles(typed)).replace(/[\s\p{Pd}.]/gu, '');
 
 export const requestCodeSchema = object({
-  contact: text(MAX_LENGTH.contact).required(problem('bad_contact')),
+  contact: unfiltered(text(MAX_LENGTH.contact)).required(problem('bad_contact')),
 });
 
 export const verifyCodeSchema = object({
-  contact: text(MAX_LENGTH.contact).required(REQUIRED),
+  contact: unfiltered(text(MAX_LENGTH.contact)).required(REQUIRED),
   code: cleaned(cleanCode)
     .required(BAD_CODE)
     .test(check(BAD_CODE, (code) => CODE.test(code))),

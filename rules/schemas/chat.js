@@ -1,6 +1,6 @@
 import { object } from 'yup';
 import { MAX_LENGTH } from '../limits.js';
-import { MAX_INTEGER, REQUIRED, id, text, whole } from './fields.js';
+import { MAX_INTEGER, REQUIRED, id, text, unfiltered, whole } from './fields.js';
 import { pageQuery } from './lists.js';
 
 export const conversationSchema = object({ conversationId: id().required(REQUIRED) });
@@ -8,7 +8,7 @@ export const conversationSchema = object({ conversationId: id().required(REQUIRE
 /** A resend with the same `clientId` is the same message. */
 export const messageSchema = conversationSchema.shape({
   text: text(MAX_LENGTH.message, { multiline: true }).required(REQUIRED),
-  clientId: text(MAX_LENGTH.note),
+  clientId: unfiltered(text(MAX_LENGTH.note)),
 });
 
 export const messageListQuery = pageQuery.shape({ after: whole(0, MAX_INTEGER) });

@@ -33,6 +33,13 @@ export const cleaned = (clean) =>
     .typeError(INVALID)
     .nonNullable(REQUIRED);
 
+// The operator's word filter reads every text and username in a request's body, unless told not to.
+const FILTERED = 'x-word-filter';
+export const isFiltered = (field) => Boolean((field.innerType ?? field).meta()?.[FILTERED]);
+
+/** For text that no other user will read, such as a contact or something to look up. */
+export const unfiltered = (field) => field.meta({ [FILTERED]: false });
+
 /** Text in any script, kept as typed but for what would disturb a page. Blank becomes null. */
 export function text(max, { multiline = false } = {}) {
   const clean = (typed) => {
@@ -43,7 +50,7 @@ export function text(max, { multiline = false } = {}) {
     .nullable()
     .test(check(problem('too_long', { max }), (value) => charCount(value) <= max))
     .test(check(problem('bad_characters'), (value) => !UNSTORABLE.test(value)))
-    .meta({ maxLength: max });
+    .meta({ maxLength: max, [FILTERED]: true });
 }
 
 export const choice = (choices) =>
@@ -103,9 +110,9 @@ export const instant = () =>
     .meta({ format: 'date-time' });
 
 export const username = () =>
-  cleaned((value) => cleanUsername(value) || null).test(
-    check(problem('bad_username', USERNAME_LENGTH), isUsername),
-  );
+  cleaned((value) => cleanUsername(value) || null)
+    .test(check(problem('bad_username', USERNAME_LENGTH), isUsername))
+    .meta({ [FILTERED]: true });
 
 export const date = () =>
   cleaned((value) => withAsciiDigits(value).trim() || null)

@@ -23,6 +23,7 @@ import {
   onOff,
   text,
   time,
+  unfiltered,
   whole,
 } from './fields.js';
 import { pageQuery, placeFilters } from './lists.js';
@@ -89,7 +90,11 @@ export const blockSchema = object({
 });
 
 // What the user was shown of the slot.
-const shownTerms = { endAt: instant().nullable(), price: amount().nullable(), currency: text(3) };
+const shownTerms = {
+  endAt: instant().nullable(),
+  price: amount().nullable(),
+  currency: unfiltered(text(3)),
+};
 
 export const bookingSchema = object({
   groundId: id().required(REQUIRED),

@@ -3,7 +3,18 @@ import { MAX_LENGTH, MAX_MEMBERS, MAX_TEAM_REQUESTS } from '../limits.js';
 import { problem } from '../problems.js';
 import { TEAM_ROLES } from '../roster.js';
 import { SKILLS, SPORTS } from '../sports.js';
-import { REQUIRED, choice, cityId, flag, id, ids, list, text, username } from './fields.js';
+import {
+  REQUIRED,
+  choice,
+  cityId,
+  flag,
+  id,
+  ids,
+  list,
+  text,
+  unfiltered,
+  username,
+} from './fields.js';
 import { discoverQuery } from './search.js';
 
 export const teamSchema = object({
@@ -19,7 +30,9 @@ export const teamChangesSchema = teamSchema.partial();
 
 export const teamListQuery = discoverQuery.shape({ mine: flag() });
 
-export const lookUpSchema = object({ username: text(MAX_LENGTH.pasted).required(REQUIRED) });
+export const lookUpSchema = object({
+  username: unfiltered(text(MAX_LENGTH.pasted)).required(REQUIRED),
+});
 
 export const joinSchema = lookUpSchema.shape({ note: text(MAX_LENGTH.note) });
 

@@ -83,7 +83,7 @@ export async function buildApp(context) {
   app.setNotFoundHandler(notFoundHandler);
 
   const identify = createIdentify(context);
-  addInputChecks(app);
+  addInputChecks(app, context);
   await addHeaders(app, context);
   await addGuards(app, context, identify);
   await addOpenApi(app);

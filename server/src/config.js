@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import currencies from 'country-to-currency';
 import { isSupportedCountry } from 'libphonenumber-js/max';
@@ -57,6 +58,14 @@ function onlyZoneOf(country) {
 const upcomingOffsets = (zone) =>
   [0, 3, 6, 9].map((months) => zone.utcOffset(moment().add(months, 'months'))).join();
 
+function readWords(file) {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(file)).split(/[\r\n,]+/);
+  } catch {
+    throw new SetupError('BANNED_WORDS_FILE must be a UTF-8 text file that the server can read.');
+  }
+}
+
 /** Reads and checks the environment's settings. An empty one counts as not set. */
 export function readConfig(source) {
   const env = Object.fromEntries(
@@ -90,6 +99,7 @@ export function readConfig(source) {
     mailFrom: env.MAIL_FROM,
     operatorEmail: env.OPERATOR_EMAIL,
     policyFiles: { terms: env.TERMS_FILE, privacy: env.PRIVACY_FILE },
+    bannedWords: env.BANNED_WORDS_FILE ? readWords(env.BANNED_WORDS_FILE) : [],
     smsUrl: env.SMS_URL,
     smsNotices: env.SMS_NOTICES === 'true',
     iosAppId: env.IOS_APP_ID,

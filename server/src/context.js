@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import i18next from 'i18next';
 import { initI18n } from '#rules/i18n.js';
+import { createWordFilter } from '#rules/word-filter.js';
 import { SetupError } from './config.js';
 import { openDatabase } from './db/database.js';
 import { migrate } from './db/migrate.js';
@@ -32,7 +33,8 @@ export async function createContext(config, options = {}) {
       text: serverText,
     });
     const senders = createSenders(config);
-    return { config, db, clock, events, transact, keys, t, senders, log, print };
+    const wordFilter = createWordFilter(config.bannedWords);
+    return { config, db, clock, events, transact, keys, t, senders, wordFilter, log, print };
   } catch (error) {
     await db.destroy();
     throw error instanceof SetupError || !error.code

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR, SECOND } from '#rules/time.js';
+import { raiseRelayedEvents } from './db/relay.js';
 import { sendUrgentNotices } from './features/delivery/outbox.js';
 import { disconnectSuspended } from './features/delivery/sockets.js';
 import { rewindEarlyChecks, sendTimedNotices } from './features/matches/reminders.js';
@@ -12,6 +13,7 @@ const JOBS = [
   { run: rewindEarlyChecks, every: 20 * SECOND },
   { run: extendSeries, every: 20 * SECOND },
   { run: sendTimedNotices, every: 20 * SECOND },
+  { run: raiseRelayedEvents, every: 2 * SECOND },
   { run: sendUrgentNotices, every: 2 * SECOND },
   { run: mailReports, every: 2 * SECOND },
   { run: disconnectSuspended, every: 2 * SECOND },

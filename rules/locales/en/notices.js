@@ -106,6 +106,13 @@ export const notices = {
   tournament_entered: '{{team}} is in {{tournament}}',
   tournament_cancelled: '{{tournament}} is called off, so {{team}} will not play in it',
   tournament_won: '{{team}} won {{tournament}}!',
+  team_hidden: '{{team}} has been hidden by the people who run this service',
+  ground_hidden: '{{ground}} has been hidden by the people who run this service',
+  tournament_hidden: '{{tournament}} has been hidden by the people who run this service',
+  team_shown: '{{team}} is no longer hidden',
+  ground_shown: '{{ground}} is no longer hidden',
+  tournament_shown: '{{tournament}} is no longer hidden',
+  tournament_reinstated: '{{tournament}} is on again, and {{team}} is still in it',
   unknown: 'Something has changed. Update the app to see what.',
 
   // A report, with the reader's team first.

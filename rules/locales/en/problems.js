@@ -74,6 +74,9 @@ export const problems = {
 
   // Moderation
   daily_reports: 'You can send {{max}} reports a day. Try again after {{retryAt, dateTime}}.',
+  banned_word: '“{{word}}” is not allowed here. Use other words.',
+  team_hidden: 'That team has been hidden by the people who run this service',
+  ground_hidden: 'This ground has been hidden by the people who run this service',
 
   // Images
   image_missing: 'No picture arrived. Send one as the multipart field "file".',

@@ -2,6 +2,7 @@ export const terms = {
   appName: 'Sports Team Booking',
   deletedUser: 'A former player',
   unnamedPlayer: 'A player',
+  hidden: { team: 'Hidden team', ground: 'Hidden ground' },
   sport: {
     football: 'Football',
     cricket: 'Cricket',

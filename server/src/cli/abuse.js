@@ -1,17 +1,15 @@
 import { parseContact } from '#rules/contacts.js';
+import { toWallClock } from '#rules/time.js';
 import { usernameIn } from '#rules/usernames.js';
 import { SetupError } from '../config.js';
+import { transactAsOperator } from '../db/relay.js';
 import { lockTeam } from '../features/access/members.js';
-import { setSuspended } from '../features/auth/suspension.js';
+import { suspendPerson, unsuspendPerson } from '../features/moderation/suspend.js';
 import { storeTeamImage } from '../features/teams/actions.js';
 import { setAvatar } from '../features/users/profile.js';
 import { holderOf } from '../features/users/usernames.js';
-import { requireSqliteFile, withContext } from './database.js';
-
-function withExisting(config, use) {
-  if (!config.databaseUrl) requireSqliteFile(config);
-  return withContext(config, use);
-}
+import { withExisting } from './database.js';
+import { printable } from './terminal.js';
 
 /** A username can be all digits, so text that fits two people is refused and not guessed at. */
 async function accountIdOf({ db, config }, who) {
@@ -29,22 +27,37 @@ async function accountIdOf({ db, config }, who) {
   return byContact || byUsername;
 }
 
-export const suspend = (suspended, config, who) =>
+function printEach(verb, records) {
+  for (const { kind, id, name } of records)
+    console.log(`${verb} ${kind} ${id}: ${printable(name)}`);
+}
+
+export const suspend = (config, who) =>
   withExisting(config, async (context) => {
     const id = await accountIdOf(context, who);
-    await context.transact(null, (work) => setSuspended(work, id, suspended));
-    console.log(suspended ? `${who} is suspended and signed out.` : `${who} can sign in again.`);
+    const today = toWallClock(context.clock.now(), config.timeZone).date;
+    const hidden = await transactAsOperator(context, (work) => suspendPerson(work, id, today));
+    console.log(`${who} is suspended and signed out.`);
+    printEach('Hid', hidden);
+  });
+
+export const unsuspend = (config, who) =>
+  withExisting(config, async (context) => {
+    const id = await accountIdOf(context, who);
+    const shown = await transactAsOperator(context, (work) => unsuspendPerson(work, id));
+    console.log(`${who} can sign in again.`);
+    printEach('Showed', shown);
   });
 
 export const removeImages = (config, username) =>
-  withExisting(config, async ({ db, transact }) => {
-    const holder = await holderOf(db, usernameIn(username));
+  withExisting(config, async (context) => {
+    const holder = await holderOf(context.db, usernameIn(username));
     if (!holder) throw new SetupError(`No team or user has the username ${username}.`);
     if (holder.kind === 'user') {
-      await transact(holder.ownerId, (work) => setAvatar(work, null));
+      await transactAsOperator(context, (work) => setAvatar(work, null, holder.ownerId));
       return console.log(`Removed the avatar of ${username}.`);
     }
-    await transact(null, async (work) => {
+    await transactAsOperator(context, async (work) => {
       const team = await lockTeam(work, holder.ownerId);
       for (const kind of ['logo', 'banner']) await storeTeamImage(work, team, kind, null);
     });

@@ -32,3 +32,8 @@ export async function withContext(config, use) {
     await context.db.destroy();
   }
 }
+
+export function withExisting(config, use) {
+  if (!config.databaseUrl) requireSqliteFile(config);
+  return withContext(config, use);
+}

@@ -1,10 +1,12 @@
 import { parseArgs } from 'node:util';
 import { SetupError, readConfig } from '../config.js';
 import { runProgram, serve } from '../run.js';
-import { removeImages, suspend } from './abuse.js';
+import { removeImages, suspend, unsuspend } from './abuse.js';
 import { backup, restore } from './backup.js';
 import { copyToPostgres } from './copy.js';
+import { hideOne, unhideOne } from './hide.js';
 import { importPlaces } from './places.js';
+import { closeOneReport, listReports } from './reports.js';
 
 // Each command's usage, which also says how it is matched: capitals stand for an argument.
 const COMMANDS = [
@@ -13,12 +15,16 @@ const COMMANDS = [
   ['restore FILE', 'Put a backup in the SQLite database’s place.', restore],
   ['copy', 'Copy the SQLite database into the empty one at DATABASE_URL.', copyToPostgres],
   ['places import FILE', 'Add and update places from a CSV. --dry-run only reports.', importPlaces],
+  ['reports', 'List the open reports, with their text.', listReports],
+  ['reports close ID', 'Close a report.', closeOneReport],
   [
-    'suspend WHO',
-    'Sign out and lock out a username or contact.',
-    (...args) => suspend(true, ...args),
+    'hide KIND ID',
+    'Hide a team, ground, tournament or message, and cancel what is ahead.',
+    hideOne,
   ],
-  ['unsuspend WHO', 'Let them sign in again.', (...args) => suspend(false, ...args)],
+  ['unhide KIND ID', 'Show it again.', unhideOne],
+  ['suspend WHO', 'Lock out a username or contact, and hide what they alone run.', suspend],
+  ['unsuspend WHO', 'Let them sign in again, and show what that hid.', unsuspend],
   ['remove-images USERNAME', 'Delete a team’s logo and banner, or a user’s avatar.', removeImages],
 ];
 
@@ -48,9 +54,10 @@ await runProgram(async () => {
   const fits = (words) =>
     words.length === given.length &&
     words.every((word, index) => isArgument(word) || word === given[index]);
-  const [, , run] = COMMANDS.find(([usage]) => fits(usage.split(' '))) ?? [];
+  const [usage, , run] = COMMANDS.find(([each]) => fits(each.split(' '))) ?? [];
   const dryRun = values['dry-run'];
   // A dry run of a command that has none would really run.
   if (!run || (dryRun && run !== importPlaces)) throw new SetupError(USAGE);
-  await run(readConfig(process.env), given.at(-1), { dryRun });
+  const args = given.filter((_, index) => isArgument(usage.split(' ')[index]));
+  await run(readConfig(process.env), ...args, { dryRun });
 });

@@ -41,11 +41,12 @@ class Work {
   }
 
   // A user is locked by their account, which is there before the profile. A request that waited
-  // behind the account's deletion goes no further.
+  // behind the account's deletion, or its sender's suspension, goes no further.
   async #lockAccounts(engine, ids) {
     await engine.lockRows(this.db, 'accounts', ids);
-    if (await this.db('accounts').whereIn('id', ids).whereNull('contact').first('id'))
-      refuse('signed_out');
+    const accounts = await this.db('accounts').whereIn('id', ids);
+    const isOut = ({ id, contact, suspendedAt }) => !contact || (suspendedAt && id === this.userId);
+    if (accounts.some(isOut)) refuse('signed_out');
   }
 
   /** Raises an event once the transaction has committed, and not at all if it fails. */

@@ -4,20 +4,20 @@ import { parse } from '#rules/schemas/parse.js';
 import { Refusal, refuse } from '../services/refusal.js';
 
 /** Gives `{ value }`, cleaned, or `{ error }` with each bad field's problem. */
-export function validate(schema, input) {
+export function validate(schema, input, wordFilter) {
   if (typeof input !== 'object' || Array.isArray(input)) {
     return { error: new Refusal(problem('bad_request')) };
   }
-  const { value, problems } = parse(schema, input);
+  const { value, problems = wordFilter?.(schema, value) } = parse(schema, input);
   return problems ? { error: new Refusal(Object.values(problems)[0], problems) } : { value };
 }
 
 /** Routes declare their input with the yup schemas in `rules/`, the ones that the forms use. */
-export function addInputChecks(app) {
+export function addInputChecks(app, { wordFilter }) {
   app.setValidatorCompiler(
-    ({ schema }) =>
+    ({ schema, httpPart }) =>
       (input) =>
-        validate(schema, input ?? {}),
+        validate(schema, input ?? {}, httpPart === 'body' ? wordFilter : null),
   );
 
   // Many clients label a POST as JSON even when it has no body.

@@ -59,6 +59,13 @@ const LOOKS = {
   tournament_entered: look('tournament', 'info'),
   tournament_cancelled: look('calendar-remove-outline', 'error'),
   tournament_won: look('trophy-outline', 'accent'),
+  tournament_reinstated: look('tournament', 'success'),
+  team_hidden: look('eye-off-outline', 'warning'),
+  team_shown: look('eye-outline', 'success'),
+  ground_hidden: look('eye-off-outline', 'warning'),
+  ground_shown: look('eye-outline', 'success'),
+  tournament_hidden: look('eye-off-outline', 'warning'),
+  tournament_shown: look('eye-outline', 'success'),
 };
 
 /** `{icon, tone}` for a type of notice, even one that only a newer server knows. */

@@ -7,6 +7,7 @@ const SCREENS = {
   match: { name: 'MatchDetail', param: 'matchId' },
   conversation: { name: 'Conversation', param: 'conversationId' },
   tournament: { name: 'TournamentDetail', param: 'tournamentId' },
+  ground: { name: 'OwnerGround', param: 'groundId' },
   booking: { name: 'BookingDetail', param: 'bookingId' },
 };
 

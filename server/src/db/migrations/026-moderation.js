@@ -29,6 +29,7 @@ export async function up(db) {
   }
   await db.schema.alterTable('images', (table) => table.datetime('hiddenAt'));
   await db.schema.alterTable('messages', (table) => table.index('id'));
+  await db.raw('create index hidden_teams on teams (id) where "hiddenAt" is not null');
 
   // A search of teams still reads an index alone.
   const searched = ['nameKey', 'id', 'sport', 'skill', 'archivedAt', 'hiddenAt', 'searchKey'];

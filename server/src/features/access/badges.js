@@ -1,8 +1,9 @@
 import { maybeString, shape, string } from '../../http/shapes.js';
+import { HIDDEN_NAMES } from './hidden.js';
 
 // A badge is the little that it takes to show a team beside another.
 
-const FIELDS = ['name', 'username', 'sport', 'logoUrl'];
+const FIELDS = ['name', 'username', 'sport', 'logoUrl', 'hiddenAt'];
 
 export const badgeShape = shape({
   id: string,
@@ -18,10 +19,13 @@ export const joinBadge = (query, as, column, join = 'join') =>
     FIELDS.map((field) => `${as}.${field} as ${as}_${field}`),
   );
 
+const HIDDEN_BADGE = { name: HIDDEN_NAMES.team, username: '', logoUrl: null };
+
 export const readBadge = (row, as, id) => ({
   id,
   name: row[`${as}_name`],
   username: row[`${as}_username`],
   sport: row[`${as}_sport`],
   logoUrl: row[`${as}_logoUrl`],
+  ...(row[`${as}_hiddenAt`] && HIDDEN_BADGE),
 });

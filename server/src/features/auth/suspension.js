@@ -1,6 +1,6 @@
 import { endSessions } from './sessions.js';
 
-/** A suspended account is signed out and cannot sign in. Its teams and bookings stay as they are. */
+/** A suspended account is signed out and cannot sign in. */
 export async function setSuspended(work, id, suspended) {
   await work.lock({ name: 'sign-in' });
   await work

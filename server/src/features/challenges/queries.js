@@ -6,6 +6,7 @@ import { mapPage, pageOf, rowsForPage } from '../../db/paging.js';
 import { prepared } from '../../db/prepared.js';
 import { found, refuse } from '../../services/refusal.js';
 import { joinBadge, readBadge } from '../access/badges.js';
+import { shownName } from '../access/hidden.js';
 import { teamIdsOfUser } from '../access/members.js';
 
 const SIDES = { outgoing: 'fromTeamId', incoming: 'toTeamId' };
@@ -23,7 +24,7 @@ function seenBy(db, challenges, userId) {
   const query = challenges
     .leftJoin('matches', 'matches.challengeId', 'challenges.id')
     .leftJoin('grounds', 'grounds.id', 'challenges.groundId')
-    .select('challenges.*', 'grounds.name as groundName')
+    .select('challenges.*', { groundName: shownName(db, 'ground', 'grounds') })
     .select('matches.id as matchId', 'matches.status as matchStatus');
   for (const side of ['from', 'to']) {
     const role = db('memberships')

@@ -32,6 +32,7 @@ const withReads = (conversations, userId) =>
 const shownTo = (db, userId) =>
   db('messages as shown')
     .where('shown.conversationId', db.ref('conversations.id'))
+    .whereNull('shown.hiddenAt')
     .whereNotIn('shown.senderId', blockedBy(db, userId));
 
 const unreadBy = (db, userId) =>
@@ -133,7 +134,7 @@ export const findMessage = (db, where) => messages(db).where(where).first();
 /** Each page is oldest first. Pages go back from the latest or, with `after`, on from that number. */
 export async function listMessages(db, conversationId, userId, { after, ...page }) {
   const query = messages(db)
-    .where({ conversationId })
+    .where({ conversationId, hiddenAt: null })
     .whereNotIn('senderId', blockedBy(db, userId));
   const keys = { seq: 'number' };
   if (after !== undefined) return pageOf(query.where('seq', '>', after), page, keys, 'asc');

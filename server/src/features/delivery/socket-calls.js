@@ -59,7 +59,7 @@ export function answerCalls(io, context) {
 
   async function answer({ schema, run }, caller, payload) {
     try {
-      const { value, error } = validate(schema, payload ?? {});
+      const { value, error } = validate(schema, payload ?? {}, context.wordFilter);
       if (error) throw error;
       return { ok: true, ...(await run(context, caller, value)) };
     } catch (error) {

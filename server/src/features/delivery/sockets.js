@@ -45,7 +45,7 @@ function admitSignedIn(io, context, identify) {
   });
 }
 
-/** The job that hangs up on suspended accounts: the command that suspends has no sockets to tell. */
+/** The job that hangs up on suspended accounts, even if the command's events were lost. */
 export async function disconnectSuspended({ db }, io) {
   const ids = await db('accounts').whereNotNull('suspendedAt').pluck('id');
   if (ids.length > 0) io.local.in(ids.map(userRoom)).disconnectSockets(true);

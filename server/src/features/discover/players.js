@@ -8,6 +8,7 @@ export async function listPlayers(db, userId, filters) {
   const { sport, skill } = filters;
   function matching(query) {
     query.whereNot('users.id', userId);
+    query.whereNotIn('users.id', db('accounts').whereNotNull('suspendedAt').select('id'));
     if (skill) query.where('users.skill', skill);
     return sport ? query.where('users.sports', 'like', `%${sport}%`) : query;
   }
@@ -21,7 +22,7 @@ export async function playerDetail(db, id) {
   );
   const teams = await db('memberships')
     .join('teams', 'teams.id', 'teamId')
-    .where({ userId: id, status: 'active' })
+    .where({ userId: id, status: 'active', hiddenAt: null })
     .orderBy(['nameKey', 'id'])
     .select('teams.*', 'role');
   return { ...player, teams };

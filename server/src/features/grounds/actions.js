@@ -67,6 +67,7 @@ const storePhotos = (work, ground, photos) =>
 
 export async function addPhoto(work, id, image) {
   const ground = await lockOwnGround(work, id);
+  if (ground.hiddenAt) refuse('ground_hidden');
   enforce(whyNoMorePhotos(ground));
   await storePhotos(work, ground, [...ground.photos, await replaceImage(work, null, image)]);
   return id;

@@ -8,6 +8,7 @@ import { mapPage, pageOf } from '../../db/paging.js';
 import { prepared } from '../../db/prepared.js';
 import { found, refuse } from '../../services/refusal.js';
 import { heldMatchId } from '../access/booked.js';
+import { shownName } from '../access/hidden.js';
 import { teamIdsOfUser } from '../access/members.js';
 import { earliestStartFor } from './busy.js';
 
@@ -20,7 +21,11 @@ const bookings = (db) =>
     .leftJoin('teams', 'teams.id', 'bookings.teamId')
     .select('bookings.*', 'grounds.ownerId', 'grounds.photos', 'grounds.address')
     .select({ groundName: 'grounds.name', bookedByName: 'users.displayName' })
-    .select({ teamName: 'teams.name', teamSport: 'teams.sport', groundSports: 'grounds.sports' });
+    .select({
+      teamName: shownName(db, 'team', 'teams'),
+      teamSport: 'teams.sport',
+      groundSports: 'grounds.sports',
+    });
 
 const withBooker = (db) =>
   bookings(db)

@@ -28,7 +28,8 @@ export async function lockBookingTeam(work, teamId) {
   if (!teamId) return null;
   const exists = await work.db('teams').where({ id: teamId }).first('id');
   const team = exists && (await lockTeam(work, teamId));
-  return team?.memberIds.includes(work.userId) ? team : refuse('not_your_team');
+  if (!team?.memberIds.includes(work.userId)) refuse('not_your_team');
+  return team.hiddenAt ? refuse('team_hidden') : team;
 }
 
 /** Why the user cannot have a slot of a locked ground, were the booking `replacedId` given up for it. */

@@ -2,6 +2,7 @@ import { fromMinor } from '#rules/money.js';
 import { problem } from '#rules/problems.js';
 import { prepared } from '../../db/prepared.js';
 import { found, refuse } from '../../services/refusal.js';
+import { unlessHidden } from '../access/hidden.js';
 
 const groundById = prepared((db, { id }) => db('grounds').where({ id }));
 
@@ -21,11 +22,17 @@ export async function findGround(db, id) {
 
 export const readGround = async (db, id) => found(await findGround(db, id));
 
+/** A ground for someone to look at. A hidden one is there for its owner alone. */
+export async function readGroundAs(db, id, userId) {
+  const ground = await readGround(db, id);
+  return unlessHidden(ground, ground.ownerId === userId);
+}
+
 export async function whyNotPlayAt(db, groundId, sport) {
   if (!groundId) return null;
   const ground = await findGround(db, groundId);
   if (!ground) return problem('unknown_ground');
-  if (!ground.active) return problem('ground_closed');
+  if (!ground.active || ground.hiddenAt) return problem('ground_closed');
   return ground.sports.includes(sport) ? null : problem('ground_wrong_sport');
 }
 

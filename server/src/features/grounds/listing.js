@@ -11,7 +11,11 @@ const BY_NAME = { nameKey: 'text', id: 'id' };
 
 /** Open grounds in a place that offer a sport. No sport's name is part of another's. */
 export function openGrounds(db, filters) {
-  const query = withinPlace(db('grounds').where({ active: true }), 'grounds', filters);
+  const query = withinPlace(
+    db('grounds').where({ active: true, hiddenAt: null }),
+    'grounds',
+    filters,
+  );
   return filters.sport ? query.where('sports', 'like', `%${filters.sport}%`) : query;
 }
 

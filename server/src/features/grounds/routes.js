@@ -13,7 +13,7 @@ import { found } from '../../services/refusal.js';
 import { receiveImage, uploadSchema } from '../images/upload.js';
 import { addPhoto, createGround, removePhoto, updateGround } from './actions.js';
 import { futureBookings } from './bookings.js';
-import { ownedBy, readGround } from './ground.js';
+import { ownedBy, readGround, readGroundAs } from './ground.js';
 import { listGrounds, listPins } from './listing.js';
 import { blockShape, groundShape, pinShape, slotShape } from './shapes.js';
 import { blockSlots, liftBlock, slotGrid } from './slots.js';
@@ -22,7 +22,7 @@ export function groundRoutes(app, { db, clock, config }) {
   const when = ({ userId }) => ({ userId, zone: config.timeZone, now: clock.now() });
 
   async function view({ userId, params }, id = params.id) {
-    const ground = await readGround(db, id);
+    const ground = await readGroundAs(db, id, userId);
     if (ground.ownerId !== userId) return ground;
     const future = futureBookings({ db, now: clock.now() }).where({ groundId: id });
     return { ...ground, ...(await future.count({ futureBookingCount: '*' }).first()) };

@@ -30,6 +30,7 @@ export const groundShape = shape({
   phone: maybeString,
   currency: string,
   active: boolean,
+  hiddenAt: maybeString,
   // In a list filtered by date: the first slot that is free.
   freeSlot: shape(span),
   // For the owner: how many bookings closing the ground would cancel.

@@ -4,11 +4,11 @@ import { priceOfSlot } from '#rules/prices.js';
 import { overlaps, slotsOfDay } from '#rules/slots.js';
 import { enforce, refuse } from '../../services/refusal.js';
 import { busyDuring } from './busy.js';
-import { groundChanged, lockOwnGround, readGround } from './ground.js';
+import { groundChanged, lockOwnGround, readGroundAs } from './ground.js';
 
 /** A day's slots. Only the owner learns what takes one up; a booker sees which are their own. */
 export async function slotGrid(db, groundId, date, { userId, zone, now }) {
-  const ground = await readGround(db, groundId);
+  const ground = await readGroundAs(db, groundId, userId);
   const slots = slotsOfDay(ground, date, zone);
   if (slots.length === 0) return [];
   const busy = await busyDuring(db, groundId, {
@@ -25,7 +25,7 @@ export async function slotGrid(db, groundId, date, { userId, zone, now }) {
       ...slot,
       price: priceOfSlot(ground, slot.startAt, zone),
       currency: ground.currency,
-      free: ground.active && isFree(slot, taken, now),
+      free: ground.active && !ground.hiddenAt && isFree(slot, taken, now),
       bookingId: booking?.id,
       block: isOwner ? taken.find((span) => span.kind === 'block') : undefined,
     };

@@ -16,7 +16,7 @@ export async function imageRoutes(app, { db }) {
 
   async function read(request, size) {
     const [name, extension] = found(NAME.exec(request.params.name));
-    const image = await db('images').where({ name }).first({ bytes: size });
+    const image = await db('images').where({ name, hiddenAt: null }).first({ bytes: size });
     return { bytes: found(image).bytes, type: TYPES[extension] };
   }
 

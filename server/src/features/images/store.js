@@ -15,3 +15,9 @@ export async function replaceImage({ db }, oldUrl, image) {
   await db('images').insert({ name, small: image.small, full: image.full });
   return `/images/${name}`;
 }
+
+/** While `hiddenAt` is set, these addresses answer 404. Any of them may be null. */
+export function setImagesHidden({ db }, urls, hiddenAt) {
+  const names = urls.filter(Boolean).map((url) => path.posix.basename(url));
+  return db('images').whereIn('name', names).update({ hiddenAt });
+}

@@ -16,6 +16,7 @@ const matchRow = prepared((db, { id, userId }) =>
     .leftJoin('users as scorer', 'scorer.id', 'matches.scoredBy')
     .where('matches.id', id)
     .select({ groundLat: 'grounds.lat', groundLng: 'grounds.lng', groundActive: 'grounds.active' })
+    .select({ groundHiddenAt: 'grounds.hiddenAt' })
     .select('matches.*', 'scorer.displayName as scoredByName'),
 );
 
@@ -87,6 +88,8 @@ function squadsSeen(match, rows) {
 /** The match as this user may see it. Outsiders get the fixture and score alone, or nothing. */
 export async function matchDetail(db, id, userId, now) {
   const match = toMemberMatch(found((await matchRow(db, { id, userId }))[0]), now);
+  if (match.groundHiddenAt)
+    Object.assign(match, { groundActive: false, groundLat: null, groundLng: null });
   const { teamIds } = match.viewer;
   if (teamIds.length === 0) {
     if (isOwnMatch(match)) refuse('not_found');

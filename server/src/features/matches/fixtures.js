@@ -1,5 +1,6 @@
 import { SIDES } from '#rules/sides.js';
 import { joinBadge, readBadge } from '../access/badges.js';
+import { shownName } from '../access/hidden.js';
 import { playedBy } from '../access/matches.js';
 
 // A fixture is who, when, where and the score. Anyone may see it, once it has been through `seenBy`.
@@ -26,7 +27,7 @@ export function fixtures(db) {
   const query = db('matches')
     .leftJoin('grounds', 'grounds.id', 'matches.groundId')
     .select(COLUMNS.map((column) => `matches.${column}`))
-    .select('grounds.name as groundName');
+    .select({ groundName: shownName(db, 'ground', 'grounds') });
   for (const side of SIDES) joinBadge(query, side, `matches.${side}TeamId`, 'leftJoin');
   return query;
 }

@@ -27,7 +27,10 @@ export function memberMatches(db, userId) {
     .select('matches.awaitedTeamId')
     .select({ myState: 'mine.state', myNote: 'mine.note', myTeamId: 'mine.teamId' })
     .select({ myPaid: 'mine.paid', mySetBy: 'mine.setBy', mySetByName: 'setter.displayName' })
-    .select({ myEarlierState: 'mine.earlierState', groundAddress: 'grounds.address' })
+    .select({
+      myEarlierState: 'mine.earlierState',
+      groundAddress: db.raw('case when grounds."hiddenAt" is null then grounds.address end'),
+    })
     .select(
       yesCountOf(db, matchId, db.ref('mine.teamId'))
         .where('turn', '<', db.ref('mine.turn'))

@@ -1,4 +1,5 @@
 import { integer, maybeString, shape, string } from '../../http/shapes.js';
+import { shownName } from '../access/hidden.js';
 
 export const moveShape = shape({
   startAt: string,
@@ -24,7 +25,7 @@ export const selectMove = (query) =>
   query
     .leftJoin('grounds as move_ground', 'move_ground.id', 'matches.moveGroundId')
     .select(COLUMNS.map((column) => `matches.${column}`))
-    .select('move_ground.name as moveGroundName');
+    .select({ moveGroundName: shownName(query.client, 'ground', 'move_ground') });
 
 /** When and where a match would be if its unanswered proposal were accepted. It may have lapsed. */
 export function readMove(row) {

@@ -30,6 +30,7 @@ export async function scheduleMatch(work, input, { timeZone, currency }) {
   const { startAt, repeat } = input;
   const team = await lockTeam(work, input.teamId);
   requireLeader(team, work.userId);
+  enforce(team.hiddenAt && problem('team_hidden'));
   enforce(whyNotStartAt(startAt, work.now), 'startAt');
   await requireRoom(work, team, { weekly: Boolean(repeat) });
   const terms = {

@@ -1,6 +1,7 @@
 import { amongList } from '../../db/among.js';
 import { pageOf } from '../../db/paging.js';
 import { prepared } from '../../db/prepared.js';
+import { shownName } from '../access/hidden.js';
 import { withLapsedRead } from './unread.js';
 
 const namedNotices = (db) =>
@@ -16,7 +17,9 @@ const namedNotices = (db) =>
       actor: 'actor.displayName',
       player: 'player.displayName',
       team: 'team.name',
-      opponent: db.raw('coalesce(opponent.name, matches."awayName", matches."homeName")'),
+      opponent: db.raw('coalesce(?, matches."awayName", matches."homeName")', [
+        shownName(db, 'team', 'opponent'),
+      ]),
       ground: 'grounds.name',
       tournament: 'tournaments.name',
       address: db.raw(`case notices.type when 'booking_address_changed' then grounds.address end`),

@@ -45,6 +45,7 @@ export async function teamIdIn(db, pasted) {
 /** A team as a would-be member sees it, with what stops them from asking, if anything does. */
 export async function previewTeam(db, teamId, userId, now) {
   const [row] = await standing(db, { teamId, userId });
+  enforce(row.hiddenAt && problem('team_not_found'), 'username');
   const team = toTeamCard(row);
   if (team.viewer.status) return { ...team, whyNotJoin: null };
   const reason = whyNotJoin({
@@ -66,7 +67,7 @@ const startingWith = prepared((db, { userId, from, to }) => {
       .from(
         db('teams')
           .select('id')
-          .whereNull('archivedAt')
+          .where({ archivedAt: null, hiddenAt: null })
           .whereBetween(column, [from, to])
           .orderBy(column)
           .limit(SUGGESTIONS)

@@ -6,7 +6,7 @@ import { dropFromSquads } from '../matches/squad-changes.js';
 import { noticesOf, notify } from '../notices/notify.js';
 import { archiveTeam } from '../teams/actions.js';
 import { eraseNames } from './names.js';
-import { endRequest, requesterIdsOf, standingTopic } from './requests.js';
+import { endAllRequests, endRequest, standingTopic } from './requests.js';
 
 export const removalTopic = (teamId, userId) => `removal ${teamId} ${userId}`;
 const membership = (work, teamId, userId) => work.db('memberships').where({ teamId, userId });
@@ -33,9 +33,7 @@ export async function setRole(work, teamId, userId, role, shown) {
 }
 
 async function closeTeam(work, team) {
-  const requesterIds = await requesterIdsOf(work.db, team.id);
-  for (const userId of requesterIds) await endRequest(work, team, userId, 'archived');
-  await notify(work, requesterIds, { type: 'team_archived', teamId: team.id });
+  await endAllRequests(work, team);
   await archiveTeam(work, team.id);
   await eraseNames(work, team);
 }

@@ -70,8 +70,15 @@ export async function dismissRequest(work, teamId, userId) {
   await notify(work, [userId], { type: 'join_declined', teamId, topic: standingTopic(teamId) });
 }
 
-export const requesterIdsOf = (db, teamId) =>
+const requesterIdsOf = (db, teamId) =>
   waiting(db, teamId).orderBy(['requestedAt', 'userId']).pluck('userId');
+
+/** For a locked team that is being archived or hidden. */
+export async function endAllRequests(work, team) {
+  const requesterIds = await requesterIdsOf(work.db, team.id);
+  for (const userId of requesterIds) await endRequest(work, team, userId, 'archived');
+  await notify(work, requesterIds, { type: 'team_archived', teamId: team.id });
+}
 
 async function admit(work, team, userIds, replaces) {
   const { id: teamId } = team;

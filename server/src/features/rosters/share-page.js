@@ -17,6 +17,7 @@ export function addSharePage(app, context) {
       (await db('teams')
         .join('places', 'places.id', 'teams.cityId')
         .where('teams.id', holder.ownerId)
+        .whereNull('hiddenAt')
         .first('teams.*', 'places.name as city'));
     reply.type('text/html; charset=utf-8');
     if (team && !team.archivedAt) return teamPage(context, team);

@@ -2,6 +2,7 @@ import { asOf } from '#rules/matches.js';
 import { PLACE_FILTERS } from '#rules/schemas/lists.js';
 import { among } from '../../db/among.js';
 import { mapPage, pageOf, rowsForPage } from '../../db/paging.js';
+import { hiddenTeamIds } from '../access/hidden.js';
 import { betweenTeams } from '../access/matches.js';
 import { fixtures, seenBy, toFixture } from '../matches/fixtures.js';
 import { withinPlace } from '../places/queries.js';
@@ -41,7 +42,10 @@ function lookUp(db, query, pairs) {
  */
 function withWords(db, query, words) {
   for (const [index, word] of words.toSorted((a, b) => b.length - a.length).entries()) {
-    const named = (table) => idsIn(db, table).where(hasWord(db, table, word));
+    const named = (table) =>
+      idsIn(db, table)
+        .whereNull('hiddenAt')
+        .where(hasWord(db, table, word));
     const teams = `teams_${index}`;
     query.withMaterialized(teams, named('teams'));
     const pairs = [...eitherSide(idsIn(db, teams)), ['groundId', named('grounds')]];
@@ -69,6 +73,7 @@ function withFilters(db, query, filters) {
 /** Matches that are not cancelled, latest first. */
 export async function searchMatches(db, userId, { q, ...filters }, now) {
   const found = betweenTeams(idsIn(db, 'matches')).whereNot('status', 'cancelled');
+  for (const column of SIDE_IDS) found.whereNotIn(column, hiddenTeamIds(db));
   withFilters(db, withWords(db, found, distinctWordsOf(q?.replace(VERSUS, ' '))), filters);
   const query = seenBy(db, userId, fixtures(db)).whereIn(
     'matches.id',

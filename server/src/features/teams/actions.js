@@ -81,6 +81,7 @@ export async function storeTeamImage(work, team, kind, image) {
 export async function setTeamImage(work, id, kind, image) {
   const team = await lockTeam(work, id);
   requireLeader(team, work.userId);
+  enforce(image && team.hiddenAt && problem('team_hidden'));
   await storeTeamImage(work, team, kind, image);
 }
 

@@ -5,6 +5,7 @@ import { minus } from '#rules/time.js';
 import { mapPage, pageOf } from '../../db/paging.js';
 import { anyInstant, prepared } from '../../db/prepared.js';
 import { found } from '../../services/refusal.js';
+import { unlessHidden } from '../access/hidden.js';
 import { betweenTeams, matchesOf } from '../access/matches.js';
 import { readTeam } from '../access/members.js';
 import { fixturesOf, seenBy, toFixture } from '../matches/fixtures.js';
@@ -91,7 +92,7 @@ export async function teamDetail(db, id, userId, now) {
   const rows = await people(db, { id, userId, since: minus(now, REJOIN_WAIT) });
   const mine = rows.find((row) => row.userId === userId);
   const isMember = Number(mine?.status === 'active');
-  const team = found((await teamWithRecord(db, { id, isMember }))[0]);
+  const team = unlessHidden(found((await teamWithRecord(db, { id, isMember }))[0]), isMember);
   const overBy = minus(now, MATCH_LENGTH);
   const matches = (await matchesOnPage(db, { id, userId, isMember, overBy }))
     .map((row) => asOf(toFixture(row), now))
@@ -118,7 +119,9 @@ export async function teamDetail(db, id, userId, now) {
 }
 
 export async function matchHistory(db, id, userId, page, now) {
-  const isMember = Number((await readTeam(db, id)).memberIds.includes(userId));
+  const team = await readTeam(db, id);
+  const isMember = Number(team.memberIds.includes(userId));
+  unlessHidden(team, isMember);
   const keys = { 'matches.startAt': 'instant', 'matches.id': 'id' };
   return mapPage(
     await pageOf(withStatus(db, id, { userId, isMember }, 'completed'), page, keys),

@@ -39,7 +39,7 @@ export function toTeamCard({ requestCount, ...row }) {
 }
 
 export function matchingTeams(query, { sport, skill }) {
-  query.whereNull('teams.archivedAt');
+  query.whereNull('teams.archivedAt').whereNull('teams.hiddenAt');
   if (sport) query.where('teams.sport', sport);
   return skill ? query.where('teams.skill', skill) : query;
 }

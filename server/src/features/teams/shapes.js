@@ -23,6 +23,7 @@ export const teamCardShape = extend(badgeShape, {
   createdBy: string,
   createdAt: string,
   archivedAt: maybeString,
+  hiddenAt: maybeString,
   memberCount: integer,
   // For the team's leaders only.
   requestCount: integer,

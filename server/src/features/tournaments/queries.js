@@ -3,16 +3,22 @@ import { mapPage, pageOf } from '../../db/paging.js';
 import { prepared } from '../../db/prepared.js';
 import { found } from '../../services/refusal.js';
 import { joinBadge, readBadge } from '../access/badges.js';
+import { hiddenTeamIds, shownName, unlessHidden } from '../access/hidden.js';
 
 const FEATURED = 3;
 
 function tournaments(db) {
   const teamCount = db('tournament_teams')
     .where({ tournamentId: db.ref('tournaments.id') })
+    .whereNotIn('teamId', hiddenTeamIds(db))
     .count();
   const query = db('tournaments')
     .leftJoin('grounds', 'grounds.id', 'tournaments.groundId')
-    .select('tournaments.*', 'grounds.name as groundName', teamCount.as('teamCount'));
+    .select(
+      'tournaments.*',
+      { groundName: shownName(db, 'ground', 'grounds') },
+      teamCount.as('teamCount'),
+    );
   return joinBadge(query, 'winner', 'tournaments.winnerTeamId', 'leftJoin');
 }
 
@@ -22,11 +28,12 @@ const toTournament = (row, today) => ({
   winner: row.winnerTeamId && readBadge(row, 'winner', row.winnerTeamId),
 });
 
-export async function tournamentDetail(db, id, today) {
+export async function tournamentDetail(db, id, userId, today) {
   const row = found(await tournaments(db).where('tournaments.id', id).first());
+  unlessHidden(row, row.organiserId === userId);
   const teams = await db('tournament_teams')
     .join('teams', 'teams.id', 'teamId')
-    .where({ tournamentId: id })
+    .where({ tournamentId: id, hiddenAt: null })
     .orderBy(['nameKey', 'id']);
   return { ...toTournament(row, today), teams };
 }
@@ -43,7 +50,7 @@ export async function listTournaments(db, userId, { status, mine, ...page }, tod
   const query = tournaments(db);
   WITH_STATUS[status]?.(query, today);
   if (mine === 'true') query.where({ organiserId: userId });
-  else query.whereNull('cancelledAt');
+  else query.whereNull('cancelledAt').whereNull('tournaments.hiddenAt');
   const keys = { 'tournaments.startDate': 'date', 'tournaments.id': 'id' };
   const rows = await pageOf(query, page, keys, status === 'upcoming' ? 'asc' : 'desc');
   return mapPage(rows, (row) => toTournament(row, today));
@@ -63,7 +70,8 @@ const nearby = prepared((db, { userId, today, from, to }) => {
     )
     .where('tournaments.provinceId', db('users').where({ id: userId }).select('provinceId'))
     .where('endDate', '>=', today)
-    .whereNull('cancelledAt');
+    .whereNull('cancelledAt')
+    .whereNull('hiddenAt');
   return tournaments(db)
     .join(ranked.as('ranked'), 'ranked.id', 'tournaments.id')
     .where('ranked.place', 1)

@@ -31,7 +31,7 @@ export function tournamentRoutes(app, { db, clock, config }) {
       schema: { ...schema, response },
       handler: async (request) => {
         await request.transact((work) => action(work, request.params, request.body));
-        return tournamentDetail(db, request.params.id, today());
+        return tournamentDetail(db, request.params.id, request.userId, today());
       },
     });
 
@@ -61,12 +61,12 @@ export function tournamentRoutes(app, { db, clock, config }) {
         createTournament(work, request.body, today()),
       );
       reply.code(201);
-      return tournamentDetail(db, id, today());
+      return tournamentDetail(db, id, request.userId, today());
     },
   );
 
   app.get('/tournaments/:id', { schema: { summary: 'A tournament', response } }, (request) =>
-    tournamentDetail(db, request.params.id, today()),
+    tournamentDetail(db, request.params.id, request.userId, today()),
   );
 
   change(

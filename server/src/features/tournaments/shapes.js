@@ -18,6 +18,7 @@ export const tournamentCardShape = shape({
   startDate: string,
   endDate: string,
   status: string,
+  hiddenAt: maybeString,
   // `status` follows the dates alone, called off or not.
   cancelledAt: maybeString,
   cancelReason: maybeString,

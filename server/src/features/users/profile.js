@@ -60,8 +60,8 @@ export async function agreeToTerms(work) {
 }
 
 /** Sets the avatar, or removes it if `image` is null. */
-export async function setAvatar(work, image) {
-  const { db, userId: id } = work;
+export async function setAvatar(work, image, id = work.userId) {
+  const { db } = work;
   await work.lock({ users: [id] });
   const avatarUrl = await replaceImage(work, found(await findUser(db, id)).avatarUrl, image);
   await db('users').where({ id }).update({ avatarUrl });

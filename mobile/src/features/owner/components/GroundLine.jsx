@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
+import { HiddenBadge } from '../../../components/Hidden';
 import { Text } from '../../../components/Text';
 import { space } from '../../../theme/tokens';
 import { priceText } from '../../grounds/components/GroundCard';
@@ -16,6 +17,7 @@ export function GroundLine({ ground, onPress }) {
       <GroundPhoto url={photos[0]} sport={sports[0]} />
       <View style={styles.words}>
         <Text variant="strong">{name}</Text>
+        {ground.hiddenAt && <HiddenBadge />}
         {active ? (
           <Text variant="caption" color="secondary">
             {t(openTime === closeTime ? 'grounds.allDay' : 'grounds.hours', {

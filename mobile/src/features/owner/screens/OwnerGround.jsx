@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../../api/me';
 import { Header } from '../../../components/Header';
+import { HiddenCallout } from '../../../components/Hidden';
 import { IconButton } from '../../../components/IconButton';
 import { Page } from '../../../components/Page';
 import { QueryState } from '../../../components/QueryState';
@@ -29,8 +30,9 @@ export function OwnerGround({ navigation, route }) {
         {(ground) => (
           <OwnersOnly ownerId={ground.ownerId}>
             <GroundLine ground={ground} />
+            {ground.hiddenAt && <HiddenCallout kind="ground" />}
             <PhotoUploads groundId={groundId} />
-            {ground.active && <OwnerSlots ground={ground} />}
+            {ground.active && !ground.hiddenAt && <OwnerSlots ground={ground} />}
             <OpenOrClose query={query} />
           </OwnersOnly>
         )}

@@ -7,6 +7,7 @@ import { isLeader } from '#rules/roster.js';
 import { waitEndsAt } from '#rules/time.js';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
+import { HiddenCallout } from '../../../components/Hidden';
 import { IconButton } from '../../../components/IconButton';
 import { radii, space } from '../../../theme/tokens';
 import { useNow } from '../../../utils/clock';
@@ -35,6 +36,7 @@ export function TeamActions({ team, onShowRequests }) {
   const now = useNow();
   const myTeams = useMyTeams().data ?? [];
   const [inviting, setInviting] = useState(false);
+  if (team.hiddenAt) return <HiddenCallout kind="team" />;
   if (team.archivedAt) return <Callout icon="archive-outline" message={t('teams.archived')} />;
 
   function showRequests() {

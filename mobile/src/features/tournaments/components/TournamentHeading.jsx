@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
+import { HiddenBadge } from '../../../components/Hidden';
 import { Text } from '../../../components/Text';
 import { space } from '../../../theme/tokens';
 import { SPORT_ICONS } from '../../../utils/options';
@@ -16,7 +17,7 @@ export function TournamentHeading({ tournament, ...look }) {
       <View style={styles.words}>
         <Text {...look}>{name}</Text>
         <View style={styles.badges}>
-          <StatusBadge status={shownStatusOf(tournament)} />
+          {tournament.hiddenAt ? <HiddenBadge /> : <StatusBadge status={shownStatusOf(tournament)} />}
           <Badge icon={SPORT_ICONS[sport]} label={useWording(tournament).sport} />
         </View>
       </View>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '../../../api/me';
 import { Callout } from '../../../components/Callout';
 import { Header } from '../../../components/Header';
+import { HiddenCallout } from '../../../components/Hidden';
 import { IconButton } from '../../../components/IconButton';
 import { Page } from '../../../components/Page';
 import { QueryState } from '../../../components/QueryState';
@@ -35,6 +36,7 @@ export function TournamentDetail({ navigation, route }) {
         {(tournament) => (
           <>
             <TournamentHeading tournament={tournament} variant="headline" level={2} />
+            {tournament.hiddenAt && <HiddenCallout kind="tournament" />}
             {tournament.cancelledAt ? (
               <Callout
                 tone="warning"
