@@ -24,6 +24,7 @@ export const chat = {
   sending: 'Sending…',
   sent: '{{time}} · Sent',
   notSent: 'Not sent',
+  edit: 'Edit',
   discard: 'Discard',
   disconnected: 'You can send once reconnected. Your draft is kept.',
   readOnly: 'Read-only',

@@ -26,14 +26,24 @@ export function Unsent({ entry, outbox, readOnly }) {
           title={t('chat.discard')}
           onPress={() => outbox.discard(entry)}
         />
-        <Button
-          compact
-          variant="secondary"
-          icon="refresh"
-          title={t('common.retry')}
-          disabled={!connected || readOnly}
-          onPress={() => outbox.retry(entry)}
-        />
+        {entry.mustReword ? (
+          <Button
+            compact
+            variant="secondary"
+            icon="pencil-outline"
+            title={t('chat.edit')}
+            onPress={() => outbox.edit(entry)}
+          />
+        ) : (
+          <Button
+            compact
+            variant="secondary"
+            icon="refresh"
+            title={t('common.retry')}
+            disabled={!connected || readOnly}
+            onPress={() => outbox.retry(entry)}
+          />
+        )}
       </View>
     </View>
   );
