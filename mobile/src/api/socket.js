@@ -97,11 +97,15 @@ export function useSocketEvent(event, handle) {
 export async function emit(event, payload) {
   const socket = current;
   if (!socket?.connected) throw new ApiError({ code: 'network' });
+  let reply;
   try {
-    return await socket.timeout(REQUEST_TIMEOUT).emitWithAck(event, payload);
+    reply = await socket.timeout(REQUEST_TIMEOUT).emitWithAck(event, payload);
   } catch {
     // Socket.IO keeps back an event whose connection proved dead, to send it on the next one.
     if (!socket.connected) socket.sendBuffer = [];
     throw new ApiError({ code: socket.connected ? 'timeout' : 'network' });
   }
+  // A refusal has no status of its own here, and without one it would pass for a lost reply.
+  if (!reply.ok) throw new ApiError({ ...reply, status: 422 });
+  return reply;
 }

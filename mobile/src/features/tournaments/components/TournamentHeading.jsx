@@ -17,7 +17,11 @@ export function TournamentHeading({ tournament, ...look }) {
       <View style={styles.words}>
         <Text {...look}>{name}</Text>
         <View style={styles.badges}>
-          {tournament.hiddenAt ? <HiddenBadge /> : <StatusBadge status={shownStatusOf(tournament)} />}
+          {tournament.hiddenAt ? (
+            <HiddenBadge />
+          ) : (
+            <StatusBadge status={shownStatusOf(tournament)} />
+          )}
           <Badge icon={SPORT_ICONS[sport]} label={useWording(tournament).sport} />
         </View>
       </View>
