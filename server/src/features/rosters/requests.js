@@ -70,7 +70,7 @@ export async function dismissRequest(work, teamId, userId) {
   await notify(work, [userId], { type: 'join_declined', teamId, topic: standingTopic(teamId) });
 }
 
-const requesterIdsOf = (db, teamId) =>
+export const requesterIdsOf = (db, teamId) =>
   waiting(db, teamId).orderBy(['requestedAt', 'userId']).pluck('userId');
 
 /** For a locked team that is being archived or hidden. */
