@@ -185,3 +185,25 @@ test('places are added and updated with their ids kept, or not at all', async (t
   assert.deepEqual([kathmandu.lat, after.at(-1).parentId], [27.5, kathmandu.parentId]);
   assert.match(await succeeds(env, 'places', 'import', file), /0 places added, 0 updated/);
 });
+
+test('unsuspend lifts a sign-in lock, also from a contact with no account', async (t) => {
+  const env = { DATA_DIR: await scratch(t) };
+  const app = await startTestServer(env);
+  t.after(app.close);
+  const member = await app.user();
+  const newcomer = 'newcomer@example.com';
+  await fails(/No person has/, env, 'unsuspend', newcomer);
+
+  for (const [contact, who] of [
+    [member.contact, member.username],
+    [newcomer, newcomer],
+  ]) {
+    await app.anonymous.post('/auth/request-code', { contact });
+    const right = app.codeFor(contact);
+    const verify = (code) => app.anonymous.call('POST', '/auth/verify', { contact, code });
+    for (let tries = 0; tries < 5; tries++) await verify(right === '000000' ? '000001' : '000000');
+    assert.equal((await verify(right)).status, 429);
+    await succeeds(env, 'unsuspend', who);
+    assert.equal((await verify(right)).status, 200);
+  }
+});

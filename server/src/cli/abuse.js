@@ -4,6 +4,7 @@ import { usernameIn } from '#rules/usernames.js';
 import { SetupError } from '../config.js';
 import { transactAsOperator } from '../db/relay.js';
 import { lockTeam } from '../features/access/members.js';
+import { liftLock } from '../features/auth/attempts.js';
 import { suspendPerson, unsuspendPerson } from '../features/moderation/suspend.js';
 import { storeTeamImage } from '../features/teams/actions.js';
 import { setAvatar } from '../features/users/profile.js';
@@ -22,10 +23,10 @@ async function accountIdOf({ db, config }, who) {
       `${who} fits two accounts. Write @${who} for the username, or ${contact}.`,
     );
   }
-  if (!byContact && !byUsername)
-    throw new SetupError(`No person has the username or contact ${who}.`);
   return byContact || byUsername;
 }
+
+const nobody = (who) => new SetupError(`No person has the username or contact ${who}.`);
 
 function printEach(verb, records) {
   for (const { kind, id, name } of records)
@@ -35,6 +36,7 @@ function printEach(verb, records) {
 export const suspend = (config, who) =>
   withExisting(config, async (context) => {
     const id = await accountIdOf(context, who);
+    if (!id) throw nobody(who);
     const today = toWallClock(context.clock.now(), config.timeZone).date;
     const hidden = await transactAsOperator(context, (work) => suspendPerson(work, id, today));
     console.log(`${who} is suspended and signed out.`);
@@ -44,7 +46,13 @@ export const suspend = (config, who) =>
 export const unsuspend = (config, who) =>
   withExisting(config, async (context) => {
     const id = await accountIdOf(context, who);
-    const shown = await transactAsOperator(context, (work) => unsuspendPerson(work, id));
+    // A contact can be locked out before it has an account, or stay suspended after its deletion.
+    const contact = id
+      ? (await context.db('accounts').where({ id }).first()).contact
+      : parseContact(who, config.country)?.address;
+    const wasLocked = contact && (await liftLock(context, contact));
+    if (!id && !wasLocked) throw nobody(who);
+    const shown = id ? await transactAsOperator(context, (work) => unsuspendPerson(work, id)) : [];
     console.log(`${who} can sign in again.`);
     printEach('Showed', shown);
   });
