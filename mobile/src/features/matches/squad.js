@@ -118,3 +118,10 @@ export function summaryText(t, match, teamId, { publicUrl, isOpen }) {
     .join('\n')
     .trim();
 }
+
+/** The user's share of a side's fee, or null if they have no place in it. */
+export function myShareOf(match, teamId) {
+  const answer = match.myAnswer;
+  const hasPlace = answer?.teamId === teamId && answer.state === 'yes' && !answer.waiting;
+  return hasPlace ? termsOf(match, teamId).share : null;
+}

@@ -24,6 +24,8 @@ export const home = {
 
   card: {
     frozen: 'Your answer: {{answer}}',
+    bookingLost: 'Booking cancelled',
+    unpaid: 'Your share: {{share}}, not marked paid',
     weekly: 'Every week',
     waiting: 'You’re on the waiting list',
     setBy: '{{name}} answered for you',

@@ -3,6 +3,7 @@ export const newMatch = {
   leadersOnly: 'Leaders schedule matches',
   leadersOnlyHint:
     'Ask your captain or a vice-captain to schedule it, or create a team of your own.',
+  noTeamHint: 'A match belongs to a team. Create your own, or join one by its username.',
   createTeam: 'Create team',
 
   team: 'Your team',

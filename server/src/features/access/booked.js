@@ -20,3 +20,11 @@ export const matchHeldBy = (db, bookingId) =>
     .where('bookings.id', bookingId)
     .where(holdsMatch(db))
     .first('matches.*');
+
+/** A subquery on `matches`, for whether bookings held each and all of them have been cancelled. */
+export const lostItsBooking = (db) =>
+  db('bookings')
+    .where(holdsMatch(db))
+    .select(
+      db.raw("count(*) > 0 and count(case when bookings.status = 'confirmed' then 1 end) = 0"),
+    );

@@ -27,7 +27,6 @@ export async function bookingsOfMatch(db, match, userId, now) {
   return {
     booked: Boolean(held),
     booking: held ?? null,
-    bookingLost: !held && rows.some(({ holds }) => holds),
     leftBookings,
     bookedGroundName: held?.groundName ?? null,
     bookedPrice: isOurs(held) ? fromMinor(held.priceMinor, held.currency) : null,

@@ -7,6 +7,7 @@ import { MINIMUM_PLAYERS } from '#rules/sports.js';
 import { shareOf, waitsBehind } from '#rules/squads.js';
 import { prepared } from '../../db/prepared.js';
 import { refuse } from '../../services/refusal.js';
+import { lostItsBooking } from '../access/booked.js';
 import { playedBy, yesCountOf } from '../access/matches.js';
 import { readTeam } from '../access/members.js';
 import { fixtures, toFixture } from './fixtures.js';
@@ -24,7 +25,7 @@ export function memberMatches(db, userId) {
       on.on('mine.matchId', 'matches.id').onVal('mine.userId', userId),
     )
     .leftJoin('users as setter', 'setter.id', 'mine.setBy')
-    .select('matches.awaitedTeamId')
+    .select('matches.awaitedTeamId', lostItsBooking(db).as('bookingLost'))
     .select({ myState: 'mine.state', myNote: 'mine.note', myTeamId: 'mine.teamId' })
     .select({ myPaid: 'mine.paid', mySetBy: 'mine.setBy', mySetByName: 'setter.displayName' })
     .select({

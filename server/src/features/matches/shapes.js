@@ -65,6 +65,8 @@ export const memberMatchShape = extend(fixtureShape, {
   minimum: integer,
   // The team that has yet to answer the other's report.
   awaitedTeamId: maybeString,
+  // Its booking was cancelled, and it has neither moved nor been booked again since.
+  bookingLost: boolean,
   homeReady: boolean,
   awayReady: boolean,
   homeCleared: boolean,
@@ -139,8 +141,6 @@ export const matchShape = extend(memberMatchShape, {
   groundActive: nullable(boolean),
   booked: boolean,
   booking: nullable(matchBookingShape),
-  // Its booking was cancelled, and it has neither moved nor been booked again since.
-  bookingLost: boolean,
   // The bookings of the viewer's own sides that still stand where the match was.
   leftBookings: arrayOf(matchBookingShape),
   bookedGroundName: maybeString,

@@ -68,6 +68,7 @@ const matchesOnPage = prepared((db, { id, userId, isMember, overBy }) => {
   const scheduled = (sign) => those('scheduled').where('startAt', sign, anyInstant(db, overBy));
   return first(scheduled('>'), 'asc', MAX_PAGE_SIZE).unionAll([
     first(scheduled('<='), 'desc', RECENT_MATCHES),
+    first(those('cancelled').where('startAt', '>', anyInstant(db, overBy)), 'asc', RECENT_MATCHES),
     first(those('completed'), 'desc', RECENT_MATCHES),
   ]);
 });
@@ -109,7 +110,9 @@ export async function teamDetail(db, id, userId, now) {
   team.memberCount = team.members.length;
   const isAhead = (match) => match.status === 'scheduled' && !isOver(match, now);
   team.upcomingMatches = matches.filter(isAhead);
-  team.recentMatches = matches.filter((match) => !isAhead(match)).reverse();
+  const isOff = (match) => match.status === 'cancelled';
+  team.cancelledMatches = isMember ? matches.filter(isOff) : [];
+  team.recentMatches = matches.filter((match) => !isAhead(match) && !isOff(match)).reverse();
   if (isLeader(team.viewer.role)) {
     team.requests = rows.filter((row) => row.status === 'requested').sort(byAge);
     team.requestCount = team.requests.length;

@@ -40,6 +40,8 @@ export const teamShape = extend(teamCardShape, {
   refusal: nullable(shape({ reason: string, at: string })),
   members: arrayOf(extend(personShape, { role: string, joinedAt: string, hasAccount: boolean })),
   upcomingMatches: arrayOf(fixtureShape),
+  // For members: the next few that would have been played.
+  cancelledMatches: arrayOf(fixtureShape),
   recentMatches: arrayOf(fixtureShape),
   // These two are for the team's leaders only. `endReason` is removed or declined.
   undoable: arrayOf(extend(personShape, { endReason: string, endedAt: string })),

@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { isCounterOffer, respondingTeamId } from '#rules/challenges.js';
 import { RECHALLENGE_WAIT } from '#rules/limits.js';
 import { HOUR } from '#rules/time.js';
 import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/Confirm';
 import { Failure } from '../../../components/Failure';
-import { space } from '../../../theme/tokens';
 import { ClashWarning } from '../../matches/components/ClashWarning';
+import { StepButtons } from '../../matches/components/StepButtons';
 import { useChallengeStep } from '../queries';
 import { canTake } from '../turn';
 import { CounterSheet } from './CounterSheet';
@@ -56,22 +55,11 @@ export function ChallengeSteps({ challenge, now }) {
         <ClashWarning opens teamId={respondingTeamId(challenge)} startAt={challenge.proposedAt} />
       )}
       <Failure error={write.error} onRetry={() => send(write.variables)} />
-      {offered.length > 0 && (
-        <View style={styles.steps}>
-          {offered.map(({ step, ...button }) => (
-            <Button
-              key={step}
-              write
-              compact
-              title={t(`challenges.${step}.title`)}
-              busy={write.isPending && write.variables.step === step}
-              disabled={write.isPending && write.variables.step !== step}
-              style={styles.step}
-              {...button}
-            />
-          ))}
-        </View>
-      )}
+      <StepButtons
+        offered={offered}
+        write={write}
+        titleOf={(step) => t(`challenges.${step}.title`)}
+      />
       {challenge.matchId ? (
         <Button
           compact
@@ -86,8 +74,3 @@ export function ChallengeSteps({ challenge, now }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  steps: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  step: { flexGrow: 1 },
-});

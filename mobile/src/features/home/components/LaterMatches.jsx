@@ -20,6 +20,7 @@ export function LaterMatches({ matches, now }) {
   // One that was answered just now stays, so that nothing moves under the finger.
   const needsAttention = (match) =>
     !match.myAnswer ||
+    match.bookingLost ||
     match.viewer.teamIds.some((id) => sideOf(match, id).cleared) ||
     answeredAt(match);
   const shown = expanded

@@ -7,7 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { colors, sizes, space } from '../../../theme/tokens';
 import { serverNow } from '../../../utils/clock';
-import { fillsTo, termsOf } from '../squad';
+import { fillsTo, myShareOf, termsOf } from '../squad';
 
 /** "8 of 10 places taken", or null for a side with no cap. */
 export function placesText(t, match, side) {
@@ -22,7 +22,7 @@ function factsOf(t, { match, side, places, brief }) {
   const squad = termsOf(match, side.teamId);
   const { currency, message } = squad;
   const answer = match.myAnswer?.teamId === side.teamId ? match.myAnswer : null;
-  const share = answer?.state === 'yes' && !answer.waiting && squad.share;
+  const share = myShareOf(match, side.teamId);
   const isFilling = share && fillsTo(match, side.teamId, isUpcoming(match, serverNow()));
   const owes = isFilling ? 'home.card.shareSoFar' : 'home.card.share';
   return [

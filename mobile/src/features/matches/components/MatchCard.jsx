@@ -95,6 +95,9 @@ export function MatchCard({ match, list, now, brief, teamId }) {
         {!hasMeter && (
           <Badge icon="account-group" label={places ?? countText(t, match, own.yesCount)} />
         )}
+        {isOpen && match.bookingLost && (
+          <Badge tone="warning" icon="alert" label={t('home.card.bookingLost')} />
+        )}
         {match.seriesId && <Badge icon="repeat" label={t('home.card.weekly')} />}
         {isOpen && opponent?.teamId && (
           <Text variant="caption" color="secondary" style={styles.aside}>

@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { awaitsMyAnswer, teamIdForStep, waitingMove } from '#rules/moves.js';
 import { isRetryable } from '../../../api/errors';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { useConfirm } from '../../../components/Confirm';
 import { Failure } from '../../../components/Failure';
 import { Text } from '../../../components/Text';
-import { space } from '../../../theme/tokens';
 import { ClashWarning } from '../components/ClashWarning';
 import { Facts } from '../components/Facts';
+import { StepButtons } from '../components/StepButtons';
 import { teamOf } from '../fixture';
 import { MoveSheet } from './MoveSheet';
 import { useMoveStep } from './queries';
@@ -73,26 +71,7 @@ function Steps({ match, move, write, onCounter }) {
     can('accept') && { step: 'accept', variant: 'primary', onPress: accept },
     can('cancel') && { step: 'cancel', variant: 'secondary', onPress: () => take('cancel') },
   ].filter(Boolean);
-  if (offered.length === 0) return null;
   return (
-    <View style={styles.steps}>
-      {offered.map(({ step, ...button }) => (
-        <Button
-          key={step}
-          write
-          compact
-          title={t(`moves.steps.${step}`)}
-          busy={write.isPending && write.variables.step === step}
-          disabled={write.isPending && write.variables.step !== step}
-          style={styles.step}
-          {...button}
-        />
-      ))}
-    </View>
+    <StepButtons offered={offered} write={write} titleOf={(step) => t(`moves.steps.${step}`)} />
   );
 }
-
-const styles = StyleSheet.create({
-  steps: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  step: { flexGrow: 1 },
-});

@@ -48,6 +48,19 @@ export function NewMatch({ navigation, route }) {
       />
     );
   }
+  if (myTeams.data.every(({ viewer }) => !viewer.role)) {
+    const toTeams = () => navigation.popTo('Tabs', { screen: 'Teams' });
+    return (
+      <Page header={header}>
+        <EmptyState
+          icon="account-group"
+          title={t('home.noTeam.title')}
+          hint={t('newMatch.noTeamHint')}
+          action={{ title: t('home.noTeam.action'), onPress: toTeams }}
+        />
+      </Page>
+    );
+  }
   return (
     <Page header={header}>
       <EmptyState

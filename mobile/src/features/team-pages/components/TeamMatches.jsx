@@ -13,7 +13,8 @@ export function TeamMatches({ team }) {
   const { t } = useTranslation();
   const now = useKickOff(team.upcomingMatches, useNow());
   const listed = team.upcomingMatches.map((match) => asOf(match, now));
-  const ahead = listed.filter((match) => isUpcoming(match, now));
+  const off = (team.cancelledMatches ?? []).filter(({ startAt }) => startAt > now);
+  const ahead = [...listed.filter((match) => isUpcoming(match, now)), ...off];
   const started = listed.filter((match) => !isUpcoming(match, now));
   // Those that have kicked off go with the results, so that the next match stays on top.
   const played = [...started, ...team.recentMatches].sort((a, b) =>
