@@ -13,6 +13,10 @@ export const MAX_OWNER_GROUNDS = 50;
 export const bookingStatus = ({ status, endAt }, now) =>
   status === 'confirmed' && endAt <= now ? 'completed' : status;
 
+/** An owner can reach a booker until a day after the end, to ask why they never came. */
+export const showsContact = ({ status, endAt }, now) =>
+  status === 'confirmed' && now < plus(endAt, DAY);
+
 export function whyNotOffer({ startAt }, now) {
   if (startAt <= now) return problem('slot_started');
   return startAt > plus(now, BOOKING_DAYS * DAY)

@@ -7,14 +7,16 @@ export const SLOT_MINUTES = { min: 30, max: 180 };
 /** Closing at or before opening means the next day, so equal times mean 24 hours. */
 export const closesNextDay = ({ openTime, closeTime }) => closeTime <= openTime;
 
-/** When a ground that opens on `date` closes. */
-const closingOf = (hours, date, zone) =>
-  whenClocksReach(closesNextDay(hours) ? addDays(date, 1) : date, hours.closeTime, zone);
+/** From when a ground opens on `date` until it closes. */
+export const openingOf = (hours, date, zone) => ({
+  startAt: whenClocksReach(date, hours.openTime, zone),
+  endAt: whenClocksReach(closesNextDay(hours) ? addDays(date, 1) : date, hours.closeTime, zone),
+});
 
 /** A day's grid of `{ startAt, endAt }`, from its opening. A last partial slot is dropped. */
 export function slotsOfDay(hours, date, zone) {
-  const opens = Date.parse(whenClocksReach(date, hours.openTime, zone));
-  const closes = Date.parse(closingOf(hours, date, zone));
+  const opening = openingOf(hours, date, zone);
+  const [opens, closes] = [Date.parse(opening.startAt), Date.parse(opening.endAt)];
   const length = hours.slotMinutes * MINUTE;
   const count = Math.floor((closes - opens) / length);
   const edges = Array.from({ length: count + 1 }, (_, index) => toInstant(opens + index * length));

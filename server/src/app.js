@@ -9,6 +9,7 @@ import { deletionRoutes } from './features/deletion/routes.js';
 import { attachSockets } from './features/delivery/sockets.js';
 import { discoverRoutes } from './features/discover/routes.js';
 import { bookingRoutes } from './features/grounds/booking-routes.js';
+import { daySheetRoutes } from './features/grounds/day-sheet-routes.js';
 import { groundRoutes } from './features/grounds/routes.js';
 import { homeRoutes } from './features/home/routes.js';
 import { idempotencyRoutes } from './features/idempotency/routes.js';
@@ -46,6 +47,7 @@ const FEATURES = [
   discoverRoutes,
   groundRoutes,
   bookingRoutes,
+  daySheetRoutes,
   matchRoutes,
   chatRoutes,
   challengeRoutes,

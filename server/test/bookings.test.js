@@ -82,7 +82,7 @@ test('a late-night grid runs past midnight, in the ground’s own time', async (
     (await ground.owner.get(`/owner/bookings?date=${app.day(days)}`)).items.map((b) => b.id);
   assert.deepEqual([await onDay(1), await onDay(2)], [[id], []]);
   await edit(ground, { slotMinutes: 90 });
-  assert.equal((await grid(ground)).length, 12);
+  assert.equal((await grid(ground, 2)).length, 12);
 });
 
 test('only a real slot can be booked, not started, within 60 days, 10 at a time', async () => {
@@ -243,7 +243,7 @@ test('a ground has up to 8 photos, and a removed one is deleted', async () => {
   assert.equal((await app.anonymous.call('GET', first)).status, 404);
 });
 
-test('a user cancels up to 2 hours before and an owner until the end, who sees the contact until then', async () => {
+test('a user cancels up to 2 hours before and an owner until the end, who sees the contact a day longer', async () => {
   const [ground, booker] = [await app.ground(), await app.user()];
   const [first, second, third] = await Promise.all(
     ['10:00', '11:00', '12:00'].map((time) => app.book(booker, ground, app.at(0, time))),
@@ -268,6 +268,7 @@ test('a user cancels up to 2 hours before and an owner until the end, who sees t
     [await tab('upcoming'), await tab('past'), (await tab('cancelled')).length],
     [[], ['completed'], 2],
   );
+  app.clock.advance(24 * HOUR);
   assert.equal(await contactOn(third), null);
   await assertRefused(cancel(ground.owner, third), 422, 'booking_over');
 });

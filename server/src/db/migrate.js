@@ -27,6 +27,7 @@ import * as userBlocks from './migrations/025-user-blocks.js';
 import * as moderation from './migrations/026-moderation.js';
 import * as limits from './migrations/027-limits.js';
 import * as undoingAndErasing from './migrations/028-undoing-and-erasing.js';
+import * as daySheet from './migrations/032-day-sheet.js';
 import * as priceBands from './migrations/033-price-bands.js';
 
 // A released migration never changes. Add the next one at the end.
@@ -58,6 +59,7 @@ const MIGRATIONS = {
   '026-moderation': moderation,
   '027-limits': limits,
   '028-undoing-and-erasing': undoingAndErasing,
+  '032-day-sheet': daySheet,
   '033-price-bands': priceBands,
 };
 

@@ -21,7 +21,7 @@ It is offered as it is, and may change or stop. Nothing here takes away a right 
 const PRIVACY = `This is what the server stores about you, who sees it, and for how long. The app has no adverts, trackers or cookies. The operator, who runs the server, can read all that it stores.
 
 # Your account
-Your e-mail address or mobile number is used to send you sign-in codes and urgent notices, through the operator’s mail or SMS provider. A ground’s owner sees it while you have a confirmed booking there. No other user does.
+Your e-mail address or mobile number is used to send you sign-in codes and urgent notices, through the operator’s mail or SMS provider. A ground’s owner sees it while you have a confirmed booking there, and for a day after it ends. No other user does.
 
 # Your profile
 Your name, username, photo, city, sports, skill level and whether you are a player or an owner can be seen by anyone who is signed in. The server also keeps your notification switches, and when you joined and agreed to the terms.
@@ -38,6 +38,8 @@ Anyone signed in sees a team’s members and its matches’ times and scores. An
 
 # Grounds and tournaments
 The server keeps your bookings, with their time, price and any reason for cancelling. The ground’s owner sees them, and so does a team that you book for. A ground or tournament that you list can be seen by anyone who is signed in.
+
+An owner can mark a booking as paid or a no-show, and bar you from their grounds. If you book by phone or in person, the owner may enter your name and number. Only that owner sees any of this. Customers’ names and numbers are erased with the owner’s account.
 
 # Messages and notices
 Messages are kept with how far you have read, and are seen by the leaders of the teams in the conversation. They are not end-to-end encrypted. Notices are kept for {{noticeDays}} days.

@@ -69,6 +69,20 @@ export const groundRoutes = {
       return [`/bookings/${id}/move`, {}];
     },
   ],
+  'PATCH /bookings/:id': [OWNER, async (s) => [await bookingAt(s), { outcome: 'paid' }]],
+  'GET /grounds/:id/busy': [OWNER, async (s) => [await groundAt(s, '/busy')]],
+  'GET /owner/day': [WITH_PROFILE, (s) => [`/owner/day?date=${s.app.day(0)}`]],
+  'GET /owner/customers': [WITH_PROFILE, () => ['/owner/customers']],
+  'GET /owner/barred': [WITH_PROFILE, () => ['/owner/barred']],
+  'PUT /owner/barred/:userId': [OWNER, (s) => [`/owner/barred/${s.callers.player.id}`]],
+  'DELETE /owner/barred/:userId': [OWNER, (s) => [`/owner/barred/${s.callers.player.id}`]],
+  'POST /owner/bookings': [
+    OWNER,
+    async (s) => [
+      '/owner/bookings',
+      { groundId: (await ground(s)).id, ...evening(s), customerName: 'Ram' },
+    ],
+  ],
   'GET /owner/bookings': [WITH_PROFILE, (s) => [`/owner/bookings?date=${s.app.day(0)}`]],
 
   'GET /tournaments': [WITH_PROFILE, () => ['/tournaments']],

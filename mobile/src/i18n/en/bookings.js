@@ -32,7 +32,7 @@ export const bookings = {
     justMe: 'Just me',
     squadSees: 'The squad sees this booking, and that you made it.',
     contact:
-      'While the booking is confirmed, the ground’s owner sees the e-mail address or phone number that you sign in with.',
+      'Until a day after the booking, the ground’s owner sees the e-mail address or phone number that you sign in with.',
     canCancel: 'You can cancel up to {{hours}} hours before it starts.',
     tooLate: 'This slot starts in under {{hours}} hours, so you will not be able to cancel.',
   },

@@ -22,6 +22,10 @@ async function eraseFromGrounds(work, ownerId) {
     .whereIn('groundId', ids)
     .where({ status: 'cancelled_by_owner' })
     .update({ cancelReason: null });
+  await db('bookings')
+    .whereIn('groundId', ids)
+    .whereNotNull('customerKey')
+    .update({ customerName: null, customerPhone: null, customerKey: null });
   await db('slot_blocks').whereIn('groundId', ids).delete();
   for (const { id, name, lat, lng } of grounds) {
     const nowhere = { address: '', searchKey: searchKeyOf(name), lat: blur(lat), lng: blur(lng) };
@@ -65,6 +69,7 @@ export async function erase(work, id) {
     db('idempotency_keys').where({ userId: id }).delete(),
     db('notices').where({ userId: id }).delete(),
     db('user_blocks').where({ blockerId: id }).orWhere({ blockedId: id }).delete(),
+    db('barred_players').where({ ownerId: id }).orWhere({ userId: id }).delete(),
     db('conversation_reads').where({ userId: id }).delete(),
     db('messages').where({ senderId: id }).update({ text: null, clientId: null }),
     db('reports').where({ authorId: id }).update({ text: null }),

@@ -36,7 +36,7 @@ export async function refreshSquads(work, { id, teamId, matchId }) {
 
 export async function bookingChanged(work, ground, booking) {
   groundChanged(work, ground);
-  work.changed([booking.userId, ground.ownerId], 'booking', booking.id);
+  work.changed([booking.userId, ground.ownerId].filter(Boolean), 'booking', booking.id);
   await refreshSquads(work, booking);
 }
 

@@ -1,4 +1,4 @@
-import { bookingStatus } from '#rules/bookings.js';
+import { bookingStatus, showsContact } from '#rules/bookings.js';
 import { whyNotStartAt } from '#rules/matches.js';
 import { fromMinor } from '#rules/money.js';
 import { isLeader } from '#rules/roster.js';
@@ -11,13 +11,14 @@ import { heldMatchId } from '../access/booked.js';
 import { shownName } from '../access/hidden.js';
 import { teamIdsOfUser } from '../access/members.js';
 import { earliestStartFor } from './busy.js';
+import { noShowCounter } from './customers.js';
 
 const ON_HOME = 5;
 
 const bookings = (db) =>
   db('bookings')
     .join('grounds', 'grounds.id', 'bookings.groundId')
-    .join('users', 'users.id', 'bookings.userId')
+    .leftJoin('users', 'users.id', 'bookings.userId')
     .leftJoin('teams', 'teams.id', 'bookings.teamId')
     .select('bookings.*', 'grounds.ownerId', 'grounds.photos', 'grounds.address')
     .select({ groundName: 'grounds.name', bookedByName: 'users.displayName' })
@@ -29,7 +30,13 @@ const bookings = (db) =>
 
 const withBooker = (db) =>
   bookings(db)
-    .join('accounts', 'accounts.id', 'bookings.userId')
+    .leftJoin('accounts', 'accounts.id', 'bookings.userId')
+    .select(
+      db('barred_players')
+        .where({ ownerId: db.ref('grounds.ownerId'), userId: db.ref('bookings.userId') })
+        .select('userId')
+        .as('barredId'),
+    )
     .select('users.username', 'users.avatarUrl', 'accounts.contact');
 
 /** The columns for the user's role in the booking's team, and for the match that it holds. */
@@ -50,6 +57,7 @@ function toBooking(row, userId, now) {
   return {
     ...row,
     status: bookingStatus(row, now),
+    outcome: undefined,
     price: fromMinor(row.priceMinor, row.currency),
     photoUrl: JSON.parse(row.photos)[0] ?? null,
     cancelReason: isParty ? row.cancelReason : null,
@@ -59,18 +67,25 @@ function toBooking(row, userId, now) {
   };
 }
 
-/** The owner sees who booked, and how to reach them only while the booking is confirmed. */
-function toOwnersBooking(row, now) {
-  const booking = toBooking(row, row.ownerId, now);
-  const { userId, bookedByName: displayName, username, avatarUrl } = row;
-  const contact = booking.status === 'confirmed' ? row.contact : null;
-  return { ...booking, booker: { userId, displayName, username, avatarUrl, contact } };
+/** The owner alone sees how to reach who booked, how it turned out, and their record here. */
+function toOwnersBooking(row, noShowsOf, now) {
+  const { userId, username, avatarUrl, outcome } = row;
+  const booker = {
+    userId,
+    username,
+    avatarUrl,
+    displayName: row.customerName ?? row.bookedByName,
+    contact: row.customerPhone ?? (showsContact(row, now) ? row.contact : null),
+    noShows: noShowsOf(row),
+    barred: Boolean(row.barredId),
+  };
+  return Object.assign(toBooking(row, row.ownerId, now), { outcome, booker });
 }
 
 export async function bookingDetail(db, id, userId, now) {
   const query = withBooker(db).select(squadColumns(db, userId));
   const row = found(await query.where('bookings.id', id).first());
-  if (row.ownerId === userId) return toOwnersBooking(row, now);
+  if (row.ownerId === userId) return toOwnersBooking(row, await noShowCounter(db, userId), now);
   if (row.userId !== userId && !row.myRole) refuse('not_your_booking');
   return toBooking(row, userId, now);
 }
@@ -117,6 +132,21 @@ const ownersBetween = prepared((db, { ownerId, from, to }) =>
     .orderBy(['startAt', 'grounds.nameKey', 'bookings.createdAt']),
 );
 
+async function asOwnerSees(db, ownerId, rows, now) {
+  const noShowsOf = await noShowCounter(db, ownerId);
+  return rows.map((row) => toOwnersBooking(row, noShowsOf, now));
+}
+
+/** The bookings at an owner's grounds that start between two instants, both included. */
+export const ownersBookings = async (db, range, now) =>
+  asOwnerSees(db, range.ownerId, await ownersBetween(db, range), now);
+
+/** A phone booking, with the later weeks that were made with it. */
+export async function bookedTogether(db, ownerId, id, now) {
+  const query = withBooker(db).where('bookings.id', id).orWhere({ weeklyId: id });
+  return asOwnerSees(db, ownerId, await query.orderBy('startAt'), now);
+}
+
 /** One day's bookings at all of an owner's grounds, the small hours of a late night included. */
 export async function ownersDay(db, ownerId, date, { zone, now }) {
   const [from, midnight, to] = [0, 1, 2].map((days) =>
@@ -124,6 +154,5 @@ export async function ownersDay(db, ownerId, date, { zone, now }) {
   );
   const isOnDay = (row) =>
     closesNextDay(row) ? gridDateOf(row, row.startAt, zone) === date : row.startAt < midnight;
-  const rows = await ownersBetween(db, { ownerId, from, to });
-  return rows.filter(isOnDay).map((row) => toOwnersBooking(row, now));
+  return (await ownersBookings(db, { ownerId, from, to }, now)).filter(isOnDay);
 }

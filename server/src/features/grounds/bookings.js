@@ -9,10 +9,12 @@ import { enforce, found, refuse } from '../../services/refusal.js';
 import { lockTeam } from '../access/members.js';
 import { countToday } from '../limits/daily.js';
 import { lockOwnAccounts } from '../limits/person.js';
+import { whyBarred } from './barring.js';
 import { bookingChanged, tellBooked, tellCancelled } from './booking-notices.js';
 import { leftBehind, tieNewBooking } from './booking-ties.js';
 import { busyDuring } from './busy.js';
 import { lockGround, readGround } from './ground.js';
+import { laterWeeks } from './phone-bookings.js';
 
 export const futureBookings = ({ db, now }) =>
   db('bookings').where({ status: 'confirmed' }).where('startAt', '>', now);
@@ -43,6 +45,7 @@ export async function whyNotTake(work, ground, slot, shown, replacedId) {
   );
   const futureCount = held.filter(({ groundId }) => groundId === ground.id).length;
   return (
+    (await whyBarred(db, ground, accountIds)) ??
     whyHeldAlready(busy, work.userId) ??
     whyNotBook({ ground, slot, busy, futureCount, now }) ??
     (replacedId ? null : whyNotHoldMore(held.length)) ??
@@ -90,15 +93,19 @@ export async function storeCancelled(work, ground, booking, { asOwner, reason = 
     .db('bookings')
     .where({ id: booking.id })
     .update({ status, cancelReason: reason }, ['matchId']);
-  await tellCancelled(work, ground, booking, { asOwner });
+  if (booking.userId) await tellCancelled(work, ground, booking, { asOwner });
   await bookingChanged(work, ground, { ...booking, matchId });
 }
 
-/** With `following`, a booker also releases what the later weeks of a series have left behind. */
+/**
+ * With `following`, an owner also cancels a weekly booking's later weeks, and a booker releases what
+ * the later weeks of a series have left behind.
+ */
 export async function cancelBooking(work, id, { reason, scope }) {
   const { db, userId } = work;
   async function inScope() {
     const first = found(await db('bookings').where({ id }).first());
+    if (scope === 'following' && first.weeklyId) return [first, ...(await laterWeeks(work, first))];
     const isOnward = scope === 'following' && first.userId === userId;
     return [first, ...(isOnward ? await leftBehind(work, id, scope) : []).slice(1)];
   }

@@ -35,6 +35,9 @@ const busyAtGround = prepared((db, params) => {
 /** What takes up any part of `span` at a ground: `{ kind: 'booking' | 'block', startAt, endAt }`. */
 export const busyDuring = (db, groundId, span) => busyAtGround(db, { groundId, ...spanOf(span) });
 
+export const busyFrom = (db, groundId, startAt) =>
+  busyDuring(db, groundId, { startAt, endAt: '9999-01-01T00:00:00.000Z' });
+
 /** A Map from the id of each of these grounds to what takes up any part of `span` there. */
 export async function busyAtEach(db, grounds, span) {
   // Grounds share their times of day, so a row for each span is far fewer than one for each booking.

@@ -74,7 +74,8 @@ export const bookingShape = shape({
   address: string,
   photoUrl: maybeString,
   ownerId: string,
-  userId: string,
+  // Null for a phone booking, which only the owner can read.
+  userId: maybeString,
   teamId: maybeString,
   teamName: maybeString,
   ...span,
@@ -90,5 +91,34 @@ export const bookingShape = shape({
   // Whether the viewer could schedule the team's match from it now. Home leaves this out.
   canAskSquad: boolean,
   // For the owner only.
-  booker: extend(personShape, { contact: maybeString }),
+  booker: extend(personShape, {
+    userId: maybeString,
+    contact: maybeString,
+    noShows: integer,
+    barred: boolean,
+  }),
+  outcome: maybeString,
+  customerName: maybeString,
+  customerPhone: maybeString,
+  weeklyId: maybeString,
+});
+
+export const customerShape = shape({ customerName: string, customerPhone: maybeString });
+
+export const busyShape = shape({ kind: string, ...span });
+
+/** It holds a booking or a block, or else is a free slot with its price. */
+const cellShape = shape({ ...span, booking: bookingShape, block: blockShape, price: string });
+
+export const daySheetShape = shape({
+  courts: arrayOf(
+    shape({
+      id: string,
+      name: string,
+      active: boolean,
+      currency: string,
+      cells: arrayOf(cellShape),
+    }),
+  ),
+  cancelled: arrayOf(bookingShape),
 });

@@ -1,35 +1,38 @@
 import { randomUUID } from 'node:crypto';
-import { isFree, whyNotBlock } from '#rules/bookings.js';
+import { isFree, isTaken, whyNotBlock } from '#rules/bookings.js';
+import { byStart, sheetSpanOf } from '#rules/day-sheet.js';
 import { priceOfSlot } from '#rules/prices.js';
-import { overlaps, slotsOfDay } from '#rules/slots.js';
+import { gridDateOf, overlaps, slotsOfDay } from '#rules/slots.js';
 import { enforce, refuse } from '../../services/refusal.js';
 import { busyDuring } from './busy.js';
 import { groundChanged, lockOwnGround, readGroundAs } from './ground.js';
 
-/** A day's slots. Only the owner learns what takes one up; a booker sees which are their own. */
+/**
+ * A day's slots. Only the owner learns what takes one up; a booker sees which are their own. Such a
+ * booking stands at its own time, in place of the slots that it overlaps, as the grid may have changed.
+ */
 export async function slotGrid(db, groundId, date, { userId, zone, now }) {
   const ground = await readGroundAs(db, groundId, userId);
-  const slots = slotsOfDay(ground, date, zone);
-  if (slots.length === 0) return [];
-  const busy = await busyDuring(db, groundId, {
-    startAt: slots[0].startAt,
-    endAt: slots.at(-1).endAt,
-  });
+  const grid = slotsOfDay(ground, date, zone);
+  const busy = await busyDuring(db, groundId, sheetSpanOf(ground, date, zone));
   const isOwner = ground.ownerId === userId;
-  return slots.map((slot) => {
-    const taken = busy.filter((span) => overlaps(span, slot));
-    const booking = taken.find(
-      (span) => span.kind === 'booking' && (isOwner || span.userId === userId),
-    );
-    return {
-      ...slot,
-      price: priceOfSlot(ground, slot.startAt, zone),
-      currency: ground.currency,
-      free: ground.active && !ground.hiddenAt && isFree(slot, taken, now),
-      bookingId: booking?.id,
-      block: isOwner ? taken.find((span) => span.kind === 'block') : undefined,
-    };
-  });
+  const known = busy.filter((span) => isOwner || span.userId === userId);
+  const blocks = known.filter(({ kind }) => kind === 'block');
+  const apart = known.filter(
+    (span) =>
+      gridDateOf(ground, span.startAt, zone) === date &&
+      (span.kind === 'booking' || !isTaken(span, grid)),
+  );
+  const slots = [...apart, ...grid.filter((slot) => !isTaken(slot, apart))].sort(byStart);
+  return slots.map((slot) => ({
+    startAt: slot.startAt,
+    endAt: slot.endAt,
+    price: priceOfSlot(ground, slot.startAt, zone),
+    currency: ground.currency,
+    free: ground.active && !ground.hiddenAt && isFree(slot, busy, now),
+    bookingId: slot.kind === 'booking' ? slot.id : undefined,
+    block: blocks.find((block) => overlaps(block, slot)),
+  }));
 }
 
 export async function blockSlots(work, groundId, block) {
