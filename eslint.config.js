@@ -12,7 +12,7 @@ const SERVER_LAYERS = [
   ['auth', 'discover'],
   ['grounds'],
   ['matches'],
-  ['chat', 'ratings'],
+  ['chat', 'links', 'ratings'],
   ['results'],
   ['challenges'],
   ['teams'],

@@ -24,6 +24,8 @@ export const teamIdInLink = (link) =>
   link
     .toLowerCase()
     .match(/(?:\/app|:\/)\/teams\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})/)?.[1] ?? null;
+/** The server's own page for answering a match. The phone app leaves it to the browser. */
+export const answerLink = (publicUrl, token) => `${publicUrl}/m/${token}`;
 export const matchPath = (matchId) => `matches/${matchId}`;
 export const bookingPath = (bookingId) => `bookings/${bookingId}`;
 

@@ -27,6 +27,7 @@ import * as userBlocks from './migrations/025-user-blocks.js';
 import * as moderation from './migrations/026-moderation.js';
 import * as limits from './migrations/027-limits.js';
 import * as undoingAndErasing from './migrations/028-undoing-and-erasing.js';
+import * as links from './migrations/029-links.js';
 import * as daySheet from './migrations/032-day-sheet.js';
 import * as priceBands from './migrations/033-price-bands.js';
 
@@ -59,6 +60,7 @@ const MIGRATIONS = {
   '026-moderation': moderation,
   '027-limits': limits,
   '028-undoing-and-erasing': undoingAndErasing,
+  '029-links': links,
   '032-day-sheet': daySheet,
   '033-price-bands': priceBands,
 };
