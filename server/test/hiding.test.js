@@ -41,6 +41,8 @@ test('the operator’s commands, beside a running server', async (t) => {
     ];
     await app.db('matches').where({ id: played.id }).update({ status: 'completed' });
     await app.challenge(team, other);
+    // An unread challenge is taken back without a word.
+    await other.captain.post('/notifications/read');
     await asker.post('/teams/join', { username });
     const cup = await app.tournament({ from: 60 });
     await cup.organiser.post(`/tournaments/${cup.id}/teams`, { username });

@@ -13,6 +13,8 @@ class Work {
   emitted = [];
   /** Set by an action that erases what must not linger in the database's files either. */
   erases = false;
+  /** Set for the one thing that a suspended person may still do: delete their account. */
+  evenIfSuspended = false;
 
   constructor(db, userId, { clock, keys }) {
     this.db = db;
@@ -45,7 +47,8 @@ class Work {
   async #lockAccounts(engine, ids) {
     await engine.lockRows(this.db, 'accounts', ids);
     const accounts = await this.db('accounts').whereIn('id', ids);
-    const isOut = ({ id, contact, suspendedAt }) => !contact || (suspendedAt && id === this.userId);
+    const isOut = ({ id, contact, suspendedAt }) =>
+      !contact || (suspendedAt && id === this.userId && !this.evenIfSuspended);
     if (accounts.some(isOut)) refuse('signed_out');
   }
 

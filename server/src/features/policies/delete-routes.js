@@ -55,6 +55,7 @@ export function addDeleteRoutes(app, context) {
     const proof = await proveContact(context, entry, network);
     if (proof.accountId !== entry.accountId) refuse('wrong_code');
     await transact(proof.accountId, async (work) => {
+      work.evenIfSuspended = true;
       await deleteAccount(work, entry.shown, config.timeZone);
       await releaseContact(work, proof);
     });
