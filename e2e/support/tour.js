@@ -108,6 +108,7 @@ export const TOUR = {
     ['Inbox', 'notifications'],
     ['Settings', 'settings'],
     ['Help', 'settings/help'],
+    ['BlockedPeople', 'settings/blocked'],
     ['DeleteAccount', 'settings/delete'],
   ],
   owner: [

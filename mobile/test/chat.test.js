@@ -1,10 +1,10 @@
 import { focusManager } from '@tanstack/react-query';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Notifier } from '../src/services/notifier';
-import { fill, openApp, restartApp, see, tap } from './support/app';
+import { fill, openApp, quiet, restartApp, see, tap } from './support/app';
 import { rivals, send } from './support/chat';
 import { everythingStored } from './support/device';
-import { goOffline } from './support/network';
+import { goOffline, goOnline } from './support/network';
 import { world } from './support/server';
 import { tray } from './support/tray';
 
@@ -148,3 +148,72 @@ test('leaders reach chat from both teams, the challenge and the match', async ()
     await see('As Kings');
   }
 });
+
+test('a draft stays in sight while the conversation is read-only, and can be sent after', async () => {
+  const { kings, bulls, challenge, at, stored } = await rivals();
+  await openApp({ as: bulls.captain, at });
+  await fill('Message', 'Sunday instead?');
+  await kings.captain.post(`/challenges/${challenge.id}/cancel`, { version: challenge.version });
+  await see('Read-only. Your draft is kept.');
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Sunday instead?');
+  expect(await button('Send')).toBeDisabled();
+  await world.challenge(kings, bulls);
+  await tap('Send');
+  await waitFor(async () => expect(await stored()).toEqual(['Sunday instead?']));
+});
+
+test('a message that arrives while the reader is scrolled up stays unread until they return', async () => {
+  const { kings, bulls, say, at } = await rivals();
+  const unread = async () => (await kings.captain.get('/home')).unreadChatCount;
+  const scrollTo = (y) =>
+    fireEvent.scroll(screen.getByLabelText('Messages'), {
+      nativeEvent: {
+        contentOffset: { x: 0, y },
+        contentSize: { width: 390, height: 2000 },
+        layoutMeasurement: { width: 390, height: 600 },
+      },
+    });
+  await say(bulls.captain, 'Bring bibs');
+  await openApp({ as: kings.captain, at });
+  await waitFor(async () => expect(await unread()).toBe(0));
+  scrollTo(400);
+  await say(bulls.captain, 'And a ball');
+  await button('1 new message');
+  await quiet();
+  expect(await unread()).toBe(1);
+  scrollTo(0);
+  await waitFor(async () => expect(await unread()).toBe(0));
+});
+
+test.each(['open', 'closed'])(
+  'a deletion erases messages live from a chat that is %s',
+  async (state) => {
+    const { kings, bulls, say, at } = await rivals();
+    await say(bulls.captain, 'My secret number');
+    await openApp({ as: kings.captain, at });
+    await see('My secret number');
+    await untilStored('My secret number');
+    if (state === 'closed') await tap('Back');
+    await bulls.captain.delete('/me');
+    if (state === 'open') await see('Message erased');
+    await untilWiped('secret');
+  },
+);
+
+test.each(['online', 'offline'])(
+  'a leader demoted while %s on Home keeps no message',
+  async (state) => {
+    const { kings, bulls, say, at } = await rivals();
+    const vice = kings.people[1];
+    await world.setRole(kings, vice, 'vice_captain');
+    await say(bulls.captain, 'Our secret plan');
+    await openApp({ as: vice, at });
+    await fill('Message', 'A secret reply');
+    await untilStored('Our secret plan');
+    if (state === 'offline') goOffline();
+    await restartApp({ at: '' });
+    await world.setRole(kings, vice, 'player');
+    goOnline();
+    await untilWiped('secret');
+  },
+);

@@ -45,6 +45,7 @@ const SCREENS = {
   },
   // What a deletion would do is never shown from an old copy.
   DeleteAccount: { at: () => 'settings/delete', shows: NEVER_SEEN },
+  BlockedPeople: { at: () => 'settings/blocked', shows: 'Nobody is blocked' },
   Player: { at: (s) => `players/${s.bulls.captain.id}`, shows: 'Om' },
   Search: { at: () => 'search', shows: 'Grounds', unseen: 'Grounds' },
   Challenges: { at: () => 'challenges', shows: /Wolves/ },

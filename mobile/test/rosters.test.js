@@ -65,7 +65,7 @@ test('a request that is settled elsewhere keeps its place in the list', async ()
   await openRequests(team);
   await see('1 player waiting');
   await dipak.delete(dipak.path);
-  await see('Withdrawn, or declined by another leader');
+  await see('Withdrawn, blocked, or declined by another leader');
   await dipak.post('/teams/join', { username: team.username });
   await see('1 player waiting');
 });

@@ -4,7 +4,7 @@ import { keys } from './keys';
 /** Stands for the id of a record that is new, or not known: every record of its kind. */
 export const ANY = null;
 
-// A change of roster can end access, or be a deletion that erased messages.
+// A change of roster can end access, and a block hides messages.
 const CHAT = [keys.conversations, keys.anyMessages];
 
 // Whatever settles a notice lowers Home's count, and changes the inbox.
@@ -46,6 +46,8 @@ export const INVALIDATES = {
     ...UNREAD,
   ],
   conversation: () => [keys.conversations, keys.home],
+  messages: (id) => [record('messages', id), keys.conversations],
+  blocked: () => [keys.blocked, keys.home, ...CHAT],
   notices: () => UNREAD,
   // A ground's name and photo also show in its bookings.
   ground: (id) => [record('ground', id), keys.grounds, keys.bookings],

@@ -6,6 +6,7 @@ export const keys = {
   me: ['me'],
   usernameChecks: ['username-check'],
   deletion: ['deletion'],
+  blocked: ['blocked'],
   home: ['home'],
   teams: ['teams'],
   anyTeam: ['team'],

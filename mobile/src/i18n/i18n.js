@@ -24,6 +24,7 @@ import { places } from './en/places';
 import { profile } from './en/profile';
 import { ratings } from './en/ratings';
 import { rosters } from './en/rosters';
+import { safety } from './en/safety';
 import { search } from './en/search';
 import { squad } from './en/squad';
 import { teams } from './en/teams';
@@ -52,6 +53,7 @@ const text = {
   profile,
   ratings,
   rosters,
+  safety,
   search,
   squad,
   teams,

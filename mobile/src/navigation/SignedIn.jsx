@@ -7,6 +7,7 @@ import { appLink, URL_SCHEME } from '#rules/links.js';
 import { useSettleCreations } from '../api/creations';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Header } from '../components/Header';
+import { useChatUpkeep } from '../features/chat/useChatUpkeep';
 import { useLocalReminders } from '../features/matches/useLocalReminders';
 import { Arrivals } from '../features/notices/components/Arrivals';
 import { groundCreation } from '../features/owner/groundCreation';
@@ -82,6 +83,7 @@ function TabScreens() {
 export function SignedIn() {
   const [ready, setReady] = useState(false);
   useLocalReminders();
+  useChatUpkeep();
   useSettleCreations(CREATIONS);
   return (
     <NavigationContainer

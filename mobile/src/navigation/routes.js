@@ -24,6 +24,7 @@ import { Help } from '../features/profile/screens/Help';
 import { Settings } from '../features/profile/screens/Settings';
 import { useRequestCount } from '../features/rosters/queries';
 import { JoinTeam } from '../features/rosters/screens/JoinTeam';
+import { BlockedPeople } from '../features/safety/screens/BlockedPeople';
 import { NewMatch } from '../features/scheduling/screens/NewMatch';
 import { Search } from '../features/search/screens/Search';
 import { MatchHistory } from '../features/team-pages/screens/MatchHistory';
@@ -99,6 +100,12 @@ export const routes = [
     component: DeleteAccount,
     path: 'settings/delete',
     title: 'profile.deletion.title',
+  },
+  {
+    name: 'BlockedPeople',
+    component: BlockedPeople,
+    path: 'settings/blocked',
+    title: 'safety.blocked.title',
   },
   { name: 'Player', component: Player, path: 'players/:userId', title: 'discover.player' },
   { name: 'Search', component: Search, path: 'search', title: 'search.title' },

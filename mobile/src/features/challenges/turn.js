@@ -1,4 +1,11 @@
-import { challengeStatus, isOpen, respondingTeamId, whyNotStep } from '#rules/challenges.js';
+import {
+  challengeStatus,
+  isOpen,
+  otherTeamId,
+  proposerFor,
+  respondingTeamId,
+  whyNotStep,
+} from '#rules/challenges.js';
 
 const CLOSED = {
   accepted: { icon: 'check-circle', tone: 'success' },
@@ -14,6 +21,13 @@ export const canTake = (challenge, step, now) =>
 export const isMyTurn = (challenge, now) => canTake(challenge, 'accept', now);
 
 export const teamIn = ({ fromTeam, toTeam }, id) => (id === fromTeam.id ? fromTeam : toTeam);
+
+/** For a leader of one side, the `{id, name}` of whoever speaks for the other, if anyone has. */
+export function opposingProposer(challenge, myId) {
+  if (challenge.ledTeamIds.length !== 1) return null;
+  const person = proposerFor(challenge, otherTeamId(challenge, challenge.ledTeamIds[0]));
+  return person.name && person.id !== myId ? person : null;
+}
 
 /** The props of the `Badge` that says where a challenge stands. */
 export function statusBadge(t, challenge, now) {

@@ -1,4 +1,6 @@
 import { keys } from '../../api/keys';
+import { Notifier } from '../../services/notifier';
+import { topicOf } from '../notices/chatNotice';
 import { draftStore } from './drafts';
 
 // A conversation's messages are cached as pages, the latest page first and each oldest first.
@@ -13,13 +15,19 @@ export function merged(...lists) {
   return [...bySeq.values()].sort((a, b) => a.seq - b.seq);
 }
 
-/** Adds those of the ordered `messages` that follow on, so that the cache never holds a gap. */
-export function appendMessages(queryClient, id, messages) {
+/**
+ * Adds those of the ordered `messages` that follow on, so that the cache never lacks one. The
+ * server's own list may skip numbers, which are those of blocked people: say `isWhole` for it.
+ */
+export function appendMessages(queryClient, id, messages, { isWhole = false } = {}) {
   queryClient.setQueryData(keys.messages(id), (held) => {
     if (!held) return undefined;
     const [latest, ...earlier] = held.pages;
     const items = [...latest.items];
-    for (const message of messages) if (message.seq === lastSeqOf(items) + 1) items.push(message);
+    for (const message of messages) {
+      const step = message.seq - lastSeqOf(items);
+      if (step === 1 || (isWhole && step > 1)) items.push(message);
+    }
     return { ...held, pages: [{ ...latest, items }, ...earlier] };
   });
 }
@@ -45,6 +53,12 @@ export function updateListed(queryClient, id, conversation) {
   );
 }
 
+/** Every conversation of which the device has a copy, in the list or by itself. */
+export const heldConversations = (queryClient) =>
+  queryClient
+    .getQueriesData({ queryKey: keys.conversations })
+    .flatMap(([, data]) => data?.pages?.flatMap((page) => page.items) ?? data ?? []);
+
 export function forgetConversation(queryClient, id) {
   queryClient.removeQueries({ queryKey: keys.messages(id) });
   // Emptied and not removed, so that an open screen keeps the refusal that it shows.
@@ -52,12 +66,5 @@ export function forgetConversation(queryClient, id) {
   detail?.setState({ data: undefined });
   updateListed(queryClient, id, null);
   draftStore(id).clear();
-}
-
-/** Forgets the conversations that were lost while they were closed. */
-export function forgetAllBut(queryClient, conversations) {
-  const kept = new Set(conversations.map(({ id }) => id));
-  for (const [[, id]] of queryClient.getQueriesData({ queryKey: keys.anyMessages })) {
-    if (!kept.has(id)) forgetConversation(queryClient, id);
-  }
+  Notifier.dismiss(topicOf(id));
 }

@@ -62,3 +62,8 @@ export function useDraft(conversationId) {
   const [{ store, setText }] = useState(() => draftStore(conversationId));
   return [useStore(store, (draft) => draft?.text), setText];
 }
+
+export function useHasDraft(conversationId) {
+  const [{ store }] = useState(() => draftStore(conversationId));
+  return useStore(store, (draft) => Boolean(draft?.text));
+}

@@ -6,20 +6,10 @@ import { isGone } from '../../api/errors';
 import { keys } from '../../api/keys';
 import { usePagedRead, useRead } from '../../api/read';
 import { useWrite } from '../../api/write';
-import { forgetAllBut, forgetConversation, updateListed } from './cache';
+import { forgetConversation, updateListed } from './cache';
 
-export function useConversations() {
-  const queryClient = useQueryClient();
-  const inFront = useIsFocused();
-  const query = usePagedRead(keys.conversationList, '/conversations', { subscribed: inFront });
-  // Beneath another screen the list is not kept up to date, so it proves nothing.
-  const isCurrent = inFront && query.isFetchedAfterMount && query.fetchStatus === 'idle';
-  const whole = isCurrent && query.isSuccess && !query.hasNextPage && query.data;
-  useEffect(() => {
-    if (whole) forgetAllBut(queryClient, whole);
-  }, [queryClient, whole]);
-  return query;
-}
+export const useConversations = () =>
+  usePagedRead(keys.conversationList, '/conversations', { subscribed: useIsFocused() });
 
 /** Keeps the list's copy in step, and leaves nothing on the phone once access is lost. */
 export function useConversation(id) {

@@ -24,6 +24,11 @@ export function useMessages(id) {
   const receive = useCallback((message) => setWaiting((some) => merged(some, [message])), []);
 
   useSocketEvent('message:new', (message) => message.conversationId === id && receive(message));
+  // What waits may have been erased or hidden since. The refetch that follows brings the rest.
+  useSocketEvent('changed', (change) => {
+    if (change.kind === 'blocked' || (change.kind === 'messages' && change.id === id))
+      setWaiting([]);
+  });
 
   useEffect(() => {
     if (!connected || !inFront) return;
@@ -40,17 +45,18 @@ export function useMessages(id) {
     else if (waiting[0]?.seq <= heldSeq) setWaiting((some) => some.filter((m) => m.seq > heldSeq));
   }, [queryClient, id, settled, followsOn, waiting, heldSeq]);
 
-  const hasGap = !followsOn && Math.max(joinedSeq, lastSeqOf(waiting)) > heldSeq;
+  const knownSeq = Math.max(joinedSeq, lastSeqOf(waiting));
+  const hasGap = !followsOn && knownSeq > heldSeq;
   useEffect(() => {
     if (!settled || !hasGap) return;
     const gap = new AbortController();
     request({ url, params: { after: heldSeq }, signal: gap.signal }).then(
-      ({ items }) => appendMessages(queryClient, id, items),
+      ({ items }) => appendMessages(queryClient, id, items, { isWhole: true }),
       // A full refetch also fills the gap, and says so if it cannot.
       () => gap.signal.aborted || queryClient.invalidateQueries({ queryKey: keys.messages(id) }),
     );
     return () => gap.abort();
-  }, [queryClient, id, url, settled, hasGap, heldSeq]);
+  }, [queryClient, id, url, settled, hasGap, heldSeq, knownSeq]);
 
   useEffect(() => () => keepLatestPage(queryClient, id), [queryClient, id]);
 

@@ -19,6 +19,9 @@ export const chat = {
   sender: '{{name}} · {{team}}',
   erased: 'Message erased',
   messages: 'Messages',
+  more: 'More options for {{name}}’s message at {{time}}',
+  newBelow_one: '{{count}} new message',
+  newBelow_other: '{{count}} new messages',
   message: 'Message',
   send: 'Send',
   sending: 'Sending…',
@@ -28,4 +31,5 @@ export const chat = {
   discard: 'Discard',
   disconnected: 'You can send once reconnected. Your draft is kept.',
   readOnly: 'Read-only',
+  readOnly_draft: 'Read-only. Your draft is kept.',
 };

@@ -157,7 +157,7 @@ export const rosters = {
     approved_replacing: '{{name}} has taken the place of “{{replaced}}”',
     declining: 'Declining {{name}}…',
     declined: 'You declined {{name}}’s request',
-    gone: 'Withdrawn, or declined by another leader',
+    gone: 'Withdrawn, blocked, or declined by another leader',
   },
   waitingCount_one: '{{count}} player waiting',
   waitingCount_other: '{{count}} players waiting',

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useMe } from '../../../api/me';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
@@ -7,21 +8,26 @@ import { space } from '../../../theme/tokens';
 import { ChatButton } from '../../chat/components/ChatButton';
 import { Facts } from '../../matches/components/Facts';
 import { Versus } from '../../matches/components/Versus';
-import { isMyTurn, statusBadge, turnText } from '../turn';
+import { MoreMenu } from '../../safety/components/MoreMenu';
+import { isMyTurn, opposingProposer, statusBadge, turnText } from '../turn';
 import { ChallengeSteps } from './ChallengeSteps';
 
 export function ChallengeCard({ challenge, now }) {
   const { t } = useTranslation();
+  const opponent = opposingProposer(challenge, useMe().id);
   const turn = turnText(t, challenge, now);
   return (
     <Card variant="form" highlighted={isMyTurn(challenge, now)}>
-      <View style={styles.status}>
-        <Badge {...statusBadge(t, challenge, now)} />
-        {turn ? (
-          <Text variant="label" color="secondary" style={styles.turn}>
-            {turn}
-          </Text>
-        ) : null}
+      <View style={styles.top}>
+        <View style={styles.status}>
+          <Badge {...statusBadge(t, challenge, now)} />
+          {turn ? (
+            <Text variant="label" color="secondary" style={styles.turn}>
+              {turn}
+            </Text>
+          ) : null}
+        </View>
+        {opponent && <MoreMenu kind="user" {...opponent} />}
       </View>
       <Versus home={{ team: challenge.fromTeam }} away={{ team: challenge.toTeam }} size="md" />
       <Facts at={challenge.proposedAt} now={now} terms={challenge} />
@@ -39,6 +45,7 @@ export function ChallengeCard({ challenge, now }) {
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  status: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   turn: { flexShrink: 1, minWidth: 0 },
 });

@@ -26,6 +26,7 @@ export function Bubble({ mine, failed, sender, text, status }) {
 const styles = StyleSheet.create({
   bubble: {
     maxWidth: '85%',
+    flexShrink: 1,
     alignSelf: 'flex-start',
     gap: space.xxs,
     paddingHorizontal: space.md,

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,9 +6,9 @@ import { Callout } from '../../../components/Callout';
 import { EmptyState } from '../../../components/EmptyState';
 import { hasData, NoData, RefreshFailure } from '../../../components/QueryState';
 import { sizes, space } from '../../../theme/tokens';
-import { lastSeqOf } from '../cache';
+import { MoreSheet } from '../../safety/components/MoreSheet';
+import { useHasDraft } from '../drafts';
 import { useMessages } from '../useMessages';
-import { useSeen } from '../useSeen';
 import { useUnsent } from '../useUnsent';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
@@ -22,17 +22,29 @@ export function Thread({ conversation }) {
   const outbox = useUnsent(conversation.id, history);
   const { query, messages } = history;
   const loaded = hasData(query);
-  useSeen(conversation, loaded ? lastSeqOf(messages) : 0);
+  const { readOnly } = conversation;
+  const hasDraft = useHasDraft(conversation.id);
+  // Held here, since blocking its sender takes the message out of the list.
+  const [chosen, setChosen] = useState(null);
+
+  const showLatest = () => list.current?.scrollToOffset({ offset: 0, animated: false });
 
   function send(text) {
     outbox.send(text);
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    showLatest();
   }
 
   return (
     <>
       {loaded && messages.length + outbox.unsent.length > 0 ? (
-        <MessageList ref={list} conversation={conversation} history={history} outbox={outbox} />
+        <MessageList
+          ref={list}
+          conversation={conversation}
+          history={history}
+          outbox={outbox}
+          onMore={setChosen}
+          onShowLatest={showLatest}
+        />
       ) : (
         <ScrollView contentContainerStyle={styles.gutter}>
           {loaded ? (
@@ -48,17 +60,27 @@ export function Thread({ conversation }) {
       )}
       <View style={[styles.gutter, styles.foot, { paddingBottom: insets.bottom + space.md }]}>
         <RefreshFailure query={query} />
-        {conversation.readOnly ? (
+        {readOnly && (
           <Callout
             tone="neutral"
             icon="lock-outline"
-            title={t('chat.readOnly')}
+            title={t('chat.readOnly', { context: hasDraft ? 'draft' : undefined })}
             message={t('problems.chat_read_only')}
           />
-        ) : (
-          <Composer conversationId={conversation.id} disabled={!loaded} onSend={send} />
+        )}
+        {(!readOnly || hasDraft) && (
+          <Composer conversationId={conversation.id} disabled={!loaded || readOnly} onSend={send} />
         )}
       </View>
+      {chosen && (
+        <MoreSheet
+          kind="message"
+          id={chosen.id}
+          name={t('safety.messageFrom', { name: chosen.senderName })}
+          author={{ id: chosen.senderId, name: chosen.senderName }}
+          onClose={() => setChosen(null)}
+        />
+      )}
     </>
   );
 }

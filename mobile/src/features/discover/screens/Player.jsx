@@ -1,19 +1,29 @@
 import { useTranslation } from 'react-i18next';
+import { whyNotBlock } from '#rules/blocking.js';
+import { useMe } from '../../../api/me';
 import { Card } from '../../../components/Card';
 import { Header } from '../../../components/Header';
 import { Page } from '../../../components/Page';
-import { QueryState } from '../../../components/QueryState';
+import { hasData, QueryState } from '../../../components/QueryState';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { ProfileCard } from '../../profile/components/ProfileCard';
+import { MoreMenu } from '../../safety/components/MoreMenu';
 import { TeamRow } from '../../teams/components/TeamRow';
 import { usePlayer } from '../queries';
 
 export function Player({ navigation, route }) {
   const { t } = useTranslation();
   const query = usePlayer(route.params.userId);
+  const me = useMe();
+  const more = hasData(query) && !whyNotBlock(me.id, query.data.id) && (
+    <MoreMenu kind="user" id={query.data.id} name={query.data.displayName} />
+  );
   return (
-    <Page header={<Header back title={t('discover.player')} />} onRefresh={query.refetch}>
+    <Page
+      header={<Header back title={t('discover.player')} actions={more} />}
+      onRefresh={query.refetch}
+    >
       <QueryState query={query}>
         {(player) => (
           <>

@@ -1,11 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { keys } from '../../../api/keys';
+import { useMe } from '../../../api/me';
 import { Callout } from '../../../components/Callout';
 import { Capsule } from '../../../components/Capsule';
 import { Header } from '../../../components/Header';
 import { Page } from '../../../components/Page';
-import { QueryState } from '../../../components/QueryState';
+import { hasData, QueryState } from '../../../components/QueryState';
+import { MoreMenu } from '../../safety/components/MoreMenu';
 import { Gallery } from '../components/Gallery';
 import { GroundFacts } from '../components/GroundFacts';
 import { SlotPicker } from '../components/SlotPicker';
@@ -17,6 +19,7 @@ export function GroundDetail({ navigation, route }) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const { groundId, at, teamId, matchId, taken } = route.params;
+  const me = useMe();
   const query = useGround(groundId);
   const dismiss = () => taken && navigation.setParams({ taken: undefined });
 
@@ -35,9 +38,12 @@ export function GroundDetail({ navigation, route }) {
       action={{ title: t('common.close'), variant: 'secondary', onPress: dismiss }}
     />
   );
+  const more = hasData(query) && query.data.ownerId !== me.id && (
+    <MoreMenu kind="ground" id={groundId} name={query.data.name} />
+  );
   return (
     <Page
-      header={<Header back title={t('grounds.one')} />}
+      header={<Header back title={t('grounds.one')} actions={more} />}
       capsule={lost}
       onRefresh={() => queryClient.invalidateQueries({ queryKey: keys.ground(groundId) })}
     >

@@ -29,6 +29,11 @@ export function Settings({ navigation }) {
           subtitle={t('profile.editHint')}
           onPress={() => navigation.navigate('EditProfile')}
         />
+        <Row
+          icon="account-cancel-outline"
+          title={t('safety.blocked.title')}
+          onPress={() => navigation.navigate('BlockedPeople')}
+        />
       </Card>
       <NoticeSwitches />
       <Card variant="rows">

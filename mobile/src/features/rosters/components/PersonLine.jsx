@@ -5,7 +5,7 @@ import { Text } from '../../../components/Text';
 import { space } from '../../../theme/tokens';
 
 /** Avatar, name and username. `children` follow the username, beneath it when there is no room. */
-export function PersonLine({ person, isMe, children }) {
+export function PersonLine({ person, isMe, trailing, children }) {
   const { t } = useTranslation();
   const name = person.displayName ?? t('terms.deletedUser');
   return (
@@ -22,6 +22,7 @@ export function PersonLine({ person, isMe, children }) {
           {children ? <View>{children}</View> : null}
         </View>
       </View>
+      {trailing}
     </View>
   );
 }

@@ -12,6 +12,7 @@ import { SkillBadge } from '../../../components/SkillBadge';
 import { Text } from '../../../components/Text';
 import { colors, sizes, space } from '../../../theme/tokens';
 import { usePlaces } from '../../places/queries';
+import { MoreMenu } from '../../safety/components/MoreMenu';
 import { AskedBadge } from './AskedBadge';
 import { PersonLine } from './PersonLine';
 import { ReplaceSheet } from './ReplaceSheet';
@@ -53,7 +54,10 @@ export function RequestCard({
   });
   return (
     <Card>
-      <PersonLine person={person} />
+      <PersonLine
+        person={person}
+        trailing={<MoreMenu kind="user" id={person.userId} name={name} />}
+      />
       <View style={styles.wrap}>
         {city ? <Badge icon="map-marker" label={city} /> : null}
         <SkillBadge skill={person.skill} />

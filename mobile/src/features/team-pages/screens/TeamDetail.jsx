@@ -4,6 +4,7 @@ import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { Page, PageBody } from '../../../components/Page';
 import { hasData, NoData } from '../../../components/QueryState';
+import { MoreMenu } from '../../safety/components/MoreMenu';
 import { useTeam } from '../../teams/queries';
 import { TeamBody } from '../components/TeamBody';
 
@@ -19,8 +20,9 @@ export function TeamDetail({ route, navigation }) {
       onPress={() => navigation.navigate('TeamForm', { teamId })}
     />
   );
+  const more = hasData(query) && <MoreMenu kind="team" id={teamId} name={query.data.name} />;
   return (
-    <Page scroll={false} header={<Header back title={t('teams.team')} actions={edit} />}>
+    <Page scroll={false} header={<Header back title={t('teams.team')} actions={edit || more} />}>
       {hasData(query) ? (
         <TeamBody key={teamId} query={query} params={route.params} />
       ) : (

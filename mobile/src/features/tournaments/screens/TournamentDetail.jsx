@@ -5,7 +5,8 @@ import { Header } from '../../../components/Header';
 import { HiddenCallout } from '../../../components/Hidden';
 import { IconButton } from '../../../components/IconButton';
 import { Page } from '../../../components/Page';
-import { QueryState } from '../../../components/QueryState';
+import { hasData, QueryState } from '../../../components/QueryState';
+import { MoreMenu } from '../../safety/components/MoreMenu';
 import { CallOff } from '../components/CallOff';
 import { Entrants } from '../components/Entrants';
 import { TournamentFacts } from '../components/TournamentFacts';
@@ -27,9 +28,12 @@ export function TournamentDetail({ navigation, route }) {
       onPress={() => navigation.navigate('TournamentForm', { tournamentId })}
     />
   );
+  const more = hasData(query) && (
+    <MoreMenu kind="tournament" id={tournamentId} name={query.data.name} />
+  );
   return (
     <Page
-      header={<Header back title={t('tournaments.one')} actions={edit} />}
+      header={<Header back title={t('tournaments.one')} actions={edit || more} />}
       onRefresh={query.refetch}
     >
       <QueryState query={query}>

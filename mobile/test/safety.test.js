@@ -1,0 +1,77 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { fill, openApp, restartApp, see, tap } from './support/app';
+import { rivals, shown } from './support/chat';
+import { everythingStored } from './support/device';
+import { world } from './support/server';
+
+async function block(name) {
+  await tap(new RegExp(`^Block ${name}`));
+  await tap('Block');
+  await see(`You have blocked ${name}.`);
+  await tap('Close');
+}
+
+async function report(what) {
+  await tap(new RegExp(`^Report this ${what}`));
+  await fill('What is wrong?', 'It asks for money up front');
+  await tap('Send report');
+  await see('Report sent');
+}
+
+test('blocking from a message hides that person’s, while the chat goes on, until Settings undoes it', async () => {
+  const { kings, bulls, say, at } = await rivals();
+  const vice = bulls.people[1];
+  await world.setRole(bulls, vice, 'vice_captain');
+  await say(bulls.captain, 'Line 1');
+  await say(vice, 'Line 2');
+  await say(bulls.captain, 'Line 3');
+  await openApp({ as: kings.captain, at });
+  await tap(new RegExp(`^More options for ${vice.displayName}’s message`));
+  await report('message');
+  await block(vice.displayName);
+  await waitFor(() => expect(shown(/^Line/)).toEqual(['Line 1', 'Line 3']));
+  await say(vice, 'Line 4');
+  await say(bulls.captain, 'Line 5', 'Line 6');
+  await waitFor(async () => expect(await everythingStored()).toMatch(/Line 3.*Line 5.*Line 6/));
+  expect(shown(/^Line/)).toEqual(['Line 1', 'Line 3', 'Line 5', 'Line 6']);
+
+  await restartApp({ at: 'settings' });
+  await tap('Blocked people');
+  await tap(`Unblock ${vice.displayName}`);
+  await see('Nobody is blocked');
+  await restartApp({ at });
+  await see('Line 4');
+});
+
+test('blocking from a challenge or a request ends it', async () => {
+  const { kings, bulls, challenge } = await rivals();
+  await openApp({ as: bulls.captain, at: `challenges/${challenge.id}` });
+  await tap(`More options for ${kings.captain.displayName}`);
+  await block(kings.captain.displayName);
+  await see('Cancelled');
+
+  const stranger = await world.user({ displayName: 'Zed' });
+  await stranger.post('/teams/join', { username: bulls.username });
+  await restartApp({ at: `teams/${bulls.id}?tab=requests` });
+  await tap('More options for Zed');
+  await block('Zed');
+  await see(/^Withdrawn, blocked/);
+});
+
+test('a person, team, ground and tournament are each reported from their own page', async () => {
+  const [team, ground, cup] = [await world.team(), await world.ground(), await world.tournament()];
+  const me = await world.user();
+  await openApp({ as: me, at: `players/${me.id}` });
+  await see(me.displayName);
+  expect(screen.queryByRole('button', { name: /^More options/ })).toBeNull();
+  for (const [what, at] of [
+    ['person', `players/${team.captain.id}`],
+    ['team', `teams/${team.id}`],
+    ['ground', `grounds/${ground.id}`],
+    ['tournament', `tournaments/${cup.id}`],
+  ]) {
+    await restartApp({ at });
+    await tap(/^More options/);
+    await report(what);
+  }
+});
