@@ -30,7 +30,8 @@ const APP_LAYERS = [
   ['matches'],
   ['challenges', 'rosters'],
   ['tournaments', 'team-pages', 'scheduling'],
-  ['home', 'discover', 'search', 'owner'],
+  ['discover', 'search', 'owner'],
+  ['home'],
 ];
 
 /**

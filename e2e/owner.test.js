@@ -62,24 +62,23 @@ test('an owner lists a ground, blocks a slot, and cancels a booking with a reaso
 
   const asha = await app.user({ displayName: 'Asha Gurung' });
   await app.book(asha, ground, app.at(1, '18:00'));
-  await tap(page, 'Tomorrow', 'radio');
-  await control(page, '18:00–19:00, Booked').waitFor();
-  await tap(page, '10:00–11:00, Free');
+  await tap(page, 'Open the day sheet');
+  await tap(page, 'Next day');
+  await tap(page, /^10:00–11:00, Free/);
+  await tap(page, 'Block this time instead');
   await fill(page, 'Reason', 'New nets');
   await tap(page, 'Block');
-  await control(page, '10:00–11:00, Blocked').waitFor();
+  await tap(page, /^10:00–11:00, Blocked, New nets/);
   await assert.rejects(app.book(asha, ground, app.at(1, '10:00')), /slot_taken/);
-
-  await tap(page, '10:00–11:00, Blocked');
-  await see(page, 'New nets');
   await tap(page, 'Lift block');
-  await control(page, '10:00–11:00, Free').waitFor();
 
-  await tap(page, 'Back');
-  await tap(page, 'Bookings', 'tab');
-  await tap(page, 'Tomorrow', 'radio');
+  await tap(page, /^10:00–11:00, Free/);
+  await fill(page, 'Customer’s name', 'Ram Thapa');
+  await tap(page, 'Book');
+  await control(page, /^10:00–11:00, Ram Thapa/).waitFor();
+
+  await tap(page, /^18:00–19:00, Asha Gurung/);
   await see(page, asha.contact);
-  await tap(page, /^Asha Gurung/);
   await tap(page, 'Cancel booking');
   await fill(page, /^Reason/, 'The floodlights have failed');
   await tap(page, 'Cancel booking');

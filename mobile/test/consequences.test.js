@@ -79,7 +79,7 @@ test('Decline shows a request that was made again, and does not decline it unrea
 
 test('Close ground asks again about bookings that the screen had not heard of', async () => {
   const [ground, player] = [await world.ground(), await world.user()];
-  await openUnaware(ground.owner, `owner/grounds/${ground.id}`, 'Slots');
+  await openUnaware(ground.owner, `owner/grounds/${ground.id}`, 'Open the day sheet');
   await world.book(player, ground, world.at(2, '08:00'));
   await tap('Close ground');
   await see(/^Players can no longer find or book it/);

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { msBetween } from '#rules/time.js';
 import { fill, openApp, see, tap } from './support/app';
@@ -33,47 +33,91 @@ test('the day shows bookings across grounds as they come, and how to reach each 
   const asha = await world.user({ displayName: 'Asha', contact: '+9779841234567' });
   const bikash = await world.user({ displayName: 'Bikash' });
   await world.book(asha, first, world.at(1, '18:00'));
-  await openApp({ as: first.owner, at: 'owner' });
-  await see('No bookings on this day');
-  await tap('Tomorrow', 'radio');
-  await see('18:00–19:00');
+  await openApp({ as: first.owner });
+  await tap(/Today at your courts/);
+  await tap('Next day');
+  await see('Asha');
   await world.book(bikash, second, world.at(1, '07:00'));
-  await see('Court Two');
+  await tap('07:00–08:00, Bikash, Court Two');
 
   Linking.openURL.mockResolvedValue();
-  await tap(/\+9779841234567/);
-  expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+9779841234567');
   await tap(new RegExp(bikash.contact));
   expect(Linking.openURL).toHaveBeenLastCalledWith(`mailto:${bikash.contact}`);
+  await tap('Bar from my grounds');
+  await tap('Bar');
+  await see('Barred from your grounds');
+  await tap('Back');
+  await tap('Grounds', 'tab');
+  await tap('Barred players');
+  await tap('Lift the bar');
+  await waitFor(() => expect(screen.queryAllByText('Barred players')).toHaveLength(0));
+  await world.book(bikash, second, world.at(1, '08:00'));
+});
+
+test('a regular is booked every week, marked paid, called, and cancelled onward', async () => {
+  const ground = await world.ground();
+  const ram = { groundId: ground.id, customerName: 'Ram', customerPhone: '9841234567' };
+  await ground.owner.post('/owner/bookings', { ...ram, startAt: world.at(15, '18:00') });
+  await openApp({ as: ground.owner, at: 'owner' });
+  await tap('Next day');
+  await tap(/^18:00–19:00, Free/);
+  await tap('Ram · 4567');
+  await tap('Every week', 'switch');
+  await tap('Book');
+  await see('7 weeks booked');
+  await see('Not free, so not booked');
+  await tap('Done');
+
+  await tap(/^18:00–19:00, Ram/);
+  await tap('Paid', 'radio');
+  Linking.openURL.mockResolvedValue();
+  await tap(/9779841234567/);
+  expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+9779841234567');
+  await tap('Back');
+  await tap(/^18:00–19:00, Ram, Paid/);
+  await tap('Cancel booking');
+  await tap('This and the following', 'radio');
+  await tap('Cancel booking');
+  await see('Cancelled by the ground');
+  expect((await ground.owner.get(`/grounds/${ground.id}/busy`)).items).toHaveLength(1);
+});
+
+test('the ground form warns of a booking outside its hours', async () => {
+  const ground = await world.ground();
+  await world.book(await world.user(), ground, world.at(1, '06:00'));
+  await ground.owner.patch(`/grounds/${ground.id}`, { openTime: '08:00' });
+  await openApp({ as: ground.owner, at: `owner/ground-form/${ground.id}` });
+  await see('1 booking or block lies outside these hours');
 });
 
 test('a block runs up to the next booking at most, keeps its reason, and can be lifted', async () => {
   const ground = await world.ground();
   await world.book(await world.user(), ground, world.at(1, '12:00'));
-  await openApp({ as: ground.owner, at: `owner/grounds/${ground.id}` });
-  await tap('Tomorrow', 'radio');
-  await screen.findByRole('button', { name: '12:00–13:00, Booked' });
-  await tap('10:00–11:00, Free');
+  await openApp({ as: ground.owner, at: 'owner' });
+  await tap('Next day');
+  await screen.findByRole('button', { name: /^12:00–13:00, (?!Free)/ });
+  await tap(/^10:00–11:00, Free/);
+  await tap('Block this time instead');
   await tap('12:00', 'radio');
   expect(screen.queryByRole('radio', { name: '13:00' })).toBeNull();
-  await fill('Reason', 'Ram rang');
+  await fill('Reason', 'New nets');
   await tap('Block');
-  await tap('11:00–12:00, Blocked');
-  await see('Ram rang');
+  await tap(/^10:00–12:00, Blocked, New nets/);
   expect((await slotsOf(ground)).filter((slot) => slot.block)).toHaveLength(2);
 
   await tap('Lift block');
-  await screen.findByRole('button', { name: '10:00–11:00, Free' });
+  await screen.findByRole('button', { name: /^10:00–11:00, Free/ });
   expect((await slotsOf(ground)).filter((slot) => slot.block)).toEqual([]);
 });
 
 test('a block that a booking has just beaten names the clash', async () => {
   const ground = await world.ground();
-  await openApp({ as: ground.owner, at: `owner/grounds/${ground.id}` });
+  await openApp({ as: ground.owner, at: 'owner' });
   await world.book(await world.user(), ground, world.at(1, '21:00'));
-  await tap('Tomorrow', 'radio');
-  await screen.findByRole('button', { name: '21:00–22:00, Booked' });
-  await tap('10:00–11:00, Free');
+  await tap('Next day');
+  await screen.findByRole('button', { name: /^21:00–22:00, (?!Free)/ });
+  await tap(/^10:00–11:00, Free/);
+  await tap('Block this time instead');
   await world.book(await world.user(), ground, world.at(1, '10:00'));
   await tap('Block');
   await see(/This clashes with a booking on .*10:00–11:00/);
@@ -90,13 +134,14 @@ test('closing says how many bookings it cancels, and the ground can reopen', asy
   await see('This ground is closed');
   expect(await world.notices(player, 'booking_cancelled')).toHaveLength(2);
   await tap('Reopen ground');
-  await see('Slots');
+  await see('Open the day sheet');
 });
 
-test('after midnight, the day shown is the one that a late ground is still in', async () => {
-  const ground = await world.ground({ closeTime: '02:00' });
+test('after midnight, the sheet opens on today, with what is left of the night', async () => {
+  const ground = await world.ground({ openTime: '08:00', closeTime: '08:00' });
   await world.book(await world.user(), ground, world.at(2, '01:00'));
   await advanceClock(msBetween(now(), world.at(2, '00:30')));
   await openApp({ as: ground.owner, at: 'owner' });
   await see('01:00–02:00');
+  await screen.findByRole('button', { name: /^Today, / });
 });

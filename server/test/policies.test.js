@@ -24,6 +24,7 @@ const DISCLOSED = {
     'grounds',
     'bookings',
     'slot_blocks',
+    'barred_players',
     'tournaments',
     'tournament_teams',
   ],

@@ -8,6 +8,7 @@ import { bookings } from './en/bookings';
 import { challenges } from './en/challenges';
 import { chat } from './en/chat';
 import { common } from './en/common';
+import { daySheet } from './en/daySheet';
 import { discover } from './en/discover';
 import { grounds } from './en/grounds';
 import { help } from './en/help';
@@ -37,6 +38,7 @@ const text = {
   challenges,
   chat,
   common,
+  daySheet,
   discover,
   grounds,
   help,

@@ -91,6 +91,8 @@ export const sizes = {
   dialog: 340,
   skeleton: 88,
   day: 64,
+  /** The narrowest column of the day sheet. */
+  court: 96,
   thumbnail: 90,
   cover: 180,
   /** A logo's corner radius, as a share of its side. */

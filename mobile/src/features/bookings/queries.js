@@ -42,3 +42,19 @@ export const useMoveBooking = () =>
 /** The match that a slot is being booked for. Waits while there is no `id`. */
 export const useMatchToBook = (id) =>
   useRead(keys.match(id), `/matches/${id}`, { enabled: Boolean(id) });
+
+/** For the owner. Takes `{outcome}`. */
+export const useMarkOutcome = (id) =>
+  useWrite({
+    send: (data) => ({ method: 'patch', url: `/bookings/${id}`, data }),
+    stores: () => bookingKey(id),
+    changes: { booking: id },
+  });
+
+/** For an owner. Takes whether the player is to be barred. */
+export const useBar = (userId, options) =>
+  useWrite({
+    send: (barred) => ({ method: barred ? 'put' : 'delete', url: `/owner/barred/${userId}` }),
+    changes: { booking: ANY },
+    ...options,
+  });

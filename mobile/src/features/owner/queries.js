@@ -11,10 +11,6 @@ export const useMyGrounds = () =>
     params: { mine: true, limit: MAX_OWNER_GROUNDS },
   });
 
-/** A day's bookings across the user's grounds. */
-export const useOwnersDay = (date) =>
-  usePagedRead([...keys.bookings, 'owner', date], '/owner/bookings', { params: { date } });
-
 const stores = (ground) => keys.ground(ground.id);
 
 /** Edits, closes or reopens the ground. Closing also takes `shown`. */

@@ -1,8 +1,6 @@
 export const owner = {
   title: 'Owner Console',
   tab: { bookings: 'Bookings', grounds: 'Grounds', tournaments: 'Tournaments' },
-  noBookings: 'No bookings on this day',
-  noBookingsHint: 'New ones appear here as players book.',
   noGrounds: 'No grounds listed yet',
   noGroundsHint: 'List yours with its hours and price, and players can book it at once.',
   noTournaments: 'No tournaments of yours yet',
@@ -25,14 +23,12 @@ export const owner = {
     keep: 'Keep open',
   },
 
-  slots: 'Slots',
-  slotsHint: 'Tap a slot to block it, or to see what holds it.',
   slot: { free: 'Free', booked: 'Booked', blocked: 'Blocked', over: 'Over' },
   block: {
     from: 'Block from {{startAt, dateTime}}',
     until: 'Until',
     reason: 'Reason',
-    reasonPlaceholder: 'A telephone booking, repairs…',
+    reasonPlaceholder: 'Repairs, a holiday…',
     reasonHint: 'Only you see it.',
     confirm: 'Block',
     span: '{{startAt, dateTime}}–{{endAt, time}}',

@@ -13,6 +13,7 @@ export function BookingFacts({ booking, now, onPressGround }) {
     <Card variant="rows">
       <Row icon="stadium-variant" title={groundName} subtitle={address} onPress={onPressGround} />
       <Row icon="calendar-clock" title={formatSpan(booking)} subtitle={formatDay(startAt, now)} />
+      {booking.weeklyId ? <Row icon="repeat" title={t('bookings.everyWeek')} /> : null}
       <Row icon="cash" title={formatMoney(price, currency)} subtitle={t('bookings.payAtVenue')} />
       {teamName ? (
         <Row icon="shield-account-outline" title={teamName} subtitle={t('bookings.forTeam')} />

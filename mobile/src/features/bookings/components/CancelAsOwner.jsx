@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { whyNotCancelBooking } from '#rules/bookings.js';
 import { MAX_LENGTH } from '#rules/limits.js';
+import { SCOPES } from '#rules/matches.js';
 import { cancelBookingSchema } from '#rules/schemas/grounds.js';
 import { Button } from '../../../components/Button';
 import { Failure } from '../../../components/Failure';
+import { FormChoice } from '../../../components/form/FormChoice';
 import { FormText } from '../../../components/form/FormText';
 import { useWriteForm } from '../../../components/form/useWriteForm';
 import { Sheet } from '../../../components/Sheet';
@@ -16,7 +18,7 @@ export function CancelAsOwner({ booking, now }) {
   const [open, setOpen] = useState(false);
   const form = useWriteForm({
     schema: cancelBookingSchema,
-    defaultValues: { reason: '' },
+    defaultValues: { reason: '', scope: 'this' },
     write: useCancelBooking(booking),
   });
   if (whyNotCancelBooking({ booking, asOwner: true, now })) return null;
@@ -25,11 +27,20 @@ export function CancelAsOwner({ booking, now }) {
     <>
       <Button {...action} onPress={() => setOpen(true)} />
       <Sheet visible={open} title={t('bookings.cancel.question')} onClose={() => setOpen(false)}>
+        {booking.weeklyId ? (
+          <FormChoice
+            form={form}
+            name="scope"
+            segments
+            label={t('bookings.cancel.scope.label')}
+            options={SCOPES.map((value) => ({ value, label: t(`bookings.cancel.scope.${value}`) }))}
+          />
+        ) : null}
         <FormText
           form={form}
           name="reason"
           label={t('bookings.cancel.reason')}
-          hint={t('bookings.cancel.reasonHint')}
+          hint={t(booking.userId ? 'bookings.cancel.reasonHint' : 'bookings.cancel.notTold')}
           max={MAX_LENGTH.note}
           optional
           multiline

@@ -5,10 +5,12 @@ import { Header } from '../../../components/Header';
 import { Page } from '../../../components/Page';
 import { QueryState } from '../../../components/QueryState';
 import { useNow } from '../../../utils/clock';
+import { BarButton } from '../components/BarButton';
 import { Booker } from '../components/Booker';
 import { BookingFacts } from '../components/BookingFacts';
 import { CancelAsOwner } from '../components/CancelAsOwner';
 import { GiveUp } from '../components/GiveUp';
+import { Outcome } from '../components/Outcome';
 import { SquadAction } from '../components/SquadAction';
 import { StatusBadge } from '../components/StatusBadge';
 import { useBooking } from '../queries';
@@ -56,8 +58,12 @@ export function BookingDetail({ navigation, route }) {
             <SquadAction booking={booking} now={now} />
             {booking.booker ? (
               <>
-                <Booker booker={booking.booker} />
+                <Outcome booking={booking} now={now} />
+                <Booker booker={booking.booker} note={!booking.userId && t('bookings.byPhone')} />
                 <CancelAsOwner key={booking.id} booking={booking} now={now} />
+                {booking.booker.username && booking.userId !== me.id ? (
+                  <BarButton player={booking.booker} />
+                ) : null}
               </>
             ) : booking.userId === me.id ? (
               <GiveUp booking={booking} now={now} />

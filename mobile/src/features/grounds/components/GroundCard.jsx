@@ -23,9 +23,7 @@ export function GroundCard({ ground, onPress }) {
     <Card onPress={onPress} style={styles.card}>
       <GroundPhoto url={ground.photos[0]} sport={sports[0]} />
       <View style={styles.words}>
-        <Text variant="strong" numberOfLines={2}>
-          {name}
-        </Text>
+        <Text variant="strong">{name}</Text>
         <Text variant="caption" color="secondary" numberOfLines={1}>
           {t('grounds.pair', { first: where, second: address })}
         </Text>

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { useMe } from '../../../api/me';
 import { Page } from '../../../components/Page';
 import { hasData, QueryState } from '../../../components/QueryState';
 import { useNow } from '../../../utils/clock';
 import { UploadStatus } from '../../images/components/UploadStatus';
 import { PHASES } from '../../matches/fixture';
+import { TodayAtCourts } from '../../owner/day/TodayAtCourts';
 import { AVATAR_URL } from '../../profile/queries';
 import { Awaiting } from '../components/Awaiting';
 import { HomeHeader } from '../components/HomeHeader';
@@ -21,9 +23,11 @@ const UNRATED = { icon: 'star-outline', tone: 'accent' };
 export function Home() {
   const now = useNow();
   const query = useHome();
+  const isOwner = useMe().role === 'owner';
   return (
     <Page header={<HomeHeader now={now} />} onRefresh={query.refetch}>
       <UploadStatus url={AVATAR_URL} />
+      {isOwner && <TodayAtCourts now={now} />}
       {hasData(query) && <ProposedMoves matches={query.data.matches} now={now} />}
       <QueryState query={query}>{(home) => <NextMatch home={home} now={now} />}</QueryState>
       <Shortcuts home={query.data} now={now} />

@@ -46,7 +46,7 @@ export function GroundEditor({ ground }) {
         <PinFields form={form} />
       </Card>
       <Card variant="form">
-        <HoursFields form={form} />
+        <HoursFields form={form} groundId={ground?.id} />
         <FieldPair>
           <FormText {...field('pricePerSlot')} inputMode="decimal" style={styles.price} />
           <FormText

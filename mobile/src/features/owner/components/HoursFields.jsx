@@ -8,11 +8,12 @@ import { Callout } from '../../../components/Callout';
 import { FieldPair } from '../../../components/form/FieldPair';
 import { FormText } from '../../../components/form/FormText';
 import { FormWallClock } from '../../../components/form/FormWallClock';
+import { OutsideHours } from '../day/OutsideHours';
 
 const hoursSchema = groundSchema.pick(['openTime', 'closeTime', 'slotMinutes']);
 
 /** The opening hours and slot length, with the slots that they give. */
-export function HoursFields({ form }) {
+export function HoursFields({ form, groundId }) {
   const { t } = useTranslation();
   const hours = parse(hoursSchema, useWatch({ control: form.control })).value;
   const field = (name) => ({ form, name, label: t(`owner.form.${name}`) });
@@ -28,6 +29,7 @@ export function HoursFields({ form }) {
         inputMode="numeric"
       />
       {hours && <SlotPreview hours={hours} />}
+      {hours && groundId ? <OutsideHours groundId={groundId} hours={hours} /> : null}
     </>
   );
 }

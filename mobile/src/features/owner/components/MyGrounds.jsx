@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
+import { BarredPlayers } from '../day/BarredPlayers';
 import { useMyGrounds } from '../queries';
 import { GroundLine } from './GroundLine';
 
@@ -13,13 +14,16 @@ export function MyGrounds() {
     <PagedList
       query={useMyGrounds()}
       header={
-        <Button
-          write
-          compact
-          icon="plus"
-          title={t('owner.newGround')}
-          onPress={() => navigation.navigate('GroundForm')}
-        />
+        <>
+          <Button
+            write
+            compact
+            icon="plus"
+            title={t('owner.newGround')}
+            onPress={() => navigation.navigate('GroundForm')}
+          />
+          <BarredPlayers />
+        </>
       }
       renderItem={(ground) => (
         <GroundLine

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '../../../components/Header';
 import { Page } from '../../../components/Page';
 import { Tabs } from '../../../components/Tabs';
-import { DayBookings } from '../components/DayBookings';
 import { MyGrounds } from '../components/MyGrounds';
 import { MyTournaments } from '../components/MyTournaments';
 import { OwnersOnly } from '../components/OwnersOnly';
+import { DaySheet } from '../day/DaySheet';
 import { useMyGrounds } from '../queries';
 
-const PARTS = { bookings: DayBookings, grounds: MyGrounds, tournaments: MyTournaments };
+const PARTS = { bookings: DaySheet, grounds: MyGrounds, tournaments: MyTournaments };
 const TABS = Object.keys(PARTS);
 
 export function OwnerConsole({ navigation, route }) {

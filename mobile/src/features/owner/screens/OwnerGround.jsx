@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../../api/me';
+import { Button } from '../../../components/Button';
 import { Header } from '../../../components/Header';
 import { HiddenCallout } from '../../../components/Hidden';
 import { IconButton } from '../../../components/IconButton';
@@ -8,7 +9,6 @@ import { QueryState } from '../../../components/QueryState';
 import { useGround } from '../../grounds/queries';
 import { GroundLine } from '../components/GroundLine';
 import { OpenOrClose } from '../components/OpenOrClose';
-import { OwnerSlots } from '../components/OwnerSlots';
 import { OwnersOnly } from '../components/OwnersOnly';
 import { PhotoUploads } from '../components/PhotoUploads';
 
@@ -32,7 +32,13 @@ export function OwnerGround({ navigation, route }) {
             <GroundLine ground={ground} />
             {ground.hiddenAt && <HiddenCallout kind="ground" />}
             <PhotoUploads groundId={groundId} />
-            {ground.active && !ground.hiddenAt && <OwnerSlots ground={ground} />}
+            {ground.active && !ground.hiddenAt && (
+              <Button
+                icon="view-grid-outline"
+                title={t('daySheet.open')}
+                onPress={() => navigation.popTo('OwnerConsole', { tab: 'bookings' })}
+              />
+            )}
             <OpenOrClose query={query} />
           </OwnersOnly>
         )}

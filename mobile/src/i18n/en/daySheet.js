@@ -1,0 +1,42 @@
+export const daySheet = {
+  open: 'Open the day sheet',
+  today: 'Today at your courts',
+  bookings_zero: 'No bookings yet',
+  bookings_one: '1 booking',
+  bookings_other: '{{count}} bookings',
+  free_zero: 'no slots left',
+  free_one: '1 slot still free',
+  free_other: '{{count}} slots still free',
+  noCourts: 'No open courts',
+  noCourtsHint: 'List or reopen one under Grounds, and its day shows here.',
+
+  previous: 'Previous day',
+  next: 'Next day',
+  change: '{{day}}, pick another day',
+  pick: 'Pick a day',
+  show: 'Show this day',
+
+  form: {
+    customerName: 'Customer’s name',
+    customerPhone: 'Phone',
+    price: 'Price ({{currency}})',
+    weeks: 'Number of weeks',
+    weeksHint: 'Up to {{max}}. A week that is taken is skipped.',
+  },
+  earlier: 'Earlier customers',
+  customer: '{{name}} · {{ending}}',
+  blockInstead: 'Block this time instead',
+  weeksBooked_one: '1 week booked',
+  weeksBooked_other: '{{count}} weeks booked',
+  weeksSpan: '{{name}}: {{first}} to {{last}}',
+  skipped: 'Not free, so not booked',
+  done: 'Done',
+
+  outside: {
+    title_one: '1 booking or block lies outside these hours',
+    title_other: '{{count}} bookings or blocks lie outside these hours',
+    booking: 'Booked: {{startAt, dateTime}}–{{endAt, time}}',
+    block: 'Blocked: {{startAt, dateTime}}–{{endAt, time}}',
+    stay: 'Each stays on the day sheet until you cancel or lift it.',
+  },
+};
