@@ -64,20 +64,20 @@ test('an owner lists a ground, blocks a slot, and cancels a booking with a reaso
   await app.book(asha, ground, app.at(1, '18:00'));
   await tap(page, 'Open the day sheet');
   await tap(page, 'Next day');
-  await tap(page, /^10:00–11:00, Free/);
+  await tap(page, /^Free, .*10:00–11:00/);
   await tap(page, 'Block this time instead');
   await fill(page, 'Reason', 'New nets');
   await tap(page, 'Block');
-  await tap(page, /^10:00–11:00, Blocked, New nets/);
+  await tap(page, /^Blocked, New nets, .*10:00–11:00/);
   await assert.rejects(app.book(asha, ground, app.at(1, '10:00')), /slot_taken/);
   await tap(page, 'Lift block');
 
-  await tap(page, /^10:00–11:00, Free/);
+  await tap(page, /^Free, .*10:00–11:00/);
   await fill(page, 'Customer’s name', 'Ram Thapa');
   await tap(page, 'Book');
-  await control(page, /^10:00–11:00, Ram Thapa/).waitFor();
+  await control(page, /^Ram Thapa, .*10:00–11:00/).waitFor();
 
-  await tap(page, /^18:00–19:00, Asha Gurung/);
+  await tap(page, /^Asha Gurung, .*18:00–19:00/);
   await see(page, asha.contact);
   await tap(page, 'Cancel booking');
   await fill(page, /^Reason/, 'The floodlights have failed');

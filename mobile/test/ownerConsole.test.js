@@ -38,7 +38,7 @@ test('the day shows bookings across grounds as they come, and how to reach each 
   await tap('Next day');
   await see('Asha');
   await world.book(bikash, second, world.at(1, '07:00'));
-  await tap('07:00–08:00, Bikash, Court Two');
+  await tap('Bikash, 07:00–08:00, Court Two');
 
   Linking.openURL.mockResolvedValue();
   await tap(new RegExp(bikash.contact));
@@ -60,7 +60,7 @@ test('a regular is booked every week, marked paid, called, and cancelled onward'
   await ground.owner.post('/owner/bookings', { ...ram, startAt: world.at(15, '18:00') });
   await openApp({ as: ground.owner, at: 'owner' });
   await tap('Next day');
-  await tap(/^18:00–19:00, Free/);
+  await tap(/^Free, .*18:00–19:00/);
   await tap('Ram · 4567');
   await tap('Every week', 'switch');
   await tap('Book');
@@ -68,13 +68,13 @@ test('a regular is booked every week, marked paid, called, and cancelled onward'
   await see('Not free, so not booked');
   await tap('Done');
 
-  await tap(/^18:00–19:00, Ram/);
+  await tap(/^Ram, .*18:00–19:00/);
   await tap('Paid', 'radio');
   Linking.openURL.mockResolvedValue();
   await tap(/9779841234567/);
   expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+9779841234567');
   await tap('Back');
-  await tap(/^18:00–19:00, Ram, Paid/);
+  await tap(/^Ram, Paid, .*18:00–19:00/);
   await tap('Cancel booking');
   await tap('This and the following', 'radio');
   await tap('Cancel booking');
@@ -95,18 +95,18 @@ test('a block runs up to the next booking at most, keeps its reason, and can be 
   await world.book(await world.user(), ground, world.at(1, '12:00'));
   await openApp({ as: ground.owner, at: 'owner' });
   await tap('Next day');
-  await screen.findByRole('button', { name: /^12:00–13:00, (?!Free)/ });
-  await tap(/^10:00–11:00, Free/);
+  await screen.findByRole('button', { name: /^(?!Free).*12:00–13:00/ });
+  await tap(/^Free, .*10:00–11:00/);
   await tap('Block this time instead');
   await tap('12:00', 'radio');
   expect(screen.queryByRole('radio', { name: '13:00' })).toBeNull();
   await fill('Reason', 'New nets');
   await tap('Block');
-  await tap(/^10:00–12:00, Blocked, New nets/);
+  await tap(/^Blocked, New nets, .*10:00–12:00/);
   expect((await slotsOf(ground)).filter((slot) => slot.block)).toHaveLength(2);
 
   await tap('Lift block');
-  await screen.findByRole('button', { name: /^10:00–11:00, Free/ });
+  await screen.findByRole('button', { name: /^Free, .*10:00–11:00/ });
   expect((await slotsOf(ground)).filter((slot) => slot.block)).toEqual([]);
 });
 
@@ -115,8 +115,8 @@ test('a block that a booking has just beaten names the clash', async () => {
   await openApp({ as: ground.owner, at: 'owner' });
   await world.book(await world.user(), ground, world.at(1, '21:00'));
   await tap('Next day');
-  await screen.findByRole('button', { name: /^21:00–22:00, (?!Free)/ });
-  await tap(/^10:00–11:00, Free/);
+  await screen.findByRole('button', { name: /^(?!Free).*21:00–22:00/ });
+  await tap(/^Free, .*10:00–11:00/);
   await tap('Block this time instead');
   await world.book(await world.user(), ground, world.at(1, '10:00'));
   await tap('Block');

@@ -32,7 +32,7 @@ export function Cell({ cell, court, offsets, day, now, onPress }) {
   const span = formatSpan(cell);
   return (
     <Tappable
-      label={[day, span, title, note, court.name].filter(Boolean).join(', ')}
+      label={[title, note, span, day, court.name].filter(Boolean).join(', ')}
       disabled={isOver}
       dimmed={false}
       onPress={onPress}

@@ -11,12 +11,13 @@ import { formatTime } from '../../../utils/time';
 import { dateOf } from '../../grounds/days';
 import { Cell } from './Cell';
 import { labelledStarts, offsetsOf, shortNamesOf } from './layout';
+import { useLinkedScroll } from './useLinkedScroll';
 
 const SMALL = { variant: 'caption', maxFontSizeMultiplier: TIGHT_TEXT_SCALE };
 
 /** Time down the side and courts across, both kept in sight. Its children follow the last row. */
 export function Grid({ courts, date, now, onPressCell, onPressCourt, children }) {
-  const heads = useRef(null);
+  const [heads, columns] = useLinkedScroll();
   const rows = useRef(null);
   const hasOpened = useRef(false);
   const paddingBottom = useSafeAreaInsets().bottom + space.huge;
@@ -39,18 +40,10 @@ export function Grid({ courts, date, now, onPressCell, onPressCourt, children })
     const passed = [...offsets].filter(([edge]) => edge <= start).map(([, y]) => y);
     rows.current.scrollTo({ y: Math.max(0, ...passed), animated: false });
   }
-  const moveHeads = ({ nativeEvent }) =>
-    heads.current?.scrollTo({ x: nativeEvent.contentOffset.x, animated: false });
 
   return (
     <>
-      <ScrollView
-        ref={heads}
-        horizontal
-        scrollEnabled={false}
-        showsHorizontalScrollIndicator={false}
-        style={styles.heads}
-      >
+      <ScrollView {...heads} showsHorizontalScrollIndicator={false} style={styles.heads}>
         {courts.map((court) => (
           <Tappable
             key={court.id}
@@ -84,7 +77,7 @@ export function Grid({ courts, date, now, onPressCell, onPressCourt, children })
               </View>
             ))}
           </View>
-          <ScrollView horizontal onScroll={moveHeads} scrollEventThrottle={16}>
+          <ScrollView {...columns}>
             {courts.map((court) => (
               <View key={court.id} style={{ width, height }}>
                 {court.cells.map((cell) => (
