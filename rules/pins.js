@@ -23,3 +23,18 @@ export function whyNotPinAt(pin, city, towns) {
     ? problem('pin_swapped', { city: city.name, km, ...swapped })
     : problem('pin_too_far', { city: city.name, km });
 }
+
+const PART = String.raw`([0-5]?\d(?:[.,]\d+)?)`;
+const SEXAGESIMAL = new RegExp(
+  String.raw`(\d{1,3}) ?[°º˚] ?${PART} ?['′’‘](?: ?${PART} ?(?:["″”“]|['′’]{2})?)?`,
+  'g',
+);
+
+/** Rewrites each angle in degrees, minutes and seconds, such as 27°42'10", as 27.702778°. */
+export const withDecimalDegrees = (text) =>
+  text.replace(SEXAGESIMAL, (_, ...parts) => {
+    const [degrees, minutes, seconds] = parts
+      .slice(0, 3)
+      .map((part = '0') => Number(part.replace(',', '.')));
+    return `${(degrees + minutes / 60 + seconds / 3600).toFixed(6)}°`;
+  });

@@ -48,6 +48,33 @@ test('a changed price is refused once, and then shown', async () => {
   expect(await bookingsOf(player)).toMatchObject([{ price: '1800.00' }]);
 });
 
+test('a slot that was shortened on Confirm is refused once, and then shown', async () => {
+  const [ground, player] = await scene();
+  await openApp({ as: player, at: confirmPath(ground, world.at(2, '18:00')) });
+  await see(SIX);
+  await ground.owner.patch(`/grounds/${ground.id}`, { slotMinutes: 30 });
+  await tap('Book');
+  await see(/now 30 minutes, for NPR 1,500/);
+  await see('18:00–18:30');
+  expect(await bookingsOf(player)).toEqual([]);
+  await tap('Book');
+  await see('You’re booked');
+});
+
+test('a slot after midnight has its date and its band’s price, and says when it is already mine', async () => {
+  const prices = [{ days: [1, 2, 3, 4, 5, 6, 7], from: '22:00', to: '02:00', price: '900' }];
+  const [ground, player] = await scene({ closeTime: '02:00', prices });
+  await openApp({ as: player, at: `grounds/${ground.id}?at=${world.at(2, '12:00')}` });
+  const day = Number(world.day(3).slice(-2));
+  await tap(new RegExp(`^\\w+ ${day} \\w+, 01:00–02:00, NPR 900$`));
+  await see('Pay at venue');
+  await world.book(player, ground, world.at(3, '01:00'));
+  await tap('Book');
+  await see(/^You have already booked/);
+  await tap('See booking');
+  await see('Confirmed');
+});
+
 test('a link to a time that is no slot leads back to the grid', async () => {
   const [ground, player] = await scene();
   await openApp({ as: player, at: confirmPath(ground, 'soon') });

@@ -41,6 +41,8 @@ test.each([
   ['33.9° S, 18.4° E', { lat: '-33.9', lng: '18.4' }],
   ['−22,9; −43,2', { lat: '-22.9', lng: '-43.2' }],
   ['२७.७ ८५.३', { lat: '27.7', lng: '85.3' }],
+  [`27°42'10"N 85°19'30"E`, { lat: '27.702778', lng: '85.325000' }],
+  ['22° 54′ 30.6″ S, 43°11.5’W', { lat: '-22.908500', lng: '-43.191667' }],
   ['27,7172', null],
   ['27.7172', null],
 ])('the pair in "%s"', (text, pair) => expect(pairIn(text)).toEqual(pair));
@@ -102,6 +104,60 @@ test('the pin comes from the map, the phone’s location, or a pair typed key by
   expect(pin()).toEqual([pair, '83.9']);
   fireEvent(screen.getByLabelText('Latitude'), 'blur');
   await waitFor(() => expect(pin()).toEqual(['26.45', '87.27']));
+});
+
+test('a swapped pin is refused once in words, and one tap swaps it', async () => {
+  const owner = await openNewForm();
+  await fill('Latitude', '85.3, 27.7');
+  await tap('List ground');
+  await screen.findByRole('alert', { name: /over 100 km from Kathmandu/ });
+  expect(screen.getAllByText(/look swapped/)).toHaveLength(1);
+  await tap('Swap them');
+  await tap('List ground');
+  await see('Manage ground');
+  expect(await mine(owner)).toMatchObject([{ lat: 27.7, lng: 85.3 }]);
+});
+
+test('bands are added, changed and removed, and another court copies them', async () => {
+  const prices = [[5], [7]].map((days) => ({ days, from: '17:00', to: '22:00', price: '2000' }));
+  const { id, owner } = await world.ground({ name: 'Arena Court 1', phone: '01-4412345', prices });
+  await openApp({ as: owner, at: `owner/grounds/${id}` });
+  await tap('Edit ground');
+  await tap('Add a price band');
+  await tap('Fri', 'checkbox');
+  await fill('Price', 'Rs. 1,000');
+  await tap('Done');
+  await see('The prices for Fri 17:00–22:00 and Fri 06:00–22:00 overlap');
+  await pickWallClock('Until', '09:00');
+  await tap('Done');
+  await see('06:00–09:00');
+  await tap(/^Sun 17:00–22:00/);
+  await tap('Remove band');
+  // An edit made elsewhere meanwhile leaves the typed bands whole.
+  await owner.patch(`/grounds/${id}`, { address: 'New Road' });
+  await screen.findByDisplayValue('New Road');
+  await tap('Save changes');
+  await see('From NPR 1,000 / 60 min');
+
+  await tap('Add another court');
+  await tap('List ground');
+  await see('Arena Court 2');
+  const both = {
+    phone: '+97714412345',
+    prices: [
+      { days: [5], price: '2000.00' },
+      { days: [5], to: '09:00', price: '1000.00' },
+    ],
+  };
+  expect(await mine(owner)).toMatchObject([both, both]);
+
+  await tap('Edit ground');
+  for (const band of [/^Fri 06/, /^Fri 17/]) {
+    await tap(band);
+    await tap('Remove band');
+  }
+  await tap('Save changes');
+  await see('NPR 1,500 / 60 min');
 });
 
 test('photos go up in order, and one can be removed later', async () => {

@@ -1,5 +1,6 @@
 import { array, boolean, number, string } from 'yup';
 import { USERNAME_LENGTH } from '../limits.js';
+import { withDecimalDegrees } from '../pins.js';
 import { problem } from '../problems.js';
 import { charCount, contained, isBlank, withAsciiDigits, withSingleBlankLines } from '../text.js';
 import { toInstant } from '../time.js';
@@ -135,11 +136,13 @@ export const time = () =>
 export function degrees(max) {
   const message = problem('bad_degrees', { max });
   const read = (typed) => {
-    const value = withAsciiDigits(typed.normalize('NFKC'))
+    const value = withDecimalDegrees(withAsciiDigits(typed))
+      .normalize('NFKC')
       .trim()
       .replace(',', '.')
       .replace('−', '-')
-      .replace(/°$/, '');
+      .replace(/^([\d.]+)°? ?[SW]$/i, '-$1')
+      .replace(/°? ?[NE]?$/i, '');
     return value === ''
       ? undefined
       : /^[+-]?\d+(\.\d+)?(e[+-]?\d+)?$/i.test(value)

@@ -22,6 +22,7 @@ import { moves } from './en/moves';
 import { newMatch } from './en/newMatch';
 import { owner } from './en/owner';
 import { places } from './en/places';
+import { prices } from './en/prices';
 import { profile } from './en/profile';
 import { ratings } from './en/ratings';
 import { rosters } from './en/rosters';
@@ -52,6 +53,7 @@ const text = {
   newMatch,
   owner,
   places,
+  prices,
   profile,
   ratings,
   rosters,

@@ -106,9 +106,9 @@ export function createWorld({ url, tokenFor, now }) {
 
   /** The city's own coordinates, else those of a town in its district. */
   async function pinIn(id) {
-    const { items } = await anonymous.get('/places');
-    const city = items.find((place) => place.id === id);
-    const near = [city, ...items.filter(({ parentId }) => parentId === city?.parentId)];
+    places ??= (await anonymous.get('/places')).items;
+    const city = places.find((place) => place.id === id);
+    const near = [city, ...places.filter(({ parentId }) => parentId === city?.parentId)];
     const town = near.find((place) => place?.lat);
     return town && { lat: town.lat, lng: town.lng };
   }

@@ -18,7 +18,7 @@ export const useBookings = (tab) =>
 export const useBooking = (id) =>
   useRead(bookingKey(id), `/bookings/${id}`, { enabled: Boolean(id) });
 
-/** Takes `{startAt, teamId, matchId, price, currency}`. */
+/** Takes `{startAt, endAt, teamId, matchId, price, currency}`. */
 export const useBook = (groundId) =>
   useWrite({
     ...bookingWrite(groundId),
@@ -32,7 +32,7 @@ export const useCancelBooking = ({ id, groundId }) =>
     send: (data) => ({ method: 'post', url: `/bookings/${id}/cancel`, data }),
   });
 
-/** Takes `{id, price, currency, scope}`, and moves that booking to where its match has gone. */
+/** Takes `{id, endAt, price, currency, scope}`, and moves that booking to where its match has gone. */
 export const useMoveBooking = () =>
   useWrite({
     ...bookingWrite(ANY),

@@ -4,6 +4,7 @@ import { useCreation } from '../../api/creations';
 import { useConfig } from '../../api/deployment';
 import { useMe } from '../../api/me';
 import { useRecordForm } from '../../components/form/useRecordForm';
+import { pick } from '../../components/form/values';
 import { addToGallery } from '../images/uploads';
 import { groundCreation } from './groundCreation';
 import { photosUrl, useRemovePhoto, useSaveGround } from './queries';
@@ -18,10 +19,12 @@ const BLANK = {
   closeTime: '22:00',
   slotMinutes: '60',
   pricePerSlot: '',
+  prices: [],
+  phone: '',
 };
 
-/** Edits `ground`, or with none lists one. Nothing changes before Save, photos included. */
-export function useGroundForm(ground, onSaved) {
+/** Edits `ground`, or lists one, starting from any `copy`. Nothing changes before Save, not even photos. */
+export function useGroundForm({ ground, copy }, onSaved) {
   const [added, setAdded] = useState([]);
   const [dropped, setDropped] = useState([]);
   const removal = useRemovePhoto(ground?.id);
@@ -33,10 +36,11 @@ export function useGroundForm(ground, onSaved) {
     setAdded([]);
   }
 
+  const blank = { ...BLANK, cityId: useMe().cityId, currency: useConfig().data.currency ?? '' };
   const form = useRecordForm({
     schema: groundSchema,
     record: ground,
-    blank: { ...BLANK, cityId: useMe().cityId, currency: useConfig().data.currency ?? '' },
+    blank: copy ? pick(copy, Object.keys(blank)) : blank,
     creation: useCreation(groundCreation, { extras: added }),
     save: useSaveGround(ground?.id).mutateAsync,
     afterSave: savePhotos,

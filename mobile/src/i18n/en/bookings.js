@@ -41,6 +41,7 @@ export const bookings = {
   confirm: {
     title: 'Confirm booking',
     book: 'Book',
+    seeYours: 'See booking',
     bookFor: 'Book for',
     setsPlace: 'This ground becomes the match’s place, and its players are told.',
     notForMatch: 'The match starts on {{startAt, dateTime}}. This slot will not be its booking.',

@@ -8,6 +8,7 @@ export const owner = {
 
   ground: 'Manage ground',
   newGround: 'List a ground',
+  anotherCourt: 'Add another court',
   editGround: 'Edit ground',
   closed: 'Closed',
   closedHint: 'Players cannot find or book it until you reopen it.',
@@ -44,6 +45,10 @@ export const owner = {
     nameHint: 'List each court as a ground of its own.',
     sports: 'Sports',
     address: 'Address',
+    phone: 'Phone number',
+    phoneHint: 'Optional. Every player can see it, and call.',
+    copied: 'Copied from {{name}}, all but its photos.',
+    swap: 'Swap them',
     pin: 'Map pin',
     mapHint: 'Or tap the map, or paste coordinates into either field.',
     pinHint: 'Or paste a pair such as 27.7172, 85.3240 into either field.',

@@ -75,7 +75,7 @@ function Follow({ id, match, scope, move, now }) {
       <Text color="secondary">{t(slot ? 'bookings.left.taken' : 'problems.no_slot_then')}</Text>
     );
   }
-  const { price, currency } = slot;
+  const { endAt, price, currency } = slot;
   const offer = {
     ground: groundName,
     slot: slotText(t, slot, now),
@@ -90,7 +90,7 @@ function Follow({ id, match, scope, move, now }) {
         compact
         title={t('bookings.left.move')}
         busy={move.isPending}
-        onPress={() => move.mutate({ id, price, currency, scope })}
+        onPress={() => move.mutate({ id, endAt, price, currency, scope })}
       />
     </>
   );

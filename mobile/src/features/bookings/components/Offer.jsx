@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CANCEL_LEAD, isTooLateToCancel, whyNotBook } from '#rules/bookings.js';
 import { formatMoney } from '#rules/money.js';
-import { HOUR } from '#rules/time.js';
+import { priceOfSlot } from '#rules/prices.js';
+import { HOUR, MINUTE, plus } from '#rules/time.js';
 import { hasNoPlace, suitsMatch } from '#rules/venue.js';
 import { isRetryable, problemText } from '../../../api/errors';
 import { Callout } from '../../../components/Callout';
@@ -15,7 +16,7 @@ import { Field } from '../../../components/form/Field';
 import { Page } from '../../../components/Page';
 import { Text } from '../../../components/Text';
 import { colors, radii } from '../../../theme/tokens';
-import { useNow } from '../../../utils/clock';
+import { getZone, useNow } from '../../../utils/clock';
 import { useMyTeams } from '../../teams/queries';
 import { BookingFacts } from './BookingFacts';
 import { useBook } from '../queries';
@@ -36,14 +37,22 @@ export function Offer({ header, ground, slot, preset, match }) {
   const isForTeam = Boolean(match) && teamId === preset;
   const matchId =
     isForTeam && suitsMatch({ ...slot, groundId: ground.id }, match) ? match.id : null;
-  // The price never changes under the user's finger: only a refusal that names the new one moves it.
-  const [shown, setShown] = useState({ price: ground.pricePerSlot, currency: ground.currency });
+  // The terms never change under the user's finger: only a refusal that names the new ones moves them.
+  const [shown, setShown] = useState({
+    endAt: slot.endAt,
+    price: priceOfSlot(ground, slot.startAt, getZone()),
+    currency: ground.currency,
+  });
   const objection = whyNotBook({ ground, slot, busy: [], futureCount: 0, now });
   // A try that got no answer may have booked, and only the same request again can find out.
   const unsettled = write.isPending || (write.isError && isRetryable(write.error));
 
   function onError({ code, params }) {
-    if (code === 'price_changed') setShown(params);
+    if (code === 'price_changed') setShown({ ...shown, ...params });
+    if (code === 'slot_changed') {
+      const { minutes, ...price } = params;
+      setShown({ ...price, endAt: plus(slot.startAt, minutes * MINUTE) });
+    }
     if (code !== 'slot_taken') return;
     const back = {
       groundId: ground.id,
@@ -60,6 +69,19 @@ export function Offer({ header, ground, slot, preset, match }) {
       { onError, onSuccess: ({ id }) => navigation.replace('MyBookings', { booked: id }) },
     );
 
+  const heldId = write.error?.code === 'slot_yours' && write.error.params.bookingId;
+  const action = heldId
+    ? {
+        title: t('bookings.confirm.seeYours'),
+        onPress: () => navigation.replace('BookingDetail', { bookingId: heldId }),
+      }
+    : {
+        title: t('bookings.confirm.book'),
+        write: true,
+        busy: write.isPending,
+        disabled: Boolean(objection),
+        onPress: book,
+      };
   const capsule = (
     <>
       <View style={styles.failure}>
@@ -68,13 +90,7 @@ export function Offer({ header, ground, slot, preset, match }) {
       <Capsule
         title={formatMoney(shown.price, shown.currency)}
         caption={slotText(t, slot, now)}
-        action={{
-          title: t('bookings.confirm.book'),
-          write: true,
-          busy: write.isPending,
-          disabled: Boolean(objection),
-          onPress: book,
-        }}
+        action={action}
       />
     </>
   );

@@ -1,17 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '#rules/money.js';
+import { priceRangeOf } from '#rules/prices.js';
+import { gridDateOf } from '#rules/slots.js';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { space } from '../../../theme/tokens';
+import { getZone } from '../../../utils/clock';
 import { usePlaces } from '../../places/queries';
 import { distanceText } from '../../places/useOrigin';
-import { formatSpan } from '../days';
+import { datedUnlessOn, formatSpan } from '../days';
 import { GroundPhoto } from './GroundPhoto';
 
-export const priceText = (t, { pricePerSlot, currency, slotMinutes }) =>
-  t('grounds.perSlot', { price: formatMoney(pricePerSlot, currency), minutes: slotMinutes });
+export function priceText(t, ground) {
+  const { lowest, varies } = priceRangeOf(ground);
+  const params = { price: formatMoney(lowest, ground.currency), minutes: ground.slotMinutes };
+  return t(varies ? 'grounds.perSlotFrom' : 'grounds.perSlot', params);
+}
+
+function freeText(t, { freeSlot, ...hours }) {
+  const date = gridDateOf(hours, freeSlot.startAt, getZone());
+  return t('grounds.freeAt', { span: datedUnlessOn(date, freeSlot, formatSpan(freeSlot)) });
+}
 
 /** A ground in a list, with its `km` and its `freeSlot` if it has them. */
 export function GroundCard({ ground, onPress }) {
@@ -34,11 +45,7 @@ export function GroundCard({ ground, onPress }) {
           {priceText(t, ground)}
         </Text>
         {freeSlot && (
-          <Badge
-            tone="success"
-            icon="clock-check-outline"
-            label={t('grounds.freeAt', { span: formatSpan(freeSlot) })}
-          />
+          <Badge tone="success" icon="clock-check-outline" label={freeText(t, ground)} />
         )}
       </View>
     </Card>

@@ -1,19 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { priceRangeOf } from '#rules/prices.js';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
+import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
+import { reach } from '../../../services/reach';
 import { space } from '../../../theme/tokens';
 import { SPORT_ICONS } from '../../../utils/options';
 import { usePlaces } from '../../places/queries';
 import { DirectionsRow } from './DirectionsRow';
 import { priceText } from './GroundCard';
+import { WeekPrices } from './WeekPrices';
 
 export function GroundFacts({ ground }) {
   const { t } = useTranslation();
   const city = usePlaces().nameOf(ground.cityId);
-  // The address and the exact pin go with their owner's account.
-  const { address, openTime, closeTime } = ground;
+  // The address, the number and the exact pin go with their owner's account.
+  const { address, phone, openTime, closeTime } = ground;
   return (
     <Card style={styles.card}>
       <Text variant="title" level={2}>
@@ -42,6 +46,15 @@ export function GroundFacts({ ground }) {
       <Text variant="strong" color="accent">
         {priceText(t, ground)}
       </Text>
+      {priceRangeOf(ground).varies && <WeekPrices ground={ground} />}
+      {phone ? (
+        <Row
+          icon="phone-outline"
+          title={t('grounds.call')}
+          subtitle={phone}
+          onPress={() => reach('tel', phone)}
+        />
+      ) : null}
       {address ? <DirectionsRow ground={ground} /> : null}
     </Card>
   );

@@ -8,7 +8,7 @@ import { Text } from '../../../components/Text';
 import { colors, radii, sizes, space, tones } from '../../../theme/tokens';
 import { useNow } from '../../../utils/clock';
 import { formatTime } from '../../../utils/time';
-import { formatSpan } from '../days';
+import { datedUnlessOn, formatSpan } from '../days';
 
 const DAYPARTS = [
   { from: '00:00', name: 'night', icon: 'weather-night' },
@@ -37,10 +37,10 @@ function asPlayerSees(t, slot, now) {
 }
 
 /**
- * A day's slots by daypart. `describe(slot)` gives `{caption, tone?, disabled?, selected?}` in
+ * The slots of `date`'s grid by daypart. `describe(slot)` gives `{caption, tone?, disabled?, selected?}` in
  * place of what a player sees, which is the price or why the slot is not on offer.
  */
-export function SlotGrid({ slots, onPress, describe }) {
+export function SlotGrid({ date, slots, onPress, describe }) {
   const { t } = useTranslation();
   const now = useNow();
   return byDaypart(slots).map((run) => (
@@ -48,13 +48,14 @@ export function SlotGrid({ slots, onPress, describe }) {
       <View style={styles.daypart}>
         <Icon name={run.icon} size={sizes.icon.sm} color={colors.accent} />
         <Text variant="label" color="secondary" level={3}>
-          {t(`grounds.daypart.${run.name}`)}
+          {datedUnlessOn(date, run.slots[0], t(`grounds.daypart.${run.name}`))}
         </Text>
       </View>
       <View style={styles.grid}>
         {run.slots.map((slot) => (
           <Slot
             key={slot.startAt}
+            date={date}
             slot={slot}
             onPress={() => onPress(slot)}
             {...(describe ? describe(slot) : asPlayerSees(t, slot, now))}
@@ -65,13 +66,13 @@ export function SlotGrid({ slots, onPress, describe }) {
   ));
 }
 
-function Slot({ slot, caption, tone, disabled, selected, onPress }) {
+function Slot({ date, slot, caption, tone, disabled, selected, onPress }) {
   const { ink, tint } = tones[tone] ?? { ink: 'accent', tint: colors.raised };
   const span = formatSpan(slot);
   return (
     <View style={styles.cell}>
       <Tappable
-        label={`${span}, ${caption}`}
+        label={datedUnlessOn(date, slot, `${span}, ${caption}`)}
         aria-selected={selected}
         disabled={disabled}
         dimmed={false}

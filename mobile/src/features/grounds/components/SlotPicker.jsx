@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { whyNotOffer } from '#rules/bookings.js';
+import { priceOfSlot } from '#rules/prices.js';
 import { gridDateOf, slotsOfDay } from '#rules/slots.js';
 import { addDays } from '#rules/time.js';
 import { useOnline } from '../../../api/online';
@@ -23,7 +24,7 @@ function firstDay(ground, now) {
 const timetable = (ground, date) =>
   slotsOfDay(ground, date, getZone()).map((slot) => ({
     ...slot,
-    price: ground.pricePerSlot,
+    price: priceOfSlot(ground, slot.startAt, getZone()),
     currency: ground.currency,
     free: true,
   }));
@@ -44,7 +45,7 @@ export function SlotPicker({ ground, at, onPress, onChangeDay }) {
     return (
       <>
         <Text color="secondary">{summary ?? t('grounds.free', { count })}</Text>
-        <SlotGrid slots={toCome} onPress={onPress} />
+        <SlotGrid date={date} slots={toCome} onPress={onPress} />
       </>
     );
   }

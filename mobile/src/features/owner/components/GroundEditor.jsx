@@ -16,12 +16,13 @@ import { useGroundForm } from '../useGroundForm';
 import { HoursFields } from './HoursFields';
 import { PhotosField } from './PhotosField';
 import { PinFields } from './PinFields';
+import { PriceBands } from './PriceBands';
 
-/** Edits `ground`, or with none lists one. */
-export function GroundEditor({ ground }) {
+/** Edits `ground`, or with none lists one, starting from any `copy`. */
+export function GroundEditor({ ground, copy }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const form = useGroundForm(ground, ({ id }) => {
+  const form = useGroundForm({ ground, copy }, ({ id }) => {
     if (!navigation.isFocused()) return;
     if (ground) navigation.goBack();
     else navigation.replace('OwnerGround', { groundId: id });
@@ -39,6 +40,7 @@ export function GroundEditor({ ground }) {
           autoCapitalize="words"
         />
         <FormChoice {...field('sports')} multiple options={sportOptions(t)} />
+        <FormText {...field('phone')} hint={t('owner.form.phoneHint')} inputMode="tel" />
       </Card>
       <Card variant="form">
         <FormText {...field('address')} max={MAX_LENGTH.location} />
@@ -56,6 +58,7 @@ export function GroundEditor({ ground }) {
             style={styles.currency}
           />
         </FieldPair>
+        <PriceBands form={form} />
         {ground?.futureBookingCount > 0 && (
           <Text variant="caption" color="muted">
             {t('owner.form.bookingsStay')}

@@ -1,9 +1,11 @@
-import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { whyNotPinAt } from '#rules/pins.js';
 import { groundSchema } from '#rules/schemas/grounds.js';
 import { parse } from '#rules/schemas/parse.js';
+import { problemText } from '../../../api/errors';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { Field } from '../../../components/form/Field';
@@ -28,12 +30,22 @@ const CLOSE_ENOUGH_METRES = 100;
 export function PinFields({ form }) {
   const { t } = useTranslation();
   const [lat, lng, cityId] = useWatch({ control: form.control, name: [...AXES, 'cityId'] });
-  const { landmarkOf } = usePlaces();
+  const places = usePlaces();
   const [hasMap, setHasMap] = useState(MAP_AVAILABLE);
   const [search, setSearch] = useState(null);
   const [doubt, setDoubt] = useState(null);
+  const [isTyping, setTyping] = useState(false);
   const typed = { lat, lng };
   const pin = parse(pinSchema, typed).value;
+  const { city, province } = places.lineage(cityId);
+  const misplaced = pin && city && whyNotPinAt(pin, city, places.search('city', '', province.id));
+  // The server's refusal is about both halves and the city, so it shows below them until one changes.
+  const { errors } = useFormState({ control: form.control, name: 'lat' });
+  const isRefused = Boolean(misplaced) && errors.lat?.type === 'server';
+  const { clearErrors, getFieldState } = form;
+  useEffect(() => {
+    if (getFieldState('lat').error?.type === 'server') clearErrors('lat');
+  }, [lng, cityId, clearErrors, getFieldState]);
 
   function place(point) {
     for (const axis of AXES) {
@@ -41,6 +53,7 @@ export function PinFields({ form }) {
       form.setValue(axis, degrees, { shouldDirty: true, shouldValidate: true });
     }
     setSearch(null);
+    setTyping(false);
     setDoubt(point.accuracy > CLOSE_ENOUGH_METRES ? distanceText(t, point.accuracy / 1000) : null);
   }
 
@@ -63,7 +76,7 @@ export function PinFields({ form }) {
           <PinMap
             label={t('owner.form.pin')}
             pins={pin ? [{ id: 'pin', title: t('owner.form.pin'), ...pin }] : []}
-            centre={landmarkOf(cityId)}
+            centre={places.landmarkOf(cityId)}
             onPick={place}
             onFail={() => setHasMap(false)}
             style={styles.map}
@@ -91,14 +104,32 @@ export function PinFields({ form }) {
             // A pair that is typed key by key looks whole too early, so it waits for the blur.
             onChangeText={(text) => {
               setDoubt(null);
+              setTyping(true);
               if (Math.abs(text.length - `${typed[axis]}`.length) > 1) split(text);
             }}
-            onBlur={() => split(typed[axis])}
+            onBlur={() => {
+              setTyping(false);
+              split(typed[axis]);
+            }}
             style={styles.half}
             {...VERBATIM}
+            {...(isRefused && { error: null })}
           />
         ))}
       </FieldPair>
+      {isRefused && <Field error={misplaced} />}
+      {misplaced && !isRefused && !isTyping && (
+        <Callout tone="warning" message={problemText(misplaced)} />
+      )}
+      {misplaced?.code === 'pin_swapped' && (
+        <Button
+          compact
+          variant="secondary"
+          icon="swap-horizontal"
+          title={t('owner.form.swap')}
+          onPress={() => place(misplaced.params)}
+        />
+      )}
     </>
   );
 }

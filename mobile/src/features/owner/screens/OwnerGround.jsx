@@ -39,6 +39,13 @@ export function OwnerGround({ navigation, route }) {
                 onPress={() => navigation.popTo('OwnerConsole', { tab: 'bookings' })}
               />
             )}
+            <Button
+              write
+              variant="secondary"
+              icon="plus"
+              title={t('owner.anotherCourt')}
+              onPress={() => navigation.navigate('GroundForm', { copyOf: groundId })}
+            />
             <OpenOrClose query={query} />
           </OwnersOnly>
         )}

@@ -1,0 +1,15 @@
+export const prices = {
+  title: 'Price bands',
+  hint: 'For days and hours that cost more or less, such as evenings or Saturdays.',
+  add: 'Add a price band',
+  preview: 'What players pay',
+  band: 'Price band',
+  days: 'Days',
+  daysHint: 'The small hours belong to the evening before.',
+  from: 'From',
+  to: 'Until',
+  price: 'Price',
+  priceHint: 'For each slot that starts in these hours.',
+  done: 'Done',
+  remove: 'Remove band',
+};
