@@ -53,6 +53,9 @@ export const NOTICE_TYPES = {
   answer_set: { ...MATCH, unreadWhile: ['member', 'upcoming', 'setByOther'] },
   place_won: { ...MATCH, unreadWhile: ['member', 'upcoming', 'saidYes'], urgent: true },
   place_lost: { ...MATCH, unreadWhile: ['member', 'upcoming', 'saidYes'], urgent: true },
+  stand_in_seated: { ...MATCH, unreadWhile: ['member', 'upcoming'], urgent: true },
+  // The match may no longer be theirs to open.
+  stand_in_released: { ...MATCH, subject: 'team', unreadWhile: ['upcoming'], urgent: true },
   ready_cleared: { ...MATCH, unreadWhile: ['leader', 'upcoming', 'notReady'], urgent: true },
   minimum_reached: { ...MATCH, unreadWhile: ['leader', 'upcoming', 'notReady', 'enough'] },
   not_ready_yet: { ...MATCH, unreadWhile: ['leader', 'upcoming', 'notReady', 'enough'] },

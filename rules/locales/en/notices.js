@@ -57,6 +57,8 @@ export const notices = {
   answer_set:
     '{{actor}} answered {{state}} for you: {{team}}, {{startAt, dateTime}}. You can change it.',
   place_won: 'You have a place! You are playing for {{team}} on {{startAt, dateTime}}',
+  stand_in_seated: 'You’re in! You are standing in for {{team}} on {{startAt, dateTime}}',
+  stand_in_released: '{{team}} no longer needs you to stand in on {{startAt, dateTime}}',
   place_lost: 'You are now on the waiting list of {{team}} for {{startAt, dateTime}}',
 
   // With no opponent.
@@ -132,5 +134,7 @@ export const notices = {
     left: '{{player}} left the team',
     removed: '{{player}} was removed from the team',
     switched: '{{player}} switched sides',
+    dropped_out: '{{player}} dropped out as a stand-in',
+    released: '{{player}} is no longer standing in',
   },
 };

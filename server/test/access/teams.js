@@ -1,3 +1,4 @@
+import { standIn } from '../support/stand-ins.js';
 import { asForm, quarters } from '../support/pictures.js';
 import { CALLERS, LEADERS, MEMBERS, SIGNED_IN, WITH_PROFILE } from './scene.js';
 
@@ -136,6 +137,14 @@ export const teamRoutes = {
     async (s) => {
       const { id } = await s.app.answer(await s.app.ownMatch(s.team), [s.teammate], 'yes');
       return [`/matches/${id}/payments/${s.teammate.id}`, { paid: true }];
+    },
+  ],
+  // A stand-in's own use of it is in stand-ins.test.js.
+  'DELETE /matches/:id/stand-ins/:userId': [
+    LEADERS,
+    async (s) => {
+      const match = await s.app.match(s.team, s.rivals);
+      return [`/matches/${match.id}/stand-ins/${(await standIn(s.app, match, s.team)).id}`];
     },
   ],
   'POST /matches/:id/rating': [LEADERS, rating],

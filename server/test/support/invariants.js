@@ -25,14 +25,15 @@ export async function assertRosterRules(db) {
   );
 }
 
-/** The ready sides of upcoming matches that have too few active members saying yes. */
+/** The ready sides of upcoming matches that have too few active members and stand-ins saying yes. */
 export async function sidesReadyButShort(db, now = new Date().toISOString()) {
   const sides = [];
   for (const side of ['home', 'away']) {
     const yes = db('availability as a')
-      .join('memberships as m', { 'm.teamId': 'a.teamId', 'm.userId': 'a.userId' })
+      .leftJoin('memberships as m', { 'm.teamId': 'a.teamId', 'm.userId': 'a.userId' })
       .where({ 'a.matchId': db.ref('matches.id'), 'a.teamId': db.ref(`matches.${side}TeamId`) })
-      .where({ 'a.state': 'yes', 'm.status': 'active' });
+      .where('a.state', 'yes')
+      .where((either) => either.where('m.status', 'active').orWhere('a.standIn', true));
     const ready = db('matches').where({ status: 'scheduled', [`${side}Ready`]: true });
     sides.push(
       ...(await ready.where('startAt', '>', now).select('id', 'sport', yes.count().as('yes'))),

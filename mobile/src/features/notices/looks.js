@@ -28,6 +28,8 @@ const LOOKS = {
   series_stopped: look('repeat-off', 'neutral'),
   answer_set: look('account-edit-outline', 'info'),
   place_won: look('account-check-outline', 'success'),
+  stand_in_seated: look('account-check-outline', 'success'),
+  stand_in_released: look('account-clock-outline', 'warning'),
   place_lost: look('account-clock-outline', 'warning'),
   ready_cleared: look('alert-outline', 'error'),
   minimum_reached: look('account-group-outline', 'success'),

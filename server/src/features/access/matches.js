@@ -11,7 +11,7 @@ export const upcomingMatchesOf = ({ db, now }, teamId) =>
     .where('startAt', '>', now)
     .orderBy('startAt', 'desc');
 
-/** The one count of a side's yeses. Leaving erases future answers, so each is an active member's. */
+/** The one count of a side's yeses. Leaving erases future answers, so each is a member's or stand-in's. */
 export const yesCountOf = (db, matchId, teamId) =>
   db('availability').where({ matchId, teamId, state: 'yes' }).count({ count: '*' });
 

@@ -40,7 +40,10 @@ export const lockTeam = async (work, teamId) => (await lockTeams(work, [teamId])
 
 export const requireLeader = (team, userId) => enforce(whyNotLead(roleOf(team.members, userId)));
 
-export const everyoneIn = (teams) => teams.flatMap((team) => team.memberIds);
+/** A team's members and, if it was read as one side of a match, its stand-ins for that match. */
+export const playersOf = ({ memberIds, standInIds = [] }) => [...memberIds, ...standInIds];
+
+export const everyoneIn = (teams) => teams.flatMap(playersOf);
 
 /** A subquery for the ids of the teams that a user is in. */
 export const teamIdsOfUser = (db, userId) =>

@@ -3,9 +3,10 @@ import { LEADER_ROLES } from '#rules/roster.js';
 import { enforce, found } from '../../services/refusal.js';
 import { teamIdsOfUser } from '../access/members.js';
 import { cancelChallengesFrom } from '../challenges/actions.js';
+import { unseatEverywhere } from '../matches/stand-ins.js';
 import { dismissRequest } from '../rosters/requests.js';
 
-/** Also ends their requests and challenges to the teams that the user leads. Matches stand. */
+/** Also ends their requests, challenges and standing in, for the teams that the user leads. Matches stand. */
 export async function block(work, blockedId) {
   const { db, userId: blockerId } = work;
   enforce(whyNotBlock(blockerId, blockedId));
@@ -20,6 +21,7 @@ export async function block(work, blockedId) {
   for (const { teamId } of await ledTeams()) {
     await dismissRequest(work, teamId, blockedId);
     await cancelChallengesFrom(work, teamId, blockedId);
+    await unseatEverywhere(work, blockedId, [teamId], 'released');
   }
   work.changed([blockerId], 'blocked', blockedId);
 }

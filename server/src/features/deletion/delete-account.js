@@ -9,6 +9,7 @@ import { endSessions } from '../auth/sessions.js';
 import { updateGround } from '../grounds/actions.js';
 import { futureBookings, storeCancelled } from '../grounds/bookings.js';
 import { readGround } from '../grounds/ground.js';
+import { teamIdsStoodInFor, unseatEverywhere } from '../matches/stand-ins.js';
 import { removeMember, setRole } from '../rosters/members.js';
 import { callOffTournament, unfinishedTournamentsOf } from '../tournaments/call-off.js';
 import { erase } from './erase.js';
@@ -90,7 +91,10 @@ export async function previewDeletion(db, userId, now, zone) {
 async function leaveTeams(work) {
   const { db, userId } = work;
   const own = await membershipsOf(db, userId).pluck('teamId');
-  await work.lock({ teams: [...new Set([...own, ...(await teamIdsThatMayCopy(work))])] });
+  const helped = await teamIdsStoodInFor(work, userId);
+  await work.lock({
+    teams: [...new Set([...own, ...helped, ...(await teamIdsThatMayCopy(work))])],
+  });
   // Read after the lock: a leader may have removed or declined them while we waited.
   const effects = await effectsOnTeams(work);
   for (const { teamId, role } of await membershipsOf(db, userId).orderBy('teamId')) {
@@ -98,6 +102,7 @@ async function leaveTeams(work) {
     if (heir) await setRole(work, teamId, heir.userId, 'captain');
     await removeMember(work, teamId, userId);
   }
+  await unseatEverywhere(work, userId, helped, 'dropped_out');
   return effects;
 }
 

@@ -1,6 +1,6 @@
 import { OPEN_STATUSES } from '#rules/challenges.js';
-import { teamIdsOf } from '#rules/sides.js';
-import { everyoneIn, readTeam } from '../access/members.js';
+import { everyoneIn, playersOf, readTeam } from '../access/members.js';
+import { readSides } from '../access/stand-ins.js';
 import { aboutMatch } from '../matches/lock.js';
 import { endProposal } from '../matches/move-proposal.js';
 import { notifyEach } from '../notices/notify.js';
@@ -38,7 +38,7 @@ async function readTeams({ db }, teamIds) {
 
 async function withdrawProposals(work) {
   for (const match of await proposalsLosingPlace(work)) {
-    const teams = await readTeams(work, teamIdsOf(match));
+    const teams = await readSides(work.db, match);
     const team = teams.find(({ id }) => id === match.moveByTeamId);
     await endProposal(work, { match, teams, team }, 'cancelled');
   }
@@ -47,7 +47,7 @@ async function withdrawProposals(work) {
 async function tellSquads(work) {
   const told = new Set();
   for (const match of await matchesLosingPlace(work).orderBy('startAt')) {
-    const teams = await readTeams(work, teamIdsOf(match));
+    const teams = await readSides(work.db, match);
     work.changed(everyoneIn(teams), 'match', match.id);
     // The nearest week speaks for its series.
     const subject = match.seriesId ?? match.id;
@@ -56,7 +56,7 @@ async function tellSquads(work) {
     const notice = { type: 'match_place_erased', evenIfTold: true };
     await notifyEach(
       work,
-      teams.map(({ id, memberIds }) => [memberIds, { ...notice, ...aboutMatch(match, id) }]),
+      teams.map((team) => [playersOf(team), { ...notice, ...aboutMatch(match, team.id) }]),
     );
   }
 }

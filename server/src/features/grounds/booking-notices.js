@@ -2,7 +2,8 @@ import { isUpcoming } from '#rules/matches.js';
 import { isAsked } from '#rules/series.js';
 import { opponentIdOf, teamIdsOf } from '#rules/sides.js';
 import { holdsMatch, matchHeldBy } from '../access/booked.js';
-import { everyoneIn, readTeam } from '../access/members.js';
+import { everyoneIn, playersOf, readTeam } from '../access/members.js';
+import { readSides, seats } from '../access/stand-ins.js';
 import { notify, notifyEach, retract, retractUnread } from '../notices/notify.js';
 import { groundChanged } from './ground.js';
 
@@ -31,7 +32,9 @@ const squadsOf = ({ db }, teamIds) =>
 export async function refreshSquads(work, { id, teamId, matchId }) {
   if (teamId) work.changed(await squadsOf(work, [teamId]), 'booking', id);
   const match = matchId && (await work.db('matches').where({ id: matchId }).first());
-  if (match) work.changed(await squadsOf(work, teamIdsOf(match)), 'match', matchId);
+  if (!match) return;
+  const standInIds = await seats(work.db).where({ matchId }).pluck('userId');
+  work.changed([...(await squadsOf(work, teamIdsOf(match))), ...standInIds], 'match', matchId);
 }
 
 export async function bookingChanged(work, ground, booking) {
@@ -52,15 +55,9 @@ export async function tellBooked(work, ground, booking) {
   if (booking.teamId) await retract(work, slotTopic(booking));
 }
 
-async function teamsOf({ db }, match) {
-  const teams = [];
-  for (const id of teamIdsOf(match)) teams.push(await readTeam(db, id));
-  return teams;
-}
-
 /** Tells these people about a match's ground, each as a member of their own side. */
 function tellSides(work, match, teams, userIds, type) {
-  const sideOf = (userId) => teams.find((team) => team.memberIds.includes(userId));
+  const sideOf = (userId) => teams.find((team) => playersOf(team).includes(userId));
   const noticeFor = ({ id: teamId }) => ({
     type,
     topic: venueTopic(match.id),
@@ -82,7 +79,7 @@ const leadersIn = (teams) => teams.flatMap((team) => team.leaderIds);
 
 export async function tellPlaced(work, match) {
   if (!isAsked(match, work.now)) return;
-  const teams = await teamsOf(work, match);
+  const teams = await readSides(work.db, match);
   await tellSides(work, match, teams, everyoneIn(teams), 'match_placed');
 }
 
@@ -90,7 +87,7 @@ export async function tellPlaced(work, match) {
 export async function tellCancelled(work, ground, booking, { asOwner }) {
   const { userId: bookerId, teamId } = booking;
   const match = await matchHeldBy(work.db, booking.id);
-  const teams = match && isUpcoming(match, work.now) ? await teamsOf(work, match) : [];
+  const teams = match && isUpcoming(match, work.now) ? await readSides(work.db, match) : [];
   const leaders = leadersIn(teams);
   if (asOwner) {
     const matchId = leaders.includes(bookerId) ? match.id : null;
@@ -121,7 +118,7 @@ export async function tellClosed(work, groundId) {
     .whereNotExists(booked)
     .orderBy('startAt', 'desc');
   for (const match of matches) {
-    const teams = await teamsOf(work, match);
+    const teams = await readSides(work.db, match);
     await tellSides(work, match, teams, leadersIn(teams), 'match_ground_closed');
     work.changed(everyoneIn(teams), 'match', match.id);
   }

@@ -1,4 +1,5 @@
 import { fromMinor } from '#rules/money.js';
+import { memberTeamIdsOf } from '#rules/stand-ins.js';
 import { prepared } from '../../db/prepared.js';
 import { heldMatchId } from '../access/booked.js';
 import { leftByLaterWeeks } from './booking-ties.js';
@@ -16,7 +17,7 @@ const tiedTo = prepared((db, { matchId }) =>
 /** What a match's squads see of its bookings. The price is for the team that booked. */
 export async function bookingsOfMatch(db, match, userId, now) {
   const rows = await tiedTo(db, { matchId: match.id });
-  const isOurs = (row) => match.viewer.teamIds.includes(row?.teamId);
+  const isOurs = (row) => memberTeamIdsOf(match.viewer).includes(row?.teamId);
   const standing = rows.filter(({ status }) => status === 'confirmed');
   const held = standing.find(({ holds }) => holds);
   const leftBookings = standing.filter((row) => !row.holds && row.startAt > now && isOurs(row));

@@ -4,10 +4,11 @@ import { SCORE_WAIT, asOf } from '#rules/matches.js';
 import { RATING_WINDOW } from '#rules/ratings.js';
 import { LEADER_ROLES } from '#rules/roster.js';
 import { minus, toWallClock } from '#rules/time.js';
-import { among, anyAmong } from '../../db/among.js';
+import { among } from '../../db/among.js';
 import { anyInstant, prepared } from '../../db/prepared.js';
 import { betweenTeams } from '../access/matches.js';
 import { teamIdsOfUser } from '../access/members.js';
+import { playedByUser } from '../access/stand-ins.js';
 import { listOpenChallenges } from '../challenges/queries.js';
 import { countUnreadConversations } from '../chat/queries.js';
 import { nextBookings } from '../grounds/booking-queries.js';
@@ -22,8 +23,7 @@ const TEAM_COLUMNS = ['homeTeamId', 'awayTeamId'];
 // A report may come on the last day, be changed a week later, and then wait a week for its answer.
 const LONGEST_UNSETTLED = SCORE_WAIT + 2 * CORRECTION_WINDOW;
 
-const mine = (db, userId) =>
-  memberMatches(db, userId).where(anyAmong(db, TEAM_COLUMNS, teamIdsOfUser(db, userId)));
+const mine = (db, userId) => memberMatches(db, userId).where(playedByUser(db, userId));
 
 const nextMatches = prepared((db, { userId, now }) =>
   mine(db, userId)

@@ -1,12 +1,18 @@
-import { everyoneIn } from '../access/members.js';
+import { everyoneIn, playersOf } from '../access/members.js';
+import { withStandIns } from '../access/stand-ins.js';
 import { notifyEach } from '../notices/notify.js';
 import { aboutMatch } from './lock.js';
 
-export const membersOf = (team) => team.memberIds;
+export const standInsOf = (team) => team.standInIds;
 export const leadersOf = (team) => team.leaderIds;
 
+/** Refreshes the screens of one side of any week, whose stand-ins may not be those of the locked one. */
+export async function refreshSide(work, week, team) {
+  work.changed(everyoneIn(await withStandIns(work.db, week, [team])), 'match', week.id);
+}
+
 /** Tells `audience(team)` of each side about a match, and refreshes both squads' screens. */
-export async function announce(work, match, teams, type, audience = membersOf, details) {
+export async function announce(work, match, teams, type, audience = playersOf, details) {
   await notifyEach(
     work,
     teams.map((team) => [audience(team), { type, ...aboutMatch(match, team.id, details) }]),

@@ -1,25 +1,27 @@
 import { whyFrozen } from '#rules/matches.js';
 import { problem } from '#rules/problems.js';
 import { roleOf } from '#rules/roster.js';
-import { keepsTurn } from '#rules/squads.js';
+import { endsStandIn } from '#rules/stand-ins.js';
 import { enforce, refuse } from '../../services/refusal.js';
-import { everyoneIn } from '../access/members.js';
+import { everyoneIn, playersOf } from '../access/members.js';
 import { notify } from '../notices/notify.js';
+import { storeAnswer } from './answer-store.js';
 import { aboutMatch, lockMatch, pickSide, requireSide } from './lock.js';
 import { tellingPlaces } from './queue.js';
 import { recount, welcomeYes } from './ready.js';
+import { unseat } from './stand-ins.js';
 
 /** A member of both teams stays on the side that they picked. */
 const ownAnswer = (work, teams, before, { note = null, teamId }) => ({
-  team: pickSide(work, teams, 'member', teamId ?? before?.teamId),
+  team: pickSide(work, teams, 'player', teamId ?? before?.teamId),
   note,
   setBy: null,
 });
 
 /** A leader answers for someone on their own side. The note stays that player's. */
 function leadersAnswer(work, teams, before, { userId, note, teamId }) {
-  const theirs = requireSide(work, teams, 'leader').filter(({ members }) =>
-    roleOf(members, userId),
+  const theirs = requireSide(work, teams, 'leader').filter(
+    ({ members, standInIds }) => roleOf(members, userId) || standInIds.includes(userId),
   );
   if (theirs.length === 0) refuse('not_on_roster');
   const held = theirs.find(({ id }) => id === before?.teamId);
@@ -27,18 +29,6 @@ function leadersAnswer(work, teams, before, { userId, note, teamId }) {
   if (before && before.teamId !== team.id) refuse('plays_for_other_side');
   enforce(note && problem('note_is_own'), 'note');
   return { team, note: before?.note ?? null, setBy: work.userId };
-}
-
-async function store({ db, now }, match, before, after) {
-  const last = db('availability').where({ matchId: match.id }).max('turn');
-  const turn = keepsTurn(before, after, match, now)
-    ? before.turn
-    : db.raw('coalesce(?, 0) + 1', [last]);
-  const paid = before?.teamId === after.teamId && Boolean(before.paid);
-  await db('availability')
-    .insert({ ...after, matchId: match.id, turn, paid, earlierState: null, updatedAt: now })
-    .onConflict(['matchId', 'userId'])
-    .merge();
 }
 
 /** A player answers for themselves, or a leader for the `userId` that they give. */
@@ -50,6 +40,10 @@ export async function answer(work, matchId, input) {
   const settle = userId === work.userId ? ownAnswer : leadersAnswer;
   const { team, note, setBy } = settle(work, teams, before, input);
   enforce(whyFrozen(match, work.now));
+  const standIn = team.standInIds.includes(userId);
+  if (standIn && endsStandIn(state)) {
+    return unseat(work, { match, teams, team }, userId, setBy ? 'released' : 'dropped_out');
+  }
 
   const isSame = before?.state === state && before.teamId === team.id;
   // Repeating what a leader set makes it the player's own, but not the other way round.
@@ -59,14 +53,14 @@ export async function answer(work, matchId, input) {
   // A new yes goes last, and moves nobody, unless it confirms one from before a new time.
   const reordered = [losing, before?.earlierState && gaining].filter(Boolean);
   await tellingPlaces(work, match, reordered, () =>
-    store(work, match, before, { userId, teamId: team.id, state, note, setBy }),
+    storeAnswer(work, match, before, { userId, teamId: team.id, state, note, setBy, standIn }),
   );
 
   if (losing) {
     const cause = losing === team ? state : 'switched';
     await recount(work, match, losing, { playerId: userId, cause });
   }
-  if (setBy && team.memberIds.includes(userId)) {
+  if (setBy && playersOf(team).includes(userId)) {
     const about = aboutMatch(match, team.id, { state });
     await notify(work, [userId], { type: 'answer_set', topic: `answer ${matchId}`, ...about });
   }

@@ -1,14 +1,15 @@
 import { whyNotCancel } from '#rules/matches.js';
 import { isAsked } from '#rules/series.js';
-import { isOwnMatch, teamIdsOf } from '#rules/sides.js';
+import { isOwnMatch } from '#rules/sides.js';
 import { DAY, minus } from '#rules/time.js';
 import { enforce } from '../../services/refusal.js';
 import { upcomingMatchesOf } from '../access/matches.js';
-import { everyoneIn, readTeam } from '../access/members.js';
+import { everyoneIn, playersOf } from '../access/members.js';
 import { runningSeriesOf } from '../access/room.js';
+import { readSides, withStandIns } from '../access/stand-ins.js';
 import { settleBookings } from '../grounds/booking-ties.js';
 import { notify, retractUnread } from '../notices/notify.js';
-import { announce, membersOf } from './announce.js';
+import { announce, standInsOf } from './announce.js';
 import { aboutMatch, lockMatch, requireSide } from './lock.js';
 import { isOnward, seriesOf, weeksInScope } from './weeks.js';
 
@@ -47,10 +48,16 @@ export async function cancelMatch(work, matchId, { reason, scope }) {
   enforce(whyNotCancel(match, work.now));
   const following = isOnward(match, scope);
   if (following) await seriesOf(work, match).update({ dueAt: null });
-  await storeCancelled(work, await weeksInScope(work, match, scope), teams, reason);
+  const weeks = await weeksInScope(work, match, scope);
+  await storeCancelled(work, weeks, teams, reason);
+  // A stand-in hears of their own week, and nothing of the series.
+  for (const week of following ? weeks : []) {
+    const sides = await withStandIns(work.db, week, teams);
+    await announce(work, week, sides, 'match_cancelled', standInsOf);
+  }
   const details = following && { following };
   if (isOwnMatch(match)) await foldIfUnseen(work, match, teams[0], details);
-  await announce(work, match, teams, 'match_cancelled', membersOf, details);
+  await announce(work, match, teams, 'match_cancelled', playersOf, details);
   return matchId;
 }
 
@@ -58,9 +65,8 @@ export async function cancelMatch(work, matchId, { reason, scope }) {
 export async function cancelUpcomingMatches(work, teamId) {
   await runningSeriesOf(work.db, teamId).update({ dueAt: null });
   for (const match of await upcomingMatchesOf(work, teamId)) {
-    const teams = [];
-    for (const id of teamIdsOf(match)) teams.push(await readTeam(work.db, id));
+    const teams = await readSides(work.db, match);
     await storeCancelled(work, [match], teams);
-    await announce(work, match, teams, 'match_cancelled', membersOf, { teamClosed: true });
+    await announce(work, match, teams, 'match_cancelled', playersOf, { teamClosed: true });
   }
 }

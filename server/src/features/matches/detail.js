@@ -1,9 +1,11 @@
 import { CLASH_WINDOW } from '#rules/ready.js';
 import { isOwnMatch } from '#rules/sides.js';
 import { queueOf } from '#rules/squads.js';
+import { memberTeamIdsOf } from '#rules/stand-ins.js';
 import { minus, plus } from '#rules/time.js';
 import { prepared } from '../../db/prepared.js';
 import { found, refuse } from '../../services/refusal.js';
+import { seats } from '../access/stand-ins.js';
 import { bookingsOfMatch } from '../grounds/booking-of-match.js';
 import { fixtures, seenBy, toFixture } from './fixtures.js';
 import { historyOf } from './history.js';
@@ -22,15 +24,34 @@ const matchRow = prepared((db, { id, userId }) =>
 
 const ANSWER_COLUMNS = ['state', 'note', 'updatedAt', 'turn', 'setBy', 'paid', 'earlierState'];
 
-// Today's members of either team, and former ones whose answer stands because the match was played.
+/** Everyone who has been in either team, with each stand-in in the shape of a membership. */
+function peopleOf(db, { id, homeTeamId, awayTeamId }) {
+  const standIns = () => seats(db).where('seat.matchId', id);
+  return db('memberships')
+    .whereIn('teamId', [homeTeamId, awayTeamId])
+    .whereNotIn('userId', standIns().select('seat.userId'))
+    .select('userId', 'teamId', 'role', 'status', 'joinedAt')
+    .unionAll(
+      standIns()
+        .leftJoin('memberships as since', (on) =>
+          on
+            .on({ 'since.teamId': 'seat.teamId', 'since.userId': 'seat.userId' })
+            .onVal('since.status', 'active'),
+        )
+        .select('seat.userId', 'seat.teamId', 'since.role', 'since.status', 'seat.updatedAt'),
+    );
+}
+
+// Today's members of either team, stand-ins, and former members whose answer stands because the
+// match was played.
 const squadRows = prepared((db, { id, homeTeamId, awayTeamId }) =>
-  db('memberships as member')
+  db
+    .from(peopleOf(db, { id, homeTeamId, awayTeamId }).as('member'))
     .join('users', 'users.id', 'member.userId')
     .leftJoin('availability as answer', (on) =>
       on.onVal('answer.matchId', id).on('answer.userId', 'member.userId'),
     )
     .leftJoin('users as setter', 'setter.id', 'answer.setBy')
-    .whereIn('member.teamId', [homeTeamId, awayTeamId])
     .where((either) =>
       either.where('member.status', 'active').orWhere('answer.teamId', db.ref('member.teamId')),
     )
@@ -39,6 +60,7 @@ const squadRows = prepared((db, { id, homeTeamId, awayTeamId }) =>
       ...['userId', 'teamId', 'role', 'joinedAt'].map((column) => `member.${column}`),
       ...['username', 'displayName', 'avatarUrl', 'nameOnly'].map((column) => `users.${column}`),
       ...ANSWER_COLUMNS.map((column) => `answer.${column}`),
+      'answer.standIn',
       'answer.teamId as sideId',
       'setter.displayName as setByName',
     ),
@@ -65,8 +87,12 @@ const ratingsOf = prepared((db, { id }) => db('ratings').where({ matchId: id }))
 const isInSquad = (row, match) =>
   row.sideId ? row.sideId === row.teamId : row.joinedAt < match.startAt;
 
-/** Of the other side a player sees each state, and no name that its owner did not give themselves. */
-function squadsSeen(match, rows) {
+/**
+ * Of the other side a player sees each state, and no name that its owner did not give themselves.
+ * A stand-in sees that much of their own side too, and who in it has a place.
+ */
+function squadsSeen(match, rows, userId) {
+  const { viewer } = match;
   const waiting = match.squads.flatMap(
     ({ teamId, maxPlayers }) =>
       queueOf(
@@ -76,28 +102,32 @@ function squadsSeen(match, rows) {
   );
   return rows.map((row) => {
     const hasAccount = !row.nameOnly;
-    if (match.viewer.teamIds.includes(row.teamId)) {
+    if (memberTeamIdsOf(viewer).includes(row.teamId) || (row.standIn && row.userId === userId)) {
       return { ...row, hasAccount, waiting: waiting.includes(row), paid: Boolean(row.paid) };
     }
     const displayName = hasAccount ? row.displayName : null;
-    const hidden = { note: null, setBy: null, setByName: null, waiting: null, paid: null };
-    return { ...row, hasAccount, displayName, ...hidden };
+    const hidden = { note: null, setBy: null, setByName: null, paid: null };
+    const waits = row.teamId === viewer.standInFor ? waiting.includes(row) : null;
+    return { ...row, hasAccount, displayName, waiting: waits, ...hidden };
   });
 }
 
-/** The match as this user may see it. Outsiders get the fixture and score alone, or nothing. */
-export async function matchDetail(db, id, userId, now) {
+/**
+ * The match as this user may see it. Outsiders get the fixture and score alone, or nothing. One who
+ * `wasInSquad` until their own request, as a stand-in who drops out was, always gets the fixture.
+ */
+export async function matchDetail(db, id, userId, now, { wasInSquad } = {}) {
   const match = toMemberMatch(found((await matchRow(db, { id, userId }))[0]), now);
   if (match.groundHiddenAt)
     Object.assign(match, { groundActive: false, groundLat: null, groundLng: null });
-  const { teamIds } = match.viewer;
-  if (teamIds.length === 0) {
-    if (isOwnMatch(match)) refuse('not_found');
+  if (match.viewer.teamIds.length === 0) {
+    if (isOwnMatch(match) && !wasInSquad) refuse('not_found');
     return Object.fromEntries(PUBLIC_MATCH_FIELDS.map((name) => [name, match[name]]));
   }
 
   const rows = (await squadRows(db, match)).filter((row) => isInSquad(row, match));
-  const availability = squadsSeen(match, rows);
+  const availability = squadsSeen(match, rows, userId);
+  const teamIds = memberTeamIdsOf(match.viewer);
   const history = (await historyOf(db, match))
     .filter((event) => event.type !== 'reminded' || teamIds.includes(event.teamId))
     .map((event) => ({

@@ -1,5 +1,6 @@
 import { whyNotEdit } from '#rules/matches.js';
 import { enforce } from '../../services/refusal.js';
+import { refreshSide } from './announce.js';
 import { lockMatch, pickSide } from './lock.js';
 import { isOnward, seriesOf, weeksInScope } from './weeks.js';
 
@@ -10,8 +11,8 @@ export async function nameOpponent(work, matchId, { opponentName: awayName, scop
   enforce(whyNotEdit(match, work.now));
   if (awayName === undefined) return;
   if (isOnward(match, scope)) await seriesOf(work, match).update({ awayName });
-  for (const { id } of await weeksInScope(work, match, scope)) {
-    await work.db('matches').where({ id }).update({ awayName });
-    work.changed(team.memberIds, 'match', id);
+  for (const week of await weeksInScope(work, match, scope)) {
+    await work.db('matches').where({ id: week.id }).update({ awayName });
+    await refreshSide(work, week, team);
   }
 }

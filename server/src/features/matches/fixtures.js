@@ -2,6 +2,7 @@ import { SIDES } from '#rules/sides.js';
 import { joinBadge, readBadge } from '../access/badges.js';
 import { shownName } from '../access/hidden.js';
 import { playedBy } from '../access/matches.js';
+import { seats } from '../access/stand-ins.js';
 
 // A fixture is who, when, where and the score. Anyone may see it, once it has been through `seenBy`.
 
@@ -36,7 +37,7 @@ export const fixturesOf = (db, teamId) => fixtures(db).where(playedBy(teamId));
 
 /**
  * For any query of fixtures that an outsider may read. A typed place may be someone's home, so
- * whoever is in neither team gets `cityName`, and `toFixture` then drops the text.
+ * whoever is in neither squad gets `cityName`, and `toFixture` then drops the text.
  */
 export function seenBy(db, userId, query) {
   const inEitherTeam = db('memberships as insider')
@@ -54,6 +55,9 @@ export function seenBy(db, userId, query) {
       'away.cityId',
     ])
     .whereNotExists(inEitherTeam)
+    .whereNotExists(
+      seats(db).where({ 'seat.userId': userId, 'seat.matchId': db.ref('matches.id') }),
+    )
     .select('places.name');
   return query.select(city.as('cityName'));
 }

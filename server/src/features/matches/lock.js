@@ -1,26 +1,36 @@
 import { problem } from '#rules/problems.js';
 import { isOwnMatch, opponentIdOf, teamIdsOf } from '#rules/sides.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
-import { everyoneIn, lockTeams } from '../access/members.js';
+import { everyoneIn, lockTeams, playersOf } from '../access/members.js';
+import { withStandIns } from '../access/stand-ins.js';
 
 const readMatch = async (db, id) => found(await db('matches').where({ id }).first());
 
-/** Locks a match's teams, then reads it afresh. `teams` holds those on the app, home first. */
+/** Locks a match's teams, then reads it afresh. `teams` is as `readSides` gives it. */
 export async function lockMatch(work, matchId) {
-  const teams = await lockTeams(work, teamIdsOf(await readMatch(work.db, matchId)));
+  const locked = await lockTeams(work, teamIdsOf(await readMatch(work.db, matchId)));
   const match = await readMatch(work.db, matchId);
+  const teams = await withStandIns(work.db, match, locked);
   // To outsiders, a team's own match does not exist. A job has no user.
   const isOutsider = work.userId && !everyoneIn(teams).includes(work.userId);
   if (isOutsider && isOwnMatch(match)) refuse('not_found');
   return { match, teams };
 }
 
-/** The sides that the user may act for, as a `member` or a `leader`. Refuses if there are none. */
+const IDS_AS = {
+  player: playersOf,
+  member: (team) => team.memberIds,
+  leader: (team) => team.leaderIds,
+};
+
+/**
+ * The sides that the user may act for: as a `leader`, a `member`, or a `player`, which a stand-in is
+ * too. Refuses if there are none.
+ */
 export function requireSide({ userId }, teams, as) {
-  const playing = teams.filter((team) => team.memberIds.includes(userId));
-  if (playing.length === 0) refuse('not_in_squad');
-  const sides = playing.filter((team) => as === 'member' || team.leaderIds.includes(userId));
-  return sides.length > 0 ? sides : refuse('not_leader');
+  if (!everyoneIn(teams).includes(userId)) refuse('not_in_squad');
+  const sides = teams.filter((team) => IDS_AS[as](team).includes(userId));
+  return sides.length > 0 ? sides : refuse(as === 'leader' ? 'not_leader' : 'not_in_squad');
 }
 
 /** The one side that the user acts for. Someone who could act for either has to say which. */

@@ -29,6 +29,7 @@ export function memberMatches(db, userId) {
     .select({ myState: 'mine.state', myNote: 'mine.note', myTeamId: 'mine.teamId' })
     .select({ myPaid: 'mine.paid', mySetBy: 'mine.setBy', mySetByName: 'setter.displayName' })
     .select({
+      myStandIn: 'mine.standIn',
       myEarlierState: 'mine.earlierState',
       groundAddress: db.raw('case when grounds."hiddenAt" is null then grounds.address end'),
     })
@@ -74,14 +75,20 @@ function readMyAnswer(row, squads) {
 }
 
 export function toMemberMatch(row, now) {
-  const mine = SIDES.filter((side) => row[`${side}Role`]);
+  const standsIn = (side) =>
+    row.myStandIn && row.myTeamId === row[`${side}TeamId`] && !row[`${side}Role`];
+  const mine = SIDES.filter((side) => row[`${side}Role`] || standsIn(side));
   const idsOf = (sides) => sides.map((side) => row[`${side}TeamId`]);
   const led = mine.filter((side) => isLeader(row[`${side}Role`]));
   const squads = mine.map((side) => readSquad(row, side));
   return {
     ...asOf(toFixture(row), now),
     minimum: MINIMUM_PLAYERS[row.sport],
-    viewer: { teamIds: idsOf(mine), ledTeamIds: idsOf(led) },
+    viewer: {
+      teamIds: idsOf(mine),
+      ledTeamIds: idsOf(led),
+      standInFor: mine.some(standsIn) ? row.myTeamId : null,
+    },
     myAnswer: row.myState && readMyAnswer(row, squads),
     move: waitingMove({ status: row.status, startAt: row.startAt, move: readMove(row) }, now),
     squads,

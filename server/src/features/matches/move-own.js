@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { isAsked, rhythmOf, startOfWeek } from '#rules/series.js';
 import { refuse } from '../../services/refusal.js';
+import { withStandIns } from '../access/stand-ins.js';
 import { settleBookings } from '../grounds/booking-ties.js';
 import { countToday } from '../limits/daily.js';
 import { notify } from '../notices/notify.js';
@@ -22,6 +23,14 @@ async function audienceOf(work, team, before, after) {
   return team.memberIds.filter((id) => answered.includes(id));
 }
 
+/** A stand-in hears of their own week, and nothing of the series. Gives whether it moved. */
+async function moveWeek(work, week, team, terms) {
+  const [side] = await withStandIns(work.db, week, [team]);
+  const moved = await applyMove(work, week, [side], terms);
+  if (moved) await notify(work, side.standInIds, movedNotice(week, moved, team.id));
+  return Boolean(moved);
+}
+
 /** A team's own match needs nobody's agreement, so it moves at once, and later weeks can follow. */
 export async function moveOwnMatch(work, match, team, { startAt, place, scope, version }, zone) {
   const following = isOnward(match, scope);
@@ -32,7 +41,7 @@ export async function moveOwnMatch(work, match, team, { startAt, place, scope, v
   let movedCount = 0;
   const weeks = await weeksInScope(work, match, scope);
   for (const week of weeks) {
-    if (await applyMove(work, week, [team], { startAt: startOf(week), place })) movedCount += 1;
+    if (await moveWeek(work, week, team, { startAt: startOf(week), place })) movedCount += 1;
   }
   const hasNewPlan =
     following && !isDeepStrictEqual(planBefore, await seriesOf(work, match).first());

@@ -10,6 +10,7 @@ import {
 } from '#rules/moves.js';
 import { DAY, minus } from '#rules/time.js';
 import { enforce, refuse } from '../../services/refusal.js';
+import { playersOf } from '../access/members.js';
 import { settleBookings } from '../grounds/booking-ties.js';
 import { whyNotPlayAt } from '../grounds/ground.js';
 import { countToday } from '../limits/daily.js';
@@ -53,7 +54,7 @@ async function accept(work, scene) {
   await settleBookings(work, [match.id]);
   await notifyEach(
     work,
-    teams.map(({ id, memberIds }) => [memberIds, movedNotice(match, moved, id)]),
+    teams.map((team) => [playersOf(team), movedNotice(match, moved, team.id)]),
   );
 }
 

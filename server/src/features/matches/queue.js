@@ -7,7 +7,7 @@ const yeses = prepared((db, { matchId, teamId }) =>
   db('availability as answer')
     .leftJoin('squads', { 'squads.matchId': 'answer.matchId', 'squads.teamId': 'answer.teamId' })
     .where({ 'answer.matchId': matchId, 'answer.teamId': teamId, state: 'yes' })
-    .select('userId', 'state', 'turn', 'maxPlayers'),
+    .select('userId', 'state', 'turn', 'standIn', 'maxPlayers'),
 );
 
 /** A side's yeses, as those `placed` and those `waiting`. */
@@ -18,8 +18,9 @@ export async function readQueue({ db }, match, team) {
 
 function tell(work, match, team, type, were, are) {
   const moved = were
+    .filter(({ userId, standIn }) => standIn || team.memberIds.includes(userId))
     .map(({ userId }) => userId)
-    .filter((id) => team.memberIds.includes(id) && are.some(({ userId }) => userId === id));
+    .filter((id) => are.some(({ userId }) => userId === id));
   return notify(work, moved, { type, topic: `place ${match.id}`, ...aboutMatch(match, team.id) });
 }
 

@@ -8,7 +8,7 @@ import {
   whyNotRemind,
 } from '#rules/reminders.js';
 import { enforce } from '../../services/refusal.js';
-import { everyoneIn } from '../access/members.js';
+import { everyoneIn, playersOf } from '../access/members.js';
 import { notify, retract } from '../notices/notify.js';
 import { record } from './history.js';
 import { aboutMatch, lockMatch, pickSide } from './lock.js';
@@ -19,7 +19,7 @@ const BATCH = 200;
 /** The members whose state passes `test`. One who answered for the other side is not this one's. */
 async function membersWhose({ db }, match, team, test) {
   const answers = await db('availability').where({ matchId: match.id });
-  return team.memberIds.filter((userId) => {
+  return playersOf(team).filter((userId) => {
     const answer = answers.find((each) => each.userId === userId);
     return answer ? answer.teamId === team.id && test(answer.state) : test(null);
   });

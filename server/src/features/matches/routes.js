@@ -11,7 +11,7 @@ import {
   squadSchema,
 } from '#rules/schemas/matches.js';
 import { wholeList } from '../../db/paging.js';
-import { listOf } from '../../http/shapes.js';
+import { listOf, noContent } from '../../http/shapes.js';
 import { answer } from './availability.js';
 import { cancelMatch } from './cancel.js';
 import { matchDetail } from './detail.js';
@@ -24,6 +24,7 @@ import { remind } from './reminders.js';
 import { scheduleMatch } from './schedule.js';
 import { matchShape, memberMatchShape } from './shapes.js';
 import { setPaid, updateSquad } from './squad.js';
+import { removeStandIn } from './stand-ins.js';
 
 export function matchRoutes(app, { db, clock, config }) {
   const response = { 200: matchShape };
@@ -40,7 +41,7 @@ export function matchRoutes(app, { db, clock, config }) {
         const { id, ...params } = request.params;
         const input = { ...(schema.body ? request.body : request.query), ...params };
         await request[transact]((work) => action(work, id, input, config));
-        return view(request);
+        return matchDetail(db, id, request.userId, clock.now(), { wasInSquad: action === answer });
       },
     });
   const postOnce = (path, schema, action) => write('POST', path, schema, action, 'transactOnce');
@@ -92,4 +93,14 @@ export function matchRoutes(app, { db, clock, config }) {
     postOnce(`/move/${step}`, schema, (work, id, input) => takeMoveStep(work, id, step, input));
   }
   postOnce('/cancel', { summary: 'Cancel a match', body: cancelMatchSchema }, cancelMatch);
+
+  app.delete(
+    '/matches/:id/stand-ins/:userId',
+    { schema: { summary: 'Drop out as a stand-in, or let one go', response: noContent } },
+    async (request, reply) => {
+      const { id, userId } = request.params;
+      await request.transact((work) => removeStandIn(work, id, userId));
+      reply.code(204);
+    },
+  );
 }

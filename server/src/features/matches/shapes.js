@@ -73,7 +73,12 @@ export const memberMatchShape = extend(fixtureShape, {
   awayCleared: boolean,
   homeYesCount: integer,
   awayYesCount: integer,
-  viewer: shape({ teamIds: arrayOf(string), ledTeamIds: arrayOf(string) }),
+  viewer: shape({
+    teamIds: arrayOf(string),
+    ledTeamIds: arrayOf(string),
+    // The one of `teamIds` that the user plays for without being its member.
+    standInFor: maybeString,
+  }),
   myAnswer: nullable(shape(answerFields)),
   // What the user had answered before the match got a new time, until they answer again.
   myEarlierState: maybeString,
@@ -89,7 +94,9 @@ export const memberMatchShape = extend(fixtureShape, {
 
 const availabilityShape = extend(personShape, {
   ...answerFields,
-  role: string,
+  // Null for a stand-in, unless they have joined the team since.
+  role: maybeString,
+  standIn: boolean,
   hasAccount: boolean,
   // Rises with each new answer to the match.
   turn: maybeInteger,

@@ -2,6 +2,7 @@ import { isUpcoming } from '#rules/matches.js';
 import { isAsked } from '#rules/series.js';
 import { teamIdsOf } from '#rules/sides.js';
 import { matchesOf, upcomingMatchesOf } from '../access/matches.js';
+import { seats } from '../access/stand-ins.js';
 import { notifyEach } from '../notices/notify.js';
 import { aboutMatch } from './lock.js';
 import { tellingPlaces } from './queue.js';
@@ -18,8 +19,12 @@ async function refreshSquads(work, matches) {
     .whereIn('teamId', [...new Set(matches.flatMap(teamIdsOf))])
     .where({ status: 'active' })
     .select('teamId', 'userId');
+  const standIns = await seats(work.db).whereIn('matchId', idsOf(matches));
   for (const match of matches) {
-    const squads = members.filter(({ teamId }) => teamIdsOf(match).includes(teamId));
+    const squads = [
+      ...members.filter(({ teamId }) => teamIdsOf(match).includes(teamId)),
+      ...standIns.filter(({ matchId }) => matchId === match.id),
+    ];
     work.changed(
       squads.map(({ userId }) => userId),
       'match',
@@ -34,10 +39,13 @@ export const refreshSquadsOf = async (work, team) =>
 /** Newcomers are asked straight away about each match that the others have been asked about. */
 export async function addToSquads(work, team, userIds) {
   const matches = await upcomingMatchesOf(work, team.id);
-  const answers = await work
-    .db('availability')
-    .whereIn('matchId', idsOf(matches))
-    .whereIn('userId', userIds);
+  const theirs = () =>
+    work.db('availability').whereIn('matchId', idsOf(matches)).whereIn('userId', userIds);
+  const answers = await theirs();
+  // A stand-in who joins keeps their answer, place and payment, now as a member's.
+  if (answers.some(({ standIn }) => standIn)) {
+    await theirs().where({ teamId: team.id }).update({ standIn: false });
+  }
   const hasAnswered = (match, userId) =>
     answers.some(
       (answer) => answer.matchId === match.id && answer.userId === userId && answer.state,

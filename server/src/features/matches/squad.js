@@ -2,6 +2,8 @@ import { whyFrozen } from '#rules/matches.js';
 import { toMinor, whyTooFine } from '#rules/money.js';
 import { whyNotCap } from '#rules/squads.js';
 import { enforce, refuse } from '../../services/refusal.js';
+import { playersOf } from '../access/members.js';
+import { refreshSide } from './announce.js';
 import { lockMatch, pickSide, requireSide } from './lock.js';
 import { readQueue, tellingPlaces } from './queue.js';
 import { isOnward, seriesOf, weeksInScope } from './weeks.js';
@@ -45,7 +47,7 @@ export async function updateSquad(work, matchId, { teamId, scope, ...fields }, c
   // Furthest first, so that the notice about the nearest is the newest.
   for (const week of (await weeksInScope(work, match, scope)).reverse()) {
     await tellingPlaces(work, week, [team], () => storeSquad(work, week, team, columns));
-    work.changed(team.memberIds, 'match', week.id);
+    await refreshSide(work, week, team);
   }
 }
 
@@ -60,5 +62,5 @@ export async function setPaid(work, matchId, { userId, paid }) {
   const { placed } = await readQueue(work, match, team);
   if (paid && !placed.some((each) => each.userId === userId)) refuse('has_no_place');
   await theirs().update({ paid });
-  work.changed(team.memberIds, 'match', matchId);
+  work.changed(playersOf(team), 'match', matchId);
 }

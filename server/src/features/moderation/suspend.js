@@ -5,6 +5,7 @@ import { setSuspended } from '../auth/suspension.js';
 import { cancelChallengesFrom } from '../challenges/actions.js';
 import { futureBookings, storeCancelled } from '../grounds/bookings.js';
 import { readGround } from '../grounds/ground.js';
+import { teamIdsStoodInFor, unseatEverywhere } from '../matches/stand-ins.js';
 import { hide, unhide } from './hiding.js';
 
 const ledBy = (db, userId) => teamIdsOfUser(db, userId).whereIn('role', LEADER_ROLES);
@@ -36,7 +37,8 @@ async function lockAllOf(work, userId) {
   const { db } = work;
   await work.lock({ users: [userId] });
   const led = await runBy(db, userId).team.pluck('id');
-  await work.lock({ teams: [...led, ...(await challengedBy(db, userId))] });
+  const helped = await teamIdsStoodInFor(work, userId);
+  await work.lock({ teams: [...led, ...helped, ...(await challengedBy(db, userId))] });
   const owned = await runBy(db, userId).ground.pluck('id');
   const booked = await futureBookings(work).where({ userId }).pluck('groundId');
   await work.lock({ grounds: [...owned, ...booked] });
@@ -65,6 +67,7 @@ export async function suspendPerson(work, userId, today) {
   for (const teamId of await challengedBy(db, userId)) {
     await cancelChallengesFrom(work, teamId, userId);
   }
+  await unseatEverywhere(work, userId, await teamIdsStoodInFor(work, userId), 'dropped_out');
   const theirs = runBy(db, userId);
   theirs.team.whereNotExists(unsuspendedLeaders(db));
   return changeEach(theirs, (kind, id) => hide(work, kind, id, { today, hiddenWith: userId }));

@@ -31,7 +31,8 @@ const conditionsAt = (db, now) => {
   const sent = db.ref('notices.createdAt');
   const member = (query) => query.where('mine.status', 'active').where('mine.joinedAt', '<=', sent);
   return {
-    member,
+    // A stand-in is one for the notices of their match.
+    member: (query) => query.where(member).orWhere('answer.standIn', true),
     leader: (query) => member(query).whereIn('mine.role', LEADER_ROLES),
     requested: (query) =>
       query.where('mine.status', 'requested').where('mine.requestedAt', '<=', sent),

@@ -1,3 +1,4 @@
+import { playersOf } from '../access/members.js';
 import { aboutMatch } from '../matches/lock.js';
 import { notifyEach } from '../notices/notify.js';
 
@@ -6,12 +7,12 @@ function newsFor(team, before, { resultState, awaitedTeamId }) {
   if (resultState === 'reported') {
     return [
       [team.id === awaitedTeamId ? team.leaderIds : [], 'result_to_confirm'],
-      [team.memberIds, before ? 'result_corrected' : 'result_entered'],
+      [playersOf(team), before ? 'result_corrected' : 'result_entered'],
     ];
   }
   // Players hear when a dispute starts or ends, since only then does the score change for them.
   const concernsPlayers = (before === 'disputed') !== (resultState === 'disputed');
-  return [[concernsPlayers ? team.memberIds : team.leaderIds, `result_${resultState}`]];
+  return [[concernsPlayers ? playersOf(team) : team.leaderIds, `result_${resultState}`]];
 }
 
 /** `match` is as it was before `report`. However often reports change, each person keeps one notice. */
