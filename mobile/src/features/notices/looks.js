@@ -29,7 +29,7 @@ const LOOKS = {
   answer_set: look('account-edit-outline', 'info'),
   place_won: look('account-check-outline', 'success'),
   stand_in_seated: look('account-check-outline', 'success'),
-  stand_in_released: look('account-clock-outline', 'warning'),
+  stand_in_released: look('account-remove-outline', 'warning'),
   place_lost: look('account-clock-outline', 'warning'),
   ready_cleared: look('alert-outline', 'error'),
   minimum_reached: look('account-group-outline', 'success'),
