@@ -76,4 +76,6 @@ export const DAILY_CAPS = {
   reports: { all: 20 },
   /** Messages that carry notices to the person, by e-mail or SMS. Sign-in codes are not counted. */
   mails: { all: 10 },
+  /** Those of them that hold only requests and challenges, which must not crowd out match news. */
+  strangerMails: { all: 5 },
 };

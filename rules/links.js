@@ -35,3 +35,17 @@ export const POLICY_PATHS = {
   privacy: '/privacy',
   deleteAccount: '/delete-account',
 };
+export const INBOX_PATH = 'notifications';
+export const SETTINGS_PATH = 'settings';
+
+const SUBJECT_PATHS = {
+  match: matchPath,
+  booking: bookingPath,
+  team: (id) => `teams/${id}`,
+  challenge: (id) => `challenges/${id}`,
+  tournament: (id) => `tournaments/${id}`,
+  ground: (id) => `owner/grounds/${id}`,
+};
+
+/** The screen of a notice's subject, as `subjectOf` gives it. One with none is read in the inbox. */
+export const subjectPath = ({ kind, id }) => SUBJECT_PATHS[kind]?.(id) ?? INBOX_PATH;

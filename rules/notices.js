@@ -3,6 +3,9 @@ import { MINUTE } from './time.js';
 /** A notice that replaces one younger than this makes no sound: someone is changing their mind. */
 export const QUIET_FOR = 10 * MINUTE;
 
+/** How long an urgent notice waits, so that those that follow it go in the same mail. */
+export const MAIL_WAIT = MINUTE;
+
 /** The switches in Settings mute pop-ups and e-mail, never the inbox. `email` covers SMS as well. */
 export const NOTICE_SWITCHES = ['matches', 'challenges', 'teams', 'bookings', 'chat', 'email'];
 
@@ -12,6 +15,8 @@ const MATCH = { switch: 'matches', subject: 'match' };
 const BOOKING = { switch: 'bookings', subject: 'booking' };
 const GROUND = { switch: 'bookings', subject: 'ground' };
 const TOURNAMENT = { switch: 'teams', subject: 'tournament' };
+const REQUEST = { urgent: true, fromStrangers: true };
+const QUESTION = { urgent: true, asks: true };
 
 /**
  * Every type of notice that the inbox holds.
@@ -20,9 +25,11 @@ const TOURNAMENT = { switch: 'teams', subject: 'tournament' };
  * - `unreadWhile`: it counts as unread only while all of these hold. The conditions are in the
  *   server's `notices/unread.js`, and those of a team are about the reader's own.
  * - `urgent`: it also goes by e-mail or SMS to someone whose app is closed.
+ * - `asks`: its mail has the reader's personal link, to answer with.
+ * - `fromStrangers`: anyone can cause it, so it may take only part of the reader's mail for a day.
  */
 export const NOTICE_TYPES = {
-  join_requested: { ...TEAM, unreadWhile: ['leader'] },
+  join_requested: { ...TEAM, ...REQUEST, unreadWhile: ['leader'] },
   join_approved: { ...TEAM, unreadWhile: ['member'] },
   join_declined: { ...TEAM, unreadWhile: ['outsider'] },
   member_left: { ...TEAM, unreadWhile: ['leader'] },
@@ -35,17 +42,17 @@ export const NOTICE_TYPES = {
   role_changed_player: { ...TEAM, unreadWhile: ['member'] },
   team_archived: { ...TEAM, unreadWhile: [] },
 
-  challenge_received: { ...CHALLENGE, unreadWhile: ['leader', 'ourTurn'] },
-  challenge_countered: { ...CHALLENGE, unreadWhile: ['leader', 'ourTurn'] },
+  challenge_received: { ...CHALLENGE, ...REQUEST, unreadWhile: ['leader', 'ourTurn'] },
+  challenge_countered: { ...CHALLENGE, ...REQUEST, unreadWhile: ['leader', 'ourTurn'] },
   challenge_rejected: { ...CHALLENGE, unreadWhile: ['leader'] },
   counter_rejected: { ...CHALLENGE, unreadWhile: ['leader'] },
   counter_withdrawn: { ...CHALLENGE, unreadWhile: ['leader'] },
   challenge_cancelled: { ...CHALLENGE, unreadWhile: ['leader'] },
 
-  match_scheduled: { ...MATCH, unreadWhile: ['member', 'upcoming', 'unanswered'] },
-  reminder: { ...MATCH, unreadWhile: ['member', 'upcoming', 'undecided'], urgent: true },
+  match_scheduled: { ...MATCH, ...QUESTION, unreadWhile: ['member', 'upcoming', 'unanswered'] },
+  reminder: { ...MATCH, ...QUESTION, unreadWhile: ['member', 'upcoming', 'undecided'] },
   match_cancelled: { ...MATCH, unreadWhile: ['member'], urgent: true },
-  match_moved: { ...MATCH, unreadWhile: ['member', 'upcoming'], urgent: true },
+  match_moved: { ...MATCH, ...QUESTION, unreadWhile: ['member', 'upcoming'] },
   move_proposed: { ...MATCH, unreadWhile: ['leader', 'upcoming', 'moveWaits'], urgent: true },
   move_rejected: { ...MATCH, unreadWhile: ['leader', 'upcoming'], urgent: true },
   move_cancelled: { ...MATCH, unreadWhile: ['leader', 'upcoming'] },

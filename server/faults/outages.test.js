@@ -80,8 +80,9 @@ test('while the mail server is down people are told, and urgent mail waits for i
   const askForCode = () =>
     app.anonymous.call('POST', '/auth/request-code', { contact: 'asha@example.com' });
   await assertRefused(askForCode(), 503, 'send_failed');
+  await app.answer(match, [team.captain], 'yes');
   await team.captain.post(`/matches/${match.id}/remind`);
-  await app.runJobs();
+  await app.sendMail();
   assert.deepEqual((await health(app)).body, { status: 'degraded', email: 'failing', sms: 'off' });
 
   const second = await startMailServer({ port: new URL(first.env.SMTP_URL).port });

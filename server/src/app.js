@@ -7,6 +7,7 @@ import { challengeRoutes } from './features/challenges/routes.js';
 import { chatRoutes } from './features/chat/routes.js';
 import { deletionRoutes } from './features/deletion/routes.js';
 import { attachSockets } from './features/delivery/sockets.js';
+import { unsubscribeRoutes } from './features/delivery/unsubscribe.js';
 import { discoverRoutes } from './features/discover/routes.js';
 import { bookingRoutes } from './features/grounds/booking-routes.js';
 import { daySheetRoutes } from './features/grounds/day-sheet-routes.js';
@@ -59,6 +60,7 @@ const FEATURES = [
   blockingRoutes,
   homeRoutes,
   searchRoutes,
+  unsubscribeRoutes,
   deletionRoutes,
   policyRoutes,
   moderationRoutes,

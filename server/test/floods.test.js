@@ -150,9 +150,9 @@ test('a person is mailed ten notices a day, and still gets sign-in codes', async
     const match = await mailing.ownMatch(team);
     await mailing.answer(match, [player], 'yes');
     await captain.post(`/matches/${match.id}/cancel`, { reason: 'Rain' });
+    await Promise.all([mailing.sendMail(), mailing.runJobs()]);
   }
   await repeat(13, callOff);
-  await Promise.all([mailing.runJobs(), mailing.runJobs()]);
   assert.equal(received.length, 10);
   assert.equal(received.filter(({ raw }) => raw.includes('10 messages in a day')).length, 1);
   assert.equal((await mailing.notices(player, 'match_cancelled')).length, 13);
@@ -161,6 +161,5 @@ test('a person is mailed ten notices a day, and still gets sign-in codes', async
   assert.equal(received.length, 11);
   mailing.clock.advance(DAY);
   await callOff();
-  await mailing.runJobs();
   assert.equal(received.length, 12);
 });

@@ -15,10 +15,17 @@ async function scene(t) {
   async function passTime(ms = 0) {
     app.clock.advance(ms);
     await app.runJobs();
+    await app.sendMail();
   }
   return {
     ...{ app, mail, team, passTime },
-    schedule: (inHours) => app.match(team, rivals, { inHours }),
+    /** A match whose first "Can you play?" is out of the way. */
+    async schedule(inHours) {
+      const match = await app.match(team, rivals, { inHours });
+      const asked = app.db('notices').where({ type: 'match_scheduled' }).select('seq');
+      await app.db('outbox').whereIn('noticeSeq', asked).delete();
+      return match;
+    },
     count: async (person, type) => (await app.notices(person, type)).length,
     /** One run with the clock a week ahead, which is then put right. */
     async runAhead() {
@@ -102,7 +109,10 @@ test('mail that waited, or failed, while the clock ran ahead goes once it is rig
   await runAhead();
   mail.failWith = null;
   await passTime();
-  assert.equal(mail.received.length, 2);
+  assert.deepEqual(
+    mail.received.map(({ text }) => text.match(/needs your answer/g).length),
+    [2],
+  );
 });
 
 test('Remind does not wait for a reminder that was stamped a week ahead', async (t) => {

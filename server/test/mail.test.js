@@ -22,7 +22,10 @@ async function mailForTest(t, options) {
 async function queueReminders(app, count) {
   const team = await app.team({ size: count + 1 });
   const match = await app.match(team, await app.team());
+  await app.answer(match, [team.captain], 'yes');
   await team.captain.post(`/matches/${match.id}/remind`);
+  // Some tests hand the queue to a process whose clock they cannot move.
+  await app.db('outbox').update({ dueAt: app.clock.now() });
   return team.people.slice(1).map(({ contact }) => contact);
 }
 

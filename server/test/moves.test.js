@@ -203,10 +203,10 @@ test('a few proposals a day are mailed, and the move is mailed to both squads', 
   let move;
   for (let count = 1; count <= 10; count += 1) {
     move = await propose({ startAt: plus(later, count * HOUR) });
-    await app.runJobs();
+    await app.sendMail();
   }
   assert.equal(mailed(/asks to move/), MAILED_PROPOSALS_A_DAY);
   await step('accept', move);
-  await app.runJobs();
+  await app.sendMail();
   assert.equal(mailed(/has moved/), 3);
 });

@@ -21,7 +21,8 @@ async function scene(t, start, { env, contact, name } = {}) {
   const markReady = () => captain.post(`/matches/${match.id}/ready`);
   await say('yes');
   await markReady();
-  async function passTime(ms = 0) {
+  await app.db('outbox').delete();
+  async function passTime(ms = MINUTE) {
     app.clock.advance(ms);
     await Promise.all(times(3, app.runJobs));
   }
@@ -56,7 +57,7 @@ test('nobody who is connected is mailed, unless the connection turns out to be d
   await say('yes');
   await markReady();
   await say('no');
-  await passTime();
+  await passTime(MINUTE / 2);
   app.app.io.disconnectSockets(true);
   await live.closed;
   await passTime(MINUTE);

@@ -211,7 +211,7 @@ test('a cancellation’s notice and mail say who and why, until that account is 
   const { id } = await own.match(kings, bulls, { inHours: 48 });
   const reason = 'Flooded {{team}} $t(terms.appName)';
   await kings.captain.post(`/matches/${id}/cancel`, { reason });
-  await own.runJobs();
+  await own.sendMail();
   const words = `${kings.captain.displayName} called it off: “${reason}”`;
   const told = async () =>
     describeNotice(own.context.t, (await own.notices(bulls.captain, 'match_cancelled'))[0]);

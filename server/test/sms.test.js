@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { MINUTE } from '#rules/time.js';
+import { personalLink } from '../src/features/links/store.js';
 import { isGsm, splitSms } from '../src/services/sms-parts.js';
 import { assertRefused } from './support/client.js';
 import { NEEDS_KANNEL, startRealKannel } from './support/kannel.js';
@@ -17,10 +18,12 @@ const askForCode = (app) => app.anonymous.call('POST', '/auth/request-code', { c
 async function withReminder(t, env) {
   const app = await serverForTest(t, { ...env, SMS_NOTICES: 'true', PUBLIC_URL });
   const team = await app.team({ name: NAME });
-  await app.join(team, await app.user({ contact: NUMBER }));
+  const player = await app.join(team, await app.user({ contact: NUMBER }));
   const match = await app.match(team, await app.team({ name: 'Patan Rovers' }));
   await team.captain.post(`/matches/${match.id}/remind`);
-  return { app, link: `${PUBLIC_URL}/app/matches/${match.id}` };
+  app.clock.advance(MINUTE);
+  const about = { matchId: match.id, teamId: team.id, userId: player.id };
+  return { app, link: await personalLink(app.context, about) };
 }
 
 test('any text is split into parts of one SMS each, with nothing lost and its link whole', () => {
@@ -85,7 +88,7 @@ test('a wrong Kannel password shows in /health, and loses no notice', NEEDS_KANN
 
   app.clock.advance(MINUTE);
   await app.runJobs();
-  assert.deepEqual(await app.db('outbox').pluck('attempts'), [2]);
+  assert.deepEqual(await app.db('outbox').pluck('attempts'), [2, 2]);
 });
 
 test('a number that Kannel bars is told so, and is not tried again', NEEDS_KANNEL, async (t) => {

@@ -55,7 +55,7 @@ test(
     const second = await startTestServer({ ...mail.env, DATABASE_URL: first.databaseUrl });
     t.after(() => second.close().then(first.close).then(mail.close));
     const team = await first.team({ size: 3 });
-    await first.match(team, await first.team());
+    await first.answer(await first.match(team, await first.team()), [team.captain], 'yes');
     const [, away, online] = team.people;
     const live = await connect(second.url, online.token);
 

@@ -29,7 +29,8 @@ function createSender({ send, close }) {
 
 /**
  * The configured senders by channel. Each takes `{ to, subject, body }`, and an AbortSignal if the
- * caller may give up. It throws a SendError if the message did not go.
+ * caller may give up. It throws a SendError if the message did not go. A mail may also have `html`
+ * and an `unsubscribeUrl`.
  */
 export const createSenders = (config) => ({
   email: config.smtpUrl ? createSender(smtpGateway(config)) : null,

@@ -44,13 +44,23 @@ export function smtpOptions(url) {
   };
 }
 
+/** RFC 8058's one-click unsubscribe, and RFC 3834's plea for no out-of-office reply. */
+const noticeHeaders = (unsubscribeUrl) => ({
+  // Prepared, so that it is not folded onto a second line, where some mail programs miss it.
+  'List-Unsubscribe': { prepared: true, value: `<${new URL(unsubscribeUrl)}>` },
+  'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+  'Auto-Submitted': 'auto-generated',
+});
+
 export function smtpGateway({ smtpUrl, mailFrom }) {
   const transport = nodemailer.createTransport(smtpOptions(smtpUrl));
-  async function send({ to, subject, body }, signal) {
+  async function send({ to, subject, body, html, unsubscribeUrl }, signal) {
     try {
       // As an object, the address is one recipient whatever characters it holds.
       const envelope = { from: mailFrom, to: { address: to } };
-      await transport.sendMail({ ...envelope, subject, text: body, signal });
+      const content = { subject, text: body, html, textEncoding: 'quoted-printable' };
+      const headers = unsubscribeUrl && noticeHeaders(unsubscribeUrl);
+      await transport.sendMail({ ...envelope, ...content, headers, signal });
     } catch (error) {
       const code = [error.code, error.responseCode].filter(Boolean).join(' ');
       throw new SendError(code, { final: isBadMailbox(error, to) });

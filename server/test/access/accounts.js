@@ -1,3 +1,4 @@
+import { unsubscribePath } from '../../src/features/delivery/unsubscribe.js';
 import { asForm, quarters } from '../support/pictures.js';
 import { CALLERS, SIGNED_IN, WITH_PROFILE } from './scene.js';
 
@@ -10,6 +11,7 @@ async function leaver({ app }) {
   await app.anonymous.post('/auth/request-code', { contact });
   return { contact, code: app.codeFor(contact), accountId: id };
 }
+const unsubscribing = [CALLERS, (s) => [unsubscribePath(s.app.context.keys, s.teammate.id)]];
 
 export const accountRoutes = {
   ...open('/health'),
@@ -66,6 +68,8 @@ export const accountRoutes = {
   'DELETE /me/blocked/:userId': [WITH_PROFILE, (s) => [`/me/blocked/${s.teammate.id}`]],
   ...mine('GET', '/home'),
   'PATCH /me/notifications': [WITH_PROFILE, () => ['/me/notifications', { chat: false }]],
+  'GET /unsubscribe/:userId/:signature': unsubscribing,
+  'POST /unsubscribe/:userId/:signature': unsubscribing,
   ...mine('GET', '/me/deletion'),
   'DELETE /me': [SIGNED_IN, () => ['/me']],
   ...mine('GET', '/players'),

@@ -3,6 +3,15 @@ import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
+/** One part of a notice mail, decoded from quoted-printable. Its soft line breaks are already gone. */
+function partOf(raw, type) {
+  const part = new RegExp(`Content-Type: ${type}.*?\r\n\r\n(.*?)\r\n----_`, 's').exec(raw)?.[1];
+  const bytes = part?.replace(/=([\dA-F]{2})/g, (all, hex) =>
+    String.fromCharCode(parseInt(hex, 16)),
+  );
+  return bytes && Buffer.from(bytes, 'latin1').toString().replaceAll('\r', '');
+}
+
 /**
  * A real SMTP server on loopback, which takes smtp-server's options. Set `failWith` to a reply, such
  * as `550 No such user`, to refuse recipients. `beforeAccepting(message)` may hold a message up.
@@ -21,7 +30,8 @@ export async function startMailServer({ port = 0, ...options } = {}) {
     },
     async onData(stream, { envelope }, done) {
       const raw = (await text(stream)).replaceAll('=\r\n', '');
-      const message = { to: envelope.rcptTo.map(({ address }) => address), raw };
+      const to = envelope.rcptTo.map(({ address }) => address);
+      const message = { to, raw, text: partOf(raw, 'text/plain'), html: partOf(raw, 'text/html') };
       await mail.beforeAccepting(message);
       mail.received.push(message);
       done();

@@ -1,3 +1,4 @@
+import { MAIL_WAIT } from '#rules/notices.js';
 import { plus } from '#rules/time.js';
 import { readConfig } from '../../src/config.js';
 import { openSession, signToken } from '../../src/features/auth/sessions.js';
@@ -66,6 +67,11 @@ export async function startTestServer(env = {}) {
     logged,
     tokenFor,
     runJobs: () => runJobs(context, server.app.io),
+    /** Lets the minute pass for which notices are gathered, and runs the jobs. */
+    sendMail() {
+      clock.advance(MAIL_WAIT);
+      return runJobs(context, server.app.io);
+    },
     /** The latest code printed for an e-mail address or E.164 number. */
     codeFor: (contact) =>
       printed.findLast((line) => line.startsWith(`Sign-in code for ${contact}: `))?.slice(-6),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { NOTICE_TYPES, QUIET_FOR, subjectOf } from '#rules/notices.js';
-import { minus } from '#rules/time.js';
+import { MAIL_WAIT, NOTICE_TYPES, QUIET_FOR, subjectOf } from '#rules/notices.js';
+import { minus, plus } from '#rules/time.js';
 import { INSERT_BATCH } from '../../db/database.js';
 
 /** The notices that this transaction has stored so far. */
@@ -48,7 +48,7 @@ async function store(work, rows) {
   const urgent = rows.filter(({ type, inboxOnly }) => NOTICE_TYPES[type].urgent && !inboxOnly);
   if (urgent.length > 0) {
     await db('outbox').insert(
-      urgent.map(({ seq }) => ({ noticeSeq: seq, attempts: 0, dueAt: now })),
+      urgent.map(({ seq }) => ({ noticeSeq: seq, attempts: 0, dueAt: plus(now, MAIL_WAIT) })),
     );
   }
   work.emit('notices', rows);
