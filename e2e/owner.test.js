@@ -3,7 +3,7 @@ import { after, before, test } from 'node:test';
 import sharp from 'sharp';
 import { quarters } from '../server/test/support/pictures.js';
 import { startJourney } from './support/journey.js';
-import { control, fill, see, seeNo, tap } from './support/steps.js';
+import { control, field, fill, see, seeNo, tap } from './support/steps.js';
 
 let app;
 before(async () => {
@@ -86,4 +86,23 @@ test('an owner lists a ground, blocks a slot, and cancels a booking with a reaso
   const booker = await app.open(asha, 'notifications');
   await tap(booker, /Hilltop Futsal cancelled your booking/);
   await see(booker, /The floodlights have failed/);
+});
+
+test('at 320 wide, a caller gets the sixth court in two taps, and a player sees it taken', async () => {
+  const owner = await app.user({ role: 'owner' });
+  let court;
+  for (let n = 1; n <= 6; n++) court = await app.ground({ owner, name: `Valley Arena Court ${n}` });
+  const player = await app.open(await app.user(), `grounds/${court.id}?at=${app.at(1, '18:00')}`);
+  await control(player, /^18:00–19:00, NPR/).waitFor();
+
+  const page = await app.open(owner, 'owner', { width: 320, height: 640 });
+  await tap(page, 'Next day');
+  await tap(page, /^Free, .*18:00–19:00, Valley Arena Court 6/);
+  await field(page, 'Customer’s name').and(page.locator(':focus')).waitFor();
+  await page.keyboard.type('Ram Thapa');
+  await tap(page, 'Book');
+  const cell = await control(page, /^Ram Thapa, 18:00–19:00/).boundingBox();
+  const heading = await control(page, court.name).boundingBox();
+  assert.ok(Math.abs(cell.x - heading.x) < cell.width / 4, 'The name stands above its column');
+  await control(player, '18:00–19:00, Taken').waitFor();
 });

@@ -62,7 +62,7 @@ const SCREENS = {
   BookingDetail: { at: (s) => `bookings/${s.booking.id}`, shows: 'Dhuku Arena' },
   TournamentDetail: { at: (s) => `tournaments/${s.cup.id}`, shows: 'Valley Cup' },
   TournamentForm: { at: (s) => `owner/tournament-form/${s.cup.id}`, shows: 'Sport', off: /^Save/ },
-  OwnerConsole: { at: () => 'owner?tab=grounds', shows: 'Dhuku Arena' },
+  OwnerConsole: { at: () => 'owner', shows: 'Dhuku Arena' },
   OwnerGround: { at: (s) => `owner/grounds/${s.ground.id}`, shows: 'Dhuku Arena' },
   GroundForm: { at: (s) => `owner/ground-form/${s.ground.id}`, shows: 'Address', off: /^Save/ },
   Conversations: { at: () => 'chat', shows: /See you at six/ },

@@ -137,6 +137,35 @@ test('closing says how many bookings it cancels, and the ground can reopen', asy
   await see('Open the day sheet');
 });
 
+test('the callers of a court that has closed can still be reached', async () => {
+  const { id, owner } = await world.ground();
+  const ram = { groundId: id, customerName: 'Ram', customerPhone: '9841234567' };
+  await owner.post('/owner/bookings', { ...ram, startAt: world.at(1, '18:00') });
+  await owner.patch(`/grounds/${id}`, { active: false });
+  await openApp({ as: owner, at: 'owner' });
+  await tap('Next day');
+  await see('No open courts');
+  await tap(/Ram/);
+  await see('+9779841234567');
+});
+
+test('yesterday’s no-show is marked, and shows on that player’s next booking', async () => {
+  const [ground, asha] = [await world.ground(), await world.user({ displayName: 'Asha' })];
+  await world.book(asha, ground, world.at(1, '18:00'));
+  await world.book(asha, ground, world.at(2, '19:00'));
+  await advanceClock(msBetween(now(), world.at(2, '09:00')));
+  await openApp({ as: ground.owner, at: 'owner' });
+  await tap('Previous day');
+  await tap(/^Asha, 18:00–19:00/);
+  await see(asha.contact);
+  await tap('No-show', 'radio');
+  await tap('Back');
+  await screen.findByRole('button', { name: /^Asha, No-show, / });
+  await tap('Next day');
+  await tap(/^Asha, 19:00–20:00/);
+  await see('1 no-show at your grounds');
+});
+
 test('after midnight, the sheet opens on today, with what is left of the night', async () => {
   const ground = await world.ground({ openTime: '08:00', closeTime: '08:00' });
   await world.book(await world.user(), ground, world.at(2, '01:00'));

@@ -84,9 +84,10 @@ export const policies = {
     groundCloses: 'It closes, and its address and photos are erased.',
     bookings_one: 'Your upcoming booking is cancelled.',
     bookings_other: 'Your {{count}} upcoming bookings are cancelled.',
-    groundBookings_one: '1 upcoming booking at your grounds is cancelled, and its booker is told.',
+    groundBookings_one:
+      '1 upcoming booking at your grounds is cancelled. A player is told, but not a phone customer.',
     groundBookings_other:
-      '{{count}} upcoming bookings at your grounds are cancelled, and those who booked are told.',
+      '{{count}} upcoming bookings at your grounds are cancelled. Players are told, but not phone customers.',
     calledOff: 'It is called off, and its teams are told.',
     places_one: '1 upcoming match loses the place you typed, and its players are told.',
     places_other:

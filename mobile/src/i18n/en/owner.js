@@ -18,9 +18,9 @@ export const owner = {
     question: 'Close {{name}}?',
     consequence_zero: 'Players can no longer find or book it. You can reopen it at any time.',
     consequence_one:
-      'Its 1 future booking is cancelled, and the booker is told. Reopening does not bring it back.',
+      'Its 1 future booking is cancelled, and reopening does not bring it back. A player is told, but not a phone customer.',
     consequence_other:
-      'Its {{count}} future bookings are cancelled, and the bookers are told. Reopening does not bring them back.',
+      'Its {{count}} future bookings are cancelled, and reopening does not bring them back. Players are told, but not phone customers.',
     keep: 'Keep open',
   },
 

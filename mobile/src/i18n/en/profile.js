@@ -54,7 +54,7 @@ export const profile = {
     bookingCount_other: '{{count}} upcoming bookings are cancelled',
     grounds: 'Your grounds',
     groundCloses: 'It closes, and its address and photos are erased.',
-    bookersTold: 'Those who booked are told.',
+    bookersTold: 'Players are told, but not phone customers.',
     places: 'Places you typed',
     placeCount_one: '1 upcoming match loses its place',
     placeCount_other: '{{count}} upcoming matches lose their place',

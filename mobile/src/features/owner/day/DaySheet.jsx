@@ -36,11 +36,14 @@ export function DaySheet() {
 
   const sheet = ({ courts, cancelled }) =>
     courts.length === 0 ? (
-      <EmptyState
-        icon="stadium-variant"
-        title={t('daySheet.noCourts')}
-        hint={t('daySheet.noCourtsHint')}
-      />
+      <PageBody>
+        <EmptyState
+          icon="stadium-variant"
+          title={t('daySheet.noCourts')}
+          hint={t('daySheet.noCourtsHint')}
+        />
+        <Cancelled bookings={cancelled} />
+      </PageBody>
     ) : (
       <Grid
         key={date}
@@ -50,15 +53,7 @@ export function DaySheet() {
         onPressCell={open}
         onPressCourt={({ id }) => navigation.navigate('OwnerGround', { groundId: id })}
       >
-        {cancelled.length > 0 && (
-          <Section title={t('bookings.tab.cancelled')} count={cancelled.length}>
-            <Card variant="rows">
-              {cancelled.map((booking) => (
-                <DayRow key={booking.id} booking={booking} />
-              ))}
-            </Card>
-          </Section>
-        )}
+        <Cancelled bookings={cancelled} />
       </Grid>
     );
 
@@ -87,5 +82,20 @@ export function DaySheet() {
       {run && <BlockSheet groundId={court.id} slots={run} onClose={close} />}
       {block && <LiftSheet groundId={block.groundId} block={block} onClose={close} />}
     </>
+  );
+}
+
+/** Shown for closed courts too, since the owner still has to ring their phone customers. */
+function Cancelled({ bookings }) {
+  const { t } = useTranslation();
+  if (bookings.length === 0) return null;
+  return (
+    <Section title={t('bookings.tab.cancelled')} count={bookings.length}>
+      <Card variant="rows">
+        {bookings.map((booking) => (
+          <DayRow key={booking.id} booking={booking} />
+        ))}
+      </Card>
+    </Section>
   );
 }

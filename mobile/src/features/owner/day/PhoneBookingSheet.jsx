@@ -59,7 +59,7 @@ export function PhoneBookingSheet({ court, slot, now, onBlock, onClose }) {
   return (
     <Sheet visible title={slotText(t, slot, now)} onClose={close} footer={book}>
       <Text color="secondary">{court.name}</Text>
-      <FormText {...field('customerName')} autoCapitalize="words" autoComplete="off" />
+      <FormText {...field('customerName')} autoFocus autoCapitalize="words" autoComplete="off" />
       <EarlierCustomers form={form} />
       <FieldPair>
         <FormText
