@@ -70,6 +70,8 @@ export const DAILY_CAPS = {
   challenges: { all: 60, each: 10 },
   matches: { all: 120, each: 70 },
   moves: { all: 120, each: 10 },
+  /** Counted for the player, whoever holds the link. */
+  link_answers: { each: 20 },
   bookings: { all: 40 },
   tournaments: { all: 40 },
   entries: { all: 500, each: 10 },

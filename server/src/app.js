@@ -15,6 +15,7 @@ import { groundRoutes } from './features/grounds/routes.js';
 import { homeRoutes } from './features/home/routes.js';
 import { idempotencyRoutes } from './features/idempotency/routes.js';
 import { imageRoutes } from './features/images/routes.js';
+import { linkRoutes } from './features/links/routes.js';
 import { matchRoutes } from './features/matches/routes.js';
 import { moderationRoutes } from './features/moderation/routes.js';
 import { noticeRoutes } from './features/notices/routes.js';
@@ -51,6 +52,7 @@ const FEATURES = [
   daySheetRoutes,
   matchRoutes,
   chatRoutes,
+  linkRoutes,
   challengeRoutes,
   teamRoutes,
   ratingRoutes,

@@ -7,6 +7,7 @@ import { liftLock } from '../src/features/auth/attempts.js';
 import { documentPage } from '../src/features/policies/documents.js';
 import { scratch } from './support/cli.js';
 import { assertRefused } from './support/client.js';
+import { hiddenIn } from './support/links.js';
 import { serverForFile, serverForTest } from './support/suite.js';
 
 const app = await serverForFile({ OPERATOR_EMAIL: 'help@play.example' });
@@ -18,7 +19,7 @@ const DISCLOSED = {
   'Your position and pictures': ['images', 'places'],
   'Teams and matches': [
     ...['teams', 'memberships', 'challenges', 'matches', 'series', 'squads', 'availability'],
-    ...['match_events', 'match_terms', 'result_reports', 'ratings'],
+    ...['match_events', 'match_terms', 'result_reports', 'ratings', 'links'],
   ],
   'Grounds and tournaments': [
     'grounds',
@@ -50,10 +51,6 @@ const submit = (to, fields) =>
   app.anonymous.call('POST', `/delete-account${to}`, String(new URLSearchParams(fields)), {
     'content-type': 'application/x-www-form-urlencoded',
   });
-const hiddenIn = ({ body }) =>
-  Object.fromEntries(
-    [...body.matchAll(/type="hidden" name="(\w+)" value="(.*?)"/g)].map((each) => each.slice(1)),
-  );
 
 async function review(contact) {
   assert.equal((await submit('', { contact })).status, 200);

@@ -41,7 +41,7 @@ const STYLE = new Markup(`<style>
   a:active { opacity: .65 }
 </style>`);
 
-/** The frame of every page that the server draws itself. */
+/** The frame of every page that the server draws itself. A style in `head` overrides the frame's. */
 export const page = (t, title, head, body) =>
   html`<!doctype html>
     <html lang="en">
@@ -50,7 +50,7 @@ export const page = (t, title, head, body) =>
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="color-scheme" content="dark" />
         <title>${title} · ${t('terms.appName')}</title>
-        ${head} ${STYLE}
+        ${STYLE} ${head}
       </head>
       <body>
         <main>
@@ -59,3 +59,5 @@ export const page = (t, title, head, body) =>
         </main>
       </body>
     </html>`.text;
+
+export const sendPage = (reply, text) => reply.type('text/html; charset=utf-8').send(text);

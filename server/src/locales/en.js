@@ -1,7 +1,9 @@
+import { answerPage } from './answer-page.js';
 import { policies } from './policies.js';
 
 /** Text that only the server shows. */
 export const serverText = {
+  answerPage,
   policies,
   share: {
     summary: '{{facts}}. Ask to join on $t(terms.appName).',

@@ -18,7 +18,7 @@ The app takes no payments. A booking is between you and the ground’s owner, an
 It is offered as it is, and may change or stop. Nothing here takes away a right that the law gives you. If you are too young to agree by yourself, a parent or guardian must agree for you. You can delete your account at any time.`;
 
 // server/test/policies.test.js says which of these headings covers each table.
-const PRIVACY = `This is what the server stores about you, who sees it, and for how long. The app has no adverts, trackers or cookies. The operator, who runs the server, can read all that it stores.
+const PRIVACY = `This is what the server stores about you, who sees it, and for how long. The app has no adverts or trackers. The operator, who runs the server, can read all that it stores.
 
 # Your account
 Your e-mail address or mobile number is used to send you sign-in codes and urgent notices, through the operator’s mail or SMS provider. A ground’s owner sees it while you have a confirmed booking there, and for a day after it ends. No other user does.
@@ -36,6 +36,8 @@ The server keeps your teams, roles and requests, challenges, matches, answers an
 
 Anyone signed in sees a team’s members and its matches’ times and scores. Answers and a typed place go to the squads only, and an answer’s note to your own team. A team’s name, pictures, city and description are on its share page, which needs no sign-in.
 
+A member can share a link to a match, and a mail can hold one for you. Whoever has the link sees the match, its place, and that squad’s names and answers until a day after kick-off, with no sign-in. A leader can end the team’s links.
+
 # Grounds and tournaments
 The server keeps your bookings, with their time, price and any reason for cancelling. The ground’s owner sees them, and so does a team that you book for. A ground or tournament that you list can be seen by anyone who is signed in.
 
@@ -51,7 +53,7 @@ The people whom you block are kept until you unblock them. A report holds who ma
 Codes sent and wrong tries are kept for a day, with the code, contact and network address as keyed hashes. Actions that have a daily limit are counted for a day, under a keyed hash of your contact. A sign-in is kept until {{sessionDays}} days after its last use, and the id of what a request made for {{requestDays}} days. The server’s log holds only faults, with no codes or contacts.
 
 # On your device
-The app keeps your sign-in, drafts and copies of what you have opened, so that it works offline. Signing out erases them.
+The app keeps your sign-in, drafts and copies of what you have opened, so that it works offline. Signing out erases them. If you answer from a team’s link, one cookie remembers which name you tapped. There are no others.
 
 # Deleting your account
 Delete it in Settings, or with the link below. Your contact, names, photo, city, notes, message text, typed places, notices and blocks are erased at once. Your future bookings and unfinished tournaments are cancelled. Your grounds close, and lose their address and photos.

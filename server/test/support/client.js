@@ -35,7 +35,7 @@ export function createClient(url, token) {
       ...more,
     };
     const { response, bytes } = await send(url + path, { method, headers }, sent.bytes);
-    const isJson = response.headers['content-type']?.includes('json');
+    const isJson = method !== 'HEAD' && response.headers['content-type']?.includes('json');
     return {
       status: response.statusCode,
       headers: new Headers(response.headers),

@@ -1,15 +1,10 @@
+import { groupsOf, lineUpOf, verdictOf } from '#rules/line-up.js';
 import { matchPath, webLink } from '#rules/links.js';
 import { formatMoney } from '#rules/money.js';
-import { hasEnough, isReady } from '#rules/ready.js';
 import { sideOf } from '#rules/sides.js';
 import { shareOf } from '#rules/squads.js';
 import { placeOf } from '../grounds/placeOf';
 import { countText, teamOf, titleOf } from './fixture';
-
-const GROUPS = ['placed', 'waiting', 'maybe', 'none', 'no'];
-
-export const squadOf = (match, teamId) =>
-  match.availability.filter((member) => member.teamId === teamId);
 
 /** A side's places, fee, share and message. Empty for a side that is not the user's. */
 export const termsOf = (match, teamId) => match.squads.find((each) => each.teamId === teamId) ?? {};
@@ -19,35 +14,6 @@ export const nameOf = (t, { displayName, hasAccount }) =>
   displayName ?? t(hasAccount ? 'terms.deletedUser' : 'terms.unnamedPlayer');
 
 export const nth = (t, count) => t('squad.nth', { count, ordinal: true });
-
-function groupOf({ state, waiting }) {
-  if (state !== 'yes') return state ?? 'none';
-  return waiting ? 'waiting' : 'placed';
-}
-
-/** A squad in answer order. Each member gains their `group`, and their `position` in it from 1. */
-export function lineUpOf(match, teamId) {
-  const turnOf = ({ state, turn }) => (state ? turn : 0);
-  const inOrder = squadOf(match, teamId).sort((a, b) => turnOf(a) - turnOf(b));
-  return GROUPS.flatMap((group) =>
-    inOrder
-      .filter((member) => groupOf(member) === group)
-      .map((member, index) => ({ ...member, group, position: index + 1 })),
-  );
-}
-
-/** A line-up as `{group, members}`, without the empty groups. `listedIn` can put a member elsewhere. */
-export const groupsOf = (lineUp, listedIn = ({ group }) => group) =>
-  GROUPS.map((group) => ({
-    group,
-    members: lineUp.filter((member) => listedIn(member) === group),
-  })).filter(({ members }) => members.length > 0);
-
-/** The answer to "can we play?": ready, enough or short. */
-export function verdictOf(match, teamId) {
-  if (isReady(match, teamId)) return 'ready';
-  return hasEnough(match.sport, sideOf(match, teamId).yesCount) ? 'enough' : 'short';
-}
 
 /** The number that a side is still filling up to, while its share is bound to fall. Else null. */
 export function fillsTo(match, teamId, isOpen) {

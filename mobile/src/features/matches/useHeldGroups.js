@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useFocusEffect } from '@react-navigation/native';
-import { groupsOf } from './squad';
+import { groupsOf } from '#rules/line-up.js';
 
 /**
  * A line-up's `groups`. After `hold()` every row stays where it is, so that none moves under the

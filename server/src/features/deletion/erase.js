@@ -68,6 +68,7 @@ export async function erase(work, id) {
     db('usernames').where({ ownerId: id }).delete(),
     db('idempotency_keys').where({ userId: id }).delete(),
     db('notices').where({ userId: id }).delete(),
+    db('links').where({ userId: id }).delete(),
     db('user_blocks').where({ blockerId: id }).orWhere({ blockedId: id }).delete(),
     db('barred_players').where({ ownerId: id }).orWhere({ userId: id }).delete(),
     db('conversation_reads').where({ userId: id }).delete(),

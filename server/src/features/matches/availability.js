@@ -31,30 +31,34 @@ function leadersAnswer(work, teams, before, { userId, note, teamId }) {
   return { team, note: before?.note ?? null, setBy: work.userId };
 }
 
-/** A player answers for themselves, or a leader for the `userId` that they give. */
-export async function answer(work, matchId, input) {
+/**
+ * The one way to answer. Under the locks, `settle` checks the right to and says for which team.
+ * Gives `unchanged`, `changed`, or `unseated` for a stand-in who is now out.
+ */
+export async function answerFor(work, matchId, userId, input, settle) {
   const { state } = input;
-  const userId = input.userId ?? work.userId;
   const { match, teams } = await lockMatch(work, matchId);
   const before = await work.db('availability').where({ matchId, userId }).first();
-  const settle = userId === work.userId ? ownAnswer : leadersAnswer;
-  const { team, note, setBy } = settle(work, teams, before, input);
+  const settled = await settle(work, teams, before, { ...input, match });
+  const { team, note, setBy, byLink = false } = settled;
   enforce(whyFrozen(match, work.now));
+  if (input.startAt && input.startAt !== match.startAt) refuse('time_changed');
   const standIn = team.standInIds.includes(userId);
   if (standIn && endsStandIn(state)) {
-    return unseat(work, { match, teams, team }, userId, setBy ? 'released' : 'dropped_out');
+    await unseat(work, { match, teams, team }, userId, setBy ? 'released' : 'dropped_out');
+    return 'unseated';
   }
 
   const isSame = before?.state === state && before.teamId === team.id;
-  // Repeating what a leader set makes it the player's own, but not the other way round.
-  if (isSame && (setBy || (before.note === note && !before.setBy))) return;
+  // Repeating what a leader or a link set makes it the player's own, but not the other way round.
+  const takesOver = before?.setBy || (before?.byLink && !byLink);
+  if (isSame && (setBy || (before.note === note && !takesOver))) return 'unchanged';
   const losing = !isSame && before?.state === 'yes' && teams.find(({ id }) => id === before.teamId);
   const gaining = !isSame && state === 'yes' && team;
   // A new yes goes last, and moves nobody, unless it confirms one from before a new time.
   const reordered = [losing, before?.earlierState && gaining].filter(Boolean);
-  await tellingPlaces(work, match, reordered, () =>
-    storeAnswer(work, match, before, { userId, teamId: team.id, state, note, setBy, standIn }),
-  );
+  const after = { userId, teamId: team.id, state, note, setBy, standIn, byLink };
+  await tellingPlaces(work, match, reordered, () => storeAnswer(work, match, before, after));
 
   if (losing) {
     const cause = losing === team ? state : 'switched';
@@ -66,4 +70,11 @@ export async function answer(work, matchId, input) {
   }
   if (gaining) await welcomeYes(work, match, team, userId);
   work.changed(everyoneIn(teams), 'match', matchId);
+  return 'changed';
+}
+
+/** A player answers for themselves, or a leader for the `userId` that they give. */
+export async function answer(work, matchId, input) {
+  const userId = input.userId ?? work.userId;
+  await answerFor(work, matchId, userId, input, userId === work.userId ? ownAnswer : leadersAnswer);
 }

@@ -61,6 +61,7 @@ const squadRows = prepared((db, { id, homeTeamId, awayTeamId }) =>
       ...['username', 'displayName', 'avatarUrl', 'nameOnly'].map((column) => `users.${column}`),
       ...ANSWER_COLUMNS.map((column) => `answer.${column}`),
       'answer.standIn',
+      'answer.byLink',
       'answer.teamId as sideId',
       'setter.displayName as setByName',
     ),
@@ -87,6 +88,10 @@ const ratingsOf = prepared((db, { id }) => db('ratings').where({ matchId: id }))
 const isInSquad = (row, match) =>
   row.sideId ? row.sideId === row.teamId : row.joinedAt < match.startAt;
 
+/** Both squads, each player with their answer in full. */
+export const readSquads = async (db, match) =>
+  (await squadRows(db, match)).filter((row) => isInSquad(row, match));
+
 /**
  * Of the other side a player sees each state, and no name that its owner did not give themselves.
  * A stand-in sees that much of their own side too, and who in it has a place.
@@ -103,10 +108,11 @@ function squadsSeen(match, rows, userId) {
   return rows.map((row) => {
     const hasAccount = !row.nameOnly;
     if (memberTeamIdsOf(viewer).includes(row.teamId) || (row.standIn && row.userId === userId)) {
-      return { ...row, hasAccount, waiting: waiting.includes(row), paid: Boolean(row.paid) };
+      const flags = { paid: Boolean(row.paid), byLink: Boolean(row.byLink) };
+      return { ...row, ...flags, hasAccount, waiting: waiting.includes(row) };
     }
     const displayName = hasAccount ? row.displayName : null;
-    const hidden = { note: null, setBy: null, setByName: null, paid: null };
+    const hidden = { note: null, setBy: null, setByName: null, paid: null, byLink: null };
     const waits = row.teamId === viewer.standInFor ? waiting.includes(row) : null;
     return { ...row, hasAccount, displayName, waiting: waits, ...hidden };
   });
@@ -125,8 +131,7 @@ export async function matchDetail(db, id, userId, now, { wasInSquad } = {}) {
     return Object.fromEntries(PUBLIC_MATCH_FIELDS.map((name) => [name, match[name]]));
   }
 
-  const rows = (await squadRows(db, match)).filter((row) => isInSquad(row, match));
-  const availability = squadsSeen(match, rows, userId);
+  const availability = squadsSeen(match, await readSquads(db, match), userId);
   const teamIds = memberTeamIdsOf(match.viewer);
   const history = (await historyOf(db, match))
     .filter((event) => event.type !== 'reminded' || teamIds.includes(event.teamId))

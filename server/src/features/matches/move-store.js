@@ -36,7 +36,7 @@ async function retime(work, match, teams, startAt) {
   await db('availability')
     .where({ matchId: match.id })
     .whereNotNull('state')
-    .update({ earlierState: db.ref('state'), state: null, setBy: null });
+    .update({ earlierState: db.ref('state'), state: null, setBy: null, byLink: false });
   for (const team of teams) await record(work, match, team, { type: 'moved', yesCount: 0 });
   await retractAbout(work, match.id, everyoneIn(teams));
 }

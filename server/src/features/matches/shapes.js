@@ -98,6 +98,8 @@ const availabilityShape = extend(personShape, {
   role: maybeString,
   standIn: boolean,
   hasAccount: boolean,
+  // Whether it was given on a link's page. Null for the other side's players.
+  byLink: nullable(boolean),
   // Rises with each new answer to the match.
   turn: maybeInteger,
   earlierState: maybeString,

@@ -1,11 +1,11 @@
 import { confirmDeletionSchema, requestCodeSchema, verifyCodeSchema } from '#rules/schemas/auth.js';
 import { describeError, statusOf } from '../../http/errors.js';
 import { PUBLIC, networkOf } from '../../http/guards.js';
+import { sendPage } from '../../http/page.js';
 import { refuse } from '../../services/refusal.js';
 import { proveContact, releaseContact, requestCode } from '../auth/codes.js';
 import { deleteAccount, previewDeletion } from '../deletion/delete-account.js';
 import { STEPS, createDeletePages } from './delete-pages.js';
-import { sendPage } from './frame.js';
 
 /** Deletion with no app. The code is checked at each step, and spent with the account. */
 export function addDeleteRoutes(app, context) {

@@ -37,5 +37,3 @@ export function policyPage({ t, config: { operatorEmail } }, title, content) {
     </footer>`;
   return page(t, title, STYLE, body);
 }
-
-export const sendPage = (reply, text) => reply.type('text/html; charset=utf-8').send(text);

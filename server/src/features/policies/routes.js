@@ -1,10 +1,10 @@
 import { POLICY_PATHS } from '#rules/links.js';
 import { PUBLIC } from '../../http/guards.js';
+import { sendPage } from '../../http/page.js';
 import { withForms } from '../../http/forms.js';
 import { createDeletePages } from './delete-pages.js';
 import { addDeleteRoutes } from './delete-routes.js';
 import { documentPage } from './documents.js';
-import { sendPage } from './frame.js';
 
 /** The pages that the app stores ask for. Anyone may open them. */
 export async function policyRoutes(app, context) {

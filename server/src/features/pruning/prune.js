@@ -5,6 +5,7 @@ import { engineOf } from '../../db/database.js';
 
 export const KEEP_NOTICES = 90 * DAY;
 export const KEEP_IDEMPOTENCY_KEYS = 30 * DAY;
+export const KEEP_LINKS = 30 * DAY;
 // The longest window that a sign-in cap looks back over.
 const KEEP_ATTEMPTS = DAY;
 // More than the hour between runs, so that pruning catches up after the server has been off.
@@ -47,6 +48,19 @@ function pruneNotices(job, before) {
   );
 }
 
+/** A match's links go some time after it. A series' link is pinned in a chat, and stays. */
+function pruneLinks(job, before) {
+  const spent = () =>
+    job
+      .db('links')
+      .join('matches', 'matches.id', 'links.matchId')
+      .where('links.createdAt', '<', before)
+      .where('matches.startAt', '<', before)
+      .select('links.id')
+      .limit(BATCH);
+  return repeat(job, () => job.db('links').whereIn('id', spent()).delete());
+}
+
 /** The job that keeps what has expired from growing for ever. */
 export async function prune(job) {
   const { db, clock } = job;
@@ -61,6 +75,7 @@ export async function prune(job) {
   await deleteAll(job, 'daily_counts', ['seq'], olderThan(DAY));
   await deleteAll(job, 'daily_counts', ['seq'], fromTheFuture);
   await deleteAll(job, 'reports', ['id'], ['closedAt', '<', minus(time, KEEP_CLOSED_REPORTS)]);
+  await pruneLinks(job, minus(time, KEEP_LINKS));
   await pruneNotices(job, minus(time, KEEP_NOTICES));
   await engineOf(db).truncateLog(db);
 }

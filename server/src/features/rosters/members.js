@@ -2,6 +2,7 @@ import { consequencesOf, whyNotAsShown } from '#rules/consequences.js';
 import { roleChanges, roleOf, whyNotLeave, whyNotRemove, whyNotSetRole } from '#rules/roster.js';
 import { enforce } from '../../services/refusal.js';
 import { lockTeam, readTeam } from '../access/members.js';
+import { dropLinks } from '../links/store.js';
 import { dropFromSquads } from '../matches/squad-changes.js';
 import { noticesOf, notify } from '../notices/notify.js';
 import { archiveTeam } from '../teams/actions.js';
@@ -36,6 +37,7 @@ async function closeTeam(work, team) {
   await endAllRequests(work, team);
   await archiveTeam(work, team.id);
   await eraseNames(work, team);
+  await dropLinks(work, { teamId: team.id });
 }
 
 /** The captain hears of each removal, even one that has just been named as costing a yes. */
@@ -54,6 +56,7 @@ async function endMembership(work, { id: teamId, members, memberIds }, userId, e
   // First, so that an opponent hears that the match is off, and not just that ready was lost.
   if (team.memberIds.length === 0) await closeTeam(work, team);
   await dropFromSquads(work, team, userId, endReason);
+  await dropLinks(work, { teamId, userId });
   if (endReason === 'removed') {
     if (memberIds.includes(userId)) {
       await notify(work, [userId], {

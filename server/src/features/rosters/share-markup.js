@@ -1,6 +1,7 @@
 import { URL_SCHEME, joinPath, teamLink, webLink } from '#rules/links.js';
 import { CANVAS, MOTIFS, STRIPES } from '#rules/motifs.js';
-import { colorsOf, initialsOf } from '#rules/team-look.js';
+import { colorsOf } from '#rules/team-look.js';
+import { previewTags, teamLogo } from '../../http/page-parts.js';
 import { html, page } from '../../http/page.js';
 import { withSingleBlankLines } from '#rules/text.js';
 
@@ -20,24 +21,21 @@ export function teamPage({ t, config: { publicUrl } }, team) {
   const { name, username, bannerUrl, logoUrl } = team;
   const facts = [t(`terms.sport.${team.sport}`), t(`terms.skill.${team.skill}`), team.city];
   const picture = bannerUrl ?? (logoUrl && `${logoUrl}/preview`);
-  const head = html`<meta property="og:type" content="website" />
-    <meta property="og:site_name" content="${t('terms.appName')}" />
-    <meta property="og:title" content="${name}" />
-    <meta property="og:description" content="${t('share.summary', { facts: facts.join(' · ') })}" />
-    <meta property="og:url" content="${teamLink(publicUrl, username)}" />
-    ${picture && html`<meta property="og:image" content="${publicUrl}${picture}" />`}
-    <meta name="twitter:card" content="${bannerUrl ? 'summary_large_image' : 'summary'}" />`;
+  const head = previewTags(t, {
+    title: name,
+    description: t('share.summary', { facts: facts.join(' · ') }),
+    url: teamLink(publicUrl, username),
+    image: picture && publicUrl + picture,
+    isWide: Boolean(bannerUrl),
+  });
   const banner = bannerUrl
     ? html`<img class="banner" src="${bannerUrl}" alt="" />`
     : drawnBanner(team.sport);
-  const logo = logoUrl
-    ? html`<img class="logo" src="${logoUrl}?size=small" alt="" />`
-    : html`<div class="logo" aria-hidden="true">${initialsOf(team) || '@'}</div>`;
   const { bright, deep } = colorsOf(team);
   const body = html`<div style="--bright: ${bright}; --deep: ${deep}">
     ${banner}
     <section>
-      ${logo}
+      ${teamLogo(team)}
       <header>
         <h1 dir="auto">${name}</h1>
         <p>@${username}</p>

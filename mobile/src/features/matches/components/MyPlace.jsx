@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { lineUpOf } from '#rules/line-up.js';
 import { formatMoney } from '#rules/money.js';
 import { useMe } from '../../../api/me';
-import { fillsTo, lineUpOf, nth, termsOf } from '../squad';
+import { fillsTo, nth, termsOf } from '../squad';
 import { Fact } from './Facts';
 
 /** What the user's yes comes to, where their side has a cap or a fee: a place and its share, or a wait. */

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { squadOf } from '#rules/line-up.js';
 import { hasEnough } from '#rules/ready.js';
 import { needsReminder, whyNotRemind } from '#rules/reminders.js';
 import { useMe } from '../../../api/me';
@@ -12,7 +13,6 @@ import { formatTime, formatWhen } from '../../../utils/time';
 import { InviteSheet } from '../../teams/components/InviteSheet';
 import { teamOf } from '../fixture';
 import { useRemind } from '../queries';
-import { squadOf } from '../squad';
 
 /** Remind the undecided who are on the app and, if all the undecided would not be enough, invite more players. */
 export function NextStep({ match, teamId, now }) {

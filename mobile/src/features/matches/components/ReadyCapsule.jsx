@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { verdictOf } from '#rules/line-up.js';
 import { isReady, whyNotReady } from '#rules/ready.js';
 import { sideOf } from '#rules/sides.js';
 import { problemText } from '../../../api/errors';
@@ -9,7 +10,6 @@ import { Sheet } from '../../../components/Sheet';
 import { useTapGuard } from '../../../components/useTapGuard';
 import { colors, radii } from '../../../theme/tokens';
 import { teamOf } from '../fixture';
-import { verdictOf } from '../squad';
 import { useTap } from '../useTaps';
 import { Meter } from './Meter';
 import { NextStep } from './NextStep';

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { lineUpOf } from '#rules/line-up.js';
 import { isOver, isUpcoming } from '#rules/matches.js';
 import { isOwnMatch, teamIdsOf } from '#rules/sides.js';
 import { useMe } from '../../../api/me';
@@ -11,7 +12,7 @@ import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { sizes, space } from '../../../theme/tokens';
 import { teamOf } from '../fixture';
-import { lineUpOf, termsOf } from '../squad';
+import { termsOf } from '../squad';
 import { useHeldGroups } from '../useHeldGroups';
 import { AnswerRow, PaymentRow } from './LeaderRows';
 import { SquadRow } from './SquadRow';

@@ -1,0 +1,45 @@
+import { answerLink } from '#rules/links.js';
+import { ANSWERS, costsReady } from '#rules/ready.js';
+import { waitsBehind } from '#rules/squads.js';
+import { html } from '../../../http/page.js';
+import { icon, note } from './icons.js';
+
+/** What the reader should know before they tap. */
+function hintsFor(t, { match, link, reader, yesCount, maxPlayers }) {
+  const { state, earlierState } = reader;
+  const saidYes = state === 'yes';
+  return [
+    earlierState && t('answerPage.moved', { state: t(`terms.answer.${earlierState}`) }),
+    saidYes && costsReady({ match, teamId: link.teamId, yesCount }) && t('answerPage.costsReady'),
+    !saidYes && waitsBehind(yesCount, maxPlayers) && t('answerPage.full', { maxPlayers }),
+    reader.standIn && t('answerPage.standIn'),
+    link.userId && t('answerPage.personal'),
+  ].filter(Boolean);
+}
+
+/** "Can you play?", for a reader whom the link may answer for. */
+export function questionMarkup(t, view) {
+  const { match, link, reader } = view;
+  const { displayName: name, group, position } = reader;
+  const button = (state) =>
+    html`<button
+      class="${state}"
+      name="state"
+      value="${state}"
+      aria-pressed="${String(state === reader.state)}"
+    >
+      ${icon(state)}${t(`terms.answer.${state}`)}
+    </button>`;
+  return html`<div class="row asked">
+      <h2>${t('answerPage.questionFor', { name })}</h2>
+      ${!link.userId && html`<a class="small" href="?as=">${t('answerPage.notMe')}</a>`}
+    </div>
+    <form method="post" action="${answerLink('', link.token)}">
+      ${!link.userId && html`<input type="hidden" name="userId" value="${reader.userId}" />`}
+      <input type="hidden" name="matchId" value="${match.id}" />
+      <input type="hidden" name="startAt" value="${match.startAt}" />
+      ${ANSWERS.map(button)}
+    </form>
+    ${reader.state && note(group, t(`answerPage.standing.${group}`, { position }), 'status')}
+    ${hintsFor(t, view).map((hint) => html`<p>${hint}</p>`)}`;
+}

@@ -1,0 +1,56 @@
+export const answerPage = {
+  fixture: '{{first}} vs {{second}}',
+  when: '{{startAt, dateTime}}',
+  meter: {
+    count: '{{yesCount}} of {{minimum}} available',
+    over: '{{yesCount}} available',
+    short: '{{missing}} more needed',
+    enough: 'Enough to play',
+    ready: 'Ready',
+  },
+
+  question: 'Can you play?',
+  questionFor: '{{name}}, can you play?',
+  pick: 'Tap your name to answer.',
+  notMe: 'Not you?',
+  standing: {
+    placed: 'You are in.',
+    waiting: 'You are number {{position}} on the waiting list.',
+    maybe: 'You said maybe.',
+    no: 'You said no.',
+  },
+  moved: 'The time has changed. You had said {{state}}.',
+  costsReady: 'The team is ready, and would not be without your yes.',
+  full: 'All {{maxPlayers}} places are taken. A new yes joins the waiting list.',
+  standIn: 'You are standing in. After a no, you need a new offer to come back.',
+  personal: 'This link answers for you, so don’t pass it on.',
+  notSaved: 'Not saved. {{reason}}',
+
+  squad: 'The squad',
+  groups: {
+    placed: 'In · {{number}}',
+    waiting: 'Waiting list · {{number}}',
+    maybe: 'Maybe · {{number}}',
+    none: 'No reply · {{number}}',
+    no: 'No · {{number}}',
+  },
+
+  account: 'You have an account, so nobody can answer for you from this link.',
+  otherSide: 'You have answered for the other team. You can change sides in the app.',
+  answerInApp: 'Answer in the app',
+  openInApp: 'Open in the app',
+  phoneApp: 'I have the app installed',
+  stranger: 'New to {{team}}, or want reminders of its matches?',
+  askToJoin: 'Ask to join',
+
+  skipped: 'The match on {{startAt, date}} is cancelled.',
+  closed: 'Answers closed at kick-off',
+  seriesEnded: 'This weekly match has no week ahead',
+  expired: 'A link stops showing names a day after its match.',
+  gone: {
+    title: 'This link no longer works',
+    hint: 'Check that you have all of it, or ask the captain for a new one.',
+  },
+  droppedOut: { title: 'You have dropped out', hint: 'The team’s leaders have been told.' },
+  failed: { title: 'That did not work' },
+};
