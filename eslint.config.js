@@ -14,7 +14,7 @@ const SERVER_LAYERS = [
   ['matches'],
   ['chat', 'links', 'ratings'],
   ['results'],
-  ['challenges'],
+  ['challenges', 'wanted'],
   ['teams'],
   ['rosters'],
   ['tournaments', 'blocking'],

@@ -43,6 +43,9 @@ export const REJOIN_WAIT = DAY;
 export const CHALLENGE_LEAD = 2 * HOUR;
 export const RECHALLENGE_WAIT = DAY;
 
+export const MAX_WANTED_PLAYERS = 20;
+export const MAX_WAITING_OFFERS = 50;
+
 export const MAX_UNANSWERED_MESSAGES = 5;
 export const MAX_MESSAGES_A_MINUTE = 30;
 
@@ -72,6 +75,8 @@ export const DAILY_CAPS = {
   moves: { all: 120, each: 10 },
   /** Counted for the player, whoever holds the link. */
   link_answers: { each: 20 },
+  posts: { all: 60, each: 10 },
+  offers: { all: 40, each: 5 },
   bookings: { all: 40 },
   tournaments: { all: 40 },
   entries: { all: 500, each: 10 },

@@ -12,6 +12,8 @@ export const NOTICE_SWITCHES = ['matches', 'challenges', 'teams', 'bookings', 'c
 const TEAM = { switch: 'teams', subject: 'team' };
 const CHALLENGE = { switch: 'challenges', subject: 'challenge' };
 const MATCH = { switch: 'matches', subject: 'match' };
+// For someone outside a match, who may open only what it has posted.
+const OFFER = { switch: 'matches', subject: 'wanted', idField: 'matchId' };
 const BOOKING = { switch: 'bookings', subject: 'booking' };
 const GROUND = { switch: 'bookings', subject: 'ground' };
 const TOURNAMENT = { switch: 'teams', subject: 'tournament' };
@@ -21,7 +23,8 @@ const QUESTION = { urgent: true, asks: true };
 /**
  * Every type of notice that the inbox holds.
  * - `switch`: the one that mutes it.
- * - `subject`: the kind of record that it opens. A `match` is the one in its `matchId`, and so on.
+ * - `subject`: the kind of record that it opens. A `match` is the one in its `matchId`, and so on,
+ *   unless `idField` names another.
  * - `unreadWhile`: it counts as unread only while all of these hold. The conditions are in the
  *   server's `notices/unread.js`, and those of a team are about the reader's own.
  * - `urgent`: it also goes by e-mail or SMS to someone whose app is closed.
@@ -78,6 +81,15 @@ export const NOTICE_TYPES = {
   result_agreed: { ...MATCH, unreadWhile: ['member'] },
   result_disputed: { ...MATCH, unreadWhile: ['member', 'disputed'] },
 
+  player_offered: { ...MATCH, unreadWhile: ['leader', 'upcoming'] },
+  opponent_offered: { ...MATCH, unreadWhile: ['leader', 'upcoming'] },
+  opponent_accepted: { ...MATCH, unreadWhile: ['member', 'upcoming'], urgent: true },
+  opponent_found: { ...MATCH, unreadWhile: ['member', 'upcoming'] },
+  offer_declined: { ...OFFER, unreadWhile: [] },
+  offer_closed: { ...OFFER, unreadWhile: [] },
+  offer_match_cancelled: { ...OFFER, unreadWhile: [] },
+  offer_match_moved: { ...OFFER, unreadWhile: ['upcoming'] },
+
   booking_made: { ...BOOKING, unreadWhile: ['booked'] },
   booking_given_up: { ...BOOKING, unreadWhile: [] },
   booking_cancelled: { ...BOOKING, unreadWhile: [], urgent: true },
@@ -119,8 +131,8 @@ export const switchOf = (type) => entryOf(type).switch;
 
 /** What a notice opens: `{ kind, id }`. Both are missing for a type that only a newer server knows. */
 export function subjectOf(notice) {
-  const kind = entryOf(notice.type)?.subject;
-  return kind ? { kind, id: notice[`${kind}Id`] } : {};
+  const { subject: kind, idField = `${kind}Id` } = entryOf(notice.type) ?? {};
+  return kind ? { kind, id: notice[idField] } : {};
 }
 
 /** Why a yes stopped counting, as in "Hema left the team". */

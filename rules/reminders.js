@@ -1,6 +1,6 @@
 import { MATCH_LENGTH, completesAt, whyFrozen } from './matches.js';
 import { problem } from './problems.js';
-import { ASK_AHEAD } from './series.js';
+import { ASK_AHEAD, isWeekly } from './series.js';
 import { HOUR, minus, plus, waitEndsAt } from './time.js';
 
 export const REMIND_WAIT = 3 * HOUR;
@@ -15,7 +15,7 @@ export const MAX_LOCAL_REMINDERS = 50;
 function checksOf(match) {
   const { startAt } = match;
   const checks = {
-    ask: match.seriesId && minus(startAt, ASK_AHEAD),
+    ask: isWeekly(match) && minus(startAt, ASK_AHEAD),
     day_before: minus(startAt, 24 * HOUR),
     last_call: minus(startAt, 3 * HOUR),
     result: plus(startAt, MATCH_LENGTH),

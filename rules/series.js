@@ -30,8 +30,11 @@ export function nextWeekDueAt(series, starts, zone) {
   return byCount && byCount < byRhythm ? byCount : byRhythm;
 }
 
+/** Whether a match follows its series. A week that has found an opponent is agreed with them alone. */
+export const isWeekly = (match) => Boolean(match.seriesId) && !match.awayTeamId;
+
 /** Whether the squad has been asked yet. For a week of a series, that happens a week ahead. */
-export const isAsked = (match, now) => !match.seriesId || minus(match.startAt, ASK_AHEAD) <= now;
+export const isAsked = (match, now) => !isWeekly(match) || minus(match.startAt, ASK_AHEAD) <= now;
 
 /** `singleCount` is the team's matches ahead outside its `seriesCount` running series. */
 export function whyNoRoom({ singleCount, seriesCount }, { weekly = false } = {}) {

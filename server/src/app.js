@@ -29,6 +29,7 @@ import { statusRoutes } from './features/status/routes.js';
 import { teamRoutes } from './features/teams/routes.js';
 import { tournamentRoutes } from './features/tournaments/routes.js';
 import { userRoutes } from './features/users/routes.js';
+import { wantedRoutes } from './features/wanted/routes.js';
 import { addAppLinks } from './http/app-links.js';
 import { createErrorHandler, notFoundHandler } from './http/errors.js';
 import { addGuards } from './http/guards.js';
@@ -54,6 +55,7 @@ const FEATURES = [
   chatRoutes,
   linkRoutes,
   challengeRoutes,
+  wantedRoutes,
   teamRoutes,
   ratingRoutes,
   resultRoutes,

@@ -7,12 +7,14 @@ import { rewindEarlyChecks, sendTimedNotices } from './features/matches/reminder
 import { extendSeries } from './features/matches/series.js';
 import { mailReports } from './features/moderation/mail.js';
 import { prune } from './features/pruning/prune.js';
+import { settleWanted } from './features/wanted/settle.js';
 
 // Each job finds its work in the database, so a missed or repeated run changes nothing.
 const JOBS = [
   { run: rewindEarlyChecks, every: 20 * SECOND },
   { run: extendSeries, every: 20 * SECOND },
   { run: sendTimedNotices, every: 20 * SECOND },
+  { run: settleWanted, every: 2 * SECOND },
   { run: raiseRelayedEvents, every: 2 * SECOND },
   { run: sendUrgentNotices, every: 2 * SECOND },
   { run: mailReports, every: 2 * SECOND },

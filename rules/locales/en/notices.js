@@ -86,6 +86,17 @@ export const notices = {
     'The weekly match of {{team}} has moved, starting with {{startAt, dateTime}}',
   series_stopped: 'The weekly match of {{team}} has stopped, as nobody answered {{weeks}} in a row',
 
+  player_offered: '{{actor}} offers to play for {{team}} on {{startAt, dateTime}}',
+  opponent_offered: '{{opponent}} offers to play {{team}} on {{startAt, dateTime}}',
+  opponent_accepted: '{{opponent}} accepted! {{team}} plays them on {{startAt, dateTime}}',
+  opponent_found: '{{team}} has an opponent for {{startAt, dateTime}}: {{opponent}}',
+  offer_declined: '{{opponent}} declined your offer to play on {{startAt, dateTime}}',
+  offer_closed: 'Your offer to {{opponent}} for {{startAt, dateTime}} is no longer needed',
+  offer_match_cancelled:
+    '{{opponent}}’s match on {{startAt, dateTime}} is cancelled, which ends your offer',
+  offer_match_moved:
+    '{{opponent}} moved the match that you offered to play. It is on {{startAt, dateTime}}. Withdraw if that no longer suits.',
+
   message_received: '{{actor}}: {{text}}',
   booking_made: '{{actor}} booked {{ground}} for {{startAt, dateTime}}',
   booking_given_up: '{{actor}} cancelled their booking of {{ground}} on {{startAt, dateTime}}',

@@ -39,6 +39,12 @@ export const problems = {
   daily_challenges: 'You can send {{max}} challenges a day. Try again after {{retryAt, dateTime}}.',
   daily_challenges_each:
     'You can challenge one team {{max}} times a day. Try again after {{retryAt, dateTime}}.',
+  daily_posts: 'You can put up {{max}} posts a day. Try again after {{retryAt, dateTime}}.',
+  daily_posts_each:
+    'You can post for one match {{max}} times a day. Try again after {{retryAt, dateTime}}.',
+  daily_offers: 'You can make {{max}} offers a day. Try again after {{retryAt, dateTime}}.',
+  daily_offers_each:
+    'You can offer for one match {{max}} times a day. Try again after {{retryAt, dateTime}}.',
   daily_matches: 'You can schedule {{max}} matches a day. Try again after {{retryAt, dateTime}}.',
   daily_matches_each:
     'You can schedule {{max}} matches a day for one team. Try again after {{retryAt, dateTime}}.',
@@ -115,6 +121,20 @@ export const problems = {
   request_approved: 'Already approved by {{name}}',
   request_declined: 'Already declined by {{name}}',
   sport_in_use: 'The sport cannot change while the team has an open challenge or a scheduled match',
+
+  // Wanted
+  has_opponent: 'This match already has an opponent',
+  opponent_is_drawn: 'The tournament’s draw decides the opponent',
+  no_free_places: 'Every place is taken. Add places before you ask for players.',
+  too_many_wanted: 'There is room for {{max}} more. Add places, or ask for fewer.',
+  post_closed: 'They are no longer looking',
+  already_in_match: 'You are already in this match',
+  too_many_offers: 'They already have {{max}} offers waiting. Try again later.',
+  not_your_offer: 'Only whoever made an offer can withdraw it',
+  offer_accepted: 'This offer has already been accepted',
+  offer_declined: 'This offer has been declined',
+  offer_withdrawn: 'This offer has been withdrawn',
+  offer_closed: 'This offer has ended, or the place has gone',
 
   // Challenges
   too_soon: 'The match must be at least {{hours}} hours from now',

@@ -30,6 +30,7 @@ import * as undoingAndErasing from './migrations/028-undoing-and-erasing.js';
 import * as links from './migrations/029-links.js';
 import * as daySheet from './migrations/032-day-sheet.js';
 import * as priceBands from './migrations/033-price-bands.js';
+import * as wanted from './migrations/034-wanted.js';
 import * as standIns from './migrations/036-stand-ins.js';
 
 // A released migration never changes. Add the next one at the end.
@@ -64,6 +65,7 @@ const MIGRATIONS = {
   '029-links': links,
   '032-day-sheet': daySheet,
   '033-price-bands': priceBands,
+  '034-wanted': wanted,
   '036-stand-ins': standIns,
 };
 

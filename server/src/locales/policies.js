@@ -38,6 +38,8 @@ Anyone signed in sees a team’s members and its matches’ times and scores. An
 
 A member can share a link to a match, and a mail can hold one for you. Whoever has the link sees the match, its place, and that squad’s names and answers until a day after kick-off, with no sign-in. A leader can end the team’s links.
 
+A post that a team needs an opponent or players can be seen by anyone who is signed in, with its note, the match’s time, its listed ground or city, and a player’s share of the fee. An offer to play and its note go to that team’s leaders, with your profile.
+
 # Grounds and tournaments
 The server keeps your bookings, with their time, price and any reason for cancelling. The ground’s owner sees them, and so does a team that you book for. A ground or tournament that you list can be seen by anyone who is signed in.
 

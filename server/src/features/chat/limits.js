@@ -1,16 +1,18 @@
 import { whyTooFast, whyWaitForAnswer } from '#rules/chat.js';
 import { MINUTE, minus } from '#rules/time.js';
 import { enforce } from '../../services/refusal.js';
+import { matchesBetween, teamIdsIn } from './queries.js';
 
-/** Whether a team has ever written to the other, challenged it, countered or accepted. */
-async function hasAnswered(db, { id, channelName }, teamId) {
+/** Whether a team has ever written to the other, challenged it, countered or had a match with it. */
+async function hasAnswered(db, conversation, teamId) {
+  const { id, channelName } = conversation;
   const challenge = db('challenges')
     .where({ pairKey: channelName })
-    .where((any) =>
-      any.where({ fromTeamId: teamId }).orWhere({ status: 'accepted' }).orWhere('version', '>', 1),
-    );
+    .where((any) => any.where({ fromTeamId: teamId }).orWhere('version', '>', 1));
   const message = db('messages').where({ conversationId: id, teamId });
-  return Boolean((await challenge.first('id')) ?? (await message.first('id')));
+  const match = matchesBetween(db, teamIdsIn(conversation));
+  for (const sign of [message, challenge, match]) if (await sign.first('id')) return true;
+  return false;
 }
 
 /**

@@ -12,6 +12,9 @@ import { keyOfTeams, teamIdsOfUser } from '../access/members.js';
 export const teamIdsIn = ({ firstTeamId, secondTeamId }) =>
   [firstTeamId, secondTeamId].filter(Boolean);
 
+export const matchesBetween = (db, teamIds) =>
+  db('matches').whereIn('homeTeamId', teamIds).whereIn('awayTeamId', teamIds);
+
 export const leadersIn = (db, conversations) =>
   db('memberships')
     .whereIn('teamId', conversations.flatMap(teamIdsIn))
@@ -40,7 +43,8 @@ const unreadBy = (db, userId) =>
 
 function described(db, conversations, userId, now) {
   const challenges = () => db('challenges').where({ pairKey: db.ref('conversations.channelName') });
-  const matches = () => challenges().join('matches', 'matches.challengeId', 'challenges.id');
+  const matches = () =>
+    matchesBetween(db, [db.ref('conversations.firstTeamId'), db.ref('conversations.secondTeamId')]);
   const lastShown = shownTo(db, userId).select('shown.seq').orderBy('shown.seq', 'desc').limit(1);
   const query = withReads(conversations, userId)
     .leftJoin('messages as last', {

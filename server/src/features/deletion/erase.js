@@ -85,6 +85,8 @@ export async function erase(work, id) {
       db(table).where({ placeBy: id }).update({ locationText: null, placeBy: null }),
     ),
     db('matches').where({ movePlaceBy: id }).update({ moveLocationText: null }),
+    db('wanted_posts').where({ noteBy: id }).update({ note: null }),
+    db('offers').where({ userId: id }).update({ note: null }),
     db('squads').where({ messageBy: id }).update({ message: null }),
     db('series').where({ messageBy: id }).update({ message: null }),
     db('result_reports').where({ userId: id }).update({ reason: null }),

@@ -5,7 +5,7 @@ import { withinPlace } from '../places/queries.js';
 const CITY_KEYS = { 'parts.rank': 'number', 'parts.nameKey': 'text', 'parts.id': 'id' };
 
 /** The place that Discover looks in: the one named, else the user's city, widened to `scope`. */
-async function placeInScope(db, userId, filters) {
+export async function placeInScope(db, userId, filters) {
   const level = SCOPES.find((each) => filters[`${each}Id`]);
   const scope = filters.scope ?? level ?? 'city';
   if (!level) return db('users').where({ id: userId }).first(`${scope}Id`);

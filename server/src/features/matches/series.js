@@ -76,7 +76,7 @@ async function hasGoneSilent({ db, now }, seriesId) {
 
 async function stop(work, team, seriesId) {
   await work.db('series').where({ id: seriesId }).update({ dueAt: null });
-  const weeks = await upcomingMatchesOf(work, team.id).where({ seriesId });
+  const weeks = await upcomingMatchesOf(work, team.id).where({ seriesId, awayTeamId: null });
   await storeCancelled(work, weeks, [team]);
   // The next week falls to be asked about at this same moment, and that job may have run first.
   for (const week of weeks) await retractAbout(work, week.id, team.memberIds);
