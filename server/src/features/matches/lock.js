@@ -6,11 +6,23 @@ import { withStandIns } from '../access/stand-ins.js';
 
 const readMatch = async (db, id) => found(await db('matches').where({ id }).first());
 
-/** Locks a match's teams, then reads it afresh. `teams` is as `readSides` gives it. */
-export async function lockMatch(work, matchId) {
-  const locked = await lockTeams(work, teamIdsOf(await readMatch(work.db, matchId)));
+/**
+ * Locks a match's teams, and perhaps one `other`, then reads it afresh. `teams` is as `readSides`
+ * gives it. It lets an outsider through.
+ */
+export async function lockSides(work, matchId, otherId) {
+  const ids = teamIdsOf(await readMatch(work.db, matchId));
+  const locked = await lockTeams(work, otherId ? [...ids, otherId] : ids);
   const match = await readMatch(work.db, matchId);
-  const teams = await withStandIns(work.db, match, locked);
+  // An opponent may have been accepted during the wait.
+  if (teamIdsOf(match).join() !== ids.join()) return lockSides(work, matchId, otherId);
+  const all = await withStandIns(work.db, match, locked);
+  return { match, teams: all.slice(0, ids.length), other: all[ids.length] };
+}
+
+/** As `lockSides`, for those who may see the match. */
+export async function lockMatch(work, matchId) {
+  const { match, teams } = await lockSides(work, matchId);
   // To outsiders, a team's own match does not exist. A job has no user.
   const isOutsider = work.userId && !everyoneIn(teams).includes(work.userId);
   if (isOutsider && isOwnMatch(match)) refuse('not_found');

@@ -7,18 +7,10 @@ import { requireNotBlocked } from '../access/blocks.js';
 import { requireLeader } from '../access/members.js';
 import { countToday } from '../limits/daily.js';
 import { requireRoom } from '../matches/create.js';
-import { aboutMatch } from '../matches/lock.js';
+import { aboutMatch, lockSides } from '../matches/lock.js';
 import { notify } from '../notices/notify.js';
 import { flagOf, isOpen, isOutside, posts } from './open.js';
-import {
-  endOffer,
-  lockOffer,
-  lockWithOffered,
-  offerChanged,
-  sendersOf,
-  tellSenders,
-  topicOf,
-} from './store.js';
+import { endOffer, lockOffer, offerChanged, sendersOf, tellSenders, topicOf } from './store.js';
 
 async function findOpenPost({ db, userId, now }, matchId, kind, forTeamId) {
   const all = await posts(db)
@@ -53,7 +45,7 @@ export async function makeOffer(work, matchId, { teamId = null, forTeamId, note 
   const { db, userId } = work;
   // So that the note cannot be stored after its writer's account has been erased.
   await work.lock({ users: [userId] });
-  const { match, teams, offered } = await lockWithOffered(work, matchId, teamId);
+  const { match, teams, other: offered } = await lockSides(work, matchId, teamId);
   const post = await findOpenPost(work, matchId, offered ? 'opponent' : 'players', forTeamId);
   const team = teams.find(({ id }) => id === post.teamId);
   if (offered) await requireFitTeam(work, offered, team);

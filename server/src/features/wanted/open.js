@@ -49,7 +49,7 @@ export const isOutside = (db, userId) => (query) =>
       db('availability as given').where({
         'given.matchId': db.ref('matches.id'),
         'given.userId': userId,
-        'given.state': 'yes',
+        'given.standIn': true,
       }),
     );
 

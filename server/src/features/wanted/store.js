@@ -1,6 +1,6 @@
-import { teamIdsOf } from '#rules/sides.js';
 import { found } from '../../services/refusal.js';
-import { lockTeams, readTeam } from '../access/members.js';
+import { readTeam } from '../access/members.js';
+import { lockSides } from '../matches/lock.js';
 import { notify, retract } from '../notices/notify.js';
 import { flagOf, offers, stands } from './open.js';
 
@@ -25,27 +25,14 @@ export const withStanding = (db, now, query) =>
 export const statusOf = ({ status, isStanding }) =>
   status === 'waiting' && !isStanding ? 'closed' : status;
 
-/**
- * Locks a match's `teams` and the `offered` team, if there is one, in one go. Unlike `lockMatch`
- * it lets an outsider through, so the caller checks who is asking.
- */
-export async function lockWithOffered(work, matchId, offeredId) {
-  const read = async () => found(await work.db('matches').where({ id: matchId }).first());
-  const sideIds = teamIdsOf(await read());
-  const locked = await lockTeams(work, [...sideIds, offeredId].filter(Boolean));
-  const match = await read();
-  if (teamIdsOf(match).join() !== sideIds.join()) return lockWithOffered(work, matchId, offeredId);
-  return { match, teams: locked.slice(0, sideIds.length), offered: locked[sideIds.length] };
-}
-
-/** An `offer`, read under those locks, with the `team` that posted. */
+/** An `offer` with its `match`, the locked `teams`, the `team` that posted and any `offered`. */
 export async function lockOffer(work, matchId, offerId) {
   const { db } = work;
   const row = () => offerRows(db).where({ 'offers.id': offerId, 'post.matchId': matchId }).first();
-  const locked = await lockWithOffered(work, matchId, found(await row()).teamId);
+  const { other: offered, ...locked } = await lockSides(work, matchId, found(await row()).teamId);
   const offer = found(await withStanding(db, work.now, row()));
   const team = found(locked.teams.find(({ id }) => id === offer.forTeamId));
-  return { ...locked, team, offer: { ...offer, status: statusOf(offer) } };
+  return { ...locked, team, offered, offer: { ...offer, status: statusOf(offer) } };
 }
 
 /** Who speaks for an offer: the player, or today's leaders of the team that was offered. */
