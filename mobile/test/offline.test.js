@@ -63,6 +63,7 @@ const SCREENS = {
   TournamentDetail: { at: (s) => `tournaments/${s.cup.id}`, shows: 'Valley Cup' },
   TournamentForm: { at: (s) => `owner/tournament-form/${s.cup.id}`, shows: 'Sport', off: /^Save/ },
   OwnerConsole: { at: () => 'owner', shows: 'Dhuku Arena' },
+  OwnerTotals: { at: () => 'owner/totals', shows: 'Download CSV' },
   OwnerGround: { at: (s) => `owner/grounds/${s.ground.id}`, shows: 'Dhuku Arena' },
   GroundForm: { at: (s) => `owner/ground-form/${s.ground.id}`, shows: 'Address', off: /^Save/ },
   Conversations: { at: () => 'chat', shows: /See you at six/ },

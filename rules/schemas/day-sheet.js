@@ -1,7 +1,7 @@
 import { object } from 'yup';
 import { MAX_WEEKS, OUTCOMES } from '../day-sheet.js';
 import { MAX_LENGTH } from '../limits.js';
-import { REQUIRED, amount, choice, id, instant, text, whole } from './fields.js';
+import { REQUIRED, amount, choice, date, id, instant, text, whole } from './fields.js';
 
 export const phoneBookingSchema = object({
   groundId: id().required(REQUIRED),
@@ -15,5 +15,10 @@ export const phoneBookingSchema = object({
 });
 
 export const outcomeSchema = object({ outcome: choice(OUTCOMES).nullable().defined(REQUIRED) });
+
+export const rangeQuery = object({
+  from: date().required(REQUIRED),
+  to: date().required(REQUIRED),
+});
 
 export const customerQuery = object({ q: text(MAX_LENGTH.name) });

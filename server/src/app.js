@@ -12,6 +12,7 @@ import { discoverRoutes } from './features/discover/routes.js';
 import { bookingRoutes } from './features/grounds/booking-routes.js';
 import { daySheetRoutes } from './features/grounds/day-sheet-routes.js';
 import { groundRoutes } from './features/grounds/routes.js';
+import { totalsRoutes } from './features/grounds/totals-routes.js';
 import { homeRoutes } from './features/home/routes.js';
 import { idempotencyRoutes } from './features/idempotency/routes.js';
 import { imageRoutes } from './features/images/routes.js';
@@ -51,6 +52,7 @@ const FEATURES = [
   groundRoutes,
   bookingRoutes,
   daySheetRoutes,
+  totalsRoutes,
   matchRoutes,
   chatRoutes,
   linkRoutes,

@@ -1,6 +1,7 @@
 import { jwtDecode } from 'jwt-decode';
 import { create } from 'zustand';
 import { wipePhotoFiles } from '../services/compressor';
+import { wipeCsvFiles } from '../services/saveFile';
 import { clearToken, readToken, saveToken } from '../services/tokenStore';
 import { createQueryClient, persistCache, removeCache } from './cache';
 import { keys } from './keys';
@@ -34,7 +35,7 @@ async function openAccount(token) {
   return { id, token, storage, queryClient, close: await persistCache(queryClient, storage) };
 }
 
-const wipeDevice = () => Promise.all([wipeAccounts(), wipePhotoFiles()]);
+const wipeDevice = () => Promise.all([wipeAccounts(), wipePhotoFiles(), wipeCsvFiles()]);
 
 /** Drafts and their pictures exist nowhere else, so they stay. The copy of the server's data goes. */
 const keepOnlyDrafts = (id) =>

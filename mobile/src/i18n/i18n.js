@@ -30,6 +30,7 @@ import { safety } from './en/safety';
 import { search } from './en/search';
 import { squad } from './en/squad';
 import { teams } from './en/teams';
+import { totals } from './en/totals';
 import { tournaments } from './en/tournaments';
 
 // One file for each feature, beside the rules' own `problems`, `terms` and `notices`.
@@ -61,6 +62,7 @@ const text = {
   search,
   squad,
   teams,
+  totals,
   tournaments,
 };
 

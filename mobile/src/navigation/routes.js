@@ -17,6 +17,7 @@ import { Inbox } from '../features/notices/screens/Inbox';
 import { GroundForm } from '../features/owner/screens/GroundForm';
 import { OwnerConsole } from '../features/owner/screens/OwnerConsole';
 import { OwnerGround } from '../features/owner/screens/OwnerGround';
+import { OwnerTotals } from '../features/owner/screens/OwnerTotals';
 import { TournamentForm } from '../features/owner/screens/TournamentForm';
 import { DeleteAccount } from '../features/profile/screens/DeleteAccount';
 import { EditProfile } from '../features/profile/screens/EditProfile';
@@ -156,6 +157,7 @@ export const routes = [
     title: 'tournaments.one',
   },
   { name: 'OwnerConsole', component: OwnerConsole, path: 'owner', title: 'owner.title' },
+  { name: 'OwnerTotals', component: OwnerTotals, path: 'owner/totals', title: 'totals.title' },
   {
     name: 'OwnerGround',
     component: OwnerGround,

@@ -93,6 +93,7 @@ export const sizes = {
   day: 64,
   /** The narrowest column of the day sheet. */
   court: 96,
+  chart: 140,
   thumbnail: 90,
   cover: 180,
   /** A logo's corner radius, as a share of its side. */

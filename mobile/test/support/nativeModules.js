@@ -38,6 +38,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => require('./photos').fileSystem);
 jest.mock('@react-native-clipboard/clipboard', () =>
   require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
 );
+jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
 jest.mock('react-native-maps', () => require('./maps').maps);
 jest.mock('@react-native-community/geolocation', () => require('./maps').geolocation);
 jest.mock('../../src/services/buildSettings', () => ({

@@ -101,6 +101,8 @@ export const fileSystem = {
   TemporaryDirectoryPath: FOLDER,
   readdir: async () => fileNames(),
   readFile: async (uri, encoding) => files.get(uri).toString(encoding),
+  writeFile: async (path, text, encoding) =>
+    void files.set(`file://${path}`, Buffer.from(text, encoding)),
   unlink: async (path) => void files.delete(`file://${path}`),
 };
 

@@ -165,6 +165,7 @@ export const problems = {
   bad_currency: 'Enter a three-letter currency code, such as NPR',
   unknown_currency: '{{currency}} is not a currency code. Did you mean {{local}}?',
   bad_ground_phone: 'Enter one phone number, with its area code if it is a landline',
+  range_too_long: 'Choose at most {{days}} days',
   too_many_bands: 'A ground has at most {{max}} price bands',
   bands_overlap: 'The prices for {{first, band}} and {{second, band}} overlap',
   pin_unset:

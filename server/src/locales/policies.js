@@ -58,7 +58,7 @@ Codes sent and wrong tries are kept for a day, with the code, contact and networ
 The app keeps your sign-in, drafts and copies of what you have opened, so that it works offline. Signing out erases them. If you answer from a team’s link, one cookie remembers which name you tapped. There are no others.
 
 # Deleting your account
-Delete it in Settings, or with the link below. Your contact, names, photo, city, notes, message text, typed places, notices and blocks are erased at once. Your future bookings and unfinished tournaments are cancelled. Your grounds close, and lose their address and photos.
+Delete it in Settings, or with the link below. Your contact, names, photo, city, notes, message text, typed places, notices and blocks are erased at once. Your future bookings and unfinished tournaments are cancelled. Your grounds close, and lose their address, phone number and photos.
 
 Results, ratings, past answers and past bookings stay, under an id with no name. So do the names of teams, grounds and tournaments. A team with other members stays with them. If your account was suspended, a keyed hash of its contact stays, so that the suspension holds. A backup made earlier holds your data until the operator discards it.`;
 
@@ -85,7 +85,7 @@ export const policies = {
     handed_over: '{{heir}} becomes captain.',
     archived:
       'You are its last member with an account, so it is archived, and its description, pictures and roster are erased.',
-    groundCloses: 'It closes, and its address and photos are erased.',
+    groundCloses: 'It closes, and its address, phone number and photos are erased.',
     bookings_one: 'Your upcoming booking is cancelled.',
     bookings_other: 'Your {{count}} upcoming bookings are cancelled.',
     groundBookings_one:

@@ -72,6 +72,11 @@ export const groundRoutes = {
   'PATCH /bookings/:id': [OWNER, async (s) => [await bookingAt(s), { outcome: 'paid' }]],
   'GET /grounds/:id/busy': [OWNER, async (s) => [await groundAt(s, '/busy')]],
   'GET /owner/day': [WITH_PROFILE, (s) => [`/owner/day?date=${s.app.day(0)}`]],
+  'GET /owner/totals': [WITH_PROFILE, () => ['/owner/totals?from=2030-03-01&to=2030-03-31']],
+  'GET /owner/bookings.csv': [
+    WITH_PROFILE,
+    () => ['/owner/bookings.csv?from=2030-03-01&to=2030-03-31'],
+  ],
   'GET /owner/customers': [WITH_PROFILE, () => ['/owner/customers']],
   'GET /owner/barred': [WITH_PROFILE, () => ['/owner/barred']],
   'PUT /owner/barred/:userId': [OWNER, (s) => [`/owner/barred/${s.callers.player.id}`]],

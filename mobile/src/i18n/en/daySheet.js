@@ -10,8 +10,8 @@ export const daySheet = {
   noCourts: 'No open courts',
   noCourtsHint: 'List or reopen one under Grounds, and its day shows here.',
 
-  previous: 'Previous day',
-  next: 'Next day',
+  previous: { day: 'Previous day', week: 'Previous week', month: 'Previous month' },
+  next: { day: 'Next day', week: 'Next week', month: 'Next month' },
   change: '{{day}}, pick another day',
   pick: 'Pick a day',
   show: 'Show this day',

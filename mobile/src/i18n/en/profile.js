@@ -53,7 +53,7 @@ export const profile = {
     bookingCount_one: '1 upcoming booking is cancelled',
     bookingCount_other: '{{count}} upcoming bookings are cancelled',
     grounds: 'Your grounds',
-    groundCloses: 'It closes, and its address and photos are erased.',
+    groundCloses: 'It closes, and its address, phone number and photos are erased.',
     bookersTold: 'Players are told, but not phone customers.',
     places: 'Places you typed',
     placeCount_one: '1 upcoming match loses its place',

@@ -82,6 +82,7 @@ export function Offer({ header, ground, slot, preset, match }) {
         disabled: Boolean(objection),
         onPress: book,
       };
+  const facts = { ...slot, ...shown, groundName: ground.name, address: ground.address };
   const capsule = (
     <>
       <View style={styles.failure}>
@@ -89,12 +90,11 @@ export function Offer({ header, ground, slot, preset, match }) {
       </View>
       <Capsule
         title={formatMoney(shown.price, shown.currency)}
-        caption={slotText(t, slot, now)}
+        caption={slotText(t, facts, now)}
         action={action}
       />
     </>
   );
-  const facts = { ...slot, ...shown, groundName: ground.name, address: ground.address };
   const hours = CANCEL_LEAD / HOUR;
   return (
     <Page header={header} capsule={capsule}>

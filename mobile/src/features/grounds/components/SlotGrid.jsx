@@ -29,18 +29,15 @@ function byDaypart(slots) {
   return runs;
 }
 
-function asPlayerSees(t, slot, now) {
+function describe(t, slot, now) {
   if (slot.bookingId) return { caption: t('grounds.slot.yours'), tone: 'success' };
   const notOffered = whyNotOffer(slot, now);
   if (slot.free && !notOffered) return { caption: formatMoney(slot.price, slot.currency) };
   return { caption: t(`grounds.slot.${notOffered?.code ?? 'taken'}`), disabled: true };
 }
 
-/**
- * The slots of `date`'s grid by daypart. `describe(slot)` gives `{caption, tone?, disabled?, selected?}` in
- * place of what a player sees, which is the price or why the slot is not on offer.
- */
-export function SlotGrid({ date, slots, onPress, describe }) {
+/** The slots of `date`'s grid by daypart, each with its price or why it is not on offer. */
+export function SlotGrid({ date, slots, onPress }) {
   const { t } = useTranslation();
   const now = useNow();
   return byDaypart(slots).map((run) => (
@@ -58,7 +55,7 @@ export function SlotGrid({ date, slots, onPress, describe }) {
             date={date}
             slot={slot}
             onPress={() => onPress(slot)}
-            {...(describe ? describe(slot) : asPlayerSees(t, slot, now))}
+            {...describe(t, slot, now)}
           />
         ))}
       </View>
@@ -66,22 +63,17 @@ export function SlotGrid({ date, slots, onPress, describe }) {
   ));
 }
 
-function Slot({ date, slot, caption, tone, disabled, selected, onPress }) {
+function Slot({ date, slot, caption, tone, disabled, onPress }) {
   const { ink, tint } = tones[tone] ?? { ink: 'accent', tint: colors.raised };
   const span = formatSpan(slot);
   return (
     <View style={styles.cell}>
       <Tappable
         label={datedUnlessOn(date, slot, `${span}, ${caption}`)}
-        aria-selected={selected}
         disabled={disabled}
         dimmed={false}
         onPress={onPress}
-        style={[
-          styles.slot,
-          disabled ? styles.unavailable : { backgroundColor: tint },
-          selected && styles.selected,
-        ]}
+        style={[styles.slot, disabled ? styles.unavailable : { backgroundColor: tint }]}
       >
         <Text variant="label" color={disabled ? 'muted' : 'text'} center>
           {span}
@@ -110,5 +102,4 @@ const styles = StyleSheet.create({
     borderColor: colors.fieldLine,
   },
   unavailable: { borderColor: colors.line },
-  selected: { borderColor: colors.accent },
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Header } from '../../../components/Header';
+import { IconButton } from '../../../components/IconButton';
 import { Page } from '../../../components/Page';
 import { Tabs } from '../../../components/Tabs';
 import { MyGrounds } from '../components/MyGrounds';
@@ -13,12 +14,20 @@ const TABS = Object.keys(PARTS);
 
 export function OwnerConsole({ navigation, route }) {
   const { t } = useTranslation();
+  const groundCount = useMyGrounds().data?.length;
   // With no ground there can be no bookings, so a new owner starts by listing one.
-  const start = useMyGrounds().data?.length === 0 ? 'grounds' : 'bookings';
+  const start = groundCount === 0 ? 'grounds' : 'bookings';
   const tab = TABS.includes(route.params?.tab) ? route.params.tab : start;
   const Part = PARTS[tab];
+  const totals = groundCount > 0 && (
+    <IconButton
+      icon="chart-bar"
+      label={t('totals.title')}
+      onPress={() => navigation.navigate('OwnerTotals')}
+    />
+  );
   return (
-    <Page scroll={false} header={<Header back title={t('owner.title')} />}>
+    <Page scroll={false} header={<Header back title={t('owner.title')} actions={totals} />}>
       <OwnersOnly>
         <Tabs
           options={TABS.map((value) => ({ value, label: t(`owner.tab.${value}`) }))}
