@@ -14,10 +14,10 @@ const SERVER_LAYERS = [
   ['matches'],
   ['chat', 'links', 'ratings'],
   ['results'],
-  ['challenges', 'wanted'],
+  ['challenges', 'wanted', 'tournaments'],
   ['teams'],
   ['rosters'],
-  ['tournaments', 'blocking'],
+  ['blocking'],
   ['home', 'search', 'delivery', 'deletion', 'moderation'],
   ['policies'],
 ];

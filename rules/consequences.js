@@ -17,6 +17,8 @@ export const consequencesOf = {
     String(
       names.flatMap((name) => members.filter((each) => isSameName(name, each.displayName))).length,
     ),
+  /** A request may have been approved meanwhile, or an invitation accepted. */
+  endingEntry: (entry) => entry.status,
   closing: (futureBookingCount) => String(futureBookingCount),
 };
 

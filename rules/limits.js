@@ -80,6 +80,8 @@ export const DAILY_CAPS = {
   bookings: { all: 40 },
   tournaments: { all: 40 },
   entries: { all: 500, each: 10 },
+  named_entries: { all: 500 },
+  entry_requests: { all: 40, each: 10 },
   reports: { all: 20 },
   /** Messages that carry notices to the person, by e-mail or SMS. Sign-in codes are not counted. */
   mails: { all: 10 },

@@ -106,7 +106,14 @@ export const NOTICE_TYPES = {
     urgent: true,
   },
 
-  tournament_entered: { ...TOURNAMENT, unreadWhile: ['member', 'entered'] },
+  tournament_entered: { ...TOURNAMENT, unreadWhile: ['leader', 'invited'] },
+  entry_requested: { ...TOURNAMENT, unreadWhile: ['entryWaits'] },
+  entry_accepted: { ...TOURNAMENT, unreadWhile: [] },
+  entry_confirmed: { ...TOURNAMENT, unreadWhile: ['member'] },
+  entry_declined: { ...TOURNAMENT, unreadWhile: ['leader'] },
+  entry_removed: { ...TOURNAMENT, unreadWhile: ['member'] },
+  entry_withdrawn: { ...TOURNAMENT, unreadWhile: [] },
+  tournament_moved: { ...TOURNAMENT, unreadWhile: ['member'] },
   tournament_cancelled: { ...TOURNAMENT, unreadWhile: ['member'] },
   tournament_won: { ...TOURNAMENT, unreadWhile: ['member'] },
   tournament_reinstated: { ...TOURNAMENT, unreadWhile: ['member', 'entered'] },
@@ -139,8 +146,9 @@ export function subjectOf(notice) {
 export const describeCause = (t, cause, player) =>
   t(`notices.cause.${cause}`, { replace: { player: player ?? t('terms.deletedUser') } });
 
-/** A sentence may have a wording for several weeks, a new place alone, or a match with no opponent. */
-function contextOf({ following, placeOnly, opponent }) {
+/** A sentence may have a wording for several weeks, a new place alone, one day, or no opponent. */
+function contextOf({ following, placeOnly, opponent, startDate, endDate }) {
+  if (startDate && startDate === endDate) return 'day';
   if (following) return 'following';
   if (placeOnly) return 'place';
   return opponent ? undefined : 'alone';

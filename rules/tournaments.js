@@ -37,11 +37,5 @@ export const whyNotCallOff = (tournament, today) =>
   whyNotChangeTournament(tournament) ??
   (tournamentStatus(tournament, today) === 'completed' ? problem('tournament_over') : null);
 
-export function whyNotEnter({ tournament, team, teamCount }) {
-  if (team.hiddenAt) return problem('team_hidden');
-  if (team.archivedAt) return problem('team_archived');
-  if (team.sport !== tournament.sport) return problem('wrong_sport');
-  return teamCount >= MAX_TOURNAMENT_TEAMS
-    ? problem('tournament_full', { max: MAX_TOURNAMENT_TEAMS })
-    : null;
-}
+export const whyNotHoldAt = (ground, sport) =>
+  ground.sports.includes(sport) ? null : problem('ground_wrong_sport');

@@ -27,7 +27,7 @@ export async function createContext(config, options = {}) {
       await loadPlaces(work, config.country);
       return loadKeys(work);
     });
-    const transact = createTransact({ db, clock, events, keys });
+    const transact = createTransact({ db, clock, events, keys, timeZone: config.timeZone });
     const { t } = initI18n(i18next.createInstance(), {
       getZone: () => config.timeZone,
       text: serverText,

@@ -29,6 +29,7 @@ const DISCLOSED = {
     'barred_players',
     'tournaments',
     'tournament_teams',
+    'tournament_entries',
   ],
   'Messages and notices': [
     'conversations',

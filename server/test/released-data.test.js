@@ -24,12 +24,39 @@ function readTables(file) {
   return Object.fromEntries(rows);
 }
 
+/** Each stored tournament reads as its release gave it: with its teams, and its winner. */
+async function assertTournamentsWhole(reader, { tournaments, tournament_teams: listed, teams }) {
+  const toBadge = ({ id, name, username, sport, logoUrl }) => ({
+    id,
+    name,
+    username,
+    sport,
+    logoUrl,
+  });
+  const badgeOf = (teamId) => toBadge(teams.find(({ id }) => id === teamId));
+  assert.ok(tournaments.some(({ winnerTeamId }) => winnerTeamId));
+  for (const { createdAt, ...row } of tournaments) {
+    const read = await reader.get(`/tournaments/${row.id}`);
+    for (const [name, value] of Object.entries(row)) assert.equal(read[name], value, name);
+    const badges = listed
+      .filter((each) => each.tournamentId === row.id)
+      .map(({ teamId }) => badgeOf(teamId));
+    assert.deepEqual(new Set(read.teams.map(toBadge)), new Set(badges));
+    assert.equal(read.teamCount, badges.length);
+    assert.deepEqual(
+      read.winner && toBadge(read.winner),
+      row.winnerTeamId && badgeOf(row.winnerTeamId),
+    );
+  }
+}
+
 for (const release of readdirSync(RELEASES)) {
   test(`${release} opens whole, and can be used`, async (t) => {
     const DATA_DIR = await scratch(t);
     const file = path.join(DATA_DIR, 'database.sqlite');
     writeFileSync(file, gunzipSync(readFileSync(path.join(RELEASES, release))));
     const stored = readTables(file);
+    const original = structuredClone(stored);
     const app = await startTestServer({ DATA_DIR });
     t.after(app.close);
 
@@ -41,6 +68,9 @@ for (const release of readdirSync(RELEASES)) {
     for (const team of stored.teams) team.searchKey = searchKeyOf(team.name, team.username);
     for (const ground of stored.grounds)
       ground.searchKey = searchKeyOf(ground.name, ground.address);
+    // Both became entries, which are read back below.
+    delete stored.tournament_teams;
+    for (const tournament of stored.tournaments) delete tournament.winnerTeamId;
     // The list gains Nepal's local levels, as local-levels.test.js checks row by row.
     delete stored.places;
     opened.settings = opened.settings.filter(({ name }) => name !== 'localLevels');
@@ -64,6 +94,7 @@ for (const release of readdirSync(RELEASES)) {
     assert.equal((await captain.get('/me')).termsAgreedAt, null);
     const { matches, bookings, tournaments } = await captain.get('/home');
     assert.ok(bookings.length > 0 && tournaments.length > 0);
+    await assertTournamentsWhole(player, original);
     const [{ id, homeTeam }] = matches;
     assert.equal(
       (await captain.call('GET', homeTeam.logoUrl)).headers.get('content-type'),

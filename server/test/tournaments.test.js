@@ -90,6 +90,7 @@ test('calling one off tells its teams once, takes it off Home and the lists, and
     JSON.stringify(await person.get(path)).includes(cup.id);
   const reason = 'The roof leaks';
   await change(cup, 'POST', '/teams', team);
+  await team.captain.post(`/tournaments/${cup.id}/entries`, { teamId: team.id });
   assert.ok(await isShown('/home'));
   assert.equal((await change(cup, 'POST', '/cancel', { reason: ' ' })).status, 422);
 
@@ -109,4 +110,37 @@ test('calling one off tells its teams once, takes it off Home and the lists, and
 
   const over = await app.tournament({ from: -3 });
   await assertRefused(change(over, 'POST', '/cancel', { reason }), 422, 'tournament_over');
+});
+
+test('one held elsewhere has a city of its own, and one at a ground follows that ground', async () => {
+  const [pokhara, lalitpur] = [await app.cityId('Pokhara'), await app.cityId('Lalitpur')];
+  const away = await app.tournament({ locationText: 'Pokhara Stadium', cityId: pokhara });
+  assert.equal(away.cityId, pokhara);
+  const { body } = await change(away, 'PATCH', '', { cityId: lalitpur });
+  assert.equal(body.cityId, lalitpur);
+  assert.notEqual(body.provinceId, away.provinceId);
+  await assertRefused(change(away, 'PATCH', '', { cityId: away.provinceId }), 422, 'unknown_city');
+
+  const { id: groundId, owner: organiser, cityId } = await app.ground();
+  const home = await app.tournament({ organiser, groundId, cityId: pokhara });
+  assert.equal(home.cityId, cityId);
+  const { districtId } = await organiser.patch(`/grounds/${groundId}`, { cityId: lalitpur });
+  const moved = await organiser.get(`/tournaments/${home.id}`);
+  assert.deepEqual([moved.cityId, moved.districtId], [lalitpur, districtId]);
+});
+
+test('its ground offers its sport, whichever of the two is edited', async () => {
+  const { id: groundId, owner: organiser } = await app.ground({ sports: ['futsal'] });
+  const cricket = { organiser, sport: 'cricket' };
+  await assert.rejects(app.tournament({ ...cricket, groundId }), /ground_wrong_sport/);
+  const [away, cup] = [
+    await app.tournament(cricket),
+    await app.tournament({ organiser, groundId }),
+  ];
+  await assertRefused(change(away, 'PATCH', '', { groundId }), 422, 'ground_wrong_sport');
+  await assertRefused(change(cup, 'PATCH', '', { sport: 'cricket' }), 422, 'ground_wrong_sport');
+  const dropFutsal = () => organiser.call('PATCH', `/grounds/${groundId}`, { sports: ['cricket'] });
+  await assertRefused(dropFutsal(), 422, 'sport_hosted');
+  await change(cup, 'POST', '/cancel', { reason: 'New turf' });
+  assert.equal((await dropFutsal()).status, 200);
 });

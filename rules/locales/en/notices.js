@@ -116,7 +116,16 @@ export const notices = {
     'The match of {{team}} on {{startAt, dateTime}} has lost its booking at {{ground}}',
   match_ground_closed:
     '{{ground}} has closed. The match of {{team}} on {{startAt, dateTime}} needs another place.',
-  tournament_entered: '{{team}} is in {{tournament}}',
+  tournament_entered: '{{team}} is invited to {{tournament}}',
+  entry_requested: '{{team}} asks to enter {{tournament}}',
+  entry_accepted: '{{team}} accepted its place in {{tournament}}',
+  entry_confirmed: '{{team}} is in {{tournament}}',
+  entry_declined: '{{team}} was not given a place in {{tournament}}',
+  entry_removed: '{{team}} was taken out of {{tournament}}',
+  entry_withdrawn: '{{team}} withdrew from {{tournament}}',
+  tournament_moved:
+    '{{team}}: {{tournament}} now runs from {{startDate, date}} to {{endDate, date}}',
+  tournament_moved_day: '{{team}}: {{tournament}} is now on {{startDate, date}}',
   tournament_cancelled: '{{tournament}} is called off, so {{team}} will not play in it',
   tournament_won: '{{team}} won {{tournament}}!',
   team_hidden: '{{team}} has been hidden by the people who run this service',

@@ -57,6 +57,12 @@ export const problems = {
     'You can create {{max}} tournaments a day. Try again after {{retryAt, dateTime}}.',
   daily_entries:
     'You can enter {{max}} teams in tournaments a day. Try again after {{retryAt, dateTime}}.',
+  daily_named_entries:
+    'You can add {{max}} sides by name a day. Try again after {{retryAt, dateTime}}.',
+  daily_entry_requests:
+    'You can ask to enter tournaments {{max}} times a day. Try again after {{retryAt, dateTime}}.',
+  daily_entry_requests_each:
+    'You can ask to enter one tournament {{max}} times a day. Try again after {{retryAt, dateTime}}.',
   daily_entries_each:
     'You can enter one team, or name it the winner, {{max}} times a day. Try again after {{retryAt, dateTime}}.',
 
@@ -215,7 +221,17 @@ export const problems = {
   too_many_tournaments: 'You can have at most {{max}} tournaments that are not over',
   tournament_full: 'A tournament has at most {{max}} teams',
   wrong_sport: 'That team plays another sport',
-  teams_entered: 'Remove the teams before changing the sport',
+  team_withdrew: 'That team withdrew. Only its captain or a vice-captain can enter it again.',
+  name_entered: 'A team of that name is already listed',
+  not_entered: 'That side is not in this tournament',
+  entries_closed: 'This tournament is taking no more entries',
+  too_many_entry_requests:
+    'Too many teams are waiting for the organiser’s answer. Try again later.',
+  entry_not_requested: 'That team is no longer asking to enter',
+  sport_entered: 'The sport cannot change while the team is in a tournament. Withdraw it first.',
+  sport_hosted:
+    '{{tournament}} is to be played here. Keep its sport, or move it or call it off first.',
+  teams_entered: 'Remove the teams and decline any requests before changing the sport',
   winner_is_set: 'This tournament has a winner, so it must end before today',
   winner_stays: 'The winner cannot be removed. Set another winner first.',
 

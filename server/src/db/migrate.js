@@ -32,6 +32,7 @@ import * as daySheet from './migrations/032-day-sheet.js';
 import * as priceBands from './migrations/033-price-bands.js';
 import * as wanted from './migrations/034-wanted.js';
 import * as standIns from './migrations/036-stand-ins.js';
+import * as entries from './migrations/037-entries.js';
 
 // A released migration never changes. Add the next one at the end.
 const MIGRATIONS = {
@@ -67,6 +68,7 @@ const MIGRATIONS = {
   '033-price-bands': priceBands,
   '034-wanted': wanted,
   '036-stand-ins': standIns,
+  '037-entries': entries,
 };
 
 export const WRONG_ORIGINS = {

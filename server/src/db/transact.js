@@ -1,14 +1,16 @@
+import { toWallClock } from '#rules/time.js';
 import { refuse } from '../services/refusal.js';
 import { engineOf, isUnavailable, writeTransaction } from './database.js';
 
 const ATTEMPTS = 3;
 
 // Everyone locks in this order, so two actions can wait for each other only in one direction.
-const LOCK_ORDER = ['name', 'users', 'teams', 'grounds', 'person'];
+const LOCK_ORDER = ['name', 'users', 'tournaments', 'teams', 'grounds', 'person'];
 
 /** What an action works with: one transaction, who is acting, and the time. */
 class Work {
   #clock;
+  #timeZone;
   #lockRank = 0;
   emitted = [];
   /** Set by an action that erases what must not linger in the database's files either. */
@@ -16,12 +18,18 @@ class Work {
   /** Set for the one thing that a suspended person may still do: delete their account. */
   evenIfSuspended = false;
 
-  constructor(db, userId, { clock, keys }) {
+  constructor(db, userId, { clock, keys, timeZone }) {
     this.db = db;
     this.userId = userId;
     this.keys = keys;
     this.now = clock.now();
     this.#clock = clock;
+    this.#timeZone = timeZone;
+  }
+
+  /** The date in the deployment's zone. */
+  get today() {
+    return toWallClock(this.now, this.#timeZone).date;
   }
 
   /**
@@ -64,13 +72,13 @@ class Work {
 }
 
 /** `transact(userId, action)` runs `action(work)` as one transaction, again after a deadlock. */
-export const createTransact = ({ db, clock, events, keys }) =>
+export const createTransact = ({ db, clock, events, keys, timeZone }) =>
   async function transact(userId, action, attempt = 1) {
     let work;
     let result;
     try {
       result = await writeTransaction(db, (trx) =>
-        action((work = new Work(trx, userId, { clock, keys }))),
+        action((work = new Work(trx, userId, { clock, keys, timeZone }))),
       );
     } catch (error) {
       if (attempt < ATTEMPTS && engineOf(db).isRetryable(error)) {

@@ -46,6 +46,7 @@ const CODES_BY_STATUS = {
     'request_withdrawn',
     'request_approved',
     'request_declined',
+    'entry_not_requested',
     'already_member',
     'name_gone',
     'week_changed',

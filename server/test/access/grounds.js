@@ -1,5 +1,5 @@
 import { asForm, quarters } from '../support/pictures.js';
-import { WITH_PROFILE } from './scene.js';
+import { LEADERS, WITH_PROFILE } from './scene.js';
 
 const picture = await quarters(30, 30).png().toBuffer();
 const OWNER = ['outsider'];
@@ -22,6 +22,12 @@ const cupAt = async (s, path = '', from = -5) => {
   });
   return `/tournaments/${id}${path}`;
 };
+/** The path of the scene's team's request to enter. */
+async function entryAt(s, action = '') {
+  const path = await cupAt(s, '/entries', 7);
+  const { myTeams } = await s.team.captain.post(path, { teamId: s.team.id });
+  return `${path}/${myTeams[0].entryId}${action}`;
+}
 
 export const groundRoutes = {
   'GET /grounds': [WITH_PROFILE, () => ['/grounds']],
@@ -105,8 +111,20 @@ export const groundRoutes = {
     async (s) => [await cupAt(s, '/teams'), { username: s.team.username }],
   ],
   'DELETE /tournaments/:id/teams/:teamId': [
-    OWNER,
+    [...LEADERS, ...OWNER],
     async (s) => [await cupAt(s, `/teams/${s.team.id}`)],
+  ],
+  'POST /tournaments/:id/entries': [
+    LEADERS,
+    async (s) => [await cupAt(s, '/entries', 7), { teamId: s.team.id }],
+  ],
+  'POST /tournaments/:id/entries/:entryId/approve': [
+    OWNER,
+    async (s) => [await entryAt(s, '/approve')],
+  ],
+  'DELETE /tournaments/:id/entries/:entryId': [
+    [...LEADERS, ...OWNER],
+    async (s) => [await entryAt(s)],
   ],
   'POST /tournaments/:id/cancel': [
     OWNER,

@@ -5,13 +5,14 @@ import { heirOf, roleOf } from '#rules/roster.js';
 import { toWallClock } from '#rules/time.js';
 import { enforce } from '../../services/refusal.js';
 import { readTeam, teamIdsOfUser } from '../access/members.js';
+import { unfinishedTournaments } from '../access/tournaments.js';
 import { endSessions } from '../auth/sessions.js';
 import { updateGround } from '../grounds/actions.js';
 import { futureBookings, storeCancelled } from '../grounds/bookings.js';
 import { readGround } from '../grounds/ground.js';
 import { teamIdsStoodInFor, unseatEverywhere } from '../matches/stand-ins.js';
 import { removeMember, setRole } from '../rosters/members.js';
-import { callOffTournament, unfinishedTournamentsOf } from '../tournaments/call-off.js';
+import { callOffTournament } from '../tournaments/call-off.js';
 import { erase } from './erase.js';
 import { giveUpTypedPlaces, matchesLosingPlace, teamIdsThatMayCopy } from './typed-places.js';
 
@@ -62,7 +63,8 @@ async function effectsOnGrounds({ db, userId, now }) {
 
 async function effectsOnPlans(asker, zone) {
   const { db, userId, now } = asker;
-  const tournaments = await unfinishedTournamentsOf(db, userId, toWallClock(now, zone).date)
+  const tournaments = await unfinishedTournaments(db, toWallClock(now, zone).date)
+    .where({ organiserId: userId })
     .orderBy(['startDate', 'id'])
     .select('id', 'name');
   return { tournaments, placeCount: await count(matchesLosingPlace(asker)) };

@@ -9,6 +9,7 @@ import { tellClosed, tellNewAddress } from './booking-notices.js';
 import { futureBookings, storeCancelled } from './bookings.js';
 import { toColumns } from './columns.js';
 import { groundChanged, lockOwnGround, lockOwner } from './ground.js';
+import { keepHosting } from './hosting.js';
 
 const NEW_GROUND = { active: true, prices: [], phone: null };
 
@@ -36,6 +37,7 @@ export async function updateGround(work, id, changes, { shown, config } = {}) {
   const ground = await lockOwnGround(work, id);
   const columns = await toColumns(work.db, ground, changes, config);
   await storeEdit(work, ground, columns);
+  await keepHosting(work, ground, columns);
   if (changes.active === false) await cancelFutureBookings(work, ground, shown);
   if (columns.address !== ground.address || columns.cityId !== ground.cityId) {
     await tellNewAddress(

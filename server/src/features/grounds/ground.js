@@ -1,5 +1,6 @@
 import { fromMinor } from '#rules/money.js';
 import { problem } from '#rules/problems.js';
+import { whyNotHoldAt } from '#rules/tournaments.js';
 import { prepared } from '../../db/prepared.js';
 import { found, refuse } from '../../services/refusal.js';
 import { unlessHidden } from '../access/hidden.js';
@@ -33,7 +34,7 @@ export async function whyNotPlayAt(db, groundId, sport) {
   const ground = await findGround(db, groundId);
   if (!ground) return problem('unknown_ground');
   if (!ground.active || ground.hiddenAt) return problem('ground_closed');
-  return ground.sports.includes(sport) ? null : problem('ground_wrong_sport');
+  return whyNotHoldAt(ground, sport);
 }
 
 /** Whatever touches a slot starts here. */

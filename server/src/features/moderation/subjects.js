@@ -28,7 +28,10 @@ const SUBJECTS = {
   async tournament(db, id) {
     const row = await db('tournaments').where({ id }).first();
     if (!row) return undefined;
-    const text = lines(row.name, row.locationText, row.description, row.entryInfo);
+    const sides = await db('tournament_entries')
+      .where({ tournamentId: id, status: 'added' })
+      .pluck('name');
+    const text = lines(row.name, row.locationText, row.description, row.entryInfo, ...sides);
     return { ...row, authorId: row.organiserId, text };
   },
 };

@@ -90,6 +90,9 @@ async function takeBack(work, narrow) {
 /** Takes back the notices of topics that no longer hold, such as a request that was withdrawn. */
 export const retract = (work, ...topics) => takeBack(work, (rows) => rows.whereIn('topic', topics));
 
+/** Takes back everyone's notices that meet a `where` condition. */
+export const retractLike = (work, like) => takeBack(work, (rows) => rows.where(like));
+
 /** Takes back the notices like this that these users have not read, and gives whose they were. */
 export const retractUnread = (work, userIds, like) =>
   takeBack(work, (rows) => rows.whereIn('userId', userIds).where({ ...like, readAt: null }));

@@ -1,4 +1,5 @@
 import { OPEN_STATUSES } from '#rules/challenges.js';
+import { LISTED_STATUSES } from '#rules/entries.js';
 import { NOTICE_TYPES } from '#rules/notices.js';
 import { LEADER_ROLES } from '#rules/roster.js';
 import { MINIMUM_PLAYERS } from '#rules/sports.js';
@@ -80,7 +81,9 @@ const conditionsAt = (db, now) => {
     sameGround: (query) => query.where('matches.groundId', db.ref('notices.groundId')),
     groundClosed: (query) =>
       query.whereExists(db('grounds').where({ id: db.ref('matches.groundId'), active: false })),
-    entered: (query) => query.whereNotNull('entry.teamId'),
+    entered: (query) => query.whereIn('entry.status', LISTED_STATUSES),
+    invited: (query) => query.where('entry.status', 'added'),
+    entryWaits: (query) => query.where('entry.status', 'requested'),
   };
 };
 
@@ -93,7 +96,7 @@ function unreadNotices(db, { userId, now }) {
   const query = db('notices')
     .leftJoin('memberships as mine', on('mine', 'teamId', 'userId'))
     .leftJoin('availability as answer', on('answer', 'matchId', 'userId'))
-    .leftJoin('tournament_teams as entry', on('entry', 'tournamentId', 'teamId'))
+    .leftJoin('tournament_entries as entry', on('entry', 'tournamentId', 'teamId'))
     .leftJoin('matches', 'matches.id', 'notices.matchId')
     .leftJoin('challenges', 'challenges.id', 'notices.challengeId')
     .leftJoin('bookings', 'bookings.id', 'notices.bookingId')

@@ -1,8 +1,7 @@
-import { teamIdInLink } from '#rules/links.js';
 import { problem } from '#rules/problems.js';
 import { refusalOf, whyNotJoin } from '#rules/roster.js';
 import { fold } from '#rules/text.js';
-import { isUsername, usernameIn, usernamesIn } from '#rules/usernames.js';
+import { usernameIn } from '#rules/usernames.js';
 import { prepared } from '../../db/prepared.js';
 import { enforce } from '../../services/refusal.js';
 import { countTeamsOf, teamCards, toTeamCard } from '../teams/queries.js';
@@ -26,21 +25,6 @@ const standing = prepared((db, { teamId, userId }) =>
         .as('accountCount'),
     ),
 );
-
-/** The id of the team that pasted text names, by any username that the team has had. */
-export async function teamIdIn(db, pasted) {
-  const id = teamIdInLink(pasted);
-  if (id && (await db('teams').where({ id }).first('id'))) return id;
-  const usernames = usernamesIn(pasted).filter(isUsername);
-  const holders = await db('usernames').whereIn('username', usernames);
-  enforce(holders.length === 0 && problem('team_not_found'), 'username');
-  // A sentence may name its sender as well as the team.
-  const team = usernames
-    .map((username) => holders.find((holder) => holder.username === username))
-    .find((holder) => holder?.kind === 'team');
-  enforce(!team && problem('username_is_player'), 'username');
-  return team.ownerId;
-}
 
 /** A team as a would-be member sees it, with what stops them from asking, if anything does. */
 export async function previewTeam(db, teamId, userId, now) {

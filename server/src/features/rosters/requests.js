@@ -5,10 +5,11 @@ import { roleOf, whyNotAdmit } from '#rules/roster.js';
 import { enforce, refuse } from '../../services/refusal.js';
 import { requireNotBlocked } from '../access/blocks.js';
 import { lockTeam, readTeam, requireLeader } from '../access/members.js';
+import { teamIdIn } from '../access/pasted-team.js';
 import { countToday } from '../limits/daily.js';
 import { addToSquads } from '../matches/squad-changes.js';
 import { notify, retract } from '../notices/notify.js';
-import { previewTeam, teamIdIn } from './look-up.js';
+import { previewTeam } from './look-up.js';
 import { replaceName } from './names.js';
 
 const requestTopic = (teamId, userId) => `request ${teamId} ${userId}`;

@@ -18,10 +18,11 @@ import {
   shape,
   string,
 } from '../../http/shapes.js';
+import { teamIdIn } from '../access/pasted-team.js';
 import { teamDetail } from '../teams/detail.js';
 import { listRequestedTeams } from '../teams/queries.js';
 import { teamCardShape, teamShape } from '../teams/shapes.js';
-import { previewTeam, suggestTeams, teamIdIn } from './look-up.js';
+import { previewTeam, suggestTeams } from './look-up.js';
 import { removeMember, setRole } from './members.js';
 import { addNameRoutes } from './name-routes.js';
 import { approveRequests, decideRequest, requestToJoin, withdrawRequest } from './requests.js';

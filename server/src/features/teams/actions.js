@@ -14,6 +14,7 @@ import { replaceImage } from '../images/store.js';
 import { countToday } from '../limits/daily.js';
 import { cancelUpcomingMatches } from '../matches/cancel.js';
 import { placeIdsOf } from '../places/queries.js';
+import { openEntriesOf, withdrawEverywhere } from '../tournaments/ending.js';
 import { claimUsername } from '../users/usernames.js';
 import { countTeamsOf } from './queries.js';
 
@@ -48,19 +49,23 @@ async function rename(work, team, username) {
   enforce(whyNotRename(held.length - 1), 'username');
 }
 
-async function checkSportIsFree(work, team) {
+async function leaveSport(work, team) {
   const inUse =
     (await openChallengesOf(work, team.id).first('id')) ??
     (await runningSeriesOf(work.db, team.id).first('id')) ??
     (await matchesOf(work.db, team.id).where({ status: 'scheduled' }).first('id'));
   enforce(inUse && problem('sport_in_use'), 'sport');
+  const entered = await openEntriesOf(work, team.id).where({ status: 'accepted' }).first('id');
+  enforce(entered && problem('sport_entered'), 'sport');
+  // A stranger's invitation must not hold a team to its sport.
+  await withdrawEverywhere(work, team.id);
 }
 
 export async function updateTeam(work, id, fields) {
   const team = await lockTeam(work, id);
   requireLeader(team, work.userId);
   if (Object.keys(fields).length === 0) return;
-  if (fields.sport && fields.sport !== team.sport) await checkSportIsFree(work, team);
+  if (fields.sport && fields.sport !== team.sport) await leaveSport(work, team);
   if (fields.username) await rename(work, team, fields.username);
   const columns = await toColumns(work.db, fields, team);
   await work.db('teams').where({ id }).update(columns);
@@ -102,6 +107,7 @@ async function freeImagesAndUsernames(work, id) {
 export async function archiveTeam(work, id) {
   await work.db('teams').where({ id }).update({ archivedAt: work.now });
   await cancelOpenChallenges(work, id);
+  await withdrawEverywhere(work, id);
   await cancelUpcomingMatches(work, id);
   if (!(await matchesOf(work.db, id).first('id'))) await freeImagesAndUsernames(work, id);
 }

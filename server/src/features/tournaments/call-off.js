@@ -1,36 +1,23 @@
-import { notifyEach, retract } from '../notices/notify.js';
+import { LISTED_STATUSES } from '#rules/entries.js';
+import { retractLike } from '../notices/notify.js';
+import { tellEntrants, tournamentChanged } from './audience.js';
 
-/** An organiser's tournaments that are neither over nor called off. */
-export const unfinishedTournamentsOf = (db, organiserId, today) =>
-  db('tournaments').where({ organiserId, cancelledAt: null }).where('endDate', '>=', today);
-
-async function tellEntrants(work, { id, organiserId }, type) {
-  const { db } = work;
-  const members = await db('memberships')
-    .join('users', 'users.id', 'userId')
-    .whereIn('teamId', db('tournament_teams').where({ tournamentId: id }).select('teamId'))
-    .where({ status: 'active', nameOnly: false })
-    .select('userId', 'teamId');
-  const notice = { type, tournamentId: id, topic: `called off ${id}` };
-  await notifyEach(
-    work,
-    members.map(({ userId, teamId }) => [[userId], { ...notice, teamId }]),
-  );
-  work.changed([organiserId, ...members.map(({ userId }) => userId)], 'tournament', id);
-}
+const topicOf = (id) => `called off ${id}`;
+const OUTDATED = ['tournament_entered', 'tournament_moved', 'entry_requested', 'entry_confirmed'];
 
 /**
- * Calls a tournament off and tells everyone in its teams, once however often it is asked. It checks
+ * Calls a tournament off and tells its teams, once however often it is asked. It checks
  * nobody's right to. `reason` is null where the organiser gave none, as when their account goes.
  */
 export async function callOffTournament(work, id, reason = null) {
   const { db } = work;
   const [tournament] = await db('tournaments')
     .where({ id, cancelledAt: null })
-    .update({ cancelledAt: work.now, cancelReason: reason }, ['organiserId']);
+    .update({ cancelledAt: work.now, cancelReason: reason }, ['id', 'organiserId']);
   if (!tournament) return;
-  await retract(work, `tournament_entered ${id}`);
-  await tellEntrants(work, { id, ...tournament }, 'tournament_cancelled');
+  await retractLike(work, (like) => like.where({ tournamentId: id }).whereIn('type', OUTDATED));
+  await tellEntrants(work, id, { type: 'tournament_cancelled', topic: topicOf(id) });
+  await tournamentChanged(work, tournament);
 }
 
 export async function reinstateTournament(work, id) {
@@ -38,5 +25,7 @@ export async function reinstateTournament(work, id) {
     .db('tournaments')
     .where({ id })
     .update({ cancelledAt: null }, ['id', 'organiserId']);
-  await tellEntrants(work, tournament, 'tournament_reinstated');
+  const notice = { type: 'tournament_reinstated', topic: topicOf(id) };
+  await tellEntrants(work, id, notice, LISTED_STATUSES);
+  await tournamentChanged(work, tournament);
 }

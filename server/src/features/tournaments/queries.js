@@ -1,41 +1,51 @@
+import { LISTED_STATUSES } from '#rules/entries.js';
 import { startingSoon, tournamentStatus } from '#rules/tournaments.js';
 import { mapPage, pageOf } from '../../db/paging.js';
 import { prepared } from '../../db/prepared.js';
 import { found } from '../../services/refusal.js';
-import { joinBadge, readBadge } from '../access/badges.js';
 import { hiddenTeamIds, shownName, unlessHidden } from '../access/hidden.js';
+import { entriesOf, readEntry, withEntry } from './entry.js';
+import { entrantsAmong, listedAmong, requestsAmong, teamsLedBy, toSide } from './sides.js';
 
 const FEATURED = 3;
 
 function tournaments(db) {
-  const teamCount = db('tournament_teams')
+  const teamCount = db('tournament_entries')
     .where({ tournamentId: db.ref('tournaments.id') })
-    .whereNotIn('teamId', hiddenTeamIds(db))
+    .whereIn('status', LISTED_STATUSES)
+    .where((side) => side.whereNull('teamId').orWhereNotIn('teamId', hiddenTeamIds(db)))
     .count();
   const query = db('tournaments')
     .leftJoin('grounds', 'grounds.id', 'tournaments.groundId')
+    .leftJoin('tournament_entries as entry', (on) =>
+      on.on('entry.tournamentId', 'tournaments.id').on(db.raw('entry.won')),
+    )
     .select(
       'tournaments.*',
       { groundName: shownName(db, 'ground', 'grounds') },
       teamCount.as('teamCount'),
     );
-  return joinBadge(query, 'winner', 'tournaments.winnerTeamId', 'leftJoin');
+  return withEntry(query);
 }
 
-const toTournament = (row, today) => ({
-  ...row,
-  status: tournamentStatus(row, today),
-  winner: row.winnerTeamId && readBadge(row, 'winner', row.winnerTeamId),
-});
+function toTournament(row, userId, today) {
+  const winner = row.entry_id && toSide(readEntry(row), row, row.organiserId === userId);
+  const status = tournamentStatus(row, today);
+  return { ...row, status, winner, winnerTeamId: winner?.id ?? null };
+}
 
 export async function tournamentDetail(db, id, userId, today) {
-  const row = found(await tournaments(db).where('tournaments.id', id).first());
-  unlessHidden(row, row.organiserId === userId);
-  const teams = await db('tournament_teams')
-    .join('teams', 'teams.id', 'teamId')
-    .where({ tournamentId: id, hiddenAt: null })
-    .orderBy(['nameKey', 'id']);
-  return { ...toTournament(row, today), teams };
+  const tournament = found(await tournaments(db).where('tournaments.id', id).first());
+  const isOrganiser = tournament.organiserId === userId;
+  unlessHidden(tournament, isOrganiser);
+  const [entries, led] = await Promise.all([entriesOf(db, id), teamsLedBy(db, userId)]);
+  const isInsider = ({ teamId }) => isOrganiser || led.some((team) => team.id === teamId);
+  return {
+    ...toTournament(tournament, userId, today),
+    teams: listedAmong(entries).map((entry) => toSide(entry, tournament, isInsider(entry))),
+    requests: isOrganiser ? requestsAmong(entries) : [],
+    myTeams: entrantsAmong(led, { tournament, entries, today }),
+  };
 }
 
 // `tournamentStatus`, as the database has to ask it.
@@ -53,7 +63,7 @@ export async function listTournaments(db, userId, { status, mine, ...page }, tod
   else query.whereNull('cancelledAt').whereNull('tournaments.hiddenAt');
   const keys = { 'tournaments.startDate': 'date', 'tournaments.id': 'id' };
   const rows = await pageOf(query, page, keys, status === 'upcoming' ? 'asc' : 'desc');
-  return mapPage(rows, (row) => toTournament(row, today));
+  return mapPage(rows, (row) => toTournament(row, userId, today));
 }
 
 const nearby = prepared((db, { userId, today, from, to }) => {
@@ -82,5 +92,5 @@ const nearby = prepared((db, { userId, today, from, to }) => {
 /** One of each organiser's that are not over, in the user's province. */
 export const featuredTournaments = async (db, userId, today) =>
   (await nearby(db, { userId, today, ...startingSoon(today) })).map((row) =>
-    toTournament(row, today),
+    toTournament(row, userId, today),
   );

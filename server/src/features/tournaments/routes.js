@@ -1,6 +1,8 @@
-import { lookUpSchema } from '#rules/schemas/teams.js';
+import { shownQuery } from '#rules/schemas/consequences.js';
 import {
   cancelTournamentSchema,
+  entrySchema,
+  newSideSchema,
   tournamentChangesSchema,
   tournamentListQuery,
   tournamentSchema,
@@ -8,16 +10,12 @@ import {
 } from '#rules/schemas/tournaments.js';
 import { toWallClock } from '#rules/time.js';
 import { listOf } from '../../http/shapes.js';
-import {
-  addTeam,
-  cancelTournament,
-  createTournament,
-  removeTeam,
-  setWinner,
-  updateTournament,
-} from './actions.js';
+import { cancelTournament, createTournament, updateTournament } from './actions.js';
+import { withdrawOrRemove } from './ending.js';
+import { addSide, approveEntry, enterTeam } from './entering.js';
 import { listTournaments, tournamentDetail } from './queries.js';
 import { tournamentCardShape, tournamentShape } from './shapes.js';
+import { setWinner } from './winner.js';
 
 export function tournamentRoutes(app, { db, clock, config }) {
   const today = () => toWallClock(clock.now(), config.timeZone).date;
@@ -30,7 +28,7 @@ export function tournamentRoutes(app, { db, clock, config }) {
       url: `/tournaments/:id${path}`,
       schema: { ...schema, response },
       handler: async (request) => {
-        await request.transact((work) => action(work, request.params, request.body));
+        await request.transact((work) => action(work, request.params, request.body, request.query));
         return tournamentDetail(db, request.params.id, request.userId, today());
       },
     });
@@ -57,9 +55,7 @@ export function tournamentRoutes(app, { db, clock, config }) {
       },
     },
     async (request, reply) => {
-      const id = await request.transactOnce((work) =>
-        createTournament(work, request.body, today()),
-      );
+      const id = await request.transactOnce((work) => createTournament(work, request.body));
       reply.code(201);
       return tournamentDetail(db, id, request.userId, today());
     },
@@ -73,30 +69,48 @@ export function tournamentRoutes(app, { db, clock, config }) {
     'PATCH',
     '',
     { summary: 'Edit a tournament', body: tournamentChangesSchema },
-    (work, { id }, body) => updateTournament(work, id, body, today()),
+    (work, { id }, body) => updateTournament(work, id, body),
   );
   change(
     'POST',
     '/teams',
-    { summary: 'Add a team by username', body: lookUpSchema },
-    (work, { id }, body) => addTeam(work, id, body.username),
+    { summary: 'Add a team by username, or any side by name', body: newSideSchema },
+    (work, { id }, body) => addSide(work, id, body),
   );
   change(
     'DELETE',
     '/teams/:teamId',
-    { summary: 'Take a team off the list' },
-    (work, { id, teamId }) => removeTeam(work, id, teamId),
+    { summary: 'Withdraw a team, or take it off the list', querystring: shownQuery },
+    (work, { id, teamId }, _, { shown }) => withdrawOrRemove(work, id, { teamId }, shown),
+  );
+  change(
+    'POST',
+    '/entries',
+    { summary: 'Accept an invitation, or ask to enter', body: entrySchema },
+    (work, { id }, body) => enterTeam(work, id, body.teamId),
+  );
+  change(
+    'POST',
+    '/entries/:entryId/approve',
+    { summary: 'Approve a request to enter' },
+    (work, { id, entryId }) => approveEntry(work, id, entryId),
+  );
+  change(
+    'DELETE',
+    '/entries/:entryId',
+    { summary: 'Withdraw, remove or decline an entry', querystring: shownQuery },
+    (work, { id, entryId }, _, { shown }) => withdrawOrRemove(work, id, { id: entryId }, shown),
   );
   change(
     'POST',
     '/cancel',
     { summary: 'Call a tournament off', body: cancelTournamentSchema },
-    (work, { id }, body) => cancelTournament(work, id, body.reason, today()),
+    (work, { id }, body) => cancelTournament(work, id, body.reason),
   );
   change(
     'PUT',
     '/winner',
     { summary: 'Set the winner', body: winnerSchema },
-    (work, { id }, body) => setWinner(work, id, body.teamId, today()),
+    (work, { id }, body) => setWinner(work, id, body),
   );
 }

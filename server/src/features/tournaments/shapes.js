@@ -1,5 +1,6 @@
 import {
   arrayOf,
+  boolean,
   extend,
   integer,
   maybeString,
@@ -9,6 +10,15 @@ import {
 } from '../../http/shapes.js';
 import { badgeShape } from '../access/badges.js';
 import { placeFields } from '../users/shapes.js';
+
+// A side that shows as a bare name has no `id` or `username`.
+const sideShape = extend(badgeShape, {
+  id: maybeString,
+  username: maybeString,
+  entryId: maybeString,
+  status: maybeString,
+  accepted: boolean,
+});
 
 export const tournamentCardShape = shape({
   id: string,
@@ -30,7 +40,11 @@ export const tournamentCardShape = shape({
   entryInfo: string,
   teamCount: integer,
   winnerTeamId: maybeString,
-  winner: nullable(badgeShape),
+  winner: nullable(sideShape),
 });
 
-export const tournamentShape = extend(tournamentCardShape, { teams: arrayOf(badgeShape) });
+export const tournamentShape = extend(tournamentCardShape, {
+  teams: arrayOf(sideShape),
+  requests: arrayOf(sideShape),
+  myTeams: arrayOf(sideShape),
+});
