@@ -12,7 +12,7 @@ const SERVER_LAYERS = [
   ['auth', 'discover'],
   ['grounds'],
   ['matches'],
-  ['chat', 'links', 'ratings'],
+  ['calendar', 'chat', 'links', 'ratings'],
   ['results'],
   ['challenges', 'wanted', 'tournaments'],
   ['teams'],
@@ -24,7 +24,7 @@ const SERVER_LAYERS = [
 
 // The same for the app. A feature opens a later one's screen by its route's name. See docs/app-code.md.
 const APP_LAYERS = [
-  ['auth', 'images', 'notices', 'places', 'safety'],
+  ['auth', 'calendar', 'images', 'notices', 'places', 'safety'],
   ['profile', 'grounds', 'teams'],
   ['bookings', 'chat', 'ratings'],
   ['matches'],

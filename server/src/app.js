@@ -3,6 +3,7 @@ import { MAX_BODY_BYTES, UPLOAD_TIMEOUT } from '#rules/limits.js';
 import { createIdentify } from './features/auth/sessions.js';
 import { authRoutes } from './features/auth/routes.js';
 import { blockingRoutes } from './features/blocking/routes.js';
+import { calendarRoutes } from './features/calendar/routes.js';
 import { challengeRoutes } from './features/challenges/routes.js';
 import { chatRoutes } from './features/chat/routes.js';
 import { deletionRoutes } from './features/deletion/routes.js';
@@ -54,6 +55,7 @@ const FEATURES = [
   daySheetRoutes,
   totalsRoutes,
   matchRoutes,
+  calendarRoutes,
   chatRoutes,
   linkRoutes,
   challengeRoutes,

@@ -28,6 +28,7 @@ import * as moderation from './migrations/026-moderation.js';
 import * as limits from './migrations/027-limits.js';
 import * as undoingAndErasing from './migrations/028-undoing-and-erasing.js';
 import * as links from './migrations/029-links.js';
+import * as calendar from './migrations/030-calendar.js';
 import * as daySheet from './migrations/032-day-sheet.js';
 import * as priceBands from './migrations/033-price-bands.js';
 import * as wanted from './migrations/034-wanted.js';
@@ -64,6 +65,7 @@ const MIGRATIONS = {
   '027-limits': limits,
   '028-undoing-and-erasing': undoingAndErasing,
   '029-links': links,
+  '030-calendar': calendar,
   '032-day-sheet': daySheet,
   '033-price-bands': priceBands,
   '034-wanted': wanted,

@@ -33,6 +33,14 @@ export const serverText = {
     cancelled_by_user: 'Cancelled by the booker',
     cancelled_by_owner: 'Cancelled by the ground',
   },
+  calendar: {
+    fixture: '{{first}} vs {{second}}',
+    alone: '{{sport}}: {{first}}',
+    booking: 'Booking: {{ground}}',
+    cancelled: 'Cancelled: {{title}}',
+    matchHint: 'Answer, and see the latest:',
+    bookingHint: 'See the booking:',
+  },
   missingPage: {
     title: 'There is no page at this address',
     hint: 'Check the link, or go on to the app.',

@@ -1,4 +1,5 @@
 import { accountRoutes } from './accounts.js';
+import { calendarRoutes } from './calendar.js';
 import { groundRoutes } from './grounds.js';
 import { linkRoutes } from './links.js';
 import { teamRoutes } from './teams.js';
@@ -10,6 +11,7 @@ import { wantedRoutes } from './wanted.js';
  */
 export const ROUTES = {
   ...accountRoutes,
+  ...calendarRoutes,
   ...teamRoutes,
   ...linkRoutes,
   ...groundRoutes,

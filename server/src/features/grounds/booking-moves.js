@@ -26,10 +26,17 @@ async function follow(work, booking, match, { team, shown, zone }) {
 
   await db('bookings')
     .where({ id: booking.id })
-    .update({ status: 'cancelled_by_user', matchId: null });
+    .update({ status: 'cancelled_by_user', matchId: null, replacedAt: now });
   await tellGivenUp(work, from, booking);
   await bookingChanged(work, from, booking);
-  return { id: await storeBooked(work, slot, { ground, team, matchId: match.id }) };
+  const id = await storeBooked(work, slot, { ground, team, matchId: match.id });
+  await db('bookings')
+    .where({ id })
+    .update({
+      firstBookingId: booking.firstBookingId ?? booking.id,
+      moveCount: booking.moveCount + 1,
+    });
+  return { id };
 }
 
 /**

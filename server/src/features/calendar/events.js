@@ -1,0 +1,72 @@
+import ical from 'ical-generator';
+import { URL_SCHEME, bookingPath, matchPath, webLink } from '#rules/links.js';
+import { MATCH_LENGTH } from '#rules/matches.js';
+import { sidesOf } from '#rules/sides.js';
+import { contained } from '#rules/text.js';
+import { HOUR, SECOND, plus } from '#rules/time.js';
+
+// Calendars are kept on other people's servers, so an event holds no person's name, note or payment.
+
+const REFRESH_EVERY = HOUR;
+
+const placeOf = ({ groundName, address, locationText }) =>
+  contained([groundName, address, locationText].filter(Boolean).join(', ')) || null;
+
+function toEvent({ t, config }, { uid, moves, isCancelled, title, hint, path, ...event }) {
+  const url = webLink(config.publicUrl, path);
+  return {
+    ...event,
+    // Not the server's host, which may change.
+    id: `${uid}@${URL_SCHEME}`,
+    // Nothing moves or comes back once it is cancelled, so this only rises.
+    sequence: moves + Number(isCancelled),
+    status: isCancelled ? 'CANCELLED' : 'CONFIRMED',
+    // For calendars that draw a cancelled event like any other.
+    summary: isCancelled ? t('calendar.cancelled', { title }) : title,
+    description: `${hint}\n${url}`,
+    url,
+  };
+}
+
+export function matchEvent(context, match) {
+  const { t } = context;
+  const [first, second] = sidesOf(match).map(({ team }) => team.name);
+  const sport = t(`terms.sport.${match.sport}`);
+  return toEvent(context, {
+    uid: `match-${match.id}`,
+    moves: match.moveVersion,
+    isCancelled: match.status === 'cancelled',
+    title: t(second ? 'calendar.fixture' : 'calendar.alone', { first, second, sport }),
+    hint: t('calendar.matchHint'),
+    path: matchPath(match.id),
+    start: match.startAt,
+    end: plus(match.startAt, MATCH_LENGTH),
+    location: placeOf(match),
+  });
+}
+
+export const bookingEvent = (context, booking) =>
+  toEvent(context, {
+    uid: `booking-${booking.firstBookingId ?? booking.id}`,
+    moves: booking.moveCount,
+    isCancelled: booking.status !== 'confirmed',
+    title: context.t('calendar.booking', { ground: booking.groundName }),
+    hint: context.t('calendar.bookingHint'),
+    path: bookingPath(booking.id),
+    start: booking.startAt,
+    end: booking.endAt,
+    location: placeOf(booking),
+  });
+
+/** The text of a calendar file. Only a feed has a name: a named file is imported as a new calendar. */
+export function calendarOf({ t, clock }, events, { isFeed } = {}) {
+  const stamp = clock.now();
+  const name = t('terms.appName');
+  const calendar = ical({
+    prodId: { company: name, product: 'Calendar', language: 'EN' },
+    method: 'PUBLISH',
+    ...(isFeed && { name, ttl: REFRESH_EVERY / SECOND }),
+    events: events.map((event) => ({ ...event, stamp })),
+  });
+  return `${calendar}\r\n`;
+}

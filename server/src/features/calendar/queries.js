@@ -1,0 +1,38 @@
+import { CALENDAR_HISTORY } from '#rules/limits.js';
+import { minus } from '#rules/time.js';
+import { anyAmong } from '../../db/among.js';
+import { found } from '../../services/refusal.js';
+import { teamIdsOfUser } from '../access/members.js';
+import { fixtures, toFixture } from '../matches/fixtures.js';
+
+const matchesOfUser = (db, userId) =>
+  fixtures(db)
+    .select('matches.moveVersion', 'grounds.address')
+    .where(anyAmong(db, ['homeTeamId', 'awayTeamId'], teamIdsOfUser(db, userId)));
+
+export const findMatch = async (db, { userId, matchId }) =>
+  toFixture(found(await matchesOfUser(db, userId).where('matches.id', matchId).first()));
+
+/** The matches of the teams that the user is in today, but for those that they said no to. */
+export async function listMatches(db, userId, now) {
+  const saidNo = db('availability').where({ matchId: db.ref('matches.id'), userId, state: 'no' });
+  const rows = await matchesOfUser(db, userId)
+    .where('matches.startAt', '>', minus(now, CALENDAR_HISTORY))
+    .whereNotExists(saidNo)
+    .orderBy(['matches.startAt', 'matches.id']);
+  return rows.map(toFixture);
+}
+
+/** The user's own bookings, and those of their teams that no match already stands for. */
+export function listBookings(db, userId, now) {
+  const ids = [
+    db('bookings').where({ userId }),
+    db('bookings').whereIn('teamId', teamIdsOfUser(db, userId)).whereNull('matchId'),
+  ].map((query) => query.where('startAt', '>', minus(now, CALENDAR_HISTORY)).select('id'));
+  return db('bookings')
+    .join('grounds', 'grounds.id', 'bookings.groundId')
+    .whereIn('bookings.id', db.unionAll(ids))
+    .whereNull('replacedAt')
+    .orderBy(['startAt', 'bookings.id'])
+    .select('bookings.*', 'grounds.name as groundName', 'grounds.address');
+}
