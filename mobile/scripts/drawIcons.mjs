@@ -36,6 +36,11 @@ const picture = (radius, size) =>
 
 const files = {
   'assets/icon.svg': tile(16),
+  'web/public/icon-192.png': await picture(16, 192).toBuffer(),
+  'web/public/icon-512.png': await picture(16, 512).toBuffer(),
+  // The system cuts these two to its own shape.
+  'web/public/icon-maskable.png': await picture(0, 512).toBuffer(),
+  'web/public/apple-touch-icon.png': await picture(0, 180).removeAlpha().toBuffer(),
   [`${RES}/drawable/ic_launcher_foreground.xml`]: vector({ dp: 108, margin: 0, colour: YELLOW }),
   [`${RES}/drawable/ic_notification.xml`]: vector({ dp: 24, margin: 26, colour: '#FFFFFF' }),
   // Android 7 has no adaptive icons, and scales this one down.

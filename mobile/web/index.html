@@ -11,6 +11,8 @@
     <meta name="description" content="Form a team, challenge another and see who can play." />
     <title>Sports Team Booking</title>
     <link rel="icon" type="image/svg+xml" href="../assets/icon.svg" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="stylesheet" href="./shell.css" />
     <script type="module" src="./main.jsx"></script>
   </head>
