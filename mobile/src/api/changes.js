@@ -29,6 +29,7 @@ export const INVALIDATES = {
     ...UNREAD,
     ...CHAT,
   ],
+  calendar: () => [keys.anyCalendar],
   challenge: () => [
     keys.challenges,
     keys.anyTeam,

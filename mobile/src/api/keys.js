@@ -7,6 +7,8 @@ export const keys = {
   usernameChecks: ['username-check'],
   deletion: ['deletion'],
   blocked: ['blocked'],
+  anyCalendar: ['calendar'],
+  calendar: (id) => ['calendar', id],
   home: ['home'],
   teams: ['teams'],
   anyTeam: ['team'],

@@ -5,6 +5,7 @@ import { initI18n } from '#rules/i18n.js';
 import { getZone } from '../utils/clock';
 import { auth } from './en/auth';
 import { bookings } from './en/bookings';
+import { calendar } from './en/calendar';
 import { challenges } from './en/challenges';
 import { chat } from './en/chat';
 import { common } from './en/common';
@@ -37,6 +38,7 @@ import { tournaments } from './en/tournaments';
 const text = {
   auth,
   bookings,
+  calendar,
   challenges,
   chat,
   common,

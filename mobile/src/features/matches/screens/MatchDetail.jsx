@@ -13,6 +13,7 @@ import { space } from '../../../theme/tokens';
 import { useNow } from '../../../utils/clock';
 import { MatchBooking } from '../../bookings/components/MatchBooking';
 import { VenueAlerts } from '../../bookings/components/VenueAlerts';
+import { AddToCalendar } from '../../calendar/components/AddToCalendar';
 import { ChatButton } from '../../chat/components/ChatButton';
 import { MatchRating } from '../../ratings/components/MatchRating';
 import { CanYouPlay } from '../components/CanYouPlay';
@@ -148,6 +149,7 @@ export function MatchDetail({ route }) {
                   {ledId && opponentIdOf(match, ledId) && (
                     <ChatButton teamIds={teamIdsOf(match)} title={t('chat.withOpponent')} />
                   )}
+                  {isOpen && <AddToCalendar matchId={match.id} />}
                   <History match={match} now={now} />
                   {ledId && (
                     <ManageMatch match={match} teamId={ledId} now={now} onOpen={sheet.open} />

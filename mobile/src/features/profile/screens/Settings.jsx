@@ -4,6 +4,7 @@ import { Card } from '../../../components/Card';
 import { Header } from '../../../components/Header';
 import { Page } from '../../../components/Page';
 import { Row } from '../../../components/Row';
+import { FeedRow } from '../../calendar/components/FeedRow';
 import { UploadStatus } from '../../images/components/UploadStatus';
 import { LinkRow } from '../components/LinkRow';
 import { NoticeSwitches } from '../components/NoticeSwitches';
@@ -34,6 +35,7 @@ export function Settings({ navigation }) {
           title={t('safety.blocked.title')}
           onPress={() => navigation.navigate('BlockedPeople')}
         />
+        <FeedRow />
       </Card>
       <NoticeSwitches />
       <Card variant="rows">

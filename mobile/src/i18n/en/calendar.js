@@ -1,0 +1,31 @@
+export const calendar = {
+  title: 'Calendar',
+  hint: 'Your matches and bookings, in your own calendar',
+  about: 'Your calendar follows your matches and bookings, and leaves out those you said no to.',
+  delay: 'Some calendars take a day to refresh. Check the app for late changes.',
+  subscribe: 'Subscribe in my calendar',
+  notOpened: 'No app on this device could open it.',
+  address: 'Your private link',
+  howTo:
+    'For Google Calendar, open its website, choose “Other calendars”, then “From URL”, and paste it.',
+  link: {
+    copy: 'Copy link',
+    copied: 'Link copied',
+    notCopied: 'It could not be copied. Select the link and copy it.',
+    share: 'Send',
+    failed: 'It could not be sent. Copy the link instead.',
+  },
+  reset: {
+    action: 'Reset link',
+    why: 'Anyone with the link can see when and where you play.',
+    title: 'Reset your calendar link?',
+    message: 'Calendars that use the old link stop updating. Subscribe again with the new one.',
+    confirm: 'Reset',
+    done: 'This is your new link. The old one no longer works.',
+  },
+  add: 'Add to calendar',
+  one: 'This match only',
+  oneHint: 'A copy, which stays as it is if the match moves',
+  all: 'All my matches',
+  allHint: 'Follows new times and cancellations',
+};
