@@ -130,6 +130,7 @@ export const NOTICE_TYPES = {
 const DEVICE_NOTICE_TYPES = {
   message_received: { switch: 'chat', subject: 'conversation' },
   kick_off_soon: MATCH,
+  answer_sent: MATCH,
 };
 
 const entryOf = (type) => NOTICE_TYPES[type] ?? DEVICE_NOTICE_TYPES[type];

@@ -42,7 +42,7 @@ function checkCopies() {
   expectIn('android/app/src/main/res/values/strings.xml', `>${displayName}<`);
   expectIn('android/app/src/main/java/com/sportsteambooking/MainActivity.kt', `"${name}"`);
   expectIn(`${IOS}/Info.plist`, `>${displayName}<`, ...fonts);
-  expectIn(`${IOS}/SceneDelegate.swift`, `"${name}"`);
+  expectIn(`${IOS}/AppDelegate.swift`, `"${name}"`);
   for (const file of ['android/settings.gradle', 'android/build.gradle', 'ios/Podfile']) {
     for (const [target] of read(file).matchAll(/(\.\.\/)+node_modules\/[^'"]+/g)) {
       assert(
@@ -98,6 +98,24 @@ function checkLinks() {
   return `${URL_SCHEME}://, ${APP_LINK_PATHS.join(' and ')} on both platforms`;
 }
 
+function checkBackground() {
+  const info = readPlist('Info.plist');
+  assert.deepEqual(info.UIBackgroundModes, ['fetch']);
+  assert.deepEqual(info.BGTaskSchedulerPermittedIdentifiers, ['com.transistorsoft.fetch']);
+  expectIn(`${IOS}/AppDelegate.swift`, 'if self.window == nil { self.start(');
+  expectIn('index.js', 'handleBackground();');
+
+  // Both pins must stay within the range that the npm package asks for.
+  const library = '../node_modules/react-native-background-fetch';
+  const [, pin, minor] = read('android/build.gradle').match(
+    /backgroundFetchVersion = "((\d+\.\d+)\.\d+)"/,
+  );
+  expectIn('ios/Podfile', `pod 'TSBackgroundFetch', '${pin}'`);
+  expectIn(`${library}/android/build.gradle`, `'backgroundFetchVersion', '${minor}.+'`);
+  expectIn(`${library}/RNBackgroundFetch.podspec`, `'TSBackgroundFetch', '~> ${minor}.0'`);
+  return `fetch declared, and its native library pinned to ${pin}`;
+}
+
 function checkPrivacy() {
   const { NSPrivacyCollectedDataTypes: declared } = readPlist('PrivacyInfo.xcprivacy');
   assert.deepEqual(
@@ -115,5 +133,6 @@ export const projectChecks = [
   ['projects', checkCopies],
   ['Xcode 27', checkXcode27],
   ['links', checkLinks],
+  ['background', checkBackground],
   ['privacy', checkPrivacy],
 ];

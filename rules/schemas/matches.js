@@ -25,6 +25,8 @@ export const availabilitySchema = sideSchema.shape({
   note: text(MAX_LENGTH.note),
   // From a leader who answers for someone else.
   userId: id().nullable(),
+  // The kick-off that was shown. The answer is refused if the match has another.
+  startAt: instant(),
 });
 
 const scope = choice(SCOPES);

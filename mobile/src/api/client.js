@@ -13,7 +13,8 @@ export const http = axios.create({
   transitional: { clarifyTimeoutError: true },
 });
 
-async function send(config, account) {
+/** As `request`, with no check that the account is the one on screen. */
+export async function send(config, account) {
   const headers = { ...config.headers, Authorization: account ? `Bearer ${account.token}` : null };
   const sentAt = Date.now();
   const readTime = (reply) => syncClock(reply?.headers?.['server-time'], sentAt);
@@ -31,7 +32,7 @@ async function send(config, account) {
   }
 }
 
-function isDueForRenewal(token) {
+export function isDueForRenewal(token) {
   const expiresAt = toInstant(jwtDecode(token).exp * SECOND);
   return expiresAt < plus(serverNow(), SIGN_IN.tokenLifetime - SIGN_IN.renewAfter);
 }

@@ -29,6 +29,9 @@ deploymentClient.getQueryCache().subscribe(({ query }) => {
   if (query.queryKey[0] === 'config' && query.state.data) setClock(query.state.data);
 });
 
+/** Learns the zone and the time where no screen is mounted to ask for them. */
+export const fetchClock = async () => setClock(await configQuery.queryFn());
+
 /** Restores the last copy. Resolves to a function that stops. */
 export async function resumeDeployment() {
   const close = await persistCache(deploymentClient, openStorage('deployment:'));

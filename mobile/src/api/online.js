@@ -61,6 +61,8 @@ export function watchConnection() {
   const stopSocket = listen('connect_error', () => {
     if (onlineManager.isOnline() && !health.isChecking()) health.check();
   });
+  // iOS may start the app unseen, to fetch or for a notification's button.
+  if (AppState.currentState === 'background') focusManager.setFocused(false);
   const foreground = AppState.addEventListener('change', (state) =>
     focusManager.setFocused(state === 'active'),
   );

@@ -38,9 +38,9 @@ export function SessionSwitch() {
     if (wasSignedIn.current && !account) {
       if (hasEntered.current && !expired) forgetWaitingLink();
       hasEntered.current = false;
-      Notifier.schedule([]);
-      Notifier.clear();
+      Notifier.reset();
     }
+    if (account) Notifier.startWaking();
     wasSignedIn.current = Boolean(account);
   }, [account, expired]);
 

@@ -10,16 +10,25 @@ import { Linking, Platform } from 'react-native';
 import { i18n } from '../i18n/i18n';
 import { colors } from '../theme/tokens';
 import { createPresses } from './presses';
+import { setWakeTask, startWaking, stopWaking } from './waking';
 
 // On Android the channel decides whether a notification sounds and pops.
 const LOUD = { id: 'notices', importance: AndroidImportance.HIGH, sound: 'default' };
 const QUIET = { id: 'updates', importance: AndroidImportance.LOW };
 
+const QUESTION = 'can-you-play';
+const BUTTONS = ['yes', 'no'];
+
+let onButton;
 const presses = createPresses();
-const reportPress = ({ notification }) => presses.report(JSON.parse(notification.data.json));
+const dataOf = ({ notification }) => JSON.parse(notification.data.json);
+const reportPress = (detail) => presses.report(dataOf(detail));
 
 async function onEvent({ type, detail }) {
   if (type === EventType.PRESS) reportPress(detail);
+  if (type !== EventType.ACTION_PRESS) return;
+  // Android keeps a closed app running until this settles.
+  await Promise.allSettled([onButton(detail.pressAction.id, dataOf(detail))]);
 }
 
 // Notifee wants its background handler set as the bundle loads, before any screen.
@@ -33,7 +42,18 @@ const asText = (words) =>
 const toPermission = ({ authorizationStatus }) =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED ? 'on' : 'off';
 
-async function toNotification({ tag, title, body, quiet, data }) {
+/** Yes and No, as each system takes them. Neither opens the app. */
+async function answerButtons() {
+  const actions = BUTTONS.map((id) => ({ id, title: i18n.t(`terms.answer.${id}`) }));
+  await notifee.setNotificationCategories([{ id: QUESTION, actions }]);
+  return {
+    android: { actions: actions.map(({ id, title }) => ({ title, pressAction: { id } })) },
+    ios: { categoryId: QUESTION },
+  };
+}
+
+async function toNotification({ tag, title, body, quiet, asks, data }) {
+  const buttons = asks ? await answerButtons() : {};
   const channel = quiet ? QUIET : LOUD;
   await notifee.createChannel({ ...channel, name: i18n.t(`inbox.channels.${channel.id}`) });
   return {
@@ -47,8 +67,9 @@ async function toNotification({ tag, title, body, quiet, data }) {
       color: colors.accent,
       pressAction: { id: 'default' },
       style: { type: AndroidStyle.BIGTEXT, text: asText(body) },
+      ...buttons.android,
     },
-    ios: quiet ? { interruptionLevel: 'passive' } : { sound: 'default' },
+    ios: { ...(quiet ? { interruptionLevel: 'passive' } : { sound: 'default' }), ...buttons.ios },
   };
 }
 
@@ -83,7 +104,19 @@ export const Notifier = {
   /** Where a refusal can be undone. Null on the web. */
   openSettings: () => Linking.openSettings(),
 
-  /** Shows a message, in place of any with the same `tag`. A press gives `data` back. */
+  /** Sets what runs with no screen: `onWake()` now and then, and `onAction(id, data)` for a button. */
+  inBackground({ onWake, onAction }) {
+    setWakeTask(onWake);
+    onButton = onAction;
+  },
+
+  /** Asks the system to wake the app from now on, until `reset`. */
+  startWaking,
+
+  /**
+   * Shows a message, in place of any with the same `tag`. One that `asks` has Yes and No buttons.
+   * A press gives `data` back.
+   */
   onMessage: async (message) => notifee.displayNotification(await toNotification(message)),
 
   /** Makes these the only messages that wait to be shown, each after its `delay` in milliseconds. */
@@ -115,4 +148,10 @@ export const Notifier = {
 
   /** Empties the tray, and leaves what is scheduled. */
   clear: () => notifee.cancelDisplayedNotifications(),
+
+  /** For when nobody is signed in: nothing shown, nothing scheduled, and no more waking. */
+  async reset() {
+    await Promise.all([Notifier.schedule([]), Notifier.clear()]);
+    await stopWaking();
+  },
 };

@@ -33,6 +33,9 @@ export const Notifier = {
 
   openSettings: null,
 
+  /** Only Web Push could wake a closed page. */
+  startWaking() {},
+
   async onMessage({ tag, title, body, quiet, data }) {
     if (!isOn()) return;
     const options = { tag, body, data, silent: quiet, renotify: !quiet };
@@ -55,4 +58,6 @@ export const Notifier = {
   dismiss: (tag) => close({ tag }),
 
   clear: () => close(),
+
+  reset: () => Promise.all([Notifier.schedule([]), close()]),
 };

@@ -23,6 +23,7 @@ jest.mock('@react-native-community/netinfo', () => {
 });
 jest.mock('react-native-permissions', () => require('./device').permissions);
 jest.mock('@notifee/react-native', () => require('./tray').notifee);
+jest.mock('react-native-background-fetch', () => require('./waking').backgroundFetch);
 jest.mock('socket.io-client', () => require('./sockets').socketClient);
 jest.mock('react-native-keychain', () => require('./device').keychain);
 jest.mock('react-native-keyboard-controller', () =>

@@ -11,6 +11,7 @@ const { AlarmType, TriggerType } = jest.requireActual('@notifee/react-native/dis
 
 const handlers = {};
 const channels = new Map();
+const categories = new Map();
 const shown = new Map();
 const scheduled = new Map();
 
@@ -20,6 +21,14 @@ export const tray = {
   /** Each as `{notification, trigger}`. */
   scheduled: () => [...scheduled.values()],
   channelOf: (notification) => channels.get(notification.android.channelId),
+  categoryOf: (notification) => categories.get(notification.ios.categoryId),
+  pressButton(notification, id) {
+    const { pressAction } = notification.android.actions.find((each) => each.pressAction.id === id);
+    return handlers.background({
+      type: EventType.ACTION_PRESS,
+      detail: { notification, pressAction },
+    });
+  },
   /** `where` is foreground or background. */
   press: (notification, where) =>
     handlers[where]({ type: EventType.PRESS, detail: { notification } }),
@@ -51,6 +60,7 @@ export const notifee = {
       tray.status = tray.allows ? AuthorizationStatus.AUTHORIZED : AuthorizationStatus.DENIED;
       return settings();
     },
+    setNotificationCategories: async (all) => all.forEach((each) => categories.set(each.id, each)),
     createChannel: async (channel) => channels.set(channel.id, channel),
     async displayNotification(notification) {
       if (tray.status === AuthorizationStatus.AUTHORIZED) shown.set(notification.id, notification);

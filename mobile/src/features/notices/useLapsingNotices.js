@@ -1,37 +1,28 @@
 import { useEffect } from 'react';
-import { useQueryClient } from '@tanstack/react-query';
-import { MAX_PAGE_SIZE } from '#rules/limits.js';
-import { NOTICE_TYPES } from '#rules/notices.js';
+import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { DAY, SECOND, msBetween } from '#rules/time.js';
 import { ANY, invalidate } from '../../api/changes';
 import { request } from '../../api/client';
 import { keys } from '../../api/keys';
-import { Notifier } from '../../services/notifier';
+import { useAccountStorage } from '../../api/session';
 import { serverNow } from '../../utils/clock';
-import { tagOf } from './subjects';
+import { noteSeenUpTo } from './announced';
+import { INBOX_REQUEST, tidyTray } from './tray';
 
-/** Takes out of the system's tray the notices that the inbox no longer holds as unread. */
-async function tidyTray() {
-  // The tray also holds chat messages and the phone's own reminders.
-  const shown = (await Notifier.shown())
-    .map((data) => data.notice)
-    .filter((notice) => NOTICE_TYPES[notice.type]);
-  if (shown.length === 0) return;
-  const { items } = await request({ url: '/notifications', params: { limit: MAX_PAGE_SIZE } });
-  const unread = items.filter(({ readAt }) => !readAt).map(tagOf);
-  for (const tag of shown.map(tagOf)) if (!unread.includes(tag)) await Notifier.dismiss(tag);
-}
+const readInbox = async () => (await request(INBOX_REQUEST)).items;
 
 /** Keeps the badge, the inbox and the tray in step with notices that stop mattering. */
 export function useLapsingNotices() {
   const queryClient = useQueryClient();
+  const storage = useAccountStorage();
   useEffect(() => {
     let timer;
     const refreshUnread = () => invalidate(queryClient, { notices: ANY });
     const stop = queryClient.getQueryCache().subscribe(({ query, action }) => {
       if (action?.type !== 'success' || action.manual || query.queryKey[0] !== keys.home[0]) return;
       // A failure leaves it to the next sync.
-      Promise.allSettled([tidyTray()]);
+      Promise.allSettled([tidyTray(readInbox)]);
+      if (storage && focusManager.isFocused()) noteSeenUpTo(storage, serverNow());
       clearTimeout(timer);
       // The server sends no word when a kick-off or a challenge's time passes.
       const { unreadChangesAt } = query.state.data;
@@ -43,5 +34,5 @@ export function useLapsingNotices() {
       stop();
       clearTimeout(timer);
     };
-  }, [queryClient]);
+  }, [queryClient, storage]);
 }

@@ -15,5 +15,16 @@ export const inbox = {
     blockedInBrowser: 'Allow them in your browser’s site settings. Everything still arrives here.',
     openSettings: 'Open settings',
   },
+  more_one: '1 more notification is in the app',
+  more_other: '{{count}} more notifications are in the app',
+  answer: {
+    when: '{{startAt, dateTime}}',
+    sending: 'Sending your {{answer}} for {{when}}… If this stays, tap to check.',
+    saved: 'You said {{answer}} for {{when}}.',
+    waiting: 'You said {{answer}} for {{when}}. It is full, so you are on the waiting list.',
+    notSent: 'Your {{answer}} did not get through. Can you play on {{when}}?',
+    refused: 'Your {{answer}} for {{when}} was not saved. {{reason}}',
+    signedOut: 'Your {{answer}} was not sent, because that account is signed out.',
+  },
   channels: { notices: 'Team and match news', updates: 'Quiet updates' },
 };

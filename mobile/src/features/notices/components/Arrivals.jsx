@@ -1,15 +1,15 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { focusManager } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
-import { describeNotice } from '#rules/notices.js';
 import { useMe } from '../../../api/me';
 import { useSession } from '../../../api/session';
 import { useSocketEvent } from '../../../api/socket';
 import { useIsCovered } from '../../../components/layers/LayerHost';
 import { Notifier } from '../../../services/notifier';
+import { noteAnnounced } from '../announced';
 import { noticeOf } from '../chatNotice';
 import { isNewsInView } from '../newsInView';
 import { tagOf } from '../subjects';
+import { messageOf } from '../tray';
 import { useLapsingNotices } from '../useLapsingNotices';
 import { useOpenNotice } from '../useOpenNotice';
 import { PopUp } from './PopUp';
@@ -19,8 +19,8 @@ import { PopUp } from './PopUp';
  * otherwise. Mount it once the navigator is ready, since a press may already be waiting.
  */
 export function Arrivals() {
-  const { t } = useTranslation();
-  const accountId = useSession().account?.id;
+  const { account } = useSession();
+  const accountId = account?.id;
   const me = useMe();
   const open = useOpenNotice();
   const [popped, setPopped] = useState(null);
@@ -43,17 +43,13 @@ export function Arrivals() {
   function announce(notice) {
     if (notice.muted) return;
     if (focusManager.isFocused()) return announceInApp(notice);
-    const { ground, tournament, team } = notice.params;
-    Notifier.onMessage({
-      tag: tagOf(notice),
-      title: tournament ?? team ?? ground ?? t('terms.appName'),
-      body: describeNotice(t, notice),
-      quiet: notice.quiet,
-      data: { accountId, notice },
-    });
+    Notifier.onMessage(messageOf(notice, accountId));
   }
 
-  useSocketEvent('notice:new', announce);
+  useSocketEvent('notice:new', (notice) => {
+    announce(notice);
+    if (account) noteAnnounced(account.storage, [notice]);
+  });
   useSocketEvent('message:new', (message) => announce(noticeOf(message, me)));
 
   // A press can wait behind Sign-in, where someone else may sign in.
