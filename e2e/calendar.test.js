@@ -10,7 +10,9 @@ after(() => app.close());
 
 test('a match downloads as a calendar file, and the feed’s link can be reset', async () => {
   const team = await app.team({ name: 'Kings' });
-  const page = await app.open(team.captain, `matches/${(await app.ownMatch(team)).id}`, { width: 320 });
+  const page = await app.open(team.captain, `matches/${(await app.ownMatch(team)).id}`, {
+    width: 320,
+  });
   await tap(page, 'Add to calendar');
   const download = page.waitForEvent('download');
   await page.getByRole('link', { name: /This match only/ }).click();
@@ -20,7 +22,6 @@ test('a match downloads as a calendar file, and the feed’s link can be reset',
   await tap(page, 'Reset');
   await see(page, /This is your new link/);
   await see(page, (await team.captain.get('/me/calendar')).url);
-  await page.screenshot({ path: '/tmp/scratch/calendar/a.png' });
 });
 
 test('the browser reads the manifest, and its icons are served', async () => {

@@ -92,6 +92,7 @@ export const TOUR = {
       'matches/:match',
       sheet('Share'),
       instead(sheet('Add a note')),
+      instead(sheet('Add to calendar')),
       instead(sheet(/^Cancel match/)),
     ],
     [
@@ -107,7 +108,6 @@ export const TOUR = {
     ['Conversation', 'chat/:conversation'],
     ['Inbox', 'notifications'],
     ['Settings', 'settings', sheet(/^Calendar/)],
-['Settings', 'settings'],
     ['Help', 'settings/help'],
     ['BlockedPeople', 'settings/blocked'],
     ['DeleteAccount', 'settings/delete'],
