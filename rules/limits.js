@@ -57,6 +57,7 @@ export const KEEP_CLOSED_REPORTS = 30 * DAY;
 
 /** How long a match or booking stays in a calendar feed after it starts. */
 export const CALENDAR_HISTORY = 90 * DAY;
+
 /** These two count all the accounts of one mailbox. */
 export const MAX_BOOKINGS_IN_ALL = 20;
 export const MAX_UNFINISHED_TOURNAMENTS = 20;

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import ICAL from 'ical.js';
 import { CALENDAR_HISTORY } from '#rules/limits.js';
-import { DAY } from '#rules/time.js';
+import { DAY, HOUR, plus } from '#rules/time.js';
+import { HIDDEN_NAMES } from '../src/features/access/hidden.js';
 import { setSuspended } from '../src/features/auth/suspension.js';
 import { serverForFile, serverForTest, statementsOf } from './support/suite.js';
 
@@ -58,7 +59,21 @@ test('a match that moves and is cancelled stays one event, with a rising sequenc
   assert.equal((await assertRevised(startAt, 'CANCELLED')).summary, 'Cancelled: Kings vs Yaks');
 });
 
-test('so does a booking that follows its match twice, and the squad sees only the match', async () => {
+test('moving the following weeks of a series revises each of them', async () => {
+  const team = await app.team();
+  const match = await app.ownMatch(team, { repeat: 'weekly', startAt: app.at(2, '07:00') });
+  const path = await addressFor(team.captain);
+  const before = await eventsAt(path);
+  const move = { startAt: app.at(2, '08:00'), scope: 'following' };
+  await team.captain.post(`/matches/${match.id}/move`, move);
+  const after = await eventsAt(path);
+  for (const [week, { uid, sequence, startAt }] of before.entries()) {
+    assert.deepEqual([after[week].uid, after[week].startAt], [uid, plus(startAt, HOUR)]);
+    assert.ok(after[week].sequence > sequence);
+  }
+});
+
+test('a booking that follows its match twice stays one event, and the squad sees only the match', async () => {
   const [team, ground] = [await app.team({ size: 2 }), await app.ground()];
   const [captain, player] = team.people;
   let booking = await app.book(captain, ground, app.at(2, '07:00'), { teamId: team.id });
@@ -98,6 +113,15 @@ test('what people typed comes back as the same text, and messages stay out', asy
   const [{ summary, location }] = await eventsAt(path);
   assert.deepEqual([summary, location], [`${name} vs ${opponentName}`, locationText]);
   assert.doesNotMatch(await app.anonymous.get(path), /9841000000/);
+});
+
+test('a match gives neither the name nor the address of a hidden ground', async () => {
+  const [team, ground] = [await app.team(), await app.ground()];
+  await app.ownMatch(team, { groundId: ground.id, locationText: null });
+  const place = async () => (await eventsAt(await addressFor(team.captain)))[0].location;
+  assert.equal(await place(), `${ground.name}, ${ground.address}`);
+  await app.db('grounds').where({ id: ground.id }).update({ hiddenAt: app.clock.now() });
+  assert.equal(await place(), HIDDEN_NAMES.ground);
 });
 
 test('one match’s key opens neither the feed, another match nor another person’s', async () => {

@@ -45,6 +45,9 @@ The server keeps your bookings, with their time, price and any reason for cancel
 
 An owner can mark a booking as paid or a no-show, and bar you from their grounds. If you book by phone or in person, the owner may enter your name and number. Only that owner sees any of this. Customers’ names and numbers are erased with the owner’s account.
 
+# Your calendar link
+Anyone who has your calendar link, such as your calendar’s provider, can read the teams, times and places of your matches and bookings. Resetting it in Settings ends that.
+
 # Messages and notices
 Messages are kept with how far you have read, and are seen by the leaders of the teams in the conversation. They are not end-to-end encrypted. Notices are kept for {{noticeDays}} days.
 

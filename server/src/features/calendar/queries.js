@@ -7,7 +7,9 @@ import { fixtures, toFixture } from '../matches/fixtures.js';
 
 const matchesOfUser = (db, userId) =>
   fixtures(db)
-    .select('matches.moveVersion', 'grounds.address')
+    .select('matches.moveVersion', {
+      address: db.raw('case when ?? is null then ?? end', ['grounds.hiddenAt', 'grounds.address']),
+    })
     .where(anyAmong(db, ['homeTeamId', 'awayTeamId'], teamIdsOfUser(db, userId)));
 
 export const findMatch = async (db, { userId, matchId }) =>
