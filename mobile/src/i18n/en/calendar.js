@@ -1,6 +1,6 @@
 export const calendar = {
   title: 'Calendar',
-  hint: 'Your matches and bookings, in your own calendar',
+  hint: 'Follow your matches and bookings',
   about: 'Your calendar follows your matches and bookings, and leaves out those you said no to.',
   delay: 'Some calendars take a day to refresh. Check the app for late changes.',
   subscribe: 'Subscribe in my calendar',

@@ -30,12 +30,12 @@ export function Settings({ navigation }) {
           subtitle={t('profile.editHint')}
           onPress={() => navigation.navigate('EditProfile')}
         />
+        <FeedRow />
         <Row
           icon="account-cancel-outline"
           title={t('safety.blocked.title')}
           onPress={() => navigation.navigate('BlockedPeople')}
         />
-        <FeedRow />
       </Card>
       <NoticeSwitches />
       <Card variant="rows">
