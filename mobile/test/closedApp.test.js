@@ -4,7 +4,7 @@ import { handleBackground } from '../src/background';
 import { Notifier } from '../src/services/notifier';
 import { clearToken, readToken, saveToken } from '../src/services/tokenStore';
 import { openApp, quiet, see } from './support/app';
-import { keychain } from './support/device';
+import { lockKeychain } from './support/device';
 import { resetNetwork, sent, timeOut } from './support/network';
 import { advanceClock, world } from './support/server';
 import { signOut } from './support/steps';
@@ -21,6 +21,8 @@ const expectTray = (...patterns) =>
 async function asked(fields) {
   const team = await world.team({ name: 'Kings', size: 2 });
   const [captain, player] = team.people;
+  const [welcome] = (await player.get('/notifications')).items;
+  await player.post(`/notifications/${welcome.id}/read`);
   const match = await world.ownMatch(team, fields);
   await saveToken(player.token);
   await Notifier.register();
@@ -79,10 +81,10 @@ test('a Yes to a time that has changed is refused, and the new time is asked', a
 
 test('a locked keychain or a dead network loses nothing, and the buttons come back', async () => {
   const { path, question, stored } = await asked();
-  const locked = jest.spyOn(keychain, 'getGenericPassword').mockRejectedValue(new Error('Locked'));
+  const unlock = lockKeychain();
   await wake();
   await tray.pressButton(question, 'yes');
-  locked.mockRestore();
+  unlock();
   expectTray(/did not get through/);
   expect(tray.scheduled()).toHaveLength(1);
 

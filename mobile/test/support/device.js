@@ -14,6 +14,12 @@ export const keychain = {
   resetGenericPassword: async ({ service }) => secrets.delete(service),
 };
 
+/** As it is from a restart until the first unlock. Gives a function that unlocks it. */
+export function lockKeychain() {
+  const reading = jest.spyOn(secrets, 'get').mockRejectedValue(new Error('Locked'));
+  return () => reading.mockRestore();
+}
+
 /** NetInfo's native half. The library's own JavaScript runs on top of it. */
 export const netInfoModule = {
   configure() {},
