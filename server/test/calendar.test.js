@@ -5,6 +5,7 @@ import { CALENDAR_HISTORY } from '#rules/limits.js';
 import { DAY, HOUR, plus } from '#rules/time.js';
 import { HIDDEN_NAMES } from '../src/features/access/hidden.js';
 import { setSuspended } from '../src/features/auth/suspension.js';
+import { standIn } from './support/stand-ins.js';
 import { serverForFile, serverForTest, statementsOf } from './support/suite.js';
 
 const app = await serverForFile();
@@ -102,6 +103,16 @@ test('a match is left out after a no, until it has a new time, and after leaving
   assert.deepEqual(await kindsFor(player), ['match']);
   await player.delete(`/teams/${team.id}/members/${player.id}`);
   assert.deepEqual([await kindsFor(player), await statusAt(single)], [[], 404]);
+});
+
+test('a stand-in has their one week of a series, until they drop out', async () => {
+  const team = await app.team();
+  const match = await app.ownMatch(team, { repeat: 'weekly' });
+  const guest = await standIn(app, match, team);
+  const single = await addressFor(guest, `/matches/${match.id}/calendar`);
+  assert.deepEqual([await kindsFor(guest), await statusAt(single)], [['match'], 200]);
+  await guest.delete(`/matches/${match.id}/stand-ins/${guest.id}`);
+  assert.deepEqual([await kindsFor(guest), await statusAt(single)], [[], 404]);
 });
 
 test('what people typed comes back as the same text, and messages stay out', async () => {

@@ -1,8 +1,8 @@
 import { CALENDAR_HISTORY } from '#rules/limits.js';
 import { minus } from '#rules/time.js';
-import { anyAmong } from '../../db/among.js';
 import { found } from '../../services/refusal.js';
 import { teamIdsOfUser } from '../access/members.js';
+import { playedByUser } from '../access/stand-ins.js';
 import { fixtures, toFixture } from '../matches/fixtures.js';
 
 const matchesOfUser = (db, userId) =>
@@ -10,12 +10,12 @@ const matchesOfUser = (db, userId) =>
     .select('matches.moveVersion', {
       address: db.raw('case when ?? is null then ?? end', ['grounds.hiddenAt', 'grounds.address']),
     })
-    .where(anyAmong(db, ['homeTeamId', 'awayTeamId'], teamIdsOfUser(db, userId)));
+    .where(playedByUser(db, userId));
 
 export const findMatch = async (db, { userId, matchId }) =>
   toFixture(found(await matchesOfUser(db, userId).where('matches.id', matchId).first()));
 
-/** The matches of the teams that the user is in today, but for those that they said no to. */
+/** The matches whose squad the user is in today, but for those that they said no to. */
 export async function listMatches(db, userId, now) {
   const saidNo = db('availability').where({ matchId: db.ref('matches.id'), userId, state: 'no' });
   const rows = await matchesOfUser(db, userId)
