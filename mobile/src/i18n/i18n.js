@@ -30,6 +30,7 @@ import { rosters } from './en/rosters';
 import { safety } from './en/safety';
 import { search } from './en/search';
 import { squad } from './en/squad';
+import { standIns } from './en/standIns';
 import { teams } from './en/teams';
 import { totals } from './en/totals';
 import { tournaments } from './en/tournaments';
@@ -63,6 +64,7 @@ const text = {
   safety,
   search,
   squad,
+  standIns,
   teams,
   totals,
   tournaments,

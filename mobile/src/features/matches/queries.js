@@ -1,6 +1,7 @@
 import { isUpcoming } from '#rules/matches.js';
 import { homeAsOf, matchesIn, useHomeQuery } from '../../api/home';
 import { keys } from '../../api/keys';
+import { useMe } from '../../api/me';
 import { useRead } from '../../api/read';
 import { useWrite } from '../../api/write';
 import { serverNow } from '../../utils/clock';
@@ -49,6 +50,16 @@ export const useRemind = (id) => useMatchWrite(id, 'remind', { creates: true });
 
 /** Takes `{reason}`. */
 export const useCancelMatch = (id) => useMatchWrite(id, 'cancel', { creates: true });
+
+/** The user stops standing in. Safe to send twice. */
+export function useDropOut(id, options) {
+  const me = useMe();
+  return useWrite({
+    send: () => ({ method: 'delete', url: `/matches/${id}/stand-ins/${me.id}` }),
+    changes: { match: id },
+    ...options,
+  });
+}
 
 /** Takes a `teamId` with a score, or with `played: false` and a `reason`. Safe to send twice. */
 export const useReportResult = (id) => useMatchWrite(id, 'result');

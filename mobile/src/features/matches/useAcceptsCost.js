@@ -5,30 +5,36 @@ import { useConfirm } from '../../components/Confirm';
 import { teamOf } from './fixture';
 
 /**
- * Gives `ifAccepted({before, after, name?}, go)`, which asks first if an answer's change would cost
- * its team its ready. `name` is the player's, when a leader answers for them.
+ * Gives `ifAccepted({before, after, name?, isLeaving?}, go)`, which asks first if an answer's change
+ * would cost its team its ready, or if it `isLeaving` the match, as a stand-in's no is. `name` is the
+ * player's, when a leader answers for them.
  */
 export function useAcceptsCost(match) {
   const { t } = useTranslation();
   const confirm = useConfirm();
 
-  return async function ifAccepted({ before, after, name }, go) {
-    const teamId = before?.teamId;
+  return async function ifAccepted({ before, after, name, isLeaving }, go) {
+    const { teamId } = before ?? after;
     const { yesCount } = sideOf(match, teamId);
     const takesYes = before?.state === 'yes' && (after.state !== 'yes' || after.teamId !== teamId);
-    if (!takesYes || !costsReady({ match, teamId, yesCount })) return go();
+    const isCostly = takesYes && costsReady({ match, teamId, yesCount });
+    if (!isCostly && !isLeaving) return go();
 
-    const context = name && 'player';
+    const params = {
+      context: name && 'player',
+      name,
+      team: teamOf(match, teamId).name,
+      left: yesCount - 1,
+      minimum: match.minimum,
+    };
+    const say = (key, more) =>
+      t(`${isLeaving ? 'standIns.end' : 'matches.cost'}.${key}`, { ...params, ...more });
+    const message = say('message');
     const accepted = await confirm({
-      title: t('matches.cost.title', { team: teamOf(match, teamId).name }),
-      message: t('matches.cost.message', {
-        context,
-        name,
-        left: yesCount - 1,
-        minimum: match.minimum,
-      }),
-      confirmTitle: t('matches.cost.confirm'),
-      cancelTitle: t('matches.cost.cancel', { context }),
+      title: say('title'),
+      message: isLeaving && isCostly ? say('cost', { message }) : message,
+      confirmTitle: say('confirm'),
+      cancelTitle: say('cancel'),
       danger: true,
     });
     if (accepted) go();

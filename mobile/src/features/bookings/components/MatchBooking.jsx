@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { memberTeamIdsOf } from '#rules/stand-ins.js';
 import { toWallClock } from '#rules/time.js';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -34,7 +35,7 @@ function Booked({ match: { booking, viewer } }) {
       tone="success"
       title={t('bookings.match.booked')}
       subtitle={t('bookings.match.bookedHint', { span: formatSpan(booking), name })}
-      {...(viewer.teamIds.includes(booking.teamId) && { onPress: open })}
+      {...(memberTeamIdsOf(viewer).includes(booking.teamId) && { onPress: open })}
     />
   );
 }

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Callout } from '../../../components/Callout';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { space } from '../../../theme/tokens';
+import { teamOf } from '../fixture';
 import { useMyAnswer } from '../useMyAnswer';
 import { AnswerBadge } from './AnswerBadge';
 import { MyAnswer } from './MyAnswer';
@@ -16,6 +18,7 @@ export function CanYouPlay({ match }) {
   const mine = useMyAnswer(match);
   const [writing, setWriting] = useState(false);
   const { answer, sent } = mine;
+  const { standInFor } = match.viewer;
   const question = t('matches.answer.question');
   // There from the start, so that the first answer does not move the three under the finger.
   const noteButton = (
@@ -47,6 +50,18 @@ export function CanYouPlay({ match }) {
         <Text variant="caption" color="secondary">
           {t('matches.answer.setBy', { name: answer.setByName ?? t('terms.deletedUser') })}
         </Text>
+      ) : null}
+      {standInFor ? (
+        <Callout
+          icon="account-switch-outline"
+          message={t('standIns.mine', { team: teamOf(match, standInFor).name })}
+          action={{
+            title: t('standIns.end.confirm'),
+            write: true,
+            busy: mine.dropOut.isPending,
+            onPress: () => mine.change({ teamId: standInFor, state: 'no' }),
+          }}
+        />
       ) : null}
       {writing && answer && (
         <NoteSheet

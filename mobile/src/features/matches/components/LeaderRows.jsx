@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '#rules/money.js';
 import { ANSWERS } from '#rules/ready.js';
+import { endsStandIn } from '#rules/stand-ins.js';
 import { useOnline } from '../../../api/online';
 import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
@@ -29,8 +30,9 @@ export function AnswerRow({ match, member, now, onTap }) {
 
   function set(state) {
     const after = { teamId: member.teamId, state };
+    const isLeaving = member.standIn && endsStandIn(state);
     onTap();
-    ifAccepted({ before: member, after, name }, () => sent.send(after));
+    ifAccepted({ before: member, after, name, isLeaving }, () => sent.send(after));
   }
 
   return (

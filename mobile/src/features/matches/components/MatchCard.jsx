@@ -98,7 +98,11 @@ export function MatchCard({ match, list, now, brief, teamId }) {
         {isOpen && match.bookingLost && (
           <Badge tone="warning" icon="alert" label={t('home.card.bookingLost')} />
         )}
-        {match.seriesId && <Badge icon="repeat" label={t('home.card.weekly')} />}
+        {match.viewer.standInFor ? (
+          <Badge tone="info" icon="account-switch-outline" label={t('standIns.badge')} />
+        ) : (
+          match.seriesId && <Badge icon="repeat" label={t('home.card.weekly')} />
+        )}
         {isOpen && opponent?.teamId && (
           <Text variant="caption" color="secondary" style={styles.aside}>
             {t(`matches.ready.${opponent.ready ? 'opponentYes' : 'opponentNo'}`)}

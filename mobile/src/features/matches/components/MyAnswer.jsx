@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ANSWERS } from '#rules/ready.js';
 import { Callout } from '../../../components/Callout';
 import { ChipGroup } from '../../../components/Chip';
+import { Failure } from '../../../components/Failure';
 import { Field } from '../../../components/form/Field';
 import { Segments } from '../../../components/Segments';
 import { space } from '../../../theme/tokens';
@@ -16,7 +17,7 @@ import { NotSent } from './NotSent';
  */
 export function MyAnswer({ match, mine, clashes, label, beside }) {
   const { t } = useTranslation();
-  const { answer, sent, locked, change } = mine;
+  const { answer, sent, dropOut, locked, change } = mine;
   const { teamIds } = match.viewer;
   const earlier = !answer && match.myEarlierState;
   return (
@@ -67,6 +68,7 @@ export function MyAnswer({ match, mine, clashes, label, beside }) {
           onRetry={() => change(sent.tap)}
         />
       )}
+      <Failure error={dropOut.error} onRetry={dropOut.retry} />
       {answer?.state === 'yes' &&
         clashes.map((other) => (
           <Callout

@@ -36,6 +36,7 @@ export function SquadRow({ member, now, sent, caption, onRetry, children }) {
   const standing = status && t(`matches.tap.${status}`);
   const facts = [
     waiting && t('squad.row.waiting', { nth: nth(t, position) }),
+    member.standIn && t('standIns.label'),
     !children && isLeader(role) && t(`terms.teamRole.${role}`),
     !children && paid && t('squad.paid.yes'),
     caption ?? originOf(t, member, me.id, now),

@@ -1,0 +1,19 @@
+export const standIns = {
+  label: 'Stand-in',
+  badge: 'Standing in',
+  mine: 'You are standing in for {{team}}, in this match only.',
+
+  end: {
+    title: 'Drop out of this match?',
+    title_player: 'Let {{name}} go?',
+    message:
+      'The leaders of {{team}} will be told, and you will no longer see the match. To come back, you would have to offer again.',
+    message_player:
+      '{{name}} will be told, and will no longer see the match. To come back, they would have to offer again.',
+    cost: '{{message}} {{team}} will lose its ready, with {{left}} of {{minimum}}.',
+    confirm: 'Drop out',
+    confirm_player: 'Let them go',
+    cancel: 'Stay in',
+    cancel_player: 'Keep them',
+  },
+};
