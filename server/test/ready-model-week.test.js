@@ -6,8 +6,8 @@ import { check } from './week-model/check.js';
 import { HOUR, TeamModel } from './week-model/model.js';
 import { STEPS, instant } from './week-model/steps.js';
 
-// Random runs of one team's own matches, series, names, places and shares, against the model in
-// week-model/. ready-model.test.js does the same for a match between two teams.
+// Random runs of one team's own matches, series, names, stand-ins, places and shares, against the
+// model in week-model/. ready-model.test.js does the same for a match between two teams.
 
 const app = await serverForFile();
 const seen = new Set();
@@ -51,6 +51,8 @@ const steps = fc.array(
     step('addName', 1),
     step('join', 3, { who, replacing: oneOf(true, true, false) }),
     step('drop', 4, { who, how: oneOf('leave', 'remove', 'delete') }),
+    step('seat', 6, { match: oneOf(0, 0, 0, 1, 1, 2, -1) }),
+    step('unseat', 2, { who, how: oneOf('leave', 'remove', 'block', 'delete', 'join') }),
     step('wait', 4, { hours: oneOf(2, 22, 25, 47, 100, 168) }),
   ),
   { minLength: 60, maxLength: 70 },
@@ -118,7 +120,8 @@ test('a team’s own matches, and who is told, match the model after every step'
   await fc.assert(property, { seed: +MODEL_SEED, numRuns: +MODEL_RUNS, endOnFailure: true });
 
   const kinds = `place_won place_lost answer_set ready_cleared yes_dropped minimum_reached reminder
-    match_scheduled match_moved match_cancelled series_stopped still_short result_needed`;
+    match_scheduled match_moved match_cancelled series_stopped still_short result_needed
+    stand_in_seated stand_in_released`;
   assert.deepEqual(
     kinds.split(/\s+/).filter((kind) => !seen.has(kind)),
     [],

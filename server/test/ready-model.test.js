@@ -4,16 +4,19 @@ import { isDeepStrictEqual } from 'node:util';
 import fc from 'fast-check';
 import { HOUR, plus } from '#rules/time.js';
 import { sidesReadyButShort } from './support/invariants.js';
+import { bringIn } from './support/stand-ins.js';
 import { serverForFile } from './support/suite.js';
 
 // Random runs of actions against a small model of the ready rule, written apart from `rules/`.
-// Each side has a captain who stays, and a pool of players moves between them.
+// Each side has a captain who stays, and a pool of players moves between them, or stands in.
 // A team's own matches are in ready-model-week.test.js.
 
 const app = await serverForFile();
 const SIDES = ['home', 'away'];
 const other = (side) => SIDES[1 - SIDES.indexOf(side)];
-const POOL = 8;
+const MEMBERS = 8;
+const OUTSIDERS = 2;
+const pick = (list, index) => list[index % list.length];
 const seen = new Set();
 
 function createModel(minimum, { startAt, locationText }) {
@@ -46,6 +49,13 @@ function createModel(minimum, { startAt, locationText }) {
         model.tell(other(side), 'opponent_not_ready');
       } else if (!byCaptain) model.tell(side, 'yes_dropped');
     },
+    standsInFor: (who) => (model.answers.get(who)?.standIn ? model.answers.get(who).side : null),
+    unseat(who, { byCaptain }) {
+      const side = model.standsInFor(who);
+      model.answers.delete(who);
+      model.loseYes(side, { byCaptain });
+      if (model.hears[side] === 'ready_cleared') seen.add('stand-in clears ready');
+    },
     minimum,
   };
   return model;
@@ -62,16 +72,41 @@ const STEPS = {
     });
     // Only the player can change sides.
     const isTheirs = !byCaptain || !before || before.side === side;
-    assert.equal(reply.status === 200, model.members[side].has(who) && isTheirs);
+    const standIn = model.standsInFor(who) === side;
+    assert.equal(reply.status === 200, (model.members[side].has(who) || standIn) && isTheirs);
     if (reply.status !== 200 || (before?.state === state && before.side === side)) return;
+    if (standIn && state === 'no') return model.unseat(who, { byCaptain });
     // Confirming what was said before a new time keeps its turn.
     if (before?.earlier === state && before.side === side) seen.add('confirm');
     else model.answers.delete(who);
-    model.answers.set(who, { side, state });
+    model.answers.set(who, { side, state, standIn });
     if (before?.state === 'yes') model.loseYes(before.side, { byCaptain });
     if (before?.state === 'yes' && before.side !== side) seen.add('switch');
     if (state === 'yes' && model.yesCount(side) === model.minimum && !byCaptain)
       model.tell(side, 'minimum_reached');
+  },
+
+  async seat({ model, match, teams, pool }, { who, side }) {
+    const isOutside = (each) =>
+      !model.answers.has(each) && SIDES.every((name) => !model.members[name].has(each));
+    const guest = pick([...pool.keys()].filter(isOutside), who);
+    if (guest === undefined) return;
+    // The daily caps are not what is on trial here.
+    await app.db('daily_counts').delete();
+    const seating = bringIn(app, match, teams[side], pool[guest]);
+    if (model.yesCount(side) >= (model.caps[side] ?? Infinity)) {
+      return assert.rejects(seating, /no_free_places/);
+    }
+    await seating;
+    model.answers.set(guest, { side, state: 'yes', standIn: true });
+  },
+
+  async unseat({ model, path, teams, pool }, { who, byCaptain }) {
+    const guest = pick([...pool.keys()].filter(model.standsInFor), who);
+    if (guest === undefined) return;
+    const actor = byCaptain ? teams[model.standsInFor(guest)].captain : pool[guest];
+    await actor.delete(`${path}/stand-ins/${pool[guest].id}`);
+    model.unseat(guest, { byCaptain });
   },
 
   async cap({ model, path, teams }, { side, extra }) {
@@ -85,6 +120,9 @@ const STEPS = {
     await app.db('memberships').where({ userId: pool[who].id }).update({ endReason: null });
     await app.join(teams[side], pool[who]);
     model.members[side].add(who);
+    if (model.standsInFor(who) !== side) return;
+    model.answers.get(who).standIn = false;
+    seen.add('stand-in joins');
   },
 
   async drop({ model, teams, pool }, { who, side, byCaptain }) {
@@ -154,11 +192,11 @@ async function check({ model, path, teams, pool }) {
     .filter(([, { state }]) => state)
     .map(
       // The other side's waiting list is its own affair.
-      ([who, { side, state }]) =>
-        `${pool[who].id} ${teams[side].id} ${state} ${side === 'home' ? model.waits(who, side) : null}`,
+      ([who, { side, state, standIn }]) =>
+        `${pool[who].id} ${teams[side].id} ${state} ${standIn} ${side === 'home' ? model.waits(who, side) : null}`,
     );
   assert.deepEqual(
-    answered.map((a) => `${a.userId} ${a.teamId} ${a.state} ${a.waiting}`).sort(),
+    answered.map((a) => `${a.userId} ${a.teamId} ${a.state} ${a.standIn} ${a.waiting}`).sort(),
     expected.sort(),
   );
   assert.deepEqual(await sidesReadyButShort(app.db, app.clock.now()), []);
@@ -172,7 +210,7 @@ async function check({ model, path, teams, pool }) {
   await app.db('notices').delete();
 }
 
-const who = fc.nat(POOL - 1);
+const who = fc.nat(MEMBERS + OUTSIDERS - 1);
 const side = fc.constantFrom('home', 'home', 'home', 'away');
 const step = (name, weight, fields) => ({
   weight,
@@ -188,6 +226,8 @@ const steps = fc.array(
     step('cap', 2, { extra: fc.constantFrom(0, 0, 1, null) }),
     step('propose', 2, { retimes: fc.boolean() }),
     step('settle', 1, { how: fc.constantFrom('accept', 'accept', 'reject', 'cancel') }),
+    step('seat', 3, { who }),
+    step('unseat', 2, { who, byCaptain: fc.boolean() }),
     step('join', 3, { who }),
     step('drop', 2, { who, byCaptain: fc.boolean() }),
     step('ready', 4, { on: fc.constantFrom(true, true, true, false) }),
@@ -199,13 +239,20 @@ test('the rule and the notices match the model after every step', async () => {
   const sports = fc.constantFrom(['futsal', 5], ['volleyball', 6], ['badminton', 1]);
   const property = fc.asyncProperty(sports, steps, async ([sport, minimum], run) => {
     const teams = {
-      home: await app.team({ sport, size: POOL + 1 }),
+      home: await app.team({ sport, size: MEMBERS + 1 }),
       away: await app.team({ sport }),
     };
     const match = await app.match(teams.home, teams.away);
     const model = createModel(minimum, match);
-    const world = { model, teams, path: `/matches/${match.id}`, pool: teams.home.people.slice(1) };
+    const world = {
+      model,
+      match,
+      teams,
+      path: `/matches/${match.id}`,
+      pool: teams.home.people.slice(1),
+    };
     world.pool.forEach((_, index) => model.members.home.add(index));
+    while (world.pool.length < MEMBERS + OUTSIDERS) world.pool.push(await app.user());
     await app.db('notices').delete();
 
     const opening = [...Array(minimum).keys()].map((n) => ({
@@ -232,6 +279,8 @@ test('the rule and the notices match the model after every step', async () => {
     'confirm',
     'place_won',
     'place_lost',
+    'stand-in clears ready',
+    'stand-in joins',
   ])
     assert.ok(seen.has(kind), kind);
 });

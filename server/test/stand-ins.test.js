@@ -4,7 +4,7 @@ import { HOUR, plus } from '#rules/time.js';
 import { suspendPerson } from '../src/features/moderation/suspend.js';
 import { assertRefused } from './support/client.js';
 import { connect } from './support/socket.js';
-import { standIn } from './support/stand-ins.js';
+import { bringIn } from './support/stand-ins.js';
 import { serverForFile } from './support/suite.js';
 
 const app = await serverForFile();
@@ -20,7 +20,7 @@ async function madeUp(fields) {
   const match = await app.ownMatch(team, { locationText: PLACE, fee: '2000', ...fields });
   const at = (path = '') => `/matches/${match.id}${path}`;
   await app.answer(match, team.people, 'yes', { note: 'After the clinic' });
-  const guest = await standIn(app, match, team);
+  const guest = await bringIn(app, match, team);
   await team.captain.post(at('/ready'));
   return { team, captain: team.captain, match, at, guest };
 }
@@ -62,7 +62,7 @@ test('a stand-in sees and does nothing else of the team', async () => {
   for (const step of ['/ready', '/remind', '/cancel']) {
     await assertRefused(guest.call('POST', at(step), { reason: 'Rain' }), 403, 'not_leader');
   }
-  const other = await standIn(app, match, team);
+  const other = await bringIn(app, match, team);
   await assertRefused(guest.call('DELETE', at(`/stand-ins/${other.id}`)), 403, 'not_leader');
 });
 
@@ -119,7 +119,7 @@ test('after a new time a stand-in is told, reminded, and counts once they confir
 test('a stand-in in a later week hears of that week alone, live', async (t) => {
   const { team, captain, at } = await madeUp({ repeat: 'weekly' });
   const week = (await captain.get(`/teams/${team.id}/upcoming`)).items[2];
-  const guest = await standIn(app, week, team);
+  const guest = await bringIn(app, week, team);
   const live = await connect(app.url, guest.token);
   t.after(() => live.socket.close());
   for (const [method, path, body] of [
@@ -145,7 +145,7 @@ test('a stand-in in a later week hears of that week alone, live', async (t) => {
 test('a stand-in is told when the team closes, and can still open the match', async () => {
   const team = await app.team();
   const match = await app.ownMatch(team);
-  const guest = await standIn(app, match, team);
+  const guest = await bringIn(app, match, team);
   await team.captain.delete('/me');
   assert.deepEqual([(await heard(guest))[0], await unread(guest)], ['match_cancelled', 1]);
   assert.equal((await guest.get(`/matches/${match.id}`)).status, 'cancelled');
@@ -171,7 +171,7 @@ test('between two teams, a stand-in plays for one, and stays in its squad afterw
   const match = await app.match(home, away);
   const at = (path = '') => `/matches/${match.id}${path}`;
   const seat = at(`/stand-ins/${former.id}`);
-  await standIn(app, match, home, former);
+  await bringIn(app, match, home, former);
   await assertRefused(away.captain.call('DELETE', seat), 403, 'not_leader');
   const switching = { state: 'yes', teamId: away.id };
   await assertRefused(former.call('PUT', at('/availability'), switching), 403, 'not_in_squad');

@@ -7,7 +7,10 @@ const WEEK = 7 * DAY;
 
 const without = (list, item) => list.filter((each) => each !== item);
 
-/** A member is `{id, hasAccount, role}`. The methods throw nothing: the steps ask `why…` first. */
+/**
+ * A member is `{id, hasAccount, role}`. One who `isStandIn` is in one match's answers, and not in
+ * `members`. The methods throw nothing: the steps ask `why…` first.
+ */
 export class TeamModel {
   members = [];
   matches = [];
@@ -31,6 +34,8 @@ export class TeamModel {
   yeses = (match) => match.line.filter((member) => this.stateOf(match, member) === 'yes');
   placed = (match) => this.yeses(match).slice(0, match.cap ?? Infinity);
   waiting = (match) => this.yeses(match).slice(match.cap ?? Infinity);
+  standIns = (match) => [...match.answers.keys()].filter(({ isStandIn }) => isStandIn);
+  squadOf = (match) => [...this.members, ...this.standIns(match)];
   weeksOf = (series) => this.matches.filter((match) => match.series === series);
 
   /** In paisa: the least that covers the fee. */
@@ -82,6 +87,7 @@ export class TeamModel {
   }
 
   answer(match, member, state, ownNote) {
+    if (member.isStandIn && state === 'no') return this.unseat(match, member);
     const before = match.answers.get(member) ?? { state: null, paid: false, note: null };
     const setBy = member === this.actor ? null : this.actor;
     if (setBy && before.state === state) return;
@@ -98,8 +104,24 @@ export class TeamModel {
     if (makesUp && before.state !== 'yes') this.tell(this.leaders(), 'minimum_reached', match);
   }
 
+  seat(match, guest) {
+    guest.isStandIn = true;
+    match.answers.set(guest, { state: 'yes', note: null, setBy: null, paid: false, earlier: null });
+    match.line.push(guest);
+    this.tell([guest], 'stand_in_seated', match);
+    if (this.yeses(match).length === this.minimum)
+      this.tell(this.leaders(), 'minimum_reached', match);
+  }
+
+  unseat(match, guest) {
+    this.movingPlaces(match, () => match.answers.delete(guest));
+    this.loseYes(match, guest);
+    this.tell([guest], 'stand_in_released', match);
+  }
+
   /** With a `name`, the newcomer takes over all that it answered. */
   admit(member, name) {
+    member.isStandIn = false;
     this.members = [...without(this.members, name), member];
     for (const match of this.matches.filter(({ answers }) => answers.has(name))) {
       match.answers.set(member, match.answers.get(name));
@@ -173,7 +195,9 @@ export class TeamModel {
 
   newPlace(match, scope, place) {
     this.setTerms(match, scope, { place });
-    this.tellOfMove(match, this.reach(match, scope).series);
+    const { series, weeks } = this.reach(match, scope);
+    for (const week of weeks) this.tell(this.standIns(week), 'match_moved', week);
+    this.tellOfMove(match, series);
   }
 
   newTime(match, scope, startAt) {
@@ -184,6 +208,7 @@ export class TeamModel {
       const time = series ? series.weekZero + week.week * WEEK : startAt;
       if (time === week.startAt) continue;
       Object.assign(week, { startAt: time, movedAt: this.now, ready: false });
+      this.tell(this.standIns(week), 'match_moved', week);
       for (const answer of [...week.answers.values()].filter(({ state }) => state)) {
         Object.assign(answer, { earlier: answer.state, state: null, setBy: null });
       }
@@ -195,7 +220,10 @@ export class TeamModel {
   cancel(match, scope) {
     const { series, weeks } = this.reach(match, scope);
     if (series) series.running = false;
-    for (const week of weeks) Object.assign(week, { cancelled: true, ready: false });
+    for (const week of weeks) {
+      Object.assign(week, { cancelled: true, ready: false });
+      this.tell(this.standIns(week), 'match_cancelled', week);
+    }
     this.tell(this.members, 'match_cancelled', match);
   }
 
@@ -229,7 +257,7 @@ export class TeamModel {
       const warning = this.yeses(match).length < this.minimum ? 'still_short' : 'not_ready_yet';
       if (!match.ready && (came(-DAY) || came(-3 * HOUR)))
         this.tell(this.leaders(), warning, match);
-      const silent = this.members.filter((member) => !this.stateOf(match, member));
+      const silent = this.squadOf(match).filter((member) => !this.stateOf(match, member));
       if (came(-DAY)) this.tell(silent, 'reminder', match);
       if (match.series && came(-WEEK)) this.tell(silent, 'match_scheduled', match);
     }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { createClient } from '../support/client.js';
+import { bringIn } from '../support/stand-ins.js';
 import { DAY, HOUR } from './model.js';
 
 // Each step does one thing to the real server and to the model. A step's numbers pick from whatever
@@ -42,7 +43,7 @@ function tick({ app, model }) {
 
 export const STEPS = {
   answer: onMatch((model, match, { who, state, note = null }) => {
-    const by = pick(model.accounts(), who);
+    const by = pick([...model.accounts(), ...model.standIns(match)], who);
     return {
       by,
       request: ['PUT', '/availability', { state, note }],
@@ -52,7 +53,7 @@ export const STEPS = {
   }),
 
   answerFor: onMatch((model, match, { who, state }) => {
-    const member = pick(model.members, who);
+    const member = pick(model.squadOf(match), who);
     return {
       request: ['PUT', '/availability', { state, userId: member.id }],
       refusal: model.whyClosed(match),
@@ -80,7 +81,7 @@ export const STEPS = {
   })),
 
   pay: onMatch((model, match, { who, paid }) => {
-    const member = pick(model.members, who);
+    const member = pick(model.squadOf(match), who);
     const isAllowed = paid ? model.placed(match).includes(member) : match.answers.has(member);
     return {
       request: ['PUT', `/payments/${member.id}`, { paid }],
@@ -131,7 +132,7 @@ export const STEPS = {
       request: ['POST', '/result', { homeScore: 3, awayScore: 2 }],
       refusal: Object.keys(refusals).find((code) => refusals[code]),
       effect() {
-        if (!match.scoredAt) model.tell(model.members, 'result_entered', match);
+        if (!match.scoredAt) model.tell(model.squadOf(match), 'result_entered', match);
         match.scoredAt ??= model.now;
       },
     };
@@ -176,6 +177,44 @@ export const STEPS = {
     model.admit(member, name);
   },
 
+  async seat({ app, model, team }, step) {
+    const match = matchAt(model, step.match);
+    const guest = { ...(await app.user()), hasAccount: true, role: 'player' };
+    const isFull = model.yeses(match).length >= (match.cap ?? Infinity);
+    const refusal = model.whyClosed(match) ?? (isFull && 'no_free_places');
+    const seating = bringIn(app, match, { id: team.id, captain: model.captain() }, guest);
+    await (refusal ? assert.rejects(seating, new RegExp(refusal)) : seating);
+    model.actor = model.captain();
+    if (!refusal) model.seat(match, guest);
+    return match;
+  },
+
+  /** `how` a stand-in of any match stops being one: leave, remove, block, delete or join. */
+  async unseat(scene, { leader, who, how }) {
+    const { model, team } = scene;
+    const match = pick(
+      model.ahead().filter((each) => model.standIns(each).length > 0),
+      who,
+    );
+    if (!match) return null;
+    const guest = pick(model.standIns(match), who);
+    const by = pick(model.leaders(), leader);
+    const ending = ['DELETE', `/matches/${match.id}/stand-ins/${guest.id}`];
+    const ways = {
+      leave: [guest, ending],
+      remove: [by, ending],
+      block: [by, ['PUT', `/me/blocked/${guest.id}`]],
+      delete: [guest, ['DELETE', '/me']],
+      join: [by, ['POST', `/teams/${team.id}/members/${guest.id}/approve`]],
+    };
+    tick(scene);
+    if (how === 'join') await guest.post('/teams/join', { username: team.username });
+    await act(scene, ...ways[how]);
+    if (how === 'join') model.admit(guest);
+    else model.unseat(match, guest);
+    return match;
+  },
+
   /** `how` is leave, remove or delete. A name can only be removed, and a captain only be deleted. */
   async drop(scene, { who, how }) {
     const { model, team } = scene;
@@ -193,7 +232,7 @@ export const STEPS = {
     app.clock.freeze(instant(model.now));
     await app.runJobs();
     // Sessions end within a month.
-    for (const member of model.accounts()) {
+    for (const member of [...model.accounts(), ...model.matches.flatMap(model.standIns)]) {
       if (model.now - member.signedInAt < 20 * DAY) continue;
       const client = createClient(app.url, await app.tokenFor(member.contact));
       Object.assign(member, client, { signedInAt: model.now });
