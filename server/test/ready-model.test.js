@@ -4,7 +4,6 @@ import { isDeepStrictEqual } from 'node:util';
 import fc from 'fast-check';
 import { HOUR, plus } from '#rules/time.js';
 import { sidesReadyButShort } from './support/invariants.js';
-import { bringIn } from './support/stand-ins.js';
 import { serverForFile } from './support/suite.js';
 
 // Random runs of actions against a small model of the ready rule, written apart from `rules/`.
@@ -93,7 +92,7 @@ const STEPS = {
     if (guest === undefined) return;
     // The daily caps are not what is on trial here.
     await app.db('daily_counts').delete();
-    const seating = bringIn(app, match, teams[side], pool[guest]);
+    const seating = app.standIn(match, teams[side], pool[guest]);
     if (model.yesCount(side) >= (model.caps[side] ?? Infinity)) {
       return assert.rejects(seating, /no_free_places/);
     }

@@ -4,7 +4,6 @@ import { HOUR, plus } from '#rules/time.js';
 import { suspendPerson } from '../src/features/moderation/suspend.js';
 import { assertRefused } from './support/client.js';
 import { connect } from './support/socket.js';
-import { bringIn } from './support/stand-ins.js';
 import { serverForFile } from './support/suite.js';
 
 const app = await serverForFile();
@@ -20,7 +19,7 @@ async function madeUp(fields) {
   const match = await app.ownMatch(team, { locationText: PLACE, fee: '2000', ...fields });
   const at = (path = '') => `/matches/${match.id}${path}`;
   await app.answer(match, team.people, 'yes', { note: 'After the clinic' });
-  const guest = await bringIn(app, match, team);
+  const guest = await app.standIn(match, team);
   await team.captain.post(at('/ready'));
   return { team, captain: team.captain, match, at, guest };
 }
@@ -62,7 +61,7 @@ test('a stand-in sees and does nothing else of the team', async () => {
   for (const step of ['/ready', '/remind', '/cancel']) {
     await assertRefused(guest.call('POST', at(step), { reason: 'Rain' }), 403, 'not_leader');
   }
-  const other = await bringIn(app, match, team);
+  const other = await app.standIn(match, team);
   await assertRefused(guest.call('DELETE', at(`/stand-ins/${other.id}`)), 403, 'not_leader');
 });
 
@@ -98,6 +97,16 @@ for (const [path, [end, told]] of Object.entries({
   });
 }
 
+test('an old offer does not bring back someone who dropped out, but a new one does', async () => {
+  const { team, captain, match, at, guest } = await madeUp();
+  await guest.delete(at(`/stand-ins/${guest.id}`));
+  const [offer] = (await guest.get(at('/wanted'))).items[0].myOffers;
+  assert.equal(offer.status, 'closed');
+  await assertRefused(captain.call('POST', at(`/offers/${offer.id}/accept`)), 409, 'offer_closed');
+  await app.standIn(match, team, guest);
+  assert.equal((await guest.get(at())).homeYesCount, 5);
+});
+
 test('a stand-in holds a place, which goes to the first who waits', async () => {
   const { team, match, at, guest } = await madeUp({ maxPlayers: 5 });
   const late = await app.join(team, await app.user());
@@ -119,7 +128,7 @@ test('after a new time a stand-in is told, reminded, and counts once they confir
 test('a stand-in in a later week hears of that week alone, live', async (t) => {
   const { team, captain, at } = await madeUp({ repeat: 'weekly' });
   const week = (await captain.get(`/teams/${team.id}/upcoming`)).items[2];
-  const guest = await bringIn(app, week, team);
+  const guest = await app.standIn(week, team);
   const live = await connect(app.url, guest.token);
   t.after(() => live.socket.close());
   for (const [method, path, body] of [
@@ -145,7 +154,7 @@ test('a stand-in in a later week hears of that week alone, live', async (t) => {
 test('a stand-in is told when the team closes, and can still open the match', async () => {
   const team = await app.team();
   const match = await app.ownMatch(team);
-  const guest = await bringIn(app, match, team);
+  const guest = await app.standIn(match, team);
   await team.captain.delete('/me');
   assert.deepEqual([(await heard(guest))[0], await unread(guest)], ['match_cancelled', 1]);
   assert.equal((await guest.get(`/matches/${match.id}`)).status, 'cancelled');
@@ -171,7 +180,7 @@ test('between two teams, a stand-in plays for one, and stays in its squad afterw
   const match = await app.match(home, away);
   const at = (path = '') => `/matches/${match.id}${path}`;
   const seat = at(`/stand-ins/${former.id}`);
-  await bringIn(app, match, home, former);
+  await app.standIn(match, home, former);
   await assertRefused(away.captain.call('DELETE', seat), 403, 'not_leader');
   const switching = { state: 'yes', teamId: away.id };
   await assertRefused(former.call('PUT', at('/availability'), switching), 403, 'not_in_squad');

@@ -267,8 +267,6 @@ export const problems = {
   daily_link_answers_each:
     'A player’s answer can change {{max}} times a day by link. Ask a leader to set it, or try again after {{retryAt, dateTime}}.',
   plays_for_other_side: 'This player has answered for the other team',
-  player_in_match: 'This player is already in one of the squads',
-  squad_full: 'Every place in the squad is taken. Add a place first.',
   not_stand_in: 'This player is a member of the team now, and answers like any other',
   has_no_place: 'Only a player with a place has a share to pay',
   booking_not_for_match: 'That booking is not this team’s, or does not cover that time and ground',

@@ -54,8 +54,6 @@ const CODES_BY_STATUS = {
     'slot_taken',
     'booking_has_match',
     'plays_for_other_side',
-    'player_in_match',
-    'squad_full',
     'not_stand_in',
     'post_closed',
     'already_in_match',

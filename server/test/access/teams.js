@@ -1,4 +1,3 @@
-import { bringIn } from '../support/stand-ins.js';
 import { asForm, quarters } from '../support/pictures.js';
 import { CALLERS, LEADERS, MEMBERS, SIGNED_IN, WITH_PROFILE } from './scene.js';
 
@@ -144,7 +143,7 @@ export const teamRoutes = {
     LEADERS,
     async (s) => {
       const match = await s.app.match(s.team, s.rivals);
-      return [`/matches/${match.id}/stand-ins/${(await bringIn(s.app, match, s.team)).id}`];
+      return [`/matches/${match.id}/stand-ins/${(await s.app.standIn(match, s.team)).id}`];
     },
   ],
   'POST /matches/:id/rating': [LEADERS, rating],

@@ -1,6 +1,7 @@
 import 'moment-timezone';
 import { DAY, HOUR, fromWallClock, plus, toWallClock } from '#rules/time.js';
 import { createClient } from './client.js';
+import { postWanted } from './wanted.js';
 
 const ZONE = 'Asia/Kathmandu';
 
@@ -104,6 +105,14 @@ export function createWorld({ url, tokenFor, now }) {
     return seen;
   }
 
+  /** `person`, or someone new, answers the team's post for a player and is accepted. */
+  async function standIn(match, team, person) {
+    person ??= await user();
+    const post = await postWanted(team, match, { players: 1 });
+    await team.captain.post(`${await post.offer(person, { forTeamId: team.id })}/accept`);
+    return person;
+  }
+
   /** The city's own coordinates, else those of a town in its district. */
   async function pinIn(id) {
     places ??= (await anonymous.get('/places')).items;
@@ -173,6 +182,7 @@ export function createWorld({ url, tokenFor, now }) {
     match,
     ownMatch,
     answer,
+    standIn,
     notices,
   };
   const venues = { groundFields, ground, day, at, book, tournament };

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { createClient } from '../support/client.js';
-import { bringIn } from '../support/stand-ins.js';
 import { DAY, HOUR } from './model.js';
 
 // Each step does one thing to the real server and to the model. A step's numbers pick from whatever
@@ -182,7 +181,7 @@ export const STEPS = {
     const guest = { ...(await app.user()), hasAccount: true, role: 'player' };
     const isFull = model.yeses(match).length >= (match.cap ?? Infinity);
     const refusal = model.whyClosed(match) ?? (isFull && 'no_free_places');
-    const seating = bringIn(app, match, { id: team.id, captain: model.captain() }, guest);
+    const seating = app.standIn(match, { id: team.id, captain: model.captain() }, guest);
     await (refusal ? assert.rejects(seating, new RegExp(refusal)) : seating);
     model.actor = model.captain();
     if (!refusal) model.seat(match, guest);

@@ -1,5 +1,6 @@
 import { isUndoable, roleOf, roleOnReturn, whyNotRestore } from '#rules/roster.js';
 import { enforce, refuse } from '../../services/refusal.js';
+import { lockIfAccount } from '../access/accounts.js';
 import { requireNotBlocked, withoutBlockers } from '../access/blocks.js';
 import { lockTeam, readTeam, requireLeader } from '../access/members.js';
 import { addToSquads } from '../matches/squad-changes.js';
@@ -7,12 +8,6 @@ import { notify, retract, retractFrom } from '../notices/notify.js';
 import { countTeamsOf } from '../teams/queries.js';
 import { removalTopic } from './members.js';
 import { requesterIdsOf, standingTopic } from './requests.js';
-
-/** Holds the person's count of teams still. A name or a deleted account has nothing to hold. */
-const lockIfAccount = (work, userId) =>
-  work.lock({ users: [userId] }).catch((error) => {
-    if (error.problem?.code !== 'signed_out') throw error;
-  });
 
 async function requireRestorable(work, team, ended) {
   const { db, now } = work;
@@ -54,6 +49,7 @@ async function bringBack(work, team, ended) {
 
 /** Undoes a removal, or a decline, whose request then waits again. */
 export async function restoreMember(work, teamId, userId) {
+  // This holds their count of teams still.
   await lockIfAccount(work, userId);
   const team = await lockTeam(work, teamId);
   requireLeader(team, work.userId);

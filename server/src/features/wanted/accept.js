@@ -1,23 +1,31 @@
 import { whyOfferEnded } from '#rules/wanted.js';
 import { enforce, found } from '../../services/refusal.js';
+import { lockIfAccount } from '../access/accounts.js';
 import { requireLeader } from '../access/members.js';
+import { seatStandIn } from '../matches/stand-ins.js';
 import { acceptOpponent } from './accept-opponent.js';
 import { flagOf, isOpen, posts } from './open.js';
 import { endOffer, lockOffer, updatePost } from './store.js';
 
 /** By the post's kind. Each is given what `lockOffer` gives, puts the sender in and tells them. */
-const BRING_IN = { opponent: acceptOpponent };
+const BRING_IN = {
+  opponent: acceptOpponent,
+  players: (work, locked) => seatStandIn(work, locked, locked.offer.userId),
+};
 
 /** The team's lock puts accepts in a line, and each finds the places that the last one left. */
 export async function acceptOffer(work, matchId, offerId) {
   const { db } = work;
+  const sent = found(await db('offers').where({ id: offerId }).first('userId'));
+  // A deletion or suspension then comes either before, and ends the offer, or after, and finds the seat.
+  await lockIfAccount(work, sent.userId);
   const locked = await lockOffer(work, matchId, offerId);
   const { offer, team } = locked;
   requireLeader(team, work.userId);
   if (offer.status === 'accepted') return;
   enforce(whyOfferEnded(offer));
   await endOffer(work, offer, 'accepted');
-  await found(BRING_IN[offer.kind])(work, locked);
+  await BRING_IN[offer.kind](work, locked);
 
   const post = await posts(db)
     .where('post.id', offer.postId)

@@ -2,7 +2,7 @@ import { found } from '../../services/refusal.js';
 import { readTeam } from '../access/members.js';
 import { lockSides } from '../matches/lock.js';
 import { notify, retract } from '../notices/notify.js';
-import { flagOf, offers, stands } from './open.js';
+import { flagOf, isOutside, offers, stands } from './open.js';
 
 /** Offers with what their post and match say. `forTeamId` is the side that posted. */
 export const offerRows = (db) =>
@@ -19,11 +19,17 @@ export const offerRows = (db) =>
   );
 
 export const withStanding = (db, now, query) =>
-  query.select({ isStanding: flagOf(db, stands(db, now)) });
+  query.select({
+    isStanding: flagOf(db, stands(db, now)),
+    isSenderOutside: flagOf(db, isOutside(db, db.ref('offers.userId'))),
+  });
 
 /** The status of an offer read `withStanding`, whether or not the job has stored that yet. */
-export const statusOf = ({ status, isStanding }) =>
-  status === 'waiting' && !isStanding ? 'closed' : status;
+export function statusOf({ status, teamId, isStanding, isSenderOutside }) {
+  const hasLapsed = status === 'waiting' && !isStanding;
+  const hasLeftSince = status === 'accepted' && !teamId && isSenderOutside;
+  return hasLapsed || hasLeftSince ? 'closed' : status;
+}
 
 /** An `offer` with its `match`, the locked `teams`, the `team` that posted and any `offered`. */
 export async function lockOffer(work, matchId, offerId) {
