@@ -20,8 +20,9 @@ export const fromWallClock = (date, time, zone) =>
   moment.tz(`${date} ${time}`, 'YYYY-MM-DD HH:mm', zone).toISOString();
 
 export function toWallClock(instant, zone) {
-  const local = inZone(instant, zone);
-  return { date: local.format('YYYY-MM-DD'), time: local.format('HH:mm') };
+  // Moment takes several times as long to read and write the text itself.
+  const shown = plus(instant, inZone(Date.parse(instant), zone).utcOffset() * MINUTE);
+  return { date: shown.slice(0, 10), time: shown.slice(11, 16) };
 }
 
 /** The end of a wait that began at `since`, rounded up to the minute, or null once it is over. */

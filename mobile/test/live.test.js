@@ -3,7 +3,7 @@ import { emit } from '../src/api/socket';
 import { currentAccount, replaceToken } from '../src/api/session';
 import { openApp, quiet, restartApp, see, tap } from './support/app';
 import { everythingStored } from './support/device';
-import { goOffline, goOnline, holdReply, sent } from './support/network';
+import { goOffline, goOnline, holdReply, sent, turnAway } from './support/network';
 import { tokenFor, world } from './support/server';
 import { cutSocket, sockets } from './support/sockets';
 import { signOut } from './support/steps';
@@ -30,6 +30,34 @@ test('a change by someone else shows, and refetches only what it touches', async
   await quiet();
   expect(timesSent('GET /me')).toBe(0);
   expect(sockets).toHaveLength(1);
+});
+
+test.each([
+  ['Home', () => '', () => 'GET /home'],
+  ['Match Detail', ({ id }) => `matches/${id}`, ({ id }) => `GET /matches/${id}`],
+])('a teammate’s answer costs %s one request', async (_, pathOf, routeOf) => {
+  const team = await world.team({ size: 3 });
+  const match = await world.ownMatch(team);
+  await openApp({ as: team.people[1], at: pathOf(match) });
+  await see(/^0 of 5/);
+  await connected();
+  await quiet();
+  sent.length = 0;
+  await world.answer(match, [team.people[2]], 'yes');
+  await see(/^1 of 5/);
+  await quiet();
+  expect(sent.map(({ route }) => route)).toEqual([routeOf(match)]);
+});
+
+test('an answer that a busy server turned away is sent again unasked', async () => {
+  const team = await world.team();
+  const path = `/matches/${(await world.ownMatch(team)).id}`;
+  await openApp({ as: team.captain, at: path.slice(1) });
+  await see(/^0 of 5/);
+  turnAway(`PUT ${path}/availability`);
+  await tap('Yes', 'radio');
+  await waitFor(async () => expect((await team.captain.get(path)).myAnswer?.state).toBe('yes'));
+  expect(timesSent(`PUT ${path}/availability`)).toBe(2);
 });
 
 test('a cold start reads each thing once', async () => {

@@ -39,6 +39,7 @@ import { addHeaders } from './http/headers.js';
 import { addInputChecks } from './http/input.js';
 import { withMissingPage } from './http/missing-page.js';
 import { addOpenApi } from './http/openapi.js';
+import { addTurns } from './http/turns.js';
 import { addWebApp } from './http/web-app.js';
 
 const FEATURES = [
@@ -97,6 +98,7 @@ export async function buildApp(context) {
   const identify = createIdentify(context);
   addInputChecks(app, context);
   await addHeaders(app, context);
+  addTurns(app, context);
   await addGuards(app, context, identify);
   await addOpenApi(app);
   await addWebApp(app, context);

@@ -5,6 +5,9 @@ import { engineOf } from './db/database.js';
 import { lockFolder } from './db/folder-lock.js';
 import { startJobs } from './jobs.js';
 
+// After a restart every phone connects at once, and Node's 511 places would drop most of them.
+const BACKLOG = 4096;
+
 const LISTEN_FAULTS = {
   EADDRINUSE: ({ port }) => `Port ${port} is already in use. Set PORT to a free one.`,
   EACCES: ({ port }) => `This user may not listen on port ${port}. Set PORT to 1024 or above.`,
@@ -35,7 +38,7 @@ export async function startServer(config, { jobs = true, ...options } = {}) {
     unlock();
   };
   try {
-    await app.listen({ host: config.host, port: config.port });
+    await app.listen({ host: config.host, port: config.port, backlog: BACKLOG });
   } catch (error) {
     await close();
     if (!error.syscall) throw error;

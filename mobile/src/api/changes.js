@@ -56,6 +56,9 @@ export const INVALIDATES = {
   tournament: (id) => [record('tournament', id), keys.tournaments, ...UNREAD],
 };
 
+/** What a teammate's answer leaves out of date. Home waits until a screen shows its counts. */
+export const showingAnswers = (matchId) => [keys.match(matchId), keys.anyTeam];
+
 /** `changes` gives the id of each kind of record that changed, such as `{team: id, match: ANY}`. */
 export function invalidate(queryClient, changes) {
   const queryKeys = Object.entries(changes).flatMap(([kind, id]) => INVALIDATES[kind](id));

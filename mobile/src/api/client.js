@@ -13,8 +13,18 @@ export const http = axios.create({
   transitional: { clarifyTimeoutError: true },
 });
 
+<<<<<<< Updated upstream
 /** As `request`, with no check that the account is the one on screen. */
 export async function send(config, account) {
+=======
+const TRIES_WHEN_BUSY = 3;
+
+/** The spread keeps those who were turned away together from coming back together. */
+const waitAbout = (seconds) =>
+  new Promise((resolve) => setTimeout(resolve, seconds * SECOND * (1 + Math.random())));
+
+async function send(config, account, tries = 1) {
+>>>>>>> Stashed changes
   const headers = { ...config.headers, Authorization: account ? `Bearer ${account.token}` : null };
   const sentAt = Date.now();
   const readTime = (reply) => syncClock(reply?.headers?.['server-time'], sentAt);
@@ -25,6 +35,11 @@ export async function send(config, account) {
   } catch (failure) {
     readTime(failure.response);
     const error = toApiError(failure);
+    // The server did nothing with such a request, so even a write is safe to send again.
+    if (error.code === 'overloaded' && tries < TRIES_WHEN_BUSY) {
+      await waitAbout(error.params.seconds);
+      return send(config, account, tries + 1);
+    }
     if (error.status === 401 && account && account === currentAccount()) {
       await endSession({ expired: true });
     }

@@ -1,10 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
 import { agendaOf } from '#rules/agenda.js';
 import { msBetween } from '#rules/time.js';
 import { keys } from './keys';
+import { refreshLive } from './live';
 import { useRead } from './read';
+import { useSocketEvent } from './socket';
 
 /** The user's summary: matches, challenges, bookings and counts. Several features read a part. */
 export const useHomeQuery = (options) => useRead(keys.home, '/home', options);
+
+/** As `useHomeQuery`, for a screen that shows how many can play. */
+export function useHomeWithAnswers(options) {
+  const navigation = useNavigation();
+  useSocketEvent('changed', ({ answersOnly }) => {
+    if (answersOnly && navigation.isFocused()) refreshLive([keys.home]);
+  });
+  return useHomeQuery(options);
+}
 
 /** One of Home's counts, for a badge. It stays live whichever screen is in front. */
 export const useHomeCount = (name) =>

@@ -1,5 +1,5 @@
 import { SECOND } from '#rules/time.js';
-import { INVALIDATES } from './changes';
+import { INVALIDATES, showingAnswers } from './changes';
 import { createRefresher } from './refresher';
 import { listen, openSocket } from './socket';
 
@@ -7,6 +7,10 @@ const EVERYTHING = [[]];
 const HEAD_START = SECOND;
 
 let headStart;
+let refresher;
+
+/** Refetches these queries as a change on the server would. */
+export const refreshLive = (queryKeys) => refresher.refresh(queryKeys);
 
 /**
  * A read made before the socket listens has to be made again, as a change may fall between the
@@ -16,7 +20,8 @@ export const afterHeadStart = () => headStart;
 
 /** Keeps the account's queries in step with the server. Returns a function that stops. */
 export function startLiveUpdates(account) {
-  const { refresh, stop } = createRefresher(account.queryClient);
+  refresher = createRefresher(account.queryClient);
+  const { refresh, stop } = refresher;
   let reading = false;
   let release;
   headStart = new Promise((resolve) => (release = resolve));
@@ -32,7 +37,9 @@ export function startLiveUpdates(account) {
     listen('connect', () => (reading ? refresh(EVERYTHING) : startReading())),
     listen('connect_error', startReading),
     // A newer server may send a kind that this build does not know.
-    listen('changed', ({ kind, id }) => refresh(INVALIDATES[kind]?.(id) ?? [])),
+    listen('changed', ({ kind, id, answersOnly }) =>
+      refresh(answersOnly ? showingAnswers(id) : (INVALIDATES[kind]?.(id) ?? [])),
+    ),
     listen('notice:new', () => refresh(INVALIDATES.notices())),
     listen('message:new', () => refresh(INVALIDATES.conversation())),
     openSocket(account),

@@ -47,6 +47,13 @@ export const loseReply = (route) =>
     throw dropped(config);
   });
 
+/** The next such request is turned away, as by a server with too much to do. */
+export const turnAway = (route) =>
+  nextTime(route, async (config) => {
+    const response = { status: 503, data: { code: 'overloaded', params: { seconds: 0 } } };
+    throw new axios.AxiosError('Busy', 'ERR_BAD_RESPONSE', config, null, response);
+  });
+
 /** The next such reply is kept back. Resolves, once it is, to a function that lets it through. */
 export const holdReply = (route) =>
   new Promise((held) =>

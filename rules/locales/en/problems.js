@@ -29,6 +29,7 @@ export const problems = {
   body_too_large: 'The request is larger than {{kilobytes}} KB',
   rate_limited: 'Too many requests: the limit is {{max}} a minute. Try again shortly.',
   server_error: 'Something went wrong on our side. Try again.',
+  overloaded: 'The server is very busy. Try again in a moment.',
   unavailable: 'The service is not available right now. Try again shortly.',
 
   // Daily caps

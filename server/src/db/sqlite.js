@@ -8,6 +8,7 @@ const PRAGMAS = [
   'secure_delete = ON',
   // In KB. It holds the pages that a search of a whole country's teams or grounds reads.
   'cache_size = -48000',
+  'temp_store = MEMORY',
 ];
 
 const setUp = (driver) => (connection, done) => {
@@ -16,15 +17,33 @@ const setUp = (driver) => (connection, done) => {
   done(null, connection);
 };
 
+/** Rows are made here from lists of values, which takes half as long as the driver's own objects. */
+function prepareRead(connection, sql) {
+  const statement = connection.prepare(sql).raw();
+  let names = [];
+  let blank;
+  function toRow(values) {
+    // Another process's migration can change what `*` stands for.
+    if (names.length !== values.length) {
+      names = statement.columns().map(({ name }) => name);
+      blank = Object.fromEntries(names.map((name) => [name, null]));
+    }
+    const row = { ...blank };
+    for (let index = 0; index < names.length; index += 1) row[names[index]] = values[index];
+    return row;
+  }
+  return (bindings) => statement.all(bindings).map(toRow);
+}
+
 /** Knex parses every query afresh on SQLite, so a statement worth keeping goes to the driver. */
 function runPrepared(db, { sql }, bindings) {
   const { connection, statements } = db.userParams.driver;
   // Someone else's transaction is open: wait for it in Knex's queue, and see nothing uncommitted.
   if (connection.inTransaction && !db.isTransaction) return db.raw(sql, bindings);
-  if (!statements.has(sql)) statements.set(sql, connection.prepare(sql));
-  return statements
-    .get(sql)
-    .all(bindings.map((each) => (typeof each === 'boolean' ? Number(each) : each)));
+  if (!statements.has(sql)) statements.set(sql, prepareRead(connection, sql));
+  return statements.get(sql)(
+    bindings.map((each) => (typeof each === 'boolean' ? Number(each) : each)),
+  );
 }
 
 /** The driver also takes a database's bytes in place of its path, and opens a copy in memory. */

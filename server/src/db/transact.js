@@ -66,8 +66,8 @@ class Work {
   }
 
   /** Tells these users' open screens that a record is worth fetching again. */
-  changed(userIds, kind, id) {
-    this.emit('changed', { userIds, kind, id });
+  changed(userIds, kind, id, hints) {
+    this.emit('changed', { userIds, kind, id, ...hints });
   }
 }
 

@@ -83,7 +83,7 @@ const CODES_BY_STATUS = {
     'images_busy',
   ],
   500: ['server_error'],
-  503: ['unavailable', 'send_failed'],
+  503: ['unavailable', 'overloaded', 'send_failed'],
 };
 
 const STATUS = new Map(

@@ -1,4 +1,4 @@
-import { homeAsOf, useHomeQuery } from '../../api/home';
+import { homeAsOf, useHomeWithAnswers } from '../../api/home';
 import { serverNow } from '../../utils/clock';
 import { useKickOff } from '../matches/useKickOff';
 import { useTaps } from '../matches/useTaps';
@@ -11,7 +11,7 @@ export function useHome() {
     const home = homeAsOf(stored, now);
     return { ...home, matches: home.matches.map(optimistic) };
   }
-  const query = useHomeQuery({ select });
+  const query = useHomeWithAnswers({ select });
   useKickOff(query.data?.matches, now);
   return query;
 }

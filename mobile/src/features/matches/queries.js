@@ -1,5 +1,5 @@
 import { isUpcoming } from '#rules/matches.js';
-import { homeAsOf, matchesIn, useHomeQuery } from '../../api/home';
+import { homeAsOf, matchesIn, useHomeQuery, useHomeWithAnswers } from '../../api/home';
 import { keys } from '../../api/keys';
 import { useMe } from '../../api/me';
 import { useRead } from '../../api/read';
@@ -31,7 +31,7 @@ export function useMyMatchesWith(teamId) {
   const now = serverNow();
   const { optimistic } = useTaps();
   const select = (home) => homeAsOf(home, now).matches.map(optimistic);
-  const matches = useHomeQuery({ select }).data ?? [];
+  const matches = useHomeWithAnswers({ select }).data ?? [];
   useKickOff(matches, now);
   return matches.filter((match) => isUpcoming(match, now) && match.viewer.teamIds.includes(teamId));
 }

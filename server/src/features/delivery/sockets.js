@@ -70,9 +70,9 @@ export function attachSockets(app, context, identify) {
   admitSignedIn(io, context, identify);
   answerCalls(io, context);
 
-  events.on('changed', ({ userIds, kind, id }) => {
+  events.on('changed', ({ userIds, ...change }) => {
     // With no room named, Socket.IO would send to everyone.
-    if (userIds.length > 0) io.to(userIds.map(userRoom)).emit('changed', { kind, id });
+    if (userIds.length > 0) io.to(userIds.map(userRoom)).emit('changed', change);
   });
 
   events.on('message', ({ userIds, message }) =>

@@ -19,3 +19,11 @@ export async function announce(work, match, teams, type, audience = playersOf, d
   );
   work.changed(everyoneIn(teams), 'match', match.id);
 }
+
+/** An answer can settle only its player's notices and the leaders', so the others' badges stand. */
+export function announceAnswer(work, match, teams, playerId) {
+  const concerned = [playerId, ...teams.flatMap(leadersOf)];
+  const others = everyoneIn(teams).filter((id) => !concerned.includes(id));
+  work.changed(concerned, 'match', match.id);
+  work.changed(others, 'match', match.id, { answersOnly: true });
+}

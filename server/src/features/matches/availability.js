@@ -3,9 +3,10 @@ import { problem } from '#rules/problems.js';
 import { roleOf } from '#rules/roster.js';
 import { endsStandIn } from '#rules/stand-ins.js';
 import { enforce, refuse } from '../../services/refusal.js';
-import { everyoneIn, playersOf } from '../access/members.js';
+import { playersOf } from '../access/members.js';
 import { notify } from '../notices/notify.js';
 import { storeAnswer } from './answer-store.js';
+import { announceAnswer } from './announce.js';
 import { aboutMatch, lockMatch, pickSide, requireSide } from './lock.js';
 import { tellingPlaces } from './queue.js';
 import { recount, welcomeYes } from './ready.js';
@@ -69,7 +70,7 @@ export async function answerFor(work, matchId, userId, input, settle) {
     await notify(work, [userId], { type: 'answer_set', topic: `answer ${matchId}`, ...about });
   }
   if (gaining) await welcomeYes(work, match, team, userId);
-  work.changed(everyoneIn(teams), 'match', matchId);
+  announceAnswer(work, match, teams, userId);
   return 'changed';
 }
 
