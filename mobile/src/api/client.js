@@ -13,18 +13,14 @@ export const http = axios.create({
   transitional: { clarifyTimeoutError: true },
 });
 
-<<<<<<< Updated upstream
-/** As `request`, with no check that the account is the one on screen. */
-export async function send(config, account) {
-=======
 const TRIES_WHEN_BUSY = 3;
 
 /** The spread keeps those who were turned away together from coming back together. */
 const waitAbout = (seconds) =>
   new Promise((resolve) => setTimeout(resolve, seconds * SECOND * (1 + Math.random())));
 
-async function send(config, account, tries = 1) {
->>>>>>> Stashed changes
+/** As `request`, with no check that the account is the one on screen. */
+export async function send(config, account, tries = 1) {
   const headers = { ...config.headers, Authorization: account ? `Bearer ${account.token}` : null };
   const sentAt = Date.now();
   const readTime = (reply) => syncClock(reply?.headers?.['server-time'], sentAt);
