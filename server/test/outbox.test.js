@@ -137,7 +137,7 @@ for (const name of ['matches', 'email']) {
   });
 }
 
-test('a booking that its owner cancels is mailed to the booker', async (t) => {
+test('a booking that its owner cancels is mailed to the booker, with the reason', async (t) => {
   const { app, gateway, captain, passTime } = await scene(t, startMailServer);
   const ground = await app.ground();
   const { id } = await app.book(captain, ground, app.at(1, '18:00'));
@@ -148,4 +148,14 @@ test('a booking that its owner cancels is mailed to the booker', async (t) => {
     [[captain.contact]],
   );
   assert.ok(gateway.received[0].raw.includes(`/app/bookings/${id}`));
+  assert.match(gateway.received[0].text, /cancelled your booking.*“Flooded”/);
+});
+
+test('a ground’s new address is mailed to a booker', async (t) => {
+  const { app, gateway, captain, passTime } = await scene(t, startMailServer);
+  const ground = await app.ground();
+  await app.book(captain, ground, app.at(1, '18:00'));
+  await ground.owner.patch(`/grounds/${ground.id}`, { address: 'New Road' });
+  await passTime();
+  assert.match(gateway.received[0].text, /has a new address: New Road/);
 });
