@@ -16,12 +16,10 @@ function slotStarting(ground, startAt, zone) {
 }
 
 async function freeWeeks(db, ground, starts, zone) {
-  const free = [];
-  for (const startAt of starts) {
-    const slot = slotStarting(ground, startAt, zone);
-    if (slot && !isTaken(slot, await busyDuring(db, ground.id, slot))) free.push(slot);
-  }
-  return free;
+  const slots = starts.flatMap((startAt) => slotStarting(ground, startAt, zone) ?? []);
+  const span = { startAt: slots[0].startAt, endAt: slots.at(-1).endAt };
+  const busy = await busyDuring(db, ground.id, span);
+  return slots.filter((slot) => !isTaken(slot, busy));
 }
 
 /** Books each week that is free. Gives the first booking's id, which is the `weeklyId` of them all. */
