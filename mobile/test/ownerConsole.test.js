@@ -166,6 +166,18 @@ test('yesterday’s no-show is marked, and shows on that player’s next booking
   await see('1 no-show at your grounds');
 });
 
+test('a cancelled booking and a block’s end have their date after midnight', async () => {
+  const ground = await world.ground({ openTime: '18:00', closeTime: '02:00' });
+  const { id } = await world.book(await world.user(), ground, world.at(2, '01:00'));
+  await ground.owner.post(`/bookings/${id}/cancel`, {});
+  await openApp({ as: ground.owner, at: 'owner' });
+  await tap('Next day');
+  await see(/^\w{3} \d+ \w{3}.*, 01:00–02:00/);
+  await tap(/^Free, .*23:00–00:00/);
+  await tap('Block this time instead');
+  await see(/^\w{3} \d+ \w{3}.*, 02:00$/);
+});
+
 test('after midnight, the sheet opens on today, with what is left of the night', async () => {
   const ground = await world.ground({ openTime: '08:00', closeTime: '08:00' });
   await world.book(await world.user(), ground, world.at(2, '01:00'));

@@ -9,6 +9,7 @@ import { useCloseGuard } from '../../../components/form/useDiscardGuard';
 import { useWriteForm } from '../../../components/form/useWriteForm';
 import { Sheet } from '../../../components/Sheet';
 import { formatTime } from '../../../utils/time';
+import { dateOf, datedUnlessOn } from '../../grounds/days';
 import { useBlock } from '../queries';
 
 /** Blocks from the first of `slots` to the end of any of them. Mount it to open it. */
@@ -22,13 +23,15 @@ export function BlockSheet({ groundId, slots, onClose }) {
     onSaved: onClose,
   });
   const close = useCloseGuard(Boolean(form.formState.dirtyFields.reason), onClose, form);
+  // At a court that never shuts, the same time of day can come twice.
+  const timeText = (at) => datedUnlessOn(dateOf(startAt), { startAt: at }, formatTime(at));
   return (
     <Sheet visible title={t('owner.block.from', { startAt })} onClose={close}>
       <FormChoice
         form={form}
         name="endAt"
         label={t('owner.block.until')}
-        options={slots.map((slot) => ({ value: slot.endAt, label: formatTime(slot.endAt) }))}
+        options={slots.map((slot) => ({ value: slot.endAt, label: timeText(slot.endAt) }))}
       />
       <FormText
         form={form}

@@ -42,7 +42,7 @@ export function DaySheet() {
           title={t('daySheet.noCourts')}
           hint={t('daySheet.noCourtsHint')}
         />
-        <Cancelled bookings={cancelled} />
+        <Cancelled bookings={cancelled} date={date} />
       </PageBody>
     ) : (
       <Grid
@@ -53,7 +53,7 @@ export function DaySheet() {
         onPressCell={open}
         onPressCourt={({ id }) => navigation.navigate('OwnerGround', { groundId: id })}
       >
-        <Cancelled bookings={cancelled} />
+        <Cancelled bookings={cancelled} date={date} />
       </Grid>
     );
 
@@ -86,14 +86,14 @@ export function DaySheet() {
 }
 
 /** Shown for closed courts too, since the owner still has to ring their phone customers. */
-function Cancelled({ bookings }) {
+function Cancelled({ bookings, date }) {
   const { t } = useTranslation();
   if (bookings.length === 0) return null;
   return (
     <Section title={t('bookings.tab.cancelled')} count={bookings.length}>
       <Card variant="rows">
         {bookings.map((booking) => (
-          <DayRow key={booking.id} booking={booking} />
+          <DayRow key={booking.id} booking={booking} date={date} />
         ))}
       </Card>
     </Section>

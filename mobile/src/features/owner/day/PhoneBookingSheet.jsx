@@ -62,6 +62,7 @@ export function PhoneBookingSheet({ court, slot, now, onBlock, onClose }) {
       <FormText {...field('customerName')} autoFocus autoCapitalize="words" autoComplete="off" />
       <EarlierCustomers form={form} />
       <FieldPair>
+        <FormText {...field('price')} inputMode="decimal" style={styles.price} />
         <FormText
           {...field('customerPhone')}
           optional
@@ -69,7 +70,6 @@ export function PhoneBookingSheet({ court, slot, now, onBlock, onClose }) {
           autoComplete="off"
           style={styles.phone}
         />
-        <FormText {...field('price')} inputMode="decimal" style={styles.price} />
       </FieldPair>
       <SwitchRow icon="repeat" title={t('bookings.everyWeek')} value={isWeekly} onChange={repeat} />
       {isWeekly && (

@@ -14,7 +14,8 @@ const SHOWN = 2;
 export function TodayAtCourts({ now }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const courts = useDaySheet(dateOf(now)).data?.courts ?? [];
+  const date = dateOf(now);
+  const courts = useDaySheet(date).data?.courts ?? [];
   if (courts.length === 0) return null;
   const cells = courts.flatMap((court) => court.cells).sort(byStart);
   const bookings = cells.flatMap(({ booking }) => booking ?? []);
@@ -34,7 +35,7 @@ export function TodayAtCourts({ now }) {
         .filter(isToCome)
         .slice(0, SHOWN)
         .map((booking) => (
-          <DayRow key={booking.id} booking={booking} />
+          <DayRow key={booking.id} booking={booking} date={date} />
         ))}
     </Card>
   );
