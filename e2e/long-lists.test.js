@@ -28,6 +28,7 @@ before(async () => {
   for (let n = 1; n <= MAX_TOURNAMENT_TEAMS; n++) {
     const entrant = await app.team({ name: named('Side', n) });
     await captain.post(`/tournaments/${cup.id}/teams`, { username: entrant.username });
+    await entrant.captain.post(`/tournaments/${cup.id}/entries`, { teamId: entrant.id });
     if (n <= MATCHES) match = await app.match(team, entrant, { inHours: 24 * n });
   }
 });

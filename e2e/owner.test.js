@@ -24,7 +24,7 @@ test('an owner sets the winner of a finished tournament, and Completed shows it'
   await tap(page, 'Set winner');
   await tap(page, /^Kathmandu Kings/);
   await tap(page, 'Confirm winner');
-  await control(page, /Winner: Kathmandu Kings$/).waitFor();
+  await control(page, 'Change winner').waitFor();
 
   const fan = await app.open(kings.captain);
   await tap(fan, 'Tournaments', 'tab');

@@ -26,6 +26,7 @@ export async function startDemoJourney() {
     ground: await idOf('grounds', { name: 'Baneshwor Futsal' }),
     booking: await idOf('bookings', { userId: captain, status: 'confirmed' }, 'startAt'),
     won: await idOf('tournaments', { name: 'Valley Futsal Cup' }),
+    open: await idOf('tournaments', { name: 'Bagmati Five-a-side Open' }),
     undecided: await idOf('tournaments', { name: 'Neighbourhood Shield' }),
     conversation: await idOf('conversations', { channelName: [team, rival].sort().join() }),
   };

@@ -56,6 +56,7 @@ export const TOUR = {
     ['GroundDetail', 'grounds/:ground', press('Tomorrow', 'radio')],
     ['Tournaments', 'tournaments', ...tabs('Completed')],
     ['TournamentDetail', 'tournaments/:won'],
+    ['TournamentDetail', 'tournaments/:open'],
     ['MatchHistory', 'teams/:team/matches'],
     ['EditProfile', 'settings/profile'],
   ],
@@ -127,6 +128,7 @@ export const TOUR = {
     ['GroundForm', 'owner/ground-form/:ground', sheet('Add a price band')],
     ['BookingDetail', 'bookings/:booking', sheet('Cancel booking')],
     ['TournamentForm', 'owner/tournament-form'],
+    ['TournamentDetail', 'tournaments/:open'],
     ['TournamentDetail', 'tournaments/:undecided', sheet('Set winner')],
   ],
 };

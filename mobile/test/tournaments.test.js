@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { fill, openApp, see, tap } from './support/app';
 import { goOffline, loseReply, sent } from './support/network';
 import { world } from './support/server';
+import { choosePlace } from './support/steps';
 import { pickWallClock } from './support/wallClock';
 
 const gone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
@@ -66,7 +67,7 @@ test('an edit is saved, and a refusal lands on its field', async () => {
   await fill('Entry details', 'Free to enter');
   await tap('Cricket', 'radio');
   await tap('Save changes');
-  await see('Remove the teams before changing the sport');
+  await see('Remove the teams and decline any requests before changing the sport');
   await tap('Futsal', 'radio');
   await tap('Save changes');
   await see('Free to enter');
@@ -105,14 +106,14 @@ test('the winner is a listed team, and can be corrected to another by username',
   await tap(/^Kings/);
   await tap('Confirm winner');
   await gone('Who won?');
-  await screen.findByRole('button', { name: 'Winner: Kings' });
+  await screen.findByLabelText('Winner: Kings');
   expect(screen.queryByRole('button', { name: 'Remove Kings' })).toBeNull();
 
   await tap('Change winner');
-  await fill('A team that is not listed, by its username', bulls.username);
+  await fill('Team’s username', bulls.username);
   await tap('Choose this team');
   await tap('Confirm winner');
-  await screen.findByRole('button', { name: 'Winner: Bulls' });
+  await screen.findByLabelText('Winner: Bulls');
   expect((await read(cup)).winnerTeamId).toBe(bulls.id);
 });
 
@@ -132,7 +133,7 @@ test('a notice opens its tournament', async () => {
   const kings = await world.team({ name: 'Kings' });
   await enter(cup, kings);
   await openApp({ as: kings.captain, at: 'notifications' });
-  await tap(/Kings is in Winter Cup/);
+  await tap(/Kings is invited to Winter Cup/);
   await see('Participating teams');
 });
 
@@ -157,4 +158,22 @@ test('the organiser calls one off with a reason, and can then change nothing', a
   await see('Called off');
   await see('The roof leaks');
   expect(screen.queryByRole('button', { name: /Edit tournament|Add team|Call/ })).toBeNull();
+});
+
+test('the city of one held somewhere else can be corrected', async () => {
+  const cup = await world.tournament({ locationText: 'Pokhara Stadium' });
+  await openApp({ as: cup.organiser, at: `tournaments/${cup.id}` });
+  await tap('Edit tournament');
+  await choosePlace('City', 'Pokhara');
+  await tap('Save changes');
+  await see('Pokhara Stadium · Pokhara');
+});
+
+test('the Completed list names the winner as soon as its pop-up does', async () => {
+  const cup = await world.tournament({ name: 'Maghe Cup', from: -1, to: -1 });
+  const yaks = await world.team({ name: 'Yaks' });
+  await openApp({ as: yaks.captain, at: 'tournaments?status=completed' });
+  await see('Maghe Cup');
+  await cup.organiser.put(`/tournaments/${cup.id}/winner`, { teamId: yaks.id });
+  await see('Winner: Yaks');
 });

@@ -19,13 +19,14 @@ const record = (kind, id) => (id ? keys[kind](id) : [kind]);
  */
 export const INVALIDATES = {
   me: () => [keys.me, keys.usernameChecks, keys.anyTeam, keys.anyMatch],
-  // A team's name and roles also show in its matches and challenges, and its squad sees its bookings.
+  // A team's name and roles also show in its matches, challenges and tournaments, and its squad sees its bookings.
   team: (id) => [
     record('team', id),
     keys.teams,
     keys.anyMatch,
     keys.challenges,
     keys.bookings,
+    record('tournament', ANY),
     ...UNREAD,
     ...CHAT,
   ],

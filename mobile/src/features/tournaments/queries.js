@@ -24,17 +24,29 @@ export const tournamentCreation = defineCreation({ url: '/tournaments', ...cachi
 export const useEditTournament = (id) =>
   useChange((data) => ({ method: 'patch', url: `/tournaments/${id}`, data }));
 
-export const useAddTeam = (id) =>
+/** Takes `{username}` or `{name}`. */
+export const useAddSide = (id) =>
   useChange((data) => ({ method: 'post', url: `/tournaments/${id}/teams`, data }));
 
-export const useRemoveTeam = (id) =>
-  useChange((teamId) => ({ method: 'delete', url: `/tournaments/${id}/teams/${teamId}` }));
+const entriesOf = (id) => `/tournaments/${id}/entries`;
 
+/** Accepts the organiser's invitation, or else asks to enter. */
+export const useEnter = (id) =>
+  useChange((teamId) => ({ method: 'post', url: entriesOf(id), data: { teamId } }));
+
+export const useApproveEntry = (id) =>
+  useChange((entryId) => ({ method: 'post', url: `${entriesOf(id)}/${entryId}/approve` }));
+
+export const useEndEntry = (id) =>
+  useChange(({ entryId, shown }) => ({
+    method: 'delete',
+    url: `${entriesOf(id)}/${entryId}`,
+    params: { shown },
+  }));
+
+/** Takes `{entryId}`, `{teamId}` or `{name}`. */
 export const useSetWinner = (id, options) =>
-  useChange(
-    (teamId) => ({ method: 'put', url: `/tournaments/${id}/winner`, data: { teamId } }),
-    options,
-  );
+  useChange((data) => ({ method: 'put', url: `/tournaments/${id}/winner`, data }), options);
 
 /** Takes `{reason}`. */
 export const useCallOff = (id) =>

@@ -29,11 +29,63 @@ export const tournaments = {
   teamCount_one: '1 team',
   teamCount_other: '{{count}} teams',
   noTeams: 'No teams listed yet',
-  teamUsername: 'Team’s username',
+  invitedAs: '@{{username}} · Invited',
+  side: {
+    kind: 'Kind of team',
+    username: { choice: 'By username', label: 'Team’s username' },
+    name: { choice: 'By name', label: 'Name of a team not on the app' },
+  },
   addTeam: 'Add team',
   removeTeam: 'Remove {{team}}',
-  removeQuestion: 'Take {{team}} off the list?',
-  remove: 'Remove',
+
+  requests: 'Asking to enter',
+  myTeams_one: 'Your team',
+  myTeams_other: 'Your teams',
+  entryStatus: {
+    none: 'Not entered',
+    added: 'Invited. Others see only its name until you accept.',
+    requested: 'Waiting for the organiser',
+    accepted: 'Entered',
+    withdrawn: 'Withdrawn',
+    removed: 'Left out by the organiser',
+  },
+  step: {
+    ask: 'Ask to enter',
+    accept: 'Accept',
+    approve: 'Approve',
+    decline: 'Decline',
+    withdraw: 'Withdraw',
+    withdrawRequest: 'Withdraw request',
+    remove: 'Remove',
+  },
+  stepFor: '{{step}}: {{team}}',
+  ending: {
+    leader: {
+      added: {
+        title: 'Decline for {{team}}?',
+        message: 'Its name comes off the list, and the organiser cannot add it again.',
+        message_winner: 'It will no longer be listed or named the winner. This cannot be undone.',
+      },
+      requested: {
+        title: 'Withdraw the request for {{team}}?',
+        message: 'You can ask again while entries are open.',
+      },
+      accepted: {
+        title: 'Withdraw {{team}}?',
+        message:
+          'It gives up its place, and its players are told. The organiser cannot add it again.',
+        message_winner: 'It will no longer be listed or named the winner. This cannot be undone.',
+      },
+    },
+    organiser: {
+      added: { title: 'Take {{team}} off the list?', message: 'You can add it again.' },
+      requested: { title: 'Decline {{team}}?', message: 'Its captain and vice-captains are told.' },
+      accepted: {
+        title: 'Take {{team}} off the list?',
+        message: 'It loses its place, and its players are told.',
+      },
+    },
+  },
 
   winner: 'Winner',
   wonBy: 'Winner: {{team}}',
@@ -42,17 +94,17 @@ export const tournaments = {
   setWinner: 'Set winner',
   changeWinner: 'Change winner',
   whoWon: 'Who won?',
-  winnerUsername: 'A team that is not listed, by its username',
+  unlistedWinner: 'A team that is not listed',
   chooseTeam: 'Choose this team',
   winnerQuestion: 'Name {{team}} the winner?',
-  winnerConsequence: 'Everyone will see it, and the team’s members are told.',
+  winnerConsequence: 'Everyone will see it, and a team on the app is told.',
   confirmWinner: 'Confirm winner',
 
   callOff: {
     action: 'Call off tournament',
     question: 'Call off this tournament?',
     reason: 'Reason',
-    warning: 'Everyone in its teams is told, with your reason. This cannot be undone.',
+    warning: 'Its teams are told, with your reason. This cannot be undone.',
     confirm: 'Call it off',
     done: 'This tournament will not be played',
   },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_LENGTH } from '#rules/limits.js';
 import { tournamentSchema } from '#rules/schemas/tournaments.js';
 import { useCreation } from '../../../api/creations';
+import { useMe } from '../../../api/me';
 import { Card } from '../../../components/Card';
 import { FieldPair } from '../../../components/form/FieldPair';
 import { FormChoice } from '../../../components/form/FormChoice';
@@ -13,6 +14,7 @@ import { FormWallClock } from '../../../components/form/FormWallClock';
 import { UnconfirmedForm } from '../../../components/form/Unconfirmed';
 import { useRecordForm } from '../../../components/form/useRecordForm';
 import { sportOptions } from '../../../utils/options';
+import { FormPlace } from '../../places/components/FormPlace';
 import { tournamentCreation, useEditTournament } from '../../tournaments/queries';
 import { useMyGrounds } from '../queries';
 
@@ -34,7 +36,7 @@ export function TournamentEditor({ tournament }) {
   const form = useRecordForm({
     schema: tournamentSchema,
     record: tournament,
-    blank: BLANK,
+    blank: { ...BLANK, cityId: useMe().cityId },
     creation: useCreation(tournamentCreation),
     save: useEditTournament(tournament?.id).mutateAsync,
     onSaved({ id }) {
@@ -96,14 +98,17 @@ function Venue({ form }) {
         />
       )}
       {!groundId && (
-        <FormText
-          form={form}
-          name="locationText"
-          label={t('tournaments.locationText')}
-          icon="map-marker-outline"
-          max={MAX_LENGTH.location}
-          optional
-        />
+        <>
+          <FormText
+            form={form}
+            name="locationText"
+            label={t('tournaments.locationText')}
+            icon="map-marker-outline"
+            max={MAX_LENGTH.location}
+            optional
+          />
+          <FormPlace form={form} />
+        </>
       )}
     </>
   );

@@ -15,23 +15,25 @@ export function TournamentFacts({ tournament }) {
   const { groundId } = tournament;
   const openGround = () => navigation.navigate('GroundDetail', { groundId });
   return (
-    <>
-      <Card variant="rows">
-        <Row icon="calendar-range" title={dates} subtitle={t('tournaments.dates')} />
-        <Row
-          icon="map-marker-outline"
-          title={venue}
-          subtitle={t('tournaments.venue')}
-          onPress={groundId ? openGround : undefined}
-        />
-      </Card>
-      {['entryInfo', 'description']
-        .filter((name) => tournament[name])
-        .map((name) => (
-          <Section key={name} title={t(`tournaments.${name}`)}>
-            <ReadMore lines={LINES}>{tournament[name]}</ReadMore>
-          </Section>
-        ))}
-    </>
+    <Card variant="rows">
+      <Row icon="calendar-range" title={dates} subtitle={t('tournaments.dates')} />
+      <Row
+        icon="map-marker-outline"
+        title={venue}
+        subtitle={t('tournaments.venue')}
+        onPress={groundId ? openGround : undefined}
+      />
+    </Card>
+  );
+}
+
+/** The organiser's `entryInfo` or `description`, if they wrote one. */
+export function TournamentText({ tournament, name }) {
+  const { t } = useTranslation();
+  if (!tournament[name]) return null;
+  return (
+    <Section title={t(`tournaments.${name}`)}>
+      <ReadMore lines={LINES}>{tournament[name]}</ReadMore>
+    </Section>
   );
 }

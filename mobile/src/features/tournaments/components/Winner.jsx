@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -14,7 +13,6 @@ import { WinnerSheet } from './WinnerSheet';
 /** A completed tournament's winner, which its organiser sets and can correct. */
 export function Winner({ tournament, isOrganiser }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [isChoosing, setChoosing] = useState(false);
   const { winner } = tournament;
   return (
@@ -28,7 +26,6 @@ export function Winner({ tournament, isOrganiser }) {
                 <Icon name="trophy" size={sizes.icon.lg} color={colors.accent} />
               </Spoken>
             }
-            onPress={() => navigation.push('TeamDetail', { teamId: winner.id })}
           />
         ) : (
           <Row icon="trophy-outline" tone="neutral" title={t('tournaments.noWinner')} />

@@ -3,13 +3,14 @@ import { useOnline } from '../../../api/online';
 import { CappedList } from '../../../components/CappedList';
 import { useConfirm } from '../../../components/Confirm';
 import { Failure } from '../../../components/Failure';
+import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
 import { useFindTeam } from '../../teams/queries';
 import { useSetWinner } from '../queries';
 import { Entrant } from './Entrant';
-import { UsernameForm } from './UsernameForm';
+import { SideForm } from './SideForm';
 
-/** The winner is one of the listed teams, or another by its username. Mount it to open it. */
+/** The winner is one of the listed sides, or another by its username or name. Mount it to open it. */
 export function WinnerSheet({ tournament, onClose }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
@@ -17,13 +18,19 @@ export function WinnerSheet({ tournament, onClose }) {
   const find = useFindTeam();
   const crowning = useSetWinner(tournament.id, { onSuccess: onClose });
 
-  async function choose(team) {
+  async function choose(name, side) {
     const agreed = await confirm({
-      title: t('tournaments.winnerQuestion', { team: team.name }),
+      title: t('tournaments.winnerQuestion', { team: name }),
       message: t('tournaments.winnerConsequence'),
       confirmTitle: t('tournaments.confirmWinner'),
     });
-    if (agreed) crowning.mutate(team.id);
+    if (agreed) crowning.mutate(side);
+  }
+
+  async function chooseTyped({ username, name }) {
+    if (name) return choose(name, { name });
+    const team = await find.mutateAsync({ username });
+    return choose(team.name, { teamId: team.id });
   }
 
   return (
@@ -34,18 +41,16 @@ export function WinnerSheet({ tournament, onClose }) {
         gap={0}
         renderItem={(team) => (
           <Entrant
-            key={team.id}
+            key={team.entryId}
             team={team}
             disabled={!online || crowning.isPending}
-            onPress={() => choose(team)}
+            onPress={() => choose(team.name, { entryId: team.entryId })}
           />
         )}
       />
-      <UsernameForm
-        label={t('tournaments.winnerUsername')}
-        title={t('tournaments.chooseTeam')}
-        write={{ mutateAsync: (typed) => find.mutateAsync(typed).then(choose) }}
-      />
+      <Section title={t('tournaments.unlistedWinner')}>
+        <SideForm title={t('tournaments.chooseTeam')} write={{ mutateAsync: chooseTyped }} />
+      </Section>
     </Sheet>
   );
 }

@@ -7,13 +7,9 @@ import { IconButton } from '../../../components/IconButton';
 import { Page } from '../../../components/Page';
 import { hasData, QueryState } from '../../../components/QueryState';
 import { MoreMenu } from '../../safety/components/MoreMenu';
-import { CallOff } from '../components/CallOff';
-import { Entrants } from '../components/Entrants';
-import { TournamentFacts } from '../components/TournamentFacts';
+import { Overview } from '../components/Overview';
 import { TournamentHeading } from '../components/TournamentHeading';
-import { Winner } from '../components/Winner';
 import { useTournament } from '../queries';
-import { shownStatusOf } from '../wording';
 
 export function TournamentDetail({ navigation, route }) {
   const { t } = useTranslation();
@@ -48,12 +44,7 @@ export function TournamentDetail({ navigation, route }) {
                 message={tournament.cancelReason}
               />
             ) : null}
-            {shownStatusOf(tournament) === 'completed' && (
-              <Winner tournament={tournament} isOrganiser={canChange} />
-            )}
-            <TournamentFacts tournament={tournament} />
-            <Entrants tournament={tournament} isOrganiser={canChange} />
-            {canChange && tournament.status !== 'completed' && <CallOff id={tournamentId} />}
+            <Overview tournament={tournament} isOrganiser={canChange} />
           </>
         )}
       </QueryState>
