@@ -39,6 +39,9 @@ export const MAX_TEAM_REQUESTS = 100;
 export const MAX_EARLIER_USERNAMES = 5;
 export const MAX_USER_TEAMS = 20;
 export const REJOIN_WAIT = DAY;
+export const INVITATION_LIFETIME = 14 * DAY;
+export const MAX_TEAM_INVITATIONS = 60;
+export const REINVITE_WAIT = DAY;
 
 export const CHALLENGE_LEAD = 2 * HOUR;
 export const RECHALLENGE_WAIT = DAY;
@@ -74,6 +77,7 @@ export const MIN_RATINGS = 3;
 export const DAILY_CAPS = {
   teams: { all: 10 },
   requests: { all: 40, each: 5 },
+  invitations: { all: 80, each: 5 },
   challenges: { all: 60, each: 10 },
   matches: { all: 120, each: 70 },
   moves: { all: 120, each: 10 },

@@ -50,5 +50,7 @@ export const namesSchema = object({
 /** `replaces` is the name on the roster that this person is. */
 export const approveSchema = object({ replaces: id().nullable() });
 
+export const invitationSchema = lookUpSchema.concat(approveSchema);
+
 /** The requests that the leader has seen, so that one arriving meanwhile is not let in unread. */
 export const approveAllSchema = object({ userIds: ids(MAX_TEAM_REQUESTS).required(REQUIRED) });

@@ -20,7 +20,7 @@ const DISCLOSED = {
   'Teams and matches': [
     ...['teams', 'memberships', 'challenges', 'matches', 'series', 'squads', 'availability'],
     ...['match_events', 'match_terms', 'result_reports', 'ratings', 'links'],
-    ...['wanted_posts', 'offers'],
+    ...['invitations', 'wanted_posts', 'offers'],
   ],
   'Grounds and tournaments': [
     'grounds',

@@ -16,6 +16,7 @@ import { help } from './en/help';
 import { home } from './en/home';
 import { images } from './en/images';
 import { inbox } from './en/inbox';
+import { invitations } from './en/invitations';
 import { joining } from './en/joining';
 import { matchEdits } from './en/matchEdits';
 import { matches } from './en/matches';
@@ -50,6 +51,7 @@ const text = {
   home,
   images,
   inbox,
+  invitations,
   joining,
   matchEdits,
   moves,

@@ -37,6 +37,10 @@ export const problems = {
   daily_requests: 'You can ask to join {{max}} times a day. Try again after {{retryAt, dateTime}}.',
   daily_requests_each:
     'You can ask to join one team {{max}} times a day. Try again after {{retryAt, dateTime}}.',
+  daily_invitations:
+    'You can send {{max}} invitations a day. Try again after {{retryAt, dateTime}}.',
+  daily_invitations_each:
+    'You can invite one player {{max}} times a day. Try again after {{retryAt, dateTime}}.',
   daily_challenges: 'You can send {{max}} challenges a day. Try again after {{retryAt, dateTime}}.',
   daily_challenges_each:
     'You can challenge one team {{max}} times a day. Try again after {{retryAt, dateTime}}.',
@@ -112,6 +116,16 @@ export const problems = {
   cannot_undo: 'This can no longer be undone',
   in_too_many_teams: 'They are now in {{max}} teams, counting requests, which is the most allowed',
   join_too_soon: 'You can ask to join again after {{retryAt, dateTime}}',
+  player_not_found: 'No player has that username',
+  username_is_team: 'That is a team’s username, not a player’s',
+  already_on_roster: 'They are already on the roster',
+  already_joined: 'You have already joined this team. You can leave it from its roster.',
+  invitation_gone: 'This invitation was withdrawn or has lapsed',
+  invite_too_soon: 'They declined. You can invite them again after {{retryAt, dateTime}}.',
+  too_many_invitations: 'This team has {{max}} invitations waiting. Withdraw one first.',
+  name_offered: '{{name}} is already invited in place of that name',
+  unblock_first: 'You have blocked them. Unblock them in Settings first.',
+  captain_must_invite: 'Another leader has blocked them, so only the captain can invite them',
   not_leader: 'Only the captain and vice-captains can do that',
   not_captain: 'Only the captain can pass on the captaincy',
   not_on_roster: 'That player is not in this team',

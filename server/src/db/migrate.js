@@ -32,6 +32,7 @@ import * as calendar from './migrations/030-calendar.js';
 import * as daySheet from './migrations/032-day-sheet.js';
 import * as priceBands from './migrations/033-price-bands.js';
 import * as wanted from './migrations/034-wanted.js';
+import * as invitations from './migrations/035-invitations.js';
 import * as standIns from './migrations/036-stand-ins.js';
 import * as entries from './migrations/037-entries.js';
 
@@ -69,6 +70,7 @@ const MIGRATIONS = {
   '032-day-sheet': daySheet,
   '033-price-bands': priceBands,
   '034-wanted': wanted,
+  '035-invitations': invitations,
   '036-stand-ins': standIns,
   '037-entries': entries,
 };

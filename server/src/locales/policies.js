@@ -32,7 +32,7 @@ If you let the app use your position, it sorts lists on your device. The server 
 Pictures are stored without their camera and location data. Anyone who has a picture’s address can open it.
 
 # Teams and matches
-The server keeps your teams, roles and requests, challenges, matches, answers and their notes, whether you have paid a fee, results and ratings, and the names that a leader adds to a roster.
+The server keeps your teams, roles, requests and invitations, challenges, matches, answers and their notes, whether you have paid a fee, results and ratings, and the names that a leader adds to a roster.
 
 Anyone signed in sees a team’s members and its matches’ times and scores. Answers and a typed place go to the squads only, and an answer’s note to your own team. A team’s name, pictures, city and description are on its share page, which needs no sign-in.
 

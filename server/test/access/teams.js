@@ -44,6 +44,16 @@ async function rating(s) {
 
 const ownMatchAt = async (s, path = '') => `/matches/${(await s.app.ownMatch(s.team)).id}${path}`;
 
+const answeringInvitation =
+  (how) =>
+  async ({ app, callers }) => {
+    const { id, captain } = await app.team();
+    for (const name of WITH_PROFILE) {
+      await captain.post(`/teams/${id}/invitations`, { username: callers[name].username });
+    }
+    return [`/me/invitations/${id}/${how}`];
+  };
+
 export const teamRoutes = {
   'GET /teams': [WITH_PROFILE, () => ['/teams']],
   'POST /teams': [WITH_PROFILE, async (s) => ['/teams', await s.app.teamFields()]],
@@ -60,6 +70,22 @@ export const teamRoutes = {
   'GET /teams/look-up': [SIGNED_IN, (s) => [`/teams/look-up?username=${s.team.username}`]],
   'POST /teams/join': [WITH_PROFILE, (s) => ['/teams/join', { username: s.team.username }]],
   'DELETE /me/requests/:teamId': [WITH_PROFILE, (s) => [`/me/requests/${s.team.id}`]],
+  'GET /players/look-up': [
+    WITH_PROFILE,
+    (s) => [`/players/look-up?username=${s.teammate.username}`],
+  ],
+  'POST /teams/:id/invitations': [
+    LEADERS,
+    (s) => [at(s, '/invitations'), { username: s.callers.outsider.username }],
+  ],
+  'GET /teams/:id/invitations': [LEADERS, (s) => [at(s, '/invitations')]],
+  'DELETE /teams/:id/invitations/:userId': [
+    LEADERS,
+    (s) => [at(s, `/invitations/${s.callers.outsider.id}`)],
+  ],
+  'GET /me/invitations': [WITH_PROFILE, () => ['/me/invitations']],
+  'POST /me/invitations/:teamId/accept': [WITH_PROFILE, answeringInvitation('accept')],
+  'POST /me/invitations/:teamId/decline': [WITH_PROFILE, answeringInvitation('decline')],
   'GET /teams/suggestions': [WITH_PROFILE, () => ['/teams/suggestions?username=team']],
   'GET /t/:username/*': [CALLERS, (s) => [`/t/${s.team.username}/`]],
   'GET /t/:username': [CALLERS, (s) => [`/t/${s.team.username}`]],

@@ -101,6 +101,10 @@ export const rosters = {
     consequence:
       '{{person}} takes over the answers, places and payments of “{{name}}”, and can answer from now on. This cannot be undone.',
     confirm: 'Replace',
+    question_inviting: 'Invite {{person}} in place of “{{name}}”?',
+    consequence_inviting:
+      'If {{person}} joins, they take over the answers, places and payments of “{{name}}”. Until then the name stays.',
+    confirm_inviting: 'Invite',
     allQuestion_one: 'Add {{name}} as a new player?',
     allQuestion_other: 'Add {{count}} new players?',
     allConsequence:

@@ -4,9 +4,13 @@ import { enforce, found } from '../../services/refusal.js';
 import { teamIdsOfUser } from '../access/members.js';
 import { cancelChallengesFrom } from '../challenges/actions.js';
 import { unseatEverywhere } from '../matches/stand-ins.js';
+import { endInvitations } from '../rosters/invitation-store.js';
 import { dismissRequest } from '../rosters/requests.js';
 
-/** Also ends their requests, challenges and standing in, for the teams that the user leads. Matches stand. */
+/**
+ * Also ends their requests, challenges and standing in, for the teams that the user leads, and
+ * invitations either way. Matches stand.
+ */
 export async function block(work, blockedId) {
   const { db, userId: blockerId } = work;
   enforce(whyNotBlock(blockerId, blockedId));
@@ -20,9 +24,11 @@ export async function block(work, blockedId) {
     .ignore();
   for (const { teamId } of await ledTeams()) {
     await dismissRequest(work, teamId, blockedId);
+    await endInvitations(work, { teamId, userId: blockedId });
     await cancelChallengesFrom(work, teamId, blockedId);
     await unseatEverywhere(work, blockedId, [teamId], 'released');
   }
+  await endInvitations(work, { userId: blockerId, invitedBy: blockedId });
   work.changed([blockerId], 'blocked', blockedId);
 }
 

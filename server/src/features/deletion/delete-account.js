@@ -11,6 +11,7 @@ import { updateGround } from '../grounds/actions.js';
 import { futureBookings, storeCancelled } from '../grounds/bookings.js';
 import { readGround } from '../grounds/ground.js';
 import { teamIdsStoodInFor, unseatEverywhere } from '../matches/stand-ins.js';
+import { endInvitationsOf } from '../rosters/invitation-store.js';
 import { removeMember, setRole } from '../rosters/members.js';
 import { callOffTournament } from '../tournaments/call-off.js';
 import { erase } from './erase.js';
@@ -139,6 +140,7 @@ export async function deleteAccount(work, shown, zone) {
   };
   // Only now has each part been read under its own lock. A refusal rolls all of it back.
   enforce(whyNotAsShown(shown, consequencesOfDeleting(effects)));
+  await endInvitationsOf(work, work.userId);
   await erase(work, work.userId);
   await endSessions(work, { accountId: work.userId });
 }

@@ -70,6 +70,7 @@ export async function erase(work, id) {
     db('notices').where({ userId: id }).delete(),
     db('links').where({ userId: id }).delete(),
     db('user_blocks').where({ blockerId: id }).orWhere({ blockedId: id }).delete(),
+    db('invitations').where({ userId: id }).delete(),
     db('barred_players').where({ ownerId: id }).orWhere({ userId: id }).delete(),
     db('conversation_reads').where({ userId: id }).delete(),
     db('messages').where({ senderId: id }).update({ text: null, clientId: null }),

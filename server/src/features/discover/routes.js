@@ -1,8 +1,9 @@
 import { discoverQuery } from '#rules/schemas/search.js';
+import { lookUpSchema } from '#rules/schemas/teams.js';
 import { arrayOf, extend, listOf, maybeString, shape, string } from '../../http/shapes.js';
 import { badgeShape } from '../access/badges.js';
 import { placeFields } from '../users/shapes.js';
-import { listPlayers, playerDetail } from './players.js';
+import { listPlayers, playerDetail, playerNamed } from './players.js';
 
 const playerCardShape = shape({
   id: string,
@@ -28,6 +29,18 @@ export function discoverRoutes(app, { db }) {
       },
     },
     (request) => listPlayers(db, request.userId, request.query),
+  );
+
+  app.get(
+    '/players/look-up',
+    {
+      schema: {
+        summary: 'The player whom a username names',
+        querystring: lookUpSchema,
+        response: { 200: playerCardShape },
+      },
+    },
+    (request) => playerNamed(db, request.query.username),
   );
 
   app.get(

@@ -86,11 +86,15 @@ const unrated = prepared((db, { userId, since }) =>
     .limit(MAX_PAGE_SIZE),
 );
 
-const teamCounts = prepared((db, { userId }) => {
+const teamCounts = prepared((db, { userId, now }) => {
   const led = teamIdsOfUser(db, userId).whereIn('role', LEADER_ROLES);
   const requests = db('memberships').where({ status: 'requested' }).whereIn('teamId', led);
   const teams = db('memberships').where({ userId, status: 'active' });
+  const invitations = db('invitations')
+    .where({ userId, declinedAt: null })
+    .where('expiresAt', '>', anyInstant(db, now));
   return db.select(
+    invitations.count().as('invitationCount'),
     requests.count().as('requestCount'),
     teams.clone().count().as('teamCount'),
     teams.whereIn('role', LEADER_ROLES).count().as('ledTeamCount'),
@@ -123,7 +127,7 @@ export async function homeOf(db, userId, now, zone) {
     featuredTournaments(db, userId, toWallClock(now, zone).date),
     countUnreadConversations(db, userId),
     countUnread(db, userId, now),
-    teamCounts(db, { userId }),
+    teamCounts(db, { userId, now }),
   ]);
   const matches = [...recent.reverse(), ...next].map((row) => toMemberMatch(row, now));
   return {

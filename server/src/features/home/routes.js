@@ -21,6 +21,7 @@ const homeShape = shape({
   unreadCount: integer,
   unreadChangesAt: maybeString,
   requestCount: integer,
+  invitationCount: integer,
   teamCount: integer,
   ledTeamCount: integer,
 });

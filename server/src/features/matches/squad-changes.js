@@ -56,7 +56,7 @@ export async function addToSquads(work, team, userIds) {
       .filter((match) => isAsked(match, work.now))
       .map((match) => [
         userIds.filter((userId) => team.memberIds.includes(userId) && !hasAnswered(match, userId)),
-        { type: 'match_scheduled', ...aboutMatch(match, team.id) },
+        { type: 'match_scheduled', ...aboutMatch(match, team.id), toActor: true },
       ]),
   );
   await refreshSquads(work, matches);

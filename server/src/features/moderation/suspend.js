@@ -6,6 +6,7 @@ import { cancelChallengesFrom } from '../challenges/actions.js';
 import { futureBookings, storeCancelled } from '../grounds/bookings.js';
 import { readGround } from '../grounds/ground.js';
 import { teamIdsStoodInFor, unseatEverywhere } from '../matches/stand-ins.js';
+import { endInvitationsOf } from '../rosters/invitation-store.js';
 import { hide, unhide } from './hiding.js';
 
 const ledBy = (db, userId) => teamIdsOfUser(db, userId).whereIn('role', LEADER_ROLES);
@@ -68,6 +69,7 @@ export async function suspendPerson(work, userId, today) {
     await cancelChallengesFrom(work, teamId, userId);
   }
   await unseatEverywhere(work, userId, await teamIdsStoodInFor(work, userId), 'dropped_out');
+  await endInvitationsOf(work, userId);
   const theirs = runBy(db, userId);
   theirs.team.whereNotExists(unsuspendedLeaders(db));
   return changeEach(theirs, (kind, id) => hide(work, kind, id, { today, hiddenWith: userId }));

@@ -38,6 +38,7 @@ const conditionsAt = (db, now) => {
     requested: (query) =>
       query.where('mine.status', 'requested').where('mine.requestedAt', '<=', sent),
     outsider: (query) => query.where('mine.status', 'removed').where('mine.endedAt', '<=', sent),
+    invitationOpen: (query) => query.where('invitations.expiresAt', '>', now),
     ourTurn: (query) =>
       query
         .whereIn('challenges.status', OPEN_STATUSES)
@@ -95,6 +96,7 @@ function unreadNotices(db, { userId, now }) {
     Object.fromEntries(columns.map((column) => [`${alias}.${column}`, `notices.${column}`]));
   const query = db('notices')
     .leftJoin('memberships as mine', on('mine', 'teamId', 'userId'))
+    .leftJoin('invitations', on('invitations', 'teamId', 'userId'))
     .leftJoin('availability as answer', on('answer', 'matchId', 'userId'))
     .leftJoin('tournament_entries as entry', on('entry', 'tournamentId', 'teamId'))
     .leftJoin('matches', 'matches.id', 'notices.matchId')
@@ -112,7 +114,7 @@ const summary = prepared((db, params) => {
     `coalesce(
       case when notices.type = 'move_proposed' and matches."moveStartAt" < matches."startAt"
         then matches."moveStartAt" end,
-      matches."startAt", challenges."proposedAt", bookings."startAt")`,
+      matches."startAt", challenges."proposedAt", bookings."startAt", invitations."expiresAt")`,
   );
   const nextStart = [startAt, anyInstant(db, params.now), startAt];
   return unreadNotices(db, params)

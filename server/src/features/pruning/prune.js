@@ -1,4 +1,4 @@
-import { KEEP_CLOSED_REPORTS } from '#rules/limits.js';
+import { KEEP_CLOSED_REPORTS, REINVITE_WAIT } from '#rules/limits.js';
 import { latestAttemptTime } from '#rules/sign-in.js';
 import { DAY, HOUR, minus, plus } from '#rules/time.js';
 import { engineOf } from '../../db/database.js';
@@ -76,6 +76,8 @@ export async function prune(job) {
   await deleteAll(job, 'daily_counts', ['seq'], fromTheFuture);
   await deleteAll(job, 'reports', ['id'], ['closedAt', '<', minus(time, KEEP_CLOSED_REPORTS)]);
   await pruneLinks(job, minus(time, KEEP_LINKS));
+  const lapsed = ['expiresAt', '<', minus(time, REINVITE_WAIT)];
+  await deleteAll(job, 'invitations', ['teamId', 'userId'], lapsed);
   await pruneNotices(job, minus(time, KEEP_NOTICES));
   await engineOf(db).truncateLog(db);
 }

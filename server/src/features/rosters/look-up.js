@@ -1,3 +1,4 @@
+import { whyNotAccept } from '#rules/invitations.js';
 import { problem } from '#rules/problems.js';
 import { refusalOf, whyNotJoin } from '#rules/roster.js';
 import { fold } from '#rules/text.js';
@@ -5,6 +6,7 @@ import { usernameIn } from '#rules/usernames.js';
 import { prepared } from '../../db/prepared.js';
 import { enforce } from '../../services/refusal.js';
 import { countTeamsOf, teamCards, toTeamCard } from '../teams/queries.js';
+import { findInvitation } from './invitation-store.js';
 
 const SUGGESTIONS = 5;
 
@@ -31,16 +33,22 @@ export async function previewTeam(db, teamId, userId, now) {
   const [row] = await standing(db, { teamId, userId });
   enforce(row.hiddenAt && problem('team_not_found'), 'username');
   const team = toTeamCard(row);
-  if (team.viewer.status) return { ...team, whyNotJoin: null };
+  if (team.viewer.status) return { ...team, invitation: null, whyNotJoin: null };
+  const teamCount = await countTeamsOf(db, userId);
+  const invitation = await findInvitation(db, teamId, userId, now);
+  if (invitation) {
+    const facts = { memberCount: team.memberCount, replaces: invitation.replaces, teamCount };
+    return { ...team, invitation, whyNotJoin: whyNotAccept(facts) };
+  }
   const reason = whyNotJoin({
     archived: Boolean(row.archivedAt),
     accountCount: row.accountCount,
     requestCount: row.requestCount,
-    teamCount: await countTeamsOf(db, userId),
+    teamCount,
     refusedAt: refusalOf(row)?.at,
     now,
   });
-  return { ...team, whyNotJoin: reason };
+  return { ...team, invitation: null, whyNotJoin: reason };
 }
 
 const startingWith = prepared((db, { userId, from, to }) => {

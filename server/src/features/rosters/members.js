@@ -6,6 +6,7 @@ import { dropLinks } from '../links/store.js';
 import { dropFromSquads } from '../matches/squad-changes.js';
 import { noticesOf, notify } from '../notices/notify.js';
 import { archiveTeam } from '../teams/actions.js';
+import { endInvitations } from './invitation-store.js';
 import { eraseNames } from './names.js';
 import { endAllRequests, endRequest, standingTopic } from './requests.js';
 
@@ -53,6 +54,8 @@ async function endMembership(work, { id: teamId, members, memberIds }, userId, e
   const formerRole = roleOf(members, userId);
   await membership(work, teamId, userId).update({ ...ended, formerRole, decidedBy: work.userId });
   const team = await readTeam(work.db, teamId);
+  // An invitation lets someone in on its sender's word.
+  await endInvitations(work, { teamId, invitedBy: userId });
   // First, so that an opponent hears that the match is off, and not just that ready was lost.
   if (team.memberIds.length === 0) await closeTeam(work, team);
   await dropFromSquads(work, team, userId, endReason);

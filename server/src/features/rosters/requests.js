@@ -7,24 +7,29 @@ import { requireNotBlocked } from '../access/blocks.js';
 import { lockTeam, readTeam, requireLeader } from '../access/members.js';
 import { teamIdIn } from '../access/pasted-team.js';
 import { countToday } from '../limits/daily.js';
-import { addToSquads } from '../matches/squad-changes.js';
 import { notify, retract } from '../notices/notify.js';
+import { enrol } from './enrol.js';
+import { joinInvited } from './invitation-answers.js';
+import { endInvitations } from './invitation-store.js';
 import { previewTeam } from './look-up.js';
-import { replaceName } from './names.js';
 
 const requestTopic = (teamId, userId) => `request ${teamId} ${userId}`;
 /** Someone holds one notice of being turned away or taken back, however often a leader wavers. */
 export const standingTopic = (teamId) => `standing ${teamId}`;
 const waiting = (db, teamId) => db('memberships').where({ teamId, status: 'requested' });
 
-/** Asks to join. Asking twice makes one request: `isNew` says whether this call made it. */
+/** Asks to join, or joins if invited. Asking twice makes one request: `isNew` says if this call did. */
 export async function requestToJoin(work, { username, note = null }) {
   const { db, userId } = work;
   const teamId = await teamIdIn(db, username);
   await work.lock({ users: [userId] });
   const team = await lockTeam(work, teamId);
-  const { viewer, whyNotJoin } = await previewTeam(db, teamId, userId, work.now);
+  const { viewer, invitation, whyNotJoin } = await previewTeam(db, teamId, userId, work.now);
   if (viewer.status) return { teamId, status: viewer.status, isNew: false };
+  if (invitation) {
+    await joinInvited(work, team, invitation);
+    return { teamId, status: 'active', isNew: true };
+  }
   await requireNotBlocked(work, team.leaderIds);
   enforce(whyNotJoin);
   await countToday(work, 'requests', teamId);
@@ -74,11 +79,12 @@ export async function dismissRequest(work, teamId, userId) {
 export const requesterIdsOf = (db, teamId) =>
   waiting(db, teamId).orderBy(['requestedAt', 'userId']).pluck('userId');
 
-/** For a locked team that is being archived or hidden. */
+/** For a locked team that is being archived or hidden. Its invitations end too. */
 export async function endAllRequests(work, team) {
   const requesterIds = await requesterIdsOf(work.db, team.id);
   for (const userId of requesterIds) await endRequest(work, team, userId, 'archived');
   await notify(work, requesterIds, { type: 'team_archived', teamId: team.id });
+  await endInvitations(work, { teamId: team.id });
 }
 
 async function admit(work, team, userIds, replaces) {
@@ -88,10 +94,7 @@ async function admit(work, team, userIds, replaces) {
     .update({ status: 'active', note: null, joinedAt: work.now, decidedBy: work.userId });
   await retract(work, ...userIds.map((userId) => requestTopic(teamId, userId)));
   await notify(work, userIds, { type: 'join_approved', teamId });
-  if (replaces) await replaceName(work, teamId, replaces, userIds[0]);
-  const grown = await readTeam(work.db, teamId);
-  await addToSquads(work, grown, userIds);
-  work.changed(grown.memberIds, 'team', teamId);
+  await enrol(work, teamId, userIds, replaces);
 }
 
 /** A leader who comes second hears what happened. A retry of their own decision just succeeds. */

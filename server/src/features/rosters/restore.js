@@ -6,6 +6,7 @@ import { lockTeam, readTeam, requireLeader } from '../access/members.js';
 import { addToSquads } from '../matches/squad-changes.js';
 import { notify, retract, retractFrom } from '../notices/notify.js';
 import { countTeamsOf } from '../teams/queries.js';
+import { endInvitations } from './invitation-store.js';
 import { removalTopic } from './members.js';
 import { requesterIdsOf, standingTopic } from './requests.js';
 
@@ -61,6 +62,7 @@ export async function restoreMember(work, teamId, userId) {
   // A retry, or a fellow leader, has done it already.
   if (ended && ended.status !== 'removed') return;
   await requireRestorable(work, team, ended);
+  await endInvitations(work, { teamId, userId });
   if (ended.endReason === 'removed') await bringBack(work, team, ended);
   else
     await reopen(work, ended, 'request_restored', {

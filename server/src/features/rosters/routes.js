@@ -22,6 +22,7 @@ import { teamIdIn } from '../access/pasted-team.js';
 import { teamDetail } from '../teams/detail.js';
 import { listRequestedTeams } from '../teams/queries.js';
 import { teamCardShape, teamShape } from '../teams/shapes.js';
+import { addInvitationRoutes, invitationShape } from './invitation-routes.js';
 import { previewTeam, suggestTeams } from './look-up.js';
 import { removeMember, setRole } from './members.js';
 import { addNameRoutes } from './name-routes.js';
@@ -31,6 +32,7 @@ import { addSharePage } from './share-page.js';
 
 const previewShape = extend(teamCardShape, {
   captainName: maybeString,
+  invitation: nullable(invitationShape),
   whyNotJoin: nullable(shape({ code: string, params: anyObject })),
 });
 const joinedShape = shape({ teamId: string, status: string });
@@ -79,12 +81,13 @@ export function rosterRoutes(app, context) {
 
   addSharePage(app, context);
   addNameRoutes(app, context);
+  addInvitationRoutes(app, context);
 
   app.post(
     '/teams/join',
     {
       schema: {
-        summary: 'Ask to join a team',
+        summary: 'Ask to join a team, or join one that has invited me',
         body: joinSchema,
         response: { 200: joinedShape, 201: joinedShape },
       },

@@ -10,6 +10,7 @@ import { Section } from '../../../components/Section';
 import { ProfileCard } from '../../profile/components/ProfileCard';
 import { MoreMenu } from '../../safety/components/MoreMenu';
 import { TeamRow } from '../../teams/components/TeamRow';
+import { InviteToTeam } from '../components/InviteToTeam';
 import { usePlayer } from '../queries';
 
 export function Player({ navigation, route }) {
@@ -28,6 +29,7 @@ export function Player({ navigation, route }) {
         {(player) => (
           <>
             <ProfileCard user={player} />
+            <InviteToTeam key={player.id} player={player} />
             <Section title={t('discover.teams.title')} count={player.teams.length}>
               <Card variant="rows">
                 {player.teams.map((team) => (

@@ -7,6 +7,7 @@ import { UploadStatus } from '../../images/components/UploadStatus';
 import { PHASES } from '../../matches/fixture';
 import { TodayAtCourts } from '../../owner/day/TodayAtCourts';
 import { AVATAR_URL } from '../../profile/queries';
+import { MyInvitations } from '../../rosters/components/MyInvitations';
 import { Awaiting } from '../components/Awaiting';
 import { HomeHeader } from '../components/HomeHeader';
 import { LastResult } from '../components/LastResult';
@@ -24,13 +25,17 @@ export function Home() {
   const now = useNow();
   const query = useHome();
   const isOwner = useMe().role === 'owner';
+  // Anyone can send an invitation, so it must not push a player's next match down.
+  const hasNoTeam = query.data?.teamCount === 0;
   return (
     <Page header={<HomeHeader now={now} />} onRefresh={query.refetch}>
       <UploadStatus url={AVATAR_URL} />
       {isOwner && <TodayAtCourts now={now} />}
       {hasData(query) && <ProposedMoves matches={query.data.matches} now={now} />}
+      {hasNoTeam && <MyInvitations max={1} />}
       <QueryState query={query}>{(home) => <NextMatch home={home} now={now} />}</QueryState>
       <Shortcuts home={query.data} now={now} />
+      {!hasNoTeam && <MyInvitations max={1} />}
       {hasData(query) && <Sections home={query.data} now={now} />}
     </Page>
   );

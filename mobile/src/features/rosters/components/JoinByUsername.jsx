@@ -1,15 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { lookUpSchema } from '#rules/schemas/teams.js';
-import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
-import { Failure } from '../../../components/Failure';
-import { FormText } from '../../../components/form/FormText';
-import { VERBATIM } from '../../../components/form/TextField';
 import { useWriteForm } from '../../../components/form/useWriteForm';
-import { space } from '../../../theme/tokens';
+import { LookUpField } from '../../teams/components/LookUpField';
 import { useFindTeam, useTeamLookUp } from '../../teams/queries';
 import { namesNoTeam } from '../namesNoTeam';
 import { NearMisses } from './NearMisses';
@@ -40,30 +36,13 @@ export function JoinByUsername() {
 
   return (
     <Card variant="form">
-      <FormText
+      <LookUpField
         form={form}
-        name="username"
+        find={find}
         label={t('joining.byUsername')}
-        icon="at"
         placeholder={t('joining.example')}
-        autoComplete="off"
-        enterKeyHint="search"
-        onChangeText={() => form.busy || find.reset()}
-        onSubmitEditing={form.submit}
-        trailing={
-          <Button
-            write
-            compact
-            variant="secondary"
-            title={t('joining.join')}
-            busy={form.busy}
-            onPress={form.submit}
-            style={styles.join}
-          />
-        }
-        {...VERBATIM}
+        action={t('joining.join')}
       />
-      <Failure error={form.failure} onRetry={form.submit} />
       {namesNoTeam(find.error) && (
         <NearMisses
           text={find.variables.username}
@@ -82,7 +61,3 @@ export function JoinByUsername() {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  join: { marginRight: space.xxs - space.md, paddingHorizontal: space.lg },
-});

@@ -13,7 +13,8 @@ import { useWriteForm } from '../../../components/form/useWriteForm';
 import { Page } from '../../../components/Page';
 import { RefreshFailure } from '../../../components/QueryState';
 import { TeamHeader } from '../../teams/components/TeamHeader';
-import { useJoinTeam } from '../joinQueries';
+import { useAnswerInvitation, useJoinTeam } from '../joinQueries';
+import { Invitation } from './Invitation';
 import { JoinPreview } from './JoinPreview';
 import { Waiting } from './Waiting';
 import { Welcome } from './Welcome';
@@ -42,7 +43,8 @@ export function JoinForm({ header, query }) {
   const { reset } = join;
   useEffect(() => (status ? reset : undefined), [status, reset]);
   const before = usePrevious(status);
-  const canAsk = !status && !team.whyNotJoin;
+  const answer = useAnswerInvitation();
+  const canAsk = !status && !team.invitation && !team.whyNotJoin;
   const { isDirty } = form.formState;
   useDiscardGuard(canAsk && isDirty, form);
 
@@ -75,12 +77,13 @@ export function JoinForm({ header, query }) {
       <RefreshFailure query={query} />
       <TeamHeader team={team} pictures={{}} />
       {status === 'active' ? (
-        <Welcome team={team} justJoined={before === 'requested'} />
+        <Welcome team={team} justJoined={before !== undefined} />
       ) : (
         <JoinPreview team={team} onOpen={() => navigation.navigate('TeamDetail', params)} />
       )}
+      {!status && <Invitation team={team} invitation={team.invitation} answer={answer} />}
       <Waiting team={team} sent={sent} title={t(sent ? 'joining.sent' : 'joining.alreadyAsked')} />
-      {!status && team.whyNotJoin && (
+      {!status && team.whyNotJoin && !answer.isError && (
         <Callout
           tone="warning"
           title={declined && t('joining.declined')}

@@ -4,7 +4,7 @@ import { Icon } from '../../../components/Icon';
 import { Spoken } from '../../../components/Spoken';
 import { colors, sizes, space } from '../../../theme/tokens';
 import { MemberBadge } from './MemberBadge';
-import { PersonLine } from './PersonLine';
+import { PersonLine } from '../../teams/components/PersonLine';
 
 /** A member and their role. With `onPress` it is a button, whose `icon` says `label`. */
 export function MemberCard({ member, isMe, icon, busy, label, onPress, disabled }) {

@@ -9,7 +9,7 @@ import { Sheet } from '../../../components/Sheet';
 import { colors } from '../../../theme/tokens';
 import { CorrectNameSheet } from './CorrectNameSheet';
 import { MemberBadge } from './MemberBadge';
-import { PersonLine } from './PersonLine';
+import { PersonLine } from '../../teams/components/PersonLine';
 
 /** Draws a `useMemberSheet`. */
 export function MemberSheet({ teamId, sheet }) {

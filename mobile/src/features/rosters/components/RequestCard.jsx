@@ -14,8 +14,8 @@ import { colors, sizes, space } from '../../../theme/tokens';
 import { usePlaces } from '../../places/queries';
 import { MoreMenu } from '../../safety/components/MoreMenu';
 import { AskedBadge } from './AskedBadge';
-import { PersonLine } from './PersonLine';
-import { ReplaceSheet } from './ReplaceSheet';
+import { PersonLine } from '../../teams/components/PersonLine';
+import { ReplaceSheet } from '../../teams/components/ReplaceSheet';
 
 const LOOKS = {
   approving: { tone: 'success', icon: 'timer-sand' },
@@ -104,7 +104,7 @@ export function RequestCard({
             <ReplaceSheet
               members={members}
               person={person}
-              onApprove={approveAs}
+              onChoose={approveAs}
               onClose={() => setChoosing(false)}
             />
           )}

@@ -7,6 +7,7 @@ import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { useMemberSheet } from '../useMemberSheet';
 import { AddNamesSheet } from './AddNamesSheet';
+import { InvitedList } from './InvitedList';
 import { LeaveTeam } from './LeaveTeam';
 import { MemberSheet } from './MemberSheet';
 import { RosterMember } from './RosterMember';
@@ -32,6 +33,7 @@ export function RosterPanel({ team }) {
         items={shown}
         renderItem={(member) => <RosterMember key={member.userId} member={member} sheet={sheet} />}
       />
+      {isLeader(team.viewer.role) && <InvitedList teamId={team.id} />}
       <UndoList team={team} endReason="removed" />
       {isLeader(team.viewer.role) && (
         <Card highlighted={isAlone} variant="rows">

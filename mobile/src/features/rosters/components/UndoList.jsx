@@ -8,7 +8,7 @@ import { Failure } from '../../../components/Failure';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { useRestore } from '../queries';
-import { PersonLine } from './PersonLine';
+import { PersonLine } from '../../teams/components/PersonLine';
 
 /** For leaders: who was removed or declined, as `endReason` says, while that can be undone. */
 export function UndoList({ team, endReason }) {

@@ -12,21 +12,21 @@ import { IconButton } from '../../../components/IconButton';
 import { radii, space } from '../../../theme/tokens';
 import { useNow } from '../../../utils/clock';
 import { TeamChat } from '../../chat/components/TeamChat';
+import { Invitation } from '../../rosters/components/Invitation';
 import { Refusal } from '../../rosters/components/Refusal';
 import { RequestStrip } from '../../rosters/components/RequestStrip';
 import { Waiting } from '../../rosters/components/Waiting';
+import { useAnswerInvitation, useMyInvitations } from '../../rosters/joinQueries';
 import { InviteSheet } from '../../teams/components/InviteSheet';
 import { useMyTeams } from '../../teams/queries';
 
 /** The names of what this user can do with a team, the main one first. */
-function actionsOf(team, { leadsRival, mustWait }) {
+function actionsOf(team, { leadsRival, mayAsk }) {
   const { role, status } = team.viewer;
   if (isLeader(role)) {
     return team.memberCount > 1 ? ['newMatch', 'invite'] : ['invite', 'newMatch'];
   }
-  return [role && 'invite', leadsRival && 'challenge', !status && !mustWait && 'join'].filter(
-    Boolean,
-  );
+  return [role && 'invite', leadsRival && 'challenge', !status && mayAsk && 'join'].filter(Boolean);
 }
 
 /** Where a visitor's request stands, and then one main action with the rest as round buttons. */
@@ -36,6 +36,8 @@ export function TeamActions({ team, onShowRequests }) {
   const now = useNow();
   const myTeams = useMyTeams().data ?? [];
   const [inviting, setInviting] = useState(false);
+  const invitation = useMyInvitations().items.find(({ id }) => id === team.id)?.invitation;
+  const answer = useAnswerInvitation();
   if (team.hiddenAt) return <HiddenCallout kind="team" />;
   if (team.archivedAt) return <Callout icon="archive-outline" message={t('teams.archived')} />;
 
@@ -71,19 +73,26 @@ export function TeamActions({ team, onShowRequests }) {
     },
   };
   const { status } = team.viewer;
-  const refusal = status ? null : team.refusal;
+  const refusal = status || invitation ? null : team.refusal;
   const retryAt = waitEndsAt(refusal?.at, REJOIN_WAIT, now);
   const leadsRival = myTeams.some(
     (mine) => mine.id !== team.id && mine.sport === team.sport && isLeader(mine.viewer.role),
   );
-  const [main, ...rest] = actionsOf(team, { leadsRival, mustWait: Boolean(retryAt) });
+  const [main, ...rest] = actionsOf(team, { leadsRival, mayAsk: !retryAt && !invitation });
   return (
     <>
+      <Invitation team={team} invitation={!status && invitation} answer={answer} />
       <Waiting team={team} title={t('joining.pending')} />
       {refusal && <Refusal reason={refusal.reason} retryAt={retryAt} />}
       {main && (
         <View style={styles.row}>
-          <Button compact title={buttons[main].label} style={styles.main} {...buttons[main]} />
+          <Button
+            compact
+            variant={invitation ? 'secondary' : 'primary'}
+            title={buttons[main].label}
+            style={styles.main}
+            {...buttons[main]}
+          />
           {rest.map((name) => (
             <IconButton key={name} {...buttons[name]} />
           ))}

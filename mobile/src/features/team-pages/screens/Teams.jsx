@@ -6,8 +6,9 @@ import { Page } from '../../../components/Page';
 import { QueryState } from '../../../components/QueryState';
 import { Section } from '../../../components/Section';
 import { JoinByUsername } from '../../rosters/components/JoinByUsername';
+import { MyInvitations } from '../../rosters/components/MyInvitations';
 import { MyRequests } from '../../rosters/components/MyRequests';
-import { useMyRequests } from '../../rosters/joinQueries';
+import { useMyInvitations, useMyRequests } from '../../rosters/joinQueries';
 import { TeamCard } from '../../teams/components/TeamCard';
 import { useMyTeams } from '../../teams/queries';
 
@@ -15,6 +16,7 @@ export function Teams({ navigation }) {
   const { t } = useTranslation();
   const teams = useMyTeams();
   const requests = useMyRequests();
+  const invitations = useMyInvitations();
   const create = (
     <Button
       write
@@ -27,9 +29,10 @@ export function Teams({ navigation }) {
   return (
     <Page
       header={<Header title={t('teams.title')} actions={create} />}
-      onRefresh={() => Promise.all([teams.refetch(), requests.refetch()])}
+      onRefresh={() => Promise.all([teams.refetch(), requests.refetch(), invitations.refetch()])}
     >
       <JoinByUsername />
+      <MyInvitations />
       {teams.data ? <MyRequests query={requests} /> : null}
       <QueryState query={teams}>{(mine) => <MyTeams teams={mine} />}</QueryState>
     </Page>

@@ -1,22 +1,42 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { teamLink } from '#rules/links.js';
+import { isLeader } from '#rules/roster.js';
 import { useConfig } from '../../../api/deployment';
+import { Card } from '../../../components/Card';
+import { Row } from '../../../components/Row';
 import { ShareButtons } from '../../../components/ShareButtons';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { colors, radii, sizes, space } from '../../../theme/tokens';
+import { useTeam } from '../queries';
+import { InviteByUsername } from './InviteByUsername';
 import { QrCode } from './QrCode';
 
-/** A team's link three ways: a code to scan, the system's share sheet, and the clipboard. */
-export function InviteSheet({ team: { name, username }, onClose, children }) {
+/** A team's link to scan, share or copy. A leader can also invite one player by username. */
+export function InviteSheet({ team, onClose, children }) {
   const { t } = useTranslation();
+  const { id, name, username } = team;
+  const leads = isLeader(useTeam(id).data?.viewer.role);
+  const [byUsername, setByUsername] = useState(false);
   const link = teamLink(useConfig().data.publicUrl, username);
   const message = t('teams.invite.message', { name, username, link });
+  if (byUsername && leads) return <InviteByUsername team={team} onClose={onClose} />;
   return (
     <Sheet visible title={t('teams.invite.action')} onClose={onClose}>
       {/* A sheet grows upwards, so news here does not move the code under a camera. */}
       {children}
+      {leads && (
+        <Card variant="rows">
+          <Row
+            icon="at"
+            title={t('invitations.byUsername')}
+            subtitle={t('invitations.byUsernameHint')}
+            onPress={() => setByUsername(true)}
+          />
+        </Card>
+      )}
       <View style={styles.poster}>
         <View accessible role="img" aria-label={t('teams.invite.qr', { name })} style={styles.code}>
           <QrCode value={link} />

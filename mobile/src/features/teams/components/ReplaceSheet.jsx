@@ -11,8 +11,11 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { PersonLine } from './PersonLine';
 
-/** Asks whether a requester is one of the roster's names. `onApprove` gets that name, or nothing. */
-export function ReplaceSheet({ members, person, onApprove, onClose }) {
+/**
+ * Before approving or `inviting` someone, asks whether they are one of the roster's names.
+ * `onChoose` gets that name, or nothing.
+ */
+export function ReplaceSheet({ members, person, inviting, onChoose, onClose }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const online = useOnline();
@@ -20,13 +23,17 @@ export function ReplaceSheet({ members, person, onApprove, onClose }) {
   const full = whyNotAdmit(members.length);
 
   async function replace(name) {
-    const words = { person: person.displayName, name: name.displayName };
+    const words = {
+      person: person.displayName,
+      name: name.displayName,
+      context: inviting ? 'inviting' : undefined,
+    };
     const agreed = await confirm({
       title: t('rosters.replace.question', words),
       message: t('rosters.replace.consequence', words),
-      confirmTitle: t('rosters.replace.confirm'),
+      confirmTitle: t('rosters.replace.confirm', words),
     });
-    if (agreed) onApprove(name);
+    if (agreed) onChoose(name);
   }
 
   const rowsOf = (likely) =>
@@ -60,7 +67,7 @@ export function ReplaceSheet({ members, person, onApprove, onClose }) {
           title={t('rosters.replace.asNew')}
           subtitle={full ? problemText(full) : undefined}
           disabled={!online || Boolean(full)}
-          onPress={() => onApprove()}
+          onPress={() => onChoose()}
         />
         {others}
       </Card>
