@@ -2,16 +2,16 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { NOTICE_TYPES } from '#rules/notices.js';
 import { sendWithinCaps } from '../src/features/delivery/send.js';
-import { findLink } from '../src/features/links/store.js';
 import { notify } from '../src/features/notices/notify.js';
 import { findNotices } from '../src/features/notices/queries.js';
 import { startKannel } from './support/gateways.js';
 import { linksIn, mailingScene } from './support/mailing.js';
 import { serverForTest } from './support/suite.js';
 
-async function assertAnswersFor(app, link, user, match) {
-  const { userId, matchId } = await findLink(app.db, link.split('/m/')[1]);
-  assert.deepEqual([userId, matchId], [user.id, match.id]);
+async function assertAnswersFor(app, link, user, match, state = 'yes') {
+  const body = new URLSearchParams({ state });
+  await fetch(app.url + new URL(link).pathname, { method: 'POST', body, redirect: 'manual' });
+  assert.equal((await user.get(`/matches/${match.id}`)).myAnswer.state, state);
 }
 
 test('"Can you play?" starts with a link that answers for its reader, as does a move', async (t) => {
@@ -23,8 +23,7 @@ test('"Can you play?" starts with a link that answers for its reader, as does a 
     const [link, sentence] = text.split('\n');
     assert.match(sentence, words);
     assert.equal(linksIn(html)[0], link);
-    await assertAnswersFor(app, link, player, { id });
-    await app.answer({ id }, [player], state);
+    await assertAnswersFor(app, link, player, { id }, state);
   }
   await answerFromMail(/^Can you play\?/, 'yes');
   await captain.post(`/matches/${id}/move`, { startAt: app.at(3, '08:00') });
