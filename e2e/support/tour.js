@@ -64,6 +64,7 @@ export const TOUR = {
     ['Home', ''],
     ['Teams', 'teams'],
     ['TeamDetail', 'teams/:team', sheet(/^Invite/), instead(sheet(/Manage Chiran/))],
+    ['TeamDetail', 'teams/:team', sheet(/^Invite/), sheet(/^Invite by username/), press('Find')],
     ['TeamDetail', 'teams/:team', ...tabs('Matches', 'Requests', 'Roster'), sheet('Leave team')],
     [
       'TeamDetail',

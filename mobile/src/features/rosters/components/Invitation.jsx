@@ -47,7 +47,9 @@ export function Invitation({ team, invitation, answer, guard, children }) {
         <Button icon="check" {...button('accept')} />
       </View>
       {/* That refusal was of an earlier invitation, or of one about to leave the screen. */}
-      {sent && answer.error?.code !== 'invitation_gone' && <Failure error={answer.error} onRetry={answer.retry} />}
+      {sent && answer.error?.code !== 'invitation_gone' && (
+        <Failure error={answer.error} onRetry={answer.retry} />
+      )}
     </Card>
   );
 }
