@@ -24,6 +24,7 @@ export const teamIdInLink = (link) =>
   link
     .toLowerCase()
     .match(/(?:\/app|:\/)\/teams\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})/)?.[1] ?? null;
+export const isMatchLink = (link) => /\/matches\/[0-9a-f-]{36}/.test(link ?? '');
 /** The server's own page for answering a match. The phone app leaves it to the browser. */
 export const answerLink = (publicUrl, token) => `${publicUrl}/m/${token}`;
 export const matchPath = (matchId) => `matches/${matchId}`;

@@ -5,6 +5,7 @@ import { DAY } from '#rules/time.js';
 import { suspendPerson } from '../src/features/moderation/suspend.js';
 import { hiddenIn, linkVisitor, wordsOn } from './support/links.js';
 import { connect } from './support/socket.js';
+import { standIn } from './support/stand-ins.js';
 import { serverForFile, tally, times } from './support/suite.js';
 
 const app = await serverForFile();
@@ -109,6 +110,19 @@ test('a personal link never takes a player from the other side', async () => {
   const refused = await submit(link, { state: 'no' });
   assert.equal(refused.status, 403);
   assert.match(wordsOn(refused), /answered for the other team.* Answer in the app/);
+});
+
+test('a stand-in’s link hides the names that a leader added, and ends with their no', async () => {
+  const { team, match, at, rowOf } = await scene();
+  const guest = await standIn(app, match, team);
+  assert.equal((await guest.call('GET', `${at}/link`)).status, 403);
+  const link = await ownLink(team, match, guest);
+  const page = await open(link);
+  assert.match(wordsOn(page), /You are in.* standing in.* A player/);
+  assert.doesNotMatch(page.body, /Hari/);
+  assert.match(wordsOn(await submit(link, { state: 'no' })), /You have dropped out/);
+  assert.equal(await rowOf(guest), undefined);
+  assert.equal((await open(link)).status, 404);
 });
 
 test('no answer is taken for a time that was not shown, or after kick-off', async () => {

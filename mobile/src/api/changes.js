@@ -23,6 +23,7 @@ export const INVALIDATES = {
   team: (id) => [
     record('team', id),
     keys.teams,
+    keys.anyLinks,
     keys.anyMatch,
     keys.challenges,
     keys.bookings,

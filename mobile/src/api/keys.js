@@ -14,6 +14,8 @@ export const keys = {
   anyTeam: ['team'],
   team: (id) => ['team', id],
   upcoming: (teamId) => ['team', teamId, 'upcoming'],
+  anyLinks: ['links'],
+  links: (teamId, matchId) => ['links', teamId, matchId],
   challenges: ['challenges'],
   anyMatch: ['match'],
   match: (id) => ['match', id],

@@ -1,24 +1,28 @@
 import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
-import { usernameInJoinLink } from '#rules/links.js';
+import { isMatchLink, usernameInJoinLink } from '#rules/links.js';
 import { getWaitingLink, keepWaitingLink } from '../../navigation/waitingLink';
 
-/** The username of the team whose link waits behind Sign-in and Profile Setup, or null. */
-export function useInvitation() {
-  const [username, setUsername] = useState(null);
+/** The link that waits behind Sign-in and Profile Setup, or null. */
+function useWaitingLink() {
+  const [waiting, setWaiting] = useState(null);
   useEffect(() => {
     // A turn later, so that a sign-out has dropped the last user's link.
     const read = () =>
       Promise.resolve()
         .then(getWaitingLink)
         .then((link) => {
-          const invitedTo = usernameInJoinLink(link);
-          if (invitedTo) keepWaitingLink(link);
-          setUsername(invitedTo);
+          if (usernameInJoinLink(link)) keepWaitingLink(link);
+          setWaiting(link);
         });
     read();
     const links = Linking.addEventListener('url', read);
     return () => links.remove();
   }, []);
-  return username;
+  return waiting;
 }
+
+/** The username of the team whose link waits, or null. */
+export const useInvitation = () => usernameInJoinLink(useWaitingLink());
+
+export const useCameForMatch = () => isMatchLink(useWaitingLink());

@@ -36,6 +36,16 @@ export function useMyMatchesWith(teamId) {
   return matches.filter((match) => isUpcoming(match, now) && match.viewer.teamIds.includes(teamId));
 }
 
+/** A side's answer links. They are fetched for each use, as a leader may have reset them. */
+export const useSideLinks = (matchId, teamId, enabled) =>
+  useRead(keys.links(teamId, matchId), `/matches/${matchId}/link`, {
+    params: { teamId },
+    enabled,
+    gcTime: 0,
+    retry: false,
+    meta: { persist: false },
+  });
+
 /** Every write to a match is answered with the match as it now stands. */
 const useMatchWrite = (id, action, options) =>
   useWrite({

@@ -1,5 +1,4 @@
 import { groupsOf, lineUpOf, verdictOf } from '#rules/line-up.js';
-import { matchPath, webLink } from '#rules/links.js';
 import { formatMoney } from '#rules/money.js';
 import { sideOf } from '#rules/sides.js';
 import { shareOf } from '#rules/squads.js';
@@ -48,7 +47,7 @@ function feeLine(t, terms, players) {
   return t('squad.fee.whenFilled', { soFar, share, players });
 }
 
-function askingLines(t, match, teamId, groups, publicUrl) {
+function askingLines(t, match, teamId, groups, link) {
   return [
     t(`matches.share.${verdictOf(match, teamId)}`, {
       team: teamOf(match, teamId).name,
@@ -56,7 +55,7 @@ function askingLines(t, match, teamId, groups, publicUrl) {
     }),
     ...groups.flatMap((group) => groupLines(t, group)),
     '',
-    t('matches.share.link', { link: webLink(publicUrl, matchPath(match.id)) }),
+    t('matches.share.link', { link }),
   ];
 }
 
@@ -64,7 +63,7 @@ function askingLines(t, match, teamId, groups, publicUrl) {
  * Plain text for the team's group chat. Notes and payments stay out, as a chat may be wider. Once
  * answers are closed it asks for none, and gives the final share and those who owe it.
  */
-export function summaryText(t, match, teamId, { publicUrl, isOpen }) {
+export function summaryText(t, match, teamId, { link, isOpen }) {
   const { startAt } = match;
   const place = placeOf(match);
   const terms = termsOf(match, teamId);
@@ -77,7 +76,7 @@ export function summaryText(t, match, teamId, { publicUrl, isOpen }) {
     terms.message ?? null,
     '',
     ...(isOpen
-      ? askingLines(t, match, teamId, groups, publicUrl)
+      ? askingLines(t, match, teamId, groups, link)
       : placed.flatMap((group) => groupLines(t, group))),
   ]
     .filter((line) => line !== null)

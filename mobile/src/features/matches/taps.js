@@ -85,6 +85,7 @@ function withAnswer(match, tap, myId) {
     paid: before.teamId === teamId && before.paid,
     setBy: tap.userId ? myId : null,
     setByName: null,
+    byLink: false,
     earlierState: null,
     updatedAt: at,
   };

@@ -44,7 +44,7 @@ function questionFor(t, action, name, role) {
 /** An action on a member, as `useAskThenWrite` takes it. */
 export const stepFor = (t, action, member, write) => ({
   write,
-  input: { userId: member.userId, role: action.role },
+  input: { userId: member.userId, displayName: member.displayName, role: action.role },
   shown: consequencesOf.managing(member),
   question: (role) => questionFor(t, action, member.displayName, role),
 });

@@ -44,6 +44,13 @@ export const useRestore = (teamId, userId) =>
     changes: { team: teamId },
   });
 
+export const useResetLinks = (teamId) =>
+  useWrite({
+    send: () => ({ method: 'post', url: `/teams/${teamId}/links/reset` }),
+    creates: true,
+    changes: { team: teamId },
+  });
+
 /** Takes `{displayNames, shown}`. */
 export const useAddNames = (teamId, onDone) =>
   useWrite({
@@ -94,14 +101,15 @@ export function useEndMembership(teamId, onDone) {
     }),
     changes: { team: teamId },
     // The reply is empty, and on a weak signal the fresh roster is a while away.
-    onSuccess(reply, { userId }) {
+    onSuccess(reply, input) {
+      const { userId } = input;
       queryClient.setQueryData(keys.team(teamId), (team) => {
         const members = team.members.filter((member) => member.userId !== userId);
         const viewer = userId === me.id ? { status: null, role: null } : team.viewer;
         return { ...team, members, memberCount: members.length, viewer };
       });
       if (userId === me.id) showStanding(queryClient, teamId, null);
-      onDone?.();
+      onDone?.(input);
     },
   });
 }

@@ -6,7 +6,7 @@ import { CORRECT, memberActions, stepFor } from './memberActions';
 import { useEndMembership, useSetRole } from './queries';
 
 /** Whose sheet is open, and its writes. They live here, so a failure outlasts a closed sheet. */
-export function useMemberSheet(team) {
+export function useMemberSheet(team, onRemoved) {
   const { t } = useTranslation();
   const ask = useAskThenWrite();
   const me = useMe();
@@ -14,7 +14,10 @@ export function useMemberSheet(team) {
   const [correcting, setCorrecting] = useState(false);
   const close = () => setUserId(null);
   const setRole = useSetRole(team.id, close);
-  const remove = useEndMembership(team.id, close);
+  const remove = useEndMembership(team.id, (removed) => {
+    close();
+    onRemoved(removed);
+  });
   const writes = [setRole, remove];
   const pending = writes.find((write) => write.isPending)?.variables;
   const forgetFailure = () => writes.forEach((write) => write.isError && write.reset());

@@ -4,6 +4,7 @@ export const auth = {
   tagline: 'Find a match. Know who’s in.',
   title: 'Sign in or sign up',
   intro: 'No password. We send you a {{digits}}-digit code.',
+  forMatch: 'Sign in, and the match opens next.',
   expired: 'Your session has ended. Sign in again to carry on.',
   deleted: 'Your account has been deleted.',
   contact: { either: 'E-mail or phone number', email: 'E-mail address', sms: 'Phone number' },

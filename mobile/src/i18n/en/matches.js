@@ -90,6 +90,18 @@ export const matches = {
     list: '{{title}} ({{number}}):',
     line: '{{position}}. {{name}}',
     link: 'Answer here: {{link}}',
+    pinned: '{{team}} plays every week. Say here whether you can make the next one: {{link}}',
+    subject: 'What to share',
+    match: {
+      label: 'This match',
+      hint: 'Whoever has the link sees the place and who is in. Players with no account can answer there.',
+    },
+    series: {
+      label: 'Every week',
+      hint: 'This link always opens the next week’s match. Pin it in your group chat.',
+    },
+    noLink:
+      'The team’s answer link could not be fetched. The link below is only for those with an account.',
     copy: 'Copy text',
     share: 'Share…',
     copied: 'Copied. Paste it into your group chat.',

@@ -137,6 +137,16 @@ export const rosters = {
     choose: 'Make {{name}} captain',
   },
 
+  links: {
+    title: 'Reset match links',
+    afterRemoval: '{{name}} is off the roster, but may still have the team’s links.',
+    consequence:
+      'Whoever has a link sees who plays, and can answer for players with no account. A reset ends every link, pinned and mailed ones too. The answers stay.',
+    confirm: 'Reset links',
+    keep: 'Keep the links',
+    done: 'The old links no longer work. Share a match to send the team a new one.',
+    close: 'Done',
+  },
   undo: {
     until: 'Can be undone until {{at, dateTime}}',
     removed: { title: 'Recently removed', action: 'Bring back', label: 'Bring back {{name}}' },

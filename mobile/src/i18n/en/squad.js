@@ -30,6 +30,7 @@ export const squad = {
     waiting: '{{nth}} in line',
     setBy: 'Set by {{name}}',
     setByMe: 'Set by you',
+    byLink: 'By link · {{when}}',
     earlier: 'Had said {{state}}',
     silent: 'No answer',
     nameOnly: 'Not on the app',

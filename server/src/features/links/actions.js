@@ -15,6 +15,9 @@ export async function sideLinks(work, matchId, { teamId }, { clock, config }) {
   const { match, teams } = await lockMatch(work, matchId);
   const team = pickSide(work, teams, 'member', teamId);
   if (team.hiddenAt) refuse('team_hidden');
+  // With its first link, a team has something for its leaders to reset.
+  const isFirst = !(await work.db('links').where({ teamId: team.id }).first('id'));
+  if (isFirst) work.changed(team.leaderIds, 'team', team.id);
   const to = (subject) => linkTo({ db: work.db, clock, config }, { teamId: team.id, ...subject });
   const { seriesId } = match;
   const isOurSeries = seriesId && team.id === match.homeTeamId;

@@ -35,7 +35,8 @@ const teamWithRecord = prepared((db, { id, isMember }) => {
     .select({ won: countWhere('> 0'), drawn: countWhere('= 0'), lost: countWhere('< 0') })
     .select({ playedCount: db.raw(`count(case when ${WAS_PLAYED} then 1 end)`) })
     .count({ completedCount: '*' });
-  return db('teams').crossJoin(record.as('record')).where({ id });
+  const anyLink = db('links').where({ teamId: id }).limit(1).select('links.id');
+  return db('teams').crossJoin(record.as('record')).where({ id }).select('*', anyLink.as('linkId'));
 });
 
 // Of those who have gone, only the last day's rows and the user's own are read.
@@ -116,6 +117,7 @@ export async function teamDetail(db, id, userId, now) {
   if (isLeader(team.viewer.role)) {
     team.requests = rows.filter((row) => row.status === 'requested').sort(byAge);
     team.requestCount = team.requests.length;
+    team.hasLinks = Boolean(team.linkId);
     team.undoable = rows.filter((row) => isUndoable(row, now)).sort(byEnd);
   }
   return team;

@@ -43,6 +43,8 @@ export const teamShape = extend(teamCardShape, {
   // For members: the next few that would have been played.
   cancelledMatches: arrayOf(fixtureShape),
   recentMatches: arrayOf(fixtureShape),
+  // For leaders: whether there are answer links to reset.
+  hasLinks: boolean,
   // These two are for the team's leaders only. `endReason` is removed or declined.
   undoable: arrayOf(extend(personShape, { endReason: string, endedAt: string })),
   requests: arrayOf(

@@ -11,7 +11,7 @@ import { CodeStep } from '../components/CodeStep';
 import { ContactStep } from '../components/ContactStep';
 import { InvitedTo } from '../components/InvitedTo';
 import { useCodeRequest } from '../useCodeRequest';
-import { useInvitation } from '../useInvitation';
+import { useCameForMatch, useInvitation } from '../useInvitation';
 
 export function SignIn() {
   const { t } = useTranslation();
@@ -19,6 +19,7 @@ export function SignIn() {
   const [request, keepRequest] = useCodeRequest();
   const [contact, setContact] = useState('');
   const invitedTo = useInvitation();
+  const forMatch = useCameForMatch();
   if (request === undefined) return null;
 
   function changeContact() {
@@ -28,7 +29,7 @@ export function SignIn() {
 
   return (
     <Page contentStyle={styles.centred}>
-      <Brand compact={Boolean(request || invitedTo || expired || deleted)} />
+      <Brand compact={Boolean(request || invitedTo || forMatch || expired || deleted)} />
       {invitedTo && <InvitedTo username={invitedTo} />}
       {request ? (
         <CodeStep
@@ -39,6 +40,7 @@ export function SignIn() {
         />
       ) : (
         <>
+          {forMatch && !expired && <Callout message={t('auth.forMatch')} />}
           {expired && <Callout tone="warning" message={t('auth.expired')} />}
           {deleted && <Callout tone="success" message={t('auth.deleted')} />}
           <ContactStep

@@ -16,6 +16,7 @@ function originOf(t, member, myId, now) {
   const { state, setBy, setByName, earlierState } = member;
   if (setBy === myId) return t('squad.row.setByMe');
   if (setBy) return t('squad.row.setBy', { name: setByName ?? t('terms.deletedUser') });
+  if (member.byLink) return t('squad.row.byLink', { when: formatWhen(member.updatedAt, now) });
   if (state) return member.updatedAt && formatWhen(member.updatedAt, now);
   if (earlierState) return t('squad.row.earlier', { state: t(`terms.answer.${earlierState}`) });
   return t(member.hasAccount ? 'squad.row.silent' : 'squad.row.nameOnly');

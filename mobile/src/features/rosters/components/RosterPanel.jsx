@@ -5,6 +5,7 @@ import { isLeader } from '#rules/roster.js';
 import { CappedList } from '../../../components/CappedList';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
+import { useLinkReset } from '../useLinkReset';
 import { useMemberSheet } from '../useMemberSheet';
 import { AddNamesSheet } from './AddNamesSheet';
 import { InvitedList } from './InvitedList';
@@ -19,7 +20,8 @@ import { UndoList } from './UndoList';
  */
 export function RosterPanel({ team }) {
   const { t } = useTranslation();
-  const sheet = useMemberSheet(team);
+  const reset = useLinkReset(team);
+  const sheet = useMemberSheet(team, reset.offerAfter);
   const [adding, setAdding] = useState(false);
   const isMember = Boolean(team.viewer.role);
   const isAlone = team.memberCount === 1;
@@ -28,6 +30,7 @@ export function RosterPanel({ team }) {
   return (
     <>
       <MemberSheet teamId={team.id} sheet={sheet} />
+      {reset.element}
       {adding && <AddNamesSheet team={team} onClose={() => setAdding(false)} />}
       <CappedList
         items={shown}
@@ -50,6 +53,9 @@ export function RosterPanel({ team }) {
             subtitle={isAlone ? t('rosters.names.addHint') : undefined}
             onPress={() => setAdding(true)}
           />
+          {team.hasLinks && (
+            <Row icon="link-off" title={t('rosters.links.title')} onPress={reset.open} />
+          )}
         </Card>
       )}
       {hiddenCount > 0 && (
