@@ -20,7 +20,7 @@ export const see = (scope, wanted) => text(scope, wanted).first().waitFor();
 export const seeNo = (scope, wanted) => text(scope, wanted).first().waitFor({ state: 'hidden' });
 
 export async function signIn(page, app, contact) {
-  await fill(page, 'E-mail or phone number', contact);
+  await fill(page, /^E-mail/, contact);
   await tap(page, 'Send code');
   await see(page, 'Enter your code');
   await fill(page, 'Code', app.codeFor(contact));

@@ -32,7 +32,7 @@ export const STYLE = html`<style>
   .bars .on { background: var(--ink) }
   .note { padding: 10px 12px; border-radius: 14px; color: var(--ink); background: var(--tint); font-weight: 600 }
   form { display: flex; flex-wrap: wrap; gap: 8px }
-  button { flex: 1; justify-content: center; gap: 4px; min-height: 52px; padding: 0 4px; border-radius: 14px;
+  button { flex: auto; justify-content: center; gap: 4px; min-height: 52px; padding: 0 4px; border-radius: 14px;
     border: 1px solid #ffffff26; color: #fff; background: #1a1a1a; font: inherit; font-weight: 700;
     white-space: nowrap; cursor: pointer }
   button svg { color: var(--ink) }
