@@ -20,6 +20,8 @@ export async function startDemoJourney() {
     team,
     rival,
     captain,
+    link: (await app.db('links').whereNotNull('seriesId').first()).token,
+    name: (await app.db('availability').where({ byLink: true }).first()).userId,
     match: await idOf('matches', { homeTeamId: team, status: 'scheduled' }),
     played: await idOf('matches', { awayTeamId: team, status: 'completed' }, 'startAt'),
     challenge: await idOf('challenges', { toTeamId: team, status: 'pending' }),

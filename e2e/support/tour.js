@@ -37,6 +37,8 @@ export const TOUR = {
   stranger: [
     ['SignIn', '', press('Send code'), askForCode],
     ['SharePage', '/t/ktm_kings'],
+    ['AnswerPage', '/m/:link'],
+    ['AnswerPage', '/m/:link?as=:name'],
   ],
   unnamed: [['ProfileSetup', '', sheet(/^City/)]],
   newcomer: [

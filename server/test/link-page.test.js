@@ -58,15 +58,22 @@ test('what people typed stays text', async () => {
 });
 
 test('a full roster of the longest names is under 30 KB, and no more statements', async (t) => {
-  const team = await app.team();
-  const link = await sideLink(team, await app.ownMatch(team));
-  const few = await statementsOf(() => open(link));
-  const displayNames = times(MAX_MEMBERS - 1, () => 'क'.repeat(MAX_LENGTH.name));
-  await team.captain.post(`/teams/${team.id}/names`, { displayNames });
-  const { bytes } = await open(link);
-  t.diagnostic(`${bytes.length} bytes`);
-  assert.ok(bytes.length < 30_000);
-  assert.equal(await statementsOf(() => open(link)), few);
+  const statements = new Set();
+  for (const [size, name] of [
+    [12, 'Anil Shrestha'],
+    [MAX_MEMBERS, 'क'.repeat(MAX_LENGTH.name)],
+    [MAX_MEMBERS, '"'.repeat(MAX_LENGTH.name)],
+  ]) {
+    const team = await app.team();
+    const displayNames = times(size - 1, () => name);
+    await team.captain.post(`/teams/${team.id}/names`, { displayNames });
+    const link = await sideLink(team, await app.ownMatch(team));
+    const { bytes } = await open(link);
+    t.diagnostic(`${size} players named ${name.slice(0, 4)}…: ${bytes.length} bytes`);
+    assert.ok(bytes.length < 30_000);
+    statements.add(await statementsOf(() => open(link)));
+  }
+  assert.equal(statements.size, 1);
 });
 
 test('a scanner that opens a link, and all that it links to, changes nothing', async () => {

@@ -11,7 +11,7 @@ export const answerPage = {
 
   question: 'Can you play?',
   questionFor: '{{name}}, can you play?',
-  pick: 'Tap your name to answer.',
+  pick: 'Tap your name to answer for {{team}}.',
   notMe: 'Not you?',
   standing: {
     placed: 'You are in.',
@@ -26,7 +26,7 @@ export const answerPage = {
   personal: 'This link answers for you, so don’t pass it on.',
   notSaved: 'Not saved. {{reason}}',
 
-  squad: 'The squad',
+  squad: 'The squad of {{team}}',
   groups: {
     placed: 'In · {{number}}',
     waiting: 'Waiting list · {{number}}',

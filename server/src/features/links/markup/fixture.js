@@ -5,6 +5,9 @@ import { MINIMUM_PLAYERS } from '#rules/sports.js';
 import { teamLogo } from '../../../http/page-parts.js';
 import { html } from '../../../http/page.js';
 
+// In characters. A longer title goes below the logos.
+const LONG_TITLE = 40;
+
 export function titleOf(t, match) {
   const [first, second] = sidesOf(match).map(({ team }) => team.name);
   return second ? t('answerPage.fixture', { first, second }) : first;
@@ -14,9 +17,10 @@ export function fixtureMarkup(t, { match, now }) {
   const { startAt, groundName, locationText } = match;
   // A typed place may be someone's home, so it goes when the names do.
   const place = groundName ?? (showsNames(match, now) && locationText);
-  return html`<header class="row">
+  const title = titleOf(t, match);
+  return html`<header class="${title.length > LONG_TITLE ? 'stack' : 'row'}">
       <div class="logos">${sidesOf(match).map(({ team }) => teamLogo(team))}</div>
-      <h1>${titleOf(t, match)}</h1>
+      <h1>${title}</h1>
     </header>
     <p>
       <b>${t('answerPage.when', { startAt })}</b> · ${t(`terms.sport.${match.sport}`)}

@@ -41,8 +41,8 @@ function headOf({ t, config }, view, team) {
     ${preview}`;
 }
 
-const whoPlays = (t, { lineUp }) =>
-  section(heading(t('answerPage.squad')), lineUpMarkup(t, lineUp, false));
+const whoPlays = (t, { lineUp }, team) =>
+  section(heading(t('answerPage.squad', { team: team.name })), lineUpMarkup(t, lineUp, false));
 
 /** For someone with an account, or whose personal link is for the side that they did not pick. */
 const sendToApp = (t, { link, match }) =>
@@ -68,11 +68,11 @@ function sectionsBelow(t, view, team) {
   const { link, match, lineUp, reader, now } = view;
   const toApp = otherWays(t, view, team, 'openInApp');
   if (!showsNames(match, now)) return [section(html`<p>${t('answerPage.expired')}</p>`), toApp];
-  if (!isUpcoming(match, now)) return [whoPlays(t, view), toApp];
+  if (!isUpcoming(match, now)) return [whoPlays(t, view, team), toApp];
   const toAnswer = link.userId ? toApp : otherWays(t, view, team, 'answerInApp');
-  if (reader) return [section(questionMarkup(t, view)), whoPlays(t, view), toAnswer];
-  if (link.userId || view.hasAccount) return [sendToApp(t, view), whoPlays(t, view)];
-  const prompt = heading(t('answerPage.question'), t('answerPage.pick'));
+  if (reader) return [section(questionMarkup(t, view)), whoPlays(t, view, team), toAnswer];
+  if (link.userId || view.hasAccount) return [sendToApp(t, view), whoPlays(t, view, team)];
+  const prompt = heading(t('answerPage.question'), t('answerPage.pick', { team: team.name }));
   return [section(prompt, lineUpMarkup(t, lineUp, true)), toAnswer];
 }
 

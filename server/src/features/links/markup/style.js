@@ -42,7 +42,7 @@ export const STYLE = html`<style>
   a.small { min-height: 44px; padding: 0 12px; font-size: 14px }
   .asked h2 { flex: 1 }
   .asked a { flex: none }
-  .names { display: grid; gap: 8px }
+  .names, .stack { display: grid; gap: 8px }
   .names li { padding: 0; font-size: 14px; color: #fff; background: none }
   .names span { display: block; padding: 4px 10px; border-radius: 14px; background: #ffffff12 }
   .names a { display: flex; justify-content: center; gap: 4px; min-width: 44px; min-height: 44px; padding: 4px 14px; border-radius: 22px; color: #fff;
