@@ -19,6 +19,8 @@ export const consequencesOf = {
     ),
   /** A request may have been approved meanwhile, or an invitation accepted. */
   endingEntry: (entry) => entry.status,
+  /** A side may have been listed since the preview. */
+  drawing: (sides) => String(sides.length),
   closing: (futureBookingCount) => String(futureBookingCount),
 };
 

@@ -70,3 +70,10 @@ function knockoutPairings(entryIds) {
 /** Every pairing in the order of play. `entryIds` are the seeds, best first. */
 export const pairingsOf = (format, entryIds) =>
   format === 'league' ? leaguePairings(entryIds) : knockoutPairings(entryIds);
+
+/** `seeds`, and behind them the rest of `entryIds`, shuffled by `random`. */
+export function seedingOf(entryIds, seeds, random) {
+  const hat = entryIds.filter((id) => !seeds.includes(id));
+  const drawn = upTo(hat.length).flatMap(() => hat.splice(Math.floor(random() * hat.length), 1));
+  return [...seeds, ...drawn];
+}

@@ -89,6 +89,8 @@ export const DAILY_CAPS = {
   tournaments: { all: 40 },
   entries: { all: 500, each: 10 },
   named_entries: { all: 500 },
+  draws: { all: 60, each: 20 },
+  fixture_changes: { all: 1500, each: 20 },
   entry_requests: { all: 40, each: 10 },
   reports: { all: 20 },
   /** Messages that carry notices to the person, by e-mail or SMS. Sign-in codes are not counted. */

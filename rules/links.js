@@ -27,6 +27,8 @@ export const teamIdInLink = (link) =>
 export const isMatchLink = (link) => /\/matches\/[0-9a-f-]{36}/.test(link ?? '');
 /** The server's own page for answering a match. The phone app leaves it to the browser. */
 export const answerLink = (publicUrl, token) => `${publicUrl}/m/${token}`;
+/** The server's own page of a tournament's fixtures, which needs no sign-in. */
+export const tournamentLink = (publicUrl, id) => `${publicUrl}/c/${id}`;
 export const matchPath = (matchId) => `matches/${matchId}`;
 export const bookingPath = (bookingId) => `bookings/${bookingId}`;
 

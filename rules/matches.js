@@ -39,7 +39,11 @@ export function whyFrozen(match, now) {
   return isUpcoming(match, now) ? null : problem('match_started');
 }
 
+/** Its teams cannot move, cancel, rename or score the match of a tournament's fixture. */
+export const whyNotTheirs = (match) => (match.tournamentId ? problem('organiser_decides') : null);
+
 export function whyNotCancel(match, now) {
+  if (match.tournamentId) return whyNotTheirs(match);
   const { status } = asOf(match, now);
   if (status !== 'scheduled') return problem(`match_${status}`);
   if (now < match.startAt) return null;
@@ -48,7 +52,8 @@ export function whyNotCancel(match, now) {
 
 /** The time, place and opponent of a match between two teams are agreed between them. */
 export const whyNotEdit = (match, now) =>
-  isOwnMatch(match) ? whyFrozen(match, now) : problem('agreed_with_opponent');
+  whyNotTheirs(match) ??
+  (isOwnMatch(match) ? whyFrozen(match, now) : problem('agreed_with_opponent'));
 
 /** 'won', 'drawn' or 'lost', for one team of a completed match. */
 export function outcomeFor(match, teamId) {

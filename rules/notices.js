@@ -118,6 +118,8 @@ export const NOTICE_TYPES = {
   entry_withdrawn: { ...TOURNAMENT, unreadWhile: [] },
   tournament_moved: { ...TOURNAMENT, unreadWhile: ['member'] },
   tournament_cancelled: { ...TOURNAMENT, unreadWhile: ['member'] },
+  tournament_drawn: { ...TOURNAMENT, unreadWhile: ['member'] },
+  tournament_redrawn: { ...TOURNAMENT, switch: 'matches', unreadWhile: ['member'], urgent: true },
   tournament_won: { ...TOURNAMENT, unreadWhile: ['member'] },
   tournament_reinstated: { ...TOURNAMENT, unreadWhile: ['member', 'entered'] },
 
@@ -166,7 +168,7 @@ function describeResult(t, { scored, conceded }) {
 
 /** Adds who cancelled and why. A reason is erased with its writer's account. */
 function explainCancellation(t, sentence, params) {
-  const key = params.reason ? 'reason' : params.teamClosed && 'teamClosed';
+  const key = ['reason', 'teamClosed', 'walkover'].find((name) => params[name]);
   return key ? t(`notices.cancelled.${key}`, { replace: { ...params, sentence } }) : sentence;
 }
 

@@ -1,5 +1,5 @@
 import { CORRECTION_WINDOW } from './limits.js';
-import { SCORE_WAIT, asOf } from './matches.js';
+import { SCORE_WAIT, asOf, whyNotTheirs } from './matches.js';
 import { problem } from './problems.js';
 import { hasOpponent, teamIdsOf } from './sides.js';
 import { DAY, plus } from './time.js';
@@ -9,7 +9,8 @@ import { DAY, plus } from './time.js';
 const NO_SCORE = { homeScore: null, awayScore: null };
 
 /** The teams whose leaders may report. The server, Home and Match Detail all ask here. */
-export const reportersOf = (match) => (hasOpponent(match) ? teamIdsOf(match) : []);
+export const reportersOf = (match) =>
+  hasOpponent(match) && !match.tournamentId ? teamIdsOf(match) : [];
 
 /** Two reports of a match that was not played agree, whatever their reasons. */
 export const saySame = (a, b) =>
@@ -28,6 +29,7 @@ export function whyNotReport({ match, teamId, userId, now }) {
   const { status, resultState, completedAt } = asOf(match, now);
   const { ours, theirs } = reportsFor(match, teamId);
   const days = CORRECTION_WINDOW / DAY;
+  if (match.tournamentId) return whyNotTheirs(match);
   if (status === 'cancelled') return problem('match_cancelled');
   if (!reportersOf(match).includes(teamId)) return problem('no_score_needed');
   if (now < match.startAt) return problem('match_not_started');

@@ -41,3 +41,14 @@ export const slotAt = (hours, instant, zone) =>
   slotsOfDay(hours, gridDateOf(hours, instant, zone), zone).find((slot) => covers(slot, instant));
 
 export const overlaps = (a, b) => a.startAt < b.endAt && b.startAt < a.endAt;
+
+/** The parts of `span` that nothing in `busy`, which is earliest first, takes up. */
+export function gapsIn(span, busy) {
+  const gaps = [];
+  let { startAt } = span;
+  for (const taken of busy.filter((each) => overlaps(each, span))) {
+    if (startAt < taken.startAt) gaps.push({ startAt, endAt: taken.startAt });
+    if (startAt < taken.endAt) startAt = taken.endAt;
+  }
+  return startAt < span.endAt ? [...gaps, { startAt, endAt: span.endAt }] : gaps;
+}

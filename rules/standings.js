@@ -1,17 +1,10 @@
+import { isDecided, winnerOf } from './fixtures.js';
+
 // A league's table. A fixture counts once it has a score, or a `winnerEntryId` from a walkover,
 // which gives the points and no goals.
 
 const WIN = 3;
 const DRAW = 1;
-
-const isDecided = (fixture) =>
-  Number.isInteger(fixture.homeScore) || Boolean(fixture.winnerEntryId);
-
-function winnerOf({ homeEntryId, awayEntryId, homeScore, awayScore, winnerEntryId }) {
-  if (!Number.isInteger(homeScore)) return winnerEntryId;
-  if (homeScore === awayScore) return null;
-  return homeScore > awayScore ? homeEntryId : awayEntryId;
-}
 
 function addResult(row, winner, scored, conceded) {
   row.played += 1;
@@ -70,4 +63,20 @@ export function standingsOf(entryIds, fixtures) {
   return levelGroups(overall, byPoints)
     .flatMap(split)
     .map((entryId) => overall.get(entryId));
+}
+
+/** Who won the final or the finished table. Nobody, if nothing splits the top of the table. */
+export function championOf(format, entryIds, fixtures) {
+  if (!fixtures.every(isDecided)) return null;
+  if (format === 'knockout') return winnerOf(fixtures.at(-1));
+  const topOf = (ids) => standingsOf(ids, fixtures)[0].entryId;
+  return topOf(entryIds) === topOf([...entryIds].reverse()) ? topOf(entryIds) : null;
+}
+
+/** The figures that a table shows for each side. */
+export const TABLE_COLUMNS = ['played', 'won', 'drawn', 'lost', 'difference', 'points'];
+
+export function figureOf(row, column) {
+  if (column !== 'difference') return String(row[column]);
+  return `${differenceOf(row) > 0 ? '+' : ''}${differenceOf(row)}`;
 }

@@ -19,4 +19,4 @@ export const hasNoPlace = ({ groundId, locationText }) => !groundId && !location
 export const suitsMatch = (slot, match) =>
   slot.startAt <= match.startAt &&
   match.startAt < slot.endAt &&
-  (slot.groundId === match.groundId || hasNoPlace(match));
+  (slot.groundId === match.groundId || (hasNoPlace(match) && !match.tournamentId));

@@ -30,6 +30,7 @@ const DISCLOSED = {
     'tournaments',
     'tournament_teams',
     'tournament_entries',
+    'tournament_fixtures',
   ],
   'Messages and notices': [
     'conversations',

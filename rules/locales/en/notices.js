@@ -130,6 +130,8 @@ export const notices = {
     '{{team}}: {{tournament}} now runs from {{startDate, date}} to {{endDate, date}}',
   tournament_moved_day: '{{team}}: {{tournament}} is now on {{startDate, date}}',
   tournament_cancelled: '{{tournament}} is called off, so {{team}} will not play in it',
+  tournament_drawn: 'The draw for {{tournament}} is out. See who {{team}} plays.',
+  tournament_redrawn: '{{tournament}} has a new draw, which replaces the fixtures of {{team}}',
   tournament_won: '{{team}} won {{tournament}}!',
   team_hidden: '{{team}} has been hidden by the people who run this service',
   ground_hidden: '{{ground}} has been hidden by the people who run this service',
@@ -147,6 +149,7 @@ export const notices = {
   cancelled: {
     reason: '{{sentence}}. {{actor}} called it off: “{{reason}}”',
     byGround: '{{sentence}}: “{{reason}}”',
+    walkover: '{{sentence}}. A side is out of the tournament, so it is a walkover.',
     teamClosed: '{{sentence}}, as {{opponent}} has closed',
   },
 

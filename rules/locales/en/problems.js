@@ -62,6 +62,13 @@ export const problems = {
     'You can create {{max}} tournaments a day. Try again after {{retryAt, dateTime}}.',
   daily_entries:
     'You can enter {{max}} teams in tournaments a day. Try again after {{retryAt, dateTime}}.',
+  daily_draws: 'You can make {{max}} draws a day. Try again after {{retryAt, dateTime}}.',
+  daily_draws_each:
+    'You can draw one tournament {{max}} times a day. Try again after {{retryAt, dateTime}}.',
+  daily_fixture_changes:
+    'You can change fixtures {{max}} times a day. Try again after {{retryAt, dateTime}}.',
+  daily_fixture_changes_each:
+    'You can change one fixture {{max}} times a day. Try again after {{retryAt, dateTime}}.',
   daily_named_entries:
     'You can add {{max}} sides by name a day. Try again after {{retryAt, dateTime}}.',
   daily_entry_requests:
@@ -247,6 +254,18 @@ export const problems = {
   sport_hosted:
     '{{tournament}} is to be played here. Keep its sport, or move it or call it off first.',
   teams_entered: 'Remove the teams and decline any requests before changing the sport',
+  draw_size: 'A draw needs {{min}} to {{max}} sides',
+  draw_has_results: 'A result is in, so the draw cannot be redone',
+  seeded_twice: 'A side can be seeded only once',
+  no_ground_to_block: 'This tournament is not at one of your grounds',
+  fixture_too_late: 'A fixture cannot be more than a year after the tournament ends',
+  fixture_was_played: 'This fixture has a score, so choose a time that has passed',
+  sides_not_known: 'Enter the earlier round’s results first',
+  winner_needed: 'The score is level. Choose which of the two sides won.',
+  winner_against_score: 'That winner does not agree with the score',
+  later_result:
+    '{{home}} {{homeScore}}–{{awayScore}} {{away}} has been played since. Remove that result first.',
+  organiser_decides: 'Only the tournament’s organiser can change this match or enter its score',
   winner_is_set: 'This tournament has a winner, so it must end before today',
   winner_stays: 'The winner cannot be removed. Set another winner first.',
 

@@ -35,6 +35,7 @@ import * as wanted from './migrations/034-wanted.js';
 import * as invitations from './migrations/035-invitations.js';
 import * as standIns from './migrations/036-stand-ins.js';
 import * as entries from './migrations/037-entries.js';
+import * as draws from './migrations/038-draws.js';
 
 // A released migration never changes. Add the next one at the end.
 const MIGRATIONS = {
@@ -73,6 +74,7 @@ const MIGRATIONS = {
   '035-invitations': invitations,
   '036-stand-ins': standIns,
   '037-entries': entries,
+  '038-draws': draws,
 };
 
 export const WRONG_ORIGINS = {

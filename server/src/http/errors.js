@@ -28,6 +28,7 @@ const CODES_BY_STATUS = {
     'owners_only',
     'not_owner',
     'not_organiser',
+    'organiser_decides',
     'not_your_booking',
     'not_your_team',
   ],

@@ -9,6 +9,11 @@ export const serverText = {
     summary: '{{facts}}. Ask to join on $t(terms.appName).',
     openWeb: 'Open in the browser',
     openApp: 'Open in the app',
+    dates: '{{startDate, date}} to {{endDate, date}}',
+    dates_day: '{{startDate, date}}',
+    kickOff: '{{startAt, dateTime}}',
+    winner: 'Winner: {{name}}',
+    noDraw: 'The draw has not been made yet.',
     askAgain: 'Check the link, or ask the captain for a new one.',
   },
   csv: {

@@ -2,10 +2,10 @@ import { asForm, quarters } from '../support/pictures.js';
 import { LEADERS, WITH_PROFILE } from './scene.js';
 
 const picture = await quarters(30, 30).png().toBuffer();
-const OWNER = ['outsider'];
+export const OWNER = ['outsider'];
 
 // The rival is an owner too, so that being some ground's owner is shown not to be enough.
-async function ownerOf(s) {
+export async function ownerOf(s) {
   await s.callers.rival.put('/me', { ...s.callers.rival, role: 'owner' });
   return s.callers.outsider;
 }

@@ -1,5 +1,6 @@
 import { accountRoutes } from './accounts.js';
 import { calendarRoutes } from './calendar.js';
+import { drawRoutes } from './draws.js';
 import { groundRoutes } from './grounds.js';
 import { linkRoutes } from './links.js';
 import { teamRoutes } from './teams.js';
@@ -15,5 +16,6 @@ export const ROUTES = {
   ...teamRoutes,
   ...linkRoutes,
   ...groundRoutes,
+  ...drawRoutes,
   ...wantedRoutes,
 };

@@ -41,3 +41,21 @@ export async function sidesReadyButShort(db, now = new Date().toISOString()) {
   }
   return sides.filter(({ sport, yes }) => yes < MINIMUMS[sport]);
 }
+
+/** A tournament's matches that stand are exactly its fixtures', between those fixtures' teams. */
+export async function assertDrawRules(db) {
+  const strays = await db('matches')
+    .leftJoin('tournament_fixtures as fixture', 'fixture.matchId', 'matches.id')
+    .leftJoin('tournament_entries as home', 'home.id', 'fixture.homeEntryId')
+    .leftJoin('tournament_entries as away', 'away.id', 'fixture.awayEntryId')
+    .whereNotNull('matches.tournamentId')
+    .where((any) => {
+      any.whereRaw("(fixture.id is null) <> (matches.status = 'cancelled')");
+      for (const side of ['home', 'away']) {
+        any.orWhereRaw(`matches.status = 'scheduled' and "${side}TeamId" is distinct from
+          case when ${side}.status = 'accepted' then ${side}."teamId" end`);
+      }
+    })
+    .pluck('matches.id');
+  assert.deepEqual(strays, []);
+}

@@ -78,6 +78,8 @@ const LOOKS = {
   entry_withdrawn: look('tournament', 'warning'),
   tournament_moved: look('calendar-clock', 'warning'),
   tournament_cancelled: look('calendar-remove-outline', 'error'),
+  tournament_drawn: look('tournament', 'info'),
+  tournament_redrawn: look('tournament', 'warning'),
   tournament_won: look('trophy-outline', 'accent'),
   tournament_reinstated: look('tournament', 'success'),
   team_hidden: look('eye-off-outline', 'warning'),

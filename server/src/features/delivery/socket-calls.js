@@ -9,6 +9,17 @@ import { sendMessage } from '../chat/actions.js';
 import { readConversation } from '../chat/queries.js';
 
 export const groundRoom = (groundId) => `ground ${groundId}`;
+export const tournamentRoom = (tournamentId) => `tournament ${tournamentId}`;
+
+/** The call to watch one record of a kind at a time, or with a null id none. */
+const watching = (field, roomOf) => ({
+  schema: object({ [field]: id().nullable() }),
+  run(context, { socket }, { [field]: watchedId }) {
+    if (socket.data[field]) socket.leave(roomOf(socket.data[field]));
+    socket.data[field] = watchedId;
+    if (watchedId) socket.join(roomOf(watchedId));
+  },
+});
 
 // What the app may ask over the socket: each event's input, and what answers it.
 const CALLS = {
@@ -28,15 +39,9 @@ const CALLS = {
     }),
   },
 
-  // Anyone signed in may see which slots are free, so anyone may watch: one ground at a time.
-  'ground:watch': {
-    schema: object({ groundId: id().nullable() }),
-    run(context, { socket }, { groundId }) {
-      if (socket.data.groundId) socket.leave(groundRoom(socket.data.groundId));
-      socket.data.groundId = groundId;
-      if (groundId) socket.join(groundRoom(groundId));
-    },
-  },
+  // Anyone signed in may see free slots and fixtures, so anyone may watch.
+  'ground:watch': watching('groundId', groundRoom),
+  'tournament:watch': watching('tournamentId', tournamentRoom),
 };
 
 /** Counts each user's calls, and starts afresh every minute. */

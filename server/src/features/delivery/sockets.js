@@ -7,7 +7,7 @@ import { describeError } from '../../http/errors.js';
 import { Refusal } from '../../services/refusal.js';
 import { findNotices } from '../notices/queries.js';
 import { noticeShape } from '../notices/shapes.js';
-import { answerCalls, groundRoom } from './socket-calls.js';
+import { answerCalls, groundRoom, tournamentRoom } from './socket-calls.js';
 
 const LONGEST_TIMER = 2 ** 31 - 1;
 
@@ -79,6 +79,12 @@ export function attachSockets(app, context, identify) {
     io.to(userIds.map(userRoom)).emit('message:new', message),
   );
   events.on('groundChanged', (id) => io.to(groundRoom(id)).emit('changed', { kind: 'ground', id }));
+  events.on('tournamentChanged', ({ id, toldIds }) =>
+    io
+      .to(tournamentRoom(id))
+      .except(toldIds.map(userRoom))
+      .emit('changed', { kind: 'tournament', id }),
+  );
 
   events.on('sessionEnded', (id) => io.in(sessionRoom(id)).disconnectSockets(true));
 

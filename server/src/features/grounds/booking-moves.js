@@ -7,6 +7,7 @@ import { countToday } from '../limits/daily.js';
 import { bookingChanged, tellGivenUp } from './booking-notices.js';
 import { leftBehind } from './booking-ties.js';
 import { lockBookingTeam, pricedSlotAt, storeBooked, whyNotTake } from './bookings.js';
+import { blockFreedSlot } from './fixture-blocks.js';
 import { readGround } from './ground.js';
 
 /** Gives a booking up for its match's slot, only if that can be had. Gives `{id}` or `{reason}`. */
@@ -36,6 +37,7 @@ async function follow(work, booking, match, { team, shown, zone }) {
       firstBookingId: booking.firstBookingId ?? booking.id,
       moveCount: booking.moveCount + 1,
     });
+  await blockFreedSlot(work, booking);
   return { id };
 }
 

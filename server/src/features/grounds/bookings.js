@@ -13,6 +13,7 @@ import { whyBarred } from './barring.js';
 import { bookingChanged, tellBooked, tellCancelled } from './booking-notices.js';
 import { leftBehind, tieNewBooking } from './booking-ties.js';
 import { busyDuring } from './busy.js';
+import { blockFreedSlot } from './fixture-blocks.js';
 import { lockGround, readGround } from './ground.js';
 import { laterWeeks } from './phone-bookings.js';
 
@@ -93,6 +94,7 @@ export async function storeCancelled(work, ground, booking, { asOwner, reason = 
     .db('bookings')
     .where({ id: booking.id })
     .update({ status, cancelReason: reason }, ['matchId']);
+  await blockFreedSlot(work, booking);
   if (booking.userId) await tellCancelled(work, ground, booking, { asOwner });
   await bookingChanged(work, ground, { ...booking, matchId });
 }

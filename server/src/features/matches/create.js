@@ -11,26 +11,32 @@ import { announce } from './announce.js';
 export const requireRoom = async (work, team, options) =>
   enforce(await whyTeamIsFull(work, team.id, options));
 
-/**
- * Makes every match, whatever it comes from, and asks the squads. A side is a locked team or
- * `{name}`, and `away` may be left out. `terms` are the match's own columns, such as `startAt`.
- */
-export async function createMatch(work, { home, away }, terms) {
-  const teams = [home, away].filter((side) => side?.id);
-  const nameOnly = (side) => (side && !side.id ? side.name : null);
-  const match = {
-    ...terms,
-    id: randomUUID(),
-    homeTeamId: home.id ?? null,
-    awayTeamId: away?.id ?? null,
-    homeName: nameOnly(home),
-    awayName: nameOnly(away),
-    sport: teams[0].sport,
-    status: 'scheduled',
-    homeReady: false,
-    awayReady: false,
-    createdAt: work.now,
-  };
+const nameOnly = (side) => (side && !side.id ? side.name : null);
+
+/** A side is a locked team or `{name}`, and `away` may be left out. */
+export const sideColumns = ({ home, away }) => ({
+  homeTeamId: home.id ?? null,
+  awayTeamId: away?.id ?? null,
+  homeName: nameOnly(home),
+  awayName: nameOnly(away),
+});
+
+/** Every match starts as this, whatever it comes from. `terms` are its own columns, such as `startAt`. */
+export const newMatch = (work, sides, terms) => ({
+  ...terms,
+  id: randomUUID(),
+  ...sideColumns(sides),
+  sport: sides.home.sport ?? sides.away.sport,
+  status: 'scheduled',
+  homeReady: false,
+  awayReady: false,
+  createdAt: work.now,
+});
+
+/** Makes one match, and asks the squads. */
+export async function createMatch(work, sides, terms) {
+  const teams = [sides.home, sides.away].filter((side) => side?.id);
+  const match = newMatch(work, sides, terms);
   await work.db('matches').insert({ ...match, nextCheckAt: nextCheckAt(match, work.now) });
   await tieNewMatch(work, match);
   if (isAsked(match, work.now)) await announce(work, match, teams, 'match_scheduled');

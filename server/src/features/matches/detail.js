@@ -16,7 +16,11 @@ import { PUBLIC_MATCH_FIELDS } from './shapes.js';
 const matchRow = prepared((db, { id, userId }) =>
   seenBy(db, userId, memberMatches(db, userId))
     .leftJoin('users as scorer', 'scorer.id', 'matches.scoredBy')
+    .leftJoin('tournaments', (on) =>
+      on.on('tournaments.id', 'matches.tournamentId').onNull('tournaments.hiddenAt'),
+    )
     .where('matches.id', id)
+    .select({ tournamentName: 'tournaments.name' })
     .select({ groundLat: 'grounds.lat', groundLng: 'grounds.lng', groundActive: 'grounds.active' })
     .select({ groundHiddenAt: 'grounds.hiddenAt' })
     .select('matches.*', 'scorer.displayName as scoredByName'),

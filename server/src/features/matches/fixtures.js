@@ -13,6 +13,7 @@ const COLUMNS = [
   'homeName',
   'awayName',
   'seriesId',
+  'tournamentId',
   'sport',
   'startAt',
   'groundId',

@@ -1,4 +1,4 @@
-import { whyFrozen, whyNotStartAt } from '#rules/matches.js';
+import { whyFrozen, whyNotStartAt, whyNotTheirs } from '#rules/matches.js';
 import { isOwnMatch } from '#rules/sides.js';
 import { enforce } from '../../services/refusal.js';
 import { requirePlace } from '../grounds/place.js';
@@ -18,7 +18,7 @@ async function checkedTerms(work, match, given) {
 export async function moveMatch(work, matchId, { teamId, scope, version, ...given }, { timeZone }) {
   const { match, teams } = await lockMatch(work, matchId);
   const team = pickSide(work, teams, 'leader', teamId);
-  enforce(whyFrozen(match, work.now));
+  enforce(whyNotTheirs(match) ?? whyFrozen(match, work.now));
   const terms = { ...(await checkedTerms(work, match, given)), scope, version };
   if (isOwnMatch(match)) await moveOwnMatch(work, match, team, terms, timeZone);
   else await proposeMove(work, { match, teams, team }, terms);

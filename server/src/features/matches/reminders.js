@@ -7,9 +7,11 @@ import {
   nextCheckAt,
   whyNotRemind,
 } from '#rules/reminders.js';
+import { reportersOf } from '#rules/results.js';
 import { enforce } from '../../services/refusal.js';
 import { everyoneIn, playersOf } from '../access/members.js';
 import { notify, retract } from '../notices/notify.js';
+import { openingTheirDay } from './drawn.js';
 import { record } from './history.js';
 import { aboutMatch, lockMatch, pickSide } from './lock.js';
 import { countSide } from './ready.js';
@@ -74,7 +76,7 @@ async function warnLeaders(work, match, team) {
 const resultTopic = (matchId) => `result ${matchId}`;
 
 async function askForResult(work, match, teams) {
-  for (const team of teams) {
+  for (const team of teams.filter(({ id }) => reportersOf(match).includes(id))) {
     await notify(work, team.leaderIds, {
       type: 'result_needed',
       topic: resultTopic(match.id),
@@ -102,12 +104,13 @@ async function checkMatch(work, matchId) {
   if (status !== match.status) work.changed(everyoneIn(teams), 'match', matchId);
 
   if (due.includes('result')) return askForResult(work, match, teams);
+  const reminded = await openingTheirDay(work, match, teams);
   // The warnings go first, so a leader who has not answered gets one and not a reminder as well.
-  for (const team of due.some((name) => name !== 'ask') ? teams : []) {
+  for (const team of due.some((name) => name !== 'ask') ? reminded : []) {
     await warnLeaders(work, match, team);
   }
   if (!due.includes('day_before') && !due.includes('ask')) return;
-  for (const team of teams) {
+  for (const team of reminded) {
     const silent = await membersWhose(work, match, team, (state) => state === null);
     if (due.includes('day_before')) await sendReminder(work, match, team, silent);
     else await ask(work, match, team, silent);

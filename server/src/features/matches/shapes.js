@@ -25,6 +25,7 @@ export const fixtureShape = shape({
   homeTeam: sideShape,
   awayTeam: nullable(sideShape),
   seriesId: maybeString,
+  tournamentId: maybeString,
   sport: string,
   startAt: string,
   groundId: maybeString,
@@ -133,7 +134,7 @@ const reportShape = shape({
 // What a match has beyond its fixture that outsiders see too.
 const publicFields = {
   challengeId: maybeString,
-  tournamentId: maybeString,
+  tournamentName: maybeString,
   format: maybeString,
   minimum: integer,
   completedAt: maybeString,

@@ -9,6 +9,7 @@ import { cancelUpcomingMatches } from '../matches/cancel.js';
 import { notify } from '../notices/notify.js';
 import { endAllRequests } from '../rosters/requests.js';
 import { callOffTournament, reinstateTournament } from '../tournaments/call-off.js';
+import { settleDrawsOf } from '../tournaments/draw/settle.js';
 
 function tell(work, userIds, kind, { id, hiddenAt }) {
   work.changed(userIds, kind, id);
@@ -33,8 +34,10 @@ export const HIDEABLE = {
     async endBusiness(work, team) {
       await endAllRequests(work, team);
       await cancelOpenChallenges(work, team.id);
+      await settleDrawsOf(work, team.id);
       await cancelUpcomingMatches(work, team.id);
     },
+    resume: (work, team) => settleDrawsOf(work, team.id),
   },
 
   ground: {

@@ -7,7 +7,7 @@ import { withdrawRatings } from '../ratings/actions.js';
 import { announceReport } from './announce.js';
 
 /** The first result completes the match. `scoredBy` is whoever gave the score that stands. */
-async function storeResult(work, match, teams, result) {
+export async function storeResult(work, match, teams, result) {
   const { db, userId, now } = work;
   const authorship = !saySame(match, result) && {
     scoredBy: result.homeScore === null ? null : userId,

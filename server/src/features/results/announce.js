@@ -15,12 +15,17 @@ function newsFor(team, before, { resultState, awaitedTeamId }) {
   return [[concernsPlayers ? playersOf(team) : team.leaderIds, `result_${resultState}`]];
 }
 
+/** As `aboutMatch`, with the score as that team sees it. */
+export function aboutScore(match, team, { homeScore, awayScore }) {
+  const scores = [homeScore, awayScore];
+  const [scored, conceded] = team.id === match.homeTeamId ? scores : scores.toReversed();
+  return aboutMatch(match, team.id, { scored, conceded });
+}
+
 /** `match` is as it was before `report`. However often reports change, each person keeps one notice. */
 export function announceReport(work, { match, teams, report, result }) {
-  const scores = [report.homeScore, report.awayScore];
   const notices = teams.flatMap((team) => {
-    const [scored, conceded] = team.id === match.homeTeamId ? scores : scores.toReversed();
-    const about = aboutMatch(match, team.id, { scored, conceded });
+    const about = aboutScore(match, team, report);
     return newsFor(team, match.resultState, result).map(([userIds, type]) => [
       userIds,
       { type, topic: `report ${match.id}`, ...about },

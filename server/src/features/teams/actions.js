@@ -14,6 +14,7 @@ import { replaceImage } from '../images/store.js';
 import { countToday } from '../limits/daily.js';
 import { cancelUpcomingMatches } from '../matches/cancel.js';
 import { placeIdsOf } from '../places/queries.js';
+import { settleDrawsOf } from '../tournaments/draw/settle.js';
 import { openEntriesOf, withdrawEverywhere } from '../tournaments/ending.js';
 import { claimUsername } from '../users/usernames.js';
 import { countTeamsOf } from './queries.js';
@@ -108,6 +109,7 @@ export async function archiveTeam(work, id) {
   await work.db('teams').where({ id }).update({ archivedAt: work.now });
   await cancelOpenChallenges(work, id);
   await withdrawEverywhere(work, id);
+  await settleDrawsOf(work, id);
   await cancelUpcomingMatches(work, id);
   if (!(await matchesOf(work.db, id).first('id'))) await freeImagesAndUsernames(work, id);
 }

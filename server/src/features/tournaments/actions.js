@@ -16,6 +16,7 @@ import { lockOwnAccounts } from '../limits/person.js';
 import { placeIdsOf } from '../places/queries.js';
 import { tellEntrants, tournamentChanged } from './audience.js';
 import { callOffTournament } from './call-off.js';
+import { settleDraw } from './draw/settle.js';
 import { entriesOf } from './entry.js';
 import { lockOpenTournament, lockOwnTournament } from './tournament.js';
 
@@ -97,5 +98,6 @@ export async function updateTournament(work, id, changes) {
     const details = { startDate, endDate };
     await tellEntrants(work, id, { type: 'tournament_moved', topic: `dates ${id}`, details });
   }
+  await settleDraw(work, id);
   await tournamentChanged(work, before);
 }

@@ -17,10 +17,12 @@ const audiences = (db, tournamentId, statuses) =>
     )
     .select('member.userId', 'member.teamId');
 
-/** Tells the open screens of its organiser and its teams to fetch it again. */
+/** Tells the open screens of its organiser, its teams and whoever watches it to fetch it again. */
 export async function tournamentChanged(work, { id, organiserId }) {
   const people = await audiences(work.db, id, LIVE_STATUSES);
-  work.changed([organiserId, ...people.map(({ userId }) => userId)], 'tournament', id);
+  const toldIds = [organiserId, ...people.map(({ userId }) => userId)];
+  work.changed(toldIds, 'tournament', id);
+  work.emit('tournamentChanged', { id, toldIds });
 }
 
 /** Sends a notice to each team whose entry has one of `statuses`. */

@@ -14,6 +14,7 @@ import { lockTeam, readTeam } from '../access/members.js';
 import { unfinishedTournaments } from '../access/tournaments.js';
 import { noticesOf, retractLike } from '../notices/notify.js';
 import { audienceOf, tellOfEntry, tournamentChanged } from './audience.js';
+import { settleDraw } from './draw/settle.js';
 import { lockTournament } from './tournament.js';
 
 const entries = ({ db }, where) => db('tournament_entries').where(where);
@@ -47,6 +48,7 @@ async function tellEnded(work, tournament, entry, status) {
 export async function endEntry(work, tournament, entry, status) {
   await entries(work, { id: entry.id }).update({ status, won: false });
   if (entry.teamId) await tellEnded(work, tournament, entry, status);
+  await settleDraw(work, tournament.id);
   await tournamentChanged(work, tournament);
 }
 

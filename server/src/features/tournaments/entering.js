@@ -17,6 +17,7 @@ import { lockTeam, requireLeader } from '../access/members.js';
 import { teamIdIn } from '../access/pasted-team.js';
 import { countToday } from '../limits/daily.js';
 import { tellOfEntry, tournamentChanged } from './audience.js';
+import { settleDraw } from './draw/settle.js';
 import { entriesOf, storeStatus } from './entry.js';
 import { lockOpenTournament, lockTournament } from './tournament.js';
 
@@ -28,12 +29,19 @@ async function lockEntrant(work, tournament, teamId) {
   return { tournament, team, entries, entry: stored ?? { tournamentId: tournament.id, teamId } };
 }
 
+/** A side that is in the draw takes up its fixtures, whether it accepts late or comes back. */
+async function storeListed(work, side, status) {
+  const entry = await storeStatus(work, side, status);
+  if (entry.seed) await settleDraw(work, entry.tournamentId);
+  return entry;
+}
+
 /** The organiser and a leader have now both said yes. */
 async function confirm(work, { tournament, team, entries, entry }, field) {
   enforce(whyNotEligible(tournament, team), field);
   enforce(!isListed(entry) && whyNotListMore(entries), field);
   await countToday(work, 'entries', team.id);
-  const accepted = await storeStatus(work, entry, 'accepted');
+  const accepted = await storeListed(work, entry, 'accepted');
   await tellOfEntry(work, team.memberIds, 'entry_confirmed', accepted);
   if (!team.memberIds.includes(tournament.organiserId)) {
     await tellOfEntry(work, [tournament.organiserId], 'entry_accepted', accepted);
@@ -46,7 +54,7 @@ async function invite(work, { tournament, team, entries, entry }, field) {
   enforce(whyNotAddAgain(entry) ?? whyNotListMore(entries), field);
   await requireNotBlocked(work, team.leaderIds);
   await countToday(work, 'entries', team.id);
-  const added = await storeStatus(work, entry, 'added');
+  const added = await storeListed(work, entry, 'added');
   await tellOfEntry(work, team.leaderIds, 'tournament_entered', added);
   return added;
 }
@@ -78,7 +86,8 @@ export async function listName(work, { id: tournamentId }, name) {
   enforce(namesakes.length > 0 && problem('name_entered'), 'name');
   enforce(whyNotListMore(entries), 'name');
   await countToday(work, 'named_entries');
-  return storeStatus(work, { tournamentId, name }, 'added');
+  const drawn = entries.find((each) => each.seed && !each.teamId && isSameName(each.name, name));
+  return storeListed(work, drawn ?? { tournamentId, name }, 'added');
 }
 
 export async function addSide(work, id, { username, name }) {

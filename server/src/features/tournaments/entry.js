@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { joinBadge, readBadge } from '../access/badges.js';
 
-const COLUMNS = ['id', 'tournamentId', 'teamId', 'name', 'status', 'won', 'createdAt'];
+const COLUMNS = ['id', 'tournamentId', 'teamId', 'name', 'status', 'won', 'seed', 'createdAt'];
 
 /** Selects, for `readEntry`, the entry that a query has joined as `entry`. */
 export const withEntry = (query) =>

@@ -4,6 +4,7 @@ import { mapPage, pageOf } from '../../db/paging.js';
 import { prepared } from '../../db/prepared.js';
 import { found } from '../../services/refusal.js';
 import { hiddenTeamIds, shownName, unlessHidden } from '../access/hidden.js';
+import { drawOf } from './draw/view.js';
 import { entriesOf, readEntry, withEntry } from './entry.js';
 import { entrantsAmong, listedAmong, requestsAmong, teamsLedBy, toSide } from './sides.js';
 
@@ -42,6 +43,7 @@ export async function tournamentDetail(db, id, userId, today) {
   const isInsider = ({ teamId }) => isOrganiser || led.some((team) => team.id === teamId);
   return {
     ...toTournament(tournament, userId, today),
+    ...(await drawOf(db, tournament, entries)),
     teams: listedAmong(entries).map((entry) => toSide(entry, tournament, isInsider(entry))),
     requests: isOrganiser ? requestsAmong(entries) : [],
     myTeams: entrantsAmong(led, { tournament, entries, today }),

@@ -1,5 +1,11 @@
 import { shownQuery } from '#rules/schemas/consequences.js';
 import {
+  drawPlanSchema,
+  drawSchema,
+  fixtureResultSchema,
+  fixtureTimeSchema,
+} from '#rules/schemas/draws.js';
+import {
   cancelTournamentSchema,
   entrySchema,
   newSideSchema,
@@ -11,13 +17,19 @@ import {
 import { toWallClock } from '#rules/time.js';
 import { listOf } from '../../http/shapes.js';
 import { cancelTournament, createTournament, updateTournament } from './actions.js';
+import { clearFixtureScore, moveFixture, scoreFixture } from './draw/fixture.js';
+import { makeDraw } from './draw/make.js';
+import { clashShape } from './draw/shapes.js';
+import { bookingsInTheWay } from './draw/view.js';
 import { withdrawOrRemove } from './ending.js';
 import { addSide, approveEntry, enterTeam } from './entering.js';
 import { listTournaments, tournamentDetail } from './queries.js';
 import { tournamentCardShape, tournamentShape } from './shapes.js';
+import { addSharePage } from './share-page.js';
 import { setWinner } from './winner.js';
 
-export function tournamentRoutes(app, { db, clock, config }) {
+export function tournamentRoutes(app, context) {
+  const { db, clock, config } = context;
   const today = () => toWallClock(clock.now(), config.timeZone).date;
   const response = { 200: tournamentShape };
 
@@ -113,4 +125,44 @@ export function tournamentRoutes(app, { db, clock, config }) {
     { summary: 'Set the winner', body: winnerSchema },
     (work, { id }, body) => setWinner(work, id, body),
   );
+
+  change(
+    'POST',
+    '/draw',
+    { summary: 'Make the draw, or redo it', body: drawSchema, querystring: shownQuery },
+    (work, { id }, body, { shown }) => makeDraw(work, id, body, shown),
+  );
+  app.get(
+    '/tournaments/:id/draw/clashes',
+    {
+      schema: {
+        summary: 'The bookings in the way of a draw',
+        querystring: drawPlanSchema,
+        response: { 200: listOf(clashShape) },
+      },
+    },
+    async ({ params, userId, query }) => ({
+      items: await bookingsInTheWay(db, params.id, userId, query, clock.now()),
+      nextCursor: null,
+    }),
+  );
+  change(
+    'PATCH',
+    '/fixtures/:fixtureId',
+    { summary: 'Change a fixture’s time', body: fixtureTimeSchema },
+    (work, ids, body) => moveFixture(work, ids, body.startAt),
+  );
+  change(
+    'PUT',
+    '/fixtures/:fixtureId/result',
+    { summary: 'Enter or correct a fixture’s score', body: fixtureResultSchema },
+    scoreFixture,
+  );
+  change(
+    'DELETE',
+    '/fixtures/:fixtureId/result',
+    { summary: 'Remove a fixture’s score' },
+    clearFixtureScore,
+  );
+  addSharePage(app, context);
 }

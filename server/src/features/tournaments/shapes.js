@@ -10,6 +10,7 @@ import {
 } from '../../http/shapes.js';
 import { badgeShape } from '../access/badges.js';
 import { placeFields } from '../users/shapes.js';
+import { drawFields } from './draw/shapes.js';
 
 // A side that shows as a bare name has no `id` or `username`.
 const sideShape = extend(badgeShape, {
@@ -47,4 +48,5 @@ export const tournamentShape = extend(tournamentCardShape, {
   teams: arrayOf(sideShape),
   requests: arrayOf(sideShape),
   myTeams: arrayOf(sideShape),
+  ...drawFields,
 });

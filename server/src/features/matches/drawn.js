@@ -1,0 +1,88 @@
+import { asOf } from '#rules/matches.js';
+import { nextCheckAt } from '#rules/reminders.js';
+import { HOUR, minus } from '#rules/time.js';
+import { matchesOf } from '../access/matches.js';
+import { everyoneIn } from '../access/members.js';
+import { retractAbout, retractLike } from '../notices/notify.js';
+import { newMatch } from './create.js';
+import { applyMove, storeMove } from './move-store.js';
+
+// What a tournament's draw does to its fixtures' matches. All of it needs their teams' locks, and
+// sends no notice.
+
+const BATCH = 100;
+// What a side's own people put into a match.
+const SIDE_TABLES = ['availability', 'squads', 'links', 'wanted_posts', 'bookings'];
+const ONE_OUTING = 12 * HOUR;
+
+/** A fixture's time may be long past, so that no timed check is left to complete its match. */
+function standingAt(match, now) {
+  if (match.resultState) return { nextCheckAt: null };
+  const { status, completedAt } = asOf({ ...match, status: 'scheduled', completedAt: null }, now);
+  return { status, completedAt, nextCheckAt: nextCheckAt(match, now) };
+}
+
+export function insertMatches({ db, now }, matches) {
+  const rows = matches.map((match) => ({ ...match, ...standingAt(match, now) }));
+  return db.batchInsert('matches', rows, BATCH).transacting(db);
+}
+
+/** A time ahead is asked about afresh. One that has passed only corrects the record, so answers stay. */
+export async function setKickOff(work, match, teams, startAt) {
+  const { db, now } = work;
+  if (startAt > now) {
+    // Whoever left after the old kick-off kept their answer, as one who had played.
+    const answers = db('availability').where({ matchId: match.id, standIn: false });
+    const memberIds = teams.flatMap(({ members }) => members.map(({ userId }) => userId));
+    await answers.whereNotIn('userId', memberIds).delete();
+    await applyMove(work, match, teams, { startAt });
+  }
+  const columns = { startAt, ...standingAt({ ...match, startAt }, now) };
+  await storeMove(work, match, teams, columns);
+  return { ...match, ...columns };
+}
+
+/**
+ * Moves all that a team has in a match to a new one of `sides`, for the caller to cancel. The match
+ * itself goes on, so the side that stays keeps its answers, its ready and the links it has shared.
+ */
+export async function splitOff(work, match, team, sides) {
+  const { tournamentId, startAt, groundId, locationText, placeBy } = match;
+  const own = newMatch(work, sides, { tournamentId, startAt, groundId, locationText, placeBy });
+  await insertMatches(work, [own]);
+  for (const table of [...SIDE_TABLES, 'match_events']) {
+    await work.db(table).where({ matchId: match.id, teamId: team.id }).update({ matchId: own.id });
+  }
+  await retractAbout(work, match.id, everyoneIn([team]));
+  return own;
+}
+
+/** Deletes those of these matches that nobody has touched, so that a redraw leaves no litter. */
+export async function discardUntouched(work, ids) {
+  const { db } = work;
+  const untouched = db('matches').whereIn('id', ids);
+  for (const table of SIDE_TABLES) {
+    untouched.whereNotIn('id', db(table).whereIn('matchId', ids).select('matchId'));
+  }
+  const discarded = await untouched.pluck('id');
+  await retractLike(work, (like) => like.whereIn('matchId', discarded));
+  await db('match_events').whereIn('matchId', discarded).delete();
+  await db('matches').whereIn('id', discarded).delete();
+  return discarded;
+}
+
+/** Those of `teams` for which a match opens a day's play. That one's reminders speak for the rest. */
+export async function openingTheirDay({ db }, { tournamentId, startAt }, teams) {
+  if (!tournamentId) return teams;
+  const opening = [];
+  for (const team of teams) {
+    const earlier = await matchesOf(db, team.id)
+      .where({ tournamentId })
+      .whereNot({ status: 'cancelled' })
+      .where('startAt', '>', minus(startAt, ONE_OUTING))
+      .where('startAt', '<', startAt)
+      .first('id');
+    if (!earlier) opening.push(team);
+  }
+  return opening;
+}

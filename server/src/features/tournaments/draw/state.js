@@ -1,0 +1,61 @@
+import { isAccepted, isListed, whyNotEligible } from '#rules/entries.js';
+import { terms } from '#rules/locales/en/terms.js';
+import { teamIdsOf } from '#rules/sides.js';
+import { engineOf } from '../../../db/database.js';
+import { readTeam } from '../../access/members.js';
+import { seats } from '../../access/stand-ins.js';
+import { drawnFixtures } from '../../access/tournaments.js';
+import { entriesOf } from '../entry.js';
+
+const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
+
+/** A hidden team forfeits like one that withdrew, for as long as it is hidden. */
+export const isPlaying = (entry) => isListed(entry) && !entry.isHidden;
+
+/** A subquery for the teams in a tournament's draw. */
+export const drawnTeamIds = (db, tournamentId) =>
+  db('tournament_entries').where({ tournamentId }).whereNotNull('seed').select('teamId');
+
+export const storeFixture = ({ db }, { id }, columns) =>
+  db('tournament_fixtures').where({ id }).update(columns);
+
+/** A locked tournament's draw and all that it leans on, read in a few statements whatever its size. */
+export async function readDraw({ db }, tournament) {
+  // `lockTournament` has taken these in order. Whoever began at a team or an account takes them
+  // late, and a deadlock is retried.
+  await engineOf(db).lockRows(db, 'teams', drawnTeamIds(db, tournament.id));
+  const matchIds = () =>
+    db('tournament_fixtures').where({ tournamentId: tournament.id }).select('matchId');
+  const entries = byId(await entriesOf(db, tournament.id));
+  const teams = byId(await db('teams').whereIn('id', drawnTeamIds(db, tournament.id)));
+  const matches = byId(await db('matches').whereIn('id', matchIds()));
+  const standIns = await seats(db).whereIn('matchId', matchIds());
+  const rosters = new Map();
+
+  return {
+    tournament,
+    fixtures: await drawnFixtures(db, tournament.id),
+    isOut: (entryId) => !isPlaying(entries.get(entryId)),
+    matchOf: (fixture) => matches.get(fixture.matchId),
+
+    /** An entry as the side of a match: its team, if that has accepted and can play, or a name. */
+    sideOf(entryId) {
+      const entry = entries.get(entryId);
+      const team = isAccepted(entry) && teams.get(entry.teamId);
+      return team && !whyNotEligible(tournament, team)
+        ? team
+        : { name: entry?.name ?? terms.undecidedSide };
+    },
+
+    /** As `readSides`, but each roster is read once. */
+    async teamsOf(match) {
+      const sides = [];
+      for (const id of teamIdsOf(match)) {
+        if (!rosters.has(id)) rosters.set(id, await readTeam(db, id));
+        const seated = standIns.filter((seat) => seat.matchId === match.id && seat.teamId === id);
+        sides.push({ ...rosters.get(id), standInIds: seated.map(({ userId }) => userId) });
+      }
+      return sides;
+    },
+  };
+}
