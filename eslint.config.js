@@ -28,7 +28,7 @@ const APP_LAYERS = [
   ['profile', 'grounds', 'teams'],
   ['bookings', 'chat', 'ratings'],
   ['matches'],
-  ['challenges', 'rosters'],
+  ['challenges', 'rosters', 'wanted'],
   ['tournaments', 'team-pages', 'scheduling'],
   ['discover', 'search', 'owner'],
   ['home'],

@@ -30,6 +30,7 @@ export const answerLink = (publicUrl, token) => `${publicUrl}/m/${token}`;
 /** The server's own page of a tournament's fixtures, which needs no sign-in. */
 export const tournamentLink = (publicUrl, id) => `${publicUrl}/c/${id}`;
 export const matchPath = (matchId) => `matches/${matchId}`;
+export const wantedPath = (matchId) => `${matchPath(matchId)}/wanted`;
 export const bookingPath = (bookingId) => `bookings/${bookingId}`;
 
 /** The server's own pages, which need no app and no sign-in. */
@@ -43,6 +44,7 @@ export const SETTINGS_PATH = 'settings';
 
 const SUBJECT_PATHS = {
   match: matchPath,
+  wanted: wantedPath,
   booking: bookingPath,
   team: (id) => `teams/${id}`,
   challenge: (id) => `challenges/${id}`,

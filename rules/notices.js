@@ -12,7 +12,7 @@ export const NOTICE_SWITCHES = ['matches', 'challenges', 'teams', 'bookings', 'c
 const TEAM = { switch: 'teams', subject: 'team' };
 const CHALLENGE = { switch: 'challenges', subject: 'challenge' };
 const MATCH = { switch: 'matches', subject: 'match' };
-// For someone outside a match, who may open only what it has posted.
+// It opens what a match has posted, which outsiders may see too.
 const OFFER = { switch: 'matches', subject: 'wanted', idField: 'matchId' };
 const BOOKING = { switch: 'bookings', subject: 'booking' };
 const GROUND = { switch: 'bookings', subject: 'ground' };
@@ -84,8 +84,8 @@ export const NOTICE_TYPES = {
   result_agreed: { ...MATCH, unreadWhile: ['member'] },
   result_disputed: { ...MATCH, unreadWhile: ['member', 'disputed'] },
 
-  player_offered: { ...MATCH, unreadWhile: ['leader', 'upcoming'] },
-  opponent_offered: { ...MATCH, unreadWhile: ['leader', 'upcoming'] },
+  player_offered: { ...OFFER, unreadWhile: ['leader', 'upcoming'] },
+  opponent_offered: { ...OFFER, unreadWhile: ['leader', 'upcoming'] },
   opponent_accepted: { ...MATCH, unreadWhile: ['member', 'upcoming'], urgent: true },
   opponent_found: { ...MATCH, unreadWhile: ['member', 'upcoming'] },
   offer_declined: { ...OFFER, unreadWhile: [] },

@@ -31,6 +31,9 @@ export function whyNotWantPlayers(players, side) {
 export const expectedShare = (squad, { sport, yesCount, players }) =>
   shareOf(squad, Math.max(yesCount + players, MINIMUM_PLAYERS[sport]));
 
+/** Whether an offer keeps its sender from making another to the same post. */
+export const barsAnother = ({ status }) => status === 'waiting' || status === 'declined';
+
 /** A no is final for that post, so that nobody has to give it twice. */
 export function whyNotOffer({ wasDeclined, waitingCount }) {
   if (wasDeclined) return problem('offer_declined');

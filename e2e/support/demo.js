@@ -24,6 +24,7 @@ export async function startDemoJourney() {
     name: (await app.db('availability').where({ byLink: true }).first()).userId,
     match: await idOf('matches', { homeTeamId: team, status: 'scheduled' }),
     played: await idOf('matches', { awayTeamId: team, status: 'completed' }, 'startAt'),
+    short: await idOf('matches', { awayName: 'Kapan Youth Club' }),
     challenge: await idOf('challenges', { toTeamId: team, status: 'pending' }),
     ground: await idOf('grounds', { name: 'Baneshwor Futsal' }),
     booking: await idOf('bookings', { userId: captain, status: 'confirmed' }, 'startAt'),
@@ -36,6 +37,7 @@ export async function startDemoJourney() {
   const people = {
     captain: await signIn('asha'),
     player: await signIn('hema'),
+    poster: await signIn('umesh'),
     owner: await signIn('ramesh'),
     newcomer: await app.user({ displayName: 'Maya Joshi' }),
     unnamed: await app.account(),

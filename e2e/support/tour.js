@@ -45,13 +45,14 @@ export const TOUR = {
     ['Home', ''],
     ['Teams', 'teams'],
     ['JoinTeam', 'join/ktm_kings'],
+    ['Wanted', 'matches/:short/wanted', sheet('Offer to play')],
     ['TeamForm', 'teams/form', press('Create team')],
     ['Inbox', 'notifications'],
   ],
   player: [
     ['Home', ''],
     ['MatchDetail', 'matches/:match'],
-    ['Discover', 'discover', ...tabs('Players'), sheet(/^Sport/)],
+    ['Discover', 'discover', ...tabs('Players', 'Wanted'), sheet(/^Sport/)],
     ['Player', 'players/:captain'],
     ['Search', 'search', type(/^Search teams/, 'b', 'Boudha Yetis'), sheet(/^City/)],
     ['Grounds', 'grounds', sheet(/^When/)],
@@ -116,6 +117,7 @@ export const TOUR = {
     ['BlockedPeople', 'settings/blocked'],
     ['DeleteAccount', 'settings/delete'],
   ],
+  poster: [['Wanted', 'matches/:short/wanted', sheet('Edit post')]],
   owner: [
     ['Home', ''],
     ['OwnerConsole', 'owner', ...tabs('Grounds', 'Tournaments')],

@@ -53,6 +53,7 @@ const SCREENS = {
   ChallengeDetail: { at: (s) => `challenges/${s.incoming.id}`, shows: /Wolves/ },
   NewMatch: { at: () => 'matches/new', shows: 'Every week', off: 'Schedule' },
   MatchDetail: { at: (s) => `matches/${s.match.id}`, shows: 'Sita' },
+  Wanted: { at: (s) => `matches/${s.short.id}/wanted`, shows: 'Needs 2 players' },
   GroundDetail: { at: (s) => `grounds/${s.ground.id}`, shows: 'Dhuku Arena' },
   BookingConfirm: {
     at: (s) => `grounds/${s.ground.id}/book?startAt=${world.at(3, '10:00')}`,
@@ -91,10 +92,12 @@ beforeAll(async () => {
   scene = {
     ...{ ...chat, me, wolves, ground, match: { id: matchId } },
     hawks: await world.team({ name: 'Hawks' }),
+    short: await world.ownMatch(wolves),
     incoming: await world.challenge(wolves, kings, { inHours: 96 }),
     booking: await world.book(me, ground, world.at(1, '18:00')),
     cup: await world.tournament({ organiser: me, name: 'Valley Cup' }),
   };
+  await wolves.captain.put(`/matches/${scene.short.id}/wanted`, { players: 2, opponent: true });
   await me.post(`/tournaments/${scene.cup.id}/teams`, { username: bulls.username });
 });
 

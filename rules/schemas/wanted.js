@@ -1,7 +1,7 @@
 import { object } from 'yup';
 import { MAX_LENGTH, MAX_WANTED_PLAYERS } from '../limits.js';
 import { WANTED_KINDS } from '../wanted.js';
-import { choice, id, onOff, text, whole } from './fields.js';
+import { choice, flag, id, onOff, text, whole } from './fields.js';
 import { sideSchema } from './matches.js';
 import { discoverQuery } from './search.js';
 
@@ -12,7 +12,7 @@ export const wantedSchema = sideSchema.shape({
   note: text(MAX_LENGTH.note),
 });
 
-export const wantedQuery = discoverQuery.shape({ kind: choice(WANTED_KINDS) });
+export const wantedQuery = discoverQuery.shape({ kind: choice(WANTED_KINDS), anywhere: flag() });
 
 export const offerSchema = object({
   note: text(MAX_LENGTH.note),

@@ -43,6 +43,7 @@ test('the board is soonest first, paged, and takes Discover’s filters', async 
   const idsFor = async (query) => (await board(late.stranger, query)).map((row) => row.matchId);
 
   assert.equal(await isListed(visiting), false);
+  assert.equal(await isListed(visiting, 'anywhere=true'), true);
   assert.deepEqual(await idsFor(`cityId=${cityId}&scope=province`), [soonId, lateId]);
   assert.deepEqual(await idsFor(`cityOrder=${cityId}`), [soonId, lateId]);
   assert.deepEqual(await idsFor(`cityId=${cityId}&kind=opponent`), [lateId]);

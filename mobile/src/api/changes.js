@@ -13,6 +13,8 @@ const UNREAD = [keys.home, keys.notices];
 // A record's key starts with its kind.
 const record = (kind, id) => (id ? keys[kind](id) : [kind]);
 
+const postsOf = (matchId) => [record('posts', matchId), keys.wanted];
+
 /**
  * The queries that a changed record leaves out of date, whether this device wrote it or the server
  * announced it. The kinds are those of the server's `changed` event.
@@ -25,6 +27,7 @@ export const INVALIDATES = {
     keys.teams,
     keys.anyLinks,
     keys.anyMatch,
+    ...postsOf(ANY),
     keys.challenges,
     keys.bookings,
     record('tournament', ANY),
@@ -42,12 +45,14 @@ export const INVALIDATES = {
   // A team's booking leads to the match that it holds, and a challenge says how its match stands.
   match: (id) => [
     record('match', id),
+    ...postsOf(id),
     keys.challenges,
     keys.anyTeam,
     keys.bookings,
     keys.conversations,
     ...UNREAD,
   ],
+  wanted: (matchId) => [...postsOf(matchId), ...UNREAD],
   conversation: () => [keys.conversations, keys.home],
   messages: (id) => [record('messages', id), keys.conversations],
   blocked: () => [keys.blocked, keys.home, ...CHAT],

@@ -19,6 +19,8 @@ export const keys = {
   challenges: ['challenges'],
   anyMatch: ['match'],
   match: (id) => ['match', id],
+  wanted: ['wanted'],
+  posts: (matchId) => ['posts', matchId],
   conversations: ['conversations'],
   conversationList: ['conversations', 'list'],
   conversation: (id) => ['conversations', 'one', id],

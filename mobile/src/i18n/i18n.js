@@ -35,6 +35,7 @@ import { standIns } from './en/standIns';
 import { teams } from './en/teams';
 import { totals } from './en/totals';
 import { tournaments } from './en/tournaments';
+import { wanted } from './en/wanted';
 
 // One file for each feature, beside the rules' own `problems`, `terms` and `notices`.
 const text = {
@@ -70,6 +71,7 @@ const text = {
   teams,
   totals,
   tournaments,
+  wanted,
 };
 
 export const i18n = initI18n(createInstance().use(initReactI18next), {

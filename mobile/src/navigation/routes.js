@@ -1,4 +1,4 @@
-import { bookingPath, joinPath } from '#rules/links.js';
+import { bookingPath, joinPath, wantedPath } from '#rules/links.js';
 import { BookingConfirm } from '../features/bookings/screens/BookingConfirm';
 import { BookingDetail } from '../features/bookings/screens/BookingDetail';
 import { MyBookings } from '../features/bookings/screens/MyBookings';
@@ -34,6 +34,7 @@ import { Teams } from '../features/team-pages/screens/Teams';
 import { TeamForm } from '../features/teams/screens/TeamForm';
 import { TournamentDetail } from '../features/tournaments/screens/TournamentDetail';
 import { Tournaments } from '../features/tournaments/screens/Tournaments';
+import { Wanted } from '../features/wanted/screens/Wanted';
 
 /**
  * Every signed-in screen. `path` is its link, and `title` the key of its text. A route with
@@ -125,6 +126,7 @@ export const routes = [
   },
   { name: 'NewMatch', component: NewMatch, path: 'matches/new', title: 'newMatch.title' },
   { name: 'MatchDetail', component: MatchDetail, path: 'matches/:matchId', title: 'matches.title' },
+  { name: 'Wanted', component: Wanted, path: wantedPath(':matchId'), title: 'wanted.title' },
   {
     name: 'GroundDetail',
     component: GroundDetail,

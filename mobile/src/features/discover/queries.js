@@ -15,7 +15,7 @@ function useByCity(name, readPage, { kind, sport, skill, cities }, enabled = tru
   });
 }
 
-export const useNearby = (wanted) => useByCity('nearby', resultsPage, wanted);
+export const useNearby = (wanted, enabled) => useByCity('nearby', resultsPage, wanted, enabled);
 
 /** Its data is the ids of the cities that have any results, nearest first. */
 export const useOccupiedCities = (wanted, enabled) =>

@@ -31,5 +31,5 @@ export function useDiscovery() {
 
   const scopes = SCOPES.filter((scope) => around[scope]);
   const wider = place && around[SCOPES[SCOPES.indexOf(place.level) + 1]];
-  return { ...chosen, place, wider, scopes, cities, change, choosePlace };
+  return { ...chosen, place, wider, scopes, cities, change, choosePlace, startOver: setChosen };
 }

@@ -5,6 +5,7 @@ const SCREENS = {
   team: { name: 'TeamDetail', param: 'teamId' },
   challenge: { name: 'ChallengeDetail', param: 'challengeId' },
   match: { name: 'MatchDetail', param: 'matchId' },
+  wanted: { name: 'Wanted', param: 'matchId' },
   conversation: { name: 'Conversation', param: 'conversationId' },
   tournament: { name: 'TournamentDetail', param: 'tournamentId' },
   ground: { name: 'OwnerGround', param: 'groundId' },

@@ -59,7 +59,8 @@ export function useNewMatchForm(team, offered, { booking, unsettled }) {
     }),
     onSaved({ id: matchId }) {
       askForNotifications();
-      leave({ name: 'MatchDetail', params: { matchId } });
+      const next = form.getValues('against') === 'wanted' && { find: 'opponent' };
+      leave({ name: 'MatchDetail', params: { matchId, ...next } });
     },
   });
 

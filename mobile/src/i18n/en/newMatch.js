@@ -8,7 +8,13 @@ export const newMatch = {
 
   team: 'Your team',
   against: 'Who are you playing?',
-  kinds: { ourselves: 'Ourselves', named: 'Type a name', onApp: 'A team on the app' },
+  kinds: {
+    ourselves: 'Ourselves',
+    named: 'Type a name',
+    onApp: 'A team on the app',
+    wanted: 'Find one',
+  },
+  wantedHint: 'Schedule it, then post it for nearby teams to offer to play you.',
   opponent: 'Opponent',
   opponentName: 'Opponent’s name',
   opponentPlaceholder: 'Any team or group',

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { whyNotPair } from '#rules/challenges.js';
 import { problem } from '#rules/problems.js';
-import { whyNotOffer, whyOfferEnded } from '#rules/wanted.js';
+import { barsAnother, whyNotOffer, whyOfferEnded } from '#rules/wanted.js';
 import { enforce, refuse } from '../../services/refusal.js';
 import { requireNotBlocked } from '../access/blocks.js';
 import { requireLeader } from '../access/members.js';
@@ -54,9 +54,7 @@ export async function makeOffer(work, matchId, { teamId = null, forTeamId, note 
 
   const sent = { postId: post.id, teamId, userId };
   await offerChanged(work, { ...sent, matchId, forTeamId: team.id });
-  const others = await db('offers')
-    .where({ postId: post.id })
-    .whereIn('status', ['waiting', 'declined']);
+  const others = (await db('offers').where({ postId: post.id })).filter(barsAnother);
   const earlier = others.find((other) => topicOf(other) === topicOf(sent));
   if (earlier?.status === 'waiting') {
     if (note !== undefined) await db('offers').where({ id: earlier.id }).update({ note, userId });

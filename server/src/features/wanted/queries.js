@@ -57,6 +57,7 @@ const toPost = (row) => ({
   note: row.isOpen ? row.note : null,
   open: Boolean(row.isOpen),
   inMatch: !row.isOutsider,
+  leads: isLeader(row.role),
 });
 
 async function offersTo(db, rows, now, narrow) {
@@ -100,7 +101,8 @@ export async function listWanted(db, userId, filters, now) {
   if (sport) query.where('matches.sport', sport);
   if (skill) query.where('team.skill', skill);
   if (cityOrder) query.whereIn('city.id', cityOrder.split(',').map(Number));
-  const place = cityOrder ? {} : await placeInScope(db, userId, filters);
+  const isUnbounded = cityOrder || filters.anywhere === 'true';
+  const place = isUnbounded ? {} : await placeInScope(db, userId, filters);
   for (const column of PLACE_FILTERS.filter((each) => place[each])) {
     query.where(placeColumn(db, column), place[column]);
   }

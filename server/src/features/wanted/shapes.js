@@ -41,8 +41,9 @@ export const postShape = shape({
   players: maybeInteger,
   share: maybeString,
   currency: maybeString,
-  // Whether the viewer is on either side already.
+  // Whether the viewer is on either side already, and whether they lead the one that posted.
   inMatch: boolean,
+  leads: boolean,
   myOffers: arrayOf(offerShape),
 });
 

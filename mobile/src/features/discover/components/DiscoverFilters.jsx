@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FilterBar } from '../../../components/Filter';
+import { WANTED_KINDS } from '#rules/wanted.js';
+import { ChoiceFilter, FilterBar } from '../../../components/Filter';
 import { Segments } from '../../../components/Segments';
 import { SkillFilter } from '../../../components/SkillFilter';
 import { SportFilter } from '../../../components/SportFilter';
@@ -9,7 +10,7 @@ import { space } from '../../../theme/tokens';
 import { OriginLine } from '../../places/components/OriginLine';
 import { PlaceFilter } from '../../places/components/PlaceFilter';
 
-const KINDS = ['teams', 'players'];
+const KINDS = ['teams', 'players', 'wanted'];
 
 /** The controls of a `useDiscovery`, with `children` beneath them. */
 export function DiscoverFilters({ discovery, children }) {
@@ -27,6 +28,16 @@ export function DiscoverFilters({ discovery, children }) {
         <PlaceFilter value={place} onChange={choosePlace} />
         <SportFilter value={sport} onChange={(value) => change({ sport: value })} />
         <SkillFilter value={skill} onChange={(value) => change({ skill: value })} />
+        {kind === 'wanted' && (
+          <ChoiceFilter
+            label={t('wanted.filter.label')}
+            any={t('wanted.filter.any')}
+            icon="bullhorn-outline"
+            options={WANTED_KINDS.map((value) => ({ value, label: t(`wanted.filter.${value}`) }))}
+            value={discovery.need}
+            onChange={(value) => change({ need: value })}
+          />
+        )}
       </FilterBar>
       {scopes.length > 1 && (
         <Segments
@@ -36,7 +47,7 @@ export function DiscoverFilters({ discovery, children }) {
           onChange={(value) => change({ scope: value })}
         />
       )}
-      {cities.length > 1 && <OriginLine />}
+      {kind !== 'wanted' && cities.length > 1 && <OriginLine />}
       {children}
     </View>
   );

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components/Callout';
 import { Header } from '../../../components/Header';
@@ -10,10 +11,12 @@ import { NearbyList } from '../components/NearbyList';
 import { useOccupiedCities } from '../queries';
 import { useDiscovery } from '../useDiscovery';
 
-export function Discover({ navigation }) {
+export function Discover({ navigation, route }) {
   const { t } = useTranslation();
   const discovery = useDiscovery();
-  const map = useMapView();
+  const mapView = useMapView();
+  // The board goes by time, which a map cannot show.
+  const map = discovery.kind === 'wanted' ? { wanted: false } : mapView;
   const occupied = useOccupiedCities(discovery, map.wanted);
   const withResults = discovery.cities.filter(({ id }) => occupied.data?.includes(id));
   const pinned = withResults.filter(({ lat }) => lat != null);
@@ -21,6 +24,16 @@ export function Discover({ navigation }) {
   // With no results at all, the list says why.
   const cannotPin = map.wanted && !showsMap && occupied.data?.length !== 0;
   const reason = occupied.data ? 'discover.unmapped' : 'common.mapFailed';
+
+  // Other screens lead here from the posts of the user's whole district.
+  const show = route.params?.show;
+  const showBoard = useEffectEvent(() => {
+    navigation.setParams({ show: undefined });
+    discovery.startOver({ kind: 'wanted', scope: 'district' });
+  });
+  useEffect(() => {
+    if (show === 'wanted') showBoard();
+  }, [show]);
 
   function listCity(city) {
     discovery.choosePlace(city);

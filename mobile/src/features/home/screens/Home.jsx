@@ -8,6 +8,7 @@ import { PHASES } from '../../matches/fixture';
 import { TodayAtCourts } from '../../owner/day/TodayAtCourts';
 import { AVATAR_URL } from '../../profile/queries';
 import { MyInvitations } from '../../rosters/components/MyInvitations';
+import { NearbyPosts } from '../../wanted/components/NearbyPosts';
 import { Awaiting } from '../components/Awaiting';
 import { HomeHeader } from '../components/HomeHeader';
 import { LastResult } from '../components/LastResult';
@@ -34,6 +35,7 @@ export function Home() {
       {hasData(query) && <ProposedMoves matches={query.data.matches} now={now} />}
       {hasNoTeam && <MyInvitations max={1} />}
       <QueryState query={query}>{(home) => <NextMatch home={home} now={now} />}</QueryState>
+      {hasNoTeam && !isOwner && <NearbyPosts />}
       <Shortcuts home={query.data} now={now} />
       {!hasNoTeam && <MyInvitations max={1} />}
       {hasData(query) && <Sections home={query.data} now={now} />}

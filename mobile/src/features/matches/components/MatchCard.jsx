@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isUpcoming } from '#rules/matches.js';
-import { isAsked } from '#rules/series.js';
+import { isWeekly, isAsked } from '#rules/series.js';
 import { isOwnMatch, sidesOf } from '#rules/sides.js';
 import { DAY, msBetween } from '#rules/time.js';
 import { Badge } from '../../../components/Badge';
@@ -101,7 +101,7 @@ export function MatchCard({ match, list, now, brief, teamId }) {
         {match.viewer.standInFor ? (
           <Badge tone="info" icon="account-switch-outline" label={t('standIns.badge')} />
         ) : (
-          match.seriesId && <Badge icon="repeat" label={t('home.card.weekly')} />
+          isWeekly(match) && <Badge icon="repeat" label={t('home.card.weekly')} />
         )}
         {isOpen && opponent?.teamId && (
           <Text variant="caption" color="secondary" style={styles.aside}>

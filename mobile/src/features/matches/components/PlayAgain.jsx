@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { memberTeamIdsOf } from '#rules/stand-ins.js';
 import { Button } from '../../../components/Button';
 import { space } from '../../../theme/tokens';
 import { formatWhen } from '../../../utils/time';
@@ -11,7 +12,9 @@ import { useTeamMatches } from '../useTeamMatches';
  * `isMain` is false while the page has something more pressing.
  */
 export function PlayAgain(props) {
-  return props.match.seriesId ? <InSeries {...props} /> : <Ways {...props} />;
+  const { seriesId, homeTeamId, viewer } = props.match;
+  const isOurSeries = seriesId && memberTeamIdsOf(viewer).includes(homeTeamId);
+  return isOurSeries ? <InSeries {...props} /> : <Ways {...props} />;
 }
 
 function InSeries(props) {

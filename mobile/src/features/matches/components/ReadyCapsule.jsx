@@ -5,18 +5,20 @@ import { verdictOf } from '#rules/line-up.js';
 import { isReady, whyNotReady } from '#rules/ready.js';
 import { sideOf } from '#rules/sides.js';
 import { problemText } from '../../../api/errors';
+import { Button } from '../../../components/Button';
 import { Capsule } from '../../../components/Capsule';
 import { Sheet } from '../../../components/Sheet';
 import { useTapGuard } from '../../../components/useTapGuard';
 import { colors, radii } from '../../../theme/tokens';
 import { teamOf } from '../fixture';
 import { useTap } from '../useTaps';
+import { shortfallAction } from '../wanted/PostSheets';
 import { Meter } from './Meter';
 import { NextStep } from './NextStep';
 import { NotSent } from './NotSent';
 
 /** A leader's Ready. When short it says why, and calls `onDoubt` in case a yes has been missed. */
-export function ReadyCapsule({ match, teamId, now, onDoubt }) {
+export function ReadyCapsule({ match, teamId, now, onDoubt, onOpen }) {
   const { t } = useTranslation();
   const sent = useTap(match, 'ready');
   const [asked, setAsked] = useState(false);
@@ -41,6 +43,10 @@ export function ReadyCapsule({ match, teamId, now, onDoubt }) {
     onDoubt();
   }
 
+  const findPlayers = shortfallAction(t, match, teamId, (...sheet) => {
+    setAsked(false);
+    onOpen(...sheet);
+  });
   const takeBack = { title: t('matches.ready.takeBack'), label: t('matches.ready.takeBackLabel') };
   const mark = { title: t('matches.ready.mark'), icon: 'check-decagram' };
   return (
@@ -69,6 +75,7 @@ export function ReadyCapsule({ match, teamId, now, onDoubt }) {
         <Sheet visible title={problemText(objection)} onClose={() => setAsked(false)}>
           <Meter match={match} teamId={teamId} />
           <NextStep match={match} teamId={teamId} now={now} />
+          {findPlayers && <Button compact variant="secondary" {...findPlayers} />}
         </Sheet>
       )}
     </>

@@ -9,6 +9,7 @@ import { space } from '../../../theme/tokens';
 import { formatWhen } from '../../../utils/time';
 import { teamOf } from '../fixture';
 import { feeText, fillsTo, nameOf, termsOf } from '../squad';
+import { shortfallAction } from '../wanted/PostSheets';
 import { Meter } from './Meter';
 
 function placesText(t, maxPlayers, yesCount) {
@@ -19,7 +20,7 @@ function placesText(t, maxPlayers, yesCount) {
 }
 
 /** The count of one of the user's teams, its places and share, and what cleared its ready. */
-export function Tally({ match, teamId, now }) {
+export function Tally({ match, teamId, now, onOpen }) {
   const { t } = useTranslation();
   const side = sideOf(match, teamId);
   const terms = termsOf(match, teamId);
@@ -30,6 +31,7 @@ export function Tally({ match, teamId, now }) {
   const cleared =
     side.cleared &&
     match.history.find((event) => event.teamId === teamId && event.type === 'ready_cleared');
+  const leads = match.viewer.ledTeamIds.includes(teamId);
   return (
     <View style={styles.tally}>
       {match.viewer.teamIds.length > 1 && (
@@ -57,6 +59,7 @@ export function Tally({ match, teamId, now }) {
             first: describeCause(t, cleared.cause, nameOf(t, cleared)),
             second: formatWhen(cleared.createdAt, now),
           })}
+          action={leads && shortfallAction(t, match, teamId, onOpen)}
         />
       )}
     </View>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SCOPES } from '#rules/matches.js';
+import { isWeekly } from '#rules/series.js';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { Failure } from '../../../components/Failure';
@@ -25,7 +26,7 @@ export function EditSheet({ match, form, title, action, onwardHint, news, childr
   return (
     <Sheet visible title={title} onClose={form.close}>
       {children}
-      {match.seriesId ? (
+      {isWeekly(match) ? (
         <FormChoice
           form={form}
           name="scope"

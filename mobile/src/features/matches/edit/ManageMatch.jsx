@@ -7,6 +7,7 @@ import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { teamOf } from '../fixture';
+import { PostRows } from '../wanted/PostRows';
 import { CancelSheet } from './CancelSheet';
 import { MoveSheet } from './MoveSheet';
 import { OpponentSheet } from './OpponentSheet';
@@ -68,6 +69,7 @@ export function ManageMatch({ match, teamId, now, onOpen }) {
             onPress={opens(OpponentSheet)}
           />
         )}
+        <PostRows match={match} squad={squad} now={now} onOpen={onOpen} />
         {isUpcoming(match, now) && (
           <Row
             icon="calendar-arrow-right"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isUpcoming } from '#rules/matches.js';
 import { whyNotReport } from '#rules/results.js';
+import { isWeekly } from '#rules/series.js';
 import { opponentIdOf, teamIdsOf } from '#rules/sides.js';
 import { useMe } from '../../../api/me';
 import { Callout } from '../../../components/Callout';
@@ -35,6 +36,7 @@ import { useMatch } from '../queries';
 import { ReportCapsule } from '../result/ReportCapsule';
 import { Reports } from '../result/Reports';
 import { ReportSheet } from '../result/ReportSheet';
+import { OpenPosts } from '../wanted/OpenPosts';
 
 /** Someone in both teams acts for the one whose squad is on screen. */
 const actingFor = (teamIds = [], squadId) => (teamIds.includes(squadId) ? squadId : teamIds[0]);
@@ -59,7 +61,7 @@ export function MatchDetail({ route }) {
   const header = (
     <Header
       back
-      overline={match?.seriesId ? t('matches.weekly', { sport }) : sport}
+      overline={match && isWeekly(match) ? t('matches.weekly', { sport }) : sport}
       title={t('matches.title')}
       actions={
         viewer &&
@@ -85,7 +87,15 @@ export function MatchDetail({ route }) {
         !match.resultState && !whyNotReport({ match, teamId: ledId, userId: me.id, now });
       return isDue ? <ReportCapsule onPress={() => setReportingFor(ledId)} /> : null;
     }
-    return <ReadyCapsule match={match} teamId={ledId} now={now} onDoubt={query.refetch} />;
+    return (
+      <ReadyCapsule
+        match={match}
+        teamId={ledId}
+        now={now}
+        onDoubt={query.refetch}
+        onOpen={sheet.open}
+      />
+    );
   }
 
   // Cancel is at the foot of the page and its result at the top, where a new page starts.
@@ -106,7 +116,7 @@ export function MatchDetail({ route }) {
               <MatchSummary match={match} now={now}>
                 {isOpen &&
                   viewer.teamIds.map((id) => (
-                    <Tally key={id} match={match} teamId={id} now={now} />
+                    <Tally key={id} match={match} teamId={id} now={now} onOpen={sheet.open} />
                   ))}
                 {viewer && !isOpen && phase !== 'cancelled' && <MyPlace match={match} isClosed />}
               </MatchSummary>
@@ -130,6 +140,7 @@ export function MatchDetail({ route }) {
               ) : null}
               <VenueAlerts match={match} teamId={ledId} now={now} />
               {isOpen && <CanYouPlay match={match} />}
+              {isOpen && ledId && <OpenPosts match={match} teamId={ledId} onOpen={sheet.open} />}
               {isFinished && viewer && (
                 <PlayAgain
                   match={match}

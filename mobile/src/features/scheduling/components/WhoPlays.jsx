@@ -7,14 +7,15 @@ import { FormText } from '../../../components/form/FormText';
 import { TeamChips } from '../../matches/components/TeamChips';
 import { Versus } from '../../matches/components/Versus';
 
-const KINDS = ['ourselves', 'named', 'onApp'];
+const KINDS = ['ourselves', 'named', 'onApp', 'wanted'];
+const HINTS = { onApp: 'newMatch.challengeHint', wanted: 'newMatch.wantedHint' };
 
 /** The versus block and its chips. `rival` is a team on the app that is known already. */
 export function WhoPlays({ form, teams, team, onTeam, rival }) {
   const { t } = useTranslation();
   const [against, typed] = useWatch({ control: form.control, name: ['against', 'opponentName'] });
   const name = typed.trim();
-  const opponent = against === 'onApp' ? rival : name && { id: null, name };
+  const opponent = against === 'onApp' ? rival : against === 'named' && name && { id: null, name };
   const away = { team: opponent || null, placeholder: t('newMatch.opponent') };
   return (
     <Card variant="form">
@@ -24,7 +25,7 @@ export function WhoPlays({ form, teams, team, onTeam, rival }) {
         form={form}
         name="against"
         label={t('newMatch.against')}
-        hint={against === 'onApp' && t('newMatch.challengeHint')}
+        hint={against in HINTS && t(HINTS[against])}
         options={KINDS.map((value) => ({ value, label: t(`newMatch.kinds.${value}`) }))}
       />
       {against === 'named' && (

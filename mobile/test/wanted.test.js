@@ -1,0 +1,114 @@
+import { screen } from '@testing-library/react-native';
+import { fill, openApp, see, settled, tap } from './support/app';
+import { loseReply } from './support/network';
+import { fixture, readyFixture } from './support/scenes';
+import { world } from './support/server';
+import { cutSocket } from './support/sockets';
+
+async function posted(wanted, fields) {
+  const team = await world.team(fields);
+  const path = `/matches/${(await world.ownMatch(team)).id}`;
+  await team.captain.put(`${path}/wanted`, wanted);
+  return { team, path, at: `${path.slice(1)}/wanted` };
+}
+
+test('“Need 5 available” offers to find the players who are missing', async () => {
+  const { home, match, at } = await fixture({ size: 3 });
+  await world.answer(match, home.people, 'yes');
+  await openApp({ as: home.captain, at });
+  await tap(/^(Mark r|R)eady/);
+  await see('Need 5 available');
+  await tap('Find 2 players');
+  await tap('Post');
+  await tap('Needs 2 players · No offers yet');
+
+  await tap('Edit post');
+  await fill('Players needed', '0');
+  await tap('Save');
+  await see('Enter a whole number from 1 to 20');
+  await fill('Players needed', '3');
+  await tap('Save');
+  await see('Needs 3 players');
+  await tap('Take down');
+  await tap('Take down');
+  await see('Nobody is needed for this match');
+});
+
+test('a cleared ready offers the same', async () => {
+  const { home, match, at } = await readyFixture();
+  await world.answer(match, [home.people[1]], 'no');
+  await openApp({ as: home.captain, at });
+  await tap('Find 1 player');
+  await tap('Post');
+  await see('Needs 1 player · No offers yet');
+});
+
+test('a new match finds its opponent, whose offer arrives live', async () => {
+  const [home, away] = [await world.team(), await world.team({ name: 'Wolves' })];
+  await openApp({ as: home.captain, at: 'matches/new' });
+  await tap('Find one', 'radio');
+  await tap('Schedule');
+  await tap('Post');
+  await see('Needs an opponent · No offers yet');
+
+  const [{ id }] = (await home.captain.get(`/teams/${home.id}/upcoming`)).items;
+  await away.captain.post(`/matches/${id}/offers`, { teamId: away.id });
+  await tap('Needs an opponent · 1 offer');
+  await tap('Accept Wolves');
+  await tap('Accept');
+  await see('Offer accepted');
+  await tap('Open the match');
+  await screen.findAllByText('Wolves');
+  expect(screen.queryByText('Find an opponent')).toBeNull();
+});
+
+test('a leader offers their team from Discover, once despite a lost reply, and withdraws', async () => {
+  const { team, path } = await posted({ opponent: true }, { name: 'Hawks', sport: 'cricket' });
+  const ours = await world.team({ name: 'Owls', sport: 'cricket' });
+  await openApp({ as: ours.captain, at: 'discover' });
+  await tap('Wanted', 'tab');
+  await see('Needs an opponent');
+  await tap(/Hawks/);
+  await tap('Offer my team');
+  await fill('Note', 'We bring the ball');
+  loseReply(`POST ${path}/offers`);
+  await tap('Send offer');
+  await tap('Retry');
+  await see('Offer sent: Owls');
+  const [{ offers }] = (await team.captain.get(`${path}/wanted`)).items;
+  expect(offers.map(({ note }) => note)).toEqual(['We bring the ball']);
+  await tap('Withdraw offer');
+  await see('Offer withdrawn: Owls');
+});
+
+test('a post that closes under an offer says so, and keeps the note', async () => {
+  const { team, path, at } = await posted({ players: 1 });
+  await openApp({ as: await world.user(), at });
+  await tap('Offer to play');
+  await fill('Note', 'In goal');
+  await team.captain.put(`${path}/wanted`, { players: 0 });
+  await tap('Send offer');
+  await see('They are no longer looking');
+  await settled();
+  expect(screen.getByDisplayValue('In goal')).toBeTruthy();
+});
+
+test('accepting an offer that was withdrawn meanwhile says why it has gone', async () => {
+  const { team, path, at } = await posted({ opponent: true });
+  const away = await world.team({ name: 'Lions' });
+  const { id } = await away.captain.post(`${path}/offers`, { teamId: away.id });
+  cutSocket();
+  await openApp({ as: team.captain, at });
+  await tap('Accept Lions');
+  await away.captain.delete(`${path}/offers/${id}`);
+  await tap('Accept');
+  await see(/^No offers yet/);
+  await see('This offer has been withdrawn');
+});
+
+test('Home’s “See all” opens the board', async () => {
+  await posted({ players: 1 });
+  await openApp({ as: await world.user() });
+  await tap('See all that teams need');
+  await screen.findByRole('tab', { name: 'Wanted', selected: true });
+});
