@@ -77,16 +77,16 @@ test('the organiser approves one request and declines another', async () => {
 
 test('the organiser adds a side by name, and names another the winner', async () => {
   const { at, organiser, read } = await scene({ from: -3 });
-  async function type(name, action) {
+  async function type(label, name, action) {
     await tap('By name', 'radio');
-    await fill('Name of a team not on the app', name);
+    await fill(label, name);
     await tap(action);
   }
   await openApp({ as: organiser, at });
-  await type('Army Club', 'Add team');
+  await type('Name of a team not on the app', 'Army Club', 'Add team');
   await see('Army Club');
   await tap('Set winner');
-  await type('Bir XI', 'Choose this team');
+  await type('Winner’s name', 'Bir XI', 'Choose this team');
   await tap('Confirm winner');
   await screen.findByLabelText('Winner: Bir XI');
   expect((await read()).teamCount).toBe(2);

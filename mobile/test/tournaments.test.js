@@ -110,7 +110,7 @@ test('the winner is a listed team, and can be corrected to another by username',
   expect(screen.queryByRole('button', { name: 'Remove Kings' })).toBeNull();
 
   await tap('Change winner');
-  await fill('Team’s username', bulls.username);
+  await fill('Winner’s username', bulls.username);
   await tap('Choose this team');
   await tap('Confirm winner');
   await screen.findByLabelText('Winner: Bulls');

@@ -12,7 +12,8 @@ export const tournamentSchema = object({
   endDate: date().required(REQUIRED),
   groundId: id().nullable(),
   locationText: text(MAX_LENGTH.location),
-  cityId: cityId(),
+  // A ground brings its own city.
+  cityId: cityId().when('groundId', ([groundId], field) => (groundId ? field.nullable() : field)),
   description: text(MAX_LENGTH.description, { multiline: true }),
   entryInfo: text(MAX_LENGTH.description, { multiline: true }),
 });

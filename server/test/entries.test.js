@@ -198,7 +198,17 @@ test('a team that disbands withdraws from what is to come, and keeps what it won
   assert.equal((await past.player.get(past.path)).winner.name, team.name);
 });
 
-test('of several approvals at once, only one gets the last place', async () => {
+test('a finished tournament that is given new dates loses a team that has changed sport', async () => {
+  const { team, captain, ...cup } = await scene({ from: -3 });
+  await cup.add();
+  await cup.enter();
+  await captain.patch(`/teams/${team.id}`, { sport: 'cricket' });
+  assert.deepEqual(await cup.listed(), [team.name]);
+  await cup.organise('PATCH', '', { endDate: app.day(5) });
+  assert.deepEqual(await cup.listed(), []);
+});
+
+test('of several teams at once, only one gets the last place', async () => {
   const cup = await scene();
   for (let count = 1; count < MAX_TOURNAMENT_TEAMS; count++) await cup.addName(`Side ${count}`);
   const teams = await Promise.all(times(3, () => app.team()));

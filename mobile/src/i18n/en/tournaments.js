@@ -32,8 +32,16 @@ export const tournaments = {
   invitedAs: '@{{username}} · Invited',
   side: {
     kind: 'Kind of team',
-    username: { choice: 'By username', label: 'Team’s username' },
-    name: { choice: 'By name', label: 'Name of a team not on the app' },
+    username: {
+      choice: 'By username',
+      label: 'Team’s username',
+      label_winner: 'Winner’s username',
+    },
+    name: {
+      choice: 'By name',
+      label: 'Name of a team not on the app',
+      label_winner: 'Winner’s name',
+    },
   },
   addTeam: 'Add team',
   removeTeam: 'Remove {{team}}',

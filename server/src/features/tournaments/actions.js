@@ -17,6 +17,7 @@ import { placeIdsOf } from '../places/queries.js';
 import { tellEntrants, tournamentChanged } from './audience.js';
 import { callOffTournament } from './call-off.js';
 import { settleDraw } from './draw/settle.js';
+import { withdrawIneligible } from './ending.js';
 import { entriesOf } from './entry.js';
 import { lockOpenTournament, lockOwnTournament } from './tournament.js';
 
@@ -30,7 +31,7 @@ async function requireRoom(work) {
 /** A tournament at one of its organiser's grounds is in that ground's city, whichever was sent. */
 async function cityOf(work, before, after) {
   const { groundId, sport } = after;
-  if (!groundId) return after.cityId ?? before.cityId;
+  if (!groundId) return after.cityId;
   await work.lock({ grounds: [groundId] });
   const ground = await findGround(work.db, groundId);
   enforce(!ground && problem('unknown_ground'), 'groundId');
@@ -89,9 +90,11 @@ export async function updateTournament(work, id, changes) {
   const hasNewDates = startDate !== before.startDate || endDate !== before.endDate;
   enforce(hasNewDates && whyNotDates(after), 'endDate');
   await checkAgainstEntries(work, before, after);
-  const columns = await toColumns(work, before, changes);
   const [wasOver, isOver] = [before.endDate < work.today, endDate < work.today];
-  if (wasOver && !isOver) await requireRoom(work);
+  const reopens = wasOver && !isOver;
+  if (reopens) await withdrawIneligible(work, after);
+  const columns = await toColumns(work, before, changes);
+  if (reopens) await requireRoom(work);
   await work.db('tournaments').where({ id }).update(columns);
   // Correcting the record of one that was played changes nobody's plans.
   if (hasNewDates && !(wasOver && isOver)) {

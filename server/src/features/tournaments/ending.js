@@ -5,12 +5,13 @@ import {
   isListed,
   isLive,
   isRequested,
+  whyNotEligible,
   whyNotRemoveEntry,
 } from '#rules/entries.js';
 import { whyNotChangeTournament } from '#rules/tournaments.js';
 import { engineOf } from '../../db/database.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
-import { lockTeam, readTeam } from '../access/members.js';
+import { lockTeam, lockTeams, readTeam } from '../access/members.js';
 import { unfinishedTournaments } from '../access/tournaments.js';
 import { noticesOf, retractLike } from '../notices/notify.js';
 import { audienceOf, tellOfEntry, tournamentChanged } from './audience.js';
@@ -84,5 +85,20 @@ export async function withdrawEverywhere(work, teamId) {
   for (const entry of await openEntriesOf(work, teamId)) {
     const tournament = await db('tournaments').where({ id: entry.tournamentId }).first();
     await endEntry(work, tournament, entry, 'withdrawn');
+  }
+}
+
+/** For a locked tournament that was over: its teams were free to disband or change sport meanwhile. */
+export async function withdrawIneligible(work, tournament) {
+  const live = await entries(work, { tournamentId: tournament.id })
+    .whereIn('status', LIVE_STATUSES)
+    .whereNotNull('teamId');
+  const teams = await lockTeams(
+    work,
+    live.map(({ teamId }) => teamId),
+  );
+  for (const [index, entry] of live.entries()) {
+    if (whyNotEligible(tournament, teams[index]))
+      await endEntry(work, tournament, entry, 'withdrawn');
   }
 }

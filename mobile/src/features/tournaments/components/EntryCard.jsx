@@ -27,6 +27,12 @@ export function EntryCard({ team, steps, guard, highlighted, ...row }) {
 }
 
 const styles = StyleSheet.create({
-  steps: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingBottom: space.md },
+  steps: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+  },
   step: { flexGrow: 1 },
 });

@@ -17,8 +17,11 @@ function useFieldForm(name, schema, write) {
   return form;
 }
 
-/** Sends a team's `{username}` or any side's `{name}` through `write`, then empties for the next. */
-export function SideForm({ title, write }) {
+/**
+ * Sends a team's `{username}` or any side's `{name}` through `write`, then empties for the next.
+ * `context` picks another wording of the labels.
+ */
+export function SideForm({ title, write, context }) {
   const { t } = useTranslation();
   const [name, setName] = useState('username');
   const forms = {
@@ -39,7 +42,7 @@ export function SideForm({ title, write }) {
         key={name}
         form={form}
         name={name}
-        label={t(`tournaments.side.${name}.label`)}
+        label={t(`tournaments.side.${name}.label`, { context })}
         returnKeyType="done"
         submitBehavior="submit"
         onSubmitEditing={form.submit}

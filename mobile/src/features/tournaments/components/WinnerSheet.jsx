@@ -49,7 +49,11 @@ export function WinnerSheet({ tournament, onClose }) {
         )}
       />
       <Section title={t('tournaments.unlistedWinner')}>
-        <SideForm title={t('tournaments.chooseTeam')} write={{ mutateAsync: chooseTyped }} />
+        <SideForm
+          context="winner"
+          title={t('tournaments.chooseTeam')}
+          write={{ mutateAsync: chooseTyped }}
+        />
       </Section>
     </Sheet>
   );
