@@ -140,7 +140,8 @@ test('the team’s page asks only about weeks that the squad has been asked', as
   goOffline();
   await see('Offline');
   await tap('Matches', 'tab');
-  await waitFor(() => expect(screen.getAllByText('Among ourselves')).toHaveLength(3));
+  await waitFor(() => expect(screen.getAllByText('Among ourselves')).toHaveLength(4));
+  await see(/^Cancelled · /);
 });
 
 test('an outsider’s view of the matches asks for no answers', async () => {
