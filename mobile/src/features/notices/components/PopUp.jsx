@@ -13,6 +13,9 @@ import { NoticeIcon } from './NoticeIcon';
 
 const SHOWN_FOR = 5 * SECOND;
 
+// A notice may name two long teams before it gives the time. Of a chat message, the start will do.
+const linesFor = ({ type }) => (type === 'message_received' ? 3 : 8);
+
 /** A notice that has just arrived, over the top of the screen. Give it the notice's id as `key`. */
 export function PopUp({ notice, onOpen, onClose }) {
   const { t } = useTranslation();
@@ -45,7 +48,7 @@ export function PopUp({ notice, onOpen, onClose }) {
     >
       <Tappable label={sentence} onPress={onOpen} style={styles.notice}>
         <NoticeIcon type={notice.type} />
-        <Text variant="label" numberOfLines={3} style={styles.words}>
+        <Text variant="label" numberOfLines={linesFor(notice)} style={styles.words}>
           {sentence}
         </Text>
       </Tappable>
