@@ -7,6 +7,9 @@
 export function placeAfter(current, input) {
   const isNamed = Boolean(input.groundId || input.locationText);
   const { groundId = null, locationText = null } = isNamed ? input : { ...current, ...input };
+  // Version 0.1.0 stored both, as for a court's number. Such a place stays whole until it is changed.
+  const isSame = groundId === current.groundId && locationText === current.locationText;
+  if (isSame) return { groundId, locationText };
   const isRetyped = locationText && locationText !== current.locationText;
   return groundId && !(isRetyped && groundId === current.groundId)
     ? { groundId, locationText: null }

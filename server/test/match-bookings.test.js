@@ -134,13 +134,15 @@ test('a counter leaves one place, also when it sends the old one back', async ()
 
 test('the upgrade ties each stored booking to one match that it fits', async () => {
   const [listed, unplaced, typed] = [await scene(), await scene(), await scene()];
+  const named = await scene();
   const cases = [
     [listed, await listed.agree(), false],
     [listed, await listed.agree({ groundId: listed.ground.id }), true],
     [unplaced, await unplaced.agree(), true],
     [typed, await typed.agree({ locationText: 'Yard' }), false],
+    [named, await named.agree({ locationText: named.ground.name.toLowerCase() }), true],
   ];
-  for (const { home, book } of [listed, unplaced, typed]) await book(home.captain);
+  for (const { home, book } of [listed, unplaced, typed, named]) await book(home.captain);
   await app.db('matches').where({ id: cases[2][1].id }).update({ groundId: null });
   await app.db.raw('drop index bookings_of_match');
   await app.db.raw('alter table bookings drop column "matchId"');

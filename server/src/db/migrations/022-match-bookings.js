@@ -1,4 +1,6 @@
-/** Each confirmed booking with each match of its team that starts in it, at its ground or at no place. */
+import { fold } from '#rules/text.js';
+
+/** Each confirmed booking with each match of its team that starts in it, at no other listed ground. */
 const fittingPairs = (db) =>
   db('bookings')
     .join('grounds', 'grounds.id', 'bookings.groundId')
@@ -13,14 +15,16 @@ const fittingPairs = (db) =>
     .where('bookings.status', 'confirmed')
     .whereNot('matches.status', 'cancelled')
     .where((either) =>
-      either
-        .where('matches.groundId', db.ref('bookings.groundId'))
-        .orWhere({ 'matches.groundId': null, locationText: null }),
+      either.where('matches.groundId', db.ref('bookings.groundId')).orWhereNull('matches.groundId'),
     )
     .orderByRaw('?? is null', 'matches.groundId')
     .orderBy(['bookings.createdAt', 'bookings.id', 'matches.startAt', 'matches.createdAt'])
     .select('bookings.id', 'bookings.groundId', 'matches.id as matchId', 'sport', 'sports')
-    .select('matches.groundId as playedAt');
+    .select('matches.groundId as playedAt', 'locationText', 'grounds.name');
+
+/** For a match with no listed ground: it has no place, or the ground's name was typed as its place. */
+const canBeAtGround = ({ sport, sports, locationText, name }) =>
+  sports.split(',').includes(sport) && (!locationText || fold(locationText) === fold(name));
 
 export async function up(db) {
   await db.schema.alterTable('bookings', (table) => table.uuid('matchId'));
@@ -29,11 +33,13 @@ export async function up(db) {
   );
 
   const tied = new Set();
-  for (const { id, groundId, matchId, playedAt, sport, sports } of await fittingPairs(db)) {
+  for (const pair of await fittingPairs(db)) {
+    const { id, groundId, matchId, playedAt } = pair;
     if (tied.has(id) || tied.has(matchId)) continue;
-    if (!playedAt && !sports.split(',').includes(sport)) continue;
+    if (!playedAt && !canBeAtGround(pair)) continue;
     tied.add(id).add(matchId);
     await db('bookings').where({ id }).update({ matchId });
-    if (!playedAt) await db('matches').where({ id: matchId }).update({ groundId });
+    if (playedAt) continue;
+    await db('matches').where({ id: matchId }).update({ groundId, locationText: null });
   }
 }
