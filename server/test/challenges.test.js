@@ -112,6 +112,32 @@ test('neither a challenge nor a counter can be more than a year ahead', async ()
   await assertRefused(step(b, sent, 'counter', { proposedAt: hoursAhead(367 * 24) }), 422, code);
 });
 
+test('an accepted challenge keeps its terms, and says where its match has moved to', async () => {
+  const [a, b] = await pair();
+  const { body: agreed } = await step(b, await app.challenge(a, b), 'accept');
+  assert.equal(agreed.matchLocationText, agreed.locationText);
+  const [ground, startAt] = [await app.ground(), app.at(5, '18:00')];
+  await a.captain.post(`/matches/${agreed.matchId}/move`, { startAt, groundId: ground.id });
+  await b.captain.post(`/matches/${agreed.matchId}/move/accept`, { version: 1 });
+  assert.deepEqual(await b.captain.get(`/challenges/${agreed.id}`), {
+    ...agreed,
+    matchStartAt: startAt,
+    matchGroundName: ground.name,
+    matchLocationText: null,
+  });
+});
+
+test('a ground with a court’s number, as 0.1.0 stored it, outlasts a new time and acceptance', async () => {
+  const [a, b] = await pair();
+  const { id: groundId } = await app.ground();
+  const challenge = await app.challenge(a, b, { groundId });
+  await app.db('challenges').where({ id: challenge.id }).update({ locationText: 'Court 3' });
+  const { body: countered } = await step(b, challenge, 'counter', { proposedAt: hoursAhead(72) });
+  const { body: accepted } = await step(a, countered, 'accept');
+  const match = await a.captain.get(`/matches/${accepted.matchId}`);
+  assert.deepEqual([match.groundId, match.locationText], [groundId, 'Court 3']);
+});
+
 test('an accepted challenge says that its match was cancelled', async () => {
   const [a, b] = await pair();
   const { body: accepted } = await step(b, await app.challenge(a, b), 'accept');

@@ -29,6 +29,7 @@ export const challenges = {
     expired: 'Expired',
     matchCancelled: 'Match cancelled',
   },
+  movedFrom: 'Moved from {{proposedAt, dateTime}}',
   yourTurn: 'Your turn',
   waitingFor: 'Waiting for {{name}}',
   proposed: { pending: '{{name}} challenged you', countered: '{{name}} proposed new terms' },

@@ -24,8 +24,15 @@ function seenBy(db, challenges, userId) {
   const query = challenges
     .leftJoin('matches', 'matches.challengeId', 'challenges.id')
     .leftJoin('grounds', 'grounds.id', 'challenges.groundId')
+    .leftJoin('grounds as venues', 'venues.id', 'matches.groundId')
     .select('challenges.*', { groundName: shownName(db, 'ground', 'grounds') })
-    .select('matches.id as matchId', 'matches.status as matchStatus');
+    .select({
+      matchId: 'matches.id',
+      matchStatus: 'matches.status',
+      matchStartAt: 'matches.startAt',
+      matchGroundName: shownName(db, 'ground', 'venues'),
+      matchLocationText: 'matches.locationText',
+    });
   for (const side of ['from', 'to']) {
     const role = db('memberships')
       .where({ userId, status: 'active', teamId: db.ref(`challenges.${side}TeamId`) })

@@ -22,7 +22,11 @@ export const challengeShape = shape({
   lastActorTeamId: string,
   version: integer,
   matchId: maybeString,
+  // The match as it stands, since it may have moved from what was agreed.
   matchStatus: maybeString,
+  matchStartAt: maybeString,
+  matchGroundName: maybeString,
+  matchLocationText: maybeString,
   updatedAt: string,
   ledTeamIds: arrayOf(string),
 });

@@ -6,7 +6,7 @@ import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { space } from '../../../theme/tokens';
 import { ChatButton } from '../../chat/components/ChatButton';
-import { Facts } from '../../matches/components/Facts';
+import { Fact, Facts } from '../../matches/components/Facts';
 import { Versus } from '../../matches/components/Versus';
 import { MoreMenu } from '../../safety/components/MoreMenu';
 import { isMyTurn, opposingProposer, statusBadge, turnText } from '../turn';
@@ -30,7 +30,7 @@ export function ChallengeCard({ challenge, now }) {
         {opponent && <MoreMenu kind="user" {...opponent} />}
       </View>
       <Versus home={{ team: challenge.fromTeam }} away={{ team: challenge.toTeam }} size="md" />
-      <Facts at={challenge.proposedAt} now={now} terms={challenge} />
+      <Terms challenge={challenge} now={now} />
       <ChallengeSteps challenge={challenge} now={now} />
       {challenge.ledTeamIds.length > 0 && (
         <ChatButton
@@ -44,8 +44,25 @@ export function ChallengeCard({ challenge, now }) {
   );
 }
 
+/** What is proposed or, once there is a match, when and where that is now played. */
+function Terms({ challenge, now }) {
+  const { t } = useTranslation();
+  const { proposedAt, matchStartAt, matchGroundName, matchLocationText } = challenge;
+  if (!matchStartAt) return <Facts at={proposedAt} now={now} terms={challenge} />;
+  const terms = { ...challenge, groundName: matchGroundName, locationText: matchLocationText };
+  return (
+    <View style={styles.terms}>
+      <Facts at={matchStartAt} now={now} terms={terms} />
+      {matchStartAt !== proposedAt && (
+        <Fact icon="update" color="secondary" text={t('challenges.movedFrom', { proposedAt })} />
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   status: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  terms: { gap: space.sm },
   turn: { flexShrink: 1, minWidth: 0 },
 });
