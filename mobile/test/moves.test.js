@@ -1,8 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { DAY, plus } from '#rules/time.js';
+import { formatWhen } from '../src/utils/time';
 import { fill, openApp, see, tap, topLayer } from './support/app';
 import { loseReply } from './support/network';
 import { fixture, readyFixture } from './support/scenes';
+import { now } from './support/server';
 import { cutSocket } from './support/sockets';
 import { tray } from './support/tray';
 
@@ -22,6 +24,20 @@ test('a leader finds a proposal on Home and accepts it, and the reminder says mo
   await waitFor(() =>
     expect(tray.scheduled()[0].notification.body).toMatch(/^This match moved to/),
   );
+});
+
+test('an accepted challenge follows its match to a new time and place', async () => {
+  const { home, away, match, at } = await fixture();
+  const [{ id }] = (await home.captain.get('/challenges')).items;
+  await openApp({ as: home.captain, at: `challenges/${id}` });
+  await see(match.locationText);
+  expect(screen.queryByText(/^Moved from/)).toBeNull();
+  const startAt = plus(match.startAt, DAY);
+  await away.captain.post(`/${at}/move`, { startAt, locationText: 'Court 2' });
+  await home.captain.post(`/${at}/move/accept`, { version: 1 });
+  await see(/^Moved from/);
+  await see(formatWhen(startAt, now()));
+  await see('Court 2');
 });
 
 test('a proposal whose reply was lost is made once, and can be withdrawn', async () => {
@@ -53,7 +69,7 @@ test('a crossing proposal is shown before mine replaces it, and my text stays', 
   cutSocket();
   await away.captain.post(`/${at}/move`, { locationText: 'Their court' });
   await tap('Propose move');
-  await see('Something came in');
+  await see(/Their court\. What you send replaces that/);
   expect(await proposed()).toBe('Their court');
   await tap('Carry on with mine');
   expect(screen.queryByText(/^Nothing was done/)).toBeNull();

@@ -13,7 +13,7 @@ import { Text } from './Text';
 /**
  * A panel over the bottom of the screen, whose children exist only while it is `visible`. It
  * scrolls them, unless `fill` gives them the full height for a list of their own. A `footer` stays
- * in sight below them.
+ * in sight below them. A `tall` one keeps its height, so that what appears late moves no field.
  */
 export function Sheet({ visible, ...props }) {
   if (!visible) return null;
@@ -24,7 +24,7 @@ export function Sheet({ visible, ...props }) {
   );
 }
 
-function Panel({ title, onClose, fill, footer, children }) {
+function Panel({ title, onClose, fill, tall = fill, footer, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [drop] = useState(() => new Animated.Value(sizes.capsule));
@@ -42,7 +42,7 @@ function Panel({ title, onClose, fill, footer, children }) {
         onResponderRelease={onClose}
         style={[styles.outside, { minHeight: insets.top + space.huge }]}
       />
-      <Animated.View style={[styles.panel, fill && styles.tall, placing]}>
+      <Animated.View style={[styles.panel, tall && styles.tall, placing]}>
         <View style={styles.handle} />
         <View style={styles.top}>
           <Text variant="heading" level={2} style={styles.grow}>

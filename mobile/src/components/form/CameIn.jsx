@@ -8,8 +8,9 @@ import { useErrorRef } from '../RevealingScroll';
 /**
  * Says that a `useWriteForm`'s record was saved elsewhere, and lets the user choose how to go on.
  * `message` says what it is now. It goes below the fields, so that none moves under the finger.
+ * `seenTitle` names the only button there is when the news is of nothing that the user typed.
  */
-export function CameIn({ form: { cameIn }, message }) {
+export function CameIn({ form: { cameIn }, message, seenTitle }) {
   const { t } = useTranslation();
   const view = useErrorRef(Boolean(cameIn));
   if (!cameIn) return null;
@@ -17,7 +18,7 @@ export function CameIn({ form: { cameIn }, message }) {
     <Button
       compact
       variant="secondary"
-      title={t(`common.cameIn.${name}`)}
+      title={(!cameIn.isContested && seenTitle) || t(`common.cameIn.${name}`)}
       onPress={onPress}
       style={styles.choice}
     />

@@ -14,7 +14,6 @@ export const moves = {
   confirm: 'Move match',
 
   news: {
-    title: 'Something came in',
     proposal:
       '{{team}} has proposed {{startAt, dateTime}} · {{place}}. What you send replaces that.',
     match: 'The match now stands at {{startAt, dateTime}} · {{place}}.',

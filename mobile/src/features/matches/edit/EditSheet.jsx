@@ -11,9 +11,9 @@ import { Sheet } from '../../../components/Sheet';
 /**
  * The fields of a `useEditForm`, then for a week of a series which weeks they are for, then Save.
  * `action` holds other props for that button, and `onwardHint` says what `following` would do.
- * `news` is something that came in, and Save waits until it has gone.
+ * `news` holds props for `CameIn`. A `tall` sheet keeps its height, and Save at its foot.
  */
-export function EditSheet({ match, form, title, action, onwardHint, news, children }) {
+export function EditSheet({ match, form, title, action, onwardHint, news, tall, children }) {
   const { t } = useTranslation();
   const { startAt } = match;
   const isCancelled = match.status === 'cancelled' && !form.isUnanswered;
@@ -23,8 +23,20 @@ export function EditSheet({ match, form, title, action, onwardHint, news, childr
       onwardHint ??
       t(form.hasChanges ? 'matchEdits.scope.changeHint' : 'matchEdits.scope.copyHint', { startAt }),
   };
+  // A refusal that came with news is explained by it.
+  const failure = form.cameIn && !form.isUnanswered ? null : form.failure;
+  const save = (
+    <Button
+      write
+      title={t('matchEdits.save')}
+      busy={form.busy}
+      onPress={form.submit}
+      {...action}
+      disabled={isCancelled || action?.disabled}
+    />
+  );
   return (
-    <Sheet visible title={title} onClose={form.close}>
+    <Sheet visible tall={tall} title={title} footer={tall && save} onClose={form.close}>
       {children}
       {isWeekly(match) ? (
         <FormChoice
@@ -36,7 +48,7 @@ export function EditSheet({ match, form, title, action, onwardHint, news, childr
           segments
         />
       ) : null}
-      <CameIn form={form} />
+      <CameIn form={form} {...news} />
       {isCancelled ? (
         <Callout
           tone="warning"
@@ -44,16 +56,9 @@ export function EditSheet({ match, form, title, action, onwardHint, news, childr
           message={match.cancelReason}
         />
       ) : (
-        news || <Failure error={form.failure} onRetry={form.submit} />
+        <Failure error={failure} onRetry={form.submit} />
       )}
-      <Button
-        write
-        title={t('matchEdits.save')}
-        busy={form.busy}
-        onPress={form.submit}
-        {...action}
-        disabled={isCancelled || Boolean(news) || action?.disabled}
-      />
+      {!tall && save}
     </Sheet>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { waitingMove } from '#rules/moves.js';
@@ -10,12 +9,12 @@ import { FormDateTime } from '../../../components/form/FormDateTime';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../utils/clock';
 import { FormVenue } from '../../grounds/components/FormVenue';
+import { placeOf } from '../../grounds/placeOf';
 import { ClashWarning } from '../components/ClashWarning';
 import { teamOf } from '../fixture';
 import { useMoveMatch } from './queries';
 import { BookingStays } from './BookingStays';
 import { EditSheet } from './EditSheet';
-import { MoveNews } from './MoveNews';
 import { useEditForm } from './useEditForm';
 
 // The server replaces the whole place, whichever of the two it is sent.
@@ -27,6 +26,16 @@ const fieldsOf = ({ startAt, groundId, locationText }) => ({
   locationText: locationText ?? '',
 });
 
+/** What a move would replace: the waiting `move`, or else the match as it stands. */
+function standingText(t, match, move) {
+  const terms = move ?? match;
+  return t(move ? 'moves.news.proposal' : 'moves.news.match', {
+    team: move && teamOf(match, move.byTeamId).name,
+    startAt: terms.startAt,
+    place: placeOf(terms) ?? t('matches.noLocation'),
+  });
+}
+
 /** A new time or place: at once for a team's own match, and as a proposal to another team. */
 export function MoveSheet({ match, squad, onClose }) {
   const { t } = useTranslation();
@@ -34,16 +43,14 @@ export function MoveSheet({ match, squad, onClose }) {
   const { teamId } = squad;
   const opponentId = opponentIdOf(match, teamId);
   const move = waitingMove(match, useNow());
-  // It follows the match only once the user has seen what came in.
-  const [version, setVersion] = useState(match.moveVersion);
   const form = useEditForm({
     schema: moveSchema,
-    current: fieldsOf(match),
+    current: { ...fieldsOf(match), version: match.moveVersion },
     suggested: move?.byTeamId === teamId && fieldsOf(move),
     together: PLACE,
     // Where another leader or an earlier try has made the same move, all is as the user wants it.
     save: (fields) =>
-      write.mutateAsync({ ...fields, teamId, version }).catch((error) => {
+      write.mutateAsync({ ...fields, teamId, version: form.seen.version }).catch((error) => {
         if (error.code !== 'nothing_moved') throw error;
       }),
     onClose,
@@ -52,20 +59,16 @@ export function MoveSheet({ match, squad, onClose }) {
   const isRetimed = form.isChanged('startAt');
   const leavesBooking = isRetimed || form.isChanged('groundId');
   const isOnward = form.scope === 'following';
-  const hasNews = version !== match.moveVersion && !form.isUnanswered;
-  const isExplained = form.failure?.code === 'move_changed' && write.variables.version !== version;
+  const standing = standingText(t, match, move);
   return (
     <EditSheet
+      tall
       match={match}
-      form={isExplained ? { ...form, failure: null } : form}
+      form={form}
       title={t('matchEdits.move.action')}
       onwardHint={form.hasChanges ? null : t('matchEdits.move.copyHint')}
       action={opponentId && { title: t('moves.send'), disabled: !form.hasChanges }}
-      news={
-        hasNews && (
-          <MoveNews match={match} move={move} onSeen={() => setVersion(match.moveVersion)} />
-        )
-      }
+      news={{ message: standing, seenTitle: t('moves.news.seen') }}
     >
       {opponentId && (
         <Text color="secondary">{t('moves.intro', { team: teamOf(match, opponentId).name })}</Text>
@@ -90,7 +93,7 @@ export function MoveSheet({ match, squad, onClose }) {
       )}
       <FormVenue form={form} sport={match.sport} booked={match.booked && !leavesBooking} />
       {leavesBooking && <BookingStays match={match} />}
-      {version === match.moveVersion && <MoveNews match={match} move={move} />}
+      {move && form.seen.version === match.moveVersion && <Callout message={standing} />}
     </EditSheet>
   );
 }

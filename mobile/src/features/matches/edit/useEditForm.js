@@ -11,6 +11,7 @@ import { isSame } from '../../../components/form/values';
  * sheet opens, with anything `suggested` over it, and nothing that arrives later disturbs it.
  * `save(fields)` gets only what changed, with the `scope`; the fields named `together` go as one.
  * With no change, the scope `following` sends them all, which hands this week's on to the rest.
+ * With a `version` in `current`, any news stops the save, and `save` is to send `seen.version`.
  * It adds `isChanged(name)`, `hasChanges`, `scope` and `close`, which asks before work is lost.
  * While a save `isUnanswered`, a change that arrives may be that save's own.
  */
@@ -18,7 +19,8 @@ export function useEditForm({ schema, current, suggested, together = [], save, o
   const [offered] = useState(suggested);
   // What the server may hold since the sheet opened goes again, even if it was changed back.
   const [inDoubt, setInDoubt] = useState([]);
-  const names = Object.keys(current);
+  const { version, ...stored } = current;
+  const names = Object.keys(stored);
 
   function cleaned(name, typed) {
     const { value } = parse(schema.pick([name]), { [name]: typed });
@@ -49,10 +51,10 @@ export function useEditForm({ schema, current, suggested, together = [], save, o
 
   const form = useWriteForm({
     schema,
-    defaultValues: { ...current, ...offered, scope: 'this' },
+    defaultValues: { ...stored, ...offered, scope: 'this' },
     current,
     together,
-    partial: true,
+    partial: version === undefined,
     write: { mutateAsync: send },
   });
   const before = form.seen;
