@@ -52,6 +52,8 @@ test('a leader of two teams picks one on the player’s page, and a lost reply i
   await tap(`Withdraw invitation to ${guest.displayName}`);
   await see('Invite to Betas');
   expect(screen.queryByText('Retry')).toBeNull();
+  await tap('Invite to Betas');
+  await see('Invited');
 });
 
 test('a leader withdraws from the roster', async () => {

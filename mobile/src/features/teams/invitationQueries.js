@@ -29,7 +29,10 @@ function useShowInvitation(teamId, person) {
     });
 }
 
-/** Takes the name on the roster that `person` replaces, if any. */
+/**
+ * Takes the name on the roster that `person` replaces, if any. It sends no key: a repeat is harmless,
+ * and a lost reply's key would make inviting again after a withdrawal look like a retry.
+ */
 export function useInvite(teamId, person) {
   const show = useShowInvitation(teamId, person);
   return useWrite({
@@ -39,7 +42,6 @@ export function useInvite(teamId, person) {
       params: { shown: person.userId },
       data: { username: person.username, replaces: name?.userId },
     }),
-    creates: true,
     changes: { team: teamId },
     onSuccess: ({ invitation }) => show(invitation),
   });

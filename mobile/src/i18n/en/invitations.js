@@ -1,6 +1,5 @@
 export const invitations = {
   byUsername: 'Invite by username',
-  byUsernameHint: 'For someone who is already on the app',
   username: 'Player’s username',
   example: 'username',
   find: 'Find',

@@ -32,7 +32,7 @@ export function InviteSheet({ team, onClose, children }) {
           <Row
             icon="at"
             title={t('invitations.byUsername')}
-            subtitle={t('invitations.byUsernameHint')}
+
             onPress={() => setByUsername(true)}
           />
         </Card>
