@@ -66,6 +66,8 @@ test('any declared type of notice can go by mail', async (t) => {
     weeks: 4,
     scored: 2,
     conceded: 1,
+    startDate: '2030-01-05',
+    endDate: '2030-01-06',
   };
   for (const [type, declared] of Object.entries(NOTICE_TYPES)) {
     const reader = await app.user();
