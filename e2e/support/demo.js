@@ -30,6 +30,8 @@ export async function startDemoJourney() {
     booking: await idOf('bookings', { userId: captain, status: 'confirmed' }, 'startAt'),
     won: await idOf('tournaments', { name: 'Valley Futsal Cup' }),
     open: await idOf('tournaments', { name: 'Bagmati Five-a-side Open' }),
+    league: await idOf('tournaments', { name: 'Office League' }),
+    knockout: await idOf('tournaments', { name: 'Ward Knockout' }),
     undecided: await idOf('tournaments', { name: 'Neighbourhood Shield' }),
     conversation: await idOf('conversations', { channelName: [team, rival].sort().join() }),
   };

@@ -37,6 +37,7 @@ export const TOUR = {
   stranger: [
     ['SignIn', '', press('Send code'), askForCode],
     ['SharePage', '/t/ktm_kings'],
+    ['TournamentPage', '/c/:league'],
     ['AnswerPage', '/m/:link'],
     ['AnswerPage', '/m/:link?as=:name'],
   ],
@@ -59,6 +60,7 @@ export const TOUR = {
     ['GroundDetail', 'grounds/:ground', press('Tomorrow', 'radio')],
     ['Tournaments', 'tournaments', ...tabs('Completed')],
     ['TournamentDetail', 'tournaments/:won'],
+    ['TournamentDetail', 'tournaments/:league', ...tabs('Fixtures', 'Table'), sheet('Share')],
     ['TournamentDetail', 'tournaments/:open'],
     ['MatchHistory', 'teams/:team/matches'],
     ['EditProfile', 'settings/profile'],
@@ -134,6 +136,8 @@ export const TOUR = {
     ['BookingDetail', 'bookings/:booking', sheet('Cancel booking')],
     ['TournamentForm', 'owner/tournament-form'],
     ['TournamentDetail', 'tournaments/:open'],
+    ['MakeDraw', 'tournaments/:open/draw', press('Seeded', 'radio'), press('Preview the draw')],
+    ['TournamentDetail', 'tournaments/:knockout', ...tabs('Bracket'), sheet(/^Tinkune United/)],
     ['TournamentDetail', 'tournaments/:undecided', sheet('Set winner')],
   ],
 };

@@ -62,6 +62,7 @@ const SCREENS = {
   MyBookings: { at: () => 'bookings', shows: 'Dhuku Arena' },
   BookingDetail: { at: (s) => `bookings/${s.booking.id}`, shows: 'Dhuku Arena' },
   TournamentDetail: { at: (s) => `tournaments/${s.cup.id}`, shows: 'Valley Cup' },
+  MakeDraw: { at: (s) => `tournaments/${s.cup.id}/draw`, shows: 'Format' },
   TournamentForm: { at: (s) => `owner/tournament-form/${s.cup.id}`, shows: 'Sport', off: /^Save/ },
   OwnerConsole: { at: () => 'owner', shows: 'Dhuku Arena' },
   OwnerTotals: { at: () => 'owner/totals', shows: 'Download CSV' },
@@ -98,6 +99,7 @@ beforeAll(async () => {
     cup: await world.tournament({ organiser: me, name: 'Valley Cup' }),
   };
   await wolves.captain.put(`/matches/${scene.short.id}/wanted`, { players: 2, opponent: true });
+  await me.post(`/tournaments/${scene.cup.id}/teams`, { name: 'Army Club' });
   await me.post(`/tournaments/${scene.cup.id}/teams`, { username: bulls.username });
 });
 

@@ -11,6 +11,7 @@ import { chat } from './en/chat';
 import { common } from './en/common';
 import { daySheet } from './en/daySheet';
 import { discover } from './en/discover';
+import { draws } from './en/draws';
 import { grounds } from './en/grounds';
 import { help } from './en/help';
 import { home } from './en/home';
@@ -72,6 +73,7 @@ const text = {
   totals,
   tournaments,
   wanted,
+  draws,
 };
 
 export const i18n = initI18n(createInstance().use(initReactI18next), {

@@ -32,6 +32,7 @@ import { MatchHistory } from '../features/team-pages/screens/MatchHistory';
 import { TeamDetail } from '../features/team-pages/screens/TeamDetail';
 import { Teams } from '../features/team-pages/screens/Teams';
 import { TeamForm } from '../features/teams/screens/TeamForm';
+import { MakeDraw } from '../features/tournaments/screens/MakeDraw';
 import { TournamentDetail } from '../features/tournaments/screens/TournamentDetail';
 import { Tournaments } from '../features/tournaments/screens/Tournaments';
 import { Wanted } from '../features/wanted/screens/Wanted';
@@ -151,6 +152,12 @@ export const routes = [
     component: TournamentDetail,
     path: 'tournaments/:tournamentId',
     title: 'tournaments.one',
+  },
+  {
+    name: 'MakeDraw',
+    component: MakeDraw,
+    path: 'tournaments/:tournamentId/draw',
+    title: 'draws.title',
   },
   {
     name: 'TournamentForm',

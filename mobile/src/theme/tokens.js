@@ -93,6 +93,10 @@ export const sizes = {
   day: 64,
   /** The narrowest column of the day sheet. */
   court: 96,
+  /** One place in the first round of a knockout's bracket. */
+  bracket: { width: 124, height: 96 },
+  /** The columns of a league's table. */
+  figure: { narrow: 20, wide: 32 },
   chart: 140,
   thumbnail: 90,
   cover: 180,

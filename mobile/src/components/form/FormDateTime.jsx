@@ -15,7 +15,7 @@ const BLANK = { date: '', time: '' };
 const toValue = ({ date, time }) => (date && time ? fromWallClock(date, time, getZone()) : null);
 
 /** A date and a time in the deployment's zone, bound to a field that holds an instant or null. */
-export function FormDateTime({ form, name, label, hint }) {
+export function FormDateTime({ form, name, label, hint, allowsPast }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name });
   // Half an entry is not an instant yet, so it waits here.
@@ -44,7 +44,7 @@ export function FormDateTime({ form, name, label, hint }) {
   return (
     <Field label={label} hint={saved ?? hint} error={fieldState.error?.message}>
       <View style={styles.pair}>
-        {input('date', toWallClock(serverNow(), getZone()).date)}
+        {input('date', allowsPast ? undefined : toWallClock(serverNow(), getZone()).date)}
         {input('time')}
       </View>
     </Field>

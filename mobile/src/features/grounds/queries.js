@@ -1,11 +1,9 @@
-import { useEffect } from 'react';
-import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { distanceKm } from '#rules/distance.js';
 import { PAGE_SIZE } from '#rules/limits.js';
 import { keys } from '../../api/keys';
 import { read, usePagedRead, useRead } from '../../api/read';
-import { emit, useConnected } from '../../api/socket';
+import { useWatch } from '../../api/useWatch';
 
 const LISTS = [...keys.grounds, 'nearest'];
 
@@ -64,24 +62,9 @@ export function useGround(id) {
   });
 }
 
-/** A socket watches one ground, so the screen in front claims it. */
-function useWatch(groundId) {
-  const queryClient = useQueryClient();
-  const [connected, inFront] = [useConnected(), useIsFocused()];
-  useEffect(() => {
-    if (!connected || !inFront || !groundId) return;
-    emit('ground:watch', { groundId }).then(
-      // A slot may have gone between the first read and the start of the watch.
-      () => queryClient.invalidateQueries({ queryKey: [...keys.ground(groundId), 'slots'] }),
-      // The socket has dropped, and the next one asks again.
-      () => {},
-    );
-  }, [connected, inFront, groundId, queryClient]);
-}
-
 /** A day's slots, kept up to date as others book. Waits while there is no `date`. */
 export function useSlots(groundId, date) {
-  useWatch(groundId);
+  useWatch('ground', groundId, [...keys.ground(groundId), 'slots']);
   return useRead([...keys.ground(groundId), 'slots', date], `/grounds/${groundId}/slots`, {
     params: { date },
     select: items,

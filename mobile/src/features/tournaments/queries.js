@@ -2,6 +2,7 @@ import { ANY } from '../../api/changes';
 import { defineCreation } from '../../api/creations';
 import { keys } from '../../api/keys';
 import { usePagedRead, useRead } from '../../api/read';
+import { useWatch } from '../../api/useWatch';
 import { useWrite } from '../../api/write';
 
 /** `filter` is `{status}` or `{mine: true}`. */
@@ -11,6 +12,12 @@ export const useTournaments = (filter) =>
 /** Waits while there is no `id`. */
 export const useTournament = (id) =>
   useRead(keys.tournament(id), `/tournaments/${id}`, { enabled: Boolean(id) });
+
+/** As `useTournament`, and kept up to date for someone who has no part in it. */
+export function useLiveTournament(id) {
+  useWatch('tournament', id, keys.tournament(id));
+  return useTournament(id);
+}
 
 // Every change answers with the tournament as it now stands.
 const caching = {
@@ -51,3 +58,34 @@ export const useSetWinner = (id, options) =>
 /** Takes `{reason}`. */
 export const useCallOff = (id) =>
   useChange((data) => ({ method: 'post', url: `/tournaments/${id}/cancel`, data }));
+
+export const useMakeDraw = (id) =>
+  useChange(({ shown, ...data }) => ({
+    method: 'post',
+    url: `/tournaments/${id}/draw`,
+    data,
+    params: { shown },
+  }));
+
+/** The bookings in the way of a draw. It is kept with the ground, whose changes are what outdate it. */
+export const useClashes = ({ id, groundId, teams }, plan) =>
+  useRead(
+    [...keys.ground(groundId), 'clashes', id, teams.length, plan],
+    `/tournaments/${id}/draw/clashes`,
+    {
+      params: plan,
+      select: (page) => page.items,
+      meta: { persist: false },
+    },
+  );
+
+const fixtureAt = (id, fixtureId) => `/tournaments/${id}/fixtures/${fixtureId}`;
+
+export const useMoveFixture = (id, fixtureId) =>
+  useChange((data) => ({ method: 'patch', url: fixtureAt(id, fixtureId), data }));
+
+export const useScoreFixture = (id, fixtureId) =>
+  useChange((data) => ({ method: 'put', url: `${fixtureAt(id, fixtureId)}/result`, data }));
+
+export const useClearScore = (id, fixtureId, options) =>
+  useChange(() => ({ method: 'delete', url: `${fixtureAt(id, fixtureId)}/result` }), options);

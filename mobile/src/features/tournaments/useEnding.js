@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { consequencesOf } from '#rules/consequences.js';
+import { isDecided } from '#rules/fixtures.js';
 import { useAskThenWrite } from '../../components/useAskThenWrite';
 import { useEndEntry } from './queries';
 
@@ -9,7 +10,7 @@ const STEPS = {
 };
 
 /** `ask(side)` ends an entry once the user agrees, as its team's `leader` or as the `organiser`. */
-export function useEnding({ id, winner }, role) {
+export function useEnding({ id, winner, fixtures }, role) {
   const { t } = useTranslation();
   const askThenWrite = useAskThenWrite();
   const write = useEndEntry(id);
@@ -17,9 +18,13 @@ export function useEnding({ id, winner }, role) {
   function ask(side) {
     const { entryId, name: team } = side;
     const context = entryId === winner?.entryId ? 'winner' : undefined;
+    const forfeits = fixtures.some(
+      (each) => !isDecided(each) && [each.home?.entryId, each.away?.entryId].includes(entryId),
+    );
+    const withForfeits = (message) => (forfeits ? t('draws.forfeits', { message }) : message);
     const question = (status) => ({
       title: t(`tournaments.ending.${role}.${status}.title`, { team }),
-      message: t(`tournaments.ending.${role}.${status}.message`, { context }),
+      message: withForfeits(t(`tournaments.ending.${role}.${status}.message`, { context })),
       confirmTitle: t(`tournaments.step.${STEPS[role][status]}`),
       danger: true,
     });

@@ -16,9 +16,13 @@ import { gridFor } from '../gridFor';
 export function MatchBooking({ match, teamId }) {
   const { groundId, groundName: name, groundLat: lat, groundLng: lng } = match;
   if (groundId && !match.groundActive) return null;
+  // A tournament's organiser provides its ground.
+  const needsBooking = !match.booking && !match.tournamentId;
+  if (!groundId && !needsBooking) return null;
   return (
     <Card variant="rows">
-      {match.booking ? <Booked match={match} /> : <NotBooked match={match} teamId={teamId} />}
+      {match.booking && <Booked match={match} />}
+      {needsBooking && <NotBooked match={match} teamId={teamId} />}
       {groundId ? <DirectionsRow ground={{ name, lat, lng }} /> : null}
     </Card>
   );

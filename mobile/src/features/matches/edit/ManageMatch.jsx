@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isUpcoming, whyNotCancel, whyNotEdit } from '#rules/matches.js';
+import { isUpcoming, whyNotCancel, whyNotEdit, whyNotTheirs } from '#rules/matches.js';
 import { formatMoney } from '#rules/money.js';
 import { waitingMove } from '#rules/moves.js';
 import { isOwnMatch, opponentIdOf } from '#rules/sides.js';
@@ -53,7 +53,7 @@ export function ManageMatch({ match, teamId, now, onOpen }) {
           }
           onPress={opens(FeeSheet)}
         />
-        {(canCancel || Boolean(message)) && (
+        {(isUpcoming(match, now) || Boolean(message)) && (
           <Row
             icon="message-text-outline"
             title={t('matchEdits.message.action')}
@@ -70,7 +70,7 @@ export function ManageMatch({ match, teamId, now, onOpen }) {
           />
         )}
         <PostRows match={match} squad={squad} now={now} onOpen={onOpen} />
-        {isUpcoming(match, now) && (
+        {isUpcoming(match, now) && !whyNotTheirs(match) && (
           <Row
             icon="calendar-arrow-right"
             title={t('matchEdits.move.action')}

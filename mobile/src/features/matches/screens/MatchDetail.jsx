@@ -28,6 +28,7 @@ import { ReadyCapsule } from '../components/ReadyCapsule';
 import { ShareSummary } from '../components/ShareSummary';
 import { Squads } from '../components/Squads';
 import { Tally } from '../components/Tally';
+import { TournamentRow } from '../components/TournamentRow';
 import { ManageMatch } from '../edit/ManageMatch';
 import { ProposedMove } from '../edit/ProposedMove';
 import { useEditSheet } from '../edit/useEditSheet';
@@ -141,6 +142,7 @@ export function MatchDetail({ route }) {
               <VenueAlerts match={match} teamId={ledId} now={now} />
               {isOpen && <CanYouPlay match={match} />}
               {isOpen && ledId && <OpenPosts match={match} teamId={ledId} onOpen={sheet.open} />}
+              <TournamentRow match={match} />
               {isFinished && viewer && (
                 <PlayAgain
                   match={match}
@@ -158,7 +160,11 @@ export function MatchDetail({ route }) {
                   )}
                   {isOpen && <MatchBooking match={match} teamId={ledId} />}
                   {ledId && opponentIdOf(match, ledId) && (
-                    <ChatButton teamIds={teamIdsOf(match)} title={t('chat.withOpponent')} />
+                    <ChatButton
+                      ifOpened={Boolean(match.tournamentId)}
+                      teamIds={teamIdsOf(match)}
+                      title={t('chat.withOpponent')}
+                    />
                   )}
                   {isOpen && <AddToCalendar matchId={match.id} />}
                   <History match={match} now={now} />

@@ -1,3 +1,4 @@
+import { DrawButton } from '../draw/DrawButton';
 import { shownStatusOf } from '../wording';
 import { CallOff } from './CallOff';
 import { Entrants } from './Entrants';
@@ -18,6 +19,7 @@ export function Overview({ tournament, isOrganiser }) {
       <MyEntries tournament={tournament} />
       <TournamentText tournament={tournament} name="description" />
       <Entrants tournament={tournament} isOrganiser={isOrganiser} />
+      {isOrganiser && <DrawButton tournament={tournament} />}
       {isOrganiser && !isCompleted && <CallOff id={tournament.id} />}
     </>
   );

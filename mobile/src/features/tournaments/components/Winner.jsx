@@ -7,6 +7,7 @@ import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { Spoken } from '../../../components/Spoken';
 import { colors, sizes } from '../../../theme/tokens';
+import { ChampionOffer } from '../draw/ChampionOffer';
 import { Entrant } from './Entrant';
 import { WinnerSheet } from './WinnerSheet';
 
@@ -14,7 +15,8 @@ import { WinnerSheet } from './WinnerSheet';
 export function Winner({ tournament, isOrganiser }) {
   const { t } = useTranslation();
   const [isChoosing, setChoosing] = useState(false);
-  const { winner } = tournament;
+  const { winner, champion } = tournament;
+  const isSecondary = Boolean(winner ?? champion);
   return (
     <Section title={t('tournaments.winner')}>
       <Card variant="rows" highlighted={Boolean(winner)}>
@@ -31,11 +33,12 @@ export function Winner({ tournament, isOrganiser }) {
           <Row icon="trophy-outline" tone="neutral" title={t('tournaments.noWinner')} />
         )}
       </Card>
+      {isOrganiser && <ChampionOffer tournament={tournament} />}
       {isOrganiser && (
         <Button
           write
-          compact={Boolean(winner)}
-          variant={winner ? 'quiet' : 'primary'}
+          compact={isSecondary}
+          variant={isSecondary ? 'quiet' : 'primary'}
           title={t(winner ? 'tournaments.changeWinner' : 'tournaments.setWinner')}
           onPress={() => setChoosing(true)}
         />

@@ -8,13 +8,15 @@ import { Page } from '../../../components/Page';
 import { hasData, QueryState } from '../../../components/QueryState';
 import { MoreMenu } from '../../safety/components/MoreMenu';
 import { Overview } from '../components/Overview';
+import { ShareTournament } from '../components/ShareTournament';
 import { TournamentHeading } from '../components/TournamentHeading';
-import { useTournament } from '../queries';
+import { TournamentTabs } from '../components/TournamentTabs';
+import { useLiveTournament } from '../queries';
 
 export function TournamentDetail({ navigation, route }) {
   const { t } = useTranslation();
-  const { tournamentId } = route.params;
-  const query = useTournament(tournamentId);
+  const { tournamentId, tab } = route.params;
+  const query = useLiveTournament(tournamentId);
   const canChange = useMe().id === query.data?.organiserId && !query.data.cancelledAt;
   const edit = canChange && (
     <IconButton
@@ -27,9 +29,15 @@ export function TournamentDetail({ navigation, route }) {
   const more = hasData(query) && (
     <MoreMenu kind="tournament" id={tournamentId} name={query.data.name} />
   );
+  const actions = (
+    <>
+      {hasData(query) && !query.data.hiddenAt && <ShareTournament tournament={query.data} />}
+      {edit || more}
+    </>
+  );
   return (
     <Page
-      header={<Header back title={t('tournaments.one')} actions={edit || more} />}
+      header={<Header back title={t('tournaments.one')} actions={actions} />}
       onRefresh={query.refetch}
     >
       <QueryState query={query}>
@@ -44,7 +52,16 @@ export function TournamentDetail({ navigation, route }) {
                 message={tournament.cancelReason}
               />
             ) : null}
-            <Overview tournament={tournament} isOrganiser={canChange} />
+            {tournament.format ? (
+              <TournamentTabs
+                tournament={tournament}
+                isOrganiser={canChange}
+                tab={tab}
+                onChange={(next) => navigation.setParams({ tab: next })}
+              />
+            ) : (
+              <Overview tournament={tournament} isOrganiser={canChange} />
+            )}
           </>
         )}
       </QueryState>
