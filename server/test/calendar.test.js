@@ -5,7 +5,6 @@ import { CALENDAR_HISTORY } from '#rules/limits.js';
 import { DAY, HOUR, plus } from '#rules/time.js';
 import { HIDDEN_NAMES } from '../src/features/access/hidden.js';
 import { setSuspended } from '../src/features/auth/suspension.js';
-import { standIn } from './support/stand-ins.js';
 import { serverForFile, serverForTest, statementsOf } from './support/suite.js';
 
 const app = await serverForFile();
@@ -108,7 +107,7 @@ test('a match is left out after a no, until it has a new time, and after leaving
 test('a stand-in has their one week of a series, until they drop out', async () => {
   const team = await app.team();
   const match = await app.ownMatch(team, { repeat: 'weekly' });
-  const guest = await standIn(app, match, team);
+  const guest = await app.standIn(match, team);
   const single = await addressFor(guest, `/matches/${match.id}/calendar`);
   assert.deepEqual([await kindsFor(guest), await statusAt(single)], [['match'], 200]);
   await guest.delete(`/matches/${match.id}/stand-ins/${guest.id}`);

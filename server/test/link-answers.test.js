@@ -5,7 +5,6 @@ import { DAY } from '#rules/time.js';
 import { suspendPerson } from '../src/features/moderation/suspend.js';
 import { hiddenIn, linkVisitor, wordsOn } from './support/links.js';
 import { connect } from './support/socket.js';
-import { standIn } from './support/stand-ins.js';
 import { serverForFile, tally, times } from './support/suite.js';
 
 const app = await serverForFile();
@@ -114,7 +113,7 @@ test('a personal link never takes a player from the other side', async () => {
 
 test('a stand-in’s link hides the names that a leader added, and ends with their no', async () => {
   const { team, match, at, rowOf } = await scene();
-  const guest = await standIn(app, match, team);
+  const guest = await app.standIn(match, team);
   assert.equal((await guest.call('GET', `${at}/link`)).status, 403);
   const link = await ownLink(team, match, guest);
   const page = await open(link);

@@ -1,4 +1,6 @@
 export const standIns = {
+  title: 'Stand-ins',
+  stay: 'Invite to stay',
   label: 'Stand-in',
   badge: 'Standing in',
   mine: 'You are standing in for {{team}}, in this match only.',
@@ -7,10 +9,10 @@ export const standIns = {
     title: 'Drop out of this match?',
     title_player: 'Let {{name}} go?',
     message:
-      'The leaders of {{team}} will be told, and you will no longer see the match. To come back, you would have to offer again.',
+      'The leaders will be told, and you will no longer see the match. To come back, you would have to offer again.',
     message_player:
-      '{{name}} will be told, and will no longer see the match. To come back, they would have to offer again.',
-    cost: '{{message}} {{team}} will lose its ready, with {{left}} of {{minimum}}.',
+      'They will be told, and will no longer see the match. To come back, they would have to offer again.',
+    cost: '{{team}} will lose its ready, with {{left}} of {{minimum}}. {{message}}',
     confirm: 'Drop out',
     confirm_player: 'Let them go',
     cancel: 'Stay in',

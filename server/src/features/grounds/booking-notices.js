@@ -78,9 +78,12 @@ function tellSides(work, match, teams, userIds, type) {
 const leadersIn = (teams) => teams.flatMap((team) => team.leaderIds);
 
 export async function tellPlaced(work, match) {
-  if (!isAsked(match, work.now)) return;
   const teams = await readSides(work.db, match);
-  await tellSides(work, match, teams, everyoneIn(teams), 'match_placed');
+  // Members hear nothing of a week before they are asked about it. A stand-in is in it already.
+  const audience = isAsked(match, work.now)
+    ? everyoneIn(teams)
+    : teams.flatMap((team) => team.standInIds);
+  await tellSides(work, match, teams, audience, 'match_placed');
 }
 
 /** The other party, the match's leaders and the rest of the squad each hear once. */

@@ -27,6 +27,7 @@ import { PlayAgain } from '../components/PlayAgain';
 import { ReadyCapsule } from '../components/ReadyCapsule';
 import { ShareSummary } from '../components/ShareSummary';
 import { Squads } from '../components/Squads';
+import { StandIns } from '../components/StandIns';
 import { Tally } from '../components/Tally';
 import { TournamentRow } from '../components/TournamentRow';
 import { ManageMatch } from '../edit/ManageMatch';
@@ -158,6 +159,7 @@ export function MatchDetail({ route }) {
                   {isOpen && ledId === squadId && (
                     <NextStep match={match} teamId={ledId} now={now} />
                   )}
+                  {ledId === squadId && <StandIns match={match} teamId={ledId} isOpen={isOpen} />}
                   {isOpen && <MatchBooking match={match} teamId={ledId} />}
                   {ledId && opponentIdOf(match, ledId) && (
                     <ChatButton

@@ -1,1 +1,0 @@
-export const standIn = (app, ...scene) => app.standIn(...scene);
