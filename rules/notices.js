@@ -84,8 +84,8 @@ export const NOTICE_TYPES = {
   result_agreed: { ...MATCH, unreadWhile: ['member'] },
   result_disputed: { ...MATCH, unreadWhile: ['member', 'disputed'] },
 
-  player_offered: { ...OFFER, unreadWhile: ['leader', 'upcoming'] },
-  opponent_offered: { ...OFFER, unreadWhile: ['leader', 'upcoming'] },
+  player_offered: { ...OFFER, ...REQUEST, unreadWhile: ['leader', 'upcoming'] },
+  opponent_offered: { ...OFFER, ...REQUEST, unreadWhile: ['leader', 'upcoming'] },
   opponent_accepted: { ...MATCH, unreadWhile: ['member', 'upcoming'], urgent: true },
   opponent_found: { ...MATCH, unreadWhile: ['member', 'upcoming'] },
   offer_declined: { ...OFFER, unreadWhile: [] },

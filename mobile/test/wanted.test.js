@@ -112,3 +112,17 @@ test('Home’s “See all” opens the board', async () => {
   await tap('See all that teams need');
   await screen.findByRole('tab', { name: 'Wanted', selected: true });
 });
+
+test('ending a series says that a week with an opponent stays', async () => {
+  const [home, away] = [await world.team(), await world.team()];
+  await world.ownMatch(home, { repeat: 'weekly' });
+  const weeks = (await home.captain.get(`/teams/${home.id}/upcoming`)).items;
+  const path = `/matches/${weeks.at(-1).id}`;
+  await home.captain.put(`${path}/wanted`, { opponent: true });
+  const { id } = await away.captain.post(`${path}/offers`, { teamId: away.id });
+  await home.captain.post(`${path}/offers/${id}/accept`);
+  await openApp({ as: home.captain, at: `matches/${weeks[0].id}` });
+  await tap(/^Cancel match/);
+  await tap('This and following', 'radio');
+  await see(/A week agreed with an opponent stays/);
+});

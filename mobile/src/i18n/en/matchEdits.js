@@ -82,5 +82,7 @@ export const matchEdits = {
     warning_own: 'The squad will see this. A cancelled match cannot be brought back.',
     onward: 'Cancel this and following',
     onwardHint: 'Every week from {{startAt, date}} on is cancelled, and no more are made.',
+    onwardHint_agreed:
+      'The weekly match ends from {{startAt, date}} on. A week agreed with an opponent stays, until you cancel it too.',
   },
 };

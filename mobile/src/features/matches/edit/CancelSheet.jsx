@@ -3,7 +3,7 @@ import { MAX_LENGTH } from '#rules/limits.js';
 import { cancelMatchSchema } from '#rules/schemas/matches.js';
 import { isOwnMatch } from '#rules/sides.js';
 import { FormText } from '../../../components/form/FormText';
-import { useCancelMatch } from '../queries';
+import { useCancelMatch, useListedMatches } from '../queries';
 import { BookingStays } from './BookingStays';
 import { EditSheet } from './EditSheet';
 import { useEditForm } from './useEditForm';
@@ -17,12 +17,18 @@ export function CancelSheet({ match, onClose }) {
     onClose,
   });
   const isOnward = form.scope === 'following';
+  const leavesAgreed = useListedMatches().some(
+    (week) => week.seriesId === match.seriesId && week.startAt > match.startAt && !isOwnMatch(week),
+  );
   return (
     <EditSheet
       match={match}
       form={form}
       title={t('matchEdits.cancel.title')}
-      onwardHint={t('matchEdits.cancel.onwardHint', { startAt: match.startAt })}
+      onwardHint={t('matchEdits.cancel.onwardHint', {
+        startAt: match.startAt,
+        context: leavesAgreed ? 'agreed' : '',
+      })}
       action={{
         variant: 'danger',
         title: t(isOnward ? 'matchEdits.cancel.onward' : 'matchEdits.cancel.action'),
