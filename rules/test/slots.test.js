@@ -31,7 +31,7 @@ const changeDates = (zone) => [
   ...moment.tz
     .zone(zone)
     .untils.filter((at) => at > Date.UTC(2028) && at < Date.UTC(2030))
-    .map((at) => toWallClock(at, zone).date),
+    .map((at) => toWallClock(new Date(at).toISOString(), zone).date),
 ];
 const anyDay = fc.constantFrom(
   ...ZONES.flatMap((zone) => changeDates(zone).map((date) => ({ zone, date }))),
