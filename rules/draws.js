@@ -47,6 +47,16 @@ export const nextPlace = ({ round, slot }) => ({
 export const pairingAt = (pairings, { round, slot }) =>
   pairings.find((pairing) => pairing.round === round && pairing.slot === slot);
 
+/** A knockout's pairings as the places down each round. A bye's place is empty. */
+export function bracketOf(pairings) {
+  const rounds = pairings.at(-1).round;
+  return upTo(rounds).map((played) =>
+    upTo(2 ** (rounds - played - 1)).map((slot) =>
+      pairingAt(pairings, { round: played + 1, slot }),
+    ),
+  );
+}
+
 /** A side is null until it is known. A bye is no pairing: that side starts in the second round. */
 function knockoutPairings(entryIds) {
   const rounds = Math.ceil(Math.log2(entryIds.length));

@@ -15,6 +15,8 @@ export const terms = {
   userRole: { player: 'Player', owner: 'Ground owner' },
   teamRole: { captain: 'Captain', vice_captain: 'Vice-captain', player: 'Player' },
   undecidedSide: 'To be decided',
+  bracket: 'Bracket',
+  bye: 'Bye',
   walkover: 'Walkover to {{name}}',
   tieBreak: '{{name}} won the tie-break',
   round: {

@@ -39,7 +39,6 @@ export const draws = {
   earlierRound: 'Earlier round',
   laterRound: 'Later round',
   pair: '{{home}} vs {{away}}',
-  bye: 'Bye',
   tableHint: 'Sides level on points are split by their matches against each other first.',
 
   score: {

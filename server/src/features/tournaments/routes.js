@@ -25,7 +25,7 @@ import { withdrawOrRemove } from './ending.js';
 import { addSide, approveEntry, enterTeam } from './entering.js';
 import { listTournaments, tournamentDetail } from './queries.js';
 import { tournamentCardShape, tournamentShape } from './shapes.js';
-import { addSharePage } from './share-page.js';
+import { addSharePage } from './share/route.js';
 import { setWinner } from './winner.js';
 
 export function tournamentRoutes(app, context) {

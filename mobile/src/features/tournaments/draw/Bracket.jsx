@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { pairingAt } from '#rules/draws.js';
+import { bracketOf } from '#rules/draws.js';
 import { describeRound } from '#rules/fixtures.js';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
@@ -12,12 +12,11 @@ const SMALL = { variant: 'caption', maxFontSizeMultiplier: TIGHT_TEXT_SCALE };
 /** A knockout as a tree that scrolls sideways. Each place is as tall as the two that feed it. */
 export function Bracket({ fixtures, pressOf }) {
   const { t } = useTranslation();
-  const roundCount = fixtures.at(-1).round;
-  const rounds = Array.from({ length: roundCount }, (_, index) => index + 1);
+  const rounds = bracketOf(fixtures);
   return (
-    <ScrollView horizontal role="group" aria-label={t('draws.tabs.knockout')} tabIndex={0}>
-      {rounds.map((round) => (
-        <View key={round}>
+    <ScrollView horizontal role="group" aria-label={t('terms.bracket')} tabIndex={0}>
+      {rounds.map((places, index) => (
+        <View key={index}>
           <Text
             {...SMALL}
             center
@@ -26,16 +25,13 @@ export function Bracket({ fixtures, pressOf }) {
             numberOfLines={1}
             style={styles.title}
           >
-            {describeRound(t, 'knockout', round, roundCount)}
+            {describeRound(t, 'knockout', index + 1, rounds.length)}
           </Text>
-          {Array.from({ length: 2 ** (roundCount - round) }, (_, slot) => (
-            <View
-              key={slot}
-              style={[styles.place, { height: sizes.bracket.height * 2 ** (round - 1) }]}
-            >
-              {round > 1 && <View style={styles.fork} />}
-              {round > 1 && <View style={styles.stem} />}
-              <Tie fixture={pairingAt(fixtures, { round, slot })} pressOf={pressOf} />
+          {places.map((fixture, slot) => (
+            <View key={slot} style={[styles.place, { height: sizes.bracket.height * 2 ** index }]}>
+              {index > 0 && <View style={styles.fork} />}
+              {index > 0 && <View style={styles.stem} />}
+              <Tie fixture={fixture} pressOf={pressOf} />
             </View>
           ))}
         </View>
@@ -53,7 +49,7 @@ function Tie({ fixture, pressOf }) {
         <FixtureSides fixture={fixture} numberOfLines={2} {...SMALL} />
       ) : (
         <Text {...SMALL} center color="muted">
-          {t('draws.bye')}
+          {t('terms.bye')}
         </Text>
       )}
     </Card>

@@ -16,7 +16,9 @@ export async function settleDraw(work, tournamentId, news = []) {
   const tournament = await db('tournaments').where({ id: tournamentId }).first();
   if (!tournament.format) return;
   const draw = await readDraw(work, tournament);
-  const fixtures = resolveFixtures(tournament.format, draw.fixtures, draw.isOut);
+  const fixtures = tournament.cancelledAt
+    ? draw.fixtures
+    : resolveFixtures(tournament.format, draw.fixtures, draw.isOut);
   for (const [index, fixture] of fixtures.entries()) {
     if (isDeepStrictEqual(fixture, { ...draw.fixtures[index] })) continue;
     const { homeEntryId, awayEntryId, winnerEntryId } = fixture;

@@ -1,11 +1,11 @@
 import { isDecided } from '#rules/fixtures.js';
 import { isId } from '#rules/schemas/fields.js';
 import { toWallClock } from '#rules/time.js';
-import { PUBLIC } from '../../http/guards.js';
-import { sendPage } from '../../http/page.js';
-import { refuse } from '../../services/refusal.js';
-import { tournamentDetail } from './queries.js';
-import { tournamentPage } from './share-markup.js';
+import { PUBLIC } from '../../../http/guards.js';
+import { sendPage } from '../../../http/page.js';
+import { refuse } from '../../../services/refusal.js';
+import { tournamentDetail } from '../queries.js';
+import { tournamentPage } from './page.js';
 
 const REFRESH_SECONDS = 60;
 
