@@ -38,6 +38,29 @@ test('an open counter keeps what is typed, and sends no old term over a newer on
   assert.deepEqual([stored.proposedAt, stored.locationText], [proposedAt, 'Our court']);
 });
 
+test('a proposed move pops up whole, and moves no field of an open Move sheet', async () => {
+  const ours = await app.team({ name: 'Kathmandu Kings Futsal Club' });
+  const theirs = await app.team({ name: 'Patan Panthers Saturday Sporting Club' });
+  const { id } = await app.match(ours, theirs);
+  const propose = (time) =>
+    theirs.captain.post(`/matches/${id}/move`, { startAt: app.at(5, time) });
+  const page = await app.open(ours.captain, '', { width: 320 });
+  await app.untilListening(ours.captain);
+  await propose('18:30');
+  const sentence = page.getByRole('alert').getByText(/asks to move/);
+  assert.ok(await sentence.evaluate((text) => text.scrollHeight <= text.clientHeight));
+  await sentence.click();
+
+  await tap(page, 'Counter');
+  await fill(page, 'Location', 'Our court');
+  // A click waits until the sheet has come to rest.
+  await field(page, 'Location').click();
+  const before = await field(page, 'Location').boundingBox();
+  await propose('19:30');
+  await see(page, 'This changed while you were editing');
+  assert.deepEqual(await field(page, 'Location').boundingBox(), before);
+});
+
 test('Retry on a step that had arrived finishes it', async () => {
   for (const [step, taps, outcome] of [
     ['counter', ['Send counter'], 'Countered'],
