@@ -6,8 +6,8 @@ import { world } from './server';
 const { io } = jest.requireActual('socket.io-client');
 
 /** Two teams with an open challenge, and the path `at` of their conversation. */
-export async function rivals() {
-  const kings = await world.team({ name: 'Kings', size: 2 });
+export async function rivals(kingsFields) {
+  const kings = await world.team({ name: 'Kings', size: 2, ...kingsFields });
   const captain = await world.user({ displayName: 'Om' });
   const bulls = await world.team({ name: 'Bulls', size: 2, captain });
   const challenge = await world.challenge(kings, bulls);

@@ -53,7 +53,10 @@ export function Arrivals() {
   useSocketEvent('message:new', (message) => announce(noticeOf(message, me)));
 
   // A press can wait behind Sign-in, where someone else may sign in.
-  const onPress = useEffectEvent((data) => data.accountId === accountId && open(data.notice));
+  const onPress = useEffectEvent((data) => {
+    // A reminder that version 0.1.0 scheduled has no type, and outlasts the upgrade.
+    if (data.accountId === accountId) open({ type: 'kick_off_soon', ...data.notice });
+  });
   useEffect(() => Notifier.onPress((data) => onPress(data)), []);
 
   if (!popped || waiting) return null;
