@@ -68,3 +68,14 @@ test('a form in a sheet scrolls too', async () => {
   await tap(sheet, /^Send/);
   await inView(firstError(sheet));
 });
+
+test('the page does not show through an error that floats over it', async () => {
+  const [team, asker] = [await app.team(), await app.user()];
+  await team.captain.put(`/me/blocked/${asker.id}`);
+  const page = await app.open(asker, `join/${team.username}`, SMALL_PHONE);
+  await tap(page, 'Ask to join');
+  const behindTint = await firstError(page).evaluate(
+    (alert) => getComputedStyle(alert.parentElement.parentElement).backgroundColor,
+  );
+  assert.equal(behindTint, 'rgb(0, 0, 0)');
+});

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../theme/tokens';
+import { Floating } from './Callout';
 import { KeyboardScroll } from './KeyboardScroll';
 import { OfflineBanner } from './OfflineBanner';
 import { RevealingScroll } from './RevealingScroll';
@@ -31,7 +32,7 @@ export function Page({ header, capsule, scroll = true, contentStyle, children, .
           onLayout={(event) => setCapsuleHeight(event.nativeEvent.layout.height)}
           style={[styles.floating, { bottom: insets.bottom + space.lg }]}
         >
-          {capsule}
+          <Floating.Provider value>{capsule}</Floating.Provider>
         </View>
       ) : null}
     </View>
