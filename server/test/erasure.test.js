@@ -135,7 +135,8 @@ test('the preview says what is called off or loses its place, and those affected
     'consequences_changed',
   );
 
-  const { tournaments, placeCount, consequences } = await me.get('/me/deletion');
+  const { tournaments, places, placeCount, consequences } = await me.get('/me/deletion');
+  assert.deepEqual(places.sort(), [typed.locationText, 'My roof']);
   assert.deepEqual([tournaments, placeCount], [[{ id: cup.id, name: cup.name }], 5]);
   await me.delete(`/me?shown=${consequences}`);
 

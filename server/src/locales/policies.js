@@ -89,8 +89,10 @@ export const policies = {
     archived:
       'You are its last member with an account, so it is archived, and its description, pictures and roster are erased.',
     groundCloses: 'It closes, and its address, phone number and photos are erased.',
+    yourBookings: 'Your bookings',
     bookings_one: 'Your upcoming booking is cancelled.',
     bookings_other: 'Your {{count}} upcoming bookings are cancelled.',
+    yourCustomers: 'Your customers',
     groundBookings_one:
       '1 upcoming booking at your grounds is cancelled. A player is told, but not a phone customer.',
     groundBookings_other:

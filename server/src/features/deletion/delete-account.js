@@ -68,7 +68,8 @@ async function effectsOnPlans(asker, zone) {
     .where({ organiserId: userId })
     .orderBy(['startDate', 'id'])
     .select('id', 'name');
-  return { tournaments, placeCount: await count(matchesLosingPlace(asker)) };
+  const typed = await matchesLosingPlace(asker).orderBy('startAt').pluck('locationText');
+  return { tournaments, places: [...new Set(typed)], placeCount: typed.length };
 }
 
 /** Too much to send back whole, so it is hashed. A change of name changes no consequence. */

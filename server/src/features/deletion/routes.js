@@ -23,7 +23,8 @@ const previewShape = shape({
   groundBookingCount: integer,
   // Those that would be called off.
   tournaments: arrayOf(namedShape),
-  // The upcoming matches whose place the user typed.
+  // The places that the user typed for upcoming matches, and how many matches have one.
+  places: arrayOf(string),
   placeCount: integer,
   // To send back as `shown`.
   consequences: string,

@@ -72,6 +72,7 @@ export function createDeletePages(context) {
       teams,
       grounds,
       tournaments,
+      places,
       placeCount,
       bookingCount,
       groundBookingCount,
@@ -83,9 +84,9 @@ export function createDeletePages(context) {
         ${teams.map((team) => effect(team.name, say(team.outcome, { heir: team.heirName })))}
         ${grounds.map(({ name }) => effect(name, say('groundCloses')))}
         ${tournaments.map(({ name }) => effect(name, say('calledOff')))}
-        ${placeCount > 0 && html`<p>${say('places', { count: placeCount })}</p>`}
-        ${bookingCount > 0 && html`<p>${say('bookings', { count: bookingCount })}</p>`}
-        ${groundBookingCount > 0 && html`<p>${say('groundBookings', { count: groundBookingCount })}</p>`}
+        ${placeCount > 0 && effect(places.join('; '), say('places', { count: placeCount }))}
+        ${bookingCount > 0 && effect(say('yourBookings'), say('bookings', { count: bookingCount }))}
+        ${groundBookingCount > 0 && effect(say('yourCustomers'), say('groundBookings', { count: groundBookingCount }))}
         <p><strong>${say('final')}</strong></p>
         <form method="post" action="${STEPS.confirm}">
           ${hidden({ contact, code, accountId, shown: consequences })}

@@ -11,6 +11,7 @@ export function DeletionEffects({
   grounds,
   groundBookingCount,
   tournaments,
+  places = [],
   placeCount,
 }) {
   const { t } = useTranslation();
@@ -36,8 +37,8 @@ export function DeletionEffects({
           <Row
             tone="warning"
             icon="map-marker-outline"
-            title={t('profile.deletion.placeCount', { count: placeCount })}
-            subtitle={t('profile.deletion.squadsTold')}
+            title={places.join('; ')}
+            subtitle={t('profile.deletion.placeCount', { count: placeCount })}
           />
         </Group>
       )}
