@@ -11,6 +11,7 @@ export const OUTCOMES = ['paid', 'no_show'];
 
 /** A walk-in can still take a slot that has started. */
 export function whyNotBookByPhone({ ground, slot, now }) {
+  if (ground.hiddenAt) return problem('ground_hidden');
   if (!ground.active) return problem('ground_closed');
   if (slot.endAt <= now) return problem('slot_over');
   return slot.startAt > plus(now, PHONE_BOOKING_DAYS * DAY)
@@ -53,9 +54,10 @@ export const byStart = (a, b) => Date.parse(a.startAt) - Date.parse(b.startAt);
 export function cellsOfDay({ ground, bookings, blocks }, date, zone) {
   const day = sheetSpanOf(ground, date, zone);
   const onDay = (spans) => spans.filter((span) => overlaps(span, day));
-  const slots = ground.active
-    ? [addDays(date, -1), date].flatMap((each) => slotsOfDay(ground, each, zone))
-    : [];
+  const slots =
+    ground.active && !ground.hiddenAt
+      ? [addDays(date, -1), date].flatMap((each) => slotsOfDay(ground, each, zone))
+      : [];
   return [
     ...onDay(bookings).map((booking) => ({
       startAt: booking.startAt,

@@ -152,11 +152,12 @@ export function subjectOf(notice) {
 export const describeCause = (t, cause, player) =>
   t(`notices.cause.${cause}`, { replace: { player: player ?? t('terms.deletedUser') } });
 
-/** A sentence may have a wording for several weeks, a new place alone, one day, or no opponent. */
-function contextOf({ following, placeOnly, opponent, startDate, endDate }) {
+/** Which of a sentence's wordings fits, such as that for several weeks or for no opponent. */
+function contextOf({ following, placeOnly, groundHidden, opponent, startDate, endDate }) {
   if (startDate && startDate === endDate) return 'day';
   if (following) return 'following';
   if (placeOnly) return 'place';
+  if (groundHidden) return 'hidden';
   return opponent ? undefined : 'alone';
 }
 

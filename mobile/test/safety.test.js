@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { fill, openApp, restartApp, see, tap } from './support/app';
 import { rivals, shown } from './support/chat';
 import { everythingStored } from './support/device';
-import { world } from './support/server';
+import { hide, world } from './support/server';
 
 async function block(name) {
   await tap(new RegExp(`^Block ${name}`));
@@ -73,5 +73,36 @@ test('a person, team, ground and tournament are each reported from their own pag
     await restartApp({ at });
     await tap(/^More options/);
     await report(what);
+  }
+});
+
+test('a blocked person’s page says so, and offers no invitation until it is undone', async () => {
+  const [{ captain }, zed] = [await world.team(), await world.user({ displayName: 'Zed' })];
+  await captain.put(`/me/blocked/${zed.id}`);
+  await openApp({ as: captain, at: `players/${zed.id}` });
+  await see('You have blocked Zed.');
+  expect(screen.queryByText('Invite to your team')).toBeNull();
+  await tap(/^Unblock Zed/);
+  await see('Invite to your team');
+});
+
+test('a hidden team is marked in its captain’s list, and New match says why it cannot play', async () => {
+  const team = await world.team();
+  await hide('team', team);
+  await openApp({ as: team.captain, at: 'teams' });
+  await see('Hidden');
+  await restartApp({ at: 'matches/new' });
+  await see(/^Only its members can see this team/);
+});
+
+test('a hidden ground offers its owner no slot and no copy', async () => {
+  const ground = await world.ground();
+  await hide('ground', ground);
+  await openApp({ as: ground.owner, at: 'owner' });
+  await see('No open courts');
+  for (const at of [`grounds/${ground.id}`, `owner/grounds/${ground.id}`]) {
+    await restartApp({ at });
+    await see(/^Only you can see this ground/);
+    expect(screen.queryByText(/^(Pick a slot|Add another court)$/)).toBeNull();
   }
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { describeNotice } from '#rules/notices.js';
 import { createTeam } from '../src/features/teams/actions.js';
 import { runCommand, scratch } from './support/cli.js';
 import { assertRefused } from './support/client.js';
@@ -100,8 +101,11 @@ test('the operator’s commands, beside a running server', async (t) => {
     assert.ok((await ground.owner.patch(path, { active: true })).hiddenAt);
     await shows(false, ground.id, paths);
     assert.equal(await statusOf(photos[0]), 404);
-    await wasTold(stranger, 'booking_cancelled');
+    const [notice] = await app.notices(stranger, 'booking_cancelled');
+    assert.match(describeNotice(app.context.t, notice), /this service have hidden Fake Arena$/);
     await wasTold(ground.owner, 'ground_hidden');
+    const byPhone = { groundId: ground.id, startAt: app.at(2, '19:00'), customerName: 'Ram' };
+    await assert.rejects(ground.owner.post('/owner/bookings', byPhone), /ground_hidden/);
     assert.equal((await ground.owner.get(`/bookings/${booking.id}`)).booker.contact, null);
     await assert.rejects(app.book(stranger, ground, app.at(2, '19:00')), /ground_hidden/);
     await assert.rejects(app.ownMatch(await app.team(), { groundId: ground.id }), /ground_closed/);

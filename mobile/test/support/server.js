@@ -9,6 +9,9 @@ export const codeFor = (contact) => callServer('codeFor', contact);
 
 export const tokenFor = (contact) => callServer('tokenFor', contact);
 
+/** Does what the operator's `hide` command does. */
+export const hide = (kind, { id }) => callServer('hide', kind, id);
+
 export const now = () => toInstant(Date.now() + skipped);
 
 /** Moves the server's clock for the rest of the file. The app learns the time from its next reply. */

@@ -104,6 +104,8 @@ export const notices = {
   booking_made: '{{actor}} booked {{ground}} for {{startAt, dateTime}}',
   booking_given_up: '{{actor}} cancelled their booking of {{ground}} on {{startAt, dateTime}}',
   booking_cancelled: '{{ground}} cancelled your booking on {{startAt, dateTime}}',
+  booking_cancelled_hidden:
+    'Your booking on {{startAt, dateTime}} is cancelled, as the people who run this service have hidden {{ground}}',
   team_booking_cancelled:
     'The booking of {{ground}} for {{team}} on {{startAt, dateTime}} is cancelled',
   booking_address_changed:

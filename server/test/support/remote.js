@@ -4,6 +4,8 @@
 //   child.send({ id, call: 'codeFor', args: [contact] });  // it answers { id, result } or { id, error }
 //
 // It stops when its parent does.
+import { transactAsOperator } from '../../src/db/relay.js';
+import { hide } from '../../src/features/moderation/hiding.js';
 import { startTestServer } from './server.js';
 
 const start = () => startTestServer(JSON.parse(process.argv[2] ?? '{}'));
@@ -15,6 +17,8 @@ const CALLS = {
   now: () => server.clock.now(),
   advance: (ms) => server.clock.advance(ms),
   runJobs: () => server.runJobs(),
+  hide: (kind, id) =>
+    transactAsOperator(server.context, (work) => hide(work, kind, id, { today: server.day(0) })),
   async startAfresh() {
     await server.close();
     server = await start();

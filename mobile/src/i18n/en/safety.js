@@ -21,7 +21,7 @@ export const safety = {
     hint: 'Stops their challenges and requests, and hides their messages.',
     question: 'Block {{name}}?',
     effects:
-      'They will not be able to challenge or ask to join a team that you lead, and their open challenges and requests end now. You will not see their messages. Matches and rosters stay as they are, but they will not stand in for your teams. You can unblock them in Settings.',
+      'They will not be able to challenge or ask to join a team that you lead, and their open challenges and requests end now. You will not see their messages.\n\nMatches and rosters stay as they are, but they will not stand in for your teams. You can unblock them in Settings.',
     confirm: 'Block',
     done: 'You have blocked {{name}}.',
   },

@@ -13,10 +13,10 @@ const venueTopic = (matchId) => `venue ${matchId}`;
 const leftTopic = (bookingId) => `left ${bookingId}`;
 const slotTopic = ({ teamId, groundId, startAt }) => `slot ${teamId} ${groundId} ${startAt}`;
 
-const aboutBooking = ({ id, groundId, startAt }) => ({
+const aboutBooking = ({ id, groundId, startAt }, details) => ({
   groundId,
   bookingId: id,
-  details: { startAt },
+  details: { startAt, ...details },
 });
 
 const ownersNotice = (booking, type) => ({
@@ -97,7 +97,7 @@ export async function tellCancelled(work, ground, booking, { asOwner }) {
     await notify(work, [bookerId], {
       type: 'booking_cancelled',
       matchId,
-      ...aboutBooking(booking),
+      ...aboutBooking(booking, ground.hiddenAt && { groundHidden: true }),
     });
   } else {
     await tellGivenUp(work, ground, booking);

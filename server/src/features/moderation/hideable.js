@@ -48,7 +48,7 @@ export const HIDEABLE = {
       groundChanged(work, ground);
       await tell(work, [ground.ownerId], 'ground', ground);
     },
-    endBusiness: (work, ground) => cancelFutureBookings(work, ground),
+    endBusiness: (work, ground) => cancelFutureBookings(work, { ...ground, hiddenAt: work.now }),
   },
 
   tournament: {

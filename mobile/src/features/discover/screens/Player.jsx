@@ -8,7 +8,9 @@ import { hasData, QueryState } from '../../../components/QueryState';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { ProfileCard } from '../../profile/components/ProfileCard';
+import { BlockPerson } from '../../safety/components/BlockPerson';
 import { MoreMenu } from '../../safety/components/MoreMenu';
+import { useIsBlocked } from '../../safety/queries';
 import { TeamRow } from '../../teams/components/TeamRow';
 import { InviteToTeam } from '../components/InviteToTeam';
 import { usePlayer } from '../queries';
@@ -17,6 +19,7 @@ export function Player({ navigation, route }) {
   const { t } = useTranslation();
   const query = usePlayer(route.params.userId);
   const me = useMe();
+  const isBlocked = useIsBlocked(route.params.userId).data;
   const more = hasData(query) && !whyNotBlock(me.id, query.data.id) && (
     <MoreMenu kind="user" id={query.data.id} name={query.data.displayName} />
   );
@@ -29,7 +32,11 @@ export function Player({ navigation, route }) {
         {(player) => (
           <>
             <ProfileCard user={player} />
-            <InviteToTeam key={player.id} player={player} />
+            {isBlocked ? (
+              <BlockPerson key={player.id} id={player.id} name={player.displayName} />
+            ) : (
+              <InviteToTeam key={player.id} player={player} />
+            )}
             <Section title={t('discover.teams.title')} count={player.teams.length}>
               <Card variant="rows">
                 {player.teams.map((team) => (

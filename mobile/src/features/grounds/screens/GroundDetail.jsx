@@ -5,6 +5,7 @@ import { useMe } from '../../../api/me';
 import { Callout } from '../../../components/Callout';
 import { Capsule } from '../../../components/Capsule';
 import { Header } from '../../../components/Header';
+import { HiddenCallout } from '../../../components/Hidden';
 import { Page } from '../../../components/Page';
 import { hasData, QueryState } from '../../../components/QueryState';
 import { MoreMenu } from '../../safety/components/MoreMenu';
@@ -52,7 +53,9 @@ export function GroundDetail({ navigation, route }) {
           <>
             {ground.photos.length > 0 && <Gallery photos={ground.photos} />}
             <GroundFacts ground={ground} />
-            {ground.active ? (
+            {ground.hiddenAt ? (
+              <HiddenCallout kind="ground" />
+            ) : ground.active ? (
               <SlotPicker
                 key={ground.id}
                 ground={ground}

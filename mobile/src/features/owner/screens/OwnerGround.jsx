@@ -39,13 +39,15 @@ export function OwnerGround({ navigation, route }) {
                 onPress={() => navigation.popTo('OwnerConsole', { tab: 'bookings' })}
               />
             )}
-            <Button
-              write
-              variant="secondary"
-              icon="plus"
-              title={t('owner.anotherCourt')}
-              onPress={() => navigation.navigate('GroundForm', { copyOf: groundId })}
-            />
+            {!ground.hiddenAt && (
+              <Button
+                write
+                variant="secondary"
+                icon="plus"
+                title={t('owner.anotherCourt')}
+                onPress={() => navigation.navigate('GroundForm', { copyOf: groundId })}
+              />
+            )}
             <OpenOrClose query={query} />
           </OwnersOnly>
         )}

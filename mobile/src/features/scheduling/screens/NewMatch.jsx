@@ -3,6 +3,7 @@ import { isLeader } from '#rules/roster.js';
 import { teamIdsOf } from '#rules/sides.js';
 import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
+import { HiddenCallout } from '../../../components/Hidden';
 import { Page } from '../../../components/Page';
 import { hasData, NoData } from '../../../components/QueryState';
 import { useBooking } from '../../bookings/queries';
@@ -35,8 +36,10 @@ export function NewMatch({ navigation, route }) {
     if (again.data) return teamIdsOf(again.data).includes(id);
     return !booking.data?.teamId || booking.data.teamId === id;
   }
-  const teams = myTeams.data.filter(canPlay);
-  if (teams.some(({ id }) => !teamId || id === teamId)) {
+  const led = myTeams.data.filter(canPlay);
+  const teams = led.filter(({ hiddenAt }) => !hiddenAt);
+  const isMeant = ({ id }) => !teamId || id === teamId;
+  if (teams.some(isMeant)) {
     return (
       <NewMatchForm
         key={[teamId, bookingId, againId].join()}
@@ -46,6 +49,13 @@ export function NewMatch({ navigation, route }) {
         booking={booking.data}
         again={again.data}
       />
+    );
+  }
+  if (led.some(isMeant)) {
+    return (
+      <Page header={header}>
+        <HiddenCallout kind="team" />
+      </Page>
     );
   }
   if (myTeams.data.every(({ viewer }) => !viewer.role)) {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
+import { HiddenBadge } from '../../../components/Hidden';
 import { NameCard } from '../../../components/NameCard';
 import { TeamLogo } from '../../../components/TeamLogo';
 import { usePlaces } from '../../places/queries';
@@ -25,6 +26,7 @@ export function TeamCard({ team, children }) {
       facts={facts}
       onPress={() => navigation.navigate('TeamDetail', { teamId: team.id })}
     >
+      {team.hiddenAt && <HiddenBadge />}
       <Standing team={team} />
       <Badge
         icon="handshake"
