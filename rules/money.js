@@ -35,3 +35,6 @@ export function formatMoney(amount, currency) {
   const grouped = whole.replace(/\B(?=(\d{3})+$)/g, ',');
   return `${currency} ${grouped}${/[1-9]/.test(fraction) ? `.${fraction}` : ''}`;
 }
+
+/** For a field: "1500", as a person would type it. */
+export const asTyped = (amount) => amount?.replace(/\.0+$/, '') ?? '';

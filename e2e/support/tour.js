@@ -130,6 +130,7 @@ export const TOUR = {
       sheet(/^Free.*10:00–.*Sallaghari/),
       instead(sheet(/^Blocked.*15:00/)),
     ],
+    ['OwnerConsole', 'owner', press('Previous day')],
     ['OwnerTotals', 'owner/totals', ...tabs('Day', 'Month')],
     ['OwnerGround', 'owner/grounds/:ground'],
     ['GroundForm', 'owner/ground-form/:ground', sheet('Add a price band')],

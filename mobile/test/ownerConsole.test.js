@@ -23,6 +23,9 @@ test('one owner cannot manage another’s ground', async () => {
 
 test('a new owner is led to list a ground', async () => {
   await openApp({ as: await world.user({ role: 'owner' }) });
+  await tap(/^List your ground/);
+  await see('Ground name');
+  await tap('Back');
   await tap('Owner Console');
   await see('No grounds listed yet');
 });
@@ -77,6 +80,7 @@ test('a regular is booked every week, marked paid, called, and cancelled onward'
   await tap(/^Ram, Paid, .*18:00–19:00/);
   await tap('Cancel booking');
   await tap('This and the following', 'radio');
+  await see('Cancel this booking and those of the later weeks?');
   await tap('Cancel booking');
   await see('Cancelled by the ground');
   expect((await ground.owner.get(`/grounds/${ground.id}/busy`)).items).toHaveLength(1);
@@ -156,7 +160,7 @@ test('yesterday’s no-show is marked, and shows on that player’s next booking
   await advanceClock(msBetween(now(), world.at(2, '09:00')));
   await openApp({ as: ground.owner, at: 'owner' });
   await tap('Previous day');
-  await tap(/^Asha, 18:00–19:00/);
+  await tap(/^Asha, Not paid, 18:00–19:00/);
   await see(asha.contact);
   await tap('No-show', 'radio');
   await tap('Back');
@@ -185,4 +189,35 @@ test('after midnight, the sheet opens on today, with what is left of the night',
   await openApp({ as: ground.owner, at: 'owner' });
   await see('01:00–02:00');
   await screen.findByRole('button', { name: /^Today, / });
+});
+
+test('a booking that is over shows as not paid, and asks for no money once paid or cancelled', async () => {
+  const ground = await world.ground();
+  const book = (customerName, time) =>
+    ground.owner.post('/owner/bookings', {
+      groundId: ground.id,
+      startAt: world.at(1, time),
+      customerName,
+    });
+  await book('Ram', '10:00');
+  await ground.owner.post(`/bookings/${(await book('Sita', '11:00')).items[0].id}/cancel`, {});
+  await advanceClock(msBetween(now(), world.at(1, '12:00')));
+  await openApp({ as: ground.owner, at: 'owner' });
+  await tap(/^Ram, Not paid/);
+  await see('Pay at venue');
+  await tap('Paid', 'radio');
+  await waitFor(() => expect(screen.queryByText('Pay at venue')).toBeNull());
+  await tap('Back');
+  await tap(/Sita/);
+  await see('Cancelled by the ground');
+  expect(screen.queryByText('Pay at venue')).toBeNull();
+});
+
+test('a ground’s form shows its prices as they were typed', async () => {
+  const prices = [{ days: [6], from: '06:00', to: '22:00', price: '2000' }];
+  const ground = await world.ground({ prices });
+  await openApp({ as: ground.owner, at: `owner/ground-form/${ground.id}` });
+  await screen.findByDisplayValue('1500');
+  await tap(/^Sat 06:00/);
+  await screen.findByDisplayValue('2000');
 });

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+import { asTyped } from '#rules/money.js';
 import { groundSchema } from '#rules/schemas/grounds.js';
 import { useCreation } from '../../api/creations';
 import { useConfig } from '../../api/deployment';
@@ -23,6 +24,8 @@ const BLANK = {
   phone: '',
 };
 
+const withTypedPrice = (ground) => ({ ...ground, pricePerSlot: asTyped(ground.pricePerSlot) });
+
 /** Edits `ground`, or lists one, starting from any `copy`. Nothing changes before Save, not even photos. */
 export function useGroundForm({ ground, copy }, onSaved) {
   const [added, setAdded] = useState([]);
@@ -37,10 +40,11 @@ export function useGroundForm({ ground, copy }, onSaved) {
   }
 
   const blank = { ...BLANK, cityId: useMe().cityId, currency: useConfig().data.currency ?? '' };
+  const record = useMemo(() => ground && withTypedPrice(ground), [ground]);
   const form = useRecordForm({
     schema: groundSchema,
-    record: ground,
-    blank: copy ? pick(copy, Object.keys(blank)) : blank,
+    record,
+    blank: copy ? pick(withTypedPrice(copy), Object.keys(blank)) : blank,
     creation: useCreation(groundCreation, { extras: added }),
     save: useSaveGround(ground?.id).mutateAsync,
     afterSave: savePhotos,

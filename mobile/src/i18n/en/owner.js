@@ -3,6 +3,8 @@ export const owner = {
   tab: { bookings: 'Bookings', grounds: 'Grounds', tournaments: 'Tournaments' },
   noGrounds: 'No grounds listed yet',
   noGroundsHint: 'List yours with its hours and price, and players can book it at once.',
+  firstGround: 'List your ground',
+  firstGroundHint: 'Take bookings from players and by phone, on one day sheet.',
   noTournaments: 'No tournaments of yours yet',
   noTournamentsHint: 'Announce one, list its teams, and name the winner when it is over.',
 

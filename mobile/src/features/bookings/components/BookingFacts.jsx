@@ -9,12 +9,17 @@ import { formatSpan } from '../../grounds/days';
 export function BookingFacts({ booking, now, onPressGround }) {
   const { t } = useTranslation();
   const { groundName, address, startAt, price, currency, teamName } = booking;
+  const isOwed = !booking.status?.startsWith('cancelled') && booking.outcome !== 'paid';
   return (
     <Card variant="rows">
       <Row icon="stadium-variant" title={groundName} subtitle={address} onPress={onPressGround} />
       <Row icon="calendar-clock" title={formatSpan(booking)} subtitle={formatDay(startAt, now)} />
       {booking.weeklyId ? <Row icon="repeat" title={t('bookings.everyWeek')} /> : null}
-      <Row icon="cash" title={formatMoney(price, currency)} subtitle={t('bookings.payAtVenue')} />
+      <Row
+        icon="cash"
+        title={formatMoney(price, currency)}
+        subtitle={isOwed && t('bookings.payAtVenue')}
+      />
       {teamName ? (
         <Row icon="shield-account-outline" title={teamName} subtitle={t('bookings.forTeam')} />
       ) : null}

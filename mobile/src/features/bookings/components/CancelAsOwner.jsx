@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { whyNotCancelBooking } from '#rules/bookings.js';
 import { MAX_LENGTH } from '#rules/limits.js';
@@ -21,12 +22,17 @@ export function CancelAsOwner({ booking, now }) {
     defaultValues: { reason: '', scope: 'this' },
     write: useCancelBooking(booking),
   });
+  const scope = useWatch({ control: form.control, name: 'scope' });
   if (whyNotCancelBooking({ booking, asOwner: true, now })) return null;
   const action = { write: true, variant: 'danger', title: t('bookings.cancel.action') };
   return (
     <>
       <Button {...action} onPress={() => setOpen(true)} />
-      <Sheet visible={open} title={t('bookings.cancel.question')} onClose={() => setOpen(false)}>
+      <Sheet
+        visible={open}
+        title={t('bookings.cancel.question', { context: scope })}
+        onClose={() => setOpen(false)}
+      >
         {booking.weeklyId ? (
           <FormChoice
             form={form}

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { formatMoney } from '#rules/money.js';
+import { asTyped, formatMoney } from '#rules/money.js';
 import { squadSchema } from '#rules/schemas/matches.js';
 import { sideOf } from '#rules/sides.js';
 import { placesTaken } from '#rules/squads.js';
@@ -31,8 +31,6 @@ export function PlacesSheet(props) {
     </EditSheet>
   );
 }
-
-const asTyped = (amount) => amount?.replace(/\.0+$/, '') ?? '';
 
 export function FeeSheet(props) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { whyTooFine } from '#rules/money.js';
+import { asTyped, whyTooFine } from '#rules/money.js';
 import { WEEKDAYS, weekdayName, whyBandsOverlap } from '#rules/prices.js';
 import { bandSchema } from '#rules/schemas/grounds.js';
 import { Button } from '../../../components/Button';
@@ -17,7 +17,13 @@ export function BandSheet({ band, ground, onDone, onRemove, onClose }) {
   const { t } = useTranslation();
   const form = useForm({
     resolver: yupResolver(bandSchema),
-    defaultValues: band ?? { days: [], from: ground.openTime, to: ground.closeTime, price: '' },
+    defaultValues: {
+      days: [],
+      from: ground.openTime,
+      to: ground.closeTime,
+      ...band,
+      price: asTyped(band?.price),
+    },
   });
   const close = useCloseGuard(form.formState.isDirty, onClose);
   const field = (name) => ({ form, name, label: t(`prices.${name}`) });

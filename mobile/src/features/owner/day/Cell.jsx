@@ -11,9 +11,10 @@ const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: TIGHT_TEXT_SCALE };
 
 function describe(t, { booking, block, price, endAt }, currency, now) {
   if (booking) {
-    const { booker, outcome } = booking;
+    // Once it is over, what the owner needs to see is that the money has not come.
+    const outcome = booking.outcome ?? (endAt <= now ? 'none' : null);
     return {
-      title: booker.displayName ?? t('terms.deletedUser'),
+      title: booking.booker.displayName ?? t('terms.deletedUser'),
       note: outcome && t(`bookings.outcome.${outcome}`),
       tone: OUTCOME_TONES[outcome] ?? 'accent',
     };

@@ -59,6 +59,8 @@ export function Grid({ courts, date, now, onPressCell, onPressCourt, children })
       </ScrollView>
       <ScrollView
         ref={rows}
+        // A past day may have no cell that takes focus, and a keyboard must still scroll it.
+        tabIndex={0}
         onContentSizeChange={scrollToStart}
         contentContainerStyle={{ paddingBottom }}
       >

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { MAX_WEEKS } from '#rules/day-sheet.js';
+import { asTyped } from '#rules/money.js';
 import { phoneBookingSchema } from '#rules/schemas/day-sheet.js';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
@@ -34,7 +35,7 @@ export function PhoneBookingSheet({ court, slot, now, onBlock, onClose }) {
       groundId: court.id,
       customerName: '',
       customerPhone: '',
-      price: slot.price.replace(/\.0+$/, ''),
+      price: asTyped(slot.price),
       weeks: '1',
     },
     write: useBookByPhone(court.id),
