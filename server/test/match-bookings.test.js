@@ -147,8 +147,10 @@ test('the upgrade ties each stored booking to one match that it fits', async () 
   await app.db.raw('drop index bookings_of_match');
   await app.db.raw('alter table bookings drop column "matchId"');
   await up(app.db);
-  for (const [{ home, ground }, match, isTied] of cases) {
-    const { booked, groundId } = await read(home.captain, match);
+  // Not through the API: PostgreSQL refuses what the server prepared before the columns moved.
+  for (const [{ ground }, { id }, isTied] of cases) {
+    const { groundId } = await app.db('matches').where({ id }).first('groundId');
+    const booked = Boolean(await app.db('bookings').where({ matchId: id }).first('id'));
     assert.deepEqual([booked, groundId], [isTied, isTied ? ground.id : null]);
   }
 });
