@@ -29,6 +29,12 @@ async function getReady(team, { matchId }) {
   await team.captain.post(`/matches/${matchId}/ready`, {});
 }
 
+const operate = (action, kind, { id }) =>
+  app.context.transact(null, async (work) => {
+    await lockHideable(work, kind, id);
+    await action(work, kind, id, { today: work.today });
+  });
+
 async function drawn(count, plan, fields) {
   const teams = await teamsOf(count);
   const cup = await cupOf(app, teams, { sport, ...fields });
@@ -153,16 +159,11 @@ test('a withdrawal, a disbanding and a hiding are walkovers, told once', async (
   for (const person of disbands.people.toReversed()) {
     await person.delete(`/teams/${disbands.id}/members/${person.id}`);
   }
-  const operate = (action) =>
-    app.context.transact(null, async (work) => {
-      await lockHideable(work, 'team', hidden.id);
-      await action(work, 'team', hidden.id, { today: work.today });
-    });
   const points = async () =>
     (await cup.read()).table.find(({ name }) => name === stays.name).points;
-  await operate(hide);
+  await operate(hide, 'team', hidden);
   assert.deepEqual([(await ahead(stays)).length, await points()], [1, 9]);
-  await operate(unhide);
+  await operate(unhide, 'team', hidden);
   assert.deepEqual([(await ahead(stays)).length, await points()], [2, 6]);
 });
 
@@ -182,6 +183,39 @@ test('calling off, or deleting the organiser, cancels what is unplayed', async (
       assert.equal((await app.notices(team.people[1], 'match_cancelled')).length, 1);
     }
   }
+});
+
+test('a tournament that is hidden and shown again gets its matches back', async () => {
+  const { cup, teams } = await drawn(3, { format: 'league' });
+  await operate(hide, 'tournament', cup);
+  assert.deepEqual(await ahead(teams[0]), []);
+  await operate(unhide, 'tournament', cup);
+  assert.equal((await ahead(teams[0])).length, 2);
+});
+
+test('a result that was rated can be removed, and the draw redone', async () => {
+  const { cup, teams, fixtures } = await drawn(2, {}, { from: -1 });
+  const [final] = fixtures;
+  await cup.score(final, 1, 0);
+  await teams[0].captain.post(`/matches/${final.matchId}/rating`, { level: 'easy' });
+  await cup.clear(final);
+  assert.equal((await cup.draw({ seeds: cup.plan.seeds.toReversed() })).status, 200);
+});
+
+test('a team that is away to a bare name can share, list and find players for its match', async () => {
+  const [team] = await teamsOf(1);
+  const cup = await cupOf(app, ['Army Club', team], { sport });
+  const [{ matchId }] = (await cup.draw()).body.fixtures;
+  const addresses = [
+    await team.captain.get(`/matches/${matchId}/link`),
+    await team.captain.get(`/matches/${matchId}/calendar`),
+  ];
+  for (const { url } of addresses) {
+    const { bytes } = await app.anonymous.call('GET', new URL(url).pathname);
+    assert.match(String(bytes), /Army Club/);
+  }
+  const guest = await app.standIn({ id: matchId }, team);
+  assert.equal((await guest.get('/home')).matches[0].homeTeam.name, 'Army Club');
 });
 
 test('a day of fixtures asks and reminds a squad once, and never for a score', async () => {

@@ -6,6 +6,11 @@ import { sqlite } from './sqlite.js';
 /** Rows for one insert: SQLite takes at most 500 as Knex writes them. */
 export const INSERT_BATCH = 400;
 
+export const inBatches = (rows) =>
+  Array.from({ length: Math.ceil(rows.length / INSERT_BATCH) }, (_, index) =>
+    rows.slice(index * INSERT_BATCH, (index + 1) * INSERT_BATCH),
+  );
+
 /** All that differs between the two engines, for a database or one of its transactions. */
 export const engineOf = (db) => (db.client.dialect === 'postgresql' ? postgres : sqlite);
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { whyReadOnly } from '#rules/chat.js';
+import { inBatches } from '../../db/database.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
 import { withoutBlockers } from '../access/blocks.js';
 import { keyOfTeams, lockTeams } from '../access/members.js';
@@ -7,21 +8,25 @@ import { requireWithinLimits } from './limits.js';
 import { findMessage, leadersIn, readConversation, teamIdsIn } from './queries.js';
 
 /** Opens the conversation of one team's leaders, or of two teams'. A pair's is reused. */
-export async function openConversation(work, teamIds) {
-  const [firstTeamId, secondTeamId = null] = teamIds.toSorted();
-  await work
-    .db('conversations')
-    .insert({
+export const openConversation = (work, teamIds) => openConversations(work, [teamIds]);
+
+/** The same for many, no two of them alike. */
+export async function openConversations({ db, now }, lists) {
+  const rows = lists.map((teamIds) => {
+    const [firstTeamId, secondTeamId = null] = teamIds.toSorted();
+    return {
       id: randomUUID(),
       channelName: keyOfTeams(teamIds),
       kind: secondTeamId ? 'challenge' : 'team_leaders',
       firstTeamId,
       secondTeamId,
       lastSeq: 0,
-      updatedAt: work.now,
-    })
-    .onConflict('channelName')
-    .merge(['updatedAt']);
+      updatedAt: now,
+    };
+  });
+  for (const batch of inBatches(rows)) {
+    await db('conversations').insert(batch).onConflict('channelName').merge(['updatedAt']);
+  }
 }
 
 const storeRead = ({ db, userId }, conversationId, seq) =>

@@ -1,6 +1,7 @@
 import { asOf } from '#rules/matches.js';
 import { nextCheckAt } from '#rules/reminders.js';
 import { HOUR, minus } from '#rules/time.js';
+import { inBatches } from '../../db/database.js';
 import { matchesOf } from '../access/matches.js';
 import { everyoneIn } from '../access/members.js';
 import { retractAbout, retractLike } from '../notices/notify.js';
@@ -10,7 +11,6 @@ import { applyMove, storeMove } from './move-store.js';
 // What a tournament's draw does to its fixtures' matches. All of it needs their teams' locks, and
 // sends no notice.
 
-const BATCH = 100;
 // What a side's own people put into a match.
 const SIDE_TABLES = ['availability', 'squads', 'links', 'wanted_posts', 'bookings'];
 const ONE_OUTING = 12 * HOUR;
@@ -22,9 +22,9 @@ function standingAt(match, now) {
   return { status, completedAt, nextCheckAt: nextCheckAt(match, now) };
 }
 
-export function insertMatches({ db, now }, matches) {
+export async function insertMatches({ db, now }, matches) {
   const rows = matches.map((match) => ({ ...match, ...standingAt(match, now) }));
-  return db.batchInsert('matches', rows, BATCH).transacting(db);
+  for (const batch of inBatches(rows)) await db('matches').insert(batch);
 }
 
 /** A time ahead is asked about afresh. One that has passed only corrects the record, so answers stay. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MAIL_WAIT, NOTICE_TYPES, QUIET_FOR, subjectOf } from '#rules/notices.js';
 import { minus, plus } from '#rules/time.js';
-import { INSERT_BATCH } from '../../db/database.js';
+import { inBatches } from '../../db/database.js';
 
 /** The notices that this transaction has stored so far. */
 export const noticesOf = (work) =>
@@ -60,9 +60,7 @@ export async function notifyEach(work, list) {
   for (const [userIds, notice] of list) {
     rows.push(...(await rowsFor(work, userIds, notice, [...noticesOf(work), ...rows])));
   }
-  for (let start = 0; start < rows.length; start += INSERT_BATCH) {
-    await store(work, rows.slice(start, start + INSERT_BATCH));
-  }
+  for (const batch of inBatches(rows)) await store(work, batch);
 }
 
 /**

@@ -3,6 +3,7 @@ import { consequencesOf, whyNotAsShown } from '#rules/consequences.js';
 import { seedingOf } from '#rules/draws.js';
 import { scheduleOf, whyNotDraw, whyNotKickOffAt } from '#rules/fixtures.js';
 import { problem } from '#rules/problems.js';
+import { inBatches } from '../../../db/database.js';
 import { enforce } from '../../../services/refusal.js';
 import { everyoneIn } from '../../access/members.js';
 import { settleBookings } from '../../grounds/booking-ties.js';
@@ -16,8 +17,6 @@ import { lockOpenTournament } from '../tournament.js';
 import { newsOfMove } from './news.js';
 import { settleDraw } from './settle.js';
 import { isPlaying, readDraw } from './state.js';
-
-const BATCH = 100;
 
 const pairOf = ({ homeEntryId, awayEntryId }) => `${homeEntryId} ${awayEntryId}`;
 const outlineOf = (fixtures) => fixtures.map((each) => `${pairOf(each)} ${each.startAt}`).join();
@@ -37,7 +36,7 @@ async function storeDraw({ db }, tournamentId, entryIds, fixtures) {
     tournamentId,
     startAt: fixture.matchId ? null : fixture.startAt,
   }));
-  await db.batchInsert('tournament_fixtures', rows, BATCH).transacting(db);
+  for (const batch of inBatches(rows)) await db('tournament_fixtures').insert(batch);
 }
 
 /** Moves the old draw's matches that `fixtures` keep, and gives the news of it. */

@@ -1,8 +1,9 @@
 import { isScored, isWalkover } from '#rules/fixtures.js';
 import { isSamePlace } from '#rules/moves.js';
 import { SIDES, isOwnMatch, teamIdsOf } from '#rules/sides.js';
+import { inBatches } from '../../../db/database.js';
 import { everyoneIn } from '../../access/members.js';
-import { openConversation } from '../../chat/actions.js';
+import { openConversations } from '../../chat/actions.js';
 import { settleBookings } from '../../grounds/booking-ties.js';
 import { storeCancelled } from '../../matches/cancel.js';
 import { newMatch, sideColumns } from '../../matches/create.js';
@@ -45,11 +46,19 @@ function matchFor(work, { tournament }, fixture, sides) {
 async function open(work, draw, opening) {
   const matches = opening.map(({ fixture, sides }) => matchFor(work, draw, fixture, sides));
   await insertMatches(work, matches);
+  const handedOver = opening.map(({ fixture }, index) => ({
+    ...fixture,
+    ...{ startAt: null, homeScore: null, awayScore: null },
+    tournamentId: draw.tournament.id,
+    matchId: matches[index].id,
+  }));
+  // An upsert, since that updates many rows in one statement on both engines.
+  for (const batch of inBatches(handedOver)) {
+    await work.db('tournament_fixtures').insert(batch).onConflict('id').merge();
+  }
   const news = [];
   for (const [index, match] of matches.entries()) {
     const { fixture } = opening[index];
-    const handedOver = { startAt: null, homeScore: null, awayScore: null };
-    await storeFixture(work, fixture, { matchId: match.id, ...handedOver });
     news.push(newsOf('match_scheduled', fixture, match, await draw.teamsOf(match)));
   }
   return news;
@@ -98,7 +107,7 @@ async function followMatches(work, news, cancelReason) {
   const ahead = matchesWith('match_scheduled').filter(({ startAt }) => startAt > work.now);
   const placedIds = [...ahead, ...matchesWith('match_moved')].map(({ id }) => id);
   await settleBookings(work, placedIds);
-  for (const match of ahead) if (!isOwnMatch(match)) await openConversation(work, teamIdsOf(match));
+  await openConversations(work, ahead.filter((match) => !isOwnMatch(match)).map(teamIdsOf));
 }
 
 /** Makes, changes and cancels matches until they agree with `fixtures`. Gives the news of it. */

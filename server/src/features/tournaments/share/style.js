@@ -19,6 +19,7 @@ export const STYLE = html`<style>
   .place { display: flex; align-items: center }
   .place .fixture { width: 120px; margin: 4px 0; padding: 8px }
   .place .side { gap: 4px }
+  .place .side + .side { margin-top: 3px; padding-top: 3px; border-top: 1px solid #ffffff26 }
   .place bdi { max-height: 2.9em; overflow: hidden }
   .fork { width: 6px; height: 50%; border: 1px solid #8794a6; border-left: 0 }
   .stem { width: 6px; border-top: 1px solid #8794a6 }
