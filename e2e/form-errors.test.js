@@ -33,7 +33,7 @@ test('what the server refuses is scrolled to', async () => {
   const other = await app.user();
   const page = await app.open(await app.user(), 'settings/profile', SMALL_PHONE);
   await fill(page, 'Username', other.username);
-  await tap(page, 'Agree and save');
+  await tap(page, 'Save profile');
   await inView(text(page, 'Username taken'));
 });
 
