@@ -6,7 +6,7 @@ import { transactAsOperator } from '../server/src/db/relay.js';
 import { hide } from '../server/src/features/moderation/hiding.js';
 import { scratch } from '../server/test/support/cli.js';
 import { startJourney } from './support/journey.js';
-import { field, fill, see, tap } from './support/steps.js';
+import { control, field, fill, see, signIn, tap } from './support/steps.js';
 
 test('a captain rewords a refused message, and sees at once that their team is hidden', async (t) => {
   const BANNED_WORDS_FILE = path.join(await scratch(t), 'words.txt');
@@ -30,4 +30,15 @@ test('a captain rewords a refused message, and sees at once that their team is h
   await transactAsOperator(app.context, (work) => hide(work, 'team', team.id, {}));
   await app.runJobs();
   await see(page, /^Only its members can see this team.*Help in Settings\.$/);
+});
+
+test('a suspended person can write to the operator, or delete their account', async (t) => {
+  const app = await startJourney({ OPERATOR_EMAIL: 'help@play.example' });
+  t.after(app.close);
+  const { id, contact } = await app.user();
+  await app.db('accounts').where({ id }).update({ suspendedAt: app.clock.now() });
+  const page = await app.open(null);
+  await signIn(page, app, contact);
+  await see(page, 'help@play.example');
+  await control(page, /^Delete my account/, 'link').waitFor();
 });

@@ -12,6 +12,7 @@ import { sizes, type } from '../../../theme/tokens';
 import { useVerifyCode } from '../queries';
 import { Resend } from './Resend';
 import { Step } from './Step';
+import { SuspendedHelp } from './SuspendedHelp';
 
 /** `request` is what `useCodeRequest` holds. */
 export function CodeStep({ request, onResent, onSignedIn, onChangeContact }) {
@@ -49,6 +50,7 @@ export function CodeStep({ request, onResent, onSignedIn, onChangeContact }) {
         <Button write title={t('auth.verify')} busy={form.busy} onPress={form.submit} />
         <Resend contact={contact} askedAt={askedAt} onResent={onResent} />
       </Step>
+      {form.failure?.code === 'suspended' && <SuspendedHelp />}
       <Button
         variant="quiet"
         icon="arrow-left"

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { PolicyLinks } from '../../../components/PolicyLinks';
 import { Text } from '../../../components/Text';
-import { PolicyLinks } from './PolicyLinks';
 
 /** What stands above an Agree button. */
 export function Terms() {

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useConfig } from '../../../api/deployment';
 import { Card } from '../../../components/Card';
 import { Header } from '../../../components/Header';
+import { LinkRow } from '../../../components/LinkRow';
 import { Page } from '../../../components/Page';
+import { PolicyLinks } from '../../../components/PolicyLinks';
 import { Row } from '../../../components/Row';
-import { LinkRow } from '../components/LinkRow';
-import { PolicyLinks } from '../components/PolicyLinks';
 
 export function Help() {
   const { t } = useTranslation();

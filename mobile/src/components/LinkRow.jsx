@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { Row } from '../../../components/Row';
-import { colors, sizes } from '../../../theme/tokens';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { colors, sizes } from '../theme/tokens';
 
 /** A `Row` that leaves the app for `url`. A phone may have nothing that opens it, such as mail. */
 export const LinkRow = ({ url, ...row }) => (

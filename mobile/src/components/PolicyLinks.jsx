@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { POLICY_PATHS } from '#rules/links.js';
-import { Card } from '../../../components/Card';
-import { SERVER_URL } from '../../../services/buildSettings';
+import { Card } from './Card';
+import { SERVER_URL } from '../services/buildSettings';
 import { LinkRow } from './LinkRow';
 
 const ICONS = {
