@@ -104,6 +104,22 @@ test('a match is left out after a no, until it has a new time, and after leaving
   assert.deepEqual([await kindsFor(player), await statusAt(single)], [[], 404]);
 });
 
+test('a match says so while its reader is on the waiting list', async () => {
+  const team = await app.team({ name: 'Smash', sport: 'badminton', size: 3 });
+  const [captain, player] = team.people;
+  const match = await app.ownMatch(team, { maxPlayers: 1 });
+  const titleFor = async (person) => (await eventsAt(await addressFor(person)))[0].summary;
+  const title = 'Badminton with Smash';
+  await app.answer(match, [captain, player], 'yes');
+  assert.deepEqual(await Promise.all(team.people.map(titleFor)), [
+    title,
+    `Waiting list: ${title}`,
+    title,
+  ]);
+  await app.answer(match, [captain], 'maybe');
+  assert.equal(await titleFor(player), title);
+});
+
 test('a stand-in has their one week of a series, until they drop out', async () => {
   const team = await app.team();
   const match = await app.ownMatch(team, { repeat: 'weekly' });

@@ -40,9 +40,10 @@ export const serverText = {
   },
   calendar: {
     fixture: '{{first}} vs {{second}}',
-    alone: '{{sport}}: {{first}}',
+    alone: '{{sport}} with {{first}}',
     booking: 'Booking: {{ground}}',
     cancelled: 'Cancelled: {{title}}',
+    waiting: 'Waiting list: {{title}}',
     matchHint: 'Answer, and see the latest:',
     bookingHint: 'See the booking:',
   },
@@ -54,6 +55,11 @@ export const serverText = {
   mail: {
     subject: '{{text}} (and {{count}} more)',
     answer: 'Answer Yes, Maybe or No',
+    review: 'Review your answer',
+    place: 'Where: {{place}}',
+    place_sms: '({{place}})',
+    answerAgain: 'Your {{state}} was for the old time, so please answer again.',
+    answerAgain_sms: 'Answer again:',
     open: {
       match: 'Open the match',
       booking: 'Open the booking',

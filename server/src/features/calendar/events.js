@@ -2,6 +2,7 @@ import ical from 'ical-generator';
 import { URL_SCHEME, bookingPath, matchPath, webLink } from '#rules/links.js';
 import { MATCH_LENGTH } from '#rules/matches.js';
 import { sidesOf } from '#rules/sides.js';
+import { waitsBehind } from '#rules/squads.js';
 import { contained } from '#rules/text.js';
 import { HOUR, SECOND, plus } from '#rules/time.js';
 
@@ -32,11 +33,14 @@ export function matchEvent(context, match) {
   const { t } = context;
   const [first, second] = sidesOf(match).map(({ team }) => team.name);
   const sport = t(`terms.sport.${match.sport}`);
+  const title = t(second ? 'calendar.fixture' : 'calendar.alone', { first, second, sport });
+  const isCancelled = match.status === 'cancelled';
+  const isWaiting = !isCancelled && waitsBehind(match.yesesBefore, match.maxPlayers);
   return toEvent(context, {
     uid: `match-${match.id}`,
     moves: match.moveVersion,
-    isCancelled: match.status === 'cancelled',
-    title: t(second ? 'calendar.fixture' : 'calendar.alone', { first, second, sport }),
+    isCancelled,
+    title: isWaiting ? t('calendar.waiting', { title }) : title,
     hint: t('calendar.matchHint'),
     path: matchPath(match.id),
     start: match.startAt,

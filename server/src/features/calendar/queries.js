@@ -5,11 +5,28 @@ import { teamIdsOfUser } from '../access/members.js';
 import { playedByUser } from '../access/stand-ins.js';
 import { fixtures, toFixture } from '../matches/fixtures.js';
 
+/** Where the user's yes stands in its side's order. Without a yes, `maxPlayers` is null. */
+function turnOf(db, userId) {
+  const besideMyYes = (table) =>
+    db('availability as mine')
+      .join({ side: table }, { 'side.matchId': 'mine.matchId', 'side.teamId': 'mine.teamId' })
+      .where({ 'mine.matchId': db.ref('matches.id'), 'mine.userId': userId, 'mine.state': 'yes' });
+  return [
+    besideMyYes('squads').select('side.maxPlayers').as('maxPlayers'),
+    besideMyYes('availability')
+      .where('side.state', 'yes')
+      .where('side.turn', '<', db.ref('mine.turn'))
+      .count()
+      .as('yesesBefore'),
+  ];
+}
+
 const matchesOfUser = (db, userId) =>
   fixtures(db)
     .select('matches.moveVersion', {
       address: db.raw('case when ?? is null then ?? end', ['grounds.hiddenAt', 'grounds.address']),
     })
+    .select(turnOf(db, userId))
     .where(playedByUser(db, userId));
 
 export const findMatch = async (db, { userId, matchId }) =>
