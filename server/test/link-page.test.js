@@ -46,6 +46,24 @@ test('it shows one side’s line-up and a preview, and nothing private', async (
   assert.match(wordsOn(await open(link.slice(0, -1))), /This link no longer works/);
 });
 
+test('a name is not sent to the app, is asked again after a move, and sees no squad once it is off', async () => {
+  const team = await app.team();
+  const hari = await app.name(team, 'Hari');
+  const match = await app.ownMatch(team);
+  const link = await sideLink(team, match);
+  const words = async () => wordsOn(await open(`${link}?as=${hari.id}`));
+  await submit(link, { state: 'yes', userId: hari.id });
+  assert.match(await words(), /The squad In · 1 .* you get reminders.* Ask to join/);
+  assert.doesNotMatch(await words(), /in the app|New to/);
+  await team.captain.post(`/matches/${match.id}/move`, { startAt: app.at(3, '08:00') });
+  assert.match(await words(), /answer again\. You had said Yes\. Yes Maybe No/);
+  await team.captain.post(`/matches/${match.id}/cancel`, { reason: 'Dashain' });
+  assert.match(await words(), /has been cancelled/);
+  assert.doesNotMatch(await words(), /No reply/);
+  await team.captain.post(`/teams/${team.id}/links/reset`);
+  assert.match(await words(), /no longer works .* you can answer in the app/);
+});
+
 test('what people typed stays text', async () => {
   const typed = '"><img src=x> {{name}} $t(terms.appName)';
   const team = await app.team({ name: typed });
@@ -121,7 +139,7 @@ test('a series’ link shows its next week, and a stale page answers for no othe
   assert.match(wordsOn(page), /The match on .* is cancelled/);
   assert.equal(hiddenIn(page).matchId, weeks[2].id);
   await cancel(weeks[2], 'following');
-  assert.match(wordsOn(await open(link, cookie)), /has no week ahead/);
+  assert.match(wordsOn(await open(link, cookie)), /is cancelled, and has no week ahead/);
   assert.equal((await submit(link, { state: 'yes', userId: hari.id })).status, 422);
 });
 

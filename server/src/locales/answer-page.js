@@ -19,7 +19,7 @@ export const answerPage = {
     maybe: 'You said maybe.',
     no: 'You said no.',
   },
-  moved: 'The time has changed. You had said {{state}}.',
+  moved: 'The time has changed, so please answer again. You had said {{state}}.',
   costsReady: 'The team is ready, and would not be without your yes.',
   full: 'All {{maxPlayers}} places are taken. A new yes joins the waiting list.',
   standIn: 'You are standing in. After a no, you need a new offer to come back.',
@@ -27,6 +27,7 @@ export const answerPage = {
   notSaved: 'Not saved. {{reason}}',
 
   squad: 'The squad of {{team}}',
+  squad_alone: 'The squad',
   groups: {
     placed: 'In · {{number}}',
     waiting: 'Waiting list · {{number}}',
@@ -40,16 +41,18 @@ export const answerPage = {
   answerInApp: 'Answer in the app',
   openInApp: 'Open in the app',
   phoneApp: 'I have the app installed',
-  stranger: 'New to {{team}}, or want reminders of its matches?',
+  stranger: 'New to {{team}}?',
+  wantReminders: 'With an account, you get reminders and hear when a match moves.',
   askToJoin: 'Ask to join',
 
   skipped: 'The match on {{startAt, date}} is cancelled.',
   closed: 'Answers closed at kick-off',
   seriesEnded: 'This weekly match has no week ahead',
+  seriesCancelled: 'This weekly match is cancelled, and has no week ahead',
   expired: 'A link stops showing names a day after its match.',
   gone: {
     title: 'This link no longer works',
-    hint: 'Check that you have all of it, or ask the captain for a new one.',
+    hint: 'Check that you have all of it, or ask the captain for a new one. If you have an account, you can answer in the app.',
   },
   droppedOut: { title: 'You have dropped out', hint: 'The team’s leaders have been told.' },
   failed: { title: 'That did not work' },

@@ -1,7 +1,7 @@
 import { showsNames } from '#rules/answer-links.js';
 import { URL_SCHEME, joinPath, matchPath, webLink } from '#rules/links.js';
 import { isUpcoming } from '#rules/matches.js';
-import { sideOf } from '#rules/sides.js';
+import { sideOf, teamIdsOf } from '#rules/sides.js';
 import { previewTags } from '../../../http/page-parts.js';
 import { html, page } from '../../../http/page.js';
 import { fixtureMarkup, meterMarkup, tallyOf, titleOf } from './fixture.js';
@@ -23,8 +23,9 @@ const inAppLink = (t, match, words, look) =>
 
 /** Why the page takes no answer. */
 function closedText(t, { match, hasEnded }) {
-  if (hasEnded) return t('answerPage.seriesEnded');
-  return t(match.status === 'cancelled' ? 'problems.match_cancelled' : 'answerPage.closed');
+  const isCancelled = match.status === 'cancelled';
+  if (hasEnded) return t(isCancelled ? 'answerPage.seriesCancelled' : 'answerPage.seriesEnded');
+  return t(isCancelled ? 'problems.match_cancelled' : 'answerPage.closed');
 }
 
 function headOf({ t, config }, view, team) {
@@ -41,8 +42,11 @@ function headOf({ t, config }, view, team) {
     ${preview}`;
 }
 
-const whoPlays = (t, { lineUp }, team) =>
-  section(heading(t('answerPage.squad', { team: team.name })), lineUpMarkup(t, lineUp, false));
+function whoPlays(t, { match, lineUp }, team) {
+  const context = teamIdsOf(match).length === 1 ? 'alone' : undefined;
+  const title = t('answerPage.squad', { context, team: team.name });
+  return section(heading(title), lineUpMarkup(t, lineUp, false));
+}
 
 /** For someone with an account, or whose personal link is for the side that they did not pick. */
 const sendToApp = (t, { link, match }) =>
@@ -56,18 +60,21 @@ const sendToApp = (t, { link, match }) =>
     !link.userId && button('?as=', t('answerPage.notMe')),
   );
 
-const otherWays = (t, { link, match }, team, words) =>
-  section(
-    inAppLink(t, match, words),
-    !link.userId &&
-      html`<p>${t('answerPage.stranger', { team: team.name })}</p>
-        <a href="${webLink('', joinPath(team.username))}">${t('answerPage.askToJoin')}</a>`,
-  );
+const joinOffer = (t, team, words) =>
+  html`<p>${t(`answerPage.${words}`, { team: team.name })}</p>
+    <a href="${webLink('', joinPath(team.username))}">${t('answerPage.askToJoin')}</a>`;
+
+function otherWays(t, { link, match, reader }, team, words) {
+  // The app has nothing to show someone who is only a name.
+  if (reader && !reader.hasAccount) return section(joinOffer(t, team, 'wantReminders'));
+  return section(inAppLink(t, match, words), !link.userId && joinOffer(t, team, 'stranger'));
+}
 
 function sectionsBelow(t, view, team) {
   const { link, match, lineUp, reader, now } = view;
   const toApp = otherWays(t, view, team, 'openInApp');
   if (!showsNames(match, now)) return [section(html`<p>${t('answerPage.expired')}</p>`), toApp];
+  if (match.status === 'cancelled') return [toApp];
   if (!isUpcoming(match, now)) return [whoPlays(t, view, team), toApp];
   const toAnswer = link.userId ? toApp : otherWays(t, view, team, 'answerInApp');
   if (reader) return [section(questionMarkup(t, view)), whoPlays(t, view, team), toAnswer];

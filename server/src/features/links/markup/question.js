@@ -6,10 +6,8 @@ import { icon, note } from './icons.js';
 
 /** What the reader should know before they tap. */
 function hintsFor(t, { match, link, reader, yesCount, maxPlayers }) {
-  const { state, earlierState } = reader;
-  const saidYes = state === 'yes';
+  const saidYes = reader.state === 'yes';
   return [
-    earlierState && t('answerPage.moved', { state: t(`terms.answer.${earlierState}`) }),
     saidYes && costsReady({ match, teamId: link.teamId, yesCount }) && t('answerPage.costsReady'),
     !saidYes && waitsBehind(yesCount, maxPlayers) && t('answerPage.full', { maxPlayers }),
     reader.standIn && t('answerPage.standIn'),
@@ -20,7 +18,8 @@ function hintsFor(t, { match, link, reader, yesCount, maxPlayers }) {
 /** "Can you play?", for a reader whom the link may answer for. */
 export function questionMarkup(t, view) {
   const { match, link, reader } = view;
-  const { displayName: name, group, position } = reader;
+  const { displayName: name, group, position, earlierState } = reader;
+  const moved = earlierState && t('answerPage.moved', { state: t(`terms.answer.${earlierState}`) });
   const button = (state) =>
     html`<button
       class="${state}"
@@ -30,10 +29,11 @@ export function questionMarkup(t, view) {
     >
       ${icon(state)}${t(`terms.answer.${state}`)}
     </button>`;
-  return html`<div class="row asked">
+  return html`<div class="row apart">
       <h2>${t('answerPage.questionFor', { name })}</h2>
-      ${!link.userId && html`<a class="small" href="?as=">${t('answerPage.notMe')}</a>`}
+      ${!link.userId && html`<a class="quiet" href="?as=">${t('answerPage.notMe')}</a>`}
     </div>
+    ${moved && note('waiting', moved)}
     <form method="post" action="${answerLink('', link.token)}">
       ${!link.userId && html`<input type="hidden" name="userId" value="${reader.userId}" />`}
       <input type="hidden" name="matchId" value="${match.id}" />

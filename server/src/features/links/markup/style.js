@@ -39,9 +39,8 @@ export const STYLE = html`<style>
   button:active { opacity: .65 }
   [aria-pressed=true], [aria-pressed=true] svg { color: #000; background: var(--ink) }
   a.main { margin: 0 }
-  a.small { min-height: 44px; padding: 0 12px; font-size: 14px }
-  .asked h2 { flex: 1 }
-  .asked a { flex: none }
+  a.quiet { min-height: 44px; padding: 0; border: 0; color: #a0aab5; background: none; font-size: 14px;
+    font-weight: 400; text-decoration: underline }
   .names, .stack { display: grid; gap: 8px }
   .names li { padding: 0; font-size: 14px; color: #fff; background: none }
   .names span { display: block; padding: 4px 10px; border-radius: 14px; background: #ffffff12 }
