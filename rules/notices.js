@@ -64,8 +64,8 @@ export const NOTICE_TYPES = {
   move_cancelled: { ...MATCH, unreadWhile: ['leader', 'upcoming'] },
   series_stopped: { ...MATCH, subject: 'team', unreadWhile: ['leader'] },
   answer_set: { ...MATCH, unreadWhile: ['member', 'upcoming', 'setByOther'] },
-  place_won: { ...MATCH, unreadWhile: ['member', 'upcoming', 'saidYes'], urgent: true },
-  place_lost: { ...MATCH, unreadWhile: ['member', 'upcoming', 'saidYes'], urgent: true },
+  place_won: { ...MATCH, ...QUESTION, unreadWhile: ['member', 'upcoming', 'saidYes'] },
+  place_lost: { ...MATCH, ...QUESTION, unreadWhile: ['member', 'upcoming', 'saidYes'] },
   stand_in_seated: { ...MATCH, unreadWhile: ['member', 'upcoming'], urgent: true },
   // The match may no longer be theirs to open.
   stand_in_released: { ...MATCH, subject: 'team', unreadWhile: ['upcoming'], urgent: true },

@@ -30,7 +30,24 @@ test('"Can you play?" starts with a link that answers for its reader, as does a 
   await answerFromMail(/has moved/, 'no');
 });
 
-test('a place won, a challenge and a join request are mailed, each with its own screen', async (t) => {
+test('a mail says where, and that a new time needs a new answer', async (t) => {
+  const { app, team, captain, player, mailsTo } = await mailingScene(t);
+  const match = await app.ownMatch(team, { locationText: 'Dhuku <Futsal>' });
+  async function mailAfter(move) {
+    if (move) await captain.post(`/matches/${match.id}/move`, move);
+    await app.sendMail();
+    return mailsTo(player).at(-1);
+  }
+  assert.match((await mailAfter()).html, /Where: Dhuku &lt;Futsal&gt;/);
+  await app.answer(match, [player], 'yes');
+  const relocated = await mailAfter({ locationText: 'Lakeside' });
+  assert.match(relocated.text, /new place\nWhere: Lakeside\n\n/);
+  assert.match(relocated.html, /Review your answer/);
+  const { text, html } = await mailAfter({ startAt: app.at(3, '08:00') });
+  for (const part of [text, html]) assert.match(part, /Your Yes was for the old time/);
+});
+
+test('a place won can be given up from its mail, and a challenge and a request open their screens', async (t) => {
   const { app, team, captain, player, mailsTo } = await mailingScene(t, { sport: 'badminton' });
   const match = await app.ownMatch(team, { maxPlayers: 1 });
   await app.answer(match, [captain, player], 'yes');
@@ -39,6 +56,7 @@ test('a place won, a challenge and a join request are mailed, each with its own 
   await (await app.user()).post('/teams/join', { username: team.username });
   await app.sendMail();
   assert.match(mailsTo(player)[0].text, /You have a place!/);
+  await assertAnswersFor(app, linksIn(mailsTo(player)[0].text)[0], player, match, 'no');
   assert.deepEqual(linksIn(mailsTo(captain)[0].text).slice(0, -1), [
     `${app.url}/app/challenges/${challenge.id}`,
     `${app.url}/app/teams/${team.id}`,
@@ -113,6 +131,23 @@ test('a long batch ends with the way to the rest', async (t) => {
   assert.ok(
     mailsTo(player)[0].text.includes(`And 2 more in the app\n${app.url}/app/notifications`),
   );
+});
+
+test('one SMS names a new place, or asks again after a new time', async (t) => {
+  const kannel = await startKannel();
+  t.after(kannel.close);
+  const app = await serverForTest(t, { ...kannel.env, SMS_NOTICES: 'true' });
+  const team = await app.team();
+  const player = await app.join(team, await app.user({ contact: '+9779841234567' }));
+  const match = await app.ownMatch(team);
+  await app.answer(match, [player], 'yes');
+  for (const move of [{ locationText: 'Lakeside' }, { startAt: app.at(3, '08:00') }]) {
+    await team.captain.post(`/matches/${match.id}/move`, move);
+    await app.sendMail();
+  }
+  const [relocated, retimed] = kannel.received;
+  assert.match(relocated.text, /new place \(Lakeside\) http/);
+  assert.match(retimed.text, /08:00\. Answer again: http/);
 });
 
 for (const [name, parts] of [

@@ -4,14 +4,15 @@ import { html } from '../../http/page.js';
 // There is no picture or web font, so opening a mail fetches nothing.
 const FONT = 'font-family:Outfit,system-ui,Roboto,Arial,sans-serif';
 const BUTTON =
-  'display:block;padding:15px;font-size:16px;line-height:22px;font-weight:700;text-decoration:none';
+  'display:block;padding:15px 8px;font-size:16px;line-height:22px;font-weight:700;text-decoration:none';
 const STYLES = {
   page: `padding:24px 16px;${FONT}`,
   column: 'max-width:440px;table-layout:fixed',
   brand:
     'padding-bottom:16px;color:#ffcc00;font-size:12px;font-weight:700;letter-spacing:1.2px;text-transform:uppercase',
   card: 'padding:20px;background:#111111;border:1px solid #222222;border-radius:20px',
-  text: 'margin:0 0 16px;color:#ffffff;font-size:18px;line-height:1.4;font-weight:700;word-break:break-word',
+  text: 'margin:0;color:#ffffff;font-size:18px;line-height:1.4;font-weight:700;word-break:break-word',
+  detail: 'margin:8px 0 0;color:#a0aab5;font-size:15px;line-height:1.45;word-break:break-word',
   note: 'padding:4px 8px;color:#a0aab5;font-size:13px;line-height:1.45',
   unsubscribe: 'display:inline-block;padding:13px;color:#a0aab5',
 };
@@ -31,11 +32,12 @@ const row = (style, content, align = 'center') =>
     <td align="${align}" style="${style}">${content}</td>
   </tr>`;
 
-function card({ text, link, action }, index) {
+function card({ text, details = [], link, action }, index) {
   const look = index === 0 ? MAIN : OTHER;
   const button = row(look.cell, html`<a href="${link}" style="${look.link}">${action}</a>`);
   const content = html`<p style="${STYLES.text}">${text}</p>
-    ${table('', button)}`;
+    ${details.map((detail) => html`<p style="${STYLES.detail}">${detail}</p>`)}
+    ${table('', [row('height:16px'), button])}`;
   return html`${row(STYLES.card, content, 'left')}${row('height:12px')}`;
 }
 
