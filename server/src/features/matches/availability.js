@@ -2,6 +2,7 @@ import { whyFrozen } from '#rules/matches.js';
 import { problem } from '#rules/problems.js';
 import { roleOf } from '#rules/roster.js';
 import { endsStandIn } from '#rules/stand-ins.js';
+import { prepared } from '../../db/prepared.js';
 import { enforce, refuse } from '../../services/refusal.js';
 import { playersOf } from '../access/members.js';
 import { notify } from '../notices/notify.js';
@@ -11,6 +12,10 @@ import { aboutMatch, lockMatch, pickSide, requireSide } from './lock.js';
 import { tellingPlaces } from './queue.js';
 import { recount, welcomeYes } from './ready.js';
 import { unseat } from './stand-ins.js';
+
+const answerOf = prepared((db, { matchId, userId }) =>
+  db('availability').where({ matchId, userId }),
+);
 
 /** A member of both teams stays on the side that they picked. */
 const ownAnswer = (work, teams, before, { note = null, teamId }) => ({
@@ -39,7 +44,7 @@ function leadersAnswer(work, teams, before, { userId, note, teamId }) {
 export async function answerFor(work, matchId, userId, input, settle) {
   const { state } = input;
   const { match, teams } = await lockMatch(work, matchId);
-  const before = await work.db('availability').where({ matchId, userId }).first();
+  const [before] = await answerOf(work.db, { matchId, userId });
   const settled = await settle(work, teams, before, { ...input, match });
   const { team, note, setBy, byLink = false } = settled;
   enforce(whyFrozen(match, work.now));

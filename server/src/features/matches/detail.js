@@ -112,13 +112,13 @@ function squadsSeen(match, rows, userId) {
   return rows.map((row) => {
     const hasAccount = !row.nameOnly;
     if (memberTeamIdsOf(viewer).includes(row.teamId) || (row.standIn && row.userId === userId)) {
-      const flags = { paid: Boolean(row.paid), byLink: Boolean(row.byLink) };
-      return { ...row, ...flags, hasAccount, waiting: waiting.includes(row) };
+      const [paid, byLink] = [Boolean(row.paid), Boolean(row.byLink)];
+      return Object.assign(row, { paid, byLink, hasAccount, waiting: waiting.includes(row) });
     }
     const displayName = hasAccount ? row.displayName : null;
     const hidden = { note: null, setBy: null, setByName: null, paid: null, byLink: null };
     const waits = row.teamId === viewer.standInFor ? waiting.includes(row) : null;
-    return { ...row, hasAccount, displayName, waiting: waits, ...hidden };
+    return Object.assign(row, { hasAccount, displayName, waiting: waits }, hidden);
   });
 }
 
@@ -151,5 +151,5 @@ export async function matchDetail(db, id, userId, now, { wasInSquad } = {}) {
   const ratings = (match.resultState ? await ratingsOf(db, { id }) : []).filter((each) =>
     teamIds.includes(each.raterTeamId),
   );
-  return { ...match, ...booking, reports, ratings, availability, history, clashes };
+  return Object.assign(match, booking, { reports, ratings, availability, history, clashes });
 }

@@ -1,10 +1,12 @@
 import { problem } from '#rules/problems.js';
 import { isOwnMatch, opponentIdOf, teamIdsOf } from '#rules/sides.js';
+import { prepared } from '../../db/prepared.js';
 import { enforce, found, refuse } from '../../services/refusal.js';
 import { everyoneIn, lockTeams, playersOf } from '../access/members.js';
 import { withStandIns } from '../access/stand-ins.js';
 
-const readMatch = async (db, id) => found(await db('matches').where({ id }).first());
+const matchById = prepared((db, { id }) => db('matches').where({ id }));
+const readMatch = async (db, id) => found((await matchById(db, { id }))[0]);
 
 /**
  * Locks a match's teams, and perhaps one `other`, then reads it afresh. `teams` is as `readSides`

@@ -81,8 +81,8 @@ export function toMemberMatch(row, now) {
   const idsOf = (sides) => sides.map((side) => row[`${side}TeamId`]);
   const led = mine.filter((side) => isLeader(row[`${side}Role`]));
   const squads = mine.map((side) => readSquad(row, side));
-  return {
-    ...asOf(toFixture(row), now),
+  // Added to the row, since copying its 60 columns would take longer than all the rest.
+  return Object.assign(asOf(toFixture(row), now), {
     minimum: MINIMUM_PLAYERS[row.sport],
     viewer: {
       teamIds: idsOf(mine),
@@ -92,7 +92,7 @@ export function toMemberMatch(row, now) {
     myAnswer: row.myState && readMyAnswer(row, squads),
     move: waitingMove({ status: row.status, startAt: row.startAt, move: readMove(row) }, now),
     squads,
-  };
+  });
 }
 
 const upcomingOfTeam = prepared((db, { teamId, userId, now }) =>
