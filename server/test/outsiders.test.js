@@ -75,7 +75,9 @@ test('every route answers an outsider about a team’s own match as about none',
       return [reply.status, reply.body];
     };
     const answer = await ask(match.id);
-    assert.equal(answer[0], 404, `${method} ${path}`);
+    // Posts are for outsiders, so that list is empty and not missing.
+    if (method === 'GET' && path.endsWith('/wanted')) assert.deepEqual(answer[1].items, []);
+    else assert.equal(answer[0], 404, `${method} ${path}`);
     assert.deepEqual(answer, await ask(randomUUID()), `${method} ${path}`);
   }
 });

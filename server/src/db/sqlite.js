@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
+import { memoize } from '#rules/memoize.js';
 
 const PRAGMAS = [
   'journal_mode = WAL',
@@ -17,22 +18,22 @@ const setUp = (driver) => (connection, done) => {
   done(null, connection);
 };
 
-/** Rows are made here from lists of values, which takes half as long as the driver's own objects. */
-function prepareRead(connection, sql) {
-  const statement = connection.prepare(sql).raw();
-  let names = [];
-  let blank;
-  function toRow(values) {
-    // Another process's migration can change what `*` stands for.
-    if (names.length !== values.length) {
-      names = statement.columns().map(({ name }) => name);
-      blank = Object.fromEntries(names.map((name) => [name, null]));
-    }
+function rowMaker(names) {
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  return (values) => {
     const row = { ...blank };
     for (let index = 0; index < names.length; index += 1) row[names[index]] = values[index];
     return row;
-  }
-  return (bindings) => statement.all(bindings).map(toRow);
+  };
+}
+
+/** Rows are made here from lists of values, which takes half as long as the driver's own objects. */
+function prepareRead(connection, sql) {
+  const statement = connection.prepare(sql).raw();
+  const schemaVersion = connection.prepare('pragma schema_version').pluck();
+  // A migration, even another process's, changes what `*` stands for.
+  const makerAt = memoize(() => rowMaker(statement.columns().map(({ name }) => name)));
+  return (bindings) => statement.all(bindings).map(makerAt(schemaVersion.get()));
 }
 
 /** Knex parses every query afresh on SQLite, so a statement worth keeping goes to the driver. */

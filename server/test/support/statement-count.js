@@ -18,7 +18,7 @@ function beforeEachCall(prototype, name, note) {
 const sqliteStatement = Object.getPrototypeOf(new Database(':memory:').prepare('select 1'));
 for (const name of ['all', 'get', 'run']) {
   beforeEachCall(sqliteStatement, name, ({ source }) => {
-    // The only pragmas of a running server take the write lock and empty the log.
+    // Pragmas only take the write lock, empty the log and read the schema’s version.
     if (!/^pragma/i.test(source)) statements += 1;
   });
 }
