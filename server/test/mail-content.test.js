@@ -168,3 +168,18 @@ for (const [name, parts] of [
     await assertAnswersFor(app, link, player, match);
   });
 }
+
+test('a stand-in is mailed when accepted and when let go, and confirms a move by its link', async (t) => {
+  const { app, team, captain, mailsTo } = await mailingScene(t);
+  const match = await app.ownMatch(team);
+  const guest = await app.standIn(match, team);
+  async function latest() {
+    await app.sendMail();
+    return mailsTo(guest).at(-1).text;
+  }
+  assert.match(await latest(), /You are standing in for/);
+  await captain.post(`/matches/${match.id}/move`, { startAt: app.at(3, '08:00') });
+  await assertAnswersFor(app, linksIn(await latest())[0], guest, match);
+  await captain.delete(`/matches/${match.id}/stand-ins/${guest.id}`);
+  assert.match(await latest(), /no longer needs you/);
+});

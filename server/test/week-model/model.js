@@ -146,6 +146,21 @@ export class TeamModel {
     }
   }
 
+  /** A typed place goes with its typist's account. Members hear of a series' nearest week only. */
+  erasePlacesOf(member) {
+    const isTheirs = ({ typist }) => typist === member;
+    const losing = this.ahead().filter(isTheirs);
+    for (const match of losing) {
+      const isNearest =
+        !match.series || match === losing.find(({ series }) => series === match.series);
+      const audience = [...(isNearest ? this.accounts() : []), ...this.standIns(match)];
+      for (const each of audience)
+        this.told.push({ member: each, type: 'match_place_erased', match });
+    }
+    const plans = this.series.map(({ terms }) => terms);
+    for (const each of [...this.matches, ...plans].filter(isTheirs)) each.place = null;
+  }
+
   /** `terms` are the `opponent`, `place`, `cap` and `fee`. */
   addMatch(terms, startAt, series, week) {
     const match = { ...terms, startAt, series, week, answers: new Map(), line: [], ready: false };
@@ -194,7 +209,7 @@ export class TeamModel {
   }
 
   newPlace(match, scope, place) {
-    this.setTerms(match, scope, { place });
+    this.setTerms(match, scope, { place, typist: this.actor });
     const { series, weeks } = this.reach(match, scope);
     for (const week of weeks) this.tell(this.standIns(week), 'match_moved', week);
     this.tellOfMove(match, series);

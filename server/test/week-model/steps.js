@@ -223,6 +223,7 @@ export const STEPS = {
     const by = isDeleted || (member.hasAccount && how === 'leave') ? member : model.captain();
     await act(scene, by, ['DELETE', isDeleted ? '/me' : `/teams/${team.id}/members/${member.id}`]);
     model.drop(member);
+    if (isDeleted) model.erasePlacesOf(member);
   },
 
   async wait({ app, model }, { hours }) {

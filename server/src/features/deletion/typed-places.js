@@ -1,6 +1,7 @@
 import { OPEN_STATUSES } from '#rules/challenges.js';
 import { everyoneIn, playersOf, readTeam } from '../access/members.js';
 import { readSides } from '../access/stand-ins.js';
+import { standInsOf } from '../matches/announce.js';
 import { aboutMatch } from '../matches/lock.js';
 import { endProposal } from '../matches/move-proposal.js';
 import { notifyEach } from '../notices/notify.js';
@@ -49,14 +50,14 @@ async function tellSquads(work) {
   for (const match of await matchesLosingPlace(work).orderBy('startAt')) {
     const teams = await readSides(work.db, match);
     work.changed(everyoneIn(teams), 'match', match.id);
-    // The nearest week speaks for its series.
+    // The nearest week speaks for its series, but not to another week's stand-ins.
     const subject = match.seriesId ?? match.id;
-    if (told.has(subject)) continue;
+    const audience = told.has(subject) ? standInsOf : playersOf;
     told.add(subject);
     const notice = { type: 'match_place_erased', evenIfTold: true };
     await notifyEach(
       work,
-      teams.map((team) => [playersOf(team), { ...notice, ...aboutMatch(match, team.id) }]),
+      teams.map((team) => [audience(team), { ...notice, ...aboutMatch(match, team.id) }]),
     );
   }
 }
