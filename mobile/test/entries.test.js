@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { fill, openApp, see, tap } from './support/app';
+import { screen, waitFor } from '@testing-library/react-native';
+import { fill, openApp, see, settled, tap } from './support/app';
 import { loseReply } from './support/network';
 import { world } from './support/server';
 import { cutSocket } from './support/sockets';
@@ -54,11 +54,13 @@ test('a captain asks to enter, through a lost reply, and sees the approval arriv
 test('withdrawing a request that was approved meanwhile asks again', async () => {
   const { at, kings, add, enter, read } = await scene();
   await enter();
+  cutSocket();
   await openApp({ as: kings.captain, at });
   await tap('Withdraw request: Kings');
-  await cutSocket();
+  await settled();
   await add();
   await tap('Withdraw request');
+  await screen.findByText('Entered', { includeHiddenElements: true });
   await see('Withdraw Kings?');
   expect((await read()).teams).toMatchObject([{ accepted: true }]);
 });
@@ -70,6 +72,7 @@ test('the organiser approves one request and declines another', async () => {
   await openApp({ as: organiser, at });
   await tap('Decline: Bulls');
   await tap('Decline');
+  await waitFor(() => expect(screen.queryByText('Bulls')).toBeNull());
   await tap('Approve: Kings');
   await screen.findByRole('button', { name: 'Remove Kings' });
   expect(await read()).toMatchObject({ requests: [], teams: [{ name: 'Kings' }] });

@@ -39,7 +39,7 @@ const entriesOf = (id) => `/tournaments/${id}/entries`;
 
 /** Accepts the organiser's invitation, or else asks to enter. */
 export const useEnter = (id) =>
-  useChange((teamId) => ({ method: 'post', url: entriesOf(id), data: { teamId } }));
+  useChange(({ teamId }) => ({ method: 'post', url: entriesOf(id), data: { teamId } }));
 
 export const useApproveEntry = (id) =>
   useChange((entryId) => ({ method: 'post', url: `${entriesOf(id)}/${entryId}/approve` }));

@@ -15,13 +15,7 @@ export function MyEntries({ tournament }) {
   return (
     <Section title={t('tournaments.myTeams', { count: myTeams.length })}>
       {myTeams.map((team) => (
-        // A new status starts afresh, so that no Retry outlives the step that it was for.
-        <MyEntry
-          key={`${team.id} ${team.status}`}
-          tournament={tournament}
-          team={team}
-          guard={guard}
-        />
+        <MyEntry key={team.id} tournament={tournament} team={team} guard={guard} />
       ))}
     </Section>
   );
@@ -34,13 +28,19 @@ function MyEntry({ tournament, team, guard }) {
   const status = team.status ?? 'none';
   const canAccept = status === 'added' && !tournament.cancelledAt;
 
-  const enter = { busy: entering.isPending, onPress: () => entering.mutate(team.id) };
+  const enter = {
+    busy: entering.isPending,
+    onPress: () => entering.mutate({ teamId: team.id, shown: status }),
+  };
   const end = { variant: 'neutral', busy: ending.write.isPending, onPress: () => ending.ask(team) };
   const steps = {
     added: [{ name: 'decline', ...end }, ...(canAccept ? [{ name: 'accept', ...enter }] : [])],
     requested: [{ name: 'withdrawRequest', ...end }],
     accepted: [{ name: 'withdraw', ...end }],
   };
+  // A Retry must not outlive the status that its step was for.
+  const failureOf = ({ variables, error, retry }) =>
+    variables?.shown === status && <Failure error={error} onRetry={retry} />;
   return (
     <>
       <EntryCard
@@ -50,8 +50,8 @@ function MyEntry({ tournament, team, guard }) {
         steps={steps[status] ?? [{ name: 'ask', variant: 'secondary', ...enter }]}
         guard={guard}
       />
-      <Failure error={entering.error} onRetry={entering.retry} />
-      <Failure error={ending.write.error} onRetry={ending.write.retry} />
+      {failureOf(entering)}
+      {failureOf(ending.write)}
     </>
   );
 }
