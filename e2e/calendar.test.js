@@ -16,7 +16,7 @@ test('a match downloads as a calendar file, and the feed’s link can be reset',
   await tap(page, 'Add to calendar');
   const download = page.waitForEvent('download');
   await page.getByRole('link', { name: /This match only/ }).click();
-  assert.match(await readFile(await (await download).path(), 'utf8'), /SUMMARY:Futsal: Kings/);
+  assert.match(await readFile(await (await download).path(), 'utf8'), /SUMMARY:Futsal with Kings/);
   await tap(page, /All my matches/);
   await tap(page, 'Reset link');
   await tap(page, 'Reset');
