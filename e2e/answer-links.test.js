@@ -61,7 +61,16 @@ test('with the pinned link, the next week is one tap', async () => {
   const team = await app.team();
   await app.name(team, 'Hari');
   const first = await app.ownMatch(team, { repeat: 'weekly', locationText: 'Lakeside Futsal' });
-  const { seriesUrl } = await team.captain.get(`/matches/${first.id}/link`);
+  const captain = await app.open(team.captain, `matches/${first.id}`);
+  await tap(captain, 'Share');
+  const weekly = control(captain, 'Every week', 'radio');
+  await weekly.click({ trial: true });
+  const spot = await weekly.boundingBox();
+  await weekly.click();
+  await see(captain, /plays every week/);
+  // A sheet that shrank would put the backdrop under the finger.
+  assert.ok(Math.abs((await weekly.boundingBox()).y - spot.y) < spot.height);
+  const seriesUrl = await sharedLink(captain);
   const phone = await app.open(null, seriesUrl, NO_SCRIPT);
   await tap(phone, 'Hari', 'link');
   await tap(phone, 'Maybe');

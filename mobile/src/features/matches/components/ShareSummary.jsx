@@ -55,6 +55,7 @@ function ShareSheet({ match, teamId, isOpen, onClose }) {
   return (
     <Sheet
       visible
+      tall={wantsLink && Boolean(match.seriesId)}
       title={t('matches.share.title')}
       footer={!isLoading && <ShareButtons key={subject} message={message} words="matches.share" />}
       onClose={onClose}
