@@ -19,6 +19,7 @@ const GROUND = { switch: 'bookings', subject: 'ground' };
 const TOURNAMENT = { switch: 'teams', subject: 'tournament' };
 const REQUEST = { urgent: true, fromStrangers: true };
 const QUESTION = { urgent: true, asks: true };
+const FOR_NAME = { urgent: true, passedOn: true };
 
 /**
  * Every type of notice that the inbox holds.
@@ -29,6 +30,7 @@ const QUESTION = { urgent: true, asks: true };
  *   server's `notices/unread.js`, and those of a team are about the reader's own.
  * - `urgent`: it also goes by e-mail or SMS to someone whose app is closed.
  * - `asks`: its mail has the reader's personal link, to answer with.
+ * - `passedOn`: a leader gets it for a player who is only a name, besides their own news of the match.
  * - `fromStrangers`: anyone can cause it, so it may take only part of the reader's mail for a day.
  */
 export const NOTICE_TYPES = {
@@ -66,6 +68,8 @@ export const NOTICE_TYPES = {
   answer_set: { ...MATCH, unreadWhile: ['member', 'upcoming', 'setByOther'] },
   place_won: { ...MATCH, ...QUESTION, unreadWhile: ['member', 'upcoming', 'saidYes'] },
   place_lost: { ...MATCH, ...QUESTION, unreadWhile: ['member', 'upcoming', 'saidYes'] },
+  name_place_won: { ...MATCH, ...FOR_NAME, unreadWhile: ['leader', 'upcoming', 'nameSaidYes'] },
+  name_place_lost: { ...MATCH, ...FOR_NAME, unreadWhile: ['leader', 'upcoming', 'nameSaidYes'] },
   stand_in_seated: { ...MATCH, unreadWhile: ['member', 'upcoming'], urgent: true },
   // The match may no longer be theirs to open.
   stand_in_released: { ...MATCH, subject: 'team', unreadWhile: ['upcoming'], urgent: true },

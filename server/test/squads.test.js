@@ -52,6 +52,27 @@ for (const [path, free] of Object.entries({
   });
 }
 
+test('leaders are asked to tell a name of a place won or lost, while its yes stands', async () => {
+  const side = await overbooked(5, 5);
+  const { captain, people, match, at } = side;
+  const hari = await app.name(side, 'Hari');
+  await app.setRole(side, people[1], 'vice_captain');
+  const unread = async (leader) =>
+    (await app.notices(leader))
+      .filter(({ type, readAt }) => type.startsWith('name_place') && !readAt)
+      .map(({ type, params }) => `${type} ${params.player}`);
+  await app.answer(match, [captain], 'yes', { userId: hari.id });
+  await captain.patch(at('/squad'), { maxPlayers: 6 });
+  await captain.patch(at('/squad'), { maxPlayers: 5 });
+  assert.deepEqual(await unread(people[1]), ['name_place_lost Hari']);
+
+  await app.answer(match, [people[2]], 'no');
+  assert.deepEqual(await unread(captain), ['name_place_won Hari']);
+  assert.deepEqual(await side.told('yes_dropped'), [0, 1]);
+  await app.answer(match, [captain], 'no', { userId: hari.id });
+  assert.deepEqual(await unread(captain), []);
+});
+
 test('changing the cap moves people in order and tells them, never below the minimum', async () => {
   const { captain, at, waiting, told } = await overbooked(8, 7);
   await assertRefused(

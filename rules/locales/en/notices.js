@@ -63,6 +63,10 @@ export const notices = {
   stand_in_seated: 'You’re in! You are standing in for {{team}} on {{startAt, dateTime}}',
   stand_in_released: '{{team}} no longer needs you to stand in on {{startAt, dateTime}}',
   place_lost: 'You are now on the waiting list of {{team}} for {{startAt, dateTime}}',
+  name_place_won:
+    '{{player}} now has a place with {{team}} on {{startAt, dateTime}}. They are not on the app, so let them know.',
+  name_place_lost:
+    '{{player}} is now on the waiting list of {{team}} for {{startAt, dateTime}}. They are not on the app, so let them know.',
 
   // With no opponent.
   match_scheduled_alone: 'Can you play? {{team}}, {{startAt, dateTime}}',

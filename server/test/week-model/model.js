@@ -62,12 +62,19 @@ export class TeamModel {
   }
 
   /** Nobody hears of their own action, or twice about one match, and a name hears nothing. */
-  tell(members, type, match, { actorToo = false } = {}) {
+  tell(members, type, match, { actorToo = false, passedOn = false } = {}) {
     for (const member of members) {
       if (!member.hasAccount || (member === this.actor && !actorToo)) continue;
-      if (match && this.told.some((each) => each.member === member && each.match === match))
-        continue;
-      this.told.push({ member, type, match });
+      const theirs = this.told.filter((each) => each.member === member && !each.passedOn);
+      if (match && !passedOn && theirs.some((each) => each.match === match)) continue;
+      this.told.push({ member, type, match, passedOn });
+    }
+  }
+
+  tellMoved(members, type, match) {
+    for (const member of members) {
+      if (member.hasAccount) this.tell([member], type, match);
+      else this.tell(this.leaders(), `name_${type}`, match, { passedOn: true });
     }
   }
 
@@ -75,8 +82,8 @@ export class TeamModel {
     const [placed, waiting] = [this.placed(match), this.waiting(match)];
     change();
     const among = (now, before) => now.filter((member) => before.includes(member));
-    this.tell(among(this.placed(match), waiting), 'place_won', match);
-    this.tell(among(this.waiting(match), placed), 'place_lost', match);
+    this.tellMoved(among(this.placed(match), waiting), 'place_won', match);
+    this.tellMoved(among(this.waiting(match), placed), 'place_lost', match);
   }
 
   loseYes(match, member) {

@@ -34,6 +34,8 @@ const LOOKS = {
   stand_in_seated: look('account-check-outline', 'success'),
   stand_in_released: look('account-remove-outline', 'warning'),
   place_lost: look('account-clock-outline', 'warning'),
+  name_place_won: look('account-check-outline', 'success'),
+  name_place_lost: look('account-clock-outline', 'warning'),
   ready_cleared: look('alert-outline', 'error'),
   minimum_reached: look('account-group-outline', 'success'),
   yes_dropped: look('account-minus-outline', 'warning'),

@@ -1,6 +1,7 @@
+import { isName } from '#rules/names.js';
 import { queueOf } from '#rules/squads.js';
 import { prepared } from '../../db/prepared.js';
-import { notify } from '../notices/notify.js';
+import { notifyEach } from '../notices/notify.js';
 import { aboutMatch } from './lock.js';
 
 const yeses = prepared((db, { matchId, teamId }) =>
@@ -16,12 +17,24 @@ export async function readQueue({ db }, match, team) {
   return queueOf(rows, rows[0]?.maxPlayers);
 }
 
+/** Nothing reaches a player who is only a name, so the leaders are asked to pass it on. */
 function tell(work, match, team, type, were, are) {
-  const moved = were
+  const moved = were.filter(({ userId }) => are.some((each) => each.userId === userId));
+  const readerIds = moved
     .filter(({ userId, standIn }) => standIn || team.memberIds.includes(userId))
-    .map(({ userId }) => userId)
-    .filter((id) => are.some(({ userId }) => userId === id));
-  return notify(work, moved, { type, topic: `place ${match.id}`, ...aboutMatch(match, team.id) });
+    .map(({ userId }) => userId);
+  const names = team.members.filter(
+    (member) => isName(member) && moved.some(({ userId }) => userId === member.userId),
+  );
+  const topic = `place ${match.id}`;
+  const about = aboutMatch(match, team.id);
+  return notifyEach(work, [
+    [readerIds, { type, topic, ...about }],
+    ...names.map(({ userId: playerId }) => [
+      team.leaderIds,
+      { type: `name_${type}`, topic: `${topic} ${playerId}`, playerId, evenIfTold: true, ...about },
+    ]),
+  ]);
 }
 
 /** Makes a `change` to the yeses or the cap of locked teams, and tells whoever it moved in or out. */

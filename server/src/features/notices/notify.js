@@ -18,6 +18,7 @@ async function supersede({ db, now }, topic, userIds) {
 async function rowsFor(work, userIds, { details = {}, toActor, evenIfTold, ...notice }, before) {
   if (!subjectOf(notice).id) throw new Error(`${notice.type} is undeclared, or lacks its subject`);
   const skipped = before
+    .filter(({ type }) => !NOTICE_TYPES[type].passedOn)
     .filter(({ matchId }) => !evenIfTold && matchId && matchId === notice.matchId)
     .map(({ userId }) => userId);
   if (!toActor) skipped.push(work.userId);

@@ -60,6 +60,17 @@ const conditionsAt = (db, now) => {
     disputed: (query) => query.where('matches.resultState', 'disputed'),
     unanswered: (query) => query.whereNull('answer.state'),
     saidYes: (query) => query.where('answer.state', 'yes'),
+    nameSaidYes: (query) =>
+      query.whereExists(
+        db('availability')
+          .join('users', 'users.id', 'availability.userId')
+          .where({
+            matchId: db.ref('notices.matchId'),
+            userId: db.ref('notices.playerId'),
+            nameOnly: true,
+            state: 'yes',
+          }),
+      ),
     setByOther: (query) => query.whereNotNull('answer.setBy'),
     undecided: (query) =>
       query
