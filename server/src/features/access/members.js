@@ -3,13 +3,13 @@ import { prepared } from '../../db/prepared.js';
 import { enforce, found } from '../../services/refusal.js';
 
 const teamById = prepared((db, { id }) => db('teams').where({ id }));
-const activeMembers = prepared((db, { teamId }) =>
+const memberRows = (db) =>
   db('memberships')
     .join('users', 'users.id', 'userId')
-    .where({ teamId, status: 'active' })
+    .where({ status: 'active' })
     .orderBy(['joinedAt', 'userId'])
-    .select('userId', 'memberships.role', 'nameOnly', 'displayName'),
-);
+    .select('userId', 'memberships.role', 'nameOnly', 'displayName');
+const activeMembers = prepared((db, { teamId }) => memberRows(db).where({ teamId }));
 
 /**
  * A team with its active `members`, longest-serving first. `memberIds` and `leaderIds` are those who
@@ -17,8 +17,22 @@ const activeMembers = prepared((db, { teamId }) =>
  */
 export async function readTeam(db, teamId) {
   const team = found((await teamById(db, { id: teamId }))[0]);
-  const rows = await activeMembers(db, { teamId });
-  const members = rows.map(({ nameOnly, ...member }) => ({ ...member, hasAccount: !nameOnly }));
+  return withMembers(team, await activeMembers(db, { teamId }));
+}
+
+/** Rows of `teams` as `readTeam` gives them, in one statement. */
+export async function withRosters(db, teams) {
+  const ids = teams.map(({ id }) => id);
+  const rows = await memberRows(db).whereIn('teamId', ids).select('teamId');
+  const rowsOf = ({ id }) => rows.filter(({ teamId }) => teamId === id);
+  return teams.map((team) => withMembers(team, rowsOf(team)));
+}
+
+function withMembers(team, rows) {
+  const members = rows.map(({ nameOnly, teamId, ...member }) => ({
+    ...member,
+    hasAccount: !nameOnly,
+  }));
   const idsWhere = (test) => members.filter(test).map((member) => member.userId);
   return {
     ...team,

@@ -78,6 +78,19 @@ export async function tieNewMatch(work, match) {
   }
 }
 
+/** Those of `matches` whose kick-off a side has booked, so that hundreds need no look-up each. */
+async function withSlotBooked(db, matches) {
+  const placed = matches.filter(({ status, groundId }) => status === 'scheduled' && groundId);
+  if (placed.length <= 1) return placed;
+  const starts = placed.map(({ startAt }) => startAt).sort();
+  const bookings = await confirmed(db)
+    .whereIn('teamId', [...new Set(placed.flatMap(teamIdsOf))])
+    .whereBetween('startAt', [earliestStartFor(starts[0]), starts.at(-1)]);
+  return placed.filter((match) =>
+    bookings.some((each) => teamIdsOf(match).includes(each.teamId) && suitsMatch(each, match)),
+  );
+}
+
 /**
  * Call it once these matches have all been moved or cancelled, under their teams' locks. Each takes a
  * booking that waits where it has gone, and whoever made one that is left behind is told.
@@ -85,9 +98,7 @@ export async function tieNewMatch(work, match) {
 export async function settleBookings(work, matchIds) {
   const { db, now } = work;
   const matches = await db('matches').whereIn('id', matchIds);
-  for (const match of matches.filter(
-    ({ status, groundId }) => status === 'scheduled' && groundId,
-  )) {
+  for (const match of await withSlotBooked(db, matches)) {
     const booking = await atKickOff(confirmed(db), match)
       .where({ groundId: match.groundId })
       .where((either) => either.where({ matchId: match.id }).orWhereNotExists(heldMatchId(db)))

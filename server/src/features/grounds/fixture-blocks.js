@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { hoursOf } from '#rules/fixtures.js';
 import { gapsIn, overlaps } from '#rules/slots.js';
-import { engineOf } from '../../db/database.js';
+import { engineOf, inBatches } from '../../db/database.js';
 import { drawnFixtures } from '../access/tournaments.js';
 import { busyDuring } from './busy.js';
 import { groundChanged, readGround } from './ground.js';
@@ -13,11 +13,11 @@ async function blockGaps({ db, now }, { id: tournamentId, groundId, name, minute
   const hours = hoursOf(await drawnFixtures(db, tournamentId), minutesApart, now);
   if (hours.length === 0) return;
   const busy = await busyDuring(db, groundId, extentOf(hours));
-  for (const gap of hours.flatMap((span) => gapsIn(span, busy))) {
-    if (around && !overlaps(gap, around)) continue;
-    const block = { ...gap, id: randomUUID(), groundId, tournamentId, reason: name };
-    await db('slot_blocks').insert(block);
-  }
+  const blocks = hours
+    .flatMap((span) => gapsIn(span, busy))
+    .filter((gap) => !around || overlaps(gap, around))
+    .map((gap) => ({ ...gap, id: randomUUID(), groundId, tournamentId, reason: name }));
+  for (const batch of inBatches(blocks)) await db('slot_blocks').insert(batch);
 }
 
 /** Lays a locked tournament's blocks afresh, after a change to its fixtures or its ground. */

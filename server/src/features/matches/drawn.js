@@ -6,7 +6,7 @@ import { matchesOf } from '../access/matches.js';
 import { everyoneIn } from '../access/members.js';
 import { retractAbout, retractLike } from '../notices/notify.js';
 import { newMatch } from './create.js';
-import { applyMove, storeMove } from './move-store.js';
+import { applyMoves, storeMoves } from './move-store.js';
 
 // What a tournament's draw does to its fixtures' matches. All of it needs their teams' locks, and
 // sends no notice.
@@ -27,19 +27,30 @@ export async function insertMatches({ db, now }, matches) {
   for (const batch of inBatches(rows)) await db('matches').insert(batch);
 }
 
-/** A time ahead is asked about afresh. One that has passed only corrects the record, so answers stay. */
-export async function setKickOff(work, match, teams, startAt) {
-  const { db, now } = work;
-  if (startAt > now) {
-    // Whoever left after the old kick-off kept their answer, as one who had played.
-    const answers = db('availability').where({ matchId: match.id, standIn: false });
-    const memberIds = teams.flatMap(({ members }) => members.map(({ userId }) => userId));
-    await answers.whereNotIn('userId', memberIds).delete();
-    await applyMove(work, match, teams, { startAt });
-  }
-  const columns = { startAt, ...standingAt({ ...match, startAt }, now) };
-  await storeMove(work, match, teams, columns);
-  return { ...match, ...columns };
+/** Whoever left after a match's old kick-off kept their answer, as one who had played. */
+function dropLeaversAnswers({ db }, matchIds) {
+  const membership = db('memberships').where({
+    teamId: db.ref('availability.teamId'),
+    userId: db.ref('availability.userId'),
+    status: 'active',
+  });
+  const answers = db('availability').whereIn('matchId', matchIds).where({ standIn: false });
+  return answers.whereNotExists(membership).delete();
+}
+
+/**
+ * Takes a list of `{match, teams, startAt}`. A time ahead is asked about afresh. One that has passed
+ * only corrects the record, so answers stay.
+ */
+export async function setKickOffs(work, moves) {
+  const ahead = moves.filter(({ startAt }) => startAt > work.now);
+  const aheadIds = ahead.map(({ match }) => match.id);
+  if (ahead.length > 0) await dropLeaversAnswers(work, aheadIds);
+  await applyMoves(work, ahead);
+  await storeMoves(work, moves, ({ match, startAt }) => ({
+    startAt,
+    ...standingAt({ ...match, startAt }, work.now),
+  }));
 }
 
 /**

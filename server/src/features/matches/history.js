@@ -1,16 +1,27 @@
+import { inBatches } from '../../db/database.js';
 import { prepared } from '../../db/prepared.js';
 
 const EVENTS_SHOWN = 20;
 const READY_EVENTS = ['ready_marked', 'ready_taken_back', 'ready_cleared', 'moved'];
 
+const rowOf = (work, match, team, event) => ({
+  matchId: match.id,
+  teamId: team.id,
+  userId: work.userId,
+  createdAt: work.now,
+  ...event,
+});
+
 export const record = (work, match, team, event) =>
-  work.db('match_events').insert({
-    matchId: match.id,
-    teamId: team.id,
-    userId: work.userId,
-    createdAt: work.now,
-    ...event,
-  });
+  work.db('match_events').insert(rowOf(work, match, team, event));
+
+/** Records one event for every side of a list of `{match, teams}`. */
+export async function recordForAll(work, list, event) {
+  const rows = list.flatMap(({ match, teams }) =>
+    teams.map((team) => rowOf(work, match, team, event)),
+  );
+  for (const batch of inBatches(rows)) await work.db('match_events').insert(batch);
+}
 
 // Each side's latest, with its last reminder however old, so neither side can push the other out.
 const latestEvents = prepared((db, { id, homeTeamId, awayTeamId }) => {

@@ -10,14 +10,12 @@ import { saySame } from '#rules/results.js';
 import { enforce, refuse } from '../../../services/refusal.js';
 import { readSides } from '../../access/stand-ins.js';
 import { drawnFixtures } from '../../access/tournaments.js';
-import { settleBookings } from '../../grounds/booking-ties.js';
 import { countToday } from '../../limits/daily.js';
-import { setKickOff } from '../../matches/drawn.js';
 import { clearOfficialResult, storeOfficialResult } from '../../results/official.js';
 import { tournamentChanged } from '../audience.js';
 import { entriesOf } from '../entry.js';
 import { lockOpenTournament } from '../tournament.js';
-import { newsOfMove } from './news.js';
+import { reschedule } from './matches.js';
 import { settleDraw } from './settle.js';
 import { storeFixture } from './state.js';
 
@@ -33,13 +31,9 @@ async function lockFixture(work, { id, fixtureId }) {
 }
 
 async function storeTime(work, { fixture, match, teams }, startAt) {
-  if (!match) {
-    await storeFixture(work, fixture, { startAt });
-    return [];
-  }
-  const moved = await setKickOff(work, match, teams, startAt);
-  await settleBookings(work, [match.id]);
-  return [newsOfMove(match, moved, teams)];
+  if (match) return reschedule(work, [{ match, teams, startAt }]);
+  await storeFixture(work, fixture, { startAt });
+  return [];
 }
 
 async function finish(work, { tournament, fixture }, news) {

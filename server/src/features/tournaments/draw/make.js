@@ -4,17 +4,17 @@ import { seedingOf } from '#rules/draws.js';
 import { scheduleOf, whyNotDraw, whyNotKickOffAt } from '#rules/fixtures.js';
 import { problem } from '#rules/problems.js';
 import { inBatches } from '../../../db/database.js';
+import { updateEach } from '../../../db/update-each.js';
 import { enforce } from '../../../services/refusal.js';
 import { everyoneIn } from '../../access/members.js';
-import { settleBookings } from '../../grounds/booking-ties.js';
 import { countToday } from '../../limits/daily.js';
 import { announce, standInsOf } from '../../matches/announce.js';
 import { storeCancelled } from '../../matches/cancel.js';
-import { discardUntouched, setKickOff } from '../../matches/drawn.js';
+import { discardUntouched } from '../../matches/drawn.js';
 import { tellEntrants, tournamentChanged } from '../audience.js';
 import { entriesOf } from '../entry.js';
 import { lockOpenTournament } from '../tournament.js';
-import { newsOfMove } from './news.js';
+import { reschedule } from './matches.js';
 import { settleDraw } from './settle.js';
 import { isPlaying, readDraw } from './state.js';
 
@@ -22,13 +22,9 @@ const pairOf = ({ homeEntryId, awayEntryId }) => `${homeEntryId} ${awayEntryId}`
 const outlineOf = (fixtures) => fixtures.map((each) => `${pairOf(each)} ${each.startAt}`).join();
 
 async function storeDraw({ db }, tournamentId, entryIds, fixtures) {
-  const entries = () => db('tournament_entries').where({ tournamentId });
-  await entries().update({ seed: null });
-  for (const [index, id] of entryIds.entries()) {
-    await entries()
-      .where({ id })
-      .update({ seed: index + 1 });
-  }
+  await db('tournament_entries').where({ tournamentId }).update({ seed: null });
+  const seeded = entryIds.map((id, index) => ({ id, seed: index + 1 }));
+  await updateEach(db, 'tournament_entries', seeded);
   await db('tournament_fixtures').where({ tournamentId }).delete();
   const rows = fixtures.map((fixture) => ({
     ...fixture,
@@ -41,18 +37,13 @@ async function storeDraw({ db }, tournamentId, entryIds, fixtures) {
 
 /** Moves the old draw's matches that `fixtures` keep, and gives the news of it. */
 async function moveKept(work, old, fixtures) {
-  const news = [];
+  const moves = [];
   for (const fixture of fixtures) {
     const match = old.matchOf(fixture);
     if (!match || match.startAt === fixture.startAt) continue;
-    const teams = await old.teamsOf(match);
-    news.push(newsOfMove(match, await setKickOff(work, match, teams, fixture.startAt), teams));
+    moves.push({ match, teams: await old.teamsOf(match), startAt: fixture.startAt });
   }
-  await settleBookings(
-    work,
-    news.map(({ match }) => match.id),
-  );
-  return news;
+  return reschedule(work, moves);
 }
 
 /** Ends the old draw's other matches. Members hear of the new draw, so only stand-ins are told. */

@@ -1,17 +1,16 @@
 import { isScored, isWalkover } from '#rules/fixtures.js';
 import { isSamePlace } from '#rules/moves.js';
 import { SIDES, isOwnMatch, teamIdsOf } from '#rules/sides.js';
-import { inBatches } from '../../../db/database.js';
+import { updateEach } from '../../../db/update-each.js';
 import { everyoneIn } from '../../access/members.js';
 import { openConversations } from '../../chat/actions.js';
 import { settleBookings } from '../../grounds/booking-ties.js';
 import { storeCancelled } from '../../matches/cancel.js';
 import { newMatch, sideColumns } from '../../matches/create.js';
-import { insertMatches, splitOff } from '../../matches/drawn.js';
-import { applyMove } from '../../matches/move-store.js';
+import { insertMatches, setKickOffs, splitOff } from '../../matches/drawn.js';
+import { applyMoves } from '../../matches/move-store.js';
 import { officialResult } from '../../results/official.js';
 import { newsOf, newsOfMove } from './news.js';
-import { storeFixture } from './state.js';
 
 // A fixture has a match while a team that has accepted is to play it, or has played it.
 
@@ -47,15 +46,10 @@ async function open(work, draw, opening) {
   const matches = opening.map(({ fixture, sides }) => matchFor(work, draw, fixture, sides));
   await insertMatches(work, matches);
   const handedOver = opening.map(({ fixture }, index) => ({
-    ...fixture,
+    ...{ id: fixture.id, matchId: matches[index].id },
     ...{ startAt: null, homeScore: null, awayScore: null },
-    tournamentId: draw.tournament.id,
-    matchId: matches[index].id,
   }));
-  // An upsert, since that updates many rows in one statement on both engines.
-  for (const batch of inBatches(handedOver)) {
-    await work.db('tournament_fixtures').insert(batch).onConflict('id').merge();
-  }
+  await updateEach(work.db, 'tournament_fixtures', handedOver);
   const news = [];
   for (const [index, match] of matches.entries()) {
     const { fixture } = opening[index];
@@ -64,10 +58,16 @@ async function open(work, draw, opening) {
   return news;
 }
 
-async function close(work, draw, fixture, match) {
-  await storeFixture(work, fixture, { matchId: null, startAt: match.startAt });
-  const details = isWalkover(fixture) && { walkover: true };
-  return newsOf('match_cancelled', fixture, match, await draw.teamsOf(match), details);
+async function close(work, draw, fixtures) {
+  const takenBack = fixtures.map(({ id, startAt }) => ({ id, startAt, matchId: null }));
+  await updateEach(work.db, 'tournament_fixtures', takenBack);
+  const news = [];
+  for (const fixture of fixtures) {
+    const match = draw.matchOf(fixture);
+    const details = isWalkover(fixture) && { walkover: true };
+    news.push(newsOf('match_cancelled', fixture, match, await draw.teamsOf(match), details));
+  }
+  return news;
 }
 
 /** Gives a match the sides that its fixture now has. A team that stays in it loses nothing. */
@@ -92,11 +92,23 @@ async function reseat(work, draw, fixture, before, sides) {
   return [...news, newsOf('match_scheduled', fixture, match, arriving)];
 }
 
-async function relocate(work, draw, match) {
+async function relocate(work, draw, matches) {
   const place = placeOf(draw.tournament);
-  if (match.resultState || isSamePlace(match, place)) return [];
-  const teams = await draw.teamsOf(match);
-  return [newsOfMove(match, await applyMove(work, match, teams, { place }), teams)];
+  const moves = [];
+  for (const match of matches) {
+    if (match.resultState || isSamePlace(match, place)) continue;
+    moves.push({ match, teams: await draw.teamsOf(match), place });
+  }
+  await applyMoves(work, moves);
+  return moves.map(({ match, teams }) => newsOfMove(match, { ...match, ...place }, teams));
+}
+
+/** Gives each `{match, teams, startAt}` its new time, and gives the news of it. */
+export async function reschedule(work, moves) {
+  const matchIds = moves.map(({ match }) => match.id);
+  await setKickOffs(work, moves);
+  await settleBookings(work, matchIds);
+  return moves.map(({ match, teams, startAt }) => newsOfMove(match, { ...match, startAt }, teams));
 }
 
 /** What follows for any match that is made, moved or cancelled, done for all of them together. */
@@ -112,19 +124,21 @@ async function followMatches(work, news, cancelReason) {
 
 /** Makes, changes and cancels matches until they agree with `fixtures`. Gives the news of it. */
 export async function followFixtures(work, draw, fixtures) {
-  const [news, opening] = [[], []];
+  const [news, closing, staying, opening] = [[], [], [], []];
   for (const fixture of fixtures) {
     const match = draw.matchOf(fixture);
     const sides = sidesOf(draw, fixture, match);
     if (!needsMatch(draw, fixture, sides)) {
-      if (match) news.push(await close(work, draw, fixture, match));
+      if (match) closing.push(fixture);
     } else if (match) {
       news.push(...(await reseat(work, draw, fixture, match, sides)));
-      news.push(...(await relocate(work, draw, { ...match, ...sideColumns(sides) })));
+      staying.push({ ...match, ...sideColumns(sides) });
     } else {
       opening.push({ fixture, sides });
     }
   }
+  news.push(...(await close(work, draw, closing)));
+  news.push(...(await relocate(work, draw, staying)));
   news.push(...(await open(work, draw, opening)));
   await followMatches(work, news, draw.tournament.cancelReason);
   return news;

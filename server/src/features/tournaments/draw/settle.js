@@ -1,11 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import { resolveFixtures } from '#rules/fixtures.js';
 import { engineOf } from '../../../db/database.js';
+import { updateEach } from '../../../db/update-each.js';
 import { settleFixtureBlocks } from '../../grounds/fixture-blocks.js';
 import { tournamentChanged } from '../audience.js';
 import { followFixtures } from './matches.js';
 import { tellNews } from './news.js';
-import { readDraw, storeFixture } from './state.js';
+import { readDraw } from './state.js';
 
 /**
  * Whatever changes a locked tournament, its entries or its results ends here. It brings the draw's
@@ -19,11 +20,15 @@ export async function settleDraw(work, tournamentId, news = []) {
   const fixtures = tournament.cancelledAt
     ? draw.fixtures
     : resolveFixtures(tournament.format, draw.fixtures, draw.isOut);
-  for (const [index, fixture] of fixtures.entries()) {
-    if (isDeepStrictEqual(fixture, { ...draw.fixtures[index] })) continue;
-    const { homeEntryId, awayEntryId, winnerEntryId } = fixture;
-    await storeFixture(work, fixture, { homeEntryId, awayEntryId, winnerEntryId });
-  }
+  const changes = fixtures
+    .filter((fixture, index) => !isDeepStrictEqual(fixture, { ...draw.fixtures[index] }))
+    .map(({ id, homeEntryId, awayEntryId, winnerEntryId }) => ({
+      id,
+      homeEntryId,
+      awayEntryId,
+      winnerEntryId,
+    }));
+  await updateEach(db, 'tournament_fixtures', changes);
   await tellNews(work, [...news, ...(await followFixtures(work, draw, fixtures))]);
   await settleFixtureBlocks(work, tournament);
 }

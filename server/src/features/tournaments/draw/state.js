@@ -2,7 +2,7 @@ import { isAccepted, isListed, whyNotEligible } from '#rules/entries.js';
 import { terms } from '#rules/locales/en/terms.js';
 import { teamIdsOf } from '#rules/sides.js';
 import { engineOf } from '../../../db/database.js';
-import { readTeam } from '../../access/members.js';
+import { withRosters } from '../../access/members.js';
 import { seats } from '../../access/stand-ins.js';
 import { drawnFixtures } from '../../access/tournaments.js';
 import { entriesOf } from '../entry.js';
@@ -30,7 +30,7 @@ export async function readDraw({ db }, tournament) {
   const teams = byId(await db('teams').whereIn('id', drawnTeamIds(db, tournament.id)));
   const matches = byId(await db('matches').whereIn('id', matchIds()));
   const standIns = await seats(db).whereIn('matchId', matchIds());
-  const rosters = new Map();
+  let rosters;
 
   return {
     tournament,
@@ -47,15 +47,13 @@ export async function readDraw({ db }, tournament) {
         : { name: entry?.name ?? terms.undecidedSide };
     },
 
-    /** As `readSides`, but each roster is read once. */
+    /** As `readSides`, but all the rosters are read together. */
     async teamsOf(match) {
-      const sides = [];
-      for (const id of teamIdsOf(match)) {
-        if (!rosters.has(id)) rosters.set(id, await readTeam(db, id));
+      rosters ??= byId(await withRosters(db, [...teams.values()]));
+      return teamIdsOf(match).map((id) => {
         const seated = standIns.filter((seat) => seat.matchId === match.id && seat.teamId === id);
-        sides.push({ ...rosters.get(id), standInIds: seated.map(({ userId }) => userId) });
-      }
-      return sides;
+        return { ...rosters.get(id), standInIds: seated.map(({ userId }) => userId) };
+      });
     },
   };
 }
