@@ -2,7 +2,7 @@ import { MAX_DRAW_SIDES, MIN_DRAW_SIDES, nextPlace, pairingAt, pairingsOf } from
 import { MAX_TOURNAMENT_DAYS } from './limits.js';
 import { MATCH_LENGTH } from './matches.js';
 import { problem } from './problems.js';
-import { MINUTE, addDays, plus, toWallClock } from './time.js';
+import { MINUTE, addDays, fromWallClock, plus, toWallClock } from './time.js';
 
 // A fixture is a pairing with a kick-off and perhaps a score. Its `winnerEntryId` is set only where
 // the score does not say who won: a level one in a knockout, or none at all, which is a walkover.
@@ -47,6 +47,19 @@ export function isOutsideDates({ startDate, endDate }, { startAt }, zone) {
   const { date } = toWallClock(startAt, zone);
   return date < startDate || date > endDate;
 }
+
+const USUAL_START = '09:00';
+
+/** The first kick-off to offer: the draw's own, taken to the first day if the dates have left it behind. */
+export function firstKickOffOf(tournament, zone) {
+  const [first] = tournament.fixtures;
+  if (first && !isOutsideDates(tournament, first, zone)) return first.startAt;
+  const time = first ? toWallClock(first.startAt, zone).time : USUAL_START;
+  return fromWallClock(tournament.startDate, time, zone);
+}
+
+/** Whether a side of the draw has since left the tournament, as the API gives them. */
+export const hasLeft = ({ teams }, side) => !teams.some(({ entryId }) => entryId === side.entryId);
 
 /** The first scored fixture that a knockout's winner went on to, through any walkovers. */
 export function resultAfter(fixtures, fixture) {

@@ -230,3 +230,49 @@ test('a day of fixtures asks and reminds a squad once, and never for a score', a
   assert.deepEqual(await app.notices(team.captain, 'result_needed'), []);
   assert.deepEqual((await team.captain.get('/home')).awaitingResult, []);
 });
+
+test('removing a score that came before kick-off gives the fixture its time back', async () => {
+  const [team] = await teamsOf(1);
+  const cup = await cupOf(app, [team, 'Army', 'Police', 'Thimi'], { sport });
+  const semis = (await cup.draw()).body.fixtures.slice(0, 2);
+  for (const [index, fixture] of semis.entries()) {
+    await cup.score(fixture, 0, 1);
+    await cup.score(fixture, 0, 2);
+    assert.equal((await cup.clear(fixture)).body.fixtures[index].startAt, fixture.startAt);
+  }
+  assert.deepEqual(
+    [(await ahead(team)).length, await heard(team)],
+    [1, ['match_moved', 'tournament_drawn']],
+  );
+
+  const played = app.at(-1, '09:00');
+  await cup.score(semis[0], 0, 1);
+  await cup.move(semis[0], played);
+  assert.equal((await cup.clear(semis[0])).body.fixtures[0].startAt, played);
+});
+
+test('a redraw takes back its question about a match that it cancels', async () => {
+  const { cup, teams, fixtures } = await drawn(2);
+  await getReady(teams[0], fixtures[0]);
+  await cup.draw({ seeds: cup.plan.seeds.toReversed() });
+  assert.deepEqual(await heard(teams[0]), ['match_scheduled', 'tournament_redrawn']);
+});
+
+test('an opponent that has yet to accept shows by its latest name', async () => {
+  const [team, invited] = await teamsOf(2);
+  const cup = await cupOf(app, [team, invited], { sport, invited: [invited] });
+  const [final] = (await cup.draw()).body.fixtures;
+  await invited.captain.patch(`/teams/${invited.id}`, { name: 'Patan Smashers' });
+  assert.deepEqual((await matchOf(team, final)).awayTeam, { id: null, name: 'Patan Smashers' });
+});
+
+test('hiding a tournament takes the names that its organiser typed off its teams’ pages', async () => {
+  const [team] = await teamsOf(1);
+  const cup = await cupOf(app, [team, 'Sore Losers'], { sport, from: -3 });
+  await cup.score((await cup.draw()).body.fixtures[0], 1, 0);
+  const page = async () => JSON.stringify(await team.captain.get(`/teams/${team.id}`));
+  await operate(hide, 'tournament', cup);
+  assert.doesNotMatch(await page(), /Sore Losers/);
+  await operate(unhide, 'tournament', cup);
+  assert.match(await page(), /Sore Losers/);
+});

@@ -17,6 +17,7 @@ export const terms = {
   undecidedSide: 'To be decided',
   bracket: 'Bracket',
   bye: 'Bye',
+  withdrawn: 'Withdrawn',
   walkover: 'Walkover to {{name}}',
   tieBreak: '{{name}} won the tie-break',
   round: {

@@ -22,6 +22,8 @@ export async function up(db) {
     table.datetime('startAt');
     table.integer('homeScore');
     table.integer('awayScore');
+    // The kick-off that an early score brought forward, to go back to if that score is removed.
+    table.datetime('plannedAt');
     table.unique(['tournamentId', 'round', 'slot']);
     table.check(
       `case when "matchId" is null then "startAt" is not null

@@ -2,7 +2,15 @@
 export const unfinishedTournaments = (db, today) =>
   db('tournaments').whereNull('cancelledAt').where('endDate', '>=', today);
 
-const FIXTURE_COLUMNS = ['id', 'round', 'slot', 'homeEntryId', 'awayEntryId', 'winnerEntryId'];
+const FIXTURE_COLUMNS = [
+  'id',
+  'round',
+  'slot',
+  'homeEntryId',
+  'awayEntryId',
+  'winnerEntryId',
+  'plannedAt',
+];
 const KEPT_BY_MATCH = ['startAt', 'homeScore', 'awayScore'];
 
 /** A tournament's fixtures in the order of the draw, each with its time and score. */
@@ -16,5 +24,15 @@ export const drawnFixtures = (db, tournamentId) =>
       ...FIXTURE_COLUMNS.map((column) => `fixture.${column}`),
       ...KEPT_BY_MATCH.map((column) =>
         db.raw('coalesce(??, ??) as ??', [`matches.${column}`, `fixture.${column}`, column]),
+      ),
+    );
+
+/** A subquery for the side, `home` or `away`, that went through from a level knockout match. */
+export const tieBreakSideOf = (db, matchId) =>
+  db('tournament_fixtures')
+    .where({ matchId })
+    .select(
+      db.raw(
+        `case "winnerEntryId" when "homeEntryId" then 'home' when "awayEntryId" then 'away' end`,
       ),
     );

@@ -6,6 +6,7 @@ import { minus, plus } from '#rules/time.js';
 import { prepared } from '../../db/prepared.js';
 import { found, refuse } from '../../services/refusal.js';
 import { seats } from '../access/stand-ins.js';
+import { tieBreakSideOf } from '../access/tournaments.js';
 import { bookingsOfMatch } from '../grounds/booking-of-match.js';
 import { fixtures, seenBy, toFixture } from './fixtures.js';
 import { historyOf } from './history.js';
@@ -20,7 +21,7 @@ const matchRow = prepared((db, { id, userId }) =>
       on.on('tournaments.id', 'matches.tournamentId').onNull('tournaments.hiddenAt'),
     )
     .where('matches.id', id)
-    .select({ tournamentName: 'tournaments.name' })
+    .select({ tournamentName: 'tournaments.name', tieBreakSide: tieBreakSideOf(db, id) })
     .select({ groundLat: 'grounds.lat', groundLng: 'grounds.lng', groundActive: 'grounds.active' })
     .select({ groundHiddenAt: 'grounds.hiddenAt' })
     .select('matches.*', 'scorer.displayName as scoredByName'),

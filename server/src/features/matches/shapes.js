@@ -135,6 +135,7 @@ const reportShape = shape({
 const publicFields = {
   challengeId: maybeString,
   tournamentName: maybeString,
+  tieBreakSide: maybeString,
   format: maybeString,
   minimum: integer,
   completedAt: maybeString,

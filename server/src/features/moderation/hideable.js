@@ -9,7 +9,7 @@ import { cancelUpcomingMatches } from '../matches/cancel.js';
 import { notify } from '../notices/notify.js';
 import { endAllRequests } from '../rosters/requests.js';
 import { callOffTournament, reinstateTournament } from '../tournaments/call-off.js';
-import { settleDrawsOf } from '../tournaments/draw/settle.js';
+import { settleDraw, settleDrawsOf } from '../tournaments/draw/settle.js';
 
 function tell(work, userIds, kind, { id, hiddenAt }) {
   work.changed(userIds, kind, id);
@@ -54,7 +54,10 @@ export const HIDEABLE = {
   tournament: {
     table: 'tournaments',
     read: rowOf('tournaments'),
-    announce: (work, tournament) => tell(work, [tournament.organiserId], 'tournament', tournament),
+    async announce(work, tournament) {
+      await settleDraw(work, tournament.id);
+      await tell(work, [tournament.organiserId], 'tournament', tournament);
+    },
     async endBusiness(work, { id, endDate }, today) {
       if (endDate >= today) await callOffTournament(work, id);
     },

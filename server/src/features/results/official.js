@@ -30,6 +30,7 @@ const NO_RESULT = {
   ...{ finalAt: null, completedAt: null, correctedAt: null },
 };
 
+/** Gives the match as it now stands. */
 export async function clearOfficialResult(work, match, teams) {
   await work
     .db('matches')
@@ -43,4 +44,5 @@ export async function clearOfficialResult(work, match, teams) {
       .whereIn('type', ['result_entered', 'result_corrected']),
   );
   work.changed(everyoneIn(teams), 'match', match.id);
+  return { ...match, ...NO_RESULT };
 }

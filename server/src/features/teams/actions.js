@@ -70,6 +70,8 @@ export async function updateTeam(work, id, fields) {
   if (fields.username) await rename(work, team, fields.username);
   const columns = await toColumns(work.db, fields, team);
   await work.db('teams').where({ id }).update(columns);
+  // Where it has yet to accept, its opponents' matches hold it as a bare name.
+  if (fields.name && fields.name !== team.name) await settleDrawsOf(work, id);
   work.changed(team.memberIds, 'team', id);
 }
 

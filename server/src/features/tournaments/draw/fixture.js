@@ -46,6 +46,7 @@ export async function moveFixture(work, ids, startAt) {
   const locked = await lockFixture(work, ids);
   if (locked.fixture.startAt === startAt) return;
   enforce(whyNotMoveFixture({ ...locked, startAt, now: work.now }), 'startAt');
+  await storeFixture(work, locked.fixture, { plannedAt: null });
   await finish(work, locked, await storeTime(work, locked, startAt));
 }
 
@@ -59,17 +60,19 @@ async function requireNothingInTheWay({ db }, { tournament, fixtures, fixture },
   refuse('later_result', { fixtureId, home, away, homeScore, awayScore });
 }
 
-async function changeResult(work, locked, result) {
+async function storeScore(work, locked, result) {
   const { fixture, match, teams } = locked;
   const { winnerEntryId } = result;
   // A retry finds its first try already done.
   if (saySame(fixture, result) && fixture.winnerEntryId === winnerEntryId) return;
   await requireNothingInTheWay(work, locked, result);
   // A cup can run ahead of its timetable, and nothing with a score is still to kick off.
-  if (fixture.startAt > work.now) await storeTime(work, locked, work.now);
+  if (fixture.startAt > work.now) {
+    await storeFixture(work, fixture, { plannedAt: fixture.startAt });
+    await storeTime(work, locked, work.now);
+  }
   await storeFixture(work, fixture, match ? { winnerEntryId } : result);
-  if (match && !isScored(result)) await clearOfficialResult(work, match, teams);
-  else if (match && !saySame(match, result)) await storeOfficialResult(work, match, teams, result);
+  if (match && !saySame(match, result)) await storeOfficialResult(work, match, teams, result);
   await finish(work, locked);
 }
 
@@ -82,11 +85,20 @@ export async function scoreFixture(work, ids, { winnerEntryId = null, ...score }
     'winnerEntryId',
   );
   const decider = needsWinner(tournament.format, score) ? winnerEntryId : null;
-  await changeResult(work, locked, { ...score, winnerEntryId: decider });
+  await storeScore(work, locked, { ...score, winnerEntryId: decider });
 }
 
+const NO_SCORE = { homeScore: null, awayScore: null, winnerEntryId: null, plannedAt: null };
+
+/** A score put on the wrong fixture must not cost it a kick-off that is still ahead. */
 export async function clearFixtureScore(work, ids) {
   const locked = await lockFixture(work, ids);
-  if (!isScored(locked.fixture)) return;
-  await changeResult(work, locked, { homeScore: null, awayScore: null, winnerEntryId: null });
+  const { fixture, teams } = locked;
+  if (!isScored(fixture)) return;
+  await requireNothingInTheWay(work, locked, NO_SCORE);
+  await storeFixture(work, fixture, NO_SCORE);
+  const match = locked.match && (await clearOfficialResult(work, locked.match, teams));
+  const { plannedAt } = fixture;
+  const news = plannedAt > work.now ? await storeTime(work, { ...locked, match }, plannedAt) : [];
+  await finish(work, locked, news);
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { consequencesOf, whyNotAsShown } from '#rules/consequences.js';
 import { seedingOf } from '#rules/draws.js';
 import { scheduleOf, whyNotDraw, whyNotKickOffAt } from '#rules/fixtures.js';
+import { NOTICE_TYPES } from '#rules/notices.js';
 import { problem } from '#rules/problems.js';
 import { inBatches } from '../../../db/database.js';
 import { updateEach } from '../../../db/update-each.js';
@@ -11,12 +12,15 @@ import { countToday } from '../../limits/daily.js';
 import { announce, standInsOf } from '../../matches/announce.js';
 import { storeCancelled } from '../../matches/cancel.js';
 import { discardUntouched } from '../../matches/drawn.js';
+import { retractLike } from '../../notices/notify.js';
 import { tellEntrants, tournamentChanged } from '../audience.js';
 import { entriesOf } from '../entry.js';
 import { lockOpenTournament } from '../tournament.js';
 import { reschedule } from './matches.js';
 import { settleDraw } from './settle.js';
 import { isPlaying, readDraw } from './state.js';
+
+const QUESTIONS = Object.keys(NOTICE_TYPES).filter((type) => NOTICE_TYPES[type].asks);
 
 const pairOf = ({ homeEntryId, awayEntryId }) => `${homeEntryId} ${awayEntryId}`;
 const outlineOf = (fixtures) => fixtures.map((each) => `${pairOf(each)} ${each.startAt}`).join();
@@ -51,11 +55,10 @@ async function endDropped(work, old, fixtures) {
   const kept = new Set(fixtures.map(({ matchId }) => matchId));
   const dropped = old.fixtures.map(old.matchOf).filter((match) => match && !kept.has(match.id));
   if (dropped.length === 0) return;
+  const ids = dropped.map(({ id }) => id);
+  await retractLike(work, (like) => like.whereIn('matchId', ids).whereIn('type', QUESTIONS));
   await storeCancelled(work, dropped, []);
-  const discarded = await discardUntouched(
-    work,
-    dropped.map(({ id }) => id),
-  );
+  const discarded = await discardUntouched(work, ids);
   for (const match of dropped) {
     const teams = await old.teamsOf(match);
     if (discarded.includes(match.id)) work.changed(everyoneIn(teams), 'match', match.id);

@@ -33,7 +33,7 @@ export async function settleDraw(work, tournamentId, news = []) {
   await settleFixtureBlocks(work, tournament);
 }
 
-/** Settles every draw that a locked team is in, once it has been hidden, shown again or archived. */
+/** Settles every draw that a locked team is in, once it has been renamed, hidden, shown again or archived. */
 export async function settleDrawsOf(work, teamId) {
   const { db } = work;
   const entries = db('tournament_entries').where({ teamId }).whereNotNull('seed');

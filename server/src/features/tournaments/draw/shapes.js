@@ -34,6 +34,8 @@ export const drawFields = {
   format: maybeString,
   minutesApart: maybeInteger,
   blocksGround: boolean,
+  // The entry ids in the order that they were drawn, best first.
+  seeds: arrayOf(string),
   fixtures: arrayOf(fixtureShape),
   table: nullable(arrayOf(rowShape)),
   // Who won the final or the finished table, for the organiser to name as the winner.

@@ -2,6 +2,7 @@ import { isAccepted, isListed, whyNotEligible } from '#rules/entries.js';
 import { terms } from '#rules/locales/en/terms.js';
 import { teamIdsOf } from '#rules/sides.js';
 import { engineOf } from '../../../db/database.js';
+import { HIDDEN_NAMES } from '../../access/hidden.js';
 import { withRosters } from '../../access/members.js';
 import { seats } from '../../access/stand-ins.js';
 import { drawnFixtures } from '../../access/tournaments.js';
@@ -41,6 +42,8 @@ export async function readDraw({ db }, tournament) {
     /** An entry as the side of a match: its team, if that has accepted and can play, or a name. */
     sideOf(entryId) {
       const entry = entries.get(entryId);
+      // Its organiser typed this name, and a played match outlasts the hiding.
+      if (tournament.hiddenAt && entry && !entry.teamId) return { name: HIDDEN_NAMES.team };
       const team = isAccepted(entry) && teams.get(entry.teamId);
       return team && !whyNotEligible(tournament, team)
         ? team

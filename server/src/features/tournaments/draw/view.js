@@ -16,13 +16,14 @@ import { isPlaying } from './state.js';
 
 /** A tournament's draw as anyone may see it. */
 export async function drawOf(db, { id, format }, entries) {
-  if (!format) return { fixtures: [], table: null, champion: null };
+  if (!format) return { seeds: [], fixtures: [], table: null, champion: null };
   const fixtures = await drawnFixtures(db, id);
   const drawn = entries.filter(({ seed }) => seed).sort((a, b) => a.seed - b.seed);
   const sides = new Map(drawn.map((entry) => [entry.id, { entryId: entry.id, name: entry.name }]));
   const entryIds = [...sides.keys()];
   const championId = championOf(format, entryIds, fixtures);
   return {
+    seeds: entryIds,
     fixtures: fixtures.map((fixture) => ({
       ...fixture,
       home: sides.get(fixture.homeEntryId) ?? null,

@@ -29,7 +29,7 @@ export function tournamentPage({ t, config: { publicUrl } }, tournament) {
     </ul>
     ${tournament.cancelledAt && html`<p class="won">${t('problems.tournament_cancelled')}</p>`}
     ${winner && html`<p class="won">${t('share.winner', { replace: { name: winner.name } })}</p>`}
-    ${tournament.table && table(t, tournament.table)}
+    ${tournament.table && table(t, tournament)}
     ${format === 'knockout' && bracket(t, tournament.fixtures)}
     ${format ? rounds : html`<p>${t('share.noDraw')}</p>`}
     <a class="main" href="${webLink('', subjectPath({ kind: 'tournament', id }))}"

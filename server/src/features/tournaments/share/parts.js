@@ -1,10 +1,10 @@
 import { bracketOf } from '#rules/draws.js';
-import { describeDecider, isScored } from '#rules/fixtures.js';
+import { describeDecider, hasLeft, isScored } from '#rules/fixtures.js';
 import { SIDES } from '#rules/sides.js';
 import { TABLE_COLUMNS, figureOf } from '#rules/standings.js';
 import { html } from '../../../http/page.js';
 
-export function table(t, rows) {
+export function table(t, tournament) {
   const heading = (column) =>
     html`<th scope="col">
       <abbr title="${t(`terms.table.${column}`)}">${t(`terms.tableShort.${column}`)}</abbr>
@@ -12,7 +12,10 @@ export function table(t, rows) {
   const line = (row, index) =>
     html`<tr>
       <td>${index + 1}</td>
-      <th scope="row" class="name"><bdi>${row.name}</bdi></th>
+      <th scope="row" class="name">
+        <bdi>${row.name}</bdi
+        >${hasLeft(tournament, row) && html`<small>${t('terms.withdrawn')}</small>`}
+      </th>
       ${TABLE_COLUMNS.map((column) => html`<td>${figureOf(row, column)}</td>`)}
     </tr>`;
   return html`<table>
@@ -23,7 +26,7 @@ export function table(t, rows) {
       </tr>
     </thead>
     <tbody>
-      ${rows.map(line)}
+      ${tournament.table.map(line)}
     </tbody>
   </table>`;
 }
