@@ -93,8 +93,8 @@ export const sizes = {
   day: 64,
   /** The narrowest column of the day sheet. */
   court: 96,
-  /** One place in the first round of a knockout's bracket. */
-  bracket: { width: 124, height: 96 },
+  /** One place in a bracket's first round. Three rounds fit a phone 390 wide. */
+  bracket: { minWidth: 112, height: 96 },
   /** The columns of a league's table. */
   figure: { narrow: 20, wide: 32 },
   chart: 140,

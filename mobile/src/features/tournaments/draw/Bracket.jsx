@@ -8,23 +8,26 @@ import { TIGHT_TEXT_SCALE, colors, radii, sizes, space } from '../../../theme/to
 import { FixtureSides } from './FixtureSides';
 
 const SMALL = { variant: 'caption', maxFontSizeMultiplier: TIGHT_TEXT_SCALE };
+// The lines between one round and the next.
+const JOIN = space.sm;
 
-/** A knockout as a tree that scrolls sideways. Each place is as tall as the two that feed it. */
+const widthOf = (roundCount) => roundCount * (sizes.bracket.minWidth + JOIN) - JOIN;
+
+/** A knockout as a tree, which scrolls sideways if it must. Each place is as tall as the two that feed it. */
 export function Bracket({ fixtures, pressOf }) {
   const { t } = useTranslation();
   const rounds = bracketOf(fixtures);
   return (
-    <ScrollView horizontal role="group" aria-label={t('terms.bracket')} tabIndex={0}>
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label={t('terms.bracket')}
+      tabIndex={0}
+      contentContainerStyle={[styles.tree, { minWidth: widthOf(rounds.length) }]}
+    >
       {rounds.map((places, index) => (
-        <View key={index}>
-          <Text
-            {...SMALL}
-            center
-            color="secondary"
-            level={3}
-            numberOfLines={1}
-            style={styles.title}
-          >
+        <View key={index} style={[styles.round, index > 0 && styles.joined]}>
+          <Text {...SMALL} center color="secondary" level={3} numberOfLines={1}>
             {describeRound(t, 'knockout', index + 1, rounds.length)}
           </Text>
           {places.map((fixture, slot) => (
@@ -46,7 +49,7 @@ function Tie({ fixture, pressOf }) {
   return (
     <Card style={[styles.tie, !fixture && styles.bye]} {...(onPress && { onPress })}>
       {fixture ? (
-        <FixtureSides fixture={fixture} numberOfLines={2} {...SMALL} />
+        <FixtureSides ruled fixture={fixture} numberOfLines={2} {...SMALL} />
       ) : (
         <Text {...SMALL} center color="muted">
           {t('terms.bye')}
@@ -57,23 +60,25 @@ function Tie({ fixture, pressOf }) {
 }
 
 const styles = StyleSheet.create({
-  title: { width: sizes.bracket.width, alignSelf: 'flex-end' },
+  tree: { width: '100%' },
+  round: { flexGrow: 1, flexBasis: 0 },
+  joined: { flexBasis: JOIN },
   place: { flexDirection: 'row', alignItems: 'center' },
   fork: {
-    width: space.sm,
+    width: JOIN / 2,
     height: '50%',
     borderWidth: sizes.hairline,
     borderLeftWidth: 0,
     borderColor: colors.muted,
   },
-  stem: { width: space.sm, height: sizes.hairline, backgroundColor: colors.muted },
+  stem: { width: JOIN / 2, height: sizes.hairline, backgroundColor: colors.muted },
   tie: {
-    width: sizes.bracket.width,
+    flex: 1,
     minHeight: sizes.row,
     justifyContent: 'center',
     gap: space.xs,
     paddingVertical: space.xs,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs + space.xxs,
     borderRadius: radii.field,
     borderColor: colors.fieldLine,
   },

@@ -3,8 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { consequencesOf } from '#rules/consequences.js';
 import { DRAW_FORMATS } from '#rules/draws.js';
+import { firstKickOffOf } from '#rules/fixtures.js';
 import { drawPlanSchema } from '#rules/schemas/draws.js';
-import { fromWallClock } from '#rules/time.js';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
@@ -24,15 +24,15 @@ import { useSeeding } from './useSeeding';
 /** The plan of a draw, then its preview, which follows the plan and is exactly what is confirmed. */
 export function DrawForm({ tournament, onDrawn }) {
   const { t } = useTranslation();
-  const { id, teams, fixtures, groundId, startDate } = tournament;
-  const seeding = useSeeding(teams);
+  const { id, teams, seeds, groundId } = tournament;
+  const seeding = useSeeding(teams, seeds);
   const [isPreviewing, setPreviewing] = useState(false);
   const [blocksGround, setBlocksGround] = useState(tournament.blocksGround || !tournament.format);
   const form = useWriteForm({
     schema: drawPlanSchema,
     defaultValues: {
       format: tournament.format ?? 'knockout',
-      startAt: fixtures[0]?.startAt ?? fromWallClock(startDate, '09:00', getZone()),
+      startAt: firstKickOffOf(tournament, getZone()),
       minutesApart: String(tournament.minutesApart ?? 60),
     },
     write: useMakeDraw(id),
@@ -47,7 +47,8 @@ export function DrawForm({ tournament, onDrawn }) {
       onDrawn();
     },
   });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty || seeding.seeds.length > 0, form);
+  const hasSeeded = seeding.mode === 'seeded' && seeding.seeds.length > 0;
+  const allowLeaving = useDiscardGuard(form.formState.isDirty || hasSeeded, form);
   const values = useWatch({ control: form.control });
   const plan = isPreviewing && drawPlanSchema.isValidSync(values) && drawPlanSchema.cast(values);
 

@@ -9,14 +9,14 @@ import { colors, sizes, space } from '../../../theme/tokens';
 import { nameOfSide } from './wording';
 
 /** A line for each side, with its score. A winner that the score does not show is ticked. `look` goes to each `Text`. */
-export function FixtureSides({ fixture, ...look }) {
+export function FixtureSides({ fixture, ruled, ...look }) {
   const { t } = useTranslation();
   return SIDES.map((name) => {
     const side = fixture[name];
     const hasWon = Boolean(side) && side.entryId === fixture.winnerEntryId;
     const color = hasWon ? 'accent' : side ? 'text' : 'muted';
     return (
-      <View key={name} style={styles.line}>
+      <View key={name} style={[styles.line, ruled && name === 'away' && styles.ruled]}>
         <Text color={color} style={styles.name} {...look}>
           {nameOfSide(t, side)}
         </Text>
@@ -37,5 +37,6 @@ export function FixtureSides({ fixture, ...look }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  ruled: { paddingTop: space.xs, borderTopWidth: sizes.hairline, borderColor: colors.fieldLine },
   name: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { hasLeft } from '#rules/fixtures.js';
 import { TABLE_COLUMNS, figureOf } from '#rules/standings.js';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
@@ -18,7 +19,7 @@ const Cell = (props) => (
   />
 );
 
-export function LeagueTable({ rows }) {
+export function LeagueTable({ tournament }) {
   const { t } = useTranslation();
   return (
     <>
@@ -38,13 +39,18 @@ export function LeagueTable({ rows }) {
             </Cell>
           ))}
         </View>
-        {rows.map((row, index) => (
+        {tournament.table.map((row, index) => (
           <View key={row.entryId} role="row" style={[styles.row, styles.ruled]}>
             <View role="rowheader" style={styles.side}>
-              <Cell role="none" style={styles.place}>{index + 1}</Cell>
-              <Text variant="label" maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.name}>
-                {row.name}
-              </Text>
+              <Cell role="none" style={styles.place}>
+                {index + 1}
+              </Cell>
+              <View style={styles.name}>
+                <Text variant="label" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+                  {row.name}
+                </Text>
+                {hasLeft(tournament, row) && <Cell role="none">{t('terms.withdrawn')}</Cell>}
+              </View>
             </View>
             {TABLE_COLUMNS.map((column) => (
               <Cell

@@ -4,9 +4,13 @@ import { Callout } from '../../../components/Callout';
 import { getZone } from '../../../utils/clock';
 
 /** Warns of unplayed fixtures that the tournament's dates do not cover. */
-export function OutsideDates({ tournament, fixtures }) {
+export function OutsideDates({ tournament, fixtures, action }) {
   const { t } = useTranslation();
   const isOutside = (each) => !isDecided(each) && isOutsideDates(tournament, each, getZone());
   const count = fixtures.filter(isOutside).length;
-  return count > 0 && <Callout tone="warning" message={t('draws.outsideDates', { count })} />;
+  return (
+    count > 0 && (
+      <Callout tone="warning" message={t('draws.outsideDates', { count })} action={action} />
+    )
+  );
 }

@@ -3,7 +3,7 @@ import { ChipGroup } from '../../../components/Chip';
 import { Field } from '../../../components/form/Field';
 import { Segments } from '../../../components/Segments';
 
-export function SeedsField({ sides, seeding: { isSeeded, setSeeded, seeds, setSeeds } }) {
+export function SeedsField({ sides, seeding: { modes, mode, setMode, seeds, setSeeds } }) {
   const { t } = useTranslation();
   const options = sides.map(({ entryId, name }) => {
     const place = seeds.indexOf(entryId) + 1;
@@ -14,15 +14,12 @@ export function SeedsField({ sides, seeding: { isSeeded, setSeeded, seeds, setSe
       <Field label={t('draws.order.label')}>
         <Segments
           label={t('draws.order.label')}
-          options={[
-            { value: false, label: t('draws.order.shuffled') },
-            { value: true, label: t('draws.order.seeded') },
-          ]}
-          value={isSeeded}
-          onChange={setSeeded}
+          options={modes.map((value) => ({ value, label: t(`draws.order.${value}`) }))}
+          value={mode}
+          onChange={setMode}
         />
       </Field>
-      {isSeeded && (
+      {mode === 'seeded' && (
         <Field label={t('draws.seedsLabel')} hint={t('draws.seedsHint')}>
           <ChipGroup
             multiple

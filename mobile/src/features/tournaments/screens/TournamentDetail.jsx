@@ -4,7 +4,7 @@ import { Callout } from '../../../components/Callout';
 import { Header } from '../../../components/Header';
 import { HiddenCallout } from '../../../components/Hidden';
 import { IconButton } from '../../../components/IconButton';
-import { Page } from '../../../components/Page';
+import { Page, PageBody } from '../../../components/Page';
 import { hasData, QueryState } from '../../../components/QueryState';
 import { MoreMenu } from '../../safety/components/MoreMenu';
 import { Overview } from '../components/Overview';
@@ -35,36 +35,37 @@ export function TournamentDetail({ navigation, route }) {
       {edit || more}
     </>
   );
+  // Drawing and calling off start at the foot of the page, and their outcome shows at its top.
+  const stage = query.data?.cancelledAt ?? query.data?.fixtures[0]?.id;
   return (
-    <Page
-      header={<Header back title={t('tournaments.one')} actions={actions} />}
-      onRefresh={query.refetch}
-    >
-      <QueryState query={query}>
-        {(tournament) => (
-          <>
-            <TournamentHeading tournament={tournament} variant="headline" level={2} />
-            {tournament.hiddenAt && <HiddenCallout kind="tournament" />}
-            {tournament.cancelledAt ? (
-              <Callout
-                tone="warning"
-                title={t('tournaments.callOff.done')}
-                message={tournament.cancelReason}
-              />
-            ) : null}
-            {tournament.format ? (
-              <TournamentTabs
-                tournament={tournament}
-                isOrganiser={canChange}
-                tab={tab}
-                onChange={(next) => navigation.setParams({ tab: next })}
-              />
-            ) : (
-              <Overview tournament={tournament} isOrganiser={canChange} />
-            )}
-          </>
-        )}
-      </QueryState>
+    <Page header={<Header back title={t('tournaments.one')} actions={actions} />} scroll={false}>
+      <PageBody key={stage} onRefresh={query.refetch}>
+        <QueryState query={query}>
+          {(tournament) => (
+            <>
+              <TournamentHeading tournament={tournament} variant="headline" level={2} />
+              {tournament.hiddenAt && <HiddenCallout kind="tournament" />}
+              {tournament.cancelledAt ? (
+                <Callout
+                  tone="warning"
+                  title={t('tournaments.callOff.done')}
+                  message={tournament.cancelReason}
+                />
+              ) : null}
+              {tournament.format ? (
+                <TournamentTabs
+                  tournament={tournament}
+                  isOrganiser={canChange}
+                  tab={tab}
+                  onChange={(next) => navigation.setParams({ tab: next })}
+                />
+              ) : (
+                <Overview tournament={tournament} isOrganiser={canChange} />
+              )}
+            </>
+          )}
+        </QueryState>
+      </PageBody>
     </Page>
   );
 }
