@@ -9,7 +9,7 @@ import { withinBudget } from './cacheBudget';
 import { isGone } from './errors';
 
 // Raise this when a reply changes shape, so that no screen meets an older build's copy.
-const CACHE_VERSION = '7';
+const CACHE_VERSION = '8';
 const CACHE_KEY = 'cache';
 const KEEP_FOR = 30 * DAY;
 
