@@ -7,15 +7,27 @@ import { inBatches } from '../../db/database.js';
 export const noticesOf = (work) =>
   work.emitted.flatMap(([name, rows]) => (name === 'notices' ? rows : []));
 
-/** Deletes these users' notices of a topic. Gives those who had theirs only a moment ago. */
-async function supersede({ db, now }, topic, userIds) {
-  const earlier = () => db('notices').where({ topic }).whereIn('userId', userIds);
-  const justTold = await earlier().where('createdAt', '>', minus(now, QUIET_FOR)).pluck('userId');
-  await earlier().delete();
-  return justTold;
+const keyOf = ({ userId, topic }) => `${userId} ${topic}`;
+
+/** Deletes the notices that these rows replace. A row is `quiet` if its reader had one a moment ago. */
+async function supersede({ db, now }, rows) {
+  const topical = rows.filter(({ topic }) => topic);
+  if (topical.length === 0) return;
+  const keys = new Set(topical.map(keyOf));
+  const distinct = (name) => [...new Set(topical.map((row) => row[name]))];
+  const held = await db('notices')
+    .whereIn('topic', distinct('topic'))
+    .whereIn('userId', distinct('userId'))
+    .select('seq', 'userId', 'topic', 'createdAt');
+  const earlier = held.filter((row) => keys.has(keyOf(row)));
+  const seqs = earlier.map(({ seq }) => seq);
+  await db('notices').whereIn('seq', seqs).delete();
+  const since = minus(now, QUIET_FOR);
+  const justTold = new Set(earlier.filter(({ createdAt }) => createdAt > since).map(keyOf));
+  for (const row of topical) row.quiet = justTold.has(keyOf(row));
 }
 
-async function rowsFor(work, userIds, { details = {}, toActor, evenIfTold, ...notice }, before) {
+function rowsFor(work, userIds, { details = {}, toActor, evenIfTold, ...notice }, before) {
   if (!subjectOf(notice).id) throw new Error(`${notice.type} is undeclared, or lacks its subject`);
   const skipped = before
     .filter(({ type }) => !NOTICE_TYPES[type].passedOn)
@@ -23,8 +35,6 @@ async function rowsFor(work, userIds, { details = {}, toActor, evenIfTold, ...no
     .map(({ userId }) => userId);
   if (!toActor) skipped.push(work.userId);
   const recipients = [...new Set(userIds)].filter((userId) => !skipped.includes(userId));
-  if (recipients.length === 0) return [];
-  const justTold = notice.topic ? await supersede(work, notice.topic, recipients) : [];
   const shared = {
     ...notice,
     actorId: work.userId,
@@ -35,7 +45,7 @@ async function rowsFor(work, userIds, { details = {}, toActor, evenIfTold, ...no
     ...shared,
     id: randomUUID(),
     userId,
-    quiet: justTold.includes(userId),
+    quiet: false,
   }));
 }
 
@@ -59,8 +69,9 @@ async function store(work, rows) {
 export async function notifyEach(work, list) {
   const rows = [];
   for (const [userIds, notice] of list) {
-    rows.push(...(await rowsFor(work, userIds, notice, [...noticesOf(work), ...rows])));
+    rows.push(...rowsFor(work, userIds, notice, [...noticesOf(work), ...rows]));
   }
+  await supersede(work, rows);
   for (const batch of inBatches(rows)) await store(work, batch);
 }
 
