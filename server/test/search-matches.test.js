@@ -44,7 +44,12 @@ test('a match follows its ground’s name and city', async () => {
   const cityId = await app.cityId('Dharan');
   assert.ok(await finds({ q: 'mill', cityId: ground.cityId }));
 
-  await ground.owner.patch(`/grounds/${ground.id}`, { name: 'New Forge', cityId });
+  await ground.owner.patch(`/grounds/${ground.id}`, {
+    name: 'New Forge',
+    cityId,
+    lat: 26.81,
+    lng: 87.28,
+  });
   assert.ok(await finds({ q: 'forge', cityId }));
   assert.ok(!(await finds({ q: 'mill' })));
   assert.ok(!(await finds({ cityId: ground.cityId })));
