@@ -95,7 +95,9 @@ export const NOTICE_TYPES = {
   offer_declined: { ...OFFER, unreadWhile: [] },
   offer_closed: { ...OFFER, unreadWhile: [] },
   offer_match_cancelled: { ...OFFER, unreadWhile: [] },
-  offer_match_moved: { ...OFFER, unreadWhile: ['upcoming'] },
+  offer_clashed: { ...OFFER, unreadWhile: ['upcoming'] },
+  // Urgent, since an accept would commit them to a time that they never chose.
+  offer_match_moved: { ...OFFER, ...REQUEST, unreadWhile: ['upcoming'] },
 
   booking_made: { ...BOOKING, unreadWhile: ['booked'] },
   booking_given_up: { ...BOOKING, unreadWhile: [] },

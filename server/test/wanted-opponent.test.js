@@ -146,3 +146,29 @@ test('an opponent who is accepted as the match is cancelled hears that it is off
     assert.equal(latest, status === 200 ? 'match_cancelled' : 'offer_match_cancelled');
   }
 });
+
+const SENDERS = {
+  team: [() => app.team(), { opponent: true }],
+  player: [() => app.user(), { players: 1 }],
+};
+for (const [name, [makeSender, wanted]] of Object.entries(SENDERS)) {
+  test(`a ${name} that offers to two for one evening gets one match, even if both accept at once`, async () => {
+    const hosts = await pair();
+    for (let round = 0; round < ROUNDS; round += 1) {
+      const sender = await makeSender();
+      const offerTo = async (host, time) => {
+        const match = await app.ownMatch(host, { startAt: app.at(2, time) });
+        return (await postWanted(host, match, wanted)).offer(sender);
+      };
+      const offers = [await offerTo(hosts[0], '19:00'), await offerTo(hosts[1], '20:00')];
+      const morning = await offerTo(hosts[0], '07:00');
+      const replies = await race(
+        round,
+        offers.map((offer, i) => (n) => via(n, hosts[i].captain).call('POST', `${offer}/accept`)),
+      );
+      assert.deepEqual(replies.map(({ status }) => status).sort(), [200, 409]);
+      assert.equal((await app.notices(sender.captain ?? sender, 'offer_clashed')).length, 1);
+      await hosts[0].captain.post(`${morning}/accept`);
+    }
+  });
+}

@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAILY_CAPS } from '#rules/limits.js';
 import { DAY } from '#rules/time.js';
+import { suspendPerson } from '../src/features/moderation/suspend.js';
 import { assertRefused } from './support/client.js';
+import { mailingScene } from './support/mailing.js';
 import { serverForFile } from './support/suite.js';
 import { postWanted } from './support/wanted.js';
 
@@ -168,6 +170,61 @@ test('deleting an account takes its offer, its notes and the notice of it', asyn
   await app.runJobs();
   assert.deepEqual(await app.notices(heir, 'player_offered'), []);
   assert.deepEqual(await app.db('notices').where({ userId: s.stranger.id }), []);
+});
+
+const suspend = ({ id }) =>
+  app.context.transact(null, (work) => suspendPerson(work, id, app.day(0)));
+
+test('suspending its sender ends an offer, and takes back the notice of it', async () => {
+  const s = await scene();
+  const offer = await s.offer(s.stranger);
+  await suspend(s.stranger);
+  await assertRefused(s.captain.call('POST', `${offer}/accept`), 409, 'offer_closed');
+  await app.runJobs();
+  assert.deepEqual(await heardBy(s.captain), []);
+});
+
+test('a post’s note is kept from whoever blocks its writer, and from all once they are suspended', async () => {
+  const s = await scene({ players: 1, note: 'Ring me' }, {}, { size: 2 });
+  await app.setRole(s.team, s.team.people[1], 'vice_captain');
+  const readers = [s.stranger, await app.user()];
+  const notes = () => Promise.all(readers.map(async (each) => (await s.seenBy(each))[0].note));
+  await s.stranger.put(`/me/blocked/${s.captain.id}`);
+  assert.deepEqual(await notes(), [null, 'Ring me']);
+  await suspend(s.captain);
+  assert.deepEqual(await notes(), [null, null]);
+});
+
+test('posting and taking down over and over is capped, but editing is not', async () => {
+  const s = await scene({});
+  for (let count = 0; count < DAILY_CAPS.posts.each; count += 1) {
+    for (const players of [1, 2, 0]) assert.equal((await s.want({ players })).status, 200);
+  }
+  await assertRefused(s.want({ players: 1 }), 429, 'daily_posts_each');
+});
+
+test('an offer is mailed unless it is withdrawn first, as are a new time and the accept', async (t) => {
+  const { app: own, team, captain, mailsTo } = await mailingScene(t);
+  const match = await own.ownMatch(team, { locationText: 'Behind Sita’s house' });
+  const [s, guest] = [await postWanted(team, match, { players: 1 }), await own.user()];
+  const textsTo = async (person) => {
+    await own.runJobs();
+    await own.sendMail();
+    return mailsTo(person)
+      .map(({ text }) => text)
+      .join();
+  };
+  await guest.delete(await s.offer(guest));
+  assert.equal(await textsTo(captain), '');
+  const offer = await s.offer(guest);
+  assert.match(await textsTo(captain), /offers to play for/);
+
+  await captain.post(`${s.path}/move`, { startAt: own.at(3, '18:00') });
+  const moved = await textsTo(guest);
+  assert.match(moved, /moved the match.*18:00/);
+  assert.doesNotMatch(moved, /Sita/);
+  await captain.post(`${offer}/accept`);
+  assert.match(await textsTo(guest), /You are standing in.*18:00/);
 });
 
 const ENDINGS = {

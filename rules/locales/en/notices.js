@@ -101,6 +101,8 @@ export const notices = {
   offer_closed: 'Your offer to {{opponent}} for {{startAt, dateTime}} is no longer needed',
   offer_match_cancelled:
     '{{opponent}}’s match on {{startAt, dateTime}} is cancelled, which ends your offer',
+  offer_clashed:
+    'Your offer to {{opponent}} for {{startAt, dateTime}} was withdrawn, as you now have a match around then',
   offer_match_moved:
     '{{opponent}} moved the match that you offered to play. It is on {{startAt, dateTime}}. Withdraw if that no longer suits.',
 

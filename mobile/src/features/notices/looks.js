@@ -58,6 +58,7 @@ const LOOKS = {
   offer_declined: look('close-circle-outline', 'neutral'),
   offer_closed: look('cancel', 'neutral'),
   offer_match_cancelled: look('calendar-remove-outline', 'neutral'),
+  offer_clashed: look('cancel', 'neutral'),
   offer_match_moved: look('calendar-arrow-right', 'warning'),
   message_received: look('forum-outline', 'accent'),
   booking_made: look('soccer-field', 'success'),

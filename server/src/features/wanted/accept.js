@@ -1,17 +1,31 @@
+import { clashes } from '#rules/ready.js';
 import { whyOfferEnded } from '#rules/wanted.js';
 import { enforce, found } from '../../services/refusal.js';
 import { lockIfAccount } from '../access/accounts.js';
 import { requireLeader } from '../access/members.js';
 import { seatStandIn } from '../matches/stand-ins.js';
 import { acceptOpponent } from './accept-opponent.js';
-import { flagOf, isOpen, posts } from './open.js';
-import { endOffer, lockOffer, updatePost } from './store.js';
+import { flagOf, isOpen, posts, stands } from './open.js';
+import { endOffer, lockOffer, offerRows, tellSenders, updatePost } from './store.js';
 
 /** By the post's kind. Each is given what `lockOffer` gives, puts the sender in and tells them. */
 const BRING_IN = {
   opponent: acceptOpponent,
   players: (work, locked) => seatStandIn(work, locked, locked.offer.userId),
 };
+
+/** Whoever offers to several for one evening wants one match. The sender's lock lets only one accept them. */
+async function withdrawClashing(work, accepted) {
+  const { db, now } = work;
+  const { teamId, userId } = accepted;
+  const waiting = await offerRows(db)
+    .where({ 'offers.teamId': teamId, ...(!teamId && { 'offers.userId': userId }) })
+    .where(stands(db, now));
+  for (const offer of waiting.filter((other) => clashes(accepted, other))) {
+    await endOffer(work, offer, 'withdrawn');
+    await tellSenders(work, offer, 'offer_clashed');
+  }
+}
 
 /** The team's lock puts accepts in a line, and each finds the places that the last one left. */
 export async function acceptOffer(work, matchId, offerId) {
@@ -26,6 +40,7 @@ export async function acceptOffer(work, matchId, offerId) {
   enforce(whyOfferEnded(offer));
   await endOffer(work, offer, 'accepted');
   await BRING_IN[offer.kind](work, locked);
+  await withdrawClashing(work, offer);
 
   const post = await posts(db)
     .where('post.id', offer.postId)

@@ -4,6 +4,7 @@ import { PLACE_FILTERS } from '#rules/schemas/lists.js';
 import { expectedShare, freePlaces } from '#rules/wanted.js';
 import { pageOf } from '../../db/paging.js';
 import { joinBadge, readBadge } from '../access/badges.js';
+import { blockedBy } from '../access/blocks.js';
 import { shownName } from '../access/hidden.js';
 import { teamIdsOfUser } from '../access/members.js';
 import { placeInScope } from '../discover/nearby.js';
@@ -22,7 +23,10 @@ function cards(db, userId, now) {
   const role = db('memberships')
     .where({ teamId: db.ref('post.teamId'), userId, status: 'active' })
     .select('role');
+  const isSilenced = (either) =>
+    either.whereNotNull('writer.suspendedAt').orWhereIn('post.noteBy', blockedBy(db, userId));
   return joinBadge(posts(db), 'team', 'post.teamId')
+    .leftJoin('accounts as writer', 'writer.id', 'post.noteBy')
     .leftJoin('teams as host', 'host.id', 'matches.homeTeamId')
     .leftJoin('grounds', 'grounds.id', 'matches.groundId')
     .leftJoin('places as city', 'city.id', placeColumn(db, 'cityId'))
@@ -35,6 +39,7 @@ function cards(db, userId, now) {
       yesCount: sideYesCount(db),
       isOpen: flagOf(db, isOpen(db, now)),
       isOutsider: flagOf(db, isOutside(db, userId)),
+      isSilenced: flagOf(db, isSilenced),
       role,
     });
 }
@@ -54,7 +59,7 @@ const toPost = (row) => ({
   ...row,
   ...(row.kind === 'players' ? playersWanted(row) : NO_PLAYERS),
   team: readBadge(row, 'team', row.teamId),
-  note: row.isOpen ? row.note : null,
+  note: row.isOpen && !row.isSilenced ? row.note : null,
   open: Boolean(row.isOpen),
   inMatch: !row.isOutsider,
   leads: isLeader(row.role),
