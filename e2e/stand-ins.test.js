@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { DAY } from '#rules/time.js';
 import { startJourney } from './support/journey.js';
-import { fill, see, seeNo, tap } from './support/steps.js';
+import { control, fill, see, seeNo, tap } from './support/steps.js';
 
 let app;
 before(async () => (app = await startJourney()));
@@ -58,6 +58,8 @@ test('afterwards a leader invites the stand-in to stay, who joins in one tap', a
   await see(captain, 'Invited');
   assert.equal((await guest.get('/home')).teamCount, 0);
 
-  await tap(await app.open(guest), 'Join Kings');
+  const player = await app.open(guest);
+  await control(player, /^Kings.*Full time/).waitFor();
+  await tap(player, 'Join Kings');
   await see(captain, 'On the roster of Kings');
 });

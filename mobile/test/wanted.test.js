@@ -20,7 +20,7 @@ test('“Need 5 available” offers to find the players who are missing', async 
   await see('Need 5 available');
   await tap('Find 2 players');
   await tap('Post');
-  await tap('Needs 2 players · No offers yet');
+  await tap('Needs 2 players · No offers waiting');
 
   await tap('Edit post');
   await fill('Players needed', '0');
@@ -40,7 +40,7 @@ test('a cleared ready offers the same', async () => {
   await openApp({ as: home.captain, at });
   await tap('Find 1 player');
   await tap('Post');
-  await see('Needs 1 player · No offers yet');
+  await see('Needs 1 player · No offers waiting');
 });
 
 test('a new match finds its opponent, whose offer arrives live', async () => {
@@ -49,7 +49,7 @@ test('a new match finds its opponent, whose offer arrives live', async () => {
   await tap('Find one', 'radio');
   await tap('Schedule');
   await tap('Post');
-  await see('Needs an opponent · No offers yet');
+  await see('Needs an opponent · No offers waiting');
 
   const [{ id }] = (await home.captain.get(`/teams/${home.id}/upcoming`)).items;
   await away.captain.post(`/matches/${id}/offers`, { teamId: away.id });
@@ -102,7 +102,7 @@ test('accepting an offer that was withdrawn meanwhile says why it has gone', asy
   await tap('Accept Lions');
   await away.captain.delete(`${path}/offers/${id}`);
   await tap('Accept');
-  await see(/^No offers yet/);
+  await see(/^No offers are waiting/);
   await see('This offer has been withdrawn');
 });
 
@@ -125,4 +125,55 @@ test('ending a series says that a week with an opponent stays', async () => {
   await tap(/^Cancel match/);
   await tap('This and following', 'radio');
   await see(/A week agreed with an opponent stays/);
+});
+
+test('a squad that cannot make up the numbers is offered the board, until it has posted', async () => {
+  const { home, match, at } = await fixture({ size: 3 });
+  await world.answer(match, home.people, 'yes');
+  await openApp({ as: home.captain, at });
+  await tap('Find 2 players');
+  expect((await screen.findByLabelText(/^Note/)).props.multiline).toBe(true);
+  await tap('Post');
+  await see('Posted. You will be told of each offer.');
+  expect(screen.queryByText('Find 2 players')).toBeNull();
+});
+
+test('the post that was tapped comes first, and an accept that leaves it open says who is in', async () => {
+  const { team, path } = await posted({ opponent: true, players: 2 });
+  await (await world.user({ displayName: 'Gita' })).post(`${path}/offers`, {});
+  await openApp({ as: team.captain, at: path.slice(1) });
+  await tap('Needs 2 players · 1 offer');
+  const [first] = await screen.findAllByText(/^Needs (2 players|an opponent)$/);
+  expect(first).toHaveTextContent('Needs 2 players');
+  await tap('Accept Gita');
+  await tap('Accept');
+  await see('Gita is in, and has been told.');
+});
+
+test('a player who has said yes elsewhere is warned before offering', async () => {
+  const ours = await world.team();
+  await world.answer(await world.ownMatch(ours), ours.people, 'yes');
+  await openApp({ as: ours.captain, at: (await posted({ players: 1 })).at });
+  await tap('Offer to play');
+  await see(/Can you make both\?$/);
+});
+
+test('Home leaves out a post that has declined the user', async () => {
+  const cityId = await world.cityId('Pokhara');
+  const player = await world.user({ cityId });
+  const { team, path } = await posted({ players: 1 }, { name: 'Lakers', cityId });
+  await posted({ players: 1 }, { name: 'Gliders', cityId });
+  const { id } = await player.post(`${path}/offers`, {});
+  await team.captain.post(`${path}/offers/${id}/decline`);
+  await openApp({ as: player });
+  await see('Gliders');
+  expect(screen.queryByText('Lakers')).toBeNull();
+});
+
+test('a leader who follows a mail to a post that has closed is led to the match', async () => {
+  const { team, path, at } = await posted({ players: 1 });
+  await team.captain.put(`${path}/wanted`, { players: 0 });
+  await openApp({ as: team.captain, at });
+  await tap('Open the match');
+  await see('Can you play?');
 });

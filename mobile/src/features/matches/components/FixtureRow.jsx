@@ -22,7 +22,8 @@ export function FixtureRow({ match, teamId }) {
   const phase = phaseOf(match, now);
   const isPlayed = phase === 'completed' && own.score !== null;
   const outcome = isPlayed && teamId && outcomeFor(match, teamId);
-  const rival = opponent ? t('matches.against', opponent.team) : t('matches.ourselves');
+  const alone = match.viewer?.standInFor ? match.homeTeam.name : t('matches.ourselves');
+  const rival = opponent ? t('matches.against', opponent.team) : alone;
   const { ink, tint } = tones[outcome ? OUTCOME_TONES[outcome] : PHASES[phase].tone];
   return (
     <Row

@@ -7,8 +7,8 @@ import { Failure } from '../../../components/Failure';
 import { Field } from '../../../components/form/Field';
 import { Segments } from '../../../components/Segments';
 import { space } from '../../../theme/tokens';
-import { formatTime } from '../../../utils/time';
-import { ANSWER_LOOKS, teamOf, titleOf } from '../fixture';
+import { ANSWER_LOOKS, teamOf } from '../fixture';
+import { MyClashes } from './MyClashes';
 import { NotSent } from './NotSent';
 
 /**
@@ -69,18 +69,7 @@ export function MyAnswer({ match, mine, clashes, label, beside }) {
         />
       )}
       <Failure error={dropOut.error} onRetry={dropOut.retry} />
-      {answer?.state === 'yes' &&
-        clashes.map((other) => (
-          <Callout
-            key={other.id}
-            tone="warning"
-            icon="calendar-alert"
-            message={t('matches.answer.clash', {
-              match: titleOf(t, other),
-              time: formatTime(other.startAt),
-            })}
-          />
-        ))}
+      {answer?.state === 'yes' && <MyClashes matches={clashes} />}
     </>
   );
 }

@@ -14,8 +14,11 @@ import { InviteSheet } from '../../teams/components/InviteSheet';
 import { teamOf } from '../fixture';
 import { useRemind } from '../queries';
 
-/** Remind the undecided who are on the app and, if all the undecided would not be enough, invite more players. */
-export function NextStep({ match, teamId, now }) {
+/**
+ * Remind the undecided who are on the app and, if all the undecided would not be enough, invite more
+ * players. `children` are other ways to get them.
+ */
+export function NextStep({ match, teamId, now, children }) {
   const { t } = useTranslation();
   const me = useMe();
   const remind = useRemind(match.id);
@@ -69,6 +72,7 @@ export function NextStep({ match, teamId, now }) {
           />
         )}
       </View>
+      {needsPlayers && children}
       {retryAt && undecidedCount > 0 && (
         <Text aria-live="polite" variant="caption" color="secondary" center>
           {t(retryAt < match.startAt ? 'matches.next.again' : 'matches.next.last', {

@@ -38,6 +38,7 @@ import { useMatch } from '../queries';
 import { ReportCapsule } from '../result/ReportCapsule';
 import { Reports } from '../result/Reports';
 import { ReportSheet } from '../result/ReportSheet';
+import { FindPlayers } from '../wanted/FindPlayers';
 import { OpenPosts } from '../wanted/OpenPosts';
 
 /** Someone in both teams acts for the one whose squad is on screen. */
@@ -157,7 +158,9 @@ export function MatchDetail({ route }) {
                   <Squads match={match} teamId={squadId} now={now} onChangeTeam={setSquadId} />
                   {/* Whatever comes and goes with the answers is below the rows, and moves none. */}
                   {isOpen && ledId === squadId && (
-                    <NextStep match={match} teamId={ledId} now={now} />
+                    <NextStep match={match} teamId={ledId} now={now}>
+                      <FindPlayers match={match} teamId={ledId} onOpen={sheet.open} />
+                    </NextStep>
                   )}
                   {ledId === squadId && <StandIns match={match} teamId={ledId} isOpen={isOpen} />}
                   {isOpen && <MatchBooking match={match} teamId={ledId} />}

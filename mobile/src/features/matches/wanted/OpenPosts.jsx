@@ -24,7 +24,7 @@ export function OpenPosts({ match, teamId, onOpen }) {
       key={post.id}
       icon={KIND_ICONS[post.kind]}
       title={t('wanted.strip', { needs: needsText(t, post), count: post.offers.length })}
-      onPress={() => navigation.navigate('Wanted', { matchId: match.id })}
+      onPress={() => navigation.navigate('Wanted', { matchId: match.id, postId: post.id })}
     />
   ));
 }

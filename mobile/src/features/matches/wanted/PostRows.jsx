@@ -5,11 +5,13 @@ import { WANTED_KINDS, whyNotWantOpponent, whyNotWantPlayers } from '#rules/want
 import { Row } from '../../../components/Row';
 import { KIND_ICONS } from './looks';
 import { POST_SHEETS } from './PostSheets';
+import { useOpenPostsOf } from './queries';
 
 /** A row for each kind of post that a `squad` could make. */
 export function PostRows({ match, squad: { teamId, maxPlayers }, now, onOpen }) {
   const { t } = useTranslation();
   const { yesCount } = sideOf(match, teamId);
+  const posted = useOpenPostsOf(match.id, teamId).map(({ kind }) => kind);
   const objections = {
     opponent: whyNotWantOpponent(match, now),
     players: whyFrozen(match, now) ?? whyNotWantPlayers(1, { yesCount, maxPlayers }),
@@ -19,7 +21,7 @@ export function PostRows({ match, squad: { teamId, maxPlayers }, now, onOpen }) 
       key={kind}
       icon={KIND_ICONS[kind]}
       title={t(`wanted.ask.${kind}`)}
-      subtitle={t(`wanted.ask.${kind}Hint`)}
+      subtitle={t(posted.includes(kind) ? 'wanted.ask.posted' : `wanted.ask.${kind}Hint`)}
       onPress={() => onOpen(POST_SHEETS[kind], teamId)}
     />
   ));

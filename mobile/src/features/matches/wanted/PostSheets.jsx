@@ -56,6 +56,7 @@ function PostSheet({ kind, forShortfall, match, squad: { teamId }, onClose }) {
         label={t('wanted.note')}
         placeholder={t(`wanted.ask.${kind}Example`)}
         max={MAX_LENGTH.note}
+        multiline
         optional
       />
       {isWeekly(match) && <Text>{t('wanted.ask.thisWeek', { startAt: match.startAt })}</Text>}

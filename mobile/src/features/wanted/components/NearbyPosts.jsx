@@ -14,7 +14,7 @@ export function NearbyPosts() {
   const { cityId, sports } = useMe();
   const { data = [] } = useBoard({ kind: 'players', cityId, scope: 'district' });
   const posts = data
-    .filter(({ inMatch }) => !inMatch)
+    .filter(({ inMatch, myOffers }) => !inMatch && myOffers[0]?.status !== 'declined')
     .sort((a, b) => sports.includes(b.sport) - sports.includes(a.sport))
     .slice(0, MOST_SHOWN);
   if (posts.length === 0) return null;

@@ -31,7 +31,7 @@ export function OfferCard({ offer, kind, write }) {
       confirmTitle: t(`wanted.${step}`),
       danger: step === 'decline',
     });
-    if (agreed) write.mutate({ id, step });
+    if (agreed) write.mutate({ id, step, name });
   }
   const button = (step, look) => ({
     step,

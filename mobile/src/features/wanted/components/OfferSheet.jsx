@@ -10,7 +10,9 @@ import { useWriteForm } from '../../../components/form/useWriteForm';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { ClashWarning } from '../../matches/components/ClashWarning';
+import { MyClashes } from '../../matches/components/MyClashes';
 import { TeamChips } from '../../matches/components/TeamChips';
+import { useClashes } from '../../matches/useClashes';
 import { useAskForNotifications } from '../../notices/permission';
 import { useMakeOffer } from '../queries';
 
@@ -30,6 +32,7 @@ export function OfferSheet({ post, teams, onClose }) {
     },
   });
   const close = useCloseGuard(form.formState.isDirty, onClose, form);
+  const clashes = useClashes({ id: post.matchId, startAt: post.startAt }, []);
   const names = { team: post.team.name, ours: teams.find(({ id }) => id === teamId)?.name };
   return (
     <Sheet visible title={t(`wanted.offer.${post.kind}`)} onClose={close}>
@@ -41,9 +44,14 @@ export function OfferSheet({ post, teams, onClose }) {
         label={t('wanted.note')}
         placeholder={t(`wanted.offer.${post.kind}Example`)}
         max={MAX_LENGTH.note}
+        multiline
         optional
       />
-      {teamId && <ClashWarning teamId={teamId} matchId={post.matchId} startAt={post.startAt} />}
+      {teamId ? (
+        <ClashWarning teamId={teamId} matchId={post.matchId} startAt={post.startAt} />
+      ) : (
+        <MyClashes matches={clashes} />
+      )}
       <Failure error={form.failure} onRetry={form.submit} />
       <Button write title={t('wanted.offer.send')} busy={form.busy} onPress={form.submit} />
     </Sheet>

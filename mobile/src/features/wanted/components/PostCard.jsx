@@ -30,7 +30,10 @@ export function ListedPost({ post }) {
   const navigation = useNavigation();
   const status = post.myOffers.find(barsAnother)?.status;
   return (
-    <PostCard post={post} onPress={() => navigation.navigate('Wanted', { matchId: post.matchId })}>
+    <PostCard
+      post={post}
+      onPress={() => navigation.navigate('Wanted', { matchId: post.matchId, postId: post.id })}
+    >
       {post.inMatch && <Badge tone="info" icon="account-check-outline" label={t('wanted.ours')} />}
       {status && <Badge {...OFFER_LOOKS[status]} label={t(`wanted.status.${status}`)} />}
     </PostCard>

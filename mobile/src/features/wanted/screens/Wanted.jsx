@@ -2,6 +2,7 @@ import { Fragment, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isLeader } from '#rules/roster.js';
 import { Button } from '../../../components/Button';
+import { Callout } from '../../../components/Callout';
 import { EmptyState } from '../../../components/EmptyState';
 import { Failure } from '../../../components/Failure';
 import { Header } from '../../../components/Header';
@@ -9,7 +10,7 @@ import { Page } from '../../../components/Page';
 import { QueryState } from '../../../components/QueryState';
 import { revealFirstError } from '../../../components/RevealingScroll';
 import { useEditSheet } from '../../matches/edit/useEditSheet';
-import { useMatch } from '../../matches/queries';
+import { useListedMatches, useMatch } from '../../matches/queries';
 import { POST_SHEETS } from '../../matches/wanted/PostSheets';
 import { usePosts } from '../../matches/wanted/queries';
 import { useMyTeams } from '../../teams/queries';
@@ -17,18 +18,20 @@ import { ManagePost } from '../components/ManagePost';
 import { MyOffers } from '../components/MyOffers';
 import { OfferSheet } from '../components/OfferSheet';
 import { PostCard } from '../components/PostCard';
+import { OFFER_LOOKS } from '../offerLooks';
 import { useOfferStep } from '../queries';
 
-/** What one match needs. Outsiders offer here, and its leaders answer them. */
+/** What one match needs. Outsiders offer here, and its leaders answer them. The param `postId` goes first. */
 export function Wanted({ navigation, route }) {
   const { t } = useTranslation();
-  const { matchId } = route.params;
+  const { matchId, postId } = route.params;
   const query = usePosts(matchId);
   const ledTeams = useMyTeams().data?.filter(({ viewer }) => isLeader(viewer.role));
   // It stays true once their last post has closed, and taken the sign of it away.
   const [hasLed, setHasLed] = useState(false);
   if (!hasLed && query.data?.some((post) => post.leads)) setHasLed(true);
   const match = useMatch(hasLed ? matchId : null).data;
+  const isMine = useListedMatches().some(({ id }) => id === matchId) || hasLed;
   const sheet = useEditSheet(match);
   // These two are held here, since the post or offer that they are about can go at any moment.
   const [offering, setOffering] = useState(null);
@@ -69,7 +72,7 @@ export function Wanted({ navigation, route }) {
     </Fragment>
   );
 
-  const hasFilled = write.isSuccess && write.variables.step === 'accept';
+  const hasAccepted = write.isSuccess && write.variables.step === 'accept';
   return (
     <>
       <Page header={<Header back title={t('wanted.title')} />} onRefresh={query.refetch}>
@@ -78,14 +81,20 @@ export function Wanted({ navigation, route }) {
           {(posts) =>
             posts.length === 0 ? (
               <EmptyState
-                icon={hasFilled ? 'handshake-outline' : 'account-search-outline'}
-                title={t(hasFilled ? 'wanted.status.accepted' : 'wanted.nothing')}
-                hint={t(hasFilled ? 'wanted.filledHint' : 'wanted.nothingHint')}
-                action={hasLed ? toMatch : toBoard}
+                icon={hasAccepted ? 'handshake-outline' : 'account-search-outline'}
+                title={t(hasAccepted ? 'wanted.status.accepted' : 'wanted.nothing')}
+                hint={t(hasAccepted ? 'wanted.filledHint' : 'wanted.nothingHint')}
+                action={isMine ? toMatch : toBoard}
               />
             ) : (
               <>
-                {posts.map(drawPost)}
+                {hasAccepted && (
+                  <Callout
+                    {...OFFER_LOOKS.accepted}
+                    message={t('wanted.acceptedHint', { name: write.variables.name })}
+                  />
+                )}
+                {[...posts].sort((a, b) => (b.id === postId) - (a.id === postId)).map(drawPost)}
                 {posts[0].inMatch && <Button variant="secondary" {...toMatch} />}
               </>
             )
