@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { after, before, describe, test } from 'node:test';
+import { transactAsOperator } from '../server/src/db/relay.js';
+import { hide } from '../server/src/features/moderation/hiding.js';
 import { audit } from './support/audit.js';
 import { startDemoJourney } from './support/demo.js';
 import { TOUR, visit } from './support/tour.js';
@@ -41,6 +43,18 @@ test('the audit notices a nameless control, a small one and text that runs off',
   );
   const kinds = (await audit(page)).map((fault) => fault.split(':')[0]);
   for (const kind of ['button-name', 'target', 'overflow']) assert.ok(kinds.includes(kind), kind);
+});
+
+test('a page with no control on it, such as a hidden tournament’s, scrolls by keyboard', async () => {
+  const cup = await app.tournament();
+  await transactAsOperator(app.context, (work) =>
+    hide(work, 'tournament', cup.id, { today: cup.startDate }),
+  );
+  const page = await app.open(cup.organiser, '', { ...SCREEN, height: 480 });
+  await visit(page, app, ['TournamentDetail', `tournaments/${cup.id}`], async () => {
+    assert.deepEqual(await audit(page), []);
+  });
+  await page.close();
 });
 
 describe('every screen passes axe, has targets of 44 and fits in 320', { concurrency: 3 }, () => {

@@ -5,10 +5,12 @@ import { DAY, MINUTE, SECOND, msBetween, plus } from './time.js';
 export const CHAT_AFTER_MATCH = 7 * DAY;
 
 /** Two teams may write while they have business together. A team's own leaders always may. */
-export function whyReadOnly({ kind, hasOpenChallenge, hasScheduledMatch, lastCompletedAt }, now) {
+export function whyReadOnly(conversation, now) {
+  const { kind, hasOpenChallenge, hasScheduledMatch, lastCompletedAt, teamGone } = conversation;
   const playedLately = lastCompletedAt && now <= plus(lastCompletedAt, CHAT_AFTER_MATCH);
   const isOpen = kind === 'team_leaders' || hasOpenChallenge || hasScheduledMatch || playedLately;
-  return isOpen ? null : problem('chat_read_only');
+  // No challenge can reopen it while a team is `hidden` or `disbanded`, so the text differs.
+  return isOpen ? null : problem('chat_read_only', teamGone && { context: teamGone });
 }
 
 /** `sentCount` is what a team has written to one that has never answered it. */

@@ -106,3 +106,51 @@ test('a hidden ground offers its owner no slot and no copy', async () => {
     expect(screen.queryByText(/^(Pick a slot|Add another court)$/)).toBeNull();
   }
 });
+
+test('a booking that went with its hidden ground does not blame the ground', async () => {
+  const [ground, player] = [await world.ground(), await world.user()];
+  const earlier = await world.book(player, ground, world.at(2, '17:00'));
+  await world.book(player, ground, world.at(2, '18:00'));
+  await ground.owner.post(`/bookings/${earlier.id}/cancel`, { reason: 'The roof leaks' });
+  await hide('ground', ground);
+  await openApp({ as: player, at: 'bookings' });
+  await tap('Cancelled', 'tab');
+  await see('Cancelled by the ground');
+  await see('Cancelled by this service');
+  await tap(/18:00–19:00/);
+  await see(/^The people who run this service hid this ground/);
+});
+
+test('a hidden team’s chat tells both sides why it is read-only, and suggests no challenge', async () => {
+  const { kings, bulls, at } = await rivals();
+  await hide('team', bulls);
+  for (const { captain } of [kings, bulls]) {
+    await openApp({ as: captain, at });
+    await see(/^One of these teams has been hidden/);
+    expect(screen.queryByText(/Send a challenge/)).toBeNull();
+    screen.unmount();
+  }
+});
+
+test('an organiser cannot report their own tournament, even once it cannot be edited', async () => {
+  const cup = await world.tournament();
+  await hide('tournament', cup);
+  await openApp({ as: cup.organiser, at: `tournaments/${cup.id}` });
+  await see(/^Only you can see this tournament/);
+  expect(screen.queryByRole('button', { name: /^(More options|Edit)/ })).toBeNull();
+});
+
+test('a barred player is told on the ground’s page, and before Book', async () => {
+  const [ground, player] = [await world.ground(), await world.user()];
+  const path = `/owner/barred/${player.id}`;
+  await ground.owner.put(path);
+  await openApp({ as: player, at: `grounds/${ground.id}/book?startAt=${world.at(2, '18:00')}` });
+  await see(/not taking bookings from you/);
+  expect(screen.getByRole('button', { name: 'Book' })).toBeDisabled();
+
+  await restartApp({ at: `grounds/${ground.id}` });
+  await see(/not taking bookings from you/);
+  expect(screen.queryByText('Pick a slot')).toBeNull();
+  await ground.owner.delete(path);
+  await see('Pick a slot');
+});

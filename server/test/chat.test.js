@@ -107,6 +107,13 @@ test('a pair writes only while it has business, and reuses its conversation', as
   assert.deepEqual(await kindsFor(a.captain), ['challenge', 'team_leaders']);
 });
 
+test('a conversation says when one of its teams has disbanded', async (t) => {
+  const { a, b, path } = await scene(t);
+  assert.equal((await a.captain.get(path)).teamGone, null);
+  await app.db('teams').where({ id: b.id }).update({ archivedAt: app.clock.now() });
+  assert.equal((await a.captain.get(path)).teamGone, 'disbanded');
+});
+
 test('a bad call gets an answer, and the socket carries on', async (t) => {
   const { a, online } = await scene(t);
   const live = await online(a.captain);

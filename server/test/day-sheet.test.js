@@ -143,6 +143,7 @@ test('a barred player keeps their booking, and makes no more with that owner und
   const next = { groundId: ground.id, startAt: app.at(1, '11:00') };
   for (const person of [player, alias]) {
     await assertRefused(person.call('POST', '/bookings', next), 403, 'barred');
+    assert.equal((await person.get(`/grounds/${next.groundId}`)).barred, true);
   }
   await app.book(player, elsewhere, next.startAt);
   const { status, booker } = await ground.owner.get(`/bookings/${id}`);

@@ -48,6 +48,8 @@ export function PageBody({ onRefresh, covered = 0, contentStyle, children }) {
     <RevealingScroll
       as={KeyboardScroll}
       covered={foot + space.lg}
+      // A keyboard must be able to scroll a page that has no control on it.
+      tabIndex={0}
       style={styles.body}
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}

@@ -315,6 +315,8 @@ export const problems = {
   cannot_block_self: 'You cannot block yourself.',
   chat_read_only:
     'These teams have no open challenge or recent match. Send a challenge to write again.',
+  chat_read_only_hidden: 'One of these teams has been hidden by the people who run this service.',
+  chat_read_only_disbanded: 'One of these teams has disbanded.',
   bad_city_order: 'Give up to {{max}} city ids between commas',
   score_final: 'This result is final',
   report_fixed:

@@ -37,6 +37,7 @@ export const serverText = {
     no_show: 'No-show',
     cancelled_by_user: 'Cancelled by the booker',
     cancelled_by_owner: 'Cancelled by the ground',
+    cancelled_by_operator: 'Cancelled by this service',
   },
   calendar: {
     fixture: '{{first}} vs {{second}}',

@@ -37,7 +37,9 @@ export const bookings = {
     completed: 'Completed',
     cancelled_by_user: 'Cancelled by the booker',
     cancelled_by_owner: 'Cancelled by the ground',
+    cancelled_by_operator: 'Cancelled by this service',
   },
+  groundHidden: 'The people who run this service hid this ground, which cancelled its bookings.',
   confirm: {
     title: 'Confirm booking',
     book: 'Book',

@@ -29,6 +29,7 @@ export const grounds = {
   free_other: '{{count}} free slots',
   unknownOffline: 'Reconnect to see which of these are free.',
   pickAnother: 'Pick another one',
+  barredHint: 'Bookings that you have already made still stand. For a new one, try another ground.',
   closedHint: 'It takes no bookings for now.',
   daypart: { night: 'Night', morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening' },
   slot: {

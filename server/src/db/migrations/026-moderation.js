@@ -28,6 +28,9 @@ export async function up(db) {
     });
   }
   await db.schema.alterTable('images', (table) => table.datetime('hiddenAt'));
+  await db.schema.alterTable('bookings', (table) => {
+    table.boolean('cancelledByOperator').notNullable().defaultTo(false);
+  });
   await db.schema.alterTable('messages', (table) => table.index('id'));
   await db.raw('create index hidden_teams on teams (id) where "hiddenAt" is not null');
 

@@ -64,6 +64,9 @@ function described(db, conversations, userId, now) {
         .count(),
       hasScheduledMatch: matches().where('matches.status', 'scheduled').count(),
       lastCompletedAt: matches().max('completedAt'),
+      teamGone: db.raw(`case
+        when coalesce("first"."archivedAt", "second"."archivedAt") is not null then 'disbanded'
+        when coalesce("first"."hiddenAt", "second"."hiddenAt") is not null then 'hidden' end`),
     });
   joinBadge(query, 'first', 'firstTeamId');
   return joinBadge(query, 'second', 'secondTeamId', 'leftJoin');

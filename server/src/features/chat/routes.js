@@ -28,6 +28,8 @@ const conversationShape = shape({
   memberUserIds: arrayOf(string),
   ledTeamIds: arrayOf(string),
   readOnly: boolean,
+  // `hidden` or `disbanded`, if one of its teams is.
+  teamGone: maybeString,
   lastSeq: integer,
   unreadCount: integer,
   lastMessage: nullable(shape({ senderId: string, senderName: maybeString, text: maybeString })),

@@ -54,8 +54,9 @@ export async function cancelFutureBookings(work, ground, shown) {
     enforce(whyNotAsShown(shown, consequencesOf.closing(bookings.length)));
     await tellClosed(work, ground.id);
   }
+  const byOperator = Boolean(ground.hiddenAt);
   for (const booking of bookings) {
-    await storeCancelled(work, ground, booking, { asOwner: true });
+    await storeCancelled(work, ground, booking, { asOwner: true, byOperator });
   }
 }
 

@@ -14,6 +14,11 @@ const asText = (typed) => typed?.replace(/(^|;)(?=[\s"]*[=+\-@])/g, "$1'");
 const isStanding = ({ status }) => status === 'confirmed';
 const bookedOf = (row) => (isStanding(row) ? fromMinor(row.priceMinor, row.currency) : null);
 
+function statusOf(row) {
+  if (isStanding(row)) return row.outcome ?? 'unpaid';
+  return row.cancelledByOperator ? 'cancelled_by_operator' : row.status;
+}
+
 const COLUMNS = {
   date: (row, { zone }) => wallClock(row.startAt, zone).date,
   start: (row, { zone }) => wallClock(row.startAt, zone).time,
@@ -22,7 +27,7 @@ const COLUMNS = {
   customer: (row, { t }) => asText(row.customerName ?? row.displayName) ?? t('terms.deletedUser'),
   team: (row) => asText(row.teamName),
   source: (row, { t }) => t(`csv.${row.userId ? 'inApp' : 'byPhone'}`),
-  status: (row, { t }) => t(`csv.${isStanding(row) ? (row.outcome ?? 'unpaid') : row.status}`),
+  status: (row, { t }) => t(`csv.${statusOf(row)}`),
   currency: (row) => row.currency,
   booked: bookedOf,
   paid: (row) => (row.outcome === 'paid' ? bookedOf(row) : null),
@@ -34,7 +39,7 @@ export async function bookingsCsv(db, ownerId, range, { zone, t }) {
     .leftJoin('users', 'users.id', 'bookings.userId')
     .leftJoin('teams', 'teams.id', 'bookings.teamId')
     .select('startAt', 'endAt', 'userId', 'customerName', 'outcome', 'users.displayName')
-    .select('bookings.status', 'bookings.priceMinor', 'bookings.currency')
+    .select('bookings.status', 'cancelledByOperator', 'bookings.priceMinor', 'bookings.currency')
     .select({ groundName: 'grounds.name', teamName: shownName(db, 'team', 'teams') })
     .orderBy(['startAt', 'grounds.nameKey', 'bookings.createdAt']);
   const context = { zone, t: memoize(t) };

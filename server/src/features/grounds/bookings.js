@@ -87,13 +87,14 @@ export async function book(work, { groundId, startAt, teamId, matchId, ...shown 
 }
 
 /** Cancels with no check of who or when, and tells all whom it touches. The ground must be locked. */
-export async function storeCancelled(work, ground, booking, { asOwner, reason = null }) {
+export async function storeCancelled(work, ground, booking, how) {
+  const { asOwner, byOperator = false, reason = null } = how;
   const status = asOwner ? 'cancelled_by_owner' : 'cancelled_by_user';
   // The ground's lock does not keep a match from taking the booking, so the tie is read as it is now.
   const [{ matchId }] = await work
     .db('bookings')
     .where({ id: booking.id })
-    .update({ status, cancelReason: reason }, ['matchId']);
+    .update({ status, cancelReason: reason, cancelledByOperator: byOperator }, ['matchId']);
   await blockFreedSlot(work, booking);
   if (booking.userId) await tellCancelled(work, ground, booking, { asOwner });
   await bookingChanged(work, ground, { ...booking, matchId });

@@ -12,18 +12,21 @@ import { listOf, noContent } from '../../http/shapes.js';
 import { found } from '../../services/refusal.js';
 import { receiveImage, uploadSchema } from '../images/upload.js';
 import { addPhoto, createGround, removePhoto, updateGround } from './actions.js';
+import { isBarred } from './barring.js';
 import { futureBookings } from './bookings.js';
 import { ownedBy, readGround, readGroundAs } from './ground.js';
 import { listGrounds, listPins } from './listing.js';
 import { blockShape, groundShape, pinShape, slotShape } from './shapes.js';
 import { blockSlots, liftBlock, slotGrid } from './slots.js';
 
-export function groundRoutes(app, { db, clock, config }) {
+export function groundRoutes(app, { db, keys, clock, config }) {
   const when = ({ userId }) => ({ userId, zone: config.timeZone, now: clock.now() });
 
   async function view({ userId, params }, id = params.id) {
     const ground = await readGroundAs(db, id, userId);
-    if (ground.ownerId !== userId) return ground;
+    if (ground.ownerId !== userId) {
+      return { ...ground, barred: await isBarred({ db, keys }, ground, userId) };
+    }
     const future = futureBookings({ db, now: clock.now() }).where({ groundId: id });
     return { ...ground, ...(await future.count({ futureBookingCount: '*' }).first()) };
   }

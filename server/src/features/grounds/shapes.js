@@ -35,6 +35,8 @@ export const groundShape = shape({
   freeSlot: shape(span),
   // For the owner: how many bookings closing the ground would cancel.
   futureBookingCount: integer,
+  // For anyone else, outside a list: whether the owner has barred them.
+  barred: boolean,
 });
 
 export const pinShape = shape({ id: string, lat: number, lng: number });
@@ -83,6 +85,8 @@ export const bookingShape = shape({
   currency: string,
   status: string,
   cancelReason: maybeString,
+  // With `cancelled_by_owner`: it was the operator who cancelled it, by hiding the ground.
+  cancelledByOperator: boolean,
   createdAt: string,
   bookedByName: maybeString,
   // For the team's members: the match that it holds, or the one that was moved or cancelled without it.

@@ -6,6 +6,13 @@ export async function readPersonKey({ db, keys }, userId) {
   return keys.ofPerson(contact ?? userId);
 }
 
+const accountIdsOf = (db, userId, personKey) =>
+  db('accounts').where({ personKey }).orWhere({ id: userId }).pluck('id');
+
+/** The ids of a person's accounts, for showing what `lockOwnAccounts` will be used to enforce. */
+export const readOwnAccounts = async (context, userId) =>
+  accountIdsOf(context.db, userId, await readPersonKey(context, userId));
+
 /** Keeps a person's accounts from passing a limit together. No other lock can follow this one. */
 export async function lockPerson(work, userId) {
   const personKey = await readPersonKey(work, userId);
@@ -21,5 +28,5 @@ export async function lockOwnAccounts(work) {
   const { db, userId } = work;
   const personKey = await lockPerson(work, userId);
   await db('accounts').where({ id: userId, personKey: null }).update({ personKey });
-  return db('accounts').where({ personKey }).orWhere({ id: userId }).pluck('id');
+  return accountIdsOf(db, userId, personKey);
 }

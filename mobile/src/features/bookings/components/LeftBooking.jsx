@@ -69,6 +69,7 @@ function Follow({ id, match, scope, move, now }) {
     const failed = ground.error ? ground : slots;
     return <Failure error={failed.error} onRetry={failed.refetch} />;
   }
+  if (ground.data.barred) return <Text color="secondary">{t('problems.barred')}</Text>;
   const slot = slots.data.find((each) => suitsMatch({ ...each, groundId }, match));
   if (!slot?.free && slot?.bookingId !== id) {
     return (

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { CANCEL_LEAD, isTooLateToCancel, whyNotBook } from '#rules/bookings.js';
 import { formatMoney } from '#rules/money.js';
 import { priceOfSlot } from '#rules/prices.js';
+import { problem } from '#rules/problems.js';
 import { HOUR, MINUTE, plus } from '#rules/time.js';
 import { hasNoPlace, suitsMatch } from '#rules/venue.js';
 import { isRetryable, problemText } from '../../../api/errors';
@@ -43,7 +44,9 @@ export function Offer({ header, ground, slot, preset, match }) {
     price: priceOfSlot(ground, slot.startAt, getZone()),
     currency: ground.currency,
   });
-  const objection = whyNotBook({ ground, slot, busy: [], futureCount: 0, now });
+  const objection = ground.barred
+    ? problem('barred')
+    : whyNotBook({ ground, slot, busy: [], futureCount: 0, now });
   // A try that got no answer may have booked, and only the same request again can find out.
   const unsettled = write.isPending || (write.isError && isRetryable(write.error));
 

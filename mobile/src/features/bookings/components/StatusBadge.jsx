@@ -7,10 +7,13 @@ const LOOKS = {
   completed: { tone: 'neutral', icon: 'flag-checkered' },
   cancelled_by_user: { tone: 'neutral', icon: 'close-circle-outline' },
   cancelled_by_owner: { tone: 'error', icon: 'close-circle-outline' },
+  cancelled_by_operator: { tone: 'error', icon: 'close-circle-outline' },
 };
 
 export function StatusBadge({ booking, now }) {
   const { t } = useTranslation();
-  const status = bookingStatus(booking, now);
+  const status = booking.cancelledByOperator
+    ? 'cancelled_by_operator'
+    : bookingStatus(booking, now);
   return <Badge {...LOOKS[status]} label={t(`bookings.status.${status}`)} />;
 }

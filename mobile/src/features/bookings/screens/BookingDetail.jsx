@@ -27,6 +27,9 @@ export function BookingDetail({ navigation, route }) {
         {(booking) => (
           <>
             <StatusBadge booking={booking} now={now} />
+            {booking.cancelledByOperator && (
+              <Callout tone="warning" message={t('bookings.groundHidden')} />
+            )}
             {booking.cancelReason ? (
               <Callout
                 tone="warning"

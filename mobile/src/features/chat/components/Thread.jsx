@@ -65,7 +65,7 @@ export function Thread({ conversation }) {
             tone="neutral"
             icon="lock-outline"
             title={t('chat.readOnly', { context: hasDraft ? 'draft' : undefined })}
-            message={t('problems.chat_read_only')}
+            message={t('problems.chat_read_only', { context: conversation.teamGone })}
           />
         )}
         {(!readOnly || hasDraft) && (

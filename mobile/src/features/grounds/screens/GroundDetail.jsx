@@ -55,6 +55,12 @@ export function GroundDetail({ navigation, route }) {
             <GroundFacts ground={ground} />
             {ground.hiddenAt ? (
               <HiddenCallout kind="ground" />
+            ) : ground.barred ? (
+              <Callout
+                tone="warning"
+                title={t('problems.barred')}
+                message={t('grounds.barredHint')}
+              />
             ) : ground.active ? (
               <SlotPicker
                 key={ground.id}

@@ -17,7 +17,8 @@ export function TournamentDetail({ navigation, route }) {
   const { t } = useTranslation();
   const { tournamentId, tab } = route.params;
   const query = useLiveTournament(tournamentId);
-  const canChange = useMe().id === query.data?.organiserId && !query.data.cancelledAt;
+  const isMine = useMe().id === query.data?.organiserId;
+  const canChange = isMine && !query.data.cancelledAt;
   const edit = canChange && (
     <IconButton
       write
@@ -26,7 +27,7 @@ export function TournamentDetail({ navigation, route }) {
       onPress={() => navigation.navigate('TournamentForm', { tournamentId })}
     />
   );
-  const more = hasData(query) && (
+  const more = hasData(query) && !isMine && (
     <MoreMenu kind="tournament" id={tournamentId} name={query.data.name} />
   );
   const actions = (
