@@ -1,27 +1,17 @@
 // Takes the pictures in docs/screenshots/ from the demo: `npm run screenshots`.
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import sharp from 'sharp';
-import { fillDemo } from '../server/demo/fill.js';
-import { readConfig } from '../server/src/config.js';
-import { createClient } from '../server/test/support/client.js';
-import { startJourney } from './support/journey.js';
+import { startDemoJourney } from './support/demo.js';
 
 const PHONE = { width: 390, height: 844 };
 const GAP = 12;
 
-const DATA_DIR = await mkdtemp(path.join(tmpdir(), 'screenshots-'));
-await fillDemo(readConfig({ DATA_DIR }));
-const app = await startJourney({ DATA_DIR });
-
-const signedIn = async (name) => createClient(app.url, await app.tokenFor(`${name}@example.com`));
-const [captain, player, owner] = await Promise.all(['asha', 'hema', 'ramesh'].map(signedIn));
+const app = await startDemoJourney();
+const { ids } = app;
+const { captain, player, poster, owner, stranger } = app.people;
 const [match] = (await captain.get('/home')).matches;
-const [ground] = (await captain.get('/grounds?sport=futsal')).items;
-const chat = (await captain.get('/conversations')).items.find(({ unreadCount }) => unreadCount > 0);
 
-const organiser = await signedIn('pradeep');
+const organiser = await app.account('pradeep@example.com');
 const [saturday] = (await organiser.get('/home')).matches;
 
 const [home, team, matchDetail] = ['', `teams/${match.homeTeamId}`, `matches/${match.id}`];
@@ -30,12 +20,26 @@ const PICTURES = {
     [captain, home],
     [captain, matchDetail],
     [captain, team],
-    [captain, 'grounds'],
+    [owner, 'owner'],
   ],
   week: [
     [organiser, home],
     [organiser, `matches/${saturday.id}`],
     [organiser, 'matches/new'],
+  ],
+  answers: [
+    [stranger, `/m/${ids.link}`],
+    [stranger, `/m/${ids.link}?as=${ids.name}`],
+  ],
+  wanted: [
+    [player, 'discover?show=wanted'],
+    [player, `matches/${ids.short}/wanted`],
+    [poster, `matches/${ids.short}/wanted`],
+  ],
+  draws: [
+    [owner, `tournaments/${ids.open}/draw`],
+    [player, `tournaments/${ids.knockout}?tab=knockout`],
+    [player, `tournaments/${ids.league}?tab=league`],
   ],
   teams: [
     [captain, 'teams/form'],
@@ -49,13 +53,13 @@ const PICTURES = {
   ],
   grounds: [
     [captain, 'grounds'],
-    [captain, `grounds/${ground.id}`],
+    [captain, `grounds/${ids.ground}`],
     [owner, 'owner'],
   ],
   discover: [
     [captain, 'discover'],
     [captain, 'tournaments'],
-    [captain, `chat/${chat.id}`],
+    [captain, `chat/${ids.conversation}`],
   ],
 };
 
@@ -80,4 +84,3 @@ for (const [name, screens] of Object.entries(PICTURES)) {
 }
 
 await app.close();
-await rm(DATA_DIR, { recursive: true });
