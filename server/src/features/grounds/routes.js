@@ -25,7 +25,7 @@ export function groundRoutes(app, { db, keys, clock, config }) {
   async function view({ userId, params }, id = params.id) {
     const ground = await readGroundAs(db, id, userId);
     if (ground.ownerId !== userId) {
-      return { ...ground, barred: await isBarred({ db, keys }, ground, userId) };
+      return (await isBarred({ db, keys }, ground, userId)) ? { ...ground, barred: true } : ground;
     }
     const future = futureBookings({ db, now: clock.now() }).where({ groundId: id });
     return { ...ground, ...(await future.count({ futureBookingCount: '*' }).first()) };

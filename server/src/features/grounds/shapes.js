@@ -35,7 +35,7 @@ export const groundShape = shape({
   freeSlot: shape(span),
   // For the owner: how many bookings closing the ground would cancel.
   futureBookingCount: integer,
-  // For anyone else, outside a list: whether the owner has barred them.
+  // Only for someone whom the owner has barred, and not in a list.
   barred: boolean,
 });
 
