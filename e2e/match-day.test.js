@@ -41,7 +41,7 @@ test('eleven people answer, lose their fifth yes on match day, and recover', asy
     return players.filter((_, index) => notices[index].length > 0).map((each) => each.displayName);
   };
 
-  await tap(captain, /An upcoming match needs your answer/);
+  await tap(captain, /A match needs your answer/);
   await see(captain, 'No reply · 11');
   await say(captain, 'Yes');
   await Promise.all([asha, bikash, chandra].map(({ page }) => say(page, 'Yes')));

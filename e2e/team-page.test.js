@@ -29,7 +29,7 @@ test('a captain sees a request arrive, with the roster still on the first screen
 
   await inView(text(page, `Dipak asked to join ${team.name}`));
   await inView(text(page, 'Dipak wants to join'));
-  await inView(text(page, 'An upcoming match needs your answer'));
+  await inView(text(page, 'A match needs your answer'));
   await inView(text(page, `${team.captain.displayName} (you)`));
   await tap(page, 'Dipak wants to join');
   await inView(control(page, 'Approve Dipak'));

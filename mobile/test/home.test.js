@@ -131,7 +131,7 @@ test('a week further ahead is answered on the team’s page, and its reply alone
 test('the team’s page asks only about weeks that the squad has been asked', async () => {
   const { team, weeks, player } = await weekly();
   await openApp({ as: player, at: `teams/${team.id}` });
-  await see('An upcoming match needs your answer');
+  await see('A match needs your answer');
   await team.captain.post(`/matches/${weeks[0].id}/cancel`, { reason: 'Holiday' });
   await waitFor(() => seeNo(/needs? your answer/));
 

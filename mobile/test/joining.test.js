@@ -80,7 +80,7 @@ test('an approved player is led to the team’s next match', async () => {
   await see('You’re in!');
   await see('Can you play?');
   await tap('Open team');
-  await tap(/An upcoming match needs your answer/);
+  await tap(/A match needs your answer/);
   await screen.findByRole('radio', { name: 'Maybe' });
 });
 

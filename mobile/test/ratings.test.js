@@ -99,5 +99,5 @@ test('three ratings give a fair-play score, captioned with its scale', async () 
   }
   await openApp({ as: team.captain, at: `teams/${team.id}` });
   await screen.findByLabelText('Fair play: 2.7, from 1 Easy to 3 Hard');
-  await see('1 Easy to 3 Hard');
+  await screen.findByText('1 Easy to 3 Hard', { includeHiddenElements: true });
 });

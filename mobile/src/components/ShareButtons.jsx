@@ -8,9 +8,9 @@ import { Callout } from './Callout';
 
 /**
  * Copies `message`, or offers it to the system's share sheet. `words` is the key of the text that
- * holds `copy`, `copied`, `notCopied`, `share` and `failed`.
+ * holds `copy`, `copied`, `notCopied`, `share` and `failed`. `variant` is that of the leading button.
  */
-export function ShareButtons({ message, words }) {
+export function ShareButtons({ message, words, variant = 'primary' }) {
   const { t } = useTranslation();
   const [outcome, setOutcome] = useState(null);
   const report = (tone, key) => () => setOutcome({ tone, message: t(`${words}.${key}`) });
@@ -22,7 +22,7 @@ export function ShareButtons({ message, words }) {
       {outcome && <Callout {...outcome} />}
       <View style={styles.buttons}>
         <Button
-          variant={CAN_SHARE ? 'secondary' : 'primary'}
+          variant={CAN_SHARE ? 'secondary' : variant}
           icon="content-copy"
           title={t(`${words}.copy`)}
           onPress={copy}
@@ -30,6 +30,7 @@ export function ShareButtons({ message, words }) {
         />
         {CAN_SHARE && (
           <Button
+            variant={variant}
             icon="share-variant"
             title={t(`${words}.share`)}
             onPress={share}

@@ -30,6 +30,7 @@ export const grounds = {
   unknownOffline: 'Reconnect to see which of these are free.',
   pickAnother: 'Pick another one',
   barredHint: 'Bookings that you have already made still stand. For a new one, try another ground.',
+  weekPrices: 'Prices through the week',
   closedHint: 'It takes no bookings for now.',
   daypart: { night: 'Night', morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening' },
   slot: {

@@ -34,6 +34,6 @@ export const joining = {
   alreadyMember: 'You are already a member of this team',
   openTeam: 'Open team',
   canYouPlay: 'Can you play?',
-  unanswered_one: 'An upcoming match needs your answer',
-  unanswered_other: '{{count}} upcoming matches need your answer',
+  unanswered_one: 'A match needs your answer',
+  unanswered_other: '{{count}} matches need your answer',
 };

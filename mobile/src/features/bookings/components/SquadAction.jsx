@@ -23,6 +23,7 @@ export function SquadAction({ booking, now, compact }) {
   return (
     <Button
       compact={compact}
+      variant={compact ? 'secondary' : 'primary'}
       icon="account-group-outline"
       title={t('bookings.squad.ask')}
       onPress={() => navigation.navigate('NewMatch', { teamId, bookingId })}

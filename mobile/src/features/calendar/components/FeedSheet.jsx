@@ -52,12 +52,12 @@ export function FeedSheet({ onClose }) {
                 {t('calendar.howTo')} {t('calendar.reset.why')}
               </Text>
             </View>
-            <ShareButtons key={url} message={url} words="calendar.link" />
+            <ShareButtons key={url} message={url} words="calendar.link" variant="secondary" />
             {reset.isSuccess && <Callout tone="success" message={t('calendar.reset.done')} />}
             <Failure error={reset.error} onRetry={reset.retry} />
             <Button
               write
-              variant="secondary"
+              variant="quiet"
               icon="lock-reset"
               title={t('calendar.reset.action')}
               busy={reset.isPending}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { priceRangeOf } from '#rules/prices.js';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
@@ -11,7 +10,6 @@ import { SPORT_ICONS } from '../../../utils/options';
 import { usePlaces } from '../../places/queries';
 import { DirectionsRow } from './DirectionsRow';
 import { priceText } from './GroundCard';
-import { WeekPrices } from './WeekPrices';
 
 export function GroundFacts({ ground }) {
   const { t } = useTranslation();
@@ -46,7 +44,6 @@ export function GroundFacts({ ground }) {
       <Text variant="strong" color="accent">
         {priceText(t, ground)}
       </Text>
-      {priceRangeOf(ground).varies && <WeekPrices ground={ground} />}
       {phone ? (
         <Row
           icon="phone-outline"

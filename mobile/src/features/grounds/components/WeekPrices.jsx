@@ -1,6 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '#rules/money.js';
-import { WEEKDAYS, formatDays, pricesOfDay } from '#rules/prices.js';
+import { WEEKDAYS, formatDays, priceRangeOf, pricesOfDay } from '#rules/prices.js';
+import { Card } from '../../../components/Card';
+import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { colors, sizes, space } from '../../../theme/tokens';
 
@@ -20,30 +23,37 @@ function alikeDays(ground) {
 
 /** What a slot costs through the week, at a ground with price bands. */
 export function WeekPrices({ ground }) {
-  return alikeDays(ground).map(({ days, lines }) => (
-    <View key={days[0]} style={styles.group}>
-      <Text variant="label" style={styles.days}>
-        {formatDays(days)}
-      </Text>
-      <View style={styles.lines}>
-        {lines.map(([hours, price]) => (
-          <View key={hours} style={styles.line}>
-            <Text variant="label" color="secondary">
-              {hours}
+  const { t } = useTranslation();
+  if (!priceRangeOf(ground).varies) return null;
+  return (
+    <Section title={t('grounds.weekPrices')}>
+      <Card>
+        {alikeDays(ground).map(({ days, lines }, index) => (
+          <View key={days[0]} style={[styles.group, index > 0 && styles.ruled]}>
+            <Text variant="label" style={styles.days}>
+              {formatDays(days)}
             </Text>
-            <Text variant="label">{price}</Text>
+            <View style={styles.lines}>
+              {lines.map(([hours, price]) => (
+                <View key={hours} style={styles.line}>
+                  <Text variant="label" color="secondary">
+                    {hours}
+                  </Text>
+                  <Text variant="label">{price}</Text>
+                </View>
+              ))}
+            </View>
           </View>
         ))}
-      </View>
-    </View>
-  ));
+      </Card>
+    </Section>
+  );
 }
 
 const styles = StyleSheet.create({
-  group: {
-    flexDirection: 'row',
-    gap: space.sm,
-    paddingTop: space.sm,
+  group: { flexDirection: 'row', gap: space.sm },
+  ruled: {
+    paddingTop: space.md,
     borderTopWidth: sizes.hairline,
     borderColor: colors.line,
   },

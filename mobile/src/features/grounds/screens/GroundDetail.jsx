@@ -12,6 +12,7 @@ import { MoreMenu } from '../../safety/components/MoreMenu';
 import { Gallery } from '../components/Gallery';
 import { GroundFacts } from '../components/GroundFacts';
 import { SlotPicker } from '../components/SlotPicker';
+import { WeekPrices } from '../components/WeekPrices';
 import { instantIn } from '../days';
 import { useGround } from '../queries';
 
@@ -76,6 +77,7 @@ export function GroundDetail({ navigation, route }) {
                 message={t('grounds.closedHint')}
               />
             )}
+            <WeekPrices ground={ground} />
           </>
         )}
       </QueryState>

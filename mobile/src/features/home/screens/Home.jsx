@@ -37,6 +37,7 @@ export function Home() {
       <QueryState query={query}>{(home) => <NextMatch home={home} now={now} />}</QueryState>
       {hasNoTeam && !isOwner && <NearbyPosts />}
       <Shortcuts home={query.data} now={now} />
+      {hasData(query) && <LaterMatches matches={query.data.matches} now={now} />}
       {!hasNoTeam && <MyInvitations max={1} />}
       {hasData(query) && <Sections home={query.data} now={now} />}
     </Page>
@@ -47,7 +48,6 @@ function Sections({ home, now }) {
   const { t } = useTranslation();
   return (
     <>
-      <LaterMatches matches={home.matches} now={now} />
       <Unagreed matches={home.awaitingAgreement} />
       <Awaiting
         title={t('home.awaitingScore')}

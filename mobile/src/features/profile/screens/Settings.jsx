@@ -46,6 +46,14 @@ export function Settings({ navigation }) {
           subtitle={t('help.hint')}
           onPress={() => navigation.navigate('Help')}
         />
+        <LinkRow
+          icon="earth"
+          title={t('profile.placesCredit')}
+          subtitle={t('profile.placesLicence')}
+          url={GEONAMES_URL}
+        />
+      </Card>
+      <Card variant="rows">
         <Row
           icon="logout"
           tone="neutral"
@@ -59,14 +67,6 @@ export function Settings({ navigation }) {
           title={t('profile.deletion.action')}
           subtitle={t('profile.deletion.hint')}
           onPress={() => navigation.navigate('DeleteAccount')}
-        />
-      </Card>
-      <Card variant="rows">
-        <LinkRow
-          icon="earth"
-          title={t('profile.placesCredit')}
-          subtitle={t('profile.placesLicence')}
-          url={GEONAMES_URL}
         />
       </Card>
     </Page>

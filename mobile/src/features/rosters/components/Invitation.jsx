@@ -43,7 +43,7 @@ export function Invitation({ team, invitation, answer, guard, children }) {
         </Text>
       </View>
       <View style={styles.buttons}>
-        <Button variant="neutral" icon="close" {...button('decline')} />
+        <Button variant="danger" icon="close" {...button('decline')} />
         <Button icon="check" {...button('accept')} />
       </View>
       {/* That refusal was of an earlier invitation, or of one about to leave the screen. */}

@@ -12,35 +12,48 @@ export function TeamStats({ team }) {
   const { record, playedCount: played } = team;
   const rated = team.fairPlayScore !== null;
   return (
-    <View style={styles.figures}>
-      <Figure
-        label={t('teams.stats.members', { count: team.memberCount })}
-        value={team.memberCount}
-      />
-      <Figure
-        label={t('teams.stats.matches')}
-        value={played}
-        spoken={t('teams.stats.recordSpoken', { played, ...record })}
-      />
-      <Figure
-        label={t('teams.stats.fairPlay')}
-        value={fairPlayText(t, team)}
-        detail={rated && t('ratings.scale')}
-        spoken={rated ? t('ratings.scoreSpoken', { score: fairPlayText(t, team) }) : undefined}
-        quiet={!rated}
-      />
+    <View>
+      <View style={styles.figures}>
+        <Figure
+          label={t('teams.stats.members', { count: team.memberCount })}
+          value={team.memberCount}
+        />
+        <Figure
+          label={t('teams.stats.matches')}
+          value={played}
+          spoken={t('teams.stats.recordSpoken', { played, ...record })}
+        />
+        <Figure
+          label={t('teams.stats.fairPlay')}
+          value={fairPlayText(t, team)}
+          spoken={rated ? t('ratings.scoreSpoken', { score: fairPlayText(t, team) }) : undefined}
+          quiet={!rated}
+        />
+      </View>
+      {/* Below the row, as a third of a narrow phone would break it. The figure speaks it. */}
+      {rated && (
+        <Text
+          aria-hidden
+          variant="caption"
+          color="muted"
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+          style={styles.scale}
+        >
+          {t('ratings.scale')}
+        </Text>
+      )}
     </View>
   );
 }
 
-function Figure({ label, value, detail, quiet, spoken = value }) {
+function Figure({ label, value, quiet, spoken = value }) {
   const { t } = useTranslation();
   return (
     <View
       accessible
       role="group"
       aria-label={t('common.valued', { label, value: spoken })}
-      style={[styles.figure, detail && styles.wraps]}
+      style={styles.figure}
     >
       <Text
         variant={quiet ? 'label' : 'heading'}
@@ -53,11 +66,6 @@ function Figure({ label, value, detail, quiet, spoken = value }) {
       <Text variant="caption" color="secondary" {...TIGHT}>
         {label}
       </Text>
-      {detail ? (
-        <Text variant="caption" color="muted" {...TIGHT}>
-          {detail}
-        </Text>
-      ) : null}
     </View>
   );
 }
@@ -65,6 +73,6 @@ function Figure({ label, value, detail, quiet, spoken = value }) {
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', gap: space.sm },
   figure: { flexGrow: 1 },
-  wraps: { flexShrink: 1 },
+  scale: { textAlign: 'right' },
   value: { lineHeight: type.heading.lineHeight },
 });

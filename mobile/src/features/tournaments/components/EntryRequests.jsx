@@ -17,9 +17,10 @@ export function EntryRequests({ tournament }) {
   const guard = useTapGuard(requests.length);
 
   const stepsFor = (team) => [
-    { name: 'decline', variant: 'neutral', onPress: () => ending.ask(team) },
+    { name: 'decline', variant: 'danger', icon: 'close', onPress: () => ending.ask(team) },
     {
       name: 'approve',
+      icon: 'check',
       busy: approving.isPending && approving.variables === team.entryId,
       onPress: () => approving.mutate(team.entryId),
     },
