@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { isUpcoming, whyNotCancel, whyNotEdit, whyNotTheirs } from '#rules/matches.js';
 import { formatMoney } from '#rules/money.js';
 import { waitingMove } from '#rules/moves.js';
-import { isOwnMatch, opponentIdOf } from '#rules/sides.js';
+import { isOwnMatch, opponentIdOf, teamIdsOf } from '#rules/sides.js';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
+import { ChatButton } from '../../chat/components/ChatButton';
 import { teamOf } from '../fixture';
 import { PostRows } from '../wanted/PostRows';
 import { CancelSheet } from './CancelSheet';
@@ -19,10 +20,15 @@ function moveHint(t, match, teamId, now) {
   return t('moves.hintWaiting', { team: teamOf(match, opponentIdOf(match, teamId)).name });
 }
 
-/** What a leader of `teamId` can change about a match: a row for each, which opens its sheet. */
+/** What a leader of `teamId` can do about a match: a row for the chat, and one for each change. */
 export function ManageMatch({ match, teamId, now, onOpen }) {
   const { t } = useTranslation();
-  if (match.status === 'cancelled') return null;
+  const chat = opponentIdOf(match, teamId) && {
+    ifOpened: Boolean(match.tournamentId),
+    teamIds: teamIdsOf(match),
+    title: t('chat.withOpponent'),
+  };
+  if (match.status === 'cancelled') return chat && <ChatButton {...chat} />;
 
   const squad = match.squads.find((each) => each.teamId === teamId);
   const { maxPlayers, fee, currency, message } = squad;
@@ -33,6 +39,7 @@ export function ManageMatch({ match, teamId, now, onOpen }) {
   return (
     <Section title={t('matchEdits.title')}>
       <Card variant="rows">
+        {chat && <ChatButton row {...chat} />}
         {isUpcoming(match, now) && (
           <Row
             icon="account-group-outline"

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { isUpcoming } from '#rules/matches.js';
 import { whyNotReport } from '#rules/results.js';
 import { isWeekly } from '#rules/series.js';
-import { opponentIdOf, teamIdsOf } from '#rules/sides.js';
 import { useMe } from '../../../api/me';
 import { Callout } from '../../../components/Callout';
 import { Header } from '../../../components/Header';
@@ -15,7 +14,6 @@ import { useNow } from '../../../utils/clock';
 import { MatchBooking } from '../../bookings/components/MatchBooking';
 import { VenueAlerts } from '../../bookings/components/VenueAlerts';
 import { AddToCalendar } from '../../calendar/components/AddToCalendar';
-import { ChatButton } from '../../chat/components/ChatButton';
 import { MatchRating } from '../../ratings/components/MatchRating';
 import { CanYouPlay } from '../components/CanYouPlay';
 import { History } from '../components/History';
@@ -101,7 +99,7 @@ export function MatchDetail({ route }) {
     );
   }
 
-  // Cancel is at the foot of the page and its result at the top, where a new page starts.
+  // Cancel is near the foot of the page and its result at the top, where a new page starts.
   const key = match?.status === 'cancelled' ? 'cancelled' : 'on';
   return (
     <>
@@ -164,18 +162,11 @@ export function MatchDetail({ route }) {
                   )}
                   {ledId === squadId && <StandIns match={match} teamId={ledId} isOpen={isOpen} />}
                   {isOpen && <MatchBooking match={match} teamId={ledId} />}
-                  {ledId && opponentIdOf(match, ledId) && (
-                    <ChatButton
-                      ifOpened={Boolean(match.tournamentId)}
-                      teamIds={teamIdsOf(match)}
-                      title={t('chat.withOpponent')}
-                    />
-                  )}
                   {isOpen && <AddToCalendar matchId={match.id} />}
-                  <History match={match} now={now} />
                   {ledId && (
                     <ManageMatch match={match} teamId={ledId} now={now} onOpen={sheet.open} />
                   )}
+                  <History match={match} now={now} />
                 </>
               ) : (
                 <Callout tone="neutral" icon="lock-outline" message={t('matches.outsider')} />
