@@ -43,7 +43,7 @@ const PICTURES = {
   ],
   teams: [
     [captain, 'teams/form'],
-    [captain, `${team}?tab=requests`],
+    [captain, team],
     [player, 'join/patan_panthers'],
   ],
   matches: [
