@@ -36,6 +36,7 @@ import * as invitations from './migrations/035-invitations.js';
 import * as standIns from './migrations/036-stand-ins.js';
 import * as entries from './migrations/037-entries.js';
 import * as draws from './migrations/038-draws.js';
+import * as homeIndexes from './migrations/039-home-indexes.js';
 
 // A released migration never changes. Add the next one at the end.
 const MIGRATIONS = {
@@ -75,6 +76,7 @@ const MIGRATIONS = {
   '036-stand-ins': standIns,
   '037-entries': entries,
   '038-draws': draws,
+  '039-home-indexes': homeIndexes,
 };
 
 export const WRONG_ORIGINS = {

@@ -10,8 +10,7 @@ let statementCount = 0;
  * An instant that is unknown when planning. Shown the value, PostgreSQL finds a plan for it a little
  * cheaper than the one it keeps, and so plans afresh on every call.
  */
-export const anyInstant = (db, instant) =>
-  db.raw(`(select cast(? as ${engineOf(db).instantType}))`, [instant]);
+export const anyInstant = (db, instant) => db.raw(engineOf(db).anyInstant, [instant]);
 
 function compile(db, build) {
   const names = [];

@@ -79,7 +79,7 @@ export const sqlite = {
   isRetryable: () => false,
   isUnavailable: (error) => /^SQLITE_(BUSY|FULL|IOERR|CANTOPEN|READONLY)/.test(error.code),
   keyType: 'text',
-  instantType: 'text',
+  anyInstant: '?',
   among: '?? in ?',
   itemsOf: () => '(select value from json_each(?))',
 };

@@ -29,7 +29,7 @@ const canBeAtGround = ({ sport, sports, locationText, name }) =>
 export async function up(db) {
   await db.schema.alterTable('bookings', (table) => table.uuid('matchId'));
   await db.raw(
-    'create index bookings_of_match on bookings ("matchId") where "matchId" is not null',
+    'create index bookings_of_match on bookings ("matchId", "groundId", "startAt") where "matchId" is not null',
   );
 
   const tied = new Set();

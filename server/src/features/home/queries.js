@@ -37,7 +37,8 @@ const nextMatches = prepared((db, { userId, now }) =>
 const recentMatches = prepared((db, { userId, now, since, earliest }) =>
   mine(db, userId)
     .whereIn('matches.status', ['scheduled', 'completed'])
-    .whereBetween('startAt', [anyInstant(db, earliest), anyInstant(db, now)])
+    .where('startAt', '>=', anyInstant(db, earliest))
+    .where('startAt', '<=', anyInstant(db, now))
     .where((any) =>
       any
         .where('startAt', '>=', anyInstant(db, since))
@@ -103,32 +104,24 @@ const teamCounts = prepared((db, { userId, now }) => {
 
 /** All that Home and the tab badges show, so that it loads in one request. */
 export async function homeOf(db, userId, now, zone) {
-  const [
-    next,
-    recent,
-    toRate,
-    challenges,
-    bookings,
-    tournaments,
-    unreadChatCount,
-    unread,
-    [counts],
-  ] = await Promise.all([
-    nextMatches(db, { userId, now }),
-    recentMatches(db, {
-      userId,
-      now,
-      since: minus(now, CORRECTION_WINDOW),
-      earliest: minus(now, LONGEST_UNSETTLED),
-    }),
-    unrated(db, { userId, since: minus(now, RATING_WINDOW) }),
-    listOpenChallenges(db, userId, now),
-    nextBookings(db, userId, now),
-    featuredTournaments(db, userId, toWallClock(now, zone).date),
-    countUnreadConversations(db, userId),
-    countUnread(db, userId, now),
-    teamCounts(db, { userId, now }),
-  ]);
+  const [counts] = await teamCounts(db, { userId, now });
+  const leads = counts.ledTeamCount > 0;
+  const [next, recent, toRate, challenges, bookings, tournaments, unreadChatCount, unread] =
+    await Promise.all([
+      nextMatches(db, { userId, now }),
+      recentMatches(db, {
+        userId,
+        now,
+        since: minus(now, CORRECTION_WINDOW),
+        earliest: minus(now, LONGEST_UNSETTLED),
+      }),
+      leads ? unrated(db, { userId, since: minus(now, RATING_WINDOW) }) : [],
+      listOpenChallenges(db, userId, now),
+      nextBookings(db, userId, now),
+      featuredTournaments(db, userId, toWallClock(now, zone).date),
+      leads ? countUnreadConversations(db, userId) : 0,
+      countUnread(db, userId, now),
+    ]);
   const matches = [...recent.reverse(), ...next].map((row) => toMemberMatch(row, now));
   return {
     ...agendaOf(matches, now),

@@ -3,9 +3,9 @@ import { isOwnMatch } from '#rules/sides.js';
 import { queueOf } from '#rules/squads.js';
 import { memberTeamIdsOf } from '#rules/stand-ins.js';
 import { minus, plus } from '#rules/time.js';
-import { prepared } from '../../db/prepared.js';
+import { anyInstant, prepared } from '../../db/prepared.js';
 import { found, refuse } from '../../services/refusal.js';
-import { seats } from '../access/stand-ins.js';
+import { playedByUser, seats } from '../access/stand-ins.js';
 import { tieBreakSideOf } from '../access/tournaments.js';
 import { bookingsOfMatch } from '../grounds/booking-of-match.js';
 import { fixtures, seenBy, toFixture } from './fixtures.js';
@@ -74,10 +74,12 @@ const squadRows = prepared((db, { id, homeTeamId, awayTeamId }) =>
 
 const otherYeses = prepared((db, { id, userId, from, to }) =>
   fixtures(db)
-    .join('availability', 'availability.matchId', 'matches.id')
-    .where({ userId, state: 'yes', 'matches.status': 'scheduled' })
+    .where(playedByUser(db, userId))
+    .where('matches.status', 'scheduled')
+    .whereExists(db('availability').where({ matchId: db.ref('matches.id'), userId, state: 'yes' }))
     .whereNot('matches.id', id)
-    .whereBetween('startAt', [from, to])
+    .where('startAt', '>=', anyInstant(db, from))
+    .where('startAt', '<=', anyInstant(db, to))
     .orderBy('startAt'),
 );
 

@@ -1,5 +1,6 @@
 import { LISTED_STATUSES } from '#rules/entries.js';
 import { startingSoon, tournamentStatus } from '#rules/tournaments.js';
+import { among } from '../../db/among.js';
 import { mapPage, pageOf } from '../../db/paging.js';
 import { prepared } from '../../db/prepared.js';
 import { found } from '../../services/refusal.js';
@@ -78,17 +79,22 @@ const nearby = prepared((db, { userId, today, from, to }) => {
     .join('accounts', 'accounts.id', 'organiserId')
     .select(
       'tournaments.id',
+      'startDate',
       db.raw(`row_number() over (partition by ${organiser} order by ?) as place`, [order]),
     )
     .where('tournaments.provinceId', db('users').where({ id: userId }).select('provinceId'))
     .where('endDate', '>=', today)
     .whereNull('cancelledAt')
     .whereNull('hiddenAt');
-  return tournaments(db)
-    .join(ranked.as('ranked'), 'ranked.id', 'tournaments.id')
-    .where('ranked.place', 1)
+  const chosen = db
+    .select('id')
+    .from(ranked.as('tournaments'))
+    .where('place', 1)
     .orderByRaw('?', [order])
     .limit(FEATURED);
+  return tournaments(db)
+    .where(among(db, 'tournaments.id', chosen))
+    .orderByRaw('?', [order]);
 });
 
 /** One of each organiser's that are not over, in the user's province. */
