@@ -206,3 +206,13 @@ test('a feed takes three statements, forgets old matches, and logs no key when i
   assert.equal(own.logged.length, 1);
   assert.ok(!own.logged[0].includes(path.split('/')[3]));
 });
+
+test('a long line is folded between whole characters, wherever they fall', async () => {
+  for (const lead of ['A', 'Ab', 'Abc', 'Abcd']) {
+    const address = `${lead} ${'🏟'.repeat(20)} ${'काठमाडौं, '.repeat(6)}Nepal`;
+    const [ground, player] = [await app.ground({ address }), await app.user()];
+    await app.book(player, ground, app.at(2, '11:00'));
+    const [event] = await eventsAt(await addressFor(player));
+    assert.equal(event.location, `${ground.name}, ${address}`);
+  }
+});

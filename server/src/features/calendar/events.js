@@ -1,22 +1,22 @@
-import ical from 'ical-generator';
 import { URL_SCHEME, bookingPath, matchPath, webLink } from '#rules/links.js';
 import { MATCH_LENGTH } from '#rules/matches.js';
 import { sidesOf } from '#rules/sides.js';
 import { waitsBehind } from '#rules/squads.js';
 import { contained } from '#rules/text.js';
-import { HOUR, SECOND, plus } from '#rules/time.js';
+import { plus } from '#rules/time.js';
 
 // Calendars are kept on other people's servers, so an event holds no person's name, note or payment.
-
-const REFRESH_EVERY = HOUR;
 
 const placeOf = ({ groundName, address, locationText }) =>
   contained([groundName, address, locationText].filter(Boolean).join(', ')) || null;
 
-function toEvent({ t, config }, { uid, moves, isCancelled, title, hint, path, ...event }) {
+function toEvent({ t, config }, event) {
+  const { uid, moves, isCancelled, title, hint, path, start, end, location } = event;
   const url = webLink(config.publicUrl, path);
   return {
-    ...event,
+    start,
+    end,
+    location,
     // Not the server's host, which may change.
     id: `${uid}@${URL_SCHEME}`,
     // Nothing moves or comes back once it is cancelled, so this only rises.
@@ -61,16 +61,3 @@ export const bookingEvent = (context, booking) =>
     end: booking.endAt,
     location: placeOf(booking),
   });
-
-/** The text of a calendar file. Only a feed has a name: a named file is imported as a new calendar. */
-export function calendarOf({ t, clock }, events, { isFeed } = {}) {
-  const stamp = clock.now();
-  const name = t('terms.appName');
-  const calendar = ical({
-    prodId: { company: name, product: 'Calendar', language: 'EN' },
-    method: 'PUBLISH',
-    ...(isFeed && { name, ttl: REFRESH_EVERY / SECOND }),
-    events: events.map((event) => ({ ...event, stamp })),
-  });
-  return `${calendar}\r\n`;
-}

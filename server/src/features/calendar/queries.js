@@ -53,5 +53,6 @@ export function listBookings(db, userId, now) {
     .whereIn('bookings.id', db.unionAll(ids))
     .whereNull('replacedAt')
     .orderBy(['startAt', 'bookings.id'])
-    .select('bookings.*', 'grounds.name as groundName', 'grounds.address');
+    .select('bookings.id', 'firstBookingId', 'moveCount', 'status', 'startAt', 'endAt')
+    .select('grounds.name as groundName', 'grounds.address');
 }

@@ -1,7 +1,8 @@
 import { PUBLIC } from '../../http/guards.js';
 import { shape, string } from '../../http/shapes.js';
 import { addressOf, requireKey, resetAddresses } from './addresses.js';
-import { bookingEvent, calendarOf, matchEvent } from './events.js';
+import { bookingEvent, matchEvent } from './events.js';
+import { calendarOf } from './file.js';
 import { findMatch, listBookings, listMatches } from './queries.js';
 
 const response = { 200: shape({ url: string }) };
