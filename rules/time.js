@@ -13,15 +13,18 @@ export const plus = (instant, ms) => toInstant(Date.parse(instant) + ms);
 export const minus = (instant, ms) => plus(instant, -ms);
 export const msBetween = (from, to) => Date.parse(to) - Date.parse(from);
 
-export const inZone = (instant, zone) => moment.tz(instant, zone);
+/** An instant, or the start of a `YYYY-MM-DD`, as the zone's clocks show it. */
+export const inZone = (when, zone) =>
+  // Moment takes several times as long to read an instant's text itself.
+  moment.tz(typeof when === 'string' && when.endsWith('Z') ? Date.parse(when) : when, zone);
 
 /** The instant at which the zone's clocks show this `YYYY-MM-DD` and `HH:mm`. */
 export const fromWallClock = (date, time, zone) =>
   moment.tz(`${date} ${time}`, 'YYYY-MM-DD HH:mm', zone).toISOString();
 
 export function toWallClock(instant, zone) {
-  // Moment takes several times as long to read and write the text itself.
-  const shown = plus(instant, inZone(Date.parse(instant), zone).utcOffset() * MINUTE);
+  // Moment takes several times as long to write the text itself.
+  const shown = plus(instant, inZone(instant, zone).utcOffset() * MINUTE);
   return { date: shown.slice(0, 10), time: shown.slice(11, 16) };
 }
 

@@ -7,12 +7,13 @@ class Markup {
   }
 }
 
+const showOne = (value) =>
+  value instanceof Markup ? value.text : escape(contained(String(value || '')));
+const show = (value) => (Array.isArray(value) ? value.map(showOne).join('') : showOne(value));
+
 /** A template in which every value is escaped and `contained`, unless it is another such template. */
 export function html(strings, ...values) {
-  const one = (value) =>
-    value instanceof Markup ? value.text : escape(contained(String(value || '')));
-  const show = (value) => [value].flat().map(one).join('');
-  return new Markup(String.raw({ raw: strings }, ...values.map(show)));
+  return new Markup(strings.reduce((text, next, index) => text + show(values[index - 1]) + next));
 }
 
 // The app's look, from LOOK.md. The page loads no script or font, so it opens at once.
