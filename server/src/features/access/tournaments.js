@@ -1,3 +1,5 @@
+import { prepared } from '../../db/prepared.js';
+
 /** The tournaments that are neither over nor called off. */
 export const unfinishedTournaments = (db, today) =>
   db('tournaments').whereNull('cancelledAt').where('endDate', '>=', today);
@@ -13,8 +15,7 @@ const FIXTURE_COLUMNS = [
 ];
 const KEPT_BY_MATCH = ['startAt', 'homeScore', 'awayScore'];
 
-/** A tournament's fixtures in the order of the draw, each with its time and score. */
-export const drawnFixtures = (db, tournamentId) =>
+const fixturesInOrder = prepared((db, { tournamentId }) =>
   db('tournament_fixtures as fixture')
     .leftJoin('matches', 'matches.id', 'fixture.matchId')
     .where('fixture.tournamentId', tournamentId)
@@ -25,7 +26,11 @@ export const drawnFixtures = (db, tournamentId) =>
       ...KEPT_BY_MATCH.map((column) =>
         db.raw('coalesce(??, ??) as ??', [`matches.${column}`, `fixture.${column}`, column]),
       ),
-    );
+    ),
+);
+
+/** A tournament's fixtures in the order of the draw, each with its time and score. */
+export const drawnFixtures = (db, tournamentId) => fixturesInOrder(db, { tournamentId });
 
 /** A subquery for the side, `home` or `away`, that went through from a level knockout match. */
 export const tieBreakSideOf = (db, matchId) =>

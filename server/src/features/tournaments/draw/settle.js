@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { resolveFixtures } from '#rules/fixtures.js';
 import { engineOf } from '../../../db/database.js';
 import { updateEach } from '../../../db/update-each.js';
@@ -7,6 +6,8 @@ import { tournamentChanged } from '../audience.js';
 import { followFixtures } from './matches.js';
 import { tellNews } from './news.js';
 import { readDraw } from './state.js';
+
+const RESOLVED = ['homeEntryId', 'awayEntryId', 'winnerEntryId'];
 
 /**
  * Whatever changes a locked tournament, its entries or its results ends here. It brings the draw's
@@ -21,7 +22,9 @@ export async function settleDraw(work, tournamentId, news = []) {
     ? draw.fixtures
     : resolveFixtures(tournament.format, draw.fixtures, draw.isOut);
   const changes = fixtures
-    .filter((fixture, index) => !isDeepStrictEqual(fixture, { ...draw.fixtures[index] }))
+    .filter((fixture, index) =>
+      RESOLVED.some((name) => fixture[name] !== draw.fixtures[index][name]),
+    )
     .map(({ id, homeEntryId, awayEntryId, winnerEntryId }) => ({
       id,
       homeEntryId,

@@ -2,6 +2,7 @@ import { isAccepted, isListed, whyNotEligible } from '#rules/entries.js';
 import { terms } from '#rules/locales/en/terms.js';
 import { teamIdsOf } from '#rules/sides.js';
 import { engineOf } from '../../../db/database.js';
+import { prepared } from '../../../db/prepared.js';
 import { HIDDEN_NAMES } from '../../access/hidden.js';
 import { withRosters } from '../../access/members.js';
 import { seats } from '../../access/stand-ins.js';
@@ -17,6 +18,13 @@ export const isPlaying = (entry) => isListed(entry) && !entry.isHidden;
 export const drawnTeamIds = (db, tournamentId) =>
   db('tournament_entries').where({ tournamentId }).whereNotNull('seed').select('teamId');
 
+const drawnMatchIds = (db, tournamentId) =>
+  db('tournament_fixtures').where({ tournamentId }).select('matchId');
+
+const drawnMatches = prepared((db, { tournamentId }) =>
+  db('matches').whereIn('id', drawnMatchIds(db, tournamentId)),
+);
+
 export const storeFixture = ({ db }, { id }, columns) =>
   db('tournament_fixtures').where({ id }).update(columns);
 
@@ -25,12 +33,10 @@ export async function readDraw({ db }, tournament) {
   // `lockTournament` has taken these in order. Whoever began at a team or an account takes them
   // late, and a deadlock is retried.
   await engineOf(db).lockRows(db, 'teams', drawnTeamIds(db, tournament.id));
-  const matchIds = () =>
-    db('tournament_fixtures').where({ tournamentId: tournament.id }).select('matchId');
   const entries = byId(await entriesOf(db, tournament.id));
   const teams = byId(await db('teams').whereIn('id', drawnTeamIds(db, tournament.id)));
-  const matches = byId(await db('matches').whereIn('id', matchIds()));
-  const standIns = await seats(db).whereIn('matchId', matchIds());
+  const matches = byId(await drawnMatches(db, { tournamentId: tournament.id }));
+  const standIns = await seats(db).whereIn('matchId', drawnMatchIds(db, tournament.id));
   let rosters;
 
   return {

@@ -24,13 +24,15 @@ export async function drawOf(db, { id, format }, entries) {
   const championId = championOf(format, entryIds, fixtures);
   return {
     seeds: entryIds,
-    fixtures: fixtures.map((fixture) => ({
-      ...fixture,
-      home: sides.get(fixture.homeEntryId) ?? null,
-      away: sides.get(fixture.awayEntryId) ?? null,
-      winnerEntryId: winnerOf(fixture),
-      walkover: isWalkover(fixture),
-    })),
+    // In place, since copies of hundreds of rows are slow to make and to serialize.
+    fixtures: fixtures.map((fixture) =>
+      Object.assign(fixture, {
+        home: sides.get(fixture.homeEntryId) ?? null,
+        away: sides.get(fixture.awayEntryId) ?? null,
+        winnerEntryId: winnerOf(fixture),
+        walkover: isWalkover(fixture),
+      }),
+    ),
     table:
       format === 'league'
         ? standingsOf(entryIds, fixtures).map((row) => ({ ...row, ...sides.get(row.entryId) }))
