@@ -37,6 +37,7 @@ import * as standIns from './migrations/036-stand-ins.js';
 import * as entries from './migrations/037-entries.js';
 import * as draws from './migrations/038-draws.js';
 import * as homeIndexes from './migrations/039-home-indexes.js';
+import * as noticesOfMatch from './migrations/040-notices-of-match.js';
 
 // A released migration never changes. Add the next one at the end.
 const MIGRATIONS = {
@@ -77,6 +78,7 @@ const MIGRATIONS = {
   '037-entries': entries,
   '038-draws': draws,
   '039-home-indexes': homeIndexes,
+  '040-notices-of-match': noticesOfMatch,
 };
 
 export const WRONG_ORIGINS = {
