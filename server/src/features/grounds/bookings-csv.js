@@ -3,8 +3,9 @@ import { memoize } from '#rules/memoize.js';
 import { fromMinor } from '#rules/money.js';
 import { toWallClock } from '#rules/time.js';
 import { withByteOrderMark } from '#rules/totals.js';
+import { prepared } from '../../db/prepared.js';
 import { shownName } from '../access/hidden.js';
-import { bookingsInRange } from './totals.js';
+import { bookingsInRange, instantsOf } from './totals.js';
 
 const wallClock = memoize(toWallClock);
 
@@ -33,15 +34,19 @@ const COLUMNS = {
   paid: (row) => (row.outcome === 'paid' ? bookedOf(row) : null),
 };
 
-/** A line for each booking in the range. Its last two columns add up to the owner's totals. */
-export async function bookingsCsv(db, ownerId, range, { zone, t }) {
-  const rows = await bookingsInRange(db, ownerId, range, zone)
+const bookingRows = prepared((db, params) =>
+  bookingsInRange(db, params)
     .leftJoin('users', 'users.id', 'bookings.userId')
     .leftJoin('teams', 'teams.id', 'bookings.teamId')
     .select('startAt', 'endAt', 'userId', 'customerName', 'outcome', 'users.displayName')
     .select('bookings.status', 'cancelledByOperator', 'bookings.priceMinor', 'bookings.currency')
     .select({ groundName: 'grounds.name', teamName: shownName(db, 'team', 'teams') })
-    .orderBy(['startAt', 'grounds.nameKey', 'bookings.createdAt']);
+    .orderBy(['startAt', 'grounds.nameKey', 'bookings.createdAt']),
+);
+
+/** A line for each booking in the range. Its last two columns add up to the owner's totals. */
+export async function bookingsCsv(db, ownerId, range, { zone, t }) {
+  const rows = await bookingRows(db, { ownerId, ...instantsOf(range, zone) });
   const context = { zone, t: memoize(t) };
   const cells = Object.values(COLUMNS);
   const heading = Object.keys(COLUMNS).map((name) => t(`csv.column.${name}`));

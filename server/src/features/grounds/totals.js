@@ -1,6 +1,7 @@
 import { fromMinor } from '#rules/money.js';
 import { addDays, whenClocksReach } from '#rules/time.js';
 import { datesIn } from '#rules/totals.js';
+import { prepared } from '../../db/prepared.js';
 
 const FIGURES = {
   bookings: 'count(*)',
@@ -12,12 +13,29 @@ const FIGURES = {
 const midnightAfter = (date, zone) => whenClocksReach(addDays(date, 1), '00:00', zone);
 
 /** A booking counts on the calendar date of its start, so new opening hours move no past total. */
-export const bookingsInRange = (db, ownerId, { from, to }, zone) =>
+export const instantsOf = ({ from, to }, zone) => ({
+  from: whenClocksReach(from, '00:00', zone),
+  until: midnightAfter(to, zone),
+});
+
+export const bookingsInRange = (db, { ownerId, from, until }) =>
   db('bookings')
     .join('grounds', 'grounds.id', 'bookings.groundId')
     .where({ 'grounds.ownerId': ownerId })
-    .where('startAt', '>=', whenClocksReach(from, '00:00', zone))
-    .where('startAt', '<', midnightAfter(to, zone));
+    .where('startAt', '>=', from)
+    .where('startAt', '<', until);
+
+const figuresBy = (column) =>
+  prepared((db, params) =>
+    bookingsInRange(db, params)
+      .where({ status: 'confirmed' })
+      .select(column, 'bookings.currency')
+      .select(Object.entries(FIGURES).map(([name, sql]) => db.raw(`${sql} as ??`, [name])))
+      .groupBy(column, 'bookings.currency')
+      .orderBy([column, 'bookings.currency']),
+  );
+const figuresByCourt = figuresBy('groundId');
+const figuresByStart = figuresBy('startAt');
 
 /** Adds up rows of `FIGURES` once for each currency among them, since those cannot be mixed. */
 function perCurrency(rows) {
@@ -47,17 +65,11 @@ function perDay(starts, range, zone) {
 
 /** The figures of all but cancelled bookings: for each court, for each day that has any, and in all. */
 export async function ownersTotals(db, ownerId, range, zone) {
-  const figuresBy = (column) =>
-    bookingsInRange(db, ownerId, range, zone)
-      .where({ status: 'confirmed' })
-      .select(column, 'bookings.currency')
-      .select(Object.entries(FIGURES).map(([name, sql]) => db.raw(`${sql} as ??`, [name])))
-      .groupBy(column, 'bookings.currency')
-      .orderBy([column, 'bookings.currency']);
+  const params = { ownerId, ...instantsOf(range, zone) };
   const [grounds, courts, starts] = await Promise.all([
     db('grounds').where({ ownerId }).orderBy(['nameKey', 'id']),
-    figuresBy('groundId'),
-    figuresBy('startAt'),
+    figuresByCourt(db, params),
+    figuresByStart(db, params),
   ]);
 
   const items = grounds.flatMap(({ id: groundId, name: groundName, active, currency }) => {
