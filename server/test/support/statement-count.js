@@ -23,8 +23,9 @@ for (const name of ['all', 'get', 'run']) {
   });
 }
 beforeEachCall(pg.Client.prototype, 'query', (client, query) => {
-  // The Socket.IO adapter's are live updates on their way to other processes, one for each event.
-  if (typeof query !== 'string' || !/pg_notify|socket_io/.test(query)) statements += 1;
+  // A request's own come as objects. Bare text is a live update on its way to other processes, a
+  // heartbeat, or a new connection's settings.
+  if (typeof query !== 'string') statements += 1;
   if (busyClients.has(client)) return;
   busyClients.add(client);
   client.once('drain', () => busyClients.delete(client));
