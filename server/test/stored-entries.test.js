@@ -5,7 +5,7 @@ import { gunzipSync } from 'node:zlib';
 import Database from 'better-sqlite3';
 import { readConfig } from '../src/config.js';
 import { openDatabase, writeTransaction } from '../src/db/database.js';
-import { up } from '../src/db/migrations/037-entries.js';
+import { up } from '../src/db/migrations/035-entries.js';
 import { createLog } from '../src/services/log.js';
 import { scratch } from './support/cli.js';
 import { createDatabase } from './support/database.js';

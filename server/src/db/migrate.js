@@ -22,22 +22,22 @@ import * as weeklyMatches from './migrations/019-weekly-matches.js';
 import * as moves from './migrations/020-moves.js';
 import * as results from './migrations/021-results.js';
 import * as matchBookings from './migrations/022-match-bookings.js';
-import * as signInAndTerms from './migrations/024-sign-in-and-terms.js';
-import * as userBlocks from './migrations/025-user-blocks.js';
-import * as moderation from './migrations/026-moderation.js';
-import * as limits from './migrations/027-limits.js';
-import * as undoingAndErasing from './migrations/028-undoing-and-erasing.js';
-import * as links from './migrations/029-links.js';
-import * as calendar from './migrations/030-calendar.js';
-import * as daySheet from './migrations/032-day-sheet.js';
-import * as priceBands from './migrations/033-price-bands.js';
-import * as wanted from './migrations/034-wanted.js';
-import * as invitations from './migrations/035-invitations.js';
-import * as standIns from './migrations/036-stand-ins.js';
-import * as entries from './migrations/037-entries.js';
-import * as draws from './migrations/038-draws.js';
-import * as homeIndexes from './migrations/039-home-indexes.js';
-import * as noticesOfMatch from './migrations/040-notices-of-match.js';
+import * as signInAndTerms from './migrations/023-sign-in-and-terms.js';
+import * as userBlocks from './migrations/024-user-blocks.js';
+import * as moderation from './migrations/025-moderation.js';
+import * as limits from './migrations/026-limits.js';
+import * as undoingAndErasing from './migrations/027-undoing-and-erasing.js';
+import * as links from './migrations/028-links.js';
+import * as calendar from './migrations/029-calendar.js';
+import * as daySheet from './migrations/030-day-sheet.js';
+import * as priceBands from './migrations/031-price-bands.js';
+import * as wanted from './migrations/032-wanted.js';
+import * as invitations from './migrations/033-invitations.js';
+import * as standIns from './migrations/034-stand-ins.js';
+import * as entries from './migrations/035-entries.js';
+import * as draws from './migrations/036-draws.js';
+import * as homeIndexes from './migrations/037-home-indexes.js';
+import * as noticesOfMatch from './migrations/038-notices-of-match.js';
 
 // A released migration never changes. Add the next one at the end.
 const MIGRATIONS = {
@@ -63,22 +63,22 @@ const MIGRATIONS = {
   '020-moves': moves,
   '021-results': results,
   '022-match-bookings': matchBookings,
-  '024-sign-in-and-terms': signInAndTerms,
-  '025-user-blocks': userBlocks,
-  '026-moderation': moderation,
-  '027-limits': limits,
-  '028-undoing-and-erasing': undoingAndErasing,
-  '029-links': links,
-  '030-calendar': calendar,
-  '032-day-sheet': daySheet,
-  '033-price-bands': priceBands,
-  '034-wanted': wanted,
-  '035-invitations': invitations,
-  '036-stand-ins': standIns,
-  '037-entries': entries,
-  '038-draws': draws,
-  '039-home-indexes': homeIndexes,
-  '040-notices-of-match': noticesOfMatch,
+  '023-sign-in-and-terms': signInAndTerms,
+  '024-user-blocks': userBlocks,
+  '025-moderation': moderation,
+  '026-limits': limits,
+  '027-undoing-and-erasing': undoingAndErasing,
+  '028-links': links,
+  '029-calendar': calendar,
+  '030-day-sheet': daySheet,
+  '031-price-bands': priceBands,
+  '032-wanted': wanted,
+  '033-invitations': invitations,
+  '034-stand-ins': standIns,
+  '035-entries': entries,
+  '036-draws': draws,
+  '037-home-indexes': homeIndexes,
+  '038-notices-of-match': noticesOfMatch,
 };
 
 export const WRONG_ORIGINS = {
