@@ -36,7 +36,8 @@ test('one query finds all three kinds, and each opens', async () => {
   await see('Pick a slot');
   await tap('Back');
   await tap(/^Lakeside Aces vs Hill Rovers/);
-  await see('Dhuku Futsal, Maharajgunj');
+  await see('Hill Rovers');
+  expect(screen.queryByText(/Dhuku Futsal/)).toBeNull();
   await tap('Back');
   await tap('More teams');
   await expectTeams(['Aces', 'Bats', 'Cats', 'Dons']);

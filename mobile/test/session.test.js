@@ -22,8 +22,10 @@ test('a 401 leads to Sign-in and leaves no copy of the account’s data', async 
   const asha = await world.user({ displayName: 'Asha' });
   cutSocket();
   await openAndCache(asha);
-  await asha.post('/auth/sign-out');
   await tap(/^Edit profile/);
+  await fill('Display name', 'Asha Rai');
+  await quiet();
+  await asha.post('/auth/sign-out');
   await tap('Save profile');
 
   await see(/Your session has ended/);

@@ -8,7 +8,8 @@ let count = 0;
 
 mock.method(knex.Client.prototype, 'query', function (connection, statement) {
   if (count++ === Number(process.env.KILL_AT)) process.kill(process.pid, 'SIGKILL');
-  const sql = (statement.sql ?? statement).replace(/\s+/g, ' ');
+  // Knex numbers the table of a rebuild at random.
+  const sql = (statement.sql ?? statement).replace(/\s+/g, ' ').replace(/(?<=_alter)\d+/g, '');
   writeSync(process.stdout.fd, `SQL ${sql.trim().slice(0, 60)}\n`);
   return query.call(this, connection, statement);
 });
