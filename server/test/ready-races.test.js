@@ -37,7 +37,8 @@ test(
         if ((await sidesReadyButShort(db)).some(({ id }) => id === match.id)) outcomes.broken += 1;
 
         await captain.delete(`/matches/${match.id}/ready`);
-        // Skips the day's wait after a removal.
+        // Skips the day's cap on requests, and its wait after a removal.
+        await db('daily_counts').where({ subjectId: home.id }).delete();
         await db('memberships').where({ userId: fifth.id }).update({ endReason: null });
         if (round % 3 > 0) await app.join(home, fifth);
         await app.answer(match, [fifth], 'yes');
@@ -63,6 +64,7 @@ test('a new time leaves nobody ready, and one step ends a proposal', POSTGRES_ON
 
   for (let round = 1; round <= 40; round += 1) {
     await app.answer(match, [home.captain], 'yes');
+    await db('daily_counts').delete();
     const startAt = plus(match.startAt, round * HOUR);
     const { version } = (await home.captain.post(`${path}/move`, { startAt })).move;
     const [accepted, withdrawn] = await Promise.all([

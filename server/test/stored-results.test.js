@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR, minus, plus } from '#rules/time.js';
 import { up } from '../src/db/migrations/021-results.js';
+import { onPostgres } from './support/database.js';
 import { serverForTest } from './support/suite.js';
 
 test('scores stored as 0.1.0 did stay, as the report of the side that wrote them', async (t) => {
@@ -31,6 +32,8 @@ test('scores stored as 0.1.0 did stay, as the report of the side that wrote them
   }
 
   await up(db);
+  // As at a start, since PostgreSQL refuses a prepared read whose columns have changed.
+  if (onPostgres) await db.destroy().then(() => db.initialize());
   await app.runJobs();
   const matches = await Promise.all(ids.map((id) => home.captain.get(`/matches/${id}`)));
   assert.deepEqual(

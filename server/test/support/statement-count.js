@@ -4,6 +4,7 @@ import Database from 'better-sqlite3';
 import pg from 'pg';
 
 let statements = 0;
+let opening = 0;
 const busyClients = new Set();
 
 function beforeEachCall(prototype, name, note) {
@@ -22,6 +23,10 @@ for (const name of ['all', 'get', 'run']) {
     if (!/^pragma/i.test(source)) statements += 1;
   });
 }
+beforeEachCall(pg.Client.prototype, 'connect', (client) => {
+  opening += 1;
+  new Promise((done) => client.once('connect', done).once('end', done)).then(() => (opening -= 1));
+});
 beforeEachCall(pg.Client.prototype, 'query', (client, query) => {
   // A request's own come as objects. Bare text is a live update on its way to other processes, a
   // heartbeat, or a new connection's settings.
@@ -33,6 +38,12 @@ beforeEachCall(pg.Client.prototype, 'query', (client, query) => {
 
 /** Waits for what a request left running after its reply, so that the next is not charged for it. */
 export async function statementCount() {
-  while (busyClients.size > 0) await sleep(1);
+  let before;
+  do {
+    before = statements;
+    // Notices are read a turn after the reply, and perhaps on a connection that has yet to open.
+    await new Promise(setImmediate);
+    while (busyClients.size > 0 || opening > 0) await sleep(1);
+  } while (statements !== before);
   return statements;
 }

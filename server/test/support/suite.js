@@ -31,8 +31,6 @@ export function tally(replies) {
 
 /** How many SQL statements the server runs for one request. */
 export async function statementsOf(request) {
-  // An earlier request's notices are read just after its reply.
-  await new Promise(setImmediate);
   const before = await statementCount();
   await request();
   return (await statementCount()) - before;

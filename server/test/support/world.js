@@ -11,8 +11,8 @@ const ZONE = 'Asia/Kathmandu';
  */
 export function createWorld({ url, tokenFor, now }) {
   const anonymous = createClient(url);
-  // Unique across worlds that share a database.
-  const tag = Math.random().toString(36).slice(2, 6);
+  // Unique across worlds that share a database. It is a word of each username, so no search starts it.
+  const tag = `q0${Math.random().toString(36).slice(2, 6)}`;
   let serial = 0;
   let places;
 
