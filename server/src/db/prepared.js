@@ -14,13 +14,14 @@ export const anyInstant = (db, instant) => db.raw(engineOf(db).anyInstant, [inst
 
 function compile(db, build) {
   const names = [];
-  const placeholders = new Proxy({}, { get: (_, name) => `@@${name}` });
+  const asked = new Set();
+  const placeholders = new Proxy({}, { get: (_, name) => asked.add(name) && `@@${name}` });
   const text = build(db, placeholders).toQuery();
   const sql = text.replace(PLACEHOLDER, (_, name) => {
     names.push(name);
     return '?';
   });
-  return { name: `statement_${statementCount++}`, sql, names };
+  return { name: `statement_${statementCount++}`, sql, names, asked: [...asked] };
 }
 
 /** What a branch could tell apart in these values: words, flags, nulls, signs, which ids are equal. */
@@ -51,7 +52,7 @@ export function prepared(build) {
     const engine = engineOf(db);
     const statement = (statements[engine.name] ??= compile(db, build));
     const bindings = statement.names.map((name) => params[name] ?? null);
-    const check = checkOf(kindOf(Object.values(params)));
+    const check = checkOf(kindOf(statement.asked.map((name) => params[name])));
     check.passed ||= textOf(build(db, params)) === textOf(db.raw(statement.sql, bindings));
     if (!check.passed) throw new Error(`A prepared query depends on its values: ${statement.sql}`);
     return engine.runPrepared(db, statement, bindings);

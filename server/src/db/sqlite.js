@@ -32,8 +32,9 @@ function prepareRead(connection, sql) {
   const statement = connection.prepare(sql).raw();
   const schemaVersion = connection.prepare('pragma schema_version').pluck();
   // A migration, even another process's, changes what `*` stands for.
+  const versionNow = /\*(?!\))/.test(sql) ? () => schemaVersion.get() : () => 0;
   const makerAt = memoize(() => rowMaker(statement.columns().map(({ name }) => name)));
-  return (bindings) => statement.all(bindings).map(makerAt(schemaVersion.get()));
+  return (bindings) => statement.all(bindings).map(makerAt(versionNow()));
 }
 
 /** Knex parses every query afresh on SQLite, so a statement worth keeping goes to the driver. */
