@@ -97,7 +97,7 @@ export async function buildApp(context) {
 
   const identify = createIdentify(context);
   addInputChecks(app, context);
-  await addHeaders(app, context);
+  addHeaders(app, context);
   addTurns(app, context);
   await addGuards(app, context, identify);
   await addOpenApi(app);

@@ -31,7 +31,7 @@ function rowMaker(names) {
 function prepareRead(connection, sql) {
   const statement = connection.prepare(sql).raw();
   const schemaVersion = connection.prepare('pragma schema_version').pluck();
-  // A migration, even another process's, changes what `*` stands for.
+  // A migration, even another process's, changes the columns that a `*` stands for.
   const versionNow = /\*(?!\))/.test(sql) ? () => schemaVersion.get() : () => 0;
   const makerAt = memoize(() => rowMaker(statement.columns().map(({ name }) => name)));
   return (bindings) => statement.all(bindings).map(makerAt(versionNow()));

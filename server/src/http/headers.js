@@ -1,7 +1,8 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 
-export async function addHeaders(app, { clock }) {
-  await app.register(helmet, {
+export function addHeaders(app, { clock }) {
+  // Not Fastify's plug-in for it, which reads these options again for every request.
+  const secure = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -23,6 +24,6 @@ export async function addHeaders(app, { clock }) {
     reply.header('cache-control', 'no-store');
     // The app keeps time by this. `Date` has only whole seconds, and a proxy may write its own.
     reply.header('server-time', clock.now());
-    done();
+    secure(request.raw, reply.raw, done);
   });
 }

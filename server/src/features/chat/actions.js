@@ -5,7 +5,7 @@ import { enforce, found, refuse } from '../../services/refusal.js';
 import { withoutBlockers } from '../access/blocks.js';
 import { keyOfTeams, lockTeams } from '../access/members.js';
 import { requireWithinLimits } from './limits.js';
-import { findMessage, leadersIn, readConversation, teamIdsIn } from './queries.js';
+import { leadersIn, messageAt, messageSentAs, readConversation, teamIdsIn } from './queries.js';
 
 /** Opens the conversation of one team's leaders, or of two teams'. A pair's is reused. */
 export const openConversation = (work, teamIds) => openConversations(work, [teamIds]);
@@ -43,7 +43,7 @@ export async function sendMessage(work, { conversationId, text, clientId = null 
   // The teams' locks put each send before or after a demotion, and the messages in one order.
   const teams = await lockTeams(work, teamIds);
   const side = teams.find((team) => team.leaderIds.includes(senderId)) ?? refuse('not_leader');
-  const earlier = clientId && (await findMessage(db, { conversationId, senderId, clientId }));
+  const [earlier] = await messageSentAs(db, { conversationId, senderId, clientId });
   if (earlier) return earlier;
 
   const conversation = await readConversation(db, conversationId, senderId, work.now);
@@ -57,7 +57,7 @@ export async function sendMessage(work, { conversationId, text, clientId = null 
   await db('messages').insert({ id: randomUUID(), conversationId, seq, ...fields });
   await storeRead(work, conversationId, seq);
 
-  const message = await findMessage(db, { conversationId, seq });
+  const [message] = await messageAt(db, { conversationId, seq });
   const leaderIds = teams.flatMap((team) => team.leaderIds);
   work.emit('message', { userIds: await withoutBlockers(work, leaderIds), message });
   return message;

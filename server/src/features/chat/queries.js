@@ -136,7 +136,13 @@ const messages = (db) =>
     .join('users', 'users.id', 'senderId')
     .select('messages.*', 'users.displayName as senderName', 'users.avatarUrl as senderAvatarUrl');
 
-export const findMessage = (db, where) => messages(db).where(where).first();
+export const messageAt = prepared((db, { conversationId, seq }) =>
+  messages(db).where({ conversationId, seq }),
+);
+
+export const messageSentAs = prepared((db, { conversationId, senderId, clientId }) =>
+  messages(db).where({ conversationId, senderId, clientId }),
+);
 
 /** Each page is oldest first. Pages go back from the latest or, with `after`, on from that number. */
 export async function listMessages(db, conversationId, userId, { after, ...page }) {

@@ -82,9 +82,12 @@ function toOwnersBooking(row, noShowsOf, now) {
   return Object.assign(toBooking(row, row.ownerId, now), { outcome, booker });
 }
 
+const oneBooking = prepared((db, { id, userId }) =>
+  withBooker(db).select(squadColumns(db, userId)).where('bookings.id', id),
+);
+
 export async function bookingDetail(db, id, userId, now) {
-  const query = withBooker(db).select(squadColumns(db, userId));
-  const row = found(await query.where('bookings.id', id).first());
+  const row = found((await oneBooking(db, { id, userId }))[0]);
   if (row.ownerId === userId) return toOwnersBooking(row, await noShowCounter(db, userId), now);
   if (row.userId !== userId && !row.myRole) refuse('not_your_booking');
   return toBooking(row, userId, now);
@@ -98,26 +101,31 @@ const TABS = {
 };
 
 /** The user's own bookings and their teams'. A union reads each by its index, as an `or` would not. */
-function visibleBookings(db, tab, { userId, ...times }) {
-  const ids = [
+function visible(db, tab, { userId, ...times }) {
+  const parts = [
     db('bookings').where({ userId }),
     db('bookings').whereIn('teamId', teamIdsOfUser(db, userId)),
-  ].map((query) => (TABS[tab]?.(query, times) ?? query).select('id'));
-  return bookings(db).select(squadColumns(db, userId)).whereIn('bookings.id', db.unionAll(ids));
+  ].map((query) => (TABS[tab]?.(query, times) ?? query).select('id', 'startAt'));
+  return db.select('id').from(db.union(parts).as('visible'));
 }
 
+const bookingsAmong = (db, userId, ids) =>
+  bookings(db).select(squadColumns(db, userId)).whereIn('bookings.id', ids);
+
 export async function listBookings(db, userId, { tab, ...page }, now) {
-  const query = visibleBookings(db, tab, { userId, now, earliest: earliestStartFor(now) });
+  const ids = visible(db, tab, { userId, now, earliest: earliestStartFor(now) });
+  const query = bookingsAmong(db, userId, ids);
   const keys = { 'bookings.startAt': 'instant', 'bookings.id': 'id' };
   const rows = await pageOf(query, page, keys, tab === 'upcoming' ? 'asc' : 'desc');
   return mapPage(rows, (row) => toBooking(row, userId, now));
 }
 
-const soonest = prepared((db, { userId, now, earliest }) =>
-  visibleBookings(db, 'upcoming', { userId, now, earliest })
-    .orderBy(['bookings.startAt', 'bookings.id'])
-    .limit(ON_HOME),
-);
+const soonest = prepared((db, { userId, now, earliest }) => {
+  const ids = visible(db, 'upcoming', { userId, now, earliest })
+    .orderBy(['startAt', 'id'])
+    .limit(ON_HOME);
+  return bookingsAmong(db, userId, ids).orderBy(['bookings.startAt', 'bookings.id']);
+});
 
 export const nextBookings = async (db, userId, now) =>
   (await soonest(db, { userId, now, earliest: earliestStartFor(now) })).map((row) =>
