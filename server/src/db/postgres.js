@@ -101,7 +101,7 @@ export const postgres = {
     /connection (terminated|error)|timeout expired/i.test(error.message),
   // Byte order, as on SQLite, whatever the database's locale.
   keyType: 'text collate "C"',
-  anyInstant: '(select cast(? as timestamptz))',
+  unknown: (type) => `(select cast(? as ${type}))`,
   // Beside an OR, `in (select …)` is tried on every row of the table, whatever its indexes.
   among: '?? = any(array?)',
   itemsOf: (type) => `(select cast(json_array_elements_text(?) as ${type}))`,

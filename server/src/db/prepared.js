@@ -7,10 +7,13 @@ const OPAQUE_LENGTH = 20;
 let statementCount = 0;
 
 /**
- * An instant that is unknown when planning. Shown the value, PostgreSQL finds a plan for it a little
+ * A value that is unknown when planning. Shown the value, PostgreSQL finds a plan for it a little
  * cheaper than the one it keeps, and so plans afresh on every call.
  */
-export const anyInstant = (db, instant) => db.raw(engineOf(db).anyInstant, [instant]);
+const unknown = (type) => (db, value) => db.raw(engineOf(db).unknown(type), [value]);
+export const anyInstant = unknown('timestamptz');
+export const anyDate = unknown('date');
+export const anyId = unknown('uuid');
 
 function compile(db, build) {
   const names = [];

@@ -80,7 +80,7 @@ export const sqlite = {
   isRetryable: () => false,
   isUnavailable: (error) => /^SQLITE_(BUSY|FULL|IOERR|CANTOPEN|READONLY)/.test(error.code),
   keyType: 'text',
-  anyInstant: '?',
+  unknown: () => '?',
   among: '?? in ?',
   itemsOf: () => '(select value from json_each(?))',
 };

@@ -3,7 +3,7 @@ import { PAGE_SIZE } from '#rules/limits.js';
 import { isLeader } from '#rules/roster.js';
 import { anyAmong } from '../../db/among.js';
 import { mapPage, pageOf, rowsForPage } from '../../db/paging.js';
-import { prepared } from '../../db/prepared.js';
+import { anyId, anyInstant, prepared } from '../../db/prepared.js';
 import { found, refuse } from '../../services/refusal.js';
 import { joinBadge, readBadge } from '../access/badges.js';
 import { shownName } from '../access/hidden.js';
@@ -75,7 +75,7 @@ export async function listChallenges(db, userId, { box, ...page }, now) {
 }
 
 const openForUser = prepared((db, { userId, now }) =>
-  whereOpen(seenBy(db, ofUsersTeams(db, userId), userId), now)
+  whereOpen(seenBy(db, ofUsersTeams(db, anyId(db, userId)), userId), anyInstant(db, now))
     .orderBy(['proposedAt', 'challenges.id'])
     .limit(PAGE_SIZE),
 );

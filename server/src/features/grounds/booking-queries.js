@@ -5,7 +5,7 @@ import { isLeader } from '#rules/roster.js';
 import { closesNextDay, gridDateOf } from '#rules/slots.js';
 import { addDays, whenClocksReach } from '#rules/time.js';
 import { mapPage, pageOf } from '../../db/paging.js';
-import { prepared } from '../../db/prepared.js';
+import { anyId, anyInstant, prepared } from '../../db/prepared.js';
 import { found, refuse } from '../../services/refusal.js';
 import { heldMatchId } from '../access/booked.js';
 import { shownName } from '../access/hidden.js';
@@ -121,9 +121,12 @@ export async function listBookings(db, userId, { tab, ...page }, now) {
 }
 
 const soonest = prepared((db, { userId, now, earliest }) => {
-  const ids = visible(db, 'upcoming', { userId, now, earliest })
-    .orderBy(['startAt', 'id'])
-    .limit(ON_HOME);
+  const mine = {
+    userId: anyId(db, userId),
+    now: anyInstant(db, now),
+    earliest: anyInstant(db, earliest),
+  };
+  const ids = visible(db, 'upcoming', mine).orderBy(['startAt', 'id']).limit(ON_HOME);
   return bookingsAmong(db, userId, ids).orderBy(['bookings.startAt', 'bookings.id']);
 });
 

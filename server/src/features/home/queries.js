@@ -38,7 +38,8 @@ const recentMatches = prepared((db, { userId, now, since, earliest }) =>
   mine(db, userId)
     .whereIn('matches.status', ['scheduled', 'completed'])
     .where('startAt', '>=', anyInstant(db, earliest))
-    .where('startAt', '<=', anyInstant(db, now))
+    // Given a plain range, PostgreSQL reads everyone's matches of those weeks.
+    .whereRaw('(?? <= ?) is true', ['startAt', anyInstant(db, now)])
     .where((any) =>
       any
         .where('startAt', '>=', anyInstant(db, since))

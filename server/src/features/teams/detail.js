@@ -2,22 +2,19 @@ import { MAX_PAGE_SIZE, REJOIN_WAIT } from '#rules/limits.js';
 import { MATCH_LENGTH, asOf, fairPlayScore, isOver } from '#rules/matches.js';
 import { TEAM_ROLES, isLeader, isUndoable, refusalOf } from '#rules/roster.js';
 import { minus } from '#rules/time.js';
+import { among } from '../../db/among.js';
 import { mapPage, pageOf } from '../../db/paging.js';
-import { anyInstant, prepared } from '../../db/prepared.js';
+import { anyId, anyInstant, prepared } from '../../db/prepared.js';
 import { found } from '../../services/refusal.js';
 import { unlessHidden } from '../access/hidden.js';
 import { betweenTeams, matchesOf } from '../access/matches.js';
 import { readTeam } from '../access/members.js';
-import { fixturesOf, seenBy, toFixture } from '../matches/fixtures.js';
+import { fixtures, fixturesOf, seenBy, toFixture } from '../matches/fixtures.js';
 import { viewerOf } from './queries.js';
 
 // The most read page, so it takes three statements however large the team is.
 
 const RECENT_MATCHES = 5;
-
-// Shown the id itself, PostgreSQL plans afresh for every quiet team, which takes longer than the
-// query. Behind a subquery the id is unknown when planning, so one plan serves all teams.
-const anyTeam = (db, id) => db('teams as wanted').where('wanted.id', id).select('wanted.id');
 
 /** The condition that a match may be shown. `isMember` is 1 for someone in the team, else 0. */
 const shownIf = (isMember) => (either) =>
@@ -29,7 +26,7 @@ const WAS_PLAYED = `"homeScore" is not null or ("awayTeamId" is null and "result
 const teamWithRecord = prepared((db, { id, isMember }) => {
   const margin = `("homeScore" - "awayScore") * (case when "homeTeamId" = ? then 1 else -1 end)`;
   const countWhere = (test) => db.raw(`count(case when ${margin} ${test} then 1 end)`, [id]);
-  const record = matchesOf(db, anyTeam(db, id))
+  const record = matchesOf(db, anyId(db, id))
     .where({ status: 'completed' })
     .where(shownIf(isMember))
     .select({ won: countWhere('> 0'), drawn: countWhere('= 0'), lost: countWhere('< 0') })
@@ -43,7 +40,7 @@ const teamWithRecord = prepared((db, { id, isMember }) => {
 const people = prepared((db, { id, userId, since }) =>
   db('memberships as member')
     .join('users', 'users.id', 'member.userId')
-    .where('member.teamId', id)
+    .where('member.teamId', anyId(db, id))
     .where((row) =>
       row
         .whereNot('member.status', 'removed')
@@ -63,15 +60,17 @@ const withStatus = (db, id, { userId, isMember }, status) =>
   seenBy(db, userId, fixturesOf(db, id)).where('matches.status', status).where(shownIf(isMember));
 
 const matchesOnPage = prepared((db, { id, userId, isMember, overBy }) => {
-  const those = (status) => withStatus(db, anyTeam(db, id), { userId, isMember }, status);
+  const those = (status) =>
+    matchesOf(db, anyId(db, id)).where({ status }).where(shownIf(isMember)).select('id');
   const first = (query, order, limit) =>
     db.from(query.orderBy('startAt', order).orderBy('matches.id', order).limit(limit).as('part'));
   const scheduled = (sign) => those('scheduled').where('startAt', sign, anyInstant(db, overBy));
-  return first(scheduled('>'), 'asc', MAX_PAGE_SIZE).unionAll([
+  const ids = first(scheduled('>'), 'asc', MAX_PAGE_SIZE).unionAll([
     first(scheduled('<='), 'desc', RECENT_MATCHES),
     first(those('cancelled').where('startAt', '>', anyInstant(db, overBy)), 'asc', RECENT_MATCHES),
     first(those('completed'), 'desc', RECENT_MATCHES),
   ]);
+  return seenBy(db, userId, fixtures(db)).where(among(db, 'matches.id', ids));
 });
 
 const compare = (a, b) => (a < b ? -1 : a > b ? 1 : 0);

@@ -2,7 +2,7 @@ import { LISTED_STATUSES } from '#rules/entries.js';
 import { startingSoon, tournamentStatus } from '#rules/tournaments.js';
 import { among } from '../../db/among.js';
 import { mapPage, pageOf } from '../../db/paging.js';
-import { prepared } from '../../db/prepared.js';
+import { anyDate, prepared } from '../../db/prepared.js';
 import { found } from '../../services/refusal.js';
 import { hiddenTeamIds, shownName, unlessHidden } from '../access/hidden.js';
 import { drawOf } from './draw/view.js';
@@ -83,7 +83,7 @@ const nearby = prepared((db, { userId, today, from, to }) => {
       db.raw(`row_number() over (partition by ${organiser} order by ?) as place`, [order]),
     )
     .where('tournaments.provinceId', db('users').where({ id: userId }).select('provinceId'))
-    .where('endDate', '>=', today)
+    .where('endDate', '>=', anyDate(db, today))
     .whereNull('cancelledAt')
     .whereNull('hiddenAt');
   const chosen = db
