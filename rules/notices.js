@@ -70,7 +70,7 @@ export const NOTICE_TYPES = {
   place_lost: { ...MATCH, ...QUESTION, unreadWhile: ['member', 'upcoming', 'saidYes'] },
   name_place_won: { ...MATCH, ...FOR_NAME, unreadWhile: ['leader', 'upcoming', 'nameSaidYes'] },
   name_place_lost: { ...MATCH, ...FOR_NAME, unreadWhile: ['leader', 'upcoming', 'nameSaidYes'] },
-  stand_in_seated: { ...MATCH, unreadWhile: ['member', 'upcoming'], urgent: true },
+  stand_in_seated: { ...MATCH, ...QUESTION, unreadWhile: ['member', 'upcoming'] },
   // The match may no longer be theirs to open.
   stand_in_released: { ...MATCH, subject: 'team', unreadWhile: ['upcoming'], urgent: true },
   ready_cleared: { ...MATCH, unreadWhile: ['leader', 'upcoming', 'notReady'], urgent: true },

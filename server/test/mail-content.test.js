@@ -63,6 +63,18 @@ test('a place won can be given up from its mail, and a challenge and a request o
   ]);
 });
 
+test('a stand-in’s mail says where, and its link lets them drop out', async (t) => {
+  const { app, team, mailsTo } = await mailingScene(t);
+  const match = await app.ownMatch(team, { locationText: 'Lakeside' });
+  const guest = await app.standIn(match, team);
+  await app.sendMail();
+  const [{ text }] = mailsTo(guest);
+  assert.match(text, /You are standing in for .*\nWhere: Lakeside\n/);
+  const body = new URLSearchParams({ state: 'no' });
+  assert.equal((await fetch(linksIn(text)[0], { method: 'POST', body })).status, 200);
+  assert.deepEqual((await guest.get('/home')).matches, []);
+});
+
 test('any declared type of notice can go by mail', async (t) => {
   const { app, team, captain, mailsTo } = await mailingScene(t);
   const rivals = await app.team();
