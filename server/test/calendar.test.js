@@ -6,6 +6,7 @@ import { DAY, HOUR, plus } from '#rules/time.js';
 import { HIDDEN_NAMES } from '../src/features/access/hidden.js';
 import { setSuspended } from '../src/features/auth/suspension.js';
 import { serverForFile, serverForTest, statementsOf } from './support/suite.js';
+import { postWanted } from './support/wanted.js';
 
 const app = await serverForFile();
 
@@ -57,6 +58,32 @@ test('a match that moves and is cancelled stays one event, with a rising sequenc
   await assertRevised(startAt, 'CONFIRMED');
   await home.captain.post(`${path}/cancel`, { reason: 'Rain' });
   assert.equal((await assertRevised(startAt, 'CANCELLED')).summary, 'Cancelled: Kings vs Yaks');
+});
+
+test('a match is revised when a booking gives it a ground', async () => {
+  const [team, ground] = [await app.team(), await app.ground({ name: 'Dhuku Futsal' })];
+  const { startAt } = await app.ownMatch(team, { startAt: app.at(2, '07:00'), locationText: null });
+  const assertRevised = await watch(team.captain, 'match');
+  await app.book(team.captain, ground, startAt, { teamId: team.id });
+  assert.match((await assertRevised(startAt, 'CONFIRMED')).location, /^Dhuku Futsal/);
+});
+
+test('a match is revised when its place is erased with its writer’s account', async () => {
+  const team = await app.team({ size: 2 });
+  const [captain, player] = team.people;
+  const { startAt } = await app.ownMatch(team, { locationText: 'Behind my house' });
+  const assertRevised = await watch(player, 'match');
+  await captain.delete('/me');
+  assert.equal((await assertRevised(startAt, 'CONFIRMED')).location, undefined);
+});
+
+test('a match is revised when it finds an opponent', async () => {
+  const [home, away] = [await app.team({ name: 'Kings' }), await app.team({ name: 'Yaks' })];
+  const match = await app.ownMatch(home);
+  const assertRevised = await watch(home.captain, 'match');
+  const post = await postWanted(home, match, { opponent: true });
+  await home.captain.post(`${await post.offer(away)}/accept`);
+  assert.equal((await assertRevised(match.startAt, 'CONFIRMED')).summary, 'Kings vs Yaks');
 });
 
 test('moving the following weeks of a series revises each of them', async () => {

@@ -17,3 +17,12 @@ export const yesCountOf = (db, matchId, teamId) =>
 
 /** The condition that both sides are teams on the app, which makes a match anyone's to see. */
 export const betweenTeams = (query) => query.whereNotNull('homeTeamId').whereNotNull('awayTeamId');
+
+/**
+ * The `columns` for a match whose place or opponent changes other than by a move. Its version rises
+ * all the same, so that calendars take the change, and nobody moves it without having seen it.
+ */
+export const revised = (db, columns) => ({
+  ...columns,
+  moveVersion: db.raw('?? + 1', ['moveVersion']),
+});

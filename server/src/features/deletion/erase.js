@@ -1,7 +1,9 @@
 import { searchKeyOf } from '#rules/text.js';
+import { revised } from '../access/matches.js';
 import { announceRewritten } from '../chat/actions.js';
 import { replaceImage } from '../images/store.js';
 
+const NO_PLACE = { locationText: null, placeBy: null };
 const NO_PROFILE = {
   ...{ username: null, displayName: null, nameKey: null, avatarUrl: null, sports: '', skill: null },
   ...{ provinceId: null, districtId: null, cityId: null },
@@ -82,9 +84,8 @@ export async function erase(work, id) {
     ...['challenges', 'matches'].map((table) =>
       db(table).where({ formatBy: id }).update({ format: null }),
     ),
-    ...['challenges', 'matches', 'series'].map((table) =>
-      db(table).where({ placeBy: id }).update({ locationText: null, placeBy: null }),
-    ),
+    ...['challenges', 'series'].map((table) => db(table).where({ placeBy: id }).update(NO_PLACE)),
+    db('matches').where({ placeBy: id }).update(revised(db, NO_PLACE)),
     db('matches').where({ movePlaceBy: id }).update({ moveLocationText: null }),
     db('wanted_posts').where({ noteBy: id }).update({ note: null }),
     db('offers').where({ userId: id }).update({ note: null }),

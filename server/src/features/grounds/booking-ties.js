@@ -3,7 +3,7 @@ import { teamIdsOf } from '#rules/sides.js';
 import { hasNoPlace, suitsMatch } from '#rules/venue.js';
 import { enforce } from '../../services/refusal.js';
 import { heldMatchId } from '../access/booked.js';
-import { upcomingMatchesOf } from '../access/matches.js';
+import { revised, upcomingMatchesOf } from '../access/matches.js';
 import { refreshSquads, retractApart, tellLeft, tellPlaced } from './booking-notices.js';
 import { earliestStartFor } from './busy.js';
 import { whyNotPlayAt } from './ground.js';
@@ -23,7 +23,7 @@ async function tie(work, booking, match) {
   const { db } = work;
   if (hasNoPlace(match)) {
     const unplaced = db('matches').where({ id: match.id, ...NO_PLACE });
-    if ((await unplaced.update({ groundId: booking.groundId })) === 0) return false;
+    if ((await unplaced.update(revised(db, { groundId: booking.groundId }))) === 0) return false;
   }
   await confirmed(db).where({ id: booking.id }).update({ matchId: match.id });
   await retractApart(work, booking.id, match.id);

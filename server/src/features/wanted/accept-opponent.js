@@ -1,4 +1,5 @@
 import { isAsked } from '#rules/series.js';
+import { revised } from '../access/matches.js';
 import { openConversation } from '../chat/actions.js';
 import { announce } from '../matches/announce.js';
 import { requireRoom } from '../matches/create.js';
@@ -8,7 +9,9 @@ import { tellSenders } from './store.js';
 export async function acceptOpponent(work, { match: before, team: home, offered: away, offer }) {
   const { db } = work;
   await requireRoom(work, away);
-  await db('matches').where({ id: before.id }).update({ awayTeamId: away.id });
+  await db('matches')
+    .where({ id: before.id })
+    .update(revised(db, { awayTeamId: away.id }));
   await openConversation(work, [home.id, away.id]);
 
   const match = { ...before, awayTeamId: away.id };
