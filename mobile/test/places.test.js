@@ -23,6 +23,13 @@ test('a town is found by its name, its district, another spelling or its other n
   expect(found('nowhere')).toEqual([]);
 });
 
+test('Nepal’s 17 main cities lead the list, and those that a search finds as well', () => {
+  const cities = places.search('city', '');
+  expect(cities.findLastIndex(({ major }) => major)).toBe(16);
+  expect(found('ka').slice(0, 2)).toEqual(['Kalaiya, Bara', 'Kathmandu, Kathmandu']);
+  expect(found('p')[0]).toBe('Pokhara, Kaski');
+});
+
 test('towns with no coordinates rank beside their district, and get no distance', () => {
   const cities = places.search('city', '');
   const rankedFrom = (name) => {
@@ -57,4 +64,6 @@ test('the picker tells namesakes apart, and Discover reaches the far end of the 
   await waitFor(() =>
     expect(list().props.data.map(({ name }) => name)).toEqual(['Next Door', 'Far West']),
   );
+  await tap(/^Place: /);
+  await see('Main cities');
 });

@@ -50,7 +50,7 @@ export function indexPlaces(places) {
 
   /**
    * One level by name, and cities by their district's name too. Only a search looks beyond
-   * `withinId`, and lists those places last.
+   * `withinId`, and lists those places last. Of those that match equally well, major cities lead.
    */
   function search(level, query, withinId) {
     const ways = waysToMatch(level, query);
@@ -60,10 +60,11 @@ export function indexPlaces(places) {
       .map((entry) => ({
         place: entry.place,
         way: ways.findIndex((matches) => matches(entry)),
+        minor: !entry.place.major,
         outside: Boolean(withinId) && !isWithin(entry.place, withinId),
       }))
       .filter(({ way, outside }) => way >= 0 && (isSearch || !outside))
-      .sort((a, b) => a.outside - b.outside || a.way - b.way)
+      .sort((a, b) => a.outside - b.outside || a.way - b.way || a.minor - b.minor)
       .map(({ place }) => place);
   }
 

@@ -6,6 +6,8 @@ export const places = {
   search: 'Search',
   searchHint: 'Type the start of a name',
   searchCityHint: 'Type a town or a district',
+  major: 'Main cities',
+  others: 'Other towns',
   alsoCalled: '{{name}} ({{other}})',
   inside: '{{name}}, {{parent}}',
   place: 'Place',

@@ -32,6 +32,27 @@ const ALSO_CALLED = {
 /** A name in daily use that looks nothing like the official one, if the place has one. */
 export const otherNameOf = ({ level, name }) => ALSO_CALLED[`${level}/${name}`];
 
+// The metropolitan and sub-metropolitan cities, by district. info-nepal also counts Lamahi, wrongly.
+const MAJOR_CITIES = {
+  Banke: ['Nepalgunj'],
+  Bara: ['Jitpur-Simara', 'Kalaiya'],
+  Chitwan: ['Bharatpur'],
+  Dang: ['Ghorahi', 'Tulsipur'],
+  Dhanusha: ['Janakpurdham'],
+  Kailali: ['Dhangadhi'],
+  Kaski: ['Pokhara'],
+  Kathmandu: ['Kathmandu'],
+  Lalitpur: ['Lalitpur'],
+  Makwanpur: ['Hetauda'],
+  Morang: ['Biratnagar'],
+  Parsa: ['Birgunj'],
+  Rupandehi: ['Butwal'],
+  Sunsari: ['Dharan', 'Itahari'],
+};
+
+export const isMajorCity = (city, district) =>
+  Object.hasOwn(MAJOR_CITIES, district) && MAJOR_CITIES[district].includes(city);
+
 const keyOf = (level, name) => spellingKey(bareName(level, name));
 
 const spellingsIn = (level, parentKey, names) =>

@@ -2,6 +2,7 @@ import { wholeList } from '../../db/paging.js';
 import { gzipReply } from '../../http/gzip.js';
 import { PUBLIC } from '../../http/guards.js';
 import {
+  boolean,
   integer,
   listOf,
   maybeInteger,
@@ -10,25 +11,31 @@ import {
   shape,
   string,
 } from '../../http/shapes.js';
-import { otherNameOf } from './nepal.js';
+import { isMajorCity, otherNameOf } from './nepal.js';
 import { allPlaces } from './store.js';
 
 const placeShape = shape({
   id: integer,
   name: string,
   alsoCalled: string,
+  major: boolean,
   level: string,
   parentId: maybeInteger,
   lat: nullable(number),
   lng: nullable(number),
 });
 
-export function placeRoutes(app, { db, config }) {
-  const withOtherName = (place) => ({
+/** Adds what is known of a few of Nepal's places, and nothing to the rest. */
+function withNepalsFacts(places) {
+  const names = new Map(places.map(({ id, name }) => [id, name]));
+  return places.map((place) => ({
     ...place,
-    alsoCalled: config.country === 'NP' ? otherNameOf(place) : undefined,
-  });
+    alsoCalled: otherNameOf(place),
+    major: isMajorCity(place.name, names.get(place.parentId)) || undefined,
+  }));
+}
 
+export function placeRoutes(app, { db, config }) {
   app.get(
     '/places',
     {
@@ -39,6 +46,9 @@ export function placeRoutes(app, { db, config }) {
         response: { 200: listOf(placeShape) },
       },
     },
-    async () => wholeList((await allPlaces(db)).map(withOtherName)),
+    async () => {
+      const places = await allPlaces(db);
+      return wholeList(config.country === 'NP' ? withNepalsFacts(places) : places);
+    },
   );
 }

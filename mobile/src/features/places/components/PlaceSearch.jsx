@@ -1,12 +1,13 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { TextField, VERBATIM } from '../../../components/form/TextField';
 import { Icon } from '../../../components/Icon';
 import { NoData } from '../../../components/QueryState';
 import { Row } from '../../../components/Row';
-import { colors, sizes } from '../../../theme/tokens';
+import { Text } from '../../../components/Text';
+import { colors, sizes, space } from '../../../theme/tokens';
 import { usePlaces } from '../queries';
 
 /** The searchable list of one level's places, for a `Sheet` with `fill`. */
@@ -17,7 +18,15 @@ export function PlaceSearch({ level, withinId, chosenId, onChoose }) {
   const wanted = useDeferredValue(typed);
   const found = useMemo(() => search(level, wanted, withinId), [search, level, wanted, withinId]);
 
-  function renderPlace({ item: place }) {
+  /** Before anything is typed, the list is two runs from A to Z, and each needs saying. */
+  function headingAt(index) {
+    if (wanted.trim() || !found[0].major) return null;
+    if (index === 0) return t('places.major');
+    return found[index - 1].major && !found[index].major ? t('places.others') : null;
+  }
+
+  function renderPlace({ item: place, index }) {
+    const heading = headingAt(index);
     const { district, province } = lineage(place.parentId);
     const above = district
       ? t('places.inside', { name: district.name, parent: province.name })
@@ -27,13 +36,20 @@ export function PlaceSearch({ level, withinId, chosenId, onChoose }) {
       : place.name;
     const tick = <Icon name="check" size={sizes.icon.md} color={colors.accent} />;
     return (
-      <Row
-        title={name}
-        subtitle={above}
-        label={above && t('places.inside', { name, parent: above })}
-        trailing={place.id === chosenId ? tick : null}
-        onPress={() => onChoose(place)}
-      />
+      <>
+        {heading && (
+          <Text variant="overline" color="secondary" style={styles.heading}>
+            {heading}
+          </Text>
+        )}
+        <Row
+          title={name}
+          subtitle={above}
+          label={above && t('places.inside', { name, parent: above })}
+          trailing={place.id === chosenId ? tick : null}
+          onPress={() => onChoose(place)}
+        />
+      </>
     );
   }
 
@@ -63,3 +79,5 @@ export function PlaceSearch({ level, withinId, chosenId, onChoose }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ heading: { marginTop: space.sm } });
